@@ -1,0 +1,19 @@
+const {paths} = require('./tsconfig.json').compilerOptions;
+
+const alias = Object.fromEntries(
+  Object.entries(paths).map(([name, [target]]) => [
+    name.replace('/*', ''),
+    target.replace('/*', ''),
+  ]),
+);
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', {alias}],
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};
