@@ -1,0 +1,52 @@
+import type {z} from 'zod';
+
+/** The region of every function. */
+export const FUNCTIONS_REGION = 'asia-south1';
+
+export const DEFAULT_CALL_TIMEOUT_SECONDS = 60;
+
+/** For callables that wait on a partner, which may take 180 s to answer. */
+export const PARTNER_CALL_TIMEOUT_SECONDS = 240;
+
+/**
+ * Who may call a function.
+ * - `public`: anyone.
+ * - `password`: an active user, before the PIN check.
+ * - `user`: an active user with a PIN-verified session. The rest narrow this.
+ * - `agent`: a KYC-approved retailer or distributor.
+ * - `distributor`: a KYC-approved distributor.
+ * - `manager`: a KYC-approved distributor, or an admin.
+ * - `admin`: an admin.
+ */
+export type AccessLevel =
+  | 'public'
+  | 'password'
+  | 'user'
+  | 'agent'
+  | 'distributor'
+  | 'manager'
+  | 'admin';
+
+/** Carries a callable's result type; it has no runtime content. */
+export interface ResultType<Result> {
+  readonly type?: Result;
+}
+
+export interface CallDefinition {
+  access: AccessLevel;
+  input: z.ZodType;
+  result: ResultType<unknown>;
+  /** The server verifies `input.pin` against the lock counter before the handler runs. */
+  requiresPin?: true;
+  /** Calls allowed per hour, per user (per IP address for `public` calls). */
+  hourlyLimit?: number;
+  timeoutSeconds?: number;
+  memory?: '1GiB';
+}
+
+export type CallTable = Record<string, CallDefinition>;
+
+/** Declares the result type of a callable; the default is no result. */
+export function declareResult<Result = null>(): ResultType<Result> {
+  return {};
+}

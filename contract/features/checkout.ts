@@ -1,0 +1,51 @@
+import {z} from 'zod';
+
+import {type CallTable, declareResult} from '../call-definition';
+import {clientRefSchema, documentIdSchema} from '../input/identifiers';
+import type {Service} from '../money/services';
+import type {PartnerSteps} from '../records/settings';
+import type {Transaction, TransactionResult} from '../records/transaction';
+
+export const CHECKOUT_REFUSALS = [
+  'low_balance',
+  'service_unavailable',
+  'service_paused',
+  'reference_reused',
+  'reference_cancelled',
+  'monthly_limit',
+  'account_closing',
+] as const;
+
+const transactionIdInput = z.object({transaction_id: documentIdSchema});
+
+/** The calls that every service shares. */
+export const checkoutCalls = {
+  /** The services whose partner is connected, and the banking partner's steps. */
+  getCapabilities: {
+    access: 'user',
+    input: z.object({}),
+    result: declareResult<{services: Service[]; steps: PartnerSteps | null}>(),
+  },
+  /**
+   * Resolves a lost reply. Returns the transaction, or cancels `client_ref` and
+   * returns `null`, so that a delayed request cannot run afterwards.
+   */
+  resolveReference: {
+    access: 'user',
+    input: z.object({client_ref: clientRefSchema}),
+    result: declareResult<{transaction: Transaction | null}>(),
+  },
+  /** "Check now": asks the partner about the caller's own open transaction. */
+  checkTransaction: {
+    access: 'user',
+    hourlyLimit: 600,
+    input: transactionIdInput,
+    result: declareResult<TransactionResult>(),
+  },
+  /** Clears `needs_follow_up` on the caller's own transaction. */
+  acknowledgeTransaction: {
+    access: 'user',
+    input: transactionIdInput,
+    result: declareResult(),
+  },
+} satisfies CallTable;

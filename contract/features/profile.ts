@@ -1,0 +1,5 @@
+import type {CallTable} from '../call-definition';
+
+export const PROFILE_REFUSALS = [] as const;
+
+export const profileCalls = {} satisfies CallTable;

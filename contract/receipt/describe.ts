@@ -1,0 +1,128 @@
+import {formatIst, formatRupees, type Language} from '../format';
+import {getTotalPaise, WALLET_EFFECT} from '../money/services';
+import {
+  type CustomerAccountData,
+  type DisplayStatus,
+  getDisplayStatus,
+  PAYLOAD_FIELDS,
+  type Transaction,
+} from '../records/transaction';
+import {RECEIPT_LABELS} from './labels';
+
+export interface ReceiptRow {
+  label: string;
+  value: string;
+}
+
+/** The one description from which the screen, image, slip and PDF are rendered. */
+export interface ReceiptDescription {
+  shopName: string;
+  title: string;
+  /** The headline figure, formatted; `null` when no money moves. */
+  amount: string | null;
+  status: {value: DisplayStatus; label: string} | null;
+  /** Groups of rows; renderers draw a rule between groups. */
+  sections: ReceiptRow[][];
+  /** Free text lines after the rows. */
+  notes: string[];
+  footer: string;
+}
+
+export interface ReceiptSource {
+  transaction: Transaction;
+  shopName: string;
+  account?: CustomerAccountData | null;
+}
+
+function listDetailRows(
+  transaction: Transaction,
+  language: Language,
+): ReceiptRow[] {
+  const {fields, customerRefs} = RECEIPT_LABELS[language];
+  return [
+    {
+      label: fields.date,
+      value: formatIst(transaction.created_at, 'dateTime', language),
+    },
+    {
+      label: customerRefs[transaction.service],
+      value: `XXXX ${transaction.customer_ref}`,
+    },
+    ...PAYLOAD_FIELDS.flatMap(field => {
+      const value = transaction.payload[field];
+      return value ? [{label: fields[field], value}] : [];
+    }),
+    {label: fields.reference, value: transaction.reference},
+  ];
+}
+
+function listChargeRows(
+  transaction: Transaction,
+  language: Language,
+): ReceiptRow[] {
+  if (transaction.charge_paise === 0) return [];
+  const {fields} = RECEIPT_LABELS[language];
+  return [
+    {label: fields.charge, value: formatRupees(transaction.charge_paise)},
+    {label: fields.total, value: formatRupees(getTotalPaise(transaction))},
+  ];
+}
+
+function listAccountSections(
+  account: CustomerAccountData,
+  language: Language,
+): ReceiptRow[][] {
+  const statementRows = account.statement_rows.map(row => ({
+    label: `${row.date} ${row.narration}`,
+    value: `${formatRupees(row.amount_paise)} ${row.type === 'debit' ? 'Dr' : 'Cr'}`,
+  }));
+  if (account.balance_paise === null) return [statementRows];
+  const balanceRow = {
+    label: RECEIPT_LABELS[language].fields.account_balance,
+    value: formatRupees(account.balance_paise),
+  };
+  return [[balanceRow], statementRows];
+}
+
+function listNotes(
+  {transaction, account}: ReceiptSource,
+  language: Language,
+): string[] {
+  const labels = RECEIPT_LABELS[language];
+  if (
+    transaction.status === 'failed' &&
+    WALLET_EFFECT[transaction.service] === 'credit'
+  ) {
+    return [labels.bankRefundNote];
+  }
+  if (transaction.service !== 'aeps_ms' || !account) return [];
+  const entryCount =
+    account.statement_rows.length + account.statement_lines.length;
+  return entryCount === 0 ? [labels.emptyStatement] : account.statement_lines;
+}
+
+/** Describes the customer's receipt. It never includes commission or the wallet. */
+export function describeReceipt(
+  source: ReceiptSource,
+  language: Language,
+): ReceiptDescription {
+  const {transaction, shopName, account} = source;
+  const labels = RECEIPT_LABELS[language];
+  const status = getDisplayStatus(transaction.status);
+  return {
+    shopName,
+    title: labels.services[transaction.service],
+    amount:
+      transaction.amount_paise > 0
+        ? formatRupees(transaction.amount_paise)
+        : null,
+    status: {value: status, label: labels.statuses[status]},
+    sections: [
+      ...(account ? listAccountSections(account, language) : []),
+      listDetailRows(transaction, language),
+      listChargeRows(transaction, language),
+    ].filter(rows => rows.length > 0),
+    notes: listNotes(source, language),
+    footer: labels.footer,
+  };
+}

@@ -1,0 +1,34 @@
+import type {Service} from '../money/services';
+
+/** `settings/business`: set by admins, readable by every signed-in user. */
+export interface BusinessSettings {
+  company_name: string;
+  company_upi_address: string | null;
+  /** The account that agents deposit into, so its number is not masked. */
+  company_bank_account: {account_no: string; ifsc: string} | null;
+  pan_fee_paise: number;
+  messaging_url: string | null;
+  paused_services: Service[];
+}
+
+export const BUSINESS_SETTINGS_ID = 'business';
+
+/** In effect until an admin saves the settings. */
+export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
+  company_name: 'Khidki',
+  company_upi_address: null,
+  company_bank_account: null,
+  pan_fee_paise: 10_700,
+  messaging_url: null,
+  paused_services: [],
+};
+
+/** The extra steps that the banking partner requires. The server enforces them. */
+export interface PartnerSteps {
+  agent_daily_fingerprint: boolean;
+  aeps_customer_mobile: boolean;
+  /** Withdrawals above this amount need a customer OTP; `null` for never. */
+  aeps_otp_above_paise: number | null;
+  remitter_id_document: boolean;
+  transfer_otp: boolean;
+}

@@ -1,0 +1,136 @@
+import type {Service} from '../money/services';
+
+export const TRANSACTION_STATUSES = [
+  'initiated',
+  'pending',
+  'success',
+  'failed',
+  'reversed',
+] as const;
+export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
+
+/** Why a transaction failed. Partner adapters map their own codes to these. */
+export const FAILURE_REASONS = [
+  'fingerprint_mismatch',
+  'biometrics_locked',
+  'aadhaar_not_linked',
+  'customer_low_balance',
+  'bank_limit',
+  'bank_down',
+  'account_invalid',
+  'otp_rejected',
+  'number_invalid',
+  'amount_rejected',
+  'provider_down',
+  'card_pin_wrong',
+  'card_declined',
+  'card_interrupted',
+  'documents_rejected',
+  'not_received',
+  'declined',
+] as const;
+export type FailureReason = (typeof FAILURE_REASONS)[number];
+
+/** The allow-list of `payload` keys, in the order that receipts show them. */
+export const PAYLOAD_FIELDS = [
+  'remitter_name',
+  'beneficiary_name',
+  'customer_name',
+  'applicant_name',
+  'bank_name',
+  'ifsc',
+  'transfer_mode',
+  'card_network',
+  'operator_name',
+  'circle_name',
+  'biller_name',
+  'bill_number',
+  'pan_form',
+  'ack_no',
+  'terminal_id',
+  'bank_reference',
+  'operator_reference',
+  'bill_reference',
+  'approval_number',
+] as const;
+export type PayloadField = (typeof PAYLOAD_FIELDS)[number];
+export type TransactionPayload = Partial<Record<PayloadField, string>>;
+
+/** Why a transaction is in the admin's review queue. */
+export type ReviewReason =
+  'no_answer' | 'reversed_after_success' | 'success_after_failure';
+
+/** `transactions/{uid}_{client_ref}`. */
+export interface Transaction {
+  id: string;
+  user_id: string;
+  service: Service;
+  amount_paise: number;
+  charge_paise: number;
+  /** Fixed at reserve time; credited only while `status` is `success`. */
+  commission_paise: number;
+  status: TransactionStatus;
+  /** Last four characters of the Aadhaar, account, card or subscriber number. */
+  customer_ref: string;
+  provider_ref: string | null;
+  client_ref: string;
+  /** The server-generated reference sent to the partner and shown on receipts. */
+  reference: string;
+  /** Keyed digest of the business fields; detects a reused `client_ref`. */
+  request_digest: string;
+  payload: TransactionPayload;
+  /** `code` is the partner's raw code. */
+  failure: {reason: FailureReason; code: string | null} | null;
+  /** The remitter allowance that a transfer consumed. */
+  allowance: {remitter_id: string; month: string} | null;
+  /** Micro ATM only: the second step, recorded before it is sent to the partner. */
+  card_decision: 'confirm' | 'reverse' | null;
+  /** The partner is never called after this time. */
+  send_by: number;
+  /** When the schedule next asks the partner; `null` when it never will. */
+  next_check_at: number | null;
+  in_review: boolean;
+  /** The latest review reason. It stays set after an admin resolves the review. */
+  review_reason: ReviewReason | null;
+  /** The result came after the agent stopped waiting and is not yet acknowledged. */
+  needs_follow_up: boolean;
+  created_at: number;
+  settled_at: number | null;
+  updated_at: number;
+}
+
+export function getTransactionId(userId: string, clientRef: string): string {
+  return `${userId}_${clientRef}`;
+}
+
+/** Whether the partner's final answer is still outstanding. */
+export function isOpenStatus(status: TransactionStatus): boolean {
+  return status === 'initiated' || status === 'pending';
+}
+
+/** A status as users and totals see it: `initiated` counts as `pending`. */
+export type DisplayStatus = Exclude<TransactionStatus, 'initiated'>;
+
+export function getDisplayStatus(status: TransactionStatus): DisplayStatus {
+  return status === 'initiated' ? 'pending' : status;
+}
+
+/** A customer's account data from AEPS. It is returned once and never stored. */
+export interface CustomerAccountData {
+  balance_paise: number | null;
+  statement_rows: {
+    /** As the bank sends it, without a year. */
+    date: string;
+    type: 'debit' | 'credit';
+    amount_paise: number;
+    narration: string;
+  }[];
+  /** Used by banks that send unparsed text in place of rows. */
+  statement_lines: string[];
+}
+
+/** What every money callable returns. */
+export interface TransactionResult {
+  transaction: Transaction;
+  account?: CustomerAccountData | null;
+}

@@ -1,0 +1,55 @@
+import type {StateCode} from '../input/states';
+
+export type Role = 'retailer' | 'distributor' | 'admin';
+export type KycStatus = 'pending' | 'approved' | 'rejected';
+export type UserStatus = 'active' | 'disabled' | 'deleted';
+
+/** `users/{uid}`. In every record, times are epoch milliseconds. */
+export interface User {
+  id: string;
+  role: Role;
+  name: string;
+  shop_name: string;
+  mobile: string;
+  email: string;
+  pan: string;
+  state: StateCode;
+  parent_id: string | null;
+  /** Set for distributors only. */
+  referral_code: string | null;
+  /** Lower-case prefixes of the name, shop name and mobile; see `buildSearchTokens`. */
+  search_tokens: string[];
+  kyc_status: KycStatus;
+  kyc_reason: string | null;
+  kyc_submitted_at: number;
+  kyc_decided_by_role: Role | null;
+  /** `null` until the first sign-in sets a PIN. */
+  pin_hash: string | null;
+  pin_fail_count: number;
+  /** A session is valid only while its `pin_epoch` claim equals this. */
+  pin_epoch: number;
+  /** Password sign-ins older than this cannot call the PIN functions. */
+  sessions_revoked_at: number | null;
+  locked_until: number | null;
+  status: UserStatus;
+  status_set_by_role: Role | null;
+  created_at: number;
+}
+
+/** A user as the app holds it. */
+export type UserProfile = Omit<User, 'pin_hash'>;
+
+/** `audit/{id}`: one privileged action. It holds ids, never personal details. */
+export interface AuditRecord {
+  id: string;
+  actor_id: string;
+  /** The name of the callable or script that acted. */
+  action: string;
+  /** The user whom the action affected, if any. */
+  user_id: string | null;
+  /** The document that the action changed, if it is not the user's. */
+  target_id: string | null;
+  reason: string | null;
+  details: Record<string, string | number | boolean | null>;
+  at: number;
+}

@@ -1,0 +1,22 @@
+import type {DeviceDetails} from '@contract';
+
+import type {FileService} from './files/files.types';
+import type {FingerprintModule} from './fingerprint/fingerprint.types';
+import type {LocationService} from './location/location.types';
+import type {PhotoPicker} from './photos/photos.types';
+import type {NativeViews} from './views/views.types';
+
+/** Everything that the app needs from the phone. The entry file passes it to `App`. */
+export interface Devices {
+  /** `null` on iOS, which has no registered device services. */
+  fingerprint: FingerprintModule | null;
+  location: LocationService;
+  photos: PhotoPicker;
+  files: FileService;
+  views: NativeViews;
+  getDeviceDetails(): Promise<DeviceDetails>;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+  /** Opens `url` in another app; rejects if none handles it. */
+  openUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import type {ComponentType, ReactNode} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+export interface GradientProps {
+  /** From top left to bottom right. */
+  colors: string[];
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A modal day picker, open while mounted. Days are `YYYY-MM-DD`. */
+export interface DayPickerProps {
+  title: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  day: string;
+  minDay?: string;
+  maxDay?: string;
+  onPick(day: string): void;
+  onCancel(): void;
+}
+
+export interface WebPageProps {
+  url: string;
+  /** The page failed to load, or no app handles a link in it. */
+  onError(): void;
+}
+
+/** Components that wrap native views. */
+export interface NativeViews {
+  Gradient: ComponentType<GradientProps>;
+  DayPicker: ComponentType<DayPickerProps>;
+  WebPage: ComponentType<WebPageProps>;
+}
