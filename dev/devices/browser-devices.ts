@@ -1,0 +1,27 @@
+import type {Devices} from '@services/devices';
+
+import {browserFiles} from './browser-files';
+import {browserPhotos} from './browser-photos';
+import {browserViews} from './browser-views';
+import {recordDeviceEvent} from './events';
+import {standInLocation} from './stand-in-location';
+import {standInScanner} from './stand-in-scanner';
+
+/** The devices that the browser entry passes to `App`. */
+export function createBrowserDevices(): Devices {
+  return {
+    fingerprint: standInScanner,
+    location: standInLocation,
+    photos: browserPhotos,
+    files: browserFiles,
+    views: browserViews,
+    getDeviceDetails: async () => ({
+      id: 'browser-preview',
+      model: 'Browser preview',
+      os: 'web',
+      app_version: '1.0.0',
+    }),
+    openSettings: async () => recordDeviceEvent('Opened app settings'),
+    openUrl: async url => recordDeviceEvent(`Opened ${url}`),
+  };
+}
