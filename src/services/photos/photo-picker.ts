@@ -24,7 +24,7 @@ export type PhotoLauncher = (
 
 const PNG_SIGNATURE_BASE64 = 'iVBORw0KGg';
 
-/** The library re-encodes every format but PNG as JPEG, yet can report the original's type. */
+/** The reported type is unreliable: `image/jpg` on iOS, and `image/webp` after conversion to JPEG. */
 function detectMimeType(base64: string): string {
   return base64.startsWith(PNG_SIGNATURE_BASE64) ? 'image/png' : 'image/jpeg';
 }
