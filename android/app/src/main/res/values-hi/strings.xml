@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">खिड़की</string>
+</resources>
