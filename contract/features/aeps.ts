@@ -1,5 +1,118 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const AEPS_REFUSALS = [] as const;
+import {
+  type CallTable,
+  declareResult,
+  PARTNER_CALL_TIMEOUT_SECONDS,
+} from '../call-definition';
+import {MAX_CAPTURE_LENGTH, readCapture} from '../fingerprint/capture';
+import {
+  aadhaarSchema,
+  clientRefSchema,
+  coordinatesSchema,
+  deviceDetailsSchema,
+  documentIdSchema,
+  mobileSchema,
+} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import type {PartnerSteps} from '../records/settings';
+import type {TransactionResult} from '../records/transaction';
 
-export const aepsCalls = {} satisfies CallTable;
+export const AEPS_SERVICES = ['aeps_cw', 'aeps_be', 'aeps_ms'] as const;
+export type AepsService = (typeof AEPS_SERVICES)[number];
+
+export interface AepsBank {
+  id: string;
+  name: string;
+}
+
+/** ₹100 to ₹10,000, in multiples of ₹50. */
+export const aepsAmountSchema = paiseSchema
+  .min(10_000, {error: 'aeps_amount_range', abort: true})
+  .max(1_000_000, {error: 'aeps_amount_range', abort: true})
+  .multipleOf(5000, {error: 'aeps_amount_multiple'});
+
+/** Whether the partner requires a customer OTP for a withdrawal of `amountPaise`. */
+export function requiresAepsOtp(
+  steps: PartnerSteps,
+  amountPaise: number,
+): boolean {
+  return (
+    steps.aeps_otp_above_paise !== null &&
+    amountPaise > steps.aeps_otp_above_paise
+  );
+}
+
+const accountFields = {
+  aadhaar: aadhaarSchema,
+  bank_id: documentIdSchema,
+  location: coordinatesSchema,
+};
+
+const fingerprintFields = {
+  ...accountFields,
+  pid_xml: z
+    .string({error: 'required'})
+    .max(MAX_CAPTURE_LENGTH, {error: 'too_long', abort: true})
+    .refine(xml => readCapture(xml).ok, {error: 'capture_invalid'}),
+  device: deviceDetailsSchema.nullish(),
+};
+
+const transactionFields = {
+  ...fingerprintFields,
+  client_ref: clientRefSchema,
+  consent: z.literal(true, {error: 'consent_required'}),
+  customer_mobile: mobileSchema.nullish(),
+  otp_reference: z.string().max(100).nullish(),
+};
+
+export const AEPS_REFUSALS = [
+  'agent_fingerprint_required',
+  'agent_fingerprint_rejected',
+] as const;
+
+export const aepsCalls = {
+  /** The partner's banks, and whether the agent must verify their own fingerprint today. */
+  getAepsSetup: {
+    access: 'agent',
+    input: z.object({}),
+    result: declareResult<{
+      banks: AepsBank[];
+      steps: PartnerSteps;
+      needs_agent_fingerprint: boolean;
+    }>(),
+  },
+  verifyAgentFingerprint: {
+    access: 'agent',
+    hourlyLimit: 30,
+    input: z.object(fingerprintFields),
+    result: declareResult(),
+  },
+  sendAepsOtp: {
+    access: 'agent',
+    hourlyLimit: 120,
+    input: z.object({
+      ...accountFields,
+      amount_paise: aepsAmountSchema,
+      customer_mobile: mobileSchema.nullish(),
+    }),
+    result: declareResult<{otp_reference: string}>(),
+  },
+  aepsTxn: {
+    access: 'agent',
+    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
+    input: z.discriminatedUnion('service', [
+      z.object({
+        ...transactionFields,
+        service: z.literal('aeps_cw'),
+        amount_paise: aepsAmountSchema,
+      }),
+      z.object({
+        ...transactionFields,
+        service: z.enum(['aeps_be', 'aeps_ms']),
+        amount_paise: z.literal(0).nullish(),
+      }),
+    ]),
+    result: declareResult<TransactionResult>(),
+  },
+} satisfies CallTable;

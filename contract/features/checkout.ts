@@ -42,10 +42,12 @@ export const checkoutCalls = {
     input: transactionIdInput,
     result: declareResult<TransactionResult>(),
   },
-  /** Clears `needs_follow_up` on the caller's own transaction. */
+  /** Clears `needs_follow_up`, if the status is still the one that the agent saw. */
   acknowledgeTransaction: {
     access: 'user',
-    input: transactionIdInput,
+    input: transactionIdInput.extend({
+      status: z.enum(['success', 'failed', 'reversed']),
+    }),
     result: declareResult(),
   },
 } satisfies CallTable;

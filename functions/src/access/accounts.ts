@@ -1,0 +1,118 @@
+import {
+  type AgentDetails,
+  buildSearchTokens,
+  MINUTE_MS,
+  type Role,
+  toAuthEmail,
+  type User,
+} from '@contract';
+import type {ServerDependencies} from '@server/core/dependencies';
+import {Refusal} from '@server/core/refusal';
+import {mobilesCollection, usersCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {createWallet} from '@server/money/wallet';
+
+/** Longer than a callable can run, so an expired lease has no live holder. */
+const MOBILE_LEASE_MS = 2 * MINUTE_MS;
+
+export interface NewAccount {
+  details: AgentDetails;
+  role: Role;
+  parentId: string | null;
+  /** Omitted when the owner sets the password later, by OTP. */
+  password?: string;
+  /** Adds writes to the commit that creates the User document. */
+  onCreate?(commit: Commit, user: User): void;
+}
+
+export function buildUserSearchTokens(
+  user: Pick<User, 'name' | 'shop_name' | 'mobile'>,
+): string[] {
+  return buildSearchTokens([user.name, user.shop_name, user.mobile]);
+}
+
+function buildUser(
+  id: string,
+  {details, role, parentId}: NewAccount,
+  now: number,
+): User {
+  return {
+    ...details,
+    id,
+    role,
+    parent_id: parentId,
+    referral_code: null,
+    search_tokens: buildUserSearchTokens(details),
+    kyc_status: role === 'admin' ? 'approved' : 'pending',
+    kyc_reason: null,
+    kyc_submitted_at: now,
+    kyc_decided_by_role: null,
+    pin_hash: null,
+    pin_fail_count: 0,
+    pin_epoch: 0,
+    sessions_revoked_at: null,
+    locked_until: null,
+    status: 'active',
+    status_set_by_role: null,
+    created_at: now,
+  };
+}
+
+/** The caller holds the mobile's lease, so an existing Auth user has no account and is replaced. */
+async function createAuthUser(
+  {auth}: ServerDependencies,
+  uid: string,
+  account: NewAccount,
+): Promise<void> {
+  const email = toAuthEmail(account.details.mobile);
+  const [orphan] = (await auth.getUsers([{email}])).users;
+  if (orphan) await auth.deleteUser(orphan.uid);
+  await auth.createUser({uid, email, password: account.password});
+  if (account.role === 'admin')
+    await auth.setCustomUserClaims(uid, {admin: true});
+}
+
+/**
+ * Creates the Auth user, the User document and the wallet. Auth and Firestore
+ * share no transaction, so a lease on the mobile excludes concurrent attempts.
+ */
+export async function createAccount(
+  dependencies: ServerDependencies,
+  account: NewAccount,
+): Promise<User> {
+  const userRef = usersCollection(dependencies.db).doc();
+  const claimRef = mobilesCollection(dependencies.db).doc(
+    account.details.mobile,
+  );
+
+  const setClaim = async (commit: Commit, leaseUntil: number | null) => {
+    const claim = await commit.get(claimRef);
+    const isHeld =
+      claim && (claim.lease_until === null || commit.now < claim.lease_until);
+    if (isHeld && claim.user_id !== userRef.id)
+      throw new Refusal('mobile_taken', {field: 'mobile'});
+    commit.set(claimRef, {user_id: userRef.id, lease_until: leaseUntil});
+  };
+
+  await commitAtomically(dependencies, commit =>
+    setClaim(commit, commit.now + MOBILE_LEASE_MS),
+  );
+  try {
+    await createAuthUser(dependencies, userRef.id, account);
+  } catch (error) {
+    await commitAtomically(dependencies, commit =>
+      setClaim(commit, commit.now),
+    );
+    throw error;
+  }
+
+  return commitAtomically(dependencies, async commit => {
+    await setClaim(commit, null);
+    const user = buildUser(userRef.id, account, commit.now);
+    commit.set(userRef, user);
+    createWallet(commit, user.id);
+    account.onCreate?.(commit, user);
+    return user;
+  });
+}

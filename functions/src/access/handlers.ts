@@ -1,0 +1,23 @@
+import type {CallName, CallResult, CALLS, ParsedInput, User} from '@contract';
+import type {ServerDependencies} from '@server/core/dependencies';
+
+export interface PublicContext extends ServerDependencies {
+  ipAddress: string;
+}
+
+export interface CallContext extends PublicContext {
+  /** The authorised caller, as read at the start of the call. */
+  caller: User;
+}
+
+/** Runs after the access, input, rate limit and PIN checks of its call definition. */
+export type Handler<Name extends CallName> = (
+  context: (typeof CALLS)[Name]['access'] extends 'public'
+    ? PublicContext
+    : CallContext,
+  input: ParsedInput<Name>,
+) => [CallResult<Name>] extends [null]
+  ? Promise<void>
+  : Promise<CallResult<Name>>;
+
+export type Handlers<Table> = {[Name in keyof Table & CallName]: Handler<Name>};

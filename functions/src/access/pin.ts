@@ -1,0 +1,81 @@
+import {randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
+import {promisify} from 'node:util';
+
+import {MAX_PIN_FAILURES, PIN_LOCK_MS, type User} from '@contract';
+import {computeKeyedHash} from '@server/core/crypto';
+import type {Secrets, ServerDependencies} from '@server/core/dependencies';
+import {Refusal} from '@server/core/refusal';
+import {usersCollection} from '@server/db/collections';
+import {commitAtomically} from '@server/db/commit-atomically';
+
+const deriveKey = promisify<string, string, number, Buffer>(scrypt);
+
+/**
+ * Returns `scrypt:<salt>:<key>`. The owner's distributor can read the hash and
+ * there are only 10,000 PINs, so the input is keyed with the server's secret.
+ */
+export async function computePinHash(
+  secrets: Secrets,
+  pin: string,
+  salt = randomBytes(16).toString('base64url'),
+): Promise<string> {
+  const key = await deriveKey(computeKeyedHash(secrets, 'pin', pin), salt, 32);
+  return `scrypt:${salt}:${key.toString('base64url')}`;
+}
+
+async function matchesPinHash(
+  secrets: Secrets,
+  pin: string,
+  pinHash: string,
+): Promise<boolean> {
+  const [, salt] = pinHash.split(':');
+  const candidateHash = await computePinHash(secrets, pin, salt);
+  return timingSafeEqual(Buffer.from(candidateHash), Buffer.from(pinHash));
+}
+
+export function assertNotLocked({locked_until}: User, now: number): void {
+  if (locked_until !== null && now < locked_until)
+    throw new Refusal('locked', {locked_until});
+}
+
+/**
+ * Refuses unless `pin` is the PIN of `user`. The lock check and the failure count
+ * share one commit, for a correct PIN too, so concurrent guesses are serialised.
+ */
+export async function verifyUserPin(
+  dependencies: ServerDependencies,
+  user: User,
+  pin: string,
+): Promise<void> {
+  if (user.pin_hash === null) throw new Refusal('pin_not_set');
+  const isCorrect = await matchesPinHash(
+    dependencies.secrets,
+    pin,
+    user.pin_hash,
+  );
+  const userRef = usersCollection(dependencies.db).doc(user.id);
+
+  const refusal = await commitAtomically(dependencies, async commit => {
+    const current = await commit.getExisting(userRef);
+    if (current.pin_epoch !== user.pin_epoch)
+      throw new Refusal('session_ended');
+    assertNotLocked(current, commit.now);
+    if (isCorrect) {
+      commit.update(userRef, {pin_fail_count: 0, locked_until: null});
+      return null;
+    }
+
+    const hasExpiredLock = current.locked_until !== null;
+    const failureCount = (hasExpiredLock ? 0 : current.pin_fail_count) + 1;
+    const lockedUntil =
+      failureCount >= MAX_PIN_FAILURES ? commit.now + PIN_LOCK_MS : null;
+    commit.update(userRef, {
+      pin_fail_count: failureCount,
+      locked_until: lockedUntil,
+    });
+    return lockedUntil === null
+      ? new Refusal('wrong_pin', {tries_left: MAX_PIN_FAILURES - failureCount})
+      : new Refusal('locked', {locked_until: lockedUntil});
+  });
+  if (refusal) throw refusal;
+}

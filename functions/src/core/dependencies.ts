@@ -1,0 +1,25 @@
+import type {Auth} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
+
+import type {Partners} from '@server/partners/partners';
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+}
+
+export interface Secrets {
+  /** The server-only key of PIN hashes, OTP hashes and digests. */
+  getHashKey(): string;
+}
+
+/** Everything that the functions need from outside. The entry file passes it in. */
+export interface ServerDependencies {
+  db: Firestore;
+  auth: Auth;
+  clock: Clock;
+  secrets: Secrets;
+  partners: Partners;
+  /** The directory that holds the TTF files for PDFs. */
+  fontDirectory: string;
+}

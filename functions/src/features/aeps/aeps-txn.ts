@@ -1,0 +1,73 @@
+import {
+  type CustomerAccountData,
+  type ParsedInput,
+  requiresAepsOtp,
+} from '@contract';
+import type {CallContext, Handler} from '@server/access/handlers';
+import {Refusal} from '@server/core/refusal';
+import {executeTransaction} from '@server/money/execute';
+import {requirePartner} from '@server/partners/lookup';
+
+import {needsAgentFingerprint} from './agent-fingerprint';
+import {getAepsBank} from './banks';
+
+async function assertDeclaredSteps(
+  context: CallContext,
+  input: ParsedInput<'aepsTxn'>,
+): Promise<void> {
+  const steps = await requirePartner(context.partners.banking).getRequiredSteps(
+    context.caller.id,
+  );
+  if (await needsAgentFingerprint(context, steps))
+    throw new Refusal('agent_fingerprint_required');
+  if (steps.aeps_customer_mobile && !input.customer_mobile) {
+    throw new Refusal('invalid_input', {
+      field: 'customer_mobile',
+      code: 'required',
+    });
+  }
+  if (requiresAepsOtp(steps, input.amount_paise ?? 0) && !input.otp_reference) {
+    throw new Refusal('invalid_input', {
+      field: 'otp_reference',
+      code: 'customer_otp_required',
+    });
+  }
+}
+
+export const aepsTxn: Handler<'aepsTxn'> = async (context, input) => {
+  const amountPaise = input.amount_paise ?? 0;
+  let account: CustomerAccountData | null = null;
+
+  const transaction = await executeTransaction(context, {
+    service: input.service,
+    clientRef: input.client_ref,
+    businessFields: [input.aadhaar.slice(-4), input.bank_id, amountPaise],
+    async prepareOrder() {
+      const aeps = requirePartner(context.partners.banking?.aeps);
+      const bank = await getAepsBank(context, input.bank_id);
+      await assertDeclaredSteps(context, input);
+      return {
+        amountPaise,
+        customerNumber: input.aadhaar,
+        payload: {bank_name: bank.name},
+        async submit(request) {
+          const outcome = await aeps.submit({
+            ...request,
+            service: input.service,
+            aadhaar: input.aadhaar,
+            bankId: bank.id,
+            pidXml: input.pid_xml,
+            location: input.location,
+            device: input.device ?? null,
+            ipAddress: context.ipAddress,
+            customerMobile: input.customer_mobile ?? null,
+            otpReference: input.otp_reference ?? null,
+          });
+          account = outcome.account ?? null;
+          return outcome;
+        },
+      };
+    },
+  });
+  return {transaction, account};
+};

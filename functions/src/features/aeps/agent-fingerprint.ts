@@ -1,0 +1,49 @@
+import {DAY_MS, istDay, type PartnerSteps} from '@contract';
+import type {CallContext, Handler} from '@server/access/handlers';
+import {Refusal} from '@server/core/refusal';
+import {defineCollection, type Expiring} from '@server/db/collection';
+import {requirePartner, runLookup} from '@server/partners/lookup';
+import {toPartnerAgent} from '@server/partners/money.partner';
+
+import {getAepsBank} from './banks';
+
+/** `agentVerifications/{uid}`: the IST day on which the partner last verified the agent. */
+const agentVerificationsCollection = defineCollection<Expiring & {day: string}>(
+  'agentVerifications',
+);
+
+export async function needsAgentFingerprint(
+  {db, clock, caller}: CallContext,
+  steps: PartnerSteps,
+): Promise<boolean> {
+  if (!steps.agent_daily_fingerprint) return false;
+  const verification = (
+    await agentVerificationsCollection(db).doc(caller.id).get()
+  ).data();
+  return verification?.day !== istDay(clock.now());
+}
+
+export const verifyAgentFingerprint: Handler<'verifyAgentFingerprint'> = async (
+  context,
+  input,
+) => {
+  const {db, clock, partners, caller, ipAddress} = context;
+  const aeps = requirePartner(partners.banking?.aeps);
+  const bank = await getAepsBank(context, input.bank_id);
+  const now = clock.now();
+  const {isVerified} = await runLookup('aeps.verifyAgent', () =>
+    aeps.verifyAgent({
+      agent: toPartnerAgent(caller),
+      aadhaar: input.aadhaar,
+      bankId: bank.id,
+      pidXml: input.pid_xml,
+      location: input.location,
+      device: input.device ?? null,
+      ipAddress,
+    }),
+  );
+  if (!isVerified) throw new Refusal('agent_fingerprint_rejected');
+  await agentVerificationsCollection(db)
+    .doc(caller.id)
+    .set({day: istDay(now), delete_at: new Date(now + DAY_MS)});
+};

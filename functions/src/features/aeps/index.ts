@@ -1,0 +1,44 @@
+import type {aepsCalls} from '@contract';
+import type {Handlers} from '@server/access/handlers';
+import {requirePartner, runLookup} from '@server/partners/lookup';
+import {toPartnerAgent} from '@server/partners/money.partner';
+
+import {aepsTxn} from './aeps-txn';
+import {
+  needsAgentFingerprint,
+  verifyAgentFingerprint,
+} from './agent-fingerprint';
+import {getAepsBank, listAepsBanks} from './banks';
+
+export const aepsHandlers: Handlers<typeof aepsCalls> = {
+  aepsTxn,
+  verifyAgentFingerprint,
+
+  async getAepsSetup(context) {
+    const banks = await listAepsBanks(context);
+    const steps = await requirePartner(
+      context.partners.banking,
+    ).getRequiredSteps(context.caller.id);
+    return {
+      banks,
+      steps,
+      needs_agent_fingerprint: await needsAgentFingerprint(context, steps),
+    };
+  },
+
+  async sendAepsOtp(context, input) {
+    const aeps = requirePartner(context.partners.banking?.aeps);
+    const bank = await getAepsBank(context, input.bank_id);
+    const {otpReference} = await runLookup('aeps.sendCustomerOtp', () =>
+      aeps.sendCustomerOtp({
+        agent: toPartnerAgent(context.caller),
+        aadhaar: input.aadhaar,
+        bankId: bank.id,
+        amountPaise: input.amount_paise,
+        customerMobile: input.customer_mobile ?? null,
+        location: input.location,
+      }),
+    );
+    return {otp_reference: otpReference};
+  },
+};

@@ -1,0 +1,79 @@
+import {
+  type checkoutCalls,
+  getTransactionId,
+  isOpenStatus,
+  SERVICES,
+  WALLET_EFFECT,
+} from '@contract';
+import type {CallContext, Handlers} from '@server/access/handlers';
+import {Refusal} from '@server/core/refusal';
+import {transactionsCollection} from '@server/db/collections';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {requeryTransaction} from '@server/money/requery';
+import {getWalletPath, readWallet, updateWallet} from '@server/money/wallet';
+import {findMoneyPartner} from '@server/partners/partners';
+
+const MAX_CANCELLED_REF_COUNT = 50;
+
+function getOwnTransactionRef(
+  {db, caller}: CallContext,
+  transactionId: string,
+) {
+  if (!transactionId.startsWith(getTransactionId(caller.id, '')))
+    throw new Refusal('not_found');
+  return transactionsCollection(db).doc(transactionId);
+}
+
+export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
+  async getCapabilities({partners, caller}) {
+    return {
+      services: SERVICES.filter(service => findMoneyPartner(partners, service)),
+      steps: (await partners.banking?.getRequiredSteps(caller.id)) ?? null,
+    };
+  },
+
+  resolveReference(context, {client_ref}) {
+    const {db, caller} = context;
+    const ref = transactionsCollection(db).doc(
+      getTransactionId(caller.id, client_ref),
+    );
+    return commitAtomically(context, async commit => {
+      // The wallet is read first: every reserve writes it, so its precondition
+      // fails if the transaction is created after the read below.
+      await commit.preload(getWalletPath(db, caller.id));
+      const transaction = await commit.get(ref);
+      if (transaction) {
+        commit.update(ref, {
+          needs_follow_up: WALLET_EFFECT[transaction.service] !== 'none',
+        });
+        return {transaction: await commit.getExisting(ref)};
+      }
+      const wallet = await readWallet(commit, caller.id);
+      const cancelledRefs = [
+        ...new Set([...wallet.cancelled_refs, client_ref]),
+      ];
+      updateWallet(commit, wallet, {
+        cancelled_refs: cancelledRefs.slice(-MAX_CANCELLED_REF_COUNT),
+      });
+      return {transaction: null};
+    });
+  },
+
+  async checkTransaction(context, {transaction_id}) {
+    const transaction = (
+      await getOwnTransactionRef(context, transaction_id).get()
+    ).data();
+    if (!transaction) throw new Refusal('not_found');
+    if (!isOpenStatus(transaction.status)) return {transaction};
+    return {transaction: await requeryTransaction(context, transaction)};
+  },
+
+  async acknowledgeTransaction(context, {transaction_id, status}) {
+    const ref = getOwnTransactionRef(context, transaction_id);
+    await commitAtomically(context, async commit => {
+      const transaction = await commit.getExisting(ref);
+      if (transaction.status === status)
+        commit.update(ref, {needs_follow_up: false});
+    });
+  },
+};

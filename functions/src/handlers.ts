@@ -1,0 +1,47 @@
+import type {CALLS} from '@contract';
+
+import type {Handlers} from './access/handlers';
+import {adminHandlers} from './features/admin';
+import {aepsHandlers} from './features/aeps';
+import {authHandlers} from './features/auth';
+import {billsHandlers} from './features/bills';
+import {booksHandlers} from './features/books';
+import {certificateHandlers} from './features/certificate';
+import {checkoutHandlers} from './features/checkout';
+import {couponsHandlers} from './features/coupons';
+import {deletionHandlers} from './features/deletion';
+import {downlineHandlers} from './features/downline';
+import {microAtmHandlers} from './features/micro-atm';
+import {panHandlers} from './features/pan';
+import {payoutsHandlers} from './features/payouts';
+import {photosHandlers} from './features/photos';
+import {profileHandlers} from './features/profile';
+import {rechargeHandlers} from './features/recharge';
+import {reportsHandlers} from './features/reports';
+import {supportHandlers} from './features/support';
+import {topupsHandlers} from './features/topups';
+import {transferHandlers} from './features/transfer';
+
+/** One handler for each entry of `CALLS`; a missing one fails the type check. */
+export const HANDLERS: Handlers<typeof CALLS> = {
+  ...adminHandlers,
+  ...aepsHandlers,
+  ...authHandlers,
+  ...billsHandlers,
+  ...booksHandlers,
+  ...certificateHandlers,
+  ...checkoutHandlers,
+  ...couponsHandlers,
+  ...deletionHandlers,
+  ...downlineHandlers,
+  ...microAtmHandlers,
+  ...panHandlers,
+  ...payoutsHandlers,
+  ...photosHandlers,
+  ...profileHandlers,
+  ...rechargeHandlers,
+  ...reportsHandlers,
+  ...supportHandlers,
+  ...topupsHandlers,
+  ...transferHandlers,
+};

@@ -1,0 +1,71 @@
+import {
+  type CallDefinition,
+  type CallName,
+  type CallResult,
+  getCallDefinition,
+} from '@contract';
+
+import {authorizeCaller, type CallerClaims} from './access/authorize';
+import {verifyUserPin} from './access/pin';
+import {consumeRateLimit} from './access/rate-limit';
+import type {ServerDependencies} from './core/dependencies';
+import {Refusal} from './core/refusal';
+import {commitAtomically} from './db/commit-atomically';
+import {HANDLERS} from './handlers';
+
+export interface CallRequest {
+  /** `undefined` for a caller who is not signed in. */
+  claims: CallerClaims | undefined;
+  ipAddress: string;
+  data: unknown;
+}
+
+function parseInput(definition: CallDefinition, data: unknown): unknown {
+  const parsed = definition.input.safeParse(data ?? {}, {
+    error: issue => (issue.input === undefined ? 'required' : 'format'),
+  });
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  throw new Refusal('invalid_input', {
+    field: issue?.path.join('.'),
+    code: issue?.message,
+  });
+}
+
+/** Runs one callable: access, input, rate limit and PIN checks, then its handler. */
+export async function invokeCall<Name extends CallName>(
+  dependencies: ServerDependencies,
+  name: Name,
+  {claims, ipAddress, data}: CallRequest,
+): Promise<CallResult<Name>> {
+  const definition = getCallDefinition(name);
+  const {access, hourlyLimit, requiresPin} = definition;
+  const caller =
+    access === 'public'
+      ? undefined
+      : await authorizeCaller(dependencies, claims, access);
+  const input = parseInput(definition, data);
+
+  if (hourlyLimit !== undefined) {
+    const limit = {
+      operation: name,
+      subject: caller?.id ?? ipAddress,
+      hourlyLimit,
+    };
+    await commitAtomically(dependencies, commit =>
+      consumeRateLimit(commit, dependencies.secrets, limit),
+    );
+  }
+  if (requiresPin) {
+    if (!caller) throw new Refusal('unauthenticated');
+    await verifyUserPin(dependencies, caller, (input as {pin: string}).pin);
+  }
+
+  // TypeScript cannot correlate `name` with its handler's parameter types.
+  const handler = HANDLERS[name] as (
+    context: unknown,
+    input: unknown,
+  ) => Promise<unknown>;
+  const result = await handler({...dependencies, ipAddress, caller}, input);
+  return (result ?? null) as CallResult<Name>;
+}

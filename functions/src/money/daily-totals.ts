@@ -1,0 +1,58 @@
+import {FieldValue} from 'firebase-admin/firestore';
+
+import {
+  getDailyTotalsId,
+  getDisplayStatus,
+  istDay,
+  type Totals,
+  type Transaction,
+} from '@contract';
+import type {Commit} from '@server/db/commit';
+import {dailyTotalsCollection} from '@server/db/money.collections';
+
+/** What `transaction` contributes to the totals of its current status. */
+export function getTransactionTotals(transaction: Transaction): Totals {
+  return {
+    count: 1,
+    amount_paise: transaction.amount_paise,
+    charge_paise: transaction.charge_paise,
+    commission_paise:
+      transaction.status === 'success' ? transaction.commission_paise : 0,
+  };
+}
+
+function buildIncrements(
+  transaction: Transaction,
+  operation: 'add' | 'subtract',
+) {
+  const fields = Object.entries(getTransactionTotals(transaction)).map(
+    ([field, value]) => [
+      field,
+      // `0 - value` avoids -0, which Firestore would store as a double.
+      FieldValue.increment(operation === 'add' ? value : 0 - value),
+    ],
+  );
+  return {[getDisplayStatus(transaction.status)]: Object.fromEntries(fields)};
+}
+
+/** Moves a transaction between the status totals of its day. `previous` is `null` for a new one. */
+export function updateDailyTotals(
+  commit: Commit,
+  previous: Transaction | null,
+  next: Transaction,
+): void {
+  const day = istDay(next.created_at);
+  commit.merge(
+    dailyTotalsCollection(commit.db).doc(getDailyTotalsId(next.user_id, day)),
+    {
+      user_id: next.user_id,
+      day,
+      services: {
+        [next.service]: {
+          ...(previous && buildIncrements(previous, 'subtract')),
+          ...buildIncrements(next, 'add'),
+        },
+      },
+    },
+  );
+}

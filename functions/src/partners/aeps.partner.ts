@@ -1,0 +1,52 @@
+import type {
+  AepsBank,
+  AepsService,
+  Coordinates,
+  CustomerAccountData,
+  DeviceDetails,
+} from '@contract';
+
+import type {
+  MoneyPartner,
+  MoneyRequest,
+  PartnerAgent,
+  PartnerOutcome,
+} from './money.partner';
+
+/** Adapters must not store or log `aadhaar` or `pidXml`. */
+export interface FingerprintProof {
+  aadhaar: string;
+  /** The scanner's `PidData`, unchanged. */
+  pidXml: string;
+  location: Coordinates;
+  device: DeviceDetails | null;
+  ipAddress: string;
+}
+
+export interface AepsRequest extends MoneyRequest, FingerprintProof {
+  service: AepsService;
+  bankId: string;
+  customerMobile: string | null;
+  /** From `sendCustomerOtp`. The OTP itself is inside `pidXml`. */
+  otpReference: string | null;
+}
+
+export interface AepsPartner extends MoneyPartner {
+  listBanks(): Promise<AepsBank[]>;
+  submit(
+    request: AepsRequest,
+  ): Promise<PartnerOutcome & {account?: CustomerAccountData}>;
+  /** Called only if `agent_daily_fingerprint` is declared. */
+  verifyAgent(
+    request: FingerprintProof & {agent: PartnerAgent; bankId: string},
+  ): Promise<{isVerified: boolean}>;
+  /** Called only if `aeps_otp_above_paise` is declared. The customer's bank sends the SMS. */
+  sendCustomerOtp(request: {
+    agent: PartnerAgent;
+    aadhaar: string;
+    bankId: string;
+    amountPaise: number;
+    customerMobile: string | null;
+    location: Coordinates;
+  }): Promise<{otpReference: string}>;
+}

@@ -1,0 +1,14 @@
+import type {PartnerSteps} from '@contract';
+
+import type {AepsPartner} from './aeps.partner';
+import type {CardPartner} from './card.partner';
+import type {TransferPartner} from './transfer.partner';
+
+/** The bank or aggregator. A service that it leaves out is unavailable. */
+export interface BankingPartner {
+  /** Called for each AEPS transaction and transfer, so it should not use the network. */
+  getRequiredSteps(agentId: string): Promise<PartnerSteps>;
+  aeps?: AepsPartner;
+  transfers?: TransferPartner;
+  cards?: CardPartner;
+}

@@ -1,0 +1,57 @@
+import type {FailureReason, Service, TransactionPayload, User} from '@contract';
+
+/** The agent on whose behalf a partner is called. */
+export type PartnerAgent = Pick<
+  User,
+  'id' | 'name' | 'shop_name' | 'mobile' | 'pan' | 'state'
+>;
+
+export function toPartnerAgent({
+  id,
+  name,
+  shop_name,
+  mobile,
+  pan,
+  state,
+}: User): PartnerAgent {
+  return {id, name, shop_name, mobile, pan, state};
+}
+
+/** The part of a money request that the engine supplies. */
+export interface MoneyRequest {
+  /** At most 20 letters and digits. The engine submits each reference once. */
+  reference: string;
+  agent: PartnerAgent;
+  amountPaise: number;
+}
+
+/**
+ * A partner's answer. Return `failed` only when the partner states that no money
+ * moved. A timeout, a "duplicate reference" or an unmapped status is `pending`,
+ * and so is a thrown error.
+ */
+export type PartnerOutcome =
+  | {status: 'success'; providerRef: string; payload?: TransactionPayload}
+  | {status: 'pending'; providerRef?: string; payload?: TransactionPayload}
+  | {
+      status: 'failed' | 'reversed';
+      reason: FailureReason;
+      /** The partner's raw code. */
+      code?: string;
+      providerRef?: string;
+    }
+  | {status: 'unknown_reference'};
+
+export interface StatusQuery {
+  reference: string;
+  providerRef: string | null;
+  service: Service;
+  agentId: string;
+  createdAt: number;
+}
+
+/** What every partner that moves money provides. */
+export interface MoneyPartner {
+  /** The current status of a submitted reference. It must have no side effect. */
+  queryStatus(query: StatusQuery): Promise<PartnerOutcome>;
+}

@@ -1,0 +1,3 @@
+import type {MoneyPartner} from './money.partner';
+
+export type PanPartner = MoneyPartner;

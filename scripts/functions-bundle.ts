@@ -1,0 +1,51 @@
+import {cp, mkdir, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+
+import type {BuildOptions} from 'esbuild';
+
+import manifest from '../package.json';
+
+/** Installed by Cloud Functions at deploy time. Everything else is bundled. */
+const RUNTIME_PACKAGES = [
+  'firebase-admin',
+  'firebase-functions',
+  'pdfkit',
+] as const;
+
+/**
+ * Writes the manifest and fonts of a self-contained functions package to
+ * `outputDirectory`, and returns the esbuild options that add its code.
+ */
+export async function prepareFunctionsBundle(
+  entryPath: string,
+  outputDirectory: string,
+) {
+  await mkdir(outputDirectory, {recursive: true});
+  await cp('assets/fonts', path.join(outputDirectory, 'fonts'), {
+    recursive: true,
+  });
+  const functionsManifest = {
+    name: 'khidki-functions',
+    private: true,
+    main: 'index.js',
+    engines: {node: '22'},
+    dependencies: Object.fromEntries(
+      RUNTIME_PACKAGES.map(name => [name, manifest.devDependencies[name]]),
+    ),
+  };
+  await writeFile(
+    path.join(outputDirectory, 'package.json'),
+    JSON.stringify(functionsManifest, null, 2),
+  );
+  return {
+    entryPoints: [entryPath],
+    outfile: path.join(outputDirectory, 'index.js'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: [...RUNTIME_PACKAGES],
+    metafile: true,
+    // The entry files assign `module.exports`, because function names are computed.
+    logOverride: {'commonjs-variable-in-esm': 'silent'},
+  } satisfies BuildOptions;
+}
