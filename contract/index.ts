@@ -23,6 +23,7 @@ export * from './features/transfer';
 export * from './fingerprint/capture';
 export * from './format';
 export * from './input/identifiers';
+export * from './input/photo';
 export * from './input/rupees';
 export * from './input/states';
 export * from './input/text';

@@ -3,7 +3,6 @@ import {z} from 'zod';
 import {type CallTable, declareResult} from '../call-definition';
 import {clientRefSchema, documentIdSchema} from '../input/identifiers';
 import type {Service} from '../money/services';
-import type {PartnerSteps} from '../records/settings';
 import type {Transaction, TransactionResult} from '../records/transaction';
 
 export const CHECKOUT_REFUSALS = [
@@ -20,11 +19,11 @@ const transactionIdInput = z.object({transaction_id: documentIdSchema});
 
 /** The calls that every service shares. */
 export const checkoutCalls = {
-  /** The services whose partner is connected, and the banking partner's steps. */
+  /** The services whose partner is connected. */
   getCapabilities: {
     access: 'user',
     input: z.object({}),
-    result: declareResult<{services: Service[]; steps: PartnerSteps | null}>(),
+    result: declareResult<{services: Service[]}>(),
   },
   /**
    * Resolves a lost reply. Returns the transaction, or cancels `client_ref` and

@@ -25,10 +25,9 @@ function getOwnTransactionRef(
 }
 
 export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
-  async getCapabilities({partners, caller}) {
+  async getCapabilities({partners}) {
     return {
       services: SERVICES.filter(service => findMoneyPartner(partners, service)),
-      steps: (await partners.banking?.getRequiredSteps(caller.id)) ?? null,
     };
   },
 

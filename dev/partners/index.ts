@@ -1,0 +1,25 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
+import type {Clock} from '@server/core/dependencies';
+import type {Partners} from '@server/partners/partners';
+
+import {createStandInAeps} from './aeps';
+import {createStandInNetwork} from './network';
+import {createStandInSms} from './sms';
+import {readStandInSteps} from './steps';
+
+/** Every stand-in partner. They succeed unless a switch says otherwise. */
+export function createStandInPartners(
+  db: Firestore,
+  clock: Clock,
+  network = createStandInNetwork(db, clock),
+): Partners {
+  const context = {db, clock, network};
+  return {
+    banking: {
+      getRequiredSteps: agentId => readStandInSteps(db, agentId),
+      aeps: createStandInAeps(context),
+    },
+    sms: createStandInSms(context),
+  };
+}

@@ -1,0 +1,33 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
+import {defineCollection} from '@server/db/collection';
+import type {OtpPurpose, SmsPartner} from '@server/partners/sms.partner';
+
+import type {StandInContext} from './network';
+
+export interface SmsMessage {
+  mobile: string;
+  purpose: OtpPurpose;
+  code: string;
+  sent_at: number;
+}
+
+/** `devSms/{mobile}`: the latest message on each stand-in phone. */
+export const smsCollection = defineCollection<SmsMessage>('devSms');
+
+export async function readLatestOtp(
+  db: Firestore,
+  mobile: string,
+): Promise<string | undefined> {
+  return (await smsCollection(db).doc(mobile).get()).data()?.code;
+}
+
+export function createStandInSms({db, clock}: StandInContext): SmsPartner {
+  return {
+    async sendOtp(message) {
+      await smsCollection(db)
+        .doc(message.mobile)
+        .set({...message, sent_at: clock.now()});
+    },
+  };
+}

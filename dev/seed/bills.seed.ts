@@ -1,0 +1,3 @@
+import type {FeatureSeed} from './seed.types';
+
+export const billsSeed: FeatureSeed = {};

@@ -1,0 +1,63 @@
+import type {ServerDependencies} from '@server/core/dependencies';
+import {fetchAll} from '@server/db/collection';
+import {SCHEDULED_JOBS} from '@server/jobs';
+
+import {
+  type PartnerRecord,
+  partnerRecordsCollection,
+  setPartnerStatus,
+} from '../partners/network';
+import {type SmsMessage, smsCollection} from '../partners/sms';
+import {
+  listPartnerSwitches,
+  type PartnerSwitchState,
+  setPartnerSwitch,
+} from '../partners/switches';
+
+const EVERY_MINUTE = '* * * * *';
+const LIST_LENGTH = 6;
+
+export type DevCommand =
+  | {action: 'getState'}
+  | {action: 'runJobs'; scope: 'every_minute' | 'all'}
+  | {action: 'setSwitch'; name: string; value: string}
+  | {
+      action: 'setPartnerStatus';
+      reference: string;
+      status: PartnerRecord['status'];
+    };
+
+export interface DevState {
+  switches: PartnerSwitchState[];
+  messages: SmsMessage[];
+  records: PartnerRecord[];
+}
+
+/** Runs a dev panel command and returns what the panel shows. The emulator never fires schedules. */
+export async function runDevCommand(
+  dependencies: ServerDependencies,
+  command: DevCommand,
+): Promise<DevState> {
+  const {db} = dependencies;
+  if (command.action === 'runJobs') {
+    for (const job of Object.values(SCHEDULED_JOBS)) {
+      if (command.scope === 'all' || job.schedule === EVERY_MINUTE)
+        await job.run(dependencies);
+    }
+  } else if (command.action === 'setSwitch') {
+    await setPartnerSwitch(db, command.name, command.value);
+  } else if (command.action === 'setPartnerStatus') {
+    await setPartnerStatus(db, command.reference, command.status);
+  }
+
+  const [switches, messages, records] = await Promise.all([
+    listPartnerSwitches(db),
+    fetchAll(smsCollection(db).orderBy('sent_at', 'desc').limit(LIST_LENGTH)),
+    fetchAll(
+      partnerRecordsCollection(db)
+        .orderBy('received_at', 'desc')
+        .limit(LIST_LENGTH),
+    ),
+  ]);
+  return {switches, messages, records};
+}

@@ -1,0 +1,66 @@
+import {DEV_HOST} from '@dev/environment';
+import {
+  partnerRecordsCollection,
+  setPartnerStatus,
+} from '@dev/partners/network';
+import {readLatestOtp} from '@dev/partners/sms';
+import {setPartnerSwitch} from '@dev/partners/switches';
+import {createSampleUser} from '@dev/seed/sample-user';
+import {seedSlabs} from '@dev/seed/slabs';
+import {fetchAll} from '@server/db/collection';
+import {invokeCall} from '@server/invoke-call';
+import {SCHEDULED_JOBS} from '@server/jobs';
+
+/** Every path and value that Khidki stores, as text. Stand-ins' `dev…` collections are excluded. */
+async function dumpFirestore(db) {
+  const collections = (await db.listCollections()).filter(
+    ({id}) => !id.startsWith('dev'),
+  );
+  const results = await Promise.all(
+    [...collections, db.collectionGroup('messages')].map(query => query.get()),
+  );
+  return results
+    .flatMap(({docs}) => docs)
+    .map(snapshot => `${snapshot.ref.path} ${JSON.stringify(snapshot.data())}`)
+    .sort()
+    .join('\n');
+}
+
+/** Direct access to the server under test, for both server and browser tests. */
+export function createServerHelpers(dependencies) {
+  const {db} = dependencies;
+  const readDocument = async path => (await db.doc(path).get()).data();
+  return {
+    ...dependencies,
+    dependencies,
+    createUser: (options = {}) => createSampleUser(dependencies, options),
+    seedSlabs: () => seedSlabs(db),
+    /** Calls with explicit token claims; `undefined` claims call anonymously. */
+    callAs: (claims, name, data = {}) =>
+      invokeCall(dependencies, name, {claims, ipAddress: DEV_HOST, data}),
+    runJob: name => SCHEDULED_JOBS[name].run(dependencies),
+    setPartnerSwitch: (user, name, value) =>
+      setPartnerSwitch(db, name, value, user.id),
+    setPartnerStatus: (transaction, status) =>
+      setPartnerStatus(db, transaction.reference, status),
+    listPartnerRecords: user =>
+      fetchAll(partnerRecordsCollection(db).where('agent_id', '==', user.id)),
+    readOtp: mobile => readLatestOtp(db, mobile),
+    readDocument,
+    readBalance: async user =>
+      (await readDocument(`wallets/${user.id}`)).balance_paise,
+    listLedger: user =>
+      fetchAll(
+        db.collection('ledger').where('user_id', '==', user.id).orderBy('seq'),
+      ),
+    /** Newest first. */
+    listTransactions: user =>
+      fetchAll(
+        db
+          .collection('transactions')
+          .where('user_id', '==', user.id)
+          .orderBy('created_at', 'desc'),
+      ),
+    dumpFirestore: () => dumpFirestore(db),
+  };
+}

@@ -1,0 +1,65 @@
+import {randomUUID} from 'node:crypto';
+
+import {createDevDependencies} from '@dev/server/dependencies';
+import {Refusal} from '@server/core/refusal';
+import {checkAllBooks} from '@server/money/books-check';
+
+import {createServerHelpers} from './server-helpers';
+
+/** A clock that moves only when a test moves it. */
+export function createManualClock(startTime = '2027-03-10T10:00:00+05:30') {
+  let now = Date.parse(startTime);
+  return {
+    now: () => now,
+    advance: durationMs => (now += durationMs),
+    set: time => (now = Date.parse(time)),
+  };
+}
+
+/** Gives each test of a file an empty project and a manual clock, and checks the books after it. */
+export function setUpTestServer() {
+  const server = {} as ReturnType<typeof createServerHelpers>;
+  beforeEach(() => {
+    const projectId = `demo-${randomUUID().slice(0, 13)}`;
+    Object.assign(
+      server,
+      createServerHelpers(
+        createDevDependencies({projectId, clock: createManualClock()}),
+      ),
+      {projectId},
+    );
+  });
+  afterEach(async () => {
+    const violations = await checkAllBooks(server.db);
+    await server.db.terminate();
+    expect(violations).toEqual([]);
+  });
+  return server;
+}
+
+/** The `details` of the refusal with which `call` rejects. Any other result fails the test. */
+export async function getRefusal(call) {
+  const result = await call.catch(error => error);
+  if (result instanceof Refusal) return result.details;
+  throw result instanceof Error
+    ? result
+    : new Error(`Expected a refusal, got ${JSON.stringify(result)}`);
+}
+
+/** Starts `callCount` calls at once. Returns the results and the refusals' details; other errors are thrown. */
+export async function callSimultaneously(callCount, startCall) {
+  const outcomes = await Promise.allSettled(
+    Array.from({length: callCount}, (_, index) => startCall(index)),
+  );
+  const errors = outcomes
+    .filter(({status}) => status === 'rejected')
+    .map(({reason}) => reason);
+  const unexpectedError = errors.find(error => !(error instanceof Refusal));
+  if (unexpectedError) throw unexpectedError;
+  return {
+    results: outcomes
+      .filter(({status}) => status === 'fulfilled')
+      .map(({value}) => value),
+    refusals: errors.map(({details}) => details),
+  };
+}
