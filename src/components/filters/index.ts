@@ -1,0 +1,2 @@
+export * from './ChipGroup';
+export * from './Tabs';

@@ -1,0 +1,90 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Search from 'lucide-react-native/icons/search';
+import {type Ref, useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, type TextInputProps, View} from 'react-native';
+
+import {DisabledContext, IconButton, Text} from '@components/ui';
+import {colors, fontFamilies} from '@theme/tokens';
+import {joinClasses} from '@utils/joinClasses';
+
+import {INPUT_KINDS, type InputKind} from './input-kinds';
+
+const TEXT_STYLE = {
+  color: colors.ink,
+  fontFamily: fontFamilies.latin.regular,
+  fontSize: 16,
+};
+const AMOUNT_STYLE = {
+  color: colors.ink,
+  fontFamily: fontFamilies.latin.bold,
+  fontSize: 30,
+};
+
+export interface InputProps extends TextInputProps {
+  /** The name that screen readers announce. */
+  label: string;
+  kind?: InputKind;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A bordered text box with the keyboard for its `kind`. */
+export function Input({
+  label,
+  kind = 'text',
+  isInvalid = false,
+  onBlur,
+  ...props
+}: InputProps) {
+  const {t} = useTranslation();
+  const isDisabled = useContext(DisabledContext);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const validBorder = isFocused ? 'border-primary' : 'border-faint';
+
+  return (
+    <View
+      className={joinClasses(
+        'flex-row items-center gap-2 rounded-xl border bg-surface pl-4 pr-1',
+        kind === 'amount' ? 'min-h-16' : 'min-h-14',
+        isInvalid ? 'border-danger' : validBorder,
+        isDisabled && 'opacity-50',
+      )}>
+      {kind === 'amount' && (
+        <Text aria-hidden variant="title" tone="muted">
+          ₹
+        </Text>
+      )}
+      {kind === 'search' && <Search size={20} color={colors.muted} />}
+      <TextInput
+        aria-label={label}
+        aria-disabled={isDisabled}
+        readOnly={isDisabled}
+        placeholderTextColor={colors.muted}
+        className={joinClasses(
+          'min-w-0 flex-1 self-stretch pl-0 pr-3',
+          kind === 'multiline' && 'min-h-28 py-3',
+        )}
+        style={kind === 'amount' ? AMOUNT_STYLE : TEXT_STYLE}
+        onFocus={() => setIsFocused(true)}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...INPUT_KINDS[kind]}
+        {...(isRevealed && {secureTextEntry: false})}
+        {...props}
+      />
+      {kind === 'password' && (
+        <IconButton
+          variant="plain"
+          icon={isRevealed ? EyeOff : Eye}
+          label={t(isRevealed ? 'common.hideText' : 'common.showText')}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {type ReactNode, useCallback, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {GUTTER} from '@theme/tokens';
+import {useBackButton} from '@utils/useBackButton';
+
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+const FULL_SNAP_POINTS = ['96%'];
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** `full` keeps text fields at the top of the screen, clear of the keyboard. */
+  size?: 'content' | 'full';
+  /** While false, the backdrop, the drag and the back button do not close it. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+function SheetBackground({style}: BottomSheetBackgroundProps) {
+  return <View style={style} className="rounded-t-3xl bg-surface" />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center pt-2">
+      <View className="h-1 w-10 rounded-full bg-faint" />
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. Children are 12 points apart. */
+export function Sheet({
+  title,
+  onClose,
+  size = 'content',
+  isDismissible = true,
+  children,
+}: SheetProps) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useBackButton(() => isDismissible && onClose());
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessibilityLabel={t('common.dismiss')}
+        accessibilityHint=""
+        opacity={0.4}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isDismissible ? 'close' : 'none'}
+      />
+    ),
+    [isDismissible, t],
+  );
+
+  // The library also reports the dismissal that follows an unmount, when the ref is null.
+  const handleDismiss = () => modalRef.current && onClose();
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top}
+      enableDynamicSizing={size === 'content'}
+      snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
+      enablePanDownToClose={isDismissible}
+      enableContentPanningGesture={false}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3"
+          style={{
+            paddingHorizontal: GUTTER,
+            paddingBottom: insets.bottom + 16,
+          }}>
+          <View className="-mb-2 -mr-3 min-h-12 flex-row items-center">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            {isDismissible && (
+              <IconButton
+                variant="plain"
+                icon={X}
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            )}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

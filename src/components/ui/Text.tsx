@@ -1,0 +1,82 @@
+import {Children, type ReactNode} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import {colors, fontFamilies, type FontWeight} from '@theme/tokens';
+
+const TEXT_COLORS = {
+  ink: colors.ink,
+  neutral: colors.label,
+  muted: colors.muted,
+  white: colors.surface,
+  faint: colors.faint,
+  primary: colors.primary.DEFAULT,
+  success: colors.success.DEFAULT,
+  danger: colors.danger.DEFAULT,
+  pending: colors.pending.DEFAULT,
+};
+export type TextTone = keyof typeof TEXT_COLORS;
+
+const VARIANTS = {
+  hero: {fontSize: 36, weight: 'bold', tone: 'ink'},
+  title: {fontSize: 24, weight: 'bold', tone: 'ink'},
+  figure: {fontSize: 20, weight: 'bold', tone: 'ink'},
+  heading: {fontSize: 18, weight: 'semibold', tone: 'ink'},
+  strong: {fontSize: 16, weight: 'semibold', tone: 'ink'},
+  body: {fontSize: 16, weight: 'regular', tone: 'ink'},
+  label: {fontSize: 14, weight: 'semibold', tone: 'neutral'},
+  small: {fontSize: 14, weight: 'regular', tone: 'muted'},
+  caption: {fontSize: 12, weight: 'regular', tone: 'muted'},
+} satisfies Record<
+  string,
+  {fontSize: number; weight: FontWeight; tone: TextTone}
+>;
+
+/** Devanagari has marks above and below the line, so it needs more height. */
+const LINE_HEIGHT_RATIOS = {latin: 1.35, devanagari: 1.55};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: TextTone;
+  weight?: FontWeight;
+  /** For layout only; size, weight and colour come from the other props. */
+  className?: string;
+}
+
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter(child => typeof child !== 'object')
+    .join('');
+}
+
+/** All text in the app. The font follows the script of the content, and figures are tabular. */
+export function Text({
+  variant = 'body',
+  tone,
+  weight,
+  style,
+  ...props
+}: TextProps) {
+  const preset = VARIANTS[variant];
+  const plainText = getPlainText(props.children);
+  const script = /[\u0900-\u097f]/.test(plainText) ? 'devanagari' : 'latin';
+  const isFigure = !/[a-z]/i.test(plainText);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      style={[
+        {
+          color: TEXT_COLORS[tone ?? preset.tone],
+          fontFamily: fontFamilies[script][weight ?? preset.weight],
+          fontSize: preset.fontSize,
+          lineHeight: Math.round(preset.fontSize * LINE_HEIGHT_RATIOS[script]),
+        },
+        isFigure && {fontVariant: ['tabular-nums']},
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+export const aeps = {
+  title: 'Aadhaar banking',
+  type: 'Type',
+  types: {
+    aeps_cw: 'Withdraw',
+    aeps_be: 'Balance',
+    aeps_ms: 'Statement',
+  },
+  aadhaar: 'Aadhaar number',
+  bank: 'Bank',
+  frequentBanks: 'Most used banks',
+  customerMobile: "Customer's mobile",
+  consent:
+    'The customer agrees to use their Aadhaar and fingerprint for this transaction.',
+  scan: 'Scan finger',
+  scanForAmount: 'Scan finger for {{amount}}',
+  weakTitle: 'The print is faint',
+  weakMessage: 'It may not match. Wipe the finger and press it flat.',
+  useWeak: 'Use it anyway',
+  otpTitle: "Customer's OTP",
+  otpHint:
+    "For this amount, the bank sends an OTP to the customer's Aadhaar-linked mobile.",
+  agentTitle: 'Verify yourself first',
+  agentMessage:
+    "The bank needs your own fingerprint once a day. Enter your Aadhaar, not the customer's.",
+  agentScan: 'Scan my finger',
+  locationTitle: 'Location is needed',
+  location: {
+    denied:
+      'The bank requires it for Aadhaar banking. In settings, open Permissions and allow Location.',
+    unavailable: "Turn on Location in your phone's quick settings.",
+    timeout: 'Your position was not found. Move near a door or window.',
+  },
+  refusals: {
+    agent_fingerprint_required: 'Verify your own fingerprint for today first.',
+    agent_fingerprint_rejected:
+      'The bank could not verify you. Check your Aadhaar and bank, or try another finger.',
+  },
+  invalid: {
+    aeps_amount_range: 'Enter ₹100 to ₹10,000.',
+    aeps_amount_multiple: 'The amount must be a multiple of ₹50.',
+    consent_required: "The customer's consent is needed.",
+    capture_invalid: 'The scan was incomplete. Scan again.',
+    customer_otp_required: "This amount needs the customer's OTP. Scan again.",
+  },
+};

@@ -1,0 +1,36 @@
+export const checkout = {
+  charge: 'Charge',
+  cashToCollect: 'Cash to collect',
+  pay: 'Pay {{amount}}',
+  duplicateTitle: 'Same as a moment ago',
+  duplicateMessage:
+    'You made a {{amount}} transaction for this customer in the last two minutes. Make another one?',
+  duplicateConfirm: 'Yes, make another',
+  lowBalanceTitle: 'Low balance',
+  addMoney: 'Add money',
+  refusedTitle: 'Not sent',
+  sendingTitle: 'Sending…',
+  sendingMessage: 'Keep the app open.',
+  slowTitle: 'Pending',
+  slowMessage:
+    'This is taking longer than usual. Do not repeat it, and do not hand over cash yet.',
+  unknownTitle: 'Checking what happened',
+  unknownMessage:
+    'The reply was lost. Do not repeat it, and do not hand over cash yet. The result appears when the signal returns.',
+  checkLater: 'Tell me on the home screen',
+  notReceivedTitle: 'It has not reached us',
+  notReceivedMessage:
+    'Sending it again is safe: it can never go through twice.',
+  sendAgain: 'Send again',
+  cancelIt: 'Cancel this transaction',
+  refusals: {
+    low_balance: 'Your wallet is {{shortfall_paise}} short.',
+    service_unavailable: 'This service is not available.',
+    service_paused: 'This service is paused for now. Try again later.',
+    reference_reused:
+      'This request was already used with other details. Start again.',
+    reference_cancelled: 'This transaction was cancelled. Start again.',
+    monthly_limit: 'This sender has only {{remaining_paise}} left this month.',
+    account_closing: 'This account is being closed.',
+  },
+};

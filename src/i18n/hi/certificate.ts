@@ -1,0 +1,3 @@
+import type {certificate as english} from '../en/certificate';
+
+export const certificate: typeof english = {};

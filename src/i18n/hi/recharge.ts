@@ -1,0 +1,3 @@
+import type {recharge as english} from '../en/recharge';
+
+export const recharge: typeof english = {};

@@ -1,0 +1,3 @@
+import type {transactions as english} from '../en/transactions';
+
+export const transactions: typeof english = {};
