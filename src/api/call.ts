@@ -1,0 +1,62 @@
+import {httpsCallable} from 'firebase/functions';
+
+import {
+  type CallInput,
+  type CallName,
+  type CallResult,
+  DEFAULT_CALL_TIMEOUT_SECONDS,
+  getCallDefinition,
+  type RefusalDetails,
+  SECOND_MS,
+} from '@contract';
+import {useSessionStore} from '@store/session.store';
+
+import {RequestError} from './errors';
+import {getRegionalFunctions} from './firebase';
+import {assertOnline} from './online';
+import {endSession} from './sign-out';
+
+/** The app waits this much longer than the function may run. */
+const TIMEOUT_MARGIN_SECONDS = 10;
+
+async function applyRefusalToSession({
+  reason,
+  locked_until,
+}: RefusalDetails): Promise<void> {
+  const {userId, isRenewing} = useSessionStore.getState();
+  if (!userId) return;
+  if (reason === 'locked')
+    useSessionStore.setState({
+      isLocked: true,
+      lockedUntil: Number(locked_until),
+    });
+  if (reason === 'pin_required')
+    useSessionStore.setState({isPinVerified: false});
+  if (reason === 'account_disabled') await endSession(reason);
+  if (reason === 'session_ended' && !isRenewing) await endSession(reason);
+}
+
+/** Calls a Cloud Function once. Rejects with a `RequestError`. */
+export async function callFunction<Name extends CallName>(
+  name: Name,
+  input: CallInput<Name>,
+): Promise<CallResult<Name>> {
+  assertOnline();
+  const {timeoutSeconds = DEFAULT_CALL_TIMEOUT_SECONDS} =
+    getCallDefinition(name);
+  const callable = httpsCallable<CallInput<Name>, CallResult<Name>>(
+    getRegionalFunctions(),
+    name,
+    {
+      timeout: (timeoutSeconds + TIMEOUT_MARGIN_SECONDS) * SECOND_MS,
+    },
+  );
+  try {
+    return (await callable(input)).data;
+  } catch (error) {
+    const {details} = error as {details?: RefusalDetails};
+    if (!details?.reason) throw new RequestError('unreachable');
+    await applyRefusalToSession(details);
+    throw new RequestError('refused', details);
+  }
+}

@@ -1,0 +1,30 @@
+import {QueryClient} from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // In the default mode, an offline mutation is held and sent on reconnect.
+    mutations: {networkMode: 'always', gcTime: 0},
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      refetchOnReconnect: true,
+      refetchOnWindowFocus: false,
+    },
+  },
+});
+
+/** First element of the keys of queries that are saved on the phone. */
+export const SAVED_SCOPE = 'saved';
+
+queryClient.setQueryDefaults([SAVED_SCOPE], {gcTime: Infinity});
+
+export function getQueryScope(isSaved: boolean | undefined): string {
+  return isSaved ? SAVED_SCOPE : 'memory';
+}
+
+/** What `QueryView` needs. React Query's results and the live hooks both provide it. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): unknown;
+}

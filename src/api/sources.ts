@@ -1,0 +1,66 @@
+import {
+  collection,
+  documentId,
+  type DocumentSnapshot,
+  type FirestoreError,
+  getFirestore,
+  limit,
+  orderBy,
+  type OrderByDirection,
+  query,
+  type Query,
+  where,
+  type WhereFilterOp,
+} from 'firebase/firestore';
+
+import {RequestError} from './errors';
+
+interface Source<Data> {
+  /** The path of a document or of a collection. */
+  path: string;
+  /** Saves the result on the phone for offline use. Only for the user's own data. */
+  isSaved?: boolean;
+  /** Carries `Data`; it has no runtime content. */
+  readonly type?: Data;
+}
+
+/** Describes one Firestore document. It is plain data, so it is also its cache key. */
+export type DocumentSource<Data> = Source<Data>;
+
+/** Describes a Firestore query. It is plain data, so it is also its cache key. */
+export interface ListSource<Data> extends Source<Data> {
+  where?: [
+    field: keyof Data & string,
+    operator: WhereFilterOp,
+    value: unknown,
+  ][];
+  orderBy?: [field: keyof Data & string, direction: OrderByDirection];
+  limit?: number;
+}
+
+export function buildQuery<Data>(source: ListSource<Data>): Query {
+  return query(
+    collection(getFirestore(), source.path),
+    ...(source.where ?? []).map(condition => where(...condition)),
+    ...(source.orderBy
+      ? [orderBy(...source.orderBy), orderBy(documentId(), source.orderBy[1])]
+      : []),
+    ...(source.limit ? [limit(source.limit)] : []),
+  );
+}
+
+/** Rules cannot hide a field, so `pin_hash` is dropped here, before any cache sees it. */
+export function readSnapshot<Data>(snapshot: DocumentSnapshot): Data {
+  const {pin_hash, commit_id, ...data} = snapshot.data() ?? {};
+  return data as Data;
+}
+
+export function toReadError(error: FirestoreError): RequestError {
+  return error.code === 'permission-denied'
+    ? new RequestError('refused', {reason: 'forbidden'})
+    : new RequestError('unreachable');
+}
+
+export function rethrowReadError(error: FirestoreError): never {
+  throw toReadError(error);
+}

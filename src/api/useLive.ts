@@ -1,0 +1,107 @@
+import {hashKey, skipToken, useQuery} from '@tanstack/react-query';
+import {
+  doc,
+  getFirestore,
+  onSnapshot,
+  type Unsubscribe,
+} from 'firebase/firestore';
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import {useSessionStore} from '@store/session.store';
+
+import {RequestError} from './errors';
+import {useIsOnline} from './online';
+import {getQueryScope, type Loadable, queryClient} from './query-client';
+import {
+  buildQuery,
+  type DocumentSource,
+  type ListSource,
+  readSnapshot,
+  toReadError,
+} from './sources';
+
+/** Metadata changes report when a cached snapshot is confirmed by the server. */
+const LISTEN_OPTIONS = {includeMetadataChanges: true};
+
+type Subscribe<Data> = (
+  onData: (data: Data) => void,
+  onError: (error: RequestError) => void,
+) => Unsubscribe;
+
+export interface LiveResult<Data> extends Loadable<Data> {
+  /** When the server last confirmed `data`. */
+  dataUpdatedAt: number;
+}
+
+function useSubscription<Data>(
+  source: {isSaved?: boolean} | null,
+  subscribe: Subscribe<Data> | null,
+): LiveResult<Data> {
+  const queryKey = [getQueryScope(source?.isSaved), 'live', source];
+  const {data, dataUpdatedAt} = useQuery<Data>({queryKey, queryFn: skipToken});
+  const [error, setError] = useState<RequestError | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
+  const isRenewing = useSessionStore(state => state.isRenewing);
+  const isOnline = useIsOnline();
+
+  const startListening = useEffectEvent(() =>
+    subscribe?.(nextData => {
+      setError(null);
+      queryClient.setQueryData(queryKey, nextData);
+    }, setError),
+  );
+  const keyHash = hashKey(queryKey);
+  useEffect(() => {
+    setError(null);
+    return isRenewing ? undefined : startListening();
+  }, [keyHash, retryCount, isRenewing]);
+
+  return {
+    data,
+    dataUpdatedAt,
+    error: isOnline ? error : new RequestError('offline'),
+    refetch: () => setRetryCount(count => count + 1),
+  };
+}
+
+/**
+ * Follows one document; `data` is `null` if it does not exist. Snapshots from
+ * Firestore's memory cache are ignored, so going offline never replaces saved data.
+ */
+export function useLiveDocument<Data>(
+  source: DocumentSource<Data> | null,
+): LiveResult<Data | null> {
+  return useSubscription<Data | null>(
+    source,
+    source &&
+      ((onData, onError) =>
+        onSnapshot(doc(getFirestore(), source.path), LISTEN_OPTIONS, {
+          next(snapshot) {
+            if (!snapshot.metadata.fromCache)
+              onData(snapshot.exists() ? readSnapshot<Data>(snapshot) : null);
+            else if (!snapshot.exists())
+              onError(new RequestError('unreachable'));
+          },
+          error: error => onError(toReadError(error)),
+        })),
+  );
+}
+
+/** Follows a short list, with the same cache rule as `useLiveDocument`. */
+export function useLiveList<Data>(
+  source: ListSource<Data> | null,
+): LiveResult<Data[]> {
+  return useSubscription<Data[]>(
+    source,
+    source &&
+      ((onData, onError) =>
+        onSnapshot(buildQuery(source), LISTEN_OPTIONS, {
+          next(snapshot) {
+            if (!snapshot.metadata.fromCache)
+              onData(snapshot.docs.map(readSnapshot<Data>));
+            else if (snapshot.empty) onError(new RequestError('unreachable'));
+          },
+          error: error => onError(toReadError(error)),
+        })),
+  );
+}

@@ -1,0 +1,91 @@
+import {type Query, useInfiniteQuery} from '@tanstack/react-query';
+import {getDocsFromServer, query, startAfter} from 'firebase/firestore';
+import {useEffect, useMemo} from 'react';
+
+import {PAGE_SIZE} from '@config/app.config';
+
+import {assertOnline} from './online';
+import {getQueryScope, queryClient} from './query-client';
+import {trimPages} from './saved-queries';
+import {
+  buildQuery,
+  type ListSource,
+  readSnapshot,
+  rethrowReadError,
+} from './sources';
+
+export type PagedSource<Data> = ListSource<Data> &
+  Required<Pick<ListSource<Data>, 'orderBy'>>;
+
+type Cursor = [orderValue: unknown, documentId: string] | null;
+
+async function fetchPage<Data>(
+  source: PagedSource<Data>,
+  cursor: Cursor,
+): Promise<{items: Data[]; nextCursor: Cursor}> {
+  assertOnline();
+  const firstPageQuery = buildQuery({...source, limit: PAGE_SIZE});
+  const pageQuery = cursor
+    ? query(firstPageQuery, startAfter(...cursor))
+    : firstPageQuery;
+  const {docs} = await getDocsFromServer(pageQuery).catch(rethrowReadError);
+  const lastOfFullPage = docs[PAGE_SIZE - 1];
+  return {
+    items: docs.map(readSnapshot<Data>),
+    nextCursor: lastOfFullPage
+      ? [lastOfFullPage.get(source.orderBy[0]), lastOfFullPage.id]
+      : null,
+  };
+}
+
+const isPagedQuery = ({queryKey}: Query) => queryKey[1] === 'paged';
+
+/** A refetch reloads every cached page, so lists that are no longer shown keep only their first pages. */
+function trimInactiveLists(): void {
+  for (const {queryKey, state} of queryClient
+    .getQueryCache()
+    .findAll({predicate: isPagedQuery, type: 'inactive'})) {
+    queryClient.setQueryData(queryKey, trimPages(state.data), {
+      updatedAt: state.dataUpdatedAt,
+    });
+  }
+}
+
+/** Reloads the paged lists that are mounted. */
+export function refreshPagedLists(): void {
+  void queryClient.invalidateQueries({predicate: isPagedQuery});
+}
+
+/** Loads `source` one page at a time, by cursor. `data` is all the loaded items. */
+export function usePagedList<Data>(source: PagedSource<Data>) {
+  const {
+    data,
+    error,
+    dataUpdatedAt,
+    hasNextPage,
+    isFetching,
+    isFetchingNextPage,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
+    queryKey: [getQueryScope(source.isSaved), 'paged', source],
+    queryFn: ({pageParam}) => fetchPage(source, pageParam),
+    initialPageParam: null as Cursor,
+    getNextPageParam: page => page.nextCursor,
+  });
+  useEffect(() => trimInactiveLists, []);
+
+  return {
+    data: useMemo(() => data?.pages.flatMap(page => page.items), [data]),
+    error,
+    dataUpdatedAt,
+    isFetchingNextPage,
+    refetch,
+    loadNextPage() {
+      if (hasNextPage && !isFetching) void fetchNextPage();
+    },
+    hasNextPage,
+  };
+}
+
+export type PagedResult<Data> = ReturnType<typeof usePagedList<Data>>;

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+
+import {
+  aadhaarSchema,
+  aepsAmountSchema,
+  type AepsService,
+  documentIdSchema,
+  mobileSchema,
+  normalizeCode,
+  type PartnerSteps,
+  rupeesSchema,
+} from '@contract';
+
+const AADHAAR_LENGTH = 12;
+
+export const accountFormSchema = z.object({
+  aadhaar: aadhaarSchema,
+  bank_id: documentIdSchema,
+});
+
+/** The customer form. A field that `service` or `steps` hides is not validated. */
+export function createAepsFormSchema(
+  service: AepsService,
+  steps: PartnerSteps,
+) {
+  return accountFormSchema.extend({
+    amount_paise:
+      service === 'aeps_cw'
+        ? rupeesSchema.pipe(aepsAmountSchema)
+        : z.string().transform(() => 0),
+    customer_mobile: steps.aeps_customer_mobile
+      ? mobileSchema
+      : z.string().transform(() => null),
+  });
+}
+
+export type AepsFormValues = z.output<ReturnType<typeof createAepsFormSchema>>;
+
+export function isAadhaarComplete(text: string): boolean {
+  return normalizeCode(text).length >= AADHAAR_LENGTH;
+}
+
+/** Whether typing more digits can no longer make `text` a valid amount, so its error may be shown. */
+export function isAmountComplete(text: string): boolean {
+  const amountSchema = rupeesSchema.pipe(aepsAmountSchema);
+  return !['', '0', '00', '000'].some(
+    suffix => amountSchema.safeParse(text + suffix).success,
+  );
+}

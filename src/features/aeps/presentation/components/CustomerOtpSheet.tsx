@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import {TextField} from '@components/form';
+import {Banner, Button, Sheet} from '@components/ui';
+import {otpSchema} from '@contract';
+import type {ScannerProblem} from '@services/fingerprint/scanner';
+import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+
+const otpFormSchema = z.object({otp: otpSchema});
+
+interface CustomerOtpSheetProps {
+  scannerProblem: ScannerProblem | null;
+  onScan(otp: string): Promise<void>;
+  onClose(): void;
+}
+
+/** Takes the customer's OTP before the scan, because the scanner encrypts the two together. */
+export function CustomerOtpSheet({
+  scannerProblem,
+  onScan,
+  onClose,
+}: CustomerOtpSheetProps) {
+  const {t} = useTranslation();
+  const form = useSchemaForm(otpFormSchema, {otp: ''});
+  const {submit, isSubmitting} = useFormSubmit(form, ({otp}) => onScan(otp));
+  return (
+    <Sheet size="full" title={t('aeps.otpTitle')} onClose={onClose}>
+      <TextField
+        form={form}
+        name="otp"
+        kind="digits"
+        label={t('common.otp.label')}
+        hint={t('aeps.otpHint')}
+      />
+      {scannerProblem && (
+        <Banner
+          tone="danger"
+          message={t(`scanner.problems.${scannerProblem}`)}
+        />
+      )}
+      <Button
+        icon={SERVICE_ICONS.aeps_cw}
+        title={t('aeps.scan')}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

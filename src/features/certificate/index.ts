@@ -1,0 +1,3 @@
+import type {ScreenMap} from '@shared/routes';
+
+export const certificateScreens: ScreenMap = {};

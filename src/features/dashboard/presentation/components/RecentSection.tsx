@@ -1,0 +1,31 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import {useTranslation} from 'react-i18next';
+
+import {MessageCard, Section} from '@components/ui';
+import {ActivityRow} from '@shared/activity/ActivityRow';
+import {useRecentTransactions} from '@shared/activity/useActivity';
+import {QueryView} from '@shared/layout/QueryView';
+
+export function RecentSection() {
+  const {t} = useTranslation();
+  const recent = useRecentTransactions();
+  return (
+    <Section title={t('dashboard.recent')}>
+      <QueryView query={recent}>
+        {transactions =>
+          transactions.length === 0 ? (
+            <MessageCard
+              icon={ReceiptText}
+              title={t('dashboard.emptyTitle')}
+              message={t('dashboard.emptyMessage')}
+            />
+          ) : (
+            transactions.map(transaction => (
+              <ActivityRow key={transaction.id} transaction={transaction} />
+            ))
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import {CommonActions} from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconDisc, Text, Touchable} from '@components/ui';
+import {useServiceBlocker} from '@shared/business/useServiceBlocker';
+import {useAppNavigation} from '@shared/routes';
+
+import type {Tile} from '../tiles';
+
+/** The app's menu: four tiles to a row. */
+export function TileGrid({tiles}: {tiles: Tile[]}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const getBlocker = useServiceBlocker();
+  const {routeNames} = navigation.getState();
+
+  const renderTile = ({name, icon, service, route, params}: Tile) => {
+    const blocker = service && getBlocker(service);
+    return (
+      <Touchable
+        key={name}
+        disabled={Boolean(blocker)}
+        onPress={() =>
+          navigation.dispatch(CommonActions.navigate(route, params))
+        }
+        className="w-1/4 items-center gap-1 py-2">
+        <IconDisc
+          icon={blocker ? Lock : icon}
+          tone={service && !blocker ? 'primary' : 'neutral'}
+          size={48}
+        />
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone="neutral"
+          maxFontSizeMultiplier={1.2}
+          className="text-center">
+          {t(`dashboard.tiles.${name}`)}
+        </Text>
+        {blocker && (
+          <Text variant="caption" className="-mt-1">
+            {t(`dashboard.blockers.${blocker}`)}
+          </Text>
+        )}
+      </Touchable>
+    );
+  };
+
+  return (
+    <View className="flex-row flex-wrap rounded-2xl border border-border bg-surface px-1 py-2">
+      {tiles.filter(({route}) => routeNames.includes(route)).map(renderTile)}
+    </View>
+  );
+}

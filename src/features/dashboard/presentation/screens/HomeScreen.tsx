@@ -1,0 +1,64 @@
+import Headset from 'lucide-react-native/icons/headset';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconButton, Section, Text} from '@components/ui';
+import {useProfile} from '@providers/profile.context';
+import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
+
+import {FollowUpBanners} from '../components/FollowUpBanners';
+import {KycBanner} from '../components/KycBanner';
+import {RecentSection} from '../components/RecentSection';
+import {TileGrid} from '../components/TileGrid';
+import {UnresolvedBanners} from '../components/UnresolvedBanners';
+import {WalletCard} from '../components/WalletCard';
+import {BUSINESS_TILES, SERVICE_TILES} from '../tiles';
+
+export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
+  const {t} = useTranslation();
+  const {name, shop_name, role} = useProfile();
+  const isAgent = role !== 'admin';
+  return (
+    <AppScreen>
+      <View className="flex-row items-center gap-2 pt-2">
+        <View className="flex-1">
+          <Text variant="small" numberOfLines={1}>
+            {t('dashboard.greeting', {name})}
+          </Text>
+          <Text role="heading" variant="figure" numberOfLines={2}>
+            {shop_name}
+          </Text>
+        </View>
+        {isAgent && (
+          <IconButton
+            icon={Headset}
+            label={t('dashboard.tiles.support')}
+            onPress={() => navigation.navigate('Support')}
+          />
+        )}
+        <IconButton
+          icon={UserRound}
+          label={t('dashboard.tiles.profile')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </View>
+      {isAgent && (
+        <>
+          <KycBanner />
+          <UnresolvedBanners />
+          <FollowUpBanners />
+          <WalletCard />
+          <Section title={t('dashboard.services')}>
+            <TileGrid tiles={SERVICE_TILES} />
+          </Section>
+        </>
+      )}
+      <Section title={t(isAgent ? 'dashboard.manage' : 'dashboard.backOffice')}>
+        <TileGrid tiles={BUSINESS_TILES[role]} />
+      </Section>
+      {isAgent && <RecentSection />}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import type {LucideIcon} from 'lucide-react-native';
+import Award from 'lucide-react-native/icons/award';
+import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Percent from 'lucide-react-native/icons/percent';
+import Printer from 'lucide-react-native/icons/printer';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+import type {Role, Service} from '@contract';
+import type {dashboard} from '@i18n/en';
+import {SERVICE_ICONS} from '@shared/activity/appearance';
+import type {RouteName, RouteParams} from '@shared/routes';
+
+export type Tile = {
+  name: keyof typeof dashboard.tiles;
+  icon: LucideIcon;
+  /** The tile is locked while this service is blocked. */
+  service?: Service;
+} & {[Name in RouteName]: {route: Name; params?: RouteParams[Name]}}[RouteName];
+
+export const SERVICE_TILES: Tile[] = [
+  {
+    name: 'aeps',
+    icon: SERVICE_ICONS.aeps_cw,
+    service: 'aeps_cw',
+    route: 'Aeps',
+  },
+  {
+    name: 'transfer',
+    icon: SERVICE_ICONS.dmt,
+    service: 'dmt',
+    route: 'Transfer',
+  },
+  {
+    name: 'microAtm',
+    icon: SERVICE_ICONS.matm,
+    service: 'matm',
+    route: 'MicroAtm',
+  },
+  {
+    name: 'balance',
+    icon: SERVICE_ICONS.aeps_be,
+    service: 'aeps_be',
+    route: 'Aeps',
+    params: {service: 'aeps_be'},
+  },
+  {
+    name: 'recharge',
+    icon: SERVICE_ICONS.recharge,
+    service: 'recharge',
+    route: 'Recharge',
+  },
+  {name: 'dth', icon: SERVICE_ICONS.dth, service: 'dth', route: 'Dth'},
+  {name: 'bills', icon: SERVICE_ICONS.bill, service: 'bill', route: 'Bills'},
+  {name: 'pan', icon: SERVICE_ICONS.pan, service: 'pan', route: 'Pan'},
+];
+
+const APPROVALS_TILE: Tile = {
+  name: 'approvals',
+  icon: ClipboardCheck,
+  route: 'Approvals',
+};
+
+const AGENT_TILES: Tile[] = [
+  {name: 'wallet', icon: Wallet, route: 'Wallet'},
+  {name: 'payout', icon: BanknoteArrowUp, route: 'Payout'},
+  {name: 'history', icon: ReceiptText, route: 'Transactions'},
+  {name: 'dayClose', icon: Calculator, route: 'DayClose'},
+  {name: 'reports', icon: ChartLine, route: 'Reports'},
+  {name: 'rateCard', icon: Percent, route: 'RateCard'},
+  {name: 'certificate', icon: Award, route: 'Certificate'},
+  {name: 'devices', icon: Printer, route: 'Devices'},
+];
+
+export const BUSINESS_TILES: Record<Role, Tile[]> = {
+  retailer: AGENT_TILES,
+  distributor: [
+    APPROVALS_TILE,
+    {name: 'downline', icon: Users, route: 'Downline'},
+    ...AGENT_TILES,
+  ],
+  admin: [
+    APPROVALS_TILE,
+    {name: 'admin', icon: ShieldCheck, route: 'AdminConsole'},
+  ],
+};

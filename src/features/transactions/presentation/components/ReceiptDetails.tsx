@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+
+import {useLiveDocument} from '@api/useLive';
+import {Banner} from '@components/ui';
+import {
+  type CustomerAccountData,
+  describeReceipt,
+  isOpenStatus,
+  type Transaction,
+  type UserProfile,
+} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
+
+import {OutcomeCard} from './OutcomeCard';
+
+interface ReceiptDetailsProps {
+  transaction: Transaction;
+  account?: CustomerAccountData | null;
+  isFresh: boolean;
+}
+
+export function ReceiptDetails({
+  transaction,
+  account,
+  isFresh,
+}: ReceiptDetailsProps) {
+  const {t} = useTranslation();
+  const profile = useProfile();
+  const isOwn = transaction.user_id === profile.id;
+  const otherOwner = useLiveDocument<UserProfile>(
+    isOwn ? null : {path: `users/${transaction.user_id}`},
+  ).data;
+  const shopName = isOwn ? profile.shop_name : (otherOwner?.shop_name ?? '');
+  const {failure} = transaction;
+
+  // On an old receipt, "Give ₹1,000" could make the agent pay twice.
+  const needsAction =
+    isOwn &&
+    (isFresh ||
+      transaction.needs_follow_up ||
+      isOpenStatus(transaction.status));
+
+  return (
+    <>
+      {needsAction && <OutcomeCard transaction={transaction} />}
+      {failure && (
+        <Banner
+          tone="danger"
+          message={
+            t(`receipt.failures.${failure.reason}`) +
+            (failure.code
+              ? ` (${t('receipt.bankCode', {code: failure.code})})`
+              : '')
+          }
+        />
+      )}
+      {transaction.in_review && (
+        <Banner tone="pending" message={t('receipt.inReview')} />
+      )}
+      <ShareableReceipt
+        describe={language =>
+          describeReceipt({transaction, shopName, account}, language)
+        }
+        fileName={`receipt-${transaction.reference}`}
+      />
+    </>
+  );
+}

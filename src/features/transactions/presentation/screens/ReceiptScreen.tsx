@@ -1,0 +1,71 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button, MessageCard, Skeleton} from '@components/ui';
+import {type Transaction, WALLET_EFFECT} from '@contract';
+import {useLiveTransaction} from '@shared/activity/useActivity';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {QueryView} from '@shared/layout/QueryView';
+import type {RouteProps} from '@shared/routes';
+
+import {ReceiptDetails} from '../components/ReceiptDetails';
+
+/** The label of the button that returns to the form, which checkout keeps in these cases only. */
+function getReturnTitleKey({service, status}: Transaction) {
+  if (status === 'failed')
+    return service.startsWith('aeps_') ? 'receipt.scanAgain' : 'common.retry';
+  return WALLET_EFFECT[service] === 'none' ? 'receipt.sameCustomer' : null;
+}
+
+export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
+  const {t} = useTranslation();
+  const {
+    transactionId,
+    transaction: initial,
+    account,
+    isFresh = false,
+  } = route.params;
+  const live = useLiveTransaction(transactionId);
+  const isLiveStale =
+    initial && (live.data?.updated_at ?? 0) < initial.updated_at;
+  const returnTitleKey = initial && getReturnTitleKey(initial);
+
+  const footer = isFresh && (
+    <View className="flex-row gap-2">
+      <Button
+        className="flex-auto"
+        variant={returnTitleKey ? 'secondary' : 'primary'}
+        title={t('common.done')}
+        onPress={navigation.popToTop}
+      />
+      {returnTitleKey && (
+        <Button
+          className="flex-auto"
+          title={t(returnTitleKey)}
+          onPress={navigation.goBack}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <AppScreen title={t('receipt.title')} footer={footer}>
+      <QueryView
+        query={{...live, data: isLiveStale ? initial : live.data}}
+        skeleton={<Skeleton rowCount={1} rowHeight={320} />}>
+        {transaction =>
+          transaction ? (
+            <ReceiptDetails
+              transaction={transaction}
+              account={account}
+              isFresh={isFresh}
+            />
+          ) : (
+            <MessageCard icon={SearchX} title={t('refusals.not_found')} />
+          )
+        }
+      </QueryView>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import type {Role} from '@contract';
+import {adminScreens} from '@features/admin';
+import {aepsScreens} from '@features/aeps';
+import {approvalsScreens, kycScreens} from '@features/approvals';
+import {authScreens} from '@features/auth';
+import {billsScreens} from '@features/bills';
+import {booksScreens} from '@features/books';
+import {certificateScreens} from '@features/certificate';
+import {dashboardScreens} from '@features/dashboard';
+import {devicesScreens} from '@features/devices';
+import {downlineScreens} from '@features/downline';
+import {microAtmScreens} from '@features/micro-atm';
+import {panScreens} from '@features/pan';
+import {profileScreens} from '@features/profile';
+import {rateCardScreens} from '@features/rate-card';
+import {rechargeScreens} from '@features/recharge';
+import {recoveryScreens} from '@features/recovery';
+import {reportsScreens} from '@features/reports';
+import {supportAdminScreens, supportScreens} from '@features/support';
+import {transactionsScreens} from '@features/transactions';
+import {transferScreens} from '@features/transfer';
+import {walletAdminScreens, walletScreens} from '@features/wallet';
+import type {ScreenMap} from '@shared/routes';
+
+export const SIGNED_OUT_SCREENS: ScreenMap = {
+  ...authScreens,
+  ...recoveryScreens,
+};
+
+const COMMON_SCREENS: ScreenMap = {
+  ...dashboardScreens,
+  ...transactionsScreens,
+  ...reportsScreens,
+  ...profileScreens,
+};
+
+const AGENT_SCREENS: ScreenMap = {
+  ...COMMON_SCREENS,
+  ...aepsScreens,
+  ...transferScreens,
+  ...microAtmScreens,
+  ...rechargeScreens,
+  ...billsScreens,
+  ...panScreens,
+  ...walletScreens,
+  ...rateCardScreens,
+  ...certificateScreens,
+  ...devicesScreens,
+  ...supportScreens,
+  ...kycScreens,
+};
+
+/** A role can navigate only to the routes that are registered for it. */
+export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
+  retailer: AGENT_SCREENS,
+  distributor: {...AGENT_SCREENS, ...downlineScreens, ...approvalsScreens},
+  admin: {
+    ...COMMON_SCREENS,
+    ...approvalsScreens,
+    ...adminScreens,
+    ...walletAdminScreens,
+    ...supportAdminScreens,
+    ...booksScreens,
+  },
+};

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+
+import {ListRow} from '@components/ui';
+import {
+  formatIst,
+  formatRupees,
+  getDisplayStatus,
+  type Transaction,
+  WALLET_EFFECT,
+} from '@contract';
+import {useAppNavigation} from '@shared/routes';
+import {useLanguage} from '@store/preferences.store';
+
+import {SERVICE_ICONS, STATUS_TONES} from './appearance';
+
+const SIGNS = {credit: '+', debit: '−', none: ''};
+
+interface ActivitySummaryRowProps {
+  transaction: Pick<
+    Transaction,
+    'service' | 'amount_paise' | 'status' | 'created_at'
+  >;
+  customerRef?: string;
+  onPress?(): void;
+}
+
+/** Service, amount, status and time. The sign is that of the wallet. */
+export function ActivitySummaryRow({
+  transaction,
+  customerRef,
+  onPress,
+}: ActivitySummaryRowProps) {
+  const {t} = useTranslation();
+  const {service, amount_paise} = transaction;
+  const status = getDisplayStatus(transaction.status);
+  const effect = status === 'success' ? WALLET_EFFECT[service] : 'none';
+  const time = formatIst(
+    transaction.created_at,
+    'shortDateTime',
+    useLanguage(),
+  );
+  return (
+    <ListRow
+      icon={SERVICE_ICONS[service]}
+      title={t(`services.${service}`)}
+      subtitle={customerRef ? `XXXX ${customerRef}\n${time}` : time}
+      value={
+        amount_paise > 0
+          ? SIGNS[effect] + formatRupees(amount_paise)
+          : undefined
+      }
+      valueTone={effect === 'credit' ? 'success' : 'ink'}
+      pill={{label: t(`statuses.${status}`), tone: STATUS_TONES[status]}}
+      onPress={onPress}
+    />
+  );
+}
+
+/** A transaction in a list; it opens the receipt. */
+export function ActivityRow({transaction}: {transaction: Transaction}) {
+  const navigation = useAppNavigation();
+  return (
+    <ActivitySummaryRow
+      transaction={transaction}
+      customerRef={transaction.customer_ref}
+      onPress={() =>
+        navigation.push('Receipt', {transactionId: transaction.id, transaction})
+      }
+    />
+  );
+}

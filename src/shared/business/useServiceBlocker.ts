@@ -1,0 +1,29 @@
+import {useCallQuery} from '@api/useCall';
+import {MINUTE_MS, type Service} from '@contract';
+import {useProfile} from '@providers/profile.context';
+
+import {useBusinessSettings} from './useBusinessSettings';
+
+export type ServiceBlocker =
+  'kyc_required' | 'service_unavailable' | 'service_paused';
+
+/** Returns a function that tells why a service cannot be used. The server enforces the same. */
+export function useServiceBlocker(): (
+  service: Service,
+) => ServiceBlocker | null {
+  const {kyc_status} = useProfile();
+  const capabilities = useCallQuery(
+    'getCapabilities',
+    {},
+    {isSaved: true, staleTime: 10 * MINUTE_MS},
+  ).data;
+  const settings = useBusinessSettings().data;
+  return service => {
+    if (kyc_status !== 'approved') return 'kyc_required';
+    if (capabilities && !capabilities.services.includes(service))
+      return 'service_unavailable';
+    return settings?.paused_services.includes(service)
+      ? 'service_paused'
+      : null;
+  };
+}

@@ -1,0 +1,122 @@
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import {RequestError} from '@api/errors';
+import {SLOW_CALL_MS} from '@config/app.config';
+import {
+  getTransactionId,
+  isOpenStatus,
+  type TransactionResult,
+  WALLET_EFFECT,
+} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {useLiveTransaction} from '@shared/activity/useActivity';
+
+import {useClientRef} from './client-ref';
+import {type CheckoutIntent, getIntentTotalPaise} from './intent';
+import {
+  removeReference,
+  saveReference,
+  setReferenceStatus,
+} from './references.store';
+
+/** `unknown`: the reply was lost. `not_received`: after that, the server has no record so far. */
+export type SubmissionStatus =
+  'idle' | 'sending' | 'slow' | 'refused' | 'unknown' | 'not_received';
+
+/**
+ * Sends one intent under one `client_ref`, and calls `onResult` once its result is
+ * known. The reference stays saved until then, so if the component unmounts or the
+ * app is killed, the Dashboard resolves it. It never resends by itself.
+ */
+export function useSubmission(
+  intent: CheckoutIntent,
+  onResult: (result: TransactionResult) => void,
+) {
+  const clientRef = useClientRef();
+  const transactionId = getTransactionId(useProfile().id, clientRef);
+  const movesMoney = WALLET_EFFECT[intent.service] !== 'none';
+  const [status, setStatus] = useState<SubmissionStatus>('idle');
+  const [error, setError] = useState<unknown>(null);
+  const attempt = useRef({
+    isMounted: true,
+    isInFlight: false,
+    hasLostReply: false,
+  }).current;
+
+  useEffect(() => {
+    attempt.isMounted = true;
+    return () => {
+      attempt.isMounted = false;
+      if (!attempt.isInFlight) setReferenceStatus(clientRef, 'unresolved');
+    };
+  }, [attempt, clientRef]);
+
+  const deliverResult = (result: TransactionResult) => {
+    // An `initiated` record is settled by a call that nobody is waiting for, so
+    // its reference stays saved and the Dashboard follows it up.
+    if (result.transaction.status !== 'initiated') removeReference(clientRef);
+    onResult(result);
+  };
+
+  const handleFailure = (failure: unknown) => {
+    const isDefinite =
+      failure instanceof RequestError && failure.kind !== 'unreachable';
+    attempt.hasLostReply ||= !isDefinite;
+    if (!attempt.hasLostReply && attempt.isMounted) removeReference(clientRef);
+    setError(isDefinite ? failure : null);
+    setStatus(isDefinite ? 'refused' : 'unknown');
+  };
+
+  const submit = async (pin: string) => {
+    if (attempt.isInFlight) return;
+    attempt.isInFlight = true;
+    setStatus('sending');
+    const slowTimer = setTimeout(() => setStatus('slow'), SLOW_CALL_MS);
+    try {
+      if (movesMoney)
+        await saveReference({
+          clientRef,
+          service: intent.service,
+          totalPaise: getIntentTotalPaise(intent),
+          status: 'active',
+        });
+      const result = await intent.send({client_ref: clientRef, pin});
+      if (attempt.isMounted) deliverResult(result);
+    } catch (failure) {
+      handleFailure(failure);
+    } finally {
+      clearTimeout(slowTimer);
+      attempt.isInFlight = false;
+      if (!attempt.isMounted) setReferenceStatus(clientRef, 'unresolved');
+    }
+  };
+
+  // An enquiry's account data is only in its reply, so a slow enquiry waits for that.
+  const isWatching = attempt.hasLostReply || (status === 'slow' && movesMoney);
+  const {data: storedTransaction} = useLiveTransaction(
+    isWatching ? transactionId : null,
+  );
+  const isSending = status === 'sending' || status === 'slow';
+  const deliverStoredResult = useEffectEvent(deliverResult);
+  useEffect(() => {
+    if (
+      !storedTransaction ||
+      (isSending && isOpenStatus(storedTransaction.status))
+    )
+      return;
+    deliverStoredResult({transaction: storedTransaction});
+  }, [storedTransaction, isSending]);
+
+  return {
+    status:
+      status === 'unknown' && storedTransaction === null
+        ? 'not_received'
+        : status,
+    error,
+    /** An earlier attempt may still arrive, even if the latest one was refused. */
+    hasLostReply: attempt.hasLostReply,
+    submit,
+    /** Returns to `idle` for another attempt with the same `client_ref`. */
+    reset: () => setStatus('idle'),
+  };
+}

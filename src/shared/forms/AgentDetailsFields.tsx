@@ -1,0 +1,81 @@
+import type {FieldPath, UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {type Option, SelectField, TextField} from '@components/form';
+import {type AgentDetails, STATE_CODES, STATE_NAMES} from '@contract';
+import {useLanguage} from '@store/preferences.store';
+
+type AgentDetailsInput = Record<keyof AgentDetails, string>;
+
+export const EMPTY_AGENT_DETAILS: AgentDetailsInput = {
+  name: '',
+  shop_name: '',
+  mobile: '',
+  email: '',
+  pan: '',
+  state: '',
+};
+
+/** The states, labelled in the current language and searchable in English too. */
+export function useStateOptions(): Option[] {
+  const language = useLanguage();
+  return STATE_CODES.map(code => ({
+    value: code,
+    label: STATE_NAMES[code][language],
+    keywords: `${code} ${STATE_NAMES[code].en}`,
+  }));
+}
+
+/** The fields of `agentDetailsSchema`. */
+export function AgentDetailsFields<Values extends AgentDetailsInput, Output>({
+  form,
+}: {
+  form: UseFormReturn<Values, unknown, Output>;
+}) {
+  const {t} = useTranslation();
+  const toPath = (name: keyof AgentDetails) => name as FieldPath<Values>;
+  return (
+    <>
+      <TextField
+        form={form}
+        name={toPath('name')}
+        nextName={toPath('shop_name')}
+        kind="name"
+        label={t('common.fields.name')}
+      />
+      <TextField
+        form={form}
+        name={toPath('shop_name')}
+        nextName={toPath('mobile')}
+        kind="name"
+        label={t('common.fields.shopName')}
+      />
+      <TextField
+        form={form}
+        name={toPath('mobile')}
+        nextName={toPath('email')}
+        kind="mobile"
+        label={t('common.fields.mobile')}
+      />
+      <TextField
+        form={form}
+        name={toPath('email')}
+        nextName={toPath('pan')}
+        kind="email"
+        label={t('common.fields.email')}
+      />
+      <TextField
+        form={form}
+        name={toPath('pan')}
+        kind="code"
+        label={t('common.fields.pan')}
+      />
+      <SelectField
+        form={form}
+        name={toPath('state')}
+        label={t('common.fields.state')}
+        options={useStateOptions()}
+      />
+    </>
+  );
+}

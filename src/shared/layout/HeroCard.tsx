@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Text} from '@components/ui';
+import type {ReceiptRow} from '@contract';
+import {useDevices} from '@providers/devices.context';
+import {colors} from '@theme/tokens';
+
+const GRADIENT_COLORS = [colors.ink, colors.primary.deep];
+const CARD_STYLE = {borderRadius: 24, padding: 16, gap: 12};
+
+/** A longer figure does not fit a 320-point screen at the hero size. */
+const MAX_HERO_LENGTH = 10;
+
+interface HeroCardProps {
+  label: string;
+  figure: string;
+  /** Up to two inset figures. */
+  tiles?: ReceiptRow[];
+  children?: ReactNode;
+}
+
+/** The one dark card of a screen, for its main figure. */
+export function HeroCard({label, figure, tiles, children}: HeroCardProps) {
+  const {Gradient} = useDevices().views;
+  return (
+    <Gradient colors={GRADIENT_COLORS} style={CARD_STYLE}>
+      <View className="px-1">
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone="faint"
+          className="uppercase">
+          {label}
+        </Text>
+        <Text
+          testID="hero-figure"
+          variant={figure.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
+          tone="white">
+          {figure}
+        </Text>
+      </View>
+      {tiles && (
+        <View className="flex-row gap-2">
+          {tiles.map(tile => (
+            <View
+              key={tile.label}
+              className="flex-1 justify-between rounded-xl bg-white/10 px-2.5 py-2">
+              <Text variant="caption" tone="faint">
+                {tile.label}
+              </Text>
+              <Text variant="strong" tone="white">
+                {tile.value}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {children}
+    </Gradient>
+  );
+}

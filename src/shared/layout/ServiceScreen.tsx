@@ -1,0 +1,23 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+
+import {MessageCard} from '@components/ui';
+import type {Service} from '@contract';
+import {useServiceBlocker} from '@shared/business/useServiceBlocker';
+
+import {AppScreen, type AppScreenOptions} from './AppScreen';
+
+/** A screen of `service`: disabled offline, and replaced by the reason while the service is blocked. */
+export function ServiceScreen({
+  service,
+  ...props
+}: AppScreenOptions & {service: Service}) {
+  const {t} = useTranslation();
+  const blocker = useServiceBlocker()(service);
+  if (!blocker) return <AppScreen requiresNetwork {...props} />;
+  return (
+    <AppScreen title={props.title}>
+      <MessageCard icon={Lock} title={t(`refusals.${blocker}`)} />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import {useMutation} from '@tanstack/react-query';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@components/ui';
+import type {Language, ReceiptDescription} from '@contract';
+import {useDevices} from '@providers/devices.context';
+import {captureViewAsPng} from '@services/capture/capture';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {useLanguage} from '@store/preferences.store';
+
+import {ReceiptCard} from './ReceiptCard';
+
+interface ShareableReceiptProps {
+  describe(language: Language): ReceiptDescription;
+  /** The shared image's name, without an extension. */
+  fileName: string;
+}
+
+/** Any receipt, with the actions that hand it to the customer. */
+export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
+  const {t} = useTranslation();
+  const {files} = useDevices();
+  const cardRef = useRef<View>(null);
+  const share = useMutation({
+    mutationFn: async () =>
+      files.shareFile({
+        name: `${fileName}.png`,
+        mimeType: 'image/png',
+        encoding: 'base64',
+        data: await captureViewAsPng(cardRef),
+      }),
+  });
+  return (
+    <View className="gap-3">
+      <ReceiptCard ref={cardRef} receipt={describe(useLanguage())} />
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          className="flex-1"
+          icon={Share2}
+          title={t('common.share')}
+          loading={share.isPending}
+          onPress={share.mutate}
+        />
+      </View>
+      <ErrorBanner error={share.error} />
+    </View>
+  );
+}

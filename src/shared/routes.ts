@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+
+import type {AepsService, CustomerAccountData, Transaction} from '@contract';
+
+/**
+ * The routes by which features meet. A feature adds its private routes by
+ * declaration merging in its own `index.ts`.
+ */
+export interface RouteParams {
+  SignIn: undefined;
+  Register: undefined;
+  Dashboard: undefined;
+  Aeps: {service: AepsService} | undefined;
+  Transfer: undefined;
+  MicroAtm: undefined;
+  Recharge: undefined;
+  Dth: undefined;
+  Bills: undefined;
+  Pan: undefined;
+  Transactions: undefined;
+  Receipt: {
+    transactionId: string;
+    /** Shown until the live document arrives, and when offline. */
+    transaction?: Transaction;
+    account?: CustomerAccountData | null;
+    /** Opened by checkout, with the customer at the counter. */
+    isFresh?: boolean;
+  };
+  Wallet: undefined;
+  Topup: {amountPaise: number} | undefined;
+  Payout: {amountPaise: number} | undefined;
+  /** With `userId`, the report of one of the distributor's retailers. */
+  Reports: {userId: string} | undefined;
+  DayClose: undefined;
+  RateCard: undefined;
+  Certificate: undefined;
+  Devices: undefined;
+  Support: undefined;
+  NewTicket: {transactionId: string} | undefined;
+  Profile: undefined;
+  KycResubmit: undefined;
+  Downline: undefined;
+  Approvals: undefined;
+  AdminConsole: undefined;
+  AdminPayouts: undefined;
+  AdminCoupons: undefined;
+  AdminTickets: undefined;
+  AdminBooks: undefined;
+}
+
+export type RouteName = keyof RouteParams;
+export type RouteParamList = {[Name in RouteName]: RouteParams[Name]};
+export type RouteProps<Name extends RouteName> = NativeStackScreenProps<
+  RouteParamList,
+  Name
+>;
+
+/** A feature's screens by route name. */
+export type ScreenMap = {[Name in RouteName]?: ComponentType<RouteProps<Name>>};
+
+export type AppNavigation = NativeStackNavigationProp<RouteParamList>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

@@ -1,0 +1,49 @@
+import {useSyncExternalStore} from 'react';
+
+import {createDeviceStore} from './persisted.store';
+
+export type SignOutReason = 'session_ended' | 'account_disabled';
+
+interface SessionState {
+  /** `undefined` until Firebase Auth has restored its state; `null` when signed out. */
+  userId: string | null | undefined;
+  /** Whether the Firebase session carries the `pin_epoch` claim. */
+  isPinVerified: boolean;
+  /** True at every start, so a restart asks for the PIN. */
+  isLocked: boolean;
+  /** End of the server's lock after five wrong PINs. */
+  lockedUntil: number | null;
+  /** True while the session token is being replaced; listeners are detached meanwhile. */
+  isRenewing: boolean;
+  lastActiveAt: number;
+  /** Why the server ended the last session. */
+  signOutReason: SignOutReason | null;
+}
+
+export const useSessionStore = createDeviceStore<SessionState>(
+  'session',
+  {
+    userId: undefined,
+    isPinVerified: false,
+    isLocked: true,
+    lockedUntil: null,
+    isRenewing: false,
+    lastActiveAt: 0,
+    signOutReason: null,
+  },
+  ({isPinVerified, lastActiveAt}) => ({isPinVerified, lastActiveAt}),
+);
+
+export type SessionStage =
+  'starting' | 'signed_out' | 'needs_pin' | 'signed_in';
+
+/** The stage selects the navigator, so no screen navigates after sign-in. */
+export function useSessionStage(): SessionStage {
+  const {onFinishHydration, hasHydrated} = useSessionStore.persist;
+  const isHydrated = useSyncExternalStore(onFinishHydration, hasHydrated);
+  return useSessionStore(({userId, isPinVerified}) => {
+    if (!isHydrated || userId === undefined) return 'starting';
+    if (userId === null) return 'signed_out';
+    return isPinVerified ? 'signed_in' : 'needs_pin';
+  });
+}
