@@ -1,0 +1,32 @@
+import './fonts.css';
+import './preview.css';
+
+import {browserLocalPersistence} from 'firebase/auth';
+import {createRoot} from 'react-dom/client';
+
+import {initializeFirebase} from '@api/firebase';
+import {setLanguage} from '@store/preferences.store';
+
+import {App} from '../../App';
+import {connectEmulators} from '../connect-emulators';
+import {createBrowserDevices} from '../devices/browser-devices';
+import {setSwitch} from '../devices/switches';
+import {DEV_FIREBASE_SETTINGS, type Ports} from '../environment';
+import {DevPanel} from './panel/DevPanel';
+import {switchAccount} from './switch-account';
+
+/** Defined by `vite.config.ts`. */
+declare const EMULATOR_PORTS: Ports;
+
+initializeFirebase(DEV_FIREBASE_SETTINGS, browserLocalPersistence);
+connectEmulators(EMULATOR_PORTS);
+
+createRoot(document.getElementById('phone') as HTMLElement).render(
+  <App devices={createBrowserDevices()} />,
+);
+createRoot(document.getElementById('panel') as HTMLElement).render(
+  <DevPanel ports={EMULATOR_PORTS} />,
+);
+
+// Browser tests run at phone size, where the panel is hidden, and use these instead.
+Object.assign(window, {khidkiDev: {setSwitch, setLanguage, switchAccount}});

@@ -1,0 +1,25 @@
+import {defineConfig} from '@playwright/test';
+
+import {DEV_HOST} from './dev/environment';
+import {getChromiumLaunchOptions} from './test/support/chromium';
+import {TEST_PORTS} from './test/support/ports';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: 'build/test-results',
+  reporter: 'list',
+  workers: 2,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: {timeout: 20_000},
+  use: {
+    baseURL: `http://${DEV_HOST}:${TEST_PORTS.app}`,
+    viewport: {width: 360, height: 800},
+    // Not IST, so that any use of the device's time zone fails a test.
+    timezoneId: 'America/Los_Angeles',
+    contextOptions: {reducedMotion: 'reduce'},
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+});

@@ -1,0 +1,59 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {expect, test as baseTest} from '@playwright/test';
+
+import {getEmulatorDirectory} from '@dev/emulators/run-with-emulators';
+import {createDevDependencies} from '@dev/server/dependencies';
+import {requeryTransaction} from '@server/money/requery';
+
+import {createAppDriver} from './app-driver';
+import {TEST_PORTS} from './ports';
+import {createServerHelpers} from './server-helpers';
+
+/** Chromium and the Firestore SDK log every refused or dropped request as an error. */
+const NETWORK_ERROR =
+  /^Failed to load resource|Could not reach Cloud Firestore backend/;
+
+function createBrowserTestServer() {
+  const server = createServerHelpers(createDevDependencies());
+  return {
+    ...server,
+    /** Gives the user's newest transaction a final answer at the partner, and re-queries it as the schedule does. */
+    async settleLatest(user, status) {
+      const [transaction] = await server.listTransactions(user);
+      await server.setPartnerStatus(transaction, status);
+      return requeryTransaction(server.dependencies, transaction);
+    },
+    readLogs() {
+      const directory = getEmulatorDirectory(TEST_PORTS);
+      const logNames = readdirSync(directory).filter(name =>
+        name.endsWith('.log'),
+      );
+      return logNames
+        .map(name => readFileSync(path.join(directory, name), 'utf8'))
+        .join('\n');
+    },
+  };
+}
+
+/** Browser tests share one project, so each creates its own users. A console error fails the test. */
+export const test = baseTest.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
+    ({}, provide) => provide(createBrowserTestServer()),
+    {scope: 'worker'},
+  ],
+  async app({page}, provide) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on('console', message => {
+      if (message.type() === 'error' && !NETWORK_ERROR.test(message.text()))
+        errors.push(message.text());
+    });
+    await provide(createAppDriver(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export {expect};

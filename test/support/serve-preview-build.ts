@@ -1,0 +1,19 @@
+import {build, preview} from 'vite';
+
+import {createViteConfig} from '@dev/browser/vite.config';
+import {seedSlabs} from '@dev/seed/slabs';
+import {sendDevCommand} from '@dev/send-dev-command';
+import {createDevDependencies} from '@dev/server/dependencies';
+
+import {TEST_PORTS} from './ports';
+
+/** Builds and serves the browser preview, seeds the slabs and starts the functions worker. */
+export async function servePreviewBuild() {
+  const config = createViteConfig(TEST_PORTS);
+  await Promise.all([
+    build(config),
+    seedSlabs(createDevDependencies().db),
+    sendDevCommand(TEST_PORTS, {action: 'getState'}),
+  ]);
+  await preview(config);
+}
