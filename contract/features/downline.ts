@@ -1,5 +1,62 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const DOWNLINE_REFUSALS = [] as const;
+import {type CallTable, declareResult} from '../call-definition';
+import {documentIdSchema} from '../input/identifiers';
+import {optionalReasonSchema} from '../input/text';
+import type {Role} from '../records/user';
+import {agentDetailsSchema} from './auth';
 
-export const downlineCalls = {} satisfies CallTable;
+/** Whether `role` may change a decision that `decidedByRole` made. Only an admin changes an admin's. */
+export function canOverrule(role: Role, decidedByRole: Role | null): boolean {
+  return role === 'admin' || decidedByRole !== 'admin';
+}
+
+/** What a rejected agent can correct. The mobile is the sign-in identifier, so it is fixed. */
+export const kycDetailsSchema = agentDetailsSchema.omit({mobile: true});
+
+const REASON_REQUIRED = {error: 'required', path: ['reason']};
+
+export const DOWNLINE_REFUSALS = ['decided_by_admin'] as const;
+
+export const downlineCalls = {
+  decideKyc: {
+    access: 'manager',
+    input: z
+      .object({
+        user_id: documentIdSchema,
+        decision: z.enum(['approved', 'rejected']),
+        reason: optionalReasonSchema,
+      })
+      .refine(
+        ({decision, reason}) => decision === 'approved' || Boolean(reason),
+        REASON_REQUIRED,
+      ),
+    result: declareResult(),
+  },
+  resubmitKyc: {
+    access: 'user',
+    input: kycDetailsSchema,
+    result: declareResult(),
+  },
+  setUserStatus: {
+    access: 'manager',
+    input: z
+      .object({
+        user_id: documentIdSchema,
+        status: z.enum(['active', 'disabled']),
+        reason: optionalReasonSchema,
+      })
+      .refine(
+        ({status, reason}) => status === 'active' || Boolean(reason),
+        REASON_REQUIRED,
+      ),
+    result: declareResult(),
+  },
+  /** Creates a retailer with no password. A repeat with the same details returns the same id. */
+  addRetailer: {
+    access: 'distributor',
+    hourlyLimit: 300,
+    input: agentDetailsSchema,
+    result: declareResult<{id: string}>(),
+  },
+} satisfies CallTable;

@@ -1,42 +1,11 @@
 import {type Query, useInfiniteQuery} from '@tanstack/react-query';
-import {getDocsFromServer, query, startAfter} from 'firebase/firestore';
 import {useEffect, useMemo} from 'react';
 
-import {PAGE_SIZE} from '@config/app.config';
-
-import {assertOnline} from './online';
+import {type Cursor, fetchPage, type PagedSource} from './fetch-page';
 import {getQueryScope, queryClient} from './query-client';
 import {trimPages} from './saved-queries';
-import {
-  buildQuery,
-  type ListSource,
-  readSnapshot,
-  rethrowReadError,
-} from './sources';
 
-export type PagedSource<Data> = ListSource<Data> &
-  Required<Pick<ListSource<Data>, 'orderBy'>>;
-
-type Cursor = [orderValue: unknown, documentId: string] | null;
-
-async function fetchPage<Data>(
-  source: PagedSource<Data>,
-  cursor: Cursor,
-): Promise<{items: Data[]; nextCursor: Cursor}> {
-  assertOnline();
-  const firstPageQuery = buildQuery({...source, limit: PAGE_SIZE});
-  const pageQuery = cursor
-    ? query(firstPageQuery, startAfter(...cursor))
-    : firstPageQuery;
-  const {docs} = await getDocsFromServer(pageQuery).catch(rethrowReadError);
-  const lastOfFullPage = docs[PAGE_SIZE - 1];
-  return {
-    items: docs.map(readSnapshot<Data>),
-    nextCursor: lastOfFullPage
-      ? [lastOfFullPage.get(source.orderBy[0]), lastOfFullPage.id]
-      : null,
-  };
-}
+export type {PagedSource};
 
 const isPagedQuery = ({queryKey}: Query) => queryKey[1] === 'paged';
 

@@ -1,1 +1,42 @@
-export const downline = {};
+export const downline = {
+  title: 'Downline',
+  search: 'Name, shop or mobile',
+  volumeHint: "Amounts are this month's business.",
+  emptyTitle: 'No retailers yet',
+  emptyMessage: 'Share your referral code, or add a retailer yourself.',
+  noMatchTitle: 'No retailer found',
+  referralCode: 'Your referral code',
+  shareCode: 'Share referral code',
+  invitation:
+    'Join me on Khidki. Register in the app with my referral code {{code}}.',
+  add: 'Add retailer',
+  addHint: 'The retailer sets their own password by OTP.',
+  addedTitle: 'Retailer added',
+  addedMessage:
+    'Ask them to open Khidki and tap "First sign-in". They get an OTP on {{mobile}} and set their own password.',
+  retailer: 'Retailer',
+  monthVolume: "This month's business",
+  monthCount: 'Transactions this month',
+  openReport: 'Full report',
+  noActivity: 'No transactions yet.',
+  details: 'Details',
+  reviewKyc: 'Open Approvals',
+  kycPendingMessage: 'Their services stay locked until it is approved.',
+  deletedName: 'Deleted account',
+  status: {disabled: 'Disabled', deleted: 'Deleted'},
+  kyc: {pending: 'KYC pending', rejected: 'KYC rejected'},
+  enable: 'Enable account',
+  disable: 'Disable account',
+  disableTitle: 'Disable {{name}}?',
+  disableMessage:
+    'They are signed out at once and cannot sign in. Their money and records stay, and pending transactions still finish.',
+  disableConfirm: 'Disable now',
+  setByAdmin: {
+    active: 'An admin enabled this account. To disable it, write to Support.',
+    disabled: 'An admin disabled this account. To enable it, write to Support.',
+  },
+  refusals: {
+    decided_by_admin:
+      'An admin decided this, so only an admin can change it. Write to Support.',
+  },
+};

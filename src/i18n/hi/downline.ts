@@ -1,3 +1,43 @@
 import type {downline as english} from '../en/downline';
 
-export const downline: typeof english = {};
+export const downline: typeof english = {
+  title: 'डाउनलाइन',
+  search: 'नाम, दुकान या मोबाइल',
+  volumeHint: 'राशि इस महीने के कारोबार की है।',
+  emptyTitle: 'अभी कोई रिटेलर नहीं',
+  emptyMessage: 'अपना रेफ़रल कोड शेयर करें, या खुद रिटेलर जोड़ें।',
+  noMatchTitle: 'कोई रिटेलर नहीं मिला',
+  referralCode: 'आपका रेफ़रल कोड',
+  shareCode: 'रेफ़रल कोड शेयर करें',
+  invitation: 'खिड़की पर मेरे साथ जुड़ें। ऐप में मेरे रेफ़रल कोड {{code}} से रजिस्टर करें।',
+  add: 'रिटेलर जोड़ें',
+  addHint: 'रिटेलर OTP से अपना पासवर्ड खुद बनाएँगे।',
+  addedTitle: 'रिटेलर जुड़ गए',
+  addedMessage:
+    'उनसे कहें कि खिड़की खोलकर "पहला साइन इन" दबाएँ। {{mobile}} पर OTP आएगा, फिर वे अपना पासवर्ड खुद बनाएँगे।',
+  retailer: 'रिटेलर',
+  monthVolume: 'इस महीने का कारोबार',
+  monthCount: 'इस महीने के लेन-देन',
+  openReport: 'पूरी रिपोर्ट',
+  noActivity: 'अभी कोई लेन-देन नहीं।',
+  details: 'जानकारी',
+  reviewKyc: 'मंज़ूरी खोलें',
+  kycPendingMessage: 'मंज़ूरी मिलने तक इनकी सेवाएँ लॉक रहेंगी।',
+  deletedName: 'हटाया गया खाता',
+  status: {disabled: 'बंद', deleted: 'हटाया गया'},
+  kyc: {pending: 'KYC बाकी', rejected: 'KYC नामंज़ूर'},
+  enable: 'खाता चालू करें',
+  disable: 'खाता बंद करें',
+  disableTitle: '{{name}} का खाता बंद करें?',
+  disableMessage:
+    'वे तुरंत साइन आउट हो जाएँगे और साइन इन नहीं कर पाएँगे। उनके पैसे और रिकॉर्ड बने रहेंगे, और लंबित लेन-देन पूरे होंगे।',
+  disableConfirm: 'अभी बंद करें',
+  setByAdmin: {
+    active: 'यह खाता एडमिन ने चालू किया है। बंद करवाने के लिए सहायता को लिखें।',
+    disabled: 'यह खाता एडमिन ने बंद किया है। चालू करवाने के लिए सहायता को लिखें।',
+  },
+  refusals: {
+    decided_by_admin:
+      'यह फ़ैसला एडमिन का है, इसलिए एडमिन ही इसे बदल सकते हैं। सहायता को लिखें।',
+  },
+};

@@ -1,4 +1,13 @@
 import type {downlineCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const downlineHandlers: Handlers<typeof downlineCalls> = {};
+import {addRetailer} from './add-retailer';
+import {decideKyc, resubmitKyc} from './kyc';
+import {setUserStatus} from './set-user-status';
+
+export const downlineHandlers: Handlers<typeof downlineCalls> = {
+  addRetailer,
+  decideKyc,
+  resubmitKyc,
+  setUserStatus,
+};

@@ -1,0 +1,70 @@
+import {canOverrule, type ParsedInput, type User} from '@contract';
+import {recordAudit} from '@server/access/audit';
+import {assertManages} from '@server/access/authorize';
+import type {CallContext, Handler} from '@server/access/handlers';
+import {updateUserAndEndSessions} from '@server/access/sessions';
+import {Refusal} from '@server/core/refusal';
+import {usersCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
+import {commitAtomically} from '@server/db/commit-atomically';
+
+type StatusInput = ParsedInput<'setUserStatus'>;
+
+function assertCanSetStatus(caller: User, user: User): void {
+  assertManages(caller, user);
+  if (!canOverrule(caller.role, user.status_set_by_role))
+    throw new Refusal('decided_by_admin');
+}
+
+function recordStatusAudit(
+  commit: Commit,
+  caller: User,
+  {user_id, status, reason}: StatusInput,
+): void {
+  recordAudit(commit, {
+    actor_id: caller.id,
+    action: 'setUserStatus',
+    user_id,
+    reason,
+    details: {status},
+  });
+}
+
+async function disableUser(
+  context: CallContext,
+  input: StatusInput,
+): Promise<void> {
+  await updateUserAndEndSessions(context, input.user_id, (user, commit) => {
+    assertCanSetStatus(context.caller, user);
+    recordStatusAudit(commit, context.caller, input);
+    return {status: 'disabled', status_set_by_role: context.caller.role};
+  });
+}
+
+function enableUser(context: CallContext, input: StatusInput): Promise<void> {
+  const {caller} = context;
+  const userRef = usersCollection(context.db).doc(input.user_id);
+  return commitAtomically(context, async commit => {
+    const user = await commit.getExisting(userRef);
+    assertCanSetStatus(caller, user);
+    if (user.status === 'active') return;
+    // Undoing one's own decision overrules nobody, so it does not bind the distributor.
+    const isOverruling = user.status_set_by_role !== caller.role;
+    commit.update(userRef, {
+      status: 'active',
+      status_set_by_role: isOverruling ? caller.role : null,
+    });
+    recordStatusAudit(commit, caller, input);
+  });
+}
+
+/** Rules and callables read the User document. Auth is updated last, so a retry repairs a failure there. */
+export const setUserStatus: Handler<'setUserStatus'> = async (
+  context,
+  input,
+) => {
+  const disabled = input.status === 'disabled';
+  if (disabled) await disableUser(context, input);
+  else await enableUser(context, input);
+  await context.auth.updateUser(input.user_id, {disabled});
+};
