@@ -1,5 +1,103 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const ADMIN_REFUSALS = [] as const;
+import {type CallTable, declareResult} from '../call-definition';
+import {
+  clientRefSchema,
+  documentIdSchema,
+  pinSchema,
+} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import {reasonSchema} from '../input/text';
+import {SERVICES} from '../money/services';
+import {type Transaction, TRANSACTION_STATUSES} from '../records/transaction';
+import type {LedgerEntry} from '../records/wallet';
+import {REVIEW_RESOLUTIONS} from './admin-review';
+import {companySettingsSchema} from './admin-settings';
+import {slabBoundSchema, slabSchema} from './admin-slabs';
 
-export const adminCalls = {} satisfies CallTable;
+export * from './admin-review';
+export * from './admin-settings';
+export * from './admin-slabs';
+
+/** `adjustments/{id}`: an admin's change to a wallet. `id` is the ledger entry's `ref_id`. */
+export interface WalletAdjustment {
+  id: string;
+  user_id: string;
+  type: LedgerEntry['type'];
+  amount_paise: number;
+  reason: string;
+  /** The transaction that it corrects, if it closed a review. */
+  transaction_id: string | null;
+  at: number;
+}
+
+/** At most ₹10,00,000, which bounds the cost of a typing mistake. */
+export const adjustmentAmountSchema = paiseSchema.max(100_000_000, {
+  error: 'adjustment_amount_range',
+});
+
+export const ADMIN_REFUSALS = [
+  'slab_overlap',
+  'not_promotable',
+  'adjustment_overdraws',
+  'wallet_closed',
+  'transaction_changed',
+] as const;
+
+/** An admin call that takes `shape` and the admin's PIN, and has no result. */
+function definePinCall<Shape extends z.ZodRawShape>(shape: Shape) {
+  return {
+    access: 'admin',
+    requiresPin: true,
+    input: z.object({pin: pinSchema, ...shape}),
+    result: declareResult(),
+  } as const;
+}
+
+export const adminCalls = {
+  /** Adds a slab, or replaces the one of its service that starts at `replaces_min_paise`. */
+  saveSlab: definePinCall({
+    slab: slabSchema,
+    replaces_min_paise: slabBoundSchema.nullish(),
+  }),
+  deleteSlab: definePinCall({
+    service: z.enum(SERVICES),
+    min_paise: slabBoundSchema,
+  }),
+  /** Sets the fields that are present in `changes` and keeps the others. */
+  updateSettings: definePinCall({changes: companySettingsSchema.partial()}),
+  setServicePaused: definePinCall({
+    service: z.enum(SERVICES),
+    is_paused: z.boolean(),
+  }),
+  promoteToDistributor: definePinCall({
+    user_id: documentIdSchema,
+    reason: reasonSchema,
+  }),
+  /** Voids the password and the PIN. The user then sets new ones by OTP. */
+  resetCredentials: definePinCall({
+    user_id: documentIdSchema,
+    reason: reasonSchema,
+  }),
+  adjustWallet: definePinCall({
+    client_ref: clientRefSchema,
+    user_id: documentIdSchema,
+    type: z.enum(['credit', 'debit']),
+    amount_paise: adjustmentAmountSchema,
+    reason: reasonSchema,
+  }),
+  /** Ends a review, if the status is still the one that the admin saw. */
+  resolveReview: definePinCall({
+    transaction_id: documentIdSchema,
+    expected_status: z.enum(TRANSACTION_STATUSES),
+    resolution: z.enum(REVIEW_RESOLUTIONS),
+    reason: reasonSchema,
+  }),
+  /** Asks the partner about any agent's open transaction. */
+  requeryTransaction: {
+    access: 'admin',
+    hourlyLimit: 600,
+    input: z.object({transaction_id: documentIdSchema}),
+    result: declareResult<{transaction: Transaction}>(),
+  },
+} satisfies CallTable;

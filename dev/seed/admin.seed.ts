@@ -1,3 +1,19 @@
+import type {CompanySettings} from '@contract';
+
 import type {FeatureSeed} from './seed.types';
 
-export const adminSeed: FeatureSeed = {};
+/** No bank has this UPI handle or IFSC, so a sample QR cannot take a real payment. */
+export const SAMPLE_COMPANY_SETTINGS = {
+  company_name: 'Sample Khidki Services',
+  company_upi_address: 'sample.khidki@example',
+  company_bank_account: {account_no: '000011112222', ifsc: 'SMPL0000001'},
+  messaging_url: 'https://example.com/khidki-support',
+} satisfies Partial<CompanySettings>;
+
+export const adminSeed: FeatureSeed = {
+  seedBeforeHistory: ({admin}) =>
+    admin.call('updateSettings', {
+      pin: admin.pin,
+      changes: SAMPLE_COMPANY_SETTINGS,
+    }),
+};

@@ -1,4 +1,20 @@
 import type {adminCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const adminHandlers: Handlers<typeof adminCalls> = {};
+import {adjustWallet} from './adjustments';
+import {requeryAsAdmin, resolveReview} from './review';
+import {setServicePaused, updateSettings} from './settings';
+import {deleteSlab, saveSlab} from './slabs';
+import {promoteToDistributor, resetCredentials} from './users';
+
+export const adminHandlers: Handlers<typeof adminCalls> = {
+  saveSlab,
+  deleteSlab,
+  updateSettings,
+  setServicePaused,
+  promoteToDistributor,
+  resetCredentials,
+  adjustWallet,
+  resolveReview,
+  requeryTransaction: requeryAsAdmin,
+};

@@ -1,0 +1,33 @@
+import {z} from 'zod';
+
+import {accountNumberSchema, ifscSchema} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import {createLineSchema, normalizeTyped, rawTextSchema} from '../input/text';
+
+const MAX_PAN_FEE_PAISE = 500_000;
+
+/** A pattern, because React Native's `URL` validates nothing. It admits no `user@host`. */
+const HTTPS_URL = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d{1,5})?([/?#]\S*)?$/;
+
+function lowercaseOrigin(url: string): string {
+  return url.replace(/^https:\/\/[^/?#]*/i, origin => origin.toLowerCase());
+}
+
+/** The fields of `BusinessSettings` that `updateSettings` changes. `null` clears a field. */
+export const companySettingsSchema = z.object({
+  company_name: createLineSchema(60),
+  company_upi_address: rawTextSchema
+    .overwrite(text => normalizeTyped(text).toLowerCase())
+    .regex(/^[\w.-]{2,100}@[a-z][a-z\d.]{1,63}$/, {error: 'upi_address_format'})
+    .nullable(),
+  company_bank_account: z
+    .object({account_no: accountNumberSchema, ifsc: ifscSchema})
+    .nullable(),
+  pan_fee_paise: paiseSchema.max(MAX_PAN_FEE_PAISE, {error: 'pan_fee_range'}),
+  messaging_url: rawTextSchema
+    .overwrite(text => lowercaseOrigin(normalizeTyped(text)))
+    .max(500, {error: 'too_long', abort: true})
+    .regex(HTTPS_URL, {error: 'https_url_format'})
+    .nullable(),
+});
+export type CompanySettings = z.output<typeof companySettingsSchema>;

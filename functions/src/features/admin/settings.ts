@@ -1,0 +1,59 @@
+import {
+  BUSINESS_SETTINGS_ID,
+  type BusinessSettings,
+  DEFAULT_BUSINESS_SETTINGS,
+} from '@contract';
+import {recordAudit} from '@server/access/audit';
+import type {Handler} from '@server/access/handlers';
+import {settingsCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
+import {commitAtomically} from '@server/db/commit-atomically';
+
+async function writeSettings(
+  commit: Commit,
+  buildChanges: (current: BusinessSettings) => Partial<BusinessSettings>,
+): Promise<void> {
+  const ref = settingsCollection(commit.db).doc(BUSINESS_SETTINGS_ID);
+  const current = (await commit.get(ref)) ?? DEFAULT_BUSINESS_SETTINGS;
+  commit.set(ref, {...current, ...buildChanges(current)});
+}
+
+export const updateSettings: Handler<'updateSettings'> = async (
+  context,
+  {changes},
+) => {
+  if (Object.keys(changes).length === 0) return;
+  const {company_bank_account: account, ...scalarChanges} = changes;
+  await commitAtomically(context, async commit => {
+    await writeSettings(commit, () => changes);
+    recordAudit(commit, {
+      actor_id: context.caller.id,
+      action: 'updateSettings',
+      target_id: BUSINESS_SETTINGS_ID,
+      details: {
+        ...scalarChanges,
+        ...(account !== undefined && {
+          company_bank_account:
+            account && `${account.account_no} ${account.ifsc}`,
+        }),
+      },
+    });
+  });
+};
+
+export const setServicePaused: Handler<'setServicePaused'> = (
+  context,
+  {service, is_paused},
+) =>
+  commitAtomically(context, async commit => {
+    await writeSettings(commit, ({paused_services}) => {
+      const others = paused_services.filter(paused => paused !== service);
+      return {paused_services: is_paused ? [...others, service] : others};
+    });
+    recordAudit(commit, {
+      actor_id: context.caller.id,
+      action: 'setServicePaused',
+      target_id: BUSINESS_SETTINGS_ID,
+      details: {service, is_paused},
+    });
+  });

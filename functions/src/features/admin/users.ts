@@ -1,0 +1,70 @@
+import {recordAudit} from '@server/access/audit';
+import {assertManages} from '@server/access/authorize';
+import type {Handler} from '@server/access/handlers';
+import {updateUserAndEndSessions} from '@server/access/sessions';
+import {generateCode} from '@server/core/crypto';
+import {Refusal} from '@server/core/refusal';
+import {referralCodesCollection} from '@server/db/admin.collections';
+import {usersCollection} from '@server/db/collections';
+import {commitAtomically} from '@server/db/commit-atomically';
+
+const REFERRAL_CODE_LENGTH = 8;
+const RANDOM_PASSWORD_LENGTH = 40;
+
+/** The network has two levels, so a new distributor leaves their own distributor's downline. */
+export const promoteToDistributor: Handler<'promoteToDistributor'> = (
+  context,
+  {user_id, reason},
+) =>
+  commitAtomically(context, async commit => {
+    const userRef = usersCollection(commit.db).doc(user_id);
+    const user = await commit.getExisting(userRef);
+    if (
+      user.role !== 'retailer' ||
+      user.status !== 'active' ||
+      user.kyc_status !== 'approved'
+    ) {
+      throw new Refusal('not_promotable');
+    }
+
+    // A code that is taken fails the precondition, and the retry draws another.
+    const referralCode = generateCode(REFERRAL_CODE_LENGTH);
+    commit.set(referralCodesCollection(commit.db).doc(referralCode), {user_id});
+    commit.update(userRef, {
+      role: 'distributor',
+      referral_code: referralCode,
+      parent_id: null,
+    });
+    recordAudit(commit, {
+      actor_id: context.caller.id,
+      action: 'promoteToDistributor',
+      user_id,
+      reason,
+      details: {previous_parent_id: user.parent_id},
+    });
+  });
+
+/** Leaves `locked_until` and `pin_fail_count` unchanged, so a running lock continues. */
+export const resetCredentials: Handler<'resetCredentials'> = async (
+  context,
+  {user_id, reason},
+) => {
+  const {auth, caller, db} = context;
+  const user = (await usersCollection(db).doc(user_id).get()).data();
+  if (!user) throw new Refusal('not_found');
+  assertManages(caller, user);
+
+  // The password goes first: once `pin_hash` is null, a password alone can set a PIN.
+  await auth.updateUser(user_id, {
+    password: generateCode(RANDOM_PASSWORD_LENGTH),
+  });
+  await updateUserAndEndSessions(context, user_id, (_current, commit) => {
+    recordAudit(commit, {
+      actor_id: caller.id,
+      action: 'resetCredentials',
+      user_id,
+      reason,
+    });
+    return {pin_hash: null};
+  });
+};
