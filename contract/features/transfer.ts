@@ -1,5 +1,191 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const TRANSFER_REFUSALS = [] as const;
+import {
+  type CallTable,
+  declareResult,
+  PARTNER_CALL_TIMEOUT_SECONDS,
+} from '../call-definition';
+import {
+  aadhaarSchema,
+  accountNumberSchema,
+  clientRefSchema,
+  daySchema,
+  documentIdSchema,
+  ifscSchema,
+  mobileSchema,
+  otpSchema,
+  pinSchema,
+} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import {codeSchema, createLineSchema, personNameSchema} from '../input/text';
+import type {PartnerSteps} from '../records/settings';
+import type {TransactionResult} from '../records/transaction';
 
-export const transferCalls = {} satisfies CallTable;
+export const TRANSFER_MODES = ['IMPS', 'NEFT'] as const;
+export type TransferMode = (typeof TRANSFER_MODES)[number];
+
+export const MIN_TRANSFER_PAISE = 10_000;
+const MAX_TRANSFER_PAISE = 500_000;
+const MIN_TRANSFER_CHARGE_PAISE = 1000;
+
+/** ₹100 to ₹5,000, in whole rupees. */
+export const transferAmountSchema = paiseSchema
+  .min(MIN_TRANSFER_PAISE, {error: 'transfer_amount_range', abort: true})
+  .max(MAX_TRANSFER_PAISE, {error: 'transfer_amount_range', abort: true})
+  .multipleOf(100, {error: 'transfer_whole_rupees'});
+
+/** 1% of `amountPaise`, at least ₹10. Whole rupees make the result whole paise. */
+export function computeTransferCharge(amountPaise: number): number {
+  return Math.max(MIN_TRANSFER_CHARGE_PAISE, amountPaise / 100);
+}
+
+export const ID_DOCUMENT_TYPES = [
+  'aadhaar',
+  'voter_id',
+  'driving_licence',
+  'passport',
+] as const;
+export type IdDocumentType = (typeof ID_DOCUMENT_TYPES)[number];
+
+/** Formats other than Aadhaar's vary by state and year, so only their shape is checked. */
+const otherIdNumberSchema = codeSchema.regex(/^[A-Z0-9/]{8,20}$/, {
+  error: 'id_number_format',
+});
+
+export function getIdNumberSchema(type: IdDocumentType) {
+  return type === 'aadhaar' ? aadhaarSchema : otherIdNumberSchema;
+}
+
+export const remitterAddressSchema = createLineSchema(200);
+
+const idHolderFields = {birth_date: daySchema, address: remitterAddressSchema};
+
+const idDocumentSchema = z.discriminatedUnion('type', [
+  z.object({
+    ...idHolderFields,
+    type: z.literal('aadhaar'),
+    number: aadhaarSchema,
+  }),
+  z.object({
+    ...idHolderFields,
+    type: z.enum(ID_DOCUMENT_TYPES).exclude(['aadhaar']),
+    number: otherIdNumberSchema,
+  }),
+]);
+export type IdDocument = z.output<typeof idDocumentSchema>;
+
+/** A beneficiary as the app sees it: without the full account number. */
+export interface BeneficiarySummary {
+  id: string;
+  name: string;
+  account_last4: string;
+  ifsc: string;
+  bank_name: string;
+  /** Whether `name` is the one that the bank holds for the account. */
+  verified: boolean;
+}
+
+/** A remitter as seen by a shop at which they have given an OTP. */
+export interface RemitterSummary {
+  id: string;
+  name: string;
+  monthly_limit_paise: number;
+  /** Left in the current IST month, across all shops. */
+  remaining_paise: number;
+  beneficiaries: BeneficiarySummary[];
+}
+
+export interface RemitterLookup {
+  is_registered: boolean;
+  /** `null` until the remitter has given an OTP at the caller's shop. */
+  remitter: RemitterSummary | null;
+  steps: PartnerSteps;
+}
+
+const mobileInput = z.object({mobile: mobileSchema});
+
+const beneficiaryAccountInput = z.object({
+  remitter_id: documentIdSchema,
+  account_no: accountNumberSchema,
+  ifsc: ifscSchema,
+});
+
+const transferInput = z.object({
+  beneficiary_id: documentIdSchema,
+  amount_paise: transferAmountSchema,
+});
+
+export const TRANSFER_REFUSALS = [
+  'remitter_otp_required',
+  'remitter_rejected',
+  'beneficiary_limit',
+] as const;
+
+export const transferCalls = {
+  lookUpRemitter: {
+    access: 'agent',
+    hourlyLimit: 600,
+    input: mobileInput,
+    result: declareResult<RemitterLookup>(),
+  },
+  sendRemitterOtp: {
+    access: 'agent',
+    input: mobileInput,
+    result: declareResult(),
+  },
+  /** Gives the caller's shop access to the remitter. A new remitter also needs `name`. */
+  verifyRemitter: {
+    access: 'agent',
+    hourlyLimit: 240,
+    input: mobileInput.extend({
+      otp: otpSchema,
+      name: personNameSchema.nullish(),
+      id_document: idDocumentSchema.nullish(),
+    }),
+    result: declareResult<RemitterLookup>(),
+  },
+  lookUpIfsc: {
+    access: 'agent',
+    input: z.object({ifsc: ifscSchema}),
+    result: declareResult<{bank_name: string | null}>(),
+  },
+  /** Asks the bank whose account this is. `account_name` is `null` if the bank gives no names. */
+  checkBeneficiaryName: {
+    access: 'agent',
+    hourlyLimit: 60,
+    input: beneficiaryAccountInput,
+    result: declareResult<{account_name: string | null}>(),
+  },
+  /** The beneficiary is `verified` if `name` is what the caller's name check returned. */
+  addBeneficiary: {
+    access: 'agent',
+    hourlyLimit: 120,
+    input: beneficiaryAccountInput.extend({name: personNameSchema}),
+    result: declareResult<BeneficiarySummary>(),
+  },
+  deleteBeneficiary: {
+    access: 'agent',
+    input: z.object({beneficiary_id: documentIdSchema}),
+    result: declareResult(),
+  },
+  /** `otp_reference` is set if the partner issued the OTP; `sendTransfer` takes it back. */
+  sendTransferOtp: {
+    access: 'agent',
+    hourlyLimit: 120,
+    input: transferInput,
+    result: declareResult<{otp_reference: string | null}>(),
+  },
+  sendTransfer: {
+    access: 'agent',
+    requiresPin: true,
+    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
+    input: transferInput.extend({
+      client_ref: clientRefSchema,
+      pin: pinSchema,
+      mode: z.enum(TRANSFER_MODES),
+      otp: otpSchema.nullish(),
+      otp_reference: z.string().max(100).nullish(),
+    }),
+    result: declareResult<TransactionResult>(),
+  },
+} satisfies CallTable;

@@ -7,6 +7,7 @@ import {createStandInAeps} from './aeps';
 import {createStandInNetwork} from './network';
 import {createStandInSms} from './sms';
 import {readStandInSteps} from './steps';
+import {createStandInTransfers} from './transfer';
 
 /** Every stand-in partner. They succeed unless a switch says otherwise. */
 export function createStandInPartners(
@@ -19,6 +20,7 @@ export function createStandInPartners(
     banking: {
       getRequiredSteps: agentId => readStandInSteps(db, agentId),
       aeps: createStandInAeps(context),
+      transfers: createStandInTransfers(context),
     },
     sms: createStandInSms(context),
   };

@@ -3,6 +3,7 @@ import {computeKeyedHash, generateCode} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {defineCollection, type Expiring} from '@server/db/collection';
+import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import type {OtpPurpose} from '@server/partners/sms.partner';
@@ -74,8 +75,11 @@ export async function issueOtp(
   );
 }
 
-/** Consumes the code for `scope`, or refuses with `otp_wrong` or `otp_expired` on field `otp`. */
-export async function consumeOtp(
+/**
+ * Refuses with `otp_wrong` or `otp_expired` on field `otp` unless `code` is valid
+ * for `scope`. The code stays valid until `consumeVerifiedOtp` is committed.
+ */
+export async function verifyOtp(
   dependencies: ServerDependencies,
   scope: OtpScope,
   code: string,
@@ -96,7 +100,8 @@ export async function consumeOtp(
       throw new Refusal('otp_expired', {field: 'otp'});
     }
     if (otp.code_hash === codeHash) {
-      commit.delete(ref);
+      // The write serialises a correct guess with concurrent wrong ones.
+      commit.update(ref, {});
       return null;
     }
     const failureCount = otp.fail_count + 1;
@@ -107,4 +112,28 @@ export async function consumeOtp(
     });
   });
   if (refusal) throw refusal;
+}
+
+/** Consumes a code that passed `verifyOtp`, in the commit of the action that it authorises. */
+export async function consumeVerifiedOtp(
+  commit: Commit,
+  dependencies: ServerDependencies,
+  scope: OtpScope,
+): Promise<void> {
+  const ref = getOtpRef(dependencies, scope);
+  if (!(await commit.get(ref)))
+    throw new Refusal('otp_expired', {field: 'otp'});
+  commit.delete(ref);
+}
+
+/** Consumes the code for `scope`, or refuses with `otp_wrong` or `otp_expired` on field `otp`. */
+export async function consumeOtp(
+  dependencies: ServerDependencies,
+  scope: OtpScope,
+  code: string,
+): Promise<void> {
+  await verifyOtp(dependencies, scope, code);
+  await commitAtomically(dependencies, commit =>
+    consumeVerifiedOtp(commit, dependencies, scope),
+  );
 }

@@ -1,4 +1,24 @@
 import type {transferCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
+import {findBankName} from '@server/partners/bank-accounts';
 
-export const transferHandlers: Handlers<typeof transferCalls> = {};
+import {
+  addBeneficiary,
+  checkBeneficiaryName,
+  deleteBeneficiary,
+} from './beneficiaries';
+import {lookUpRemitter, sendRemitterOtp, verifyRemitter} from './remitters';
+import {sendTransfer} from './send-transfer';
+import {sendTransferOtp} from './transfer-otp';
+
+export const transferHandlers: Handlers<typeof transferCalls> = {
+  lookUpRemitter,
+  sendRemitterOtp,
+  verifyRemitter,
+  lookUpIfsc: async (_context, {ifsc}) => ({bank_name: findBankName(ifsc)}),
+  checkBeneficiaryName,
+  addBeneficiary,
+  deleteBeneficiary,
+  sendTransferOtp,
+  sendTransfer,
+};

@@ -1,0 +1,49 @@
+import type {TransferPartner} from '@server/partners/transfer.partner';
+
+import {COMMON_OUTCOMES, generateDigits, type StandInContext} from './network';
+import {definePartnerSwitch} from './switches';
+
+const readNextOutcome = definePartnerSwitch('next_transfer_outcome', [
+  ...COMMON_OUTCOMES,
+  'account_invalid',
+  'bank_down',
+  'bank_limit',
+]);
+const readNextNameCheck = definePartnerSwitch('next_name_check', [
+  'found',
+  'invalid_account',
+  'unsupported',
+  'timeout',
+]);
+const readNextRegistration = definePartnerSwitch('next_remitter_registration', [
+  'accepted',
+  'rejected',
+]);
+
+export function createStandInTransfers({
+  db,
+  network,
+}: StandInContext): TransferPartner {
+  return {
+    queryStatus: query => network.queryStatus(query),
+    registerRemitter: async ({agent}) => ({
+      isAccepted: (await readNextRegistration(db, agent.id)) === 'accepted',
+    }),
+    addBeneficiary: async () => ({partnerRef: null}),
+
+    async checkAccountName({agent, accountNo}) {
+      const status = await readNextNameCheck(db, agent.id);
+      if (status === 'timeout') throw new Error('Stand-in name check timeout');
+      return status === 'found'
+        ? {status, name: `SAMPLE HOLDER ${accountNo.slice(-2)}`}
+        : {status};
+    },
+
+    async submit(request) {
+      const scripted = await readNextOutcome(db, request.agent.id);
+      return network.submit(request, scripted, {
+        bank_reference: generateDigits(12),
+      });
+    },
+  };
+}
