@@ -1,5 +1,27 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const PHOTOS_REFUSALS = [] as const;
+import {type CallTable, declareResult} from '../call-definition';
+import {documentIdSchema} from '../input/identifiers';
+import {photoSchema} from '../input/photo';
 
-export const photosCalls = {} satisfies CallTable;
+const PHOTO_PURPOSES = ['slip', 'ticket'] as const;
+export type PhotoPurpose = (typeof PHOTO_PURPOSES)[number];
+
+export const PHOTOS_REFUSALS = ['photo_quota', 'photo_missing'] as const;
+
+export const photosCalls = {
+  /** The id derives from the caller, purpose and content, so a retry returns the same id. */
+  uploadPhoto: {
+    access: 'user',
+    hourlyLimit: 120,
+    input: z.object({purpose: z.enum(PHOTO_PURPOSES), photo: photoSchema}),
+    result: declareResult<{id: string}>(),
+  },
+  /** For the owner, an admin, or a viewer granted when the photo was attached. */
+  getPhoto: {
+    access: 'user',
+    hourlyLimit: 600,
+    input: z.object({photo_id: documentIdSchema}),
+    result: declareResult<{base64: string}>(),
+  },
+} satisfies CallTable;

@@ -1,5 +1,148 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const TOPUPS_REFUSALS = [] as const;
+import {type CallTable, declareResult} from '../call-definition';
+import {
+  clientRefSchema,
+  documentIdSchema,
+  pinSchema,
+} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import {codeSchema, optionalReasonSchema} from '../input/text';
 
-export const topupsCalls = {} satisfies CallTable;
+export const TOPUP_MODES = ['online', 'manual'] as const;
+export type TopupMode = (typeof TOPUP_MODES)[number];
+
+export const TOPUP_PAYEES = ['distributor', 'company'] as const;
+export type TopupPayee = (typeof TOPUP_PAYEES)[number];
+
+export type TopupStatus = 'pending' | 'approved' | 'rejected';
+
+/** The QR of an online top-up. */
+export interface TopupQr {
+  /** The link's `tr` value, which appears on the company's bank statement. */
+  reference: string;
+  upi_address: string;
+  upi_link: string;
+  /** Whether the collection partner reports its payment. If not, only an admin can. */
+  is_tracked: boolean;
+  expires_at: number;
+}
+
+/** `topups/{uid}_{client_ref}`. */
+export interface TopupRequest {
+  id: string;
+  user_id: string;
+  amount_paise: number;
+  mode: TopupMode;
+  utr: string | null;
+  /** The slip's photo id, for `getPhoto`. */
+  slip_url: string | null;
+  /** Set when `mode` is `online`. */
+  qr: TopupQr | null;
+  /** The distributor who was paid, or `null` for the company. Only that side decides. */
+  approver_id: string | null;
+  status: TopupStatus;
+  /** The admin or distributor who decided; `null` if no person did. */
+  decided_by: string | null;
+  reason: string | null;
+  /** Why the request is `rejected` although no approver rejected it. */
+  closed_as: 'cancelled' | 'expired' | 'duplicate' | null;
+  /** Tells a repeat of the request from a reuse of its `client_ref`. */
+  request_digest: string;
+  /** The `client_ref` of the deciding call. */
+  decision_ref: string | null;
+  /** When the schedule next examines the QR; `null` for never. */
+  next_check_at: number | null;
+  created_at: number;
+  decided_at: number | null;
+}
+
+/** A bank reference of 6 to 22 letters and digits. A pasted label such as `UTR No:` is removed. */
+export const utrSchema = codeSchema
+  .overwrite(text => text.replace(/^[A-Z.]{1,20}[:#]/, '').replace(/[./]/g, ''))
+  .regex(/^[A-Z0-9]{6,22}$/, {error: 'utr_format'});
+
+/** An empty string parses to `null`. */
+const optionalUtrSchema = z
+  .string()
+  .nullish()
+  .transform(text => text || null)
+  .pipe(utrSchema.nullable());
+
+/** UPI carries ₹1 to ₹1,00,000 in one payment. */
+export const upiAmountSchema = paiseSchema
+  .min(100, {error: 'upi_amount_range'})
+  .max(10_000_000, {error: 'upi_amount_range'});
+
+const topupIdInput = z.object({topup_id: documentIdSchema});
+
+export const TOPUPS_REFUSALS = [
+  'utr_used',
+  'upi_not_configured',
+  'distributor_unavailable',
+] as const;
+
+export const topupsCalls = {
+  /** The distributor whom the caller can pay, or with `topup_id` the one whom that request paid. */
+  getTopupDistributor: {
+    access: 'user',
+    input: z.object({topup_id: documentIdSchema.nullish()}),
+    result: declareResult<{
+      distributor: {name: string; shop_name: string; mobile: string} | null;
+    }>(),
+  },
+  requestTopup: {
+    access: 'agent',
+    hourlyLimit: 120,
+    input: z.discriminatedUnion('mode', [
+      z.object({
+        client_ref: clientRefSchema,
+        mode: z.literal('online'),
+        amount_paise: upiAmountSchema,
+        utr: optionalUtrSchema,
+      }),
+      z.object({
+        client_ref: clientRefSchema,
+        mode: z.literal('manual'),
+        amount_paise: paiseSchema,
+        utr: utrSchema,
+        slip_url: documentIdSchema.nullish(),
+        /** The default is the caller's distributor, if there is one. */
+        payee: z.enum(TOPUP_PAYEES).nullish(),
+      }),
+    ]),
+    result: declareResult<TopupRequest>(),
+  },
+  /** Approves or rejects. A distributor's approval is paid from their own wallet. */
+  approveTopup: {
+    access: 'manager',
+    requiresPin: true,
+    input: topupIdInput
+      .extend({
+        client_ref: clientRefSchema,
+        pin: pinSchema,
+        decision: z.enum(['approved', 'rejected']),
+        reason: optionalReasonSchema,
+        /** For a QR request: the UTR on the company's statement, so that it cannot be claimed again. */
+        utr: optionalUtrSchema,
+      })
+      .refine(({decision, reason}) => decision === 'approved' || reason, {
+        path: ['reason'],
+        error: 'required',
+      }),
+    result: declareResult<TopupRequest>(),
+  },
+  /** Asks the collection partner about the caller's own QR. */
+  checkTopup: {
+    access: 'user',
+    hourlyLimit: 900,
+    input: topupIdInput,
+    result: declareResult<TopupRequest>(),
+  },
+  /** Withdraws the caller's own pending request. */
+  cancelTopup: {
+    access: 'user',
+    input: topupIdInput,
+    result: declareResult(),
+  },
+} satisfies CallTable;

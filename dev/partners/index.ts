@@ -8,6 +8,7 @@ import {createStandInNetwork} from './network';
 import {createStandInSms} from './sms';
 import {readStandInSteps} from './steps';
 import {createStandInTransfers} from './transfer';
+import {createStandInUpiCollection} from './upi-collection';
 
 /** Every stand-in partner. They succeed unless a switch says otherwise. */
 export function createStandInPartners(
@@ -23,5 +24,6 @@ export function createStandInPartners(
       transfers: createStandInTransfers(context),
     },
     sms: createStandInSms(context),
+    upiCollection: createStandInUpiCollection(context),
   };
 }

@@ -1,4 +1,6 @@
 import type {ServerDependencies} from './core/dependencies';
+import {expireCoupons} from './features/coupons/expire-coupons';
+import {checkDueQrTopups} from './features/topups/check-qr';
 import {requeryDueTransactions} from './money/requery';
 
 export interface ScheduledJob {
@@ -15,6 +17,16 @@ export const SCHEDULED_JOBS = {
     schedule: '* * * * *',
     timeoutSeconds: 120,
     run: requeryDueTransactions,
+  },
+  checkQrTopups: {
+    schedule: '* * * * *',
+    timeoutSeconds: 120,
+    run: checkDueQrTopups,
+  },
+  expireCoupons: {
+    schedule: '5 0 * * *',
+    timeoutSeconds: 300,
+    run: expireCoupons,
   },
 } satisfies Record<string, ScheduledJob>;
 

@@ -6,6 +6,7 @@ import type {MoneyPartner} from './money.partner';
 import type {PanPartner} from './pan.partner';
 import type {RechargePartner} from './recharge.partner';
 import type {SmsPartner} from './sms.partner';
+import type {UpiCollectionPartner} from './upi-collection.partner';
 
 /** The connected partners. A service whose partner is absent is unavailable. */
 export interface Partners {
@@ -14,6 +15,8 @@ export interface Partners {
   recharge?: RechargePartner;
   pan?: PanPartner;
   sms?: SmsPartner;
+  /** Without it, only an admin confirms a QR top-up. */
+  upiCollection?: UpiCollectionPartner;
 }
 
 /** The partner that carries `service`, if it is connected. */

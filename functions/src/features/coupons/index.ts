@@ -1,4 +1,10 @@
 import type {couponsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const couponsHandlers: Handlers<typeof couponsCalls> = {};
+import {issueCoupon} from './issue-coupon';
+import {redeemCoupon} from './redeem-coupon';
+
+export const couponsHandlers: Handlers<typeof couponsCalls> = {
+  issueCoupon,
+  redeemCoupon,
+};

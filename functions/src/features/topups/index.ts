@@ -1,4 +1,19 @@
 import type {topupsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const topupsHandlers: Handlers<typeof topupsCalls> = {};
+import {approveTopup} from './approve-topup';
+import {checkQrTopup} from './check-qr';
+import {getTopupDistributor} from './distributor';
+import {cancelTopup, fetchOwnTopup} from './own-topup';
+import {requestTopup} from './request-topup';
+
+export const topupsHandlers: Handlers<typeof topupsCalls> = {
+  getTopupDistributor,
+  requestTopup,
+  approveTopup,
+  cancelTopup,
+
+  async checkTopup(context, {topup_id}) {
+    return checkQrTopup(context, await fetchOwnTopup(context, topup_id));
+  },
+};

@@ -1,0 +1,48 @@
+import {getCouponStatus} from '@contract';
+import type {Handler} from '@server/access/handlers';
+import {Refusal} from '@server/core/refusal';
+import {fetchAll} from '@server/db/collection';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {couponsCollection} from '@server/db/wallet.collections';
+import {postLedgerEntry} from '@server/money/ledger';
+import {readWallet} from '@server/money/wallet';
+
+export const redeemCoupon: Handler<'redeemCoupon'> = async (
+  context,
+  {client_ref, code},
+) => {
+  const {db, caller} = context;
+  const [match] = await fetchAll(
+    couponsCollection(db)
+      .where('assigned_to', '==', caller.id)
+      .where('code', '==', code)
+      .limit(1),
+  );
+  if (!match) throw new Refusal('not_found');
+  const ref = couponsCollection(db).doc(match.id);
+
+  return commitAtomically(context, async commit => {
+    const coupon = await commit.getExisting(ref);
+    if (coupon.redemption_ref === client_ref) return coupon;
+    const status = getCouponStatus(coupon, commit.now);
+    if (status === 'redeemed') throw new Refusal('coupon_redeemed');
+    if (status === 'expired') throw new Refusal('coupon_expired');
+    const wallet = await readWallet(commit, caller.id);
+    if (wallet.closure !== null) throw new Refusal('account_closing');
+
+    await postLedgerEntry(commit, {
+      user_id: caller.id,
+      type: 'credit',
+      amount_paise: coupon.value_paise,
+      reason: 'coupon',
+      ref_type: 'coupon',
+      ref_id: coupon.id,
+    });
+    commit.update(ref, {
+      status: 'redeemed',
+      redemption_ref: client_ref,
+      redeemed_at: commit.now,
+    });
+    return commit.getExisting(ref);
+  });
+};

@@ -1,0 +1,95 @@
+import {type TopupRequest, utrSchema} from '@contract';
+import {recordAudit} from '@server/access/audit';
+import type {Commit} from '@server/db/commit';
+import {topupsCollection} from '@server/db/wallet.collections';
+import {readUtrClaim} from '@server/money/utr';
+import {openWalletItem, readWallet} from '@server/money/wallet';
+import type {UpiPayment} from '@server/partners/upi-collection.partner';
+
+import {
+  creditTopup,
+  rejectTopup,
+  replaceTopupUtr,
+  updateTopup,
+} from './settle-topup';
+
+/**
+ * Makes `utr` available to `topup` by rejecting a pending request that quotes it.
+ * Returns false if another record has already moved money for it.
+ */
+async function resolveUtrConflict(
+  commit: Commit,
+  topup: TopupRequest,
+  utr: string,
+): Promise<boolean> {
+  const claim = await readUtrClaim(commit, utr);
+  if (!claim) return true;
+  if (claim.ref_type !== 'topup') return false;
+  if (claim.ref_id === topup.id) return true;
+
+  const other = await commit.getExisting(
+    topupsCollection(commit.db).doc(claim.ref_id),
+  );
+  if (other.status === 'pending')
+    await rejectTopup(commit, other, {closed_as: 'duplicate'});
+  return other.status !== 'approved';
+}
+
+/** Makes a rejected request pending again, because its QR was paid after all. */
+async function reopenTopup(
+  commit: Commit,
+  topup: TopupRequest,
+): Promise<TopupRequest> {
+  await openWalletItem(commit, topup.user_id);
+  return updateTopup(commit, topup, {
+    status: 'pending',
+    utr: null,
+    decided_by: null,
+    decision_ref: null,
+    reason: null,
+    closed_as: null,
+  });
+}
+
+/** Tells the admins that the company holds a payment that this request did not credit. */
+function recordUncreditedPayment(
+  commit: Commit,
+  topup: TopupRequest,
+  payment: UpiPayment,
+): void {
+  recordAudit(commit, {
+    actor_id: topup.user_id,
+    action: 'uncreditedQrPayment',
+    user_id: topup.user_id,
+    target_id: topup.id,
+    details: {amount_paise: payment.amountPaise, utr: payment.utr},
+  });
+}
+
+/** Applies the partner's report that the QR of `topup` was paid. One payment is credited at most once. */
+export async function applyPayment(
+  commit: Commit,
+  topup: TopupRequest,
+  payment: UpiPayment,
+): Promise<TopupRequest> {
+  const utr = utrSchema.parse(payment.utr);
+  const isUtrAvailable = await resolveUtrConflict(commit, topup, utr);
+  if (topup.status === 'approved')
+    return isUtrAvailable ? replaceTopupUtr(commit, topup, utr) : topup;
+
+  const isPending = topup.status === 'pending';
+  const {closure} = await readWallet(commit, topup.user_id);
+  if (!isUtrAvailable || (!isPending && closure !== null)) {
+    recordUncreditedPayment(commit, topup, payment);
+    return isPending
+      ? rejectTopup(commit, topup, {closed_as: 'duplicate'})
+      : topup;
+  }
+
+  const pending = isPending ? topup : await reopenTopup(commit, topup);
+  const identified = await replaceTopupUtr(commit, pending, utr);
+  return creditTopup(
+    commit,
+    updateTopup(commit, identified, {amount_paise: payment.amountPaise}),
+  );
+}

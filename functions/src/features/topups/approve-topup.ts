@@ -1,0 +1,49 @@
+import type {TopupRequest, User} from '@contract';
+import {recordAudit} from '@server/access/audit';
+import type {Handler} from '@server/access/handlers';
+import {Refusal} from '@server/core/refusal';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {topupsCollection} from '@server/db/wallet.collections';
+
+import {creditTopup, rejectTopup, replaceTopupUtr} from './settle-topup';
+
+/** Only the side that was paid decides, and nobody decides their own request. */
+function assertApprover(caller: User, topup: TopupRequest): void {
+  const isApprover =
+    topup.approver_id === null
+      ? caller.role === 'admin'
+      : caller.id === topup.approver_id;
+  if (!isApprover || caller.id === topup.user_id)
+    throw new Refusal('forbidden');
+}
+
+export const approveTopup: Handler<'approveTopup'> = (context, input) =>
+  commitAtomically(context, async commit => {
+    const {db, caller} = context;
+    const {client_ref, decision, reason, utr} = input;
+    const topup = await commit.getExisting(
+      topupsCollection(db).doc(input.topup_id),
+    );
+    assertApprover(caller, topup);
+    if (topup.decision_ref === client_ref) {
+      if (topup.status !== decision) throw new Refusal('reference_reused');
+      return topup;
+    }
+    if (topup.status !== 'pending') throw new Refusal('already_decided');
+
+    recordAudit(commit, {
+      actor_id: caller.id,
+      action: 'approveTopup',
+      user_id: topup.user_id,
+      target_id: topup.id,
+      reason,
+      details: {decision, amount_paise: topup.amount_paise},
+    });
+    const fields = {decided_by: caller.id, decision_ref: client_ref, reason};
+    if (decision === 'rejected') return rejectTopup(commit, topup, fields);
+    const identified =
+      topup.mode === 'online' && utr
+        ? await replaceTopupUtr(commit, topup, utr)
+        : topup;
+    return creditTopup(commit, identified, fields);
+  });

@@ -1,0 +1,75 @@
+import {MINUTE_MS, type TopupRequest} from '@contract';
+import {processConcurrently} from '@server/core/async';
+import type {ServerDependencies} from '@server/core/dependencies';
+import {logError} from '@server/core/logging';
+import {fetchAll} from '@server/db/collection';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {topupsCollection} from '@server/db/wallet.collections';
+import {requirePartner, runLookup} from '@server/partners/lookup';
+import type {UpiPayment} from '@server/partners/upi-collection.partner';
+
+import {applyPayment} from './apply-payment';
+import {getNextCheckTime} from './qr-schedule';
+import {rejectTopup, updateTopup} from './settle-topup';
+
+const BATCH_SIZE = 500;
+const CONCURRENCY = 25;
+
+function fetchPayment(
+  {partners}: ServerDependencies,
+  reference: string,
+): Promise<UpiPayment | null> {
+  const partner = requirePartner(partners.upiCollection);
+  return runLookup('upiCollection.findPayment', () =>
+    partner.findPayment(reference),
+  );
+}
+
+/** Credits a QR request that the partner reports as paid, and closes an unpaid one that has expired. */
+export async function checkQrTopup(
+  dependencies: ServerDependencies,
+  request: TopupRequest,
+): Promise<TopupRequest> {
+  const {id, qr} = request;
+  if (!qr) return request;
+  const askedAt = dependencies.clock.now();
+  const payment = qr.is_tracked
+    ? await fetchPayment(dependencies, qr.reference)
+    : null;
+
+  return commitAtomically(dependencies, async commit => {
+    const stored = await commit.getExisting(
+      topupsCollection(commit.db).doc(id),
+    );
+    const topup = updateTopup(commit, stored, {
+      next_check_at: payment ? null : getNextCheckTime(qr, askedAt),
+    });
+    if (payment) return applyPayment(commit, topup, payment);
+    if (topup.status === 'pending' && askedAt >= qr.expires_at)
+      return rejectTopup(commit, topup, {closed_as: 'expired'});
+    return topup;
+  });
+}
+
+/** Checks due QR requests, longest overdue first. One that fails stays as it is and moves to the back of the queue. */
+export async function checkDueQrTopups(
+  dependencies: ServerDependencies,
+): Promise<void> {
+  const {db, clock} = dependencies;
+  const dueTopups = await fetchAll(
+    topupsCollection(db)
+      .where('next_check_at', '<=', clock.now())
+      .orderBy('next_check_at')
+      .limit(BATCH_SIZE),
+  );
+  await processConcurrently(dueTopups, CONCURRENCY, async topup => {
+    try {
+      await checkQrTopup(dependencies, topup);
+    } catch (error) {
+      logError('qr_check_failed', error, {topup_id: topup.id});
+      await topupsCollection(db)
+        .doc(topup.id)
+        .update({next_check_at: clock.now() + MINUTE_MS});
+    }
+  });
+}

@@ -1,0 +1,23 @@
+import type {MoneyRequest} from './money.partner';
+
+export interface UpiCollectionRequest extends MoneyRequest {
+  /** The company's UPI address. `reference` is the QR's `tr` value. */
+  upiAddress: string;
+  /** Epoch milliseconds after which the partner should decline a payment. */
+  expiresAt: number;
+}
+
+/** Money that has reached the company's account. */
+export interface UpiPayment {
+  utr: string;
+  /** The amount received. The wallet is credited with this, not with the amount requested. */
+  amountPaise: number;
+}
+
+/** The bank or gateway that reports payments to the company's UPI address. */
+export interface UpiCollectionPartner {
+  /** Announces a QR before the agent sees it. A retry repeats the same `reference`. */
+  registerCollection(request: UpiCollectionRequest): Promise<void>;
+  /** The payment for `reference`, or `null` if there is none yet. It must have no side effect. */
+  findPayment(reference: string): Promise<UpiPayment | null>;
+}
