@@ -1,8 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {parseArgs} from 'node:util';
 
-import {createServer} from 'vite';
-
 import {MINUTE_MS} from '@contract';
 
 import accounts from './accounts.json';
@@ -19,6 +17,7 @@ const {parallel} = parseArgs({options: {parallel: {type: 'boolean'}}}).values;
 
 async function serveUntilStopped(): Promise<never> {
   console.log('Seeding sample data…');
+  const {createServer} = await import('vite');
   const runTick = () =>
     sendDevCommand(DEV_PORTS, {action: 'runJobs', scope: 'every_minute'});
   const [preview] = await Promise.all([

@@ -1,4 +1,5 @@
 import type {ServerDependencies} from './core/dependencies';
+import {runBooksCheck} from './features/books/run-books-check';
 import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
 import {requeryDueTransactions} from './money/requery';
@@ -27,6 +28,11 @@ export const SCHEDULED_JOBS = {
     schedule: '5 0 * * *',
     timeoutSeconds: 300,
     run: expireCoupons,
+  },
+  checkBooksNightly: {
+    schedule: '30 2 * * *',
+    timeoutSeconds: 1800,
+    run: dependencies => runBooksCheck(dependencies, 'changes'),
   },
 } satisfies Record<string, ScheduledJob>;
 

@@ -1,5 +1,3 @@
-import {build, preview} from 'vite';
-
 import {createViteConfig} from '@dev/browser/vite.config';
 import {seedSlabs} from '@dev/seed/slabs';
 import {sendDevCommand} from '@dev/send-dev-command';
@@ -9,6 +7,8 @@ import {TEST_PORTS} from './ports';
 
 /** Builds and serves the browser preview, seeds the slabs and starts the functions worker. */
 export async function servePreviewBuild() {
+  // A static import would make tsx recompile Vite, which breaks the helpers that Vite inlines.
+  const {build, preview} = await import('vite');
   const config = createViteConfig(TEST_PORTS);
   await Promise.all([
     build(config),

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {createDevDependencies} from '@dev/server/dependencies';
 import {Refusal} from '@server/core/refusal';
-import {checkAllBooks} from '@server/money/books-check';
+import {checkBooks} from '@server/money/books/check-books';
 
 import {createServerHelpers} from './server-helpers';
 
@@ -30,7 +30,7 @@ export function setUpTestServer() {
     );
   });
   afterEach(async () => {
-    const violations = await checkAllBooks(server.db);
+    const {violations} = await checkBooks(server.db, 0);
     await server.db.terminate();
     expect(violations).toEqual([]);
   });

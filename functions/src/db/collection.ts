@@ -38,11 +38,12 @@ export async function fetchAll<Data>(query: Query<Data>): Promise<Data[]> {
 export async function* fetchPages<Data>(
   query: Query<Data>,
   pageSize: number,
+  runQuery = (pageQuery: Query<Data>) => pageQuery.get(),
 ): AsyncGenerator<Data[]> {
-  let page = await query.limit(pageSize).get();
+  let page = await runQuery(query.limit(pageSize));
   while (!page.empty) {
     yield page.docs.map(snapshot => snapshot.data());
     if (page.size < pageSize) return;
-    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+    page = await runQuery(query.startAfter(page.docs.at(-1)).limit(pageSize));
   }
 }

@@ -1,3 +1,5 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const booksScreens: ScreenMap = {};
+import {BooksScreen} from './presentation/screens/BooksScreen';
+
+export const booksScreens: ScreenMap = {AdminBooks: BooksScreen};
