@@ -7,11 +7,27 @@ const moduleNameMapper = Object.fromEntries(
   ]),
 );
 
+/** The PDF libraries' packages that have no CommonJS build, so Jest must transform them. */
+const ES_MODULE_PACKAGES = [
+  '@noble/ciphers',
+  '@noble/hashes',
+  'any-ascii',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'unicode-properties',
+  'unicode-trie',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
-  transform: {'\\.tsx?$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transform: {'\\.(js|tsx?)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
   setupFiles: ['<rootDir>/test/support/seed-property-tests.ts'],
 };
 

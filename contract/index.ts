@@ -1,5 +1,6 @@
 export * from './call-definition';
 export * from './calls';
+export * from './documents';
 export * from './features/admin';
 export * from './features/aeps';
 export * from './features/auth';

@@ -7,6 +7,7 @@ import manifest from '../package.json';
 
 /** Installed by Cloud Functions at deploy time. Everything else is bundled. */
 const RUNTIME_PACKAGES = [
+  'any-ascii',
   'firebase-admin',
   'firebase-functions',
   'pdfkit',

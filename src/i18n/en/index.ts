@@ -9,6 +9,7 @@ export * from './checkout';
 export * from './common';
 export * from './dashboard';
 export * from './devices';
+export * from './documents';
 export * from './downline';
 export * from './micro-atm';
 export * from './pan';

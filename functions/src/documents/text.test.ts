@@ -1,0 +1,34 @@
+import {readPdfText} from '@test/support/pdf-text';
+
+import {renderPdf} from './pdf';
+import {drawText} from './text';
+
+async function drawAndRead(text, style = {}) {
+  const file = await renderPdf(
+    {fontDirectory: 'assets/fonts', fileName: 'a', title: 'A', size: 'A4'},
+    pdf => {
+      drawText(pdf, text, {x: 20, y: 20, width: 500, size: 12, ...style});
+    },
+  );
+  return readPdfText(file);
+}
+
+test('draws Latin, Devanagari and a transliterated script in one line', async () => {
+  expect(await drawAndRead('₹1,070 भारत सेवा முருகன்')).toBe(
+    '₹1,070 भारत सेवा Murukan',
+  );
+});
+
+test('shrinks text to fit maxLines', async () => {
+  const style = {width: 100, maxLines: 1, minSize: 6};
+  expect(await drawAndRead('Sample General Store', style)).toBe(
+    'Sample General Store',
+  );
+});
+
+test('truncates text that does not fit at minSize', async () => {
+  const style = {width: 60, maxLines: 1, minSize: 11};
+  expect(await drawAndRead('Sample General Store', style)).toMatch(
+    /^Sample.?.?…$/,
+  );
+});

@@ -1,0 +1,8 @@
+export const documents = {
+  saveFile: 'Download {{fileFormat}}',
+  shareFile: 'Share {{fileFormat}}',
+  savedToDownloads: 'Saved in Downloads: {{name}}',
+  savedToFiles: 'Saved in the Files app: {{name}}',
+  saveFailed:
+    'Could not save the file. Allow storage in settings and free some space, or share it instead.',
+};
