@@ -25,6 +25,8 @@ export interface TopupQr {
   upi_link: string;
   /** Whether the collection partner reports its payment. If not, only an admin can. */
   is_tracked: boolean;
+  /** Whether the partner has reported a payment. */
+  is_paid: boolean;
   expires_at: number;
 }
 

@@ -1,4 +1,22 @@
 import type {payoutsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const payoutsHandlers: Handlers<typeof payoutsCalls> = {};
+import {claimPayout, getPayoutDestination, releasePayout} from './claim-payout';
+import {finishPayout} from './finish-payout';
+import {
+  getPayoutAccount,
+  savePayoutAccount,
+  verifyPayoutAccount,
+} from './payout-account';
+import {requestPayout} from './request-payout';
+
+export const payoutsHandlers: Handlers<typeof payoutsCalls> = {
+  getPayoutAccount,
+  verifyPayoutAccount,
+  savePayoutAccount,
+  requestPayout,
+  claimPayout,
+  releasePayout,
+  getPayoutDestination,
+  finishPayout,
+};

@@ -31,7 +31,7 @@ export async function checkQrTopup(
   request: TopupRequest,
 ): Promise<TopupRequest> {
   const {id, qr} = request;
-  if (!qr) return request;
+  if (!qr || qr.is_paid) return request;
   const askedAt = dependencies.clock.now();
   const payment = qr.is_tracked
     ? await fetchPayment(dependencies, qr.reference)
@@ -41,10 +41,17 @@ export async function checkQrTopup(
     const stored = await commit.getExisting(
       topupsCollection(commit.db).doc(id),
     );
+    if (stored.qr?.is_paid) return stored;
+    if (payment) {
+      const paid = updateTopup(commit, stored, {
+        qr: {...qr, is_paid: true},
+        next_check_at: null,
+      });
+      return applyPayment(commit, paid, payment);
+    }
     const topup = updateTopup(commit, stored, {
-      next_check_at: payment ? null : getNextCheckTime(qr, askedAt),
+      next_check_at: getNextCheckTime(qr, askedAt),
     });
-    if (payment) return applyPayment(commit, topup, payment);
     if (topup.status === 'pending' && askedAt >= qr.expires_at)
       return rejectTopup(commit, topup, {closed_as: 'expired'});
     return topup;

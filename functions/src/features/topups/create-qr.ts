@@ -47,6 +47,7 @@ export async function createQr(
     upi_address: upiAddress,
     upi_link: buildUpiLink({upiAddress, payeeName, amountPaise, reference}),
     is_tracked: partner !== undefined,
+    is_paid: false,
     expires_at: expiresAt,
   };
 }
