@@ -14,6 +14,9 @@ export function canOverrule(role: Role, decidedByRole: Role | null): boolean {
 /** What a rejected agent can correct. The mobile is the sign-in identifier, so it is fixed. */
 export const kycDetailsSchema = agentDetailsSchema.omit({mobile: true});
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_VOLUME_USER_COUNT = 30;
+
 const REASON_REQUIRED = {error: 'required', path: ['reason']};
 
 export const DOWNLINE_REFUSALS = ['decided_by_admin'] as const;
@@ -58,5 +61,13 @@ export const downlineCalls = {
     hourlyLimit: 300,
     input: agentDetailsSchema,
     result: declareResult<{id: string}>(),
+  },
+  /** Paise of successful transactions this IST month, by user id. Ids outside the caller's downline are omitted. */
+  getDownlineVolumes: {
+    access: 'distributor',
+    input: z.object({
+      user_ids: z.array(documentIdSchema).min(1).max(MAX_VOLUME_USER_COUNT),
+    }),
+    result: declareResult<Record<string, number>>(),
   },
 } satisfies CallTable;
