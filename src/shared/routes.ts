@@ -46,6 +46,7 @@ export interface RouteParams {
   KycResubmit: undefined;
   Downline: undefined;
   Approvals: undefined;
+  KycReview: {userId: string};
   AdminConsole: undefined;
   AdminPayouts: undefined;
   AdminCoupons: undefined;

@@ -66,6 +66,7 @@ export function Input({
         className={joinClasses(
           'min-w-0 flex-1 self-stretch pl-0 pr-3',
           kind === 'multiline' && 'min-h-28 py-3',
+          kind === 'message' && 'max-h-28 py-4',
         )}
         style={kind === 'amount' ? AMOUNT_STYLE : TEXT_STYLE}
         onFocus={() => setIsFocused(true)}

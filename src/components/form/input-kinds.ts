@@ -14,6 +14,8 @@ export const INPUT_KINDS = {
   text: {},
   name: {...LITERAL, autoCapitalize: 'words'},
   multiline: {multiline: true, textAlignVertical: 'top'},
+  /** Starts at one line and grows with its text. */
+  message: {multiline: true},
   mobile: {...LITERAL, inputMode: 'tel'},
   digits: {...LITERAL, inputMode: 'numeric'},
   decimal: {...LITERAL, inputMode: 'decimal'},

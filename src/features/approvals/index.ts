@@ -1,5 +1,20 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const approvalsScreens: ScreenMap = {};
+import {ApprovalsScreen} from './presentation/screens/ApprovalsScreen';
+import {KycResubmitScreen} from './presentation/screens/KycResubmitScreen';
+import {KycReviewScreen} from './presentation/screens/KycReviewScreen';
+import {TopupReviewScreen} from './presentation/screens/TopupReviewScreen';
 
-export const kycScreens: ScreenMap = {};
+declare module '@shared/routes' {
+  interface RouteParams {
+    TopupReview: {topupId: string};
+  }
+}
+
+export const approvalsScreens: ScreenMap = {
+  Approvals: ApprovalsScreen,
+  KycReview: KycReviewScreen,
+  TopupReview: TopupReviewScreen,
+};
+
+export const kycScreens: ScreenMap = {KycResubmit: KycResubmitScreen};

@@ -1,3 +1,56 @@
 import type {approvals as english} from '../en/approvals';
 
-export const approvals: typeof english = {};
+export const approvals: typeof english = {
+  title: 'मंज़ूरी',
+  waiting: '{{total}} बाकी',
+  approve: 'मंज़ूर करें',
+  reject: 'नामंज़ूर करें',
+  rejectTitle: 'नामंज़ूर क्यों कर रहे हैं?',
+  sentOn: 'भेजा गया',
+  resubmitTitle: 'अपना KYC सुधारें',
+  resubmit: 'मंज़ूरी के लिए भेजें',
+  topups: {
+    tab: 'टॉप-अप',
+    title: 'टॉप-अप अनुरोध',
+    emptyTitle: 'कोई टॉप-अप बाकी नहीं',
+    emptyMessage: 'एजेंट आपको पैसे भेजेंगे तो उनका अनुरोध यहाँ दिखेगा।',
+    modes: {manual: 'बैंक में जमा', online: 'UPI QR'},
+    check: {
+      manual: 'बैंक खाते में यह UTR और राशि दिखने के बाद ही मंज़ूर करें।',
+      online:
+        'QR भुगतान का सबूत नहीं है। बैंक खाते में यह रेफ़रेंस और राशि दिखने के बाद ही मंज़ूर करें।',
+    },
+    agent: 'एजेंट',
+    utr: 'UTR',
+    utrTitle: 'यह कौन-सा भुगतान है?',
+    utrHint: 'बैंक स्टेटमेंट से देखकर लिखें, ताकि कोई इस भुगतान पर दोबारा दावा न कर सके।',
+    reference: 'QR रेफ़रेंस',
+    slip: 'जमा पर्ची',
+    noSlip: 'एजेंट ने फ़ोटो नहीं जोड़ी।',
+    fromWallet: 'आपके वॉलेट से',
+    rejectMessage: 'एजेंट को यह कारण दिखेगा। कोई पैसा नहीं कटेगा।',
+    reasons: {
+      notReceived: 'पैसे नहीं मिले',
+      amount: 'राशि गलत है',
+      utr: 'UTR गलत है',
+    },
+    confirmTitle: {approved: 'टॉप-अप मंज़ूर करें', rejected: 'टॉप-अप नामंज़ूर करें'},
+    confirm: {approved: '{{amount}} मंज़ूर करें', rejected: '{{amount}} नामंज़ूर करें'},
+    approved: 'टॉप-अप मंज़ूर हुआ',
+    rejected: 'टॉप-अप नामंज़ूर हुआ',
+    closed: 'यह अनुरोध बंद हो चुका है',
+  },
+  kyc: {
+    tab: 'KYC',
+    title: 'KYC की जाँच',
+    emptyTitle: 'कोई KYC बाकी नहीं',
+    emptyMessage: 'नए एजेंट रजिस्टर करेंगे तो उनकी जानकारी यहाँ दिखेगी।',
+    check: 'नाम और नंबर एजेंट के PAN कार्ड से मिलाएँ। मंज़ूरी से सभी सेवाएँ खुल जाएँगी।',
+    rejectMessage: 'एजेंट को यह कारण दिखेगा, और वे सुधारकर फिर भेज सकेंगे।',
+    reasons: {pan: 'PAN मेल नहीं खाता', shop: 'दुकान नहीं मिली'},
+    rejectConfirm: 'KYC नामंज़ूर करें',
+    approved: 'KYC मंज़ूर हुआ',
+    rejected: 'KYC नामंज़ूर हुआ',
+    change: {approved: 'बदलकर नामंज़ूर करें', rejected: 'बदलकर मंज़ूर करें'},
+  },
+};

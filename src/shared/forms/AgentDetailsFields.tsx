@@ -29,8 +29,11 @@ export function useStateOptions(): Option[] {
 /** The fields of `agentDetailsSchema`. */
 export function AgentDetailsFields<Values extends AgentDetailsInput, Output>({
   form,
+  hasMobile = true,
 }: {
   form: UseFormReturn<Values, unknown, Output>;
+  /** False for an existing account, whose mobile is its sign-in identifier. */
+  hasMobile?: boolean;
 }) {
   const {t} = useTranslation();
   const toPath = (name: keyof AgentDetails) => name as FieldPath<Values>;
@@ -46,17 +49,19 @@ export function AgentDetailsFields<Values extends AgentDetailsInput, Output>({
       <TextField
         form={form}
         name={toPath('shop_name')}
-        nextName={toPath('mobile')}
+        nextName={toPath(hasMobile ? 'mobile' : 'email')}
         kind="name"
         label={t('common.fields.shopName')}
       />
-      <TextField
-        form={form}
-        name={toPath('mobile')}
-        nextName={toPath('email')}
-        kind="mobile"
-        label={t('common.fields.mobile')}
-      />
+      {hasMobile && (
+        <TextField
+          form={form}
+          name={toPath('mobile')}
+          nextName={toPath('email')}
+          kind="mobile"
+          label={t('common.fields.mobile')}
+        />
+      )}
       <TextField
         form={form}
         name={toPath('email')}

@@ -8,6 +8,7 @@ import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {useAppNavigation} from '@shared/routes';
 
 import type {Tile} from '../tiles';
+import {ApprovalsBadge} from './ApprovalsBadge';
 
 /** The app's menu: four tiles to a row. */
 export function TileGrid({tiles}: {tiles: Tile[]}) {
@@ -44,6 +45,7 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
             {t(`dashboard.blockers.${blocker}`)}
           </Text>
         )}
+        {name === 'approvals' && <ApprovalsBadge />}
       </Touchable>
     );
   };

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {Button, MessageCard, Skeleton} from '@components/ui';
 import {type Transaction, WALLET_EFFECT} from '@contract';
+import {useProfile} from '@providers/profile.context';
 import {useLiveTransaction} from '@shared/activity/useActivity';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
@@ -30,6 +31,15 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const isLiveStale =
     initial && (live.data?.updated_at ?? 0) < initial.updated_at;
   const returnTitleKey = initial && getReturnTitleKey(initial);
+  const isOwn = useProfile().id === (initial ?? live.data)?.user_id;
+
+  const helpButton = isOwn && (
+    <Button
+      variant="link"
+      title={t('support.getHelp')}
+      onPress={() => navigation.navigate('NewTicket', {transactionId})}
+    />
+  );
 
   const footer = isFresh && (
     <View className="flex-row gap-2">
@@ -50,7 +60,10 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   );
 
   return (
-    <AppScreen title={t('receipt.title')} footer={footer}>
+    <AppScreen
+      title={t('receipt.title')}
+      headerAction={helpButton}
+      footer={footer}>
       <QueryView
         query={{...live, data: isLiveStale ? initial : live.data}}
         skeleton={<Skeleton rowCount={1} rowHeight={320} />}>

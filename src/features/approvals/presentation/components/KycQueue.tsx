@@ -1,0 +1,36 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import {useTranslation} from 'react-i18next';
+
+import {useLivePagedList} from '@api/useLivePagedList';
+import {formatIst} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {getPendingKycSource} from '@shared/approvals/approvals.sources';
+import {PagedList} from '@shared/layout/PagedList';
+import {useAppNavigation} from '@shared/routes';
+import {UserRow} from '@shared/users/UserRow';
+import {useLanguage} from '@store/preferences.store';
+
+export function KycQueue() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const users = useLivePagedList(getPendingKycSource(useProfile()));
+  return (
+    <PagedList
+      list={users}
+      renderItem={user => (
+        <UserRow
+          user={user}
+          pill={undefined}
+          valueCaption={formatIst(user.kyc_submitted_at, 'dayMonth', language)}
+          onPress={() => navigation.navigate('KycReview', {userId: user.id})}
+        />
+      )}
+      empty={{
+        icon: ClipboardCheck,
+        title: t('approvals.kyc.emptyTitle'),
+        message: t('approvals.kyc.emptyMessage'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import {TextField} from '@components/form';
+import {Button, Sheet} from '@components/ui';
+import {utrSchema} from '@contract';
+import {useSchemaForm} from '@shared/forms/useSchemaForm';
+
+const utrFormSchema = z.object({utr: utrSchema});
+
+interface StatementUtrSheetProps {
+  onConfirm(utr: string): void;
+  onClose(): void;
+}
+
+/** Asks for the UTR of a QR payment, so that the same payment cannot also be claimed as a deposit. */
+export function StatementUtrSheet({
+  onConfirm,
+  onClose,
+}: StatementUtrSheetProps) {
+  const {t} = useTranslation();
+  const form = useSchemaForm(utrFormSchema, {utr: ''});
+  return (
+    <Sheet title={t('approvals.topups.utrTitle')} size="full" onClose={onClose}>
+      <TextField
+        form={form}
+        name="utr"
+        kind="code"
+        label={t('approvals.topups.utr')}
+        hint={t('approvals.topups.utrHint')}
+      />
+      <Button
+        title={t('common.continue')}
+        onPress={form.handleSubmit(({utr}) => onConfirm(utr))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Landmark from 'lucide-react-native/icons/landmark';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import {useTranslation} from 'react-i18next';
+
+import {useLivePagedList} from '@api/useLivePagedList';
+import {ListRow} from '@components/ui';
+import {formatIst, formatRupees, type TopupRequest} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {getPendingTopupsSource} from '@shared/approvals/approvals.sources';
+import {PagedList} from '@shared/layout/PagedList';
+import {useAppNavigation} from '@shared/routes';
+import {useUser} from '@shared/users/useUser';
+import {useLanguage} from '@store/preferences.store';
+
+function PendingTopupRow({topup}: {topup: TopupRequest}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const requester = useUser(topup.user_id).data;
+  const time = formatIst(topup.created_at, 'shortDateTime', useLanguage());
+  return (
+    <ListRow
+      icon={topup.mode === 'online' ? QrCode : Landmark}
+      title={requester?.name ?? t('approvals.topups.agent')}
+      subtitle={`${topup.utr ?? t('approvals.topups.modes.online')}\n${time}`}
+      value={formatRupees(topup.amount_paise)}
+      onPress={() => navigation.navigate('TopupReview', {topupId: topup.id})}
+    />
+  );
+}
+
+export function TopupQueue() {
+  const {t} = useTranslation();
+  const topups = useLivePagedList(getPendingTopupsSource(useProfile()));
+  return (
+    <PagedList
+      list={topups}
+      renderItem={topup => <PendingTopupRow topup={topup} />}
+      empty={{
+        icon: ClipboardCheck,
+        title: t('approvals.topups.emptyTitle'),
+        message: t('approvals.topups.emptyMessage'),
+      }}
+    />
+  );
+}

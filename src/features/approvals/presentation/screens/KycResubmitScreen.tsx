@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCall} from '@api/useCall';
+import {Banner, Button} from '@components/ui';
+import {agentDetailsSchema} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {AgentDetailsFields} from '@shared/forms/AgentDetailsFields';
+import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
+
+export function KycResubmitScreen({navigation}: RouteProps<'KycResubmit'>) {
+  const {t} = useTranslation();
+  const {name, shop_name, mobile, email, pan, state, kyc_reason} = useProfile();
+  const resubmitKyc = useCall('resubmitKyc');
+  const form = useSchemaForm(agentDetailsSchema, {
+    name,
+    shop_name,
+    mobile,
+    email,
+    pan,
+    state,
+  });
+  const {submit, error, isSubmitting} = useFormSubmit(form, async details => {
+    await resubmitKyc.mutateAsync(details);
+    navigation.popToTop();
+  });
+  return (
+    <AppScreen
+      title={t('approvals.resubmitTitle')}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            title={t('approvals.resubmit')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      {kyc_reason ? (
+        <Banner
+          tone="danger"
+          title={t('dashboard.kycRejectedTitle')}
+          message={kyc_reason}
+        />
+      ) : null}
+      <AgentDetailsFields form={form} hasMobile={false} />
+      <DiscardGuard hasUnsavedText={form.formState.isDirty} />
+    </AppScreen>
+  );
+}

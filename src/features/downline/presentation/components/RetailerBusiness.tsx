@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+
+import {useLiveList} from '@api/useLive';
+import {Section, Skeleton, Text} from '@components/ui';
+import {
+  formatRupees,
+  getIstMonth,
+  istDay,
+  MINUTE_MS,
+  sumDailyTotals,
+} from '@contract';
+import {ActivityRow} from '@shared/activity/ActivityRow';
+import {HeroCard} from '@shared/layout/HeroCard';
+import {QueryView} from '@shared/layout/QueryView';
+import {useAppNavigation} from '@shared/routes';
+import {useNow} from '@utils/useNow';
+
+import {
+  getMonthTotalsSource,
+  getRetailerActivitySource,
+} from '../../data/downline.sources';
+
+export function VolumeCard({userId}: {userId: string}) {
+  const {t} = useTranslation();
+  const now = useNow(MINUTE_MS);
+  const totals = useLiveList(getMonthTotalsSource(userId, getIstMonth(now)));
+  return (
+    <QueryView
+      query={totals}
+      skeleton={<Skeleton rowCount={1} rowHeight={164} />}>
+      {days => {
+        const month = sumDailyTotals(days, 'success');
+        const today = sumDailyTotals(
+          days.filter(({day}) => day === istDay(now)),
+          'success',
+        );
+        return (
+          <HeroCard
+            label={t('downline.monthVolume')}
+            figure={formatRupees(month.amount_paise)}
+            tiles={[
+              {label: t('downline.monthCount'), value: String(month.count)},
+              {
+                label: t('dashboard.todayVolume'),
+                value: formatRupees(today.amount_paise),
+              },
+            ]}
+          />
+        );
+      }}
+    </QueryView>
+  );
+}
+
+export function ActivitySection({userId}: {userId: string}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const activity = useLiveList(getRetailerActivitySource(userId));
+  return (
+    <Section
+      title={t('downline.activity')}
+      action={{
+        title: t('downline.openReport'),
+        onPress: () => navigation.navigate('Reports', {userId}),
+      }}>
+      <QueryView query={activity}>
+        {transactions =>
+          transactions.length === 0 ? (
+            <Text variant="small">{t('downline.noActivity')}</Text>
+          ) : (
+            transactions.map(transaction => (
+              <ActivityRow key={transaction.id} transaction={transaction} />
+            ))
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

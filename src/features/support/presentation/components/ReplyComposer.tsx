@@ -1,0 +1,86 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {z} from 'zod';
+
+import {useCall} from '@api/useCall';
+import {Input} from '@components/form';
+import {Banner, Button, IconButton} from '@components/ui';
+import {ticketBodySchema} from '@contract';
+import {describeFieldError} from '@i18n/messages';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {PhotoField} from '@shared/forms/PhotoField';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+
+import {useMessageSender} from '../hooks/useMessageSender';
+
+const replyFormSchema = z.object({body: ticketBodySchema, photo: z.string()});
+
+export function ReplyComposer({ticketId}: {ticketId: string}) {
+  const {t} = useTranslation();
+  const reply = useCall('replyToTicket');
+  const sendDraft = useMessageSender();
+  const [isAttaching, setIsAttaching] = useState(false);
+  const form = useSchemaForm(replyFormSchema, {body: '', photo: ''});
+  const {body, photo} = form.watch();
+  const bodyError = describeFieldError(form.formState.errors.body);
+  const hasDraft = Boolean(body || photo);
+
+  const {submit, error, isSubmitting} = useFormSubmit(form, async draft => {
+    await sendDraft(draft, refs =>
+      reply.mutateAsync({...refs, ticket_id: ticketId, body: draft.body}),
+    );
+    form.reset();
+    setIsAttaching(false);
+  });
+
+  const togglePhotoField = () => {
+    Keyboard.dismiss();
+    setIsAttaching(!isAttaching);
+  };
+
+  return (
+    <>
+      <ErrorBanner error={error} />
+      {bodyError ? <Banner tone="danger" message={bodyError} /> : null}
+      {isAttaching || photo ? (
+        <PhotoField
+          label={t('support.optionalPhoto')}
+          value={photo}
+          onChange={base64 => form.setValue('photo', base64)}
+        />
+      ) : null}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Input
+            kind="message"
+            label={t('support.reply')}
+            placeholder={t('support.reply')}
+            readOnly={isSubmitting}
+            isInvalid={Boolean(bodyError)}
+            value={body}
+            onChangeText={text => {
+              form.setValue('body', text);
+              form.clearErrors('body');
+            }}
+          />
+        </View>
+        <IconButton
+          icon={Paperclip}
+          label={t('support.attachPhoto')}
+          onPress={togglePhotoField}
+        />
+      </View>
+      {hasDraft && (
+        <Button
+          title={t('support.sendReply')}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      )}
+      <DiscardGuard hasUnsavedText={hasDraft} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import Headset from 'lucide-react-native/icons/headset';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useLivePagedList} from '@api/useLivePagedList';
+import {Tabs} from '@components/filters';
+import {TICKET_STATUSES, type TicketStatus} from '@contract';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {PagedList} from '@shared/layout/PagedList';
+
+import {getTicketsByStatusSource} from '../../data/support.sources';
+import {TicketRow} from '../components/TicketRow';
+
+export function AdminTicketsScreen() {
+  const {t} = useTranslation();
+  const [status, setStatus] = useState<TicketStatus>('open');
+  const tickets = useLivePagedList(getTicketsByStatusSource(status));
+  return (
+    <AppScreen title={t('support.adminTitle')} layout="list">
+      <PagedList
+        list={tickets}
+        renderItem={ticket => <TicketRow ticket={ticket} />}
+        header={
+          <Tabs
+            label={t('support.status')}
+            options={TICKET_STATUSES.map(value => ({
+              value,
+              label: t(`support.statuses.${value}`),
+            }))}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        empty={{
+          icon: Headset,
+          title: t('support.adminEmptyTitle'),
+          message: t('support.adminEmptyMessage'),
+        }}
+      />
+    </AppScreen>
+  );
+}

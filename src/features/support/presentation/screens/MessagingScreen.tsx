@@ -1,0 +1,34 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {MessageCard} from '@components/ui';
+import {useDevices} from '@providers/devices.context';
+import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
+
+export function MessagingScreen({route}: RouteProps<'Messaging'>) {
+  const {t} = useTranslation();
+  const {WebPage} = useDevices().views;
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <AppScreen
+      requiresNetwork
+      title={t('support.chat')}
+      layout={hasFailed ? 'scroll' : 'list'}>
+      {hasFailed ? (
+        <MessageCard
+          icon={CloudOff}
+          title={t('support.chatFailed')}
+          message={t('support.chatFailedMessage')}
+          action={{
+            title: t('common.retry'),
+            onPress: () => setHasFailed(false),
+          }}
+        />
+      ) : (
+        <WebPage url={route.params.url} onError={() => setHasFailed(true)} />
+      )}
+    </AppScreen>
+  );
+}

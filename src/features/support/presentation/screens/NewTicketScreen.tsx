@@ -1,0 +1,96 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import {useCall} from '@api/useCall';
+import {ChipGroup} from '@components/filters';
+import {Field, TextField} from '@components/form';
+import {Button} from '@components/ui';
+import {TICKET_CATEGORIES, ticketDetailsSchema} from '@contract';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {PhotoField} from '@shared/forms/PhotoField';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
+
+import {LinkedTransaction} from '../components/LinkedTransaction';
+import {useMessageSender} from '../hooks/useMessageSender';
+
+const ticketFormSchema = ticketDetailsSchema.extend({photo: z.string()});
+
+export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
+  const {t} = useTranslation();
+  const transactionId = route.params?.transactionId;
+  const createTicket = useCall('createTicket');
+  const sendDraft = useMessageSender();
+  const form = useSchemaForm(ticketFormSchema, {
+    subject: transactionId ? t('support.transactionSubject') : '',
+    category: transactionId ? 'transaction' : 'other',
+    body: '',
+    photo: '',
+  });
+
+  const {submit, error, isSubmitting} = useFormSubmit(form, async draft => {
+    const {id} = await sendDraft(draft, refs =>
+      createTicket.mutateAsync({
+        ...refs,
+        subject: draft.subject,
+        category: draft.category,
+        body: draft.body,
+        transaction_id: transactionId,
+      }),
+    );
+    navigation.replace('Ticket', {ticketId: id});
+  });
+
+  return (
+    <AppScreen
+      title={t('support.newTicket')}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            title={t('support.sendTicket')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      {transactionId ? (
+        <LinkedTransaction transactionId={transactionId} />
+      ) : (
+        <Field label={t('support.category')}>
+          <ChipGroup
+            layout="wrap"
+            label={t('support.category')}
+            options={TICKET_CATEGORIES.map(value => ({
+              value,
+              label: t(`support.categories.${value}`),
+            }))}
+            value={form.watch('category')}
+            onChange={category => form.setValue('category', category)}
+          />
+        </Field>
+      )}
+      <TextField
+        form={form}
+        name="subject"
+        nextName="body"
+        label={t('support.subject')}
+      />
+      <TextField
+        form={form}
+        name="body"
+        kind="multiline"
+        label={t('support.message')}
+        hint={t('support.messageHint')}
+      />
+      <PhotoField
+        label={t('support.optionalPhoto')}
+        value={form.watch('photo')}
+        onChange={base64 => form.setValue('photo', base64, {shouldDirty: true})}
+      />
+      <DiscardGuard hasUnsavedText={form.formState.isDirty} />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {type ComponentRef, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+
+import {useCall} from '@api/useCall';
+import {useLiveDocument} from '@api/useLive';
+import {Button, MessageCard} from '@components/ui';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {QueryView} from '@shared/layout/QueryView';
+import type {RouteProps} from '@shared/routes';
+
+import {getTicketSource} from '../../data/support.sources';
+import {ReplyComposer} from '../components/ReplyComposer';
+import {TicketThread} from '../components/TicketThread';
+
+export function TicketScreen({route}: RouteProps<'Ticket'>) {
+  const {t} = useTranslation();
+  const {ticketId} = route.params;
+  const ticket = useLiveDocument(getTicketSource(ticketId));
+  const closeTicket = useCall('closeTicket');
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollToNewest = () =>
+    scrollRef.current?.scrollToEnd({animated: false});
+
+  const closeButton = ticket.data && ticket.data.status !== 'closed' && (
+    <Button
+      variant="link"
+      title={t('support.close')}
+      loading={closeTicket.isPending}
+      onPress={() => closeTicket.mutate({ticket_id: ticketId})}
+    />
+  );
+
+  return (
+    <AppScreen
+      title={t('support.ticket')}
+      layout="list"
+      headerAction={closeButton}
+      footer={ticket.data && <ReplyComposer ticketId={ticketId} />}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-3 px-5 pb-4 pt-2"
+        onLayout={scrollToNewest}
+        onContentSizeChange={scrollToNewest}>
+        <QueryView query={ticket}>
+          {data =>
+            data ? (
+              <TicketThread ticket={data} />
+            ) : (
+              <MessageCard icon={SearchX} title={t('refusals.not_found')} />
+            )
+          }
+        </QueryView>
+        <ErrorBanner error={closeTicket.error} />
+      </ScrollView>
+    </AppScreen>
+  );
+}
