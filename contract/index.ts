@@ -41,3 +41,4 @@ export * from './records/wallet';
 export * from './refusals';
 export * from './search';
 export * from './time';
+export * from './transaction-search';

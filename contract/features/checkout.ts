@@ -4,6 +4,7 @@ import {type CallTable, declareResult} from '../call-definition';
 import {clientRefSchema, documentIdSchema} from '../input/identifiers';
 import type {Service} from '../money/services';
 import type {Transaction, TransactionResult} from '../records/transaction';
+import {transactionSearchSchema} from '../transaction-search';
 
 export const CHECKOUT_REFUSALS = [
   'low_balance',
@@ -48,5 +49,12 @@ export const checkoutCalls = {
       status: z.enum(['success', 'failed', 'reversed']),
     }),
     result: declareResult(),
+  },
+  /** The caller's transactions with this reference or these last four characters, newest first. */
+  findTransactions: {
+    access: 'user',
+    hourlyLimit: 1200,
+    input: z.object({text: transactionSearchSchema}),
+    result: declareResult<{transactions: Transaction[]}>(),
   },
 } satisfies CallTable;

@@ -142,7 +142,7 @@ export const transferCalls = {
       name: personNameSchema.nullish(),
       id_document: idDocumentSchema.nullish(),
     }),
-    result: declareResult<RemitterLookup>(),
+    result: declareResult(),
   },
   lookUpIfsc: {
     access: 'agent',

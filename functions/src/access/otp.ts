@@ -79,7 +79,7 @@ export async function issueOtp(
  * Refuses with `otp_wrong` or `otp_expired` on field `otp` unless `code` is valid
  * for `scope`. The code stays valid until `consumeVerifiedOtp` is committed.
  */
-export async function verifyOtp(
+export async function assertOtpValid(
   dependencies: ServerDependencies,
   scope: OtpScope,
   code: string,
@@ -114,7 +114,7 @@ export async function verifyOtp(
   if (refusal) throw refusal;
 }
 
-/** Consumes a code that passed `verifyOtp`, in the commit of the action that it authorises. */
+/** Consumes a code that passed `assertOtpValid`, in the commit of the action that it authorises. */
 export async function consumeVerifiedOtp(
   commit: Commit,
   dependencies: ServerDependencies,
@@ -132,7 +132,7 @@ export async function consumeOtp(
   scope: OtpScope,
   code: string,
 ): Promise<void> {
-  await verifyOtp(dependencies, scope, code);
+  await assertOtpValid(dependencies, scope, code);
   await commitAtomically(dependencies, commit =>
     consumeVerifiedOtp(commit, dependencies, scope),
   );

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useIsOnline} from '@api/online';
-import type {PagedResult} from '@api/usePagedList';
+import type {Loadable} from '@api/query-client';
 import {
   Banner,
   MessageCard,
@@ -23,8 +23,16 @@ const CONTENT_STYLE = {paddingHorizontal: GUTTER, paddingBottom: 24};
 /** With the default, a new first row is inserted above the viewport. */
 const SCROLL_ANCHORING = {disabled: true};
 
+/** `usePagedList` provides this. A list that arrives whole leaves out the paging fields. */
+export interface ListState<Item> extends Loadable<Item[]> {
+  dataUpdatedAt: number;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  loadNextPage?(): void;
+}
+
 interface PagedListProps<Item> {
-  list: PagedResult<Item>;
+  list: ListState<Item>;
   renderItem(item: Item): ReactElement;
   /** Scrolls with the rows. Its children are 12 points apart. */
   header?: ReactNode;

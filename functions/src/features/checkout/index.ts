@@ -13,6 +13,8 @@ import {requeryTransaction} from '@server/money/requery';
 import {getWalletPath, readWallet, updateWallet} from '@server/money/wallet';
 import {findMoneyPartner} from '@server/partners/partners';
 
+import {findTransactions} from './find-transactions';
+
 const MAX_CANCELLED_REF_COUNT = 50;
 
 function getOwnTransactionRef(
@@ -25,6 +27,8 @@ function getOwnTransactionRef(
 }
 
 export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
+  findTransactions,
+
   async getCapabilities({partners}) {
     return {
       services: SERVICES.filter(service => findMoneyPartner(partners, service)),

@@ -4,7 +4,7 @@ import {
   consumeVerifiedOtp,
   issueOtp,
   type OtpScope,
-  verifyOtp,
+  assertOtpValid,
 } from '@server/access/otp';
 import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
@@ -110,7 +110,7 @@ export const verifyRemitter: Handler<'verifyRemitter'> = async (
   input,
 ) => {
   const otpScope = getAccessOtpScope(context, input.mobile);
-  await verifyOtp(context, otpScope, input.otp);
+  await assertOtpValid(context, otpScope, input.otp);
 
   const remitterRef = remittersCollection(context.db).doc(
     getRemitterId(context, input.mobile),
@@ -132,5 +132,4 @@ export const verifyRemitter: Handler<'verifyRemitter'> = async (
       granted_at: commit.now,
     });
   });
-  return lookUpRemitter(context, input);
 };

@@ -4,7 +4,7 @@ import {
   consumeVerifiedOtp,
   issueOtp,
   type OtpScope,
-  verifyOtp,
+  assertOtpValid,
 } from '@server/access/otp';
 import {Refusal} from '@server/core/refusal';
 import type {Order} from '@server/money/reserve';
@@ -75,7 +75,7 @@ export async function checkTransferOtp(
     return {partnerOtp: {code: otp, reference: otp_reference}};
   }
   const scope = getTransferOtpScope(context, parties, amount_paise);
-  await verifyOtp(context, scope, otp);
+  await assertOtpValid(context, scope, otp);
   return {
     partnerOtp: null,
     onReserve: commit => consumeVerifiedOtp(commit, context, scope),

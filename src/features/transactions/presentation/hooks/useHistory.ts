@@ -1,0 +1,73 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+
+import {useIsOnline} from '@api/online';
+import {useCallQuery} from '@api/useCall';
+import {usePagedList} from '@api/usePagedList';
+import {matchesTransactionSearch, type Transaction} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {readSavedTransactions} from '@shared/activity/saved-transactions';
+import type {ListState} from '@shared/layout/PagedList';
+import {useDebouncedValue} from '@utils/useDebouncedValue';
+
+import {getHistorySource} from '../../data/transactions.sources';
+import {type HistoryFilter, matchesFilter} from '../../domain/history-filter';
+
+const SEARCH_DELAY_MS = 600;
+
+function useFilteredList(filter: HistoryFilter): ListState<Transaction> {
+  const list = usePagedList(getHistorySource(useProfile().id, filter));
+  const {refetch} = list;
+  // A transaction may have settled while its receipt was open.
+  useFocusEffect(
+    useCallback(() => {
+      void refetch({cancelRefetch: false});
+    }, [refetch]),
+  );
+  return list;
+}
+
+function useSearchList(searchText: string | null): ListState<Transaction> {
+  const text = useDebouncedValue(searchText, SEARCH_DELAY_MS);
+  const isSettled = text !== null && text === searchText;
+  const search = useCallQuery('findTransactions', isSettled ? {text} : null);
+  return {
+    data: search.data?.transactions,
+    error: search.error,
+    dataUpdatedAt: search.dataUpdatedAt,
+    refetch: () => isSettled && search.refetch(),
+  };
+}
+
+/**
+ * The transactions that match `searchText`, or else `filter`. When the server is out
+ * of reach, it selects from every saved list, the Dashboard's included.
+ */
+export function useHistory(
+  filter: HistoryFilter,
+  searchText: string | null,
+): {list: ListState<Transaction>; isFromStorage: boolean} {
+  const isOnline = useIsOnline();
+  const filteredList = useFilteredList(filter);
+  const searchList = useSearchList(searchText);
+  const list = searchText === null ? filteredList : searchList;
+
+  const hasFailed = Boolean(list.error) && list.data === undefined;
+  const saved = !isOnline || hasFailed ? readSavedTransactions() : null;
+  if (!saved?.savedAt) return {list, isFromStorage: false};
+
+  const data = saved.transactions.filter(transaction =>
+    searchText === null
+      ? matchesFilter(transaction, filter)
+      : matchesTransactionSearch(transaction, searchText),
+  );
+  return {
+    list: {
+      data,
+      error: list.error,
+      dataUpdatedAt: list.dataUpdatedAt || saved.savedAt,
+      refetch: list.refetch,
+    },
+    isFromStorage: true,
+  };
+}
