@@ -16,6 +16,7 @@ import {panCalls} from './features/pan';
 import {payoutsCalls} from './features/payouts';
 import {photosCalls} from './features/photos';
 import {profileCalls} from './features/profile';
+import {receiptsCalls} from './features/receipts';
 import {rechargeCalls} from './features/recharge';
 import {reportsCalls} from './features/reports';
 import {supportCalls} from './features/support';
@@ -39,6 +40,7 @@ export const CALLS = {
   ...payoutsCalls,
   ...photosCalls,
   ...profileCalls,
+  ...receiptsCalls,
   ...rechargeCalls,
   ...reportsCalls,
   ...supportCalls,

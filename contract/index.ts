@@ -16,6 +16,7 @@ export * from './features/pan';
 export * from './features/payouts';
 export * from './features/photos';
 export * from './features/profile';
+export * from './features/receipts';
 export * from './features/recharge';
 export * from './features/reports';
 export * from './features/support';

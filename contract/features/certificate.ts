@@ -1,5 +1,31 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
+
+import {type CallTable, declareResult} from '../call-definition';
+import type {DocumentFile} from '../documents';
+import {LANGUAGES} from '../format';
+
+export * from './certificate-text';
+
+/** `certificates/{uid}`. The agent's details are read from `users` when it is shown. */
+export interface Certificate {
+  user_id: string;
+  number: string;
+  issued_at: number;
+}
 
 export const CERTIFICATE_REFUSALS = [] as const;
 
-export const certificateCalls = {} satisfies CallTable;
+/** Both calls issue the caller's certificate if there is none yet. */
+export const certificateCalls = {
+  getCertificate: {
+    access: 'agent',
+    input: z.object({}),
+    result: declareResult<Certificate>(),
+  },
+  getCertificatePdf: {
+    access: 'agent',
+    hourlyLimit: 60,
+    input: z.object({language: z.enum(LANGUAGES)}),
+    result: declareResult<DocumentFile>(),
+  },
+} satisfies CallTable;

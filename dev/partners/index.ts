@@ -5,6 +5,7 @@ import type {Partners} from '@server/partners/partners';
 
 import {createStandInAeps} from './aeps';
 import {createStandInNetwork} from './network';
+import {createStandInPan} from './pan';
 import {createStandInSms} from './sms';
 import {readStandInSteps} from './steps';
 import {createStandInTransfers} from './transfer';
@@ -23,6 +24,7 @@ export function createStandInPartners(
       aeps: createStandInAeps(context),
       transfers: createStandInTransfers(context),
     },
+    pan: createStandInPan(context),
     sms: createStandInSms(context),
     upiCollection: createStandInUpiCollection(context),
   };

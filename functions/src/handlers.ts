@@ -16,6 +16,7 @@ import {panHandlers} from './features/pan';
 import {payoutsHandlers} from './features/payouts';
 import {photosHandlers} from './features/photos';
 import {profileHandlers} from './features/profile';
+import {receiptsHandlers} from './features/receipts';
 import {rechargeHandlers} from './features/recharge';
 import {reportsHandlers} from './features/reports';
 import {supportHandlers} from './features/support';
@@ -39,6 +40,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...payoutsHandlers,
   ...photosHandlers,
   ...profileHandlers,
+  ...receiptsHandlers,
   ...rechargeHandlers,
   ...reportsHandlers,
   ...supportHandlers,

@@ -2,6 +2,7 @@ import type {ServerDependencies} from './core/dependencies';
 import {runBooksCheck} from './features/books/run-books-check';
 import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
+import {refreshDuePanApplications} from './features/pan/track-applications';
 import {requeryDueTransactions} from './money/requery';
 
 export interface ScheduledJob {
@@ -33,6 +34,11 @@ export const SCHEDULED_JOBS = {
     schedule: '30 2 * * *',
     timeoutSeconds: 1800,
     run: dependencies => runBooksCheck(dependencies, 'changes'),
+  },
+  refreshPanApplications: {
+    schedule: '*/15 * * * *',
+    timeoutSeconds: 360,
+    run: refreshDuePanApplications,
   },
 } satisfies Record<string, ScheduledJob>;
 

@@ -9,6 +9,7 @@ import type {PartnerOutcome} from '@server/partners/money.partner';
 import {restoreAllowance} from './allowance';
 import {updateDailyTotals} from './daily-totals';
 import {postLedgerEntry} from './ledger';
+import {syncPanApplication} from './pan-application';
 import {listPostings} from './postings';
 import {
   type Answer,
@@ -59,6 +60,7 @@ export async function settleTransaction(
   const next = await commit.getExisting(ref);
   if (getDisplayStatus(next.status) !== getDisplayStatus(previous.status)) {
     await moveMoney(commit, previous, next);
+    await syncPanApplication(commit, next);
   }
   return next;
 }

@@ -1,1 +1,139 @@
-export const pan = {};
+export const pan = {
+  title: 'PAN card',
+  kinds: {new: 'New PAN', correction: 'PAN correction'},
+  kindHints: {
+    new: 'For someone who has never had a PAN',
+    correction: 'Change the details of an existing PAN',
+  },
+  applications: 'Applications',
+  emptyTitle: 'No applications yet',
+  emptyMessage:
+    'Ask the customer for their Aadhaar, a photo, a signature, and proofs of identity, address and birth date.',
+  draft: {
+    title: 'Draft: {{kind}}',
+    resume: 'Continue draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage:
+      'What you typed is removed from this phone. You can then start another application.',
+    leaveTitle: 'Leave this application?',
+    leaveMessage:
+      'The details stay as a draft. The photos and the Aadhaar number do not.',
+    leave: 'Leave',
+  },
+  stepCount: 'Step {{number}} of {{total}}',
+  steps: {
+    correction: 'What changes',
+    identity: 'Applicant',
+    contact: 'Parents and contact',
+    address: 'Address',
+    documents: 'Documents',
+    review: 'Check and pay',
+  },
+  stepHints: {
+    correction:
+      'In the next steps, type every detail as it should be after the correction.',
+    identity: 'Type these exactly as on Aadhaar.',
+    contact: "Use the customer's own mobile and email.",
+    address: 'The card is posted to this address.',
+    documents:
+      'These go only to the PAN agency. They are not saved, even in the draft.',
+    review:
+      'Read this back to the customer. It cannot be changed after you pay.',
+  },
+  stepIncomplete: 'Check the items marked in red.',
+  fields: {
+    pan: 'Existing PAN',
+    changes: 'Details to correct',
+    first_name: 'First name',
+    middle_name: 'Middle name (if any)',
+    last_name: 'Last name (if any)',
+    birth_date: 'Date of birth',
+    gender: 'Gender',
+    father_name: "Father's name",
+    mother_name: "Mother's name",
+    mobile: 'Mobile number',
+    email: 'Email',
+    street: 'House, street and village',
+    town: 'Town or district',
+    postal_code: 'PIN code',
+    state: 'State',
+    aadhaar: 'Aadhaar number',
+  },
+  birthDateHint: 'Day, month, year: 15081990',
+  genders: {male: 'Male', female: 'Female', transgender: 'Transgender'},
+  changes: {
+    name: 'Name',
+    birth_date: 'Date of birth',
+    gender: 'Gender',
+    parents: "Parents' names",
+    address: 'Address',
+    contact: 'Mobile or email',
+    photo: 'Photo',
+    signature: 'Signature',
+  },
+  documents: {
+    identity_proof: 'Proof of identity',
+    address_proof: 'Proof of address',
+    birth_proof: 'Proof of birth date',
+    photo: "Applicant's photo",
+    signature: 'Signature',
+    change_proof: 'Proof of the change',
+  },
+  documentHints: {
+    identity_proof: 'Aadhaar, voter ID, passport or driving licence',
+    address_proof: 'Aadhaar, voter ID or a recent electricity bill',
+    birth_proof: 'Birth or class 10 certificate, or passport. Not Aadhaar.',
+    photo: 'Face in full view, plain background',
+    signature: 'Or a thumb impression, on white paper',
+    change_proof: 'A document that shows the correct details',
+  },
+  photos: 'Photos added',
+  editStep: 'Edit: {{step}}',
+  consent:
+    'The customer confirms these details and agrees to send them, with their Aadhaar, to the PAN agency.',
+  submit: 'Submit for {{amount}}',
+  fee: 'Fee',
+  margin: 'Your margin',
+  application: 'Application',
+  type: 'Type',
+  submittedOn: 'Sent on',
+  acknowledgement: 'Acknowledgement',
+  checkedAt: 'Last checked',
+  checkStatus: 'Check status',
+  unchanged: 'No change yet.',
+  viewReceipt: 'View receipt',
+  stages: {
+    sending: 'Waiting',
+    refunded: 'Refunded',
+    submitted: 'Submitted',
+    processing: 'Processing',
+    accepted: 'Accepted',
+    rejected: 'Rejected',
+  },
+  stageMessages: {
+    sending:
+      'The agency has not confirmed it yet. Do not send it again. If it fails, the fee returns to your wallet.',
+    refunded:
+      'The application did not go through. The fee is back in your wallet.',
+    submitted: 'The agency has the application. A card takes a few weeks.',
+    processing: 'The agency is checking the details and documents.',
+    accepted:
+      "The agency approved it. The card goes by post to the customer's address.",
+    rejected: 'The agency gave no reason. Ask Support before you apply again.',
+  },
+  refusals: {
+    pan_fee_changed:
+      'The fee is now {{fee_paise}}. Nothing was sent. Close this, tell the customer, and submit again.',
+  },
+  invalid: {
+    birth_date_format: 'Type the day, month and year, like 15081990.',
+    birth_date_year: 'Type all 4 digits of the year.',
+    birth_date_calendar:
+      'There is no such date. Type the day first, then the month.',
+    birth_date_range: 'A birth date is between 1900 and today.',
+    postal_code_format: 'A PIN code has 6 digits and does not start with 0.',
+    pan_gender_required: 'Choose one.',
+    pan_changes_required: 'Tick at least one.',
+    pan_consent_required: "Tick this after you have the customer's consent.",
+  },
+};

@@ -1,0 +1,69 @@
+import {
+  formatApplicantName,
+  listPanDocumentKinds,
+  PAN_FORM_NAMES,
+  type PanApplication,
+  type ParsedInput,
+  type Transaction,
+} from '@contract';
+import type {Handler} from '@server/access/handlers';
+import {Refusal} from '@server/core/refusal';
+import {panApplicationsCollection} from '@server/db/pan.collections';
+import {fetchBusinessSettings} from '@server/db/settings';
+import {executeTransaction} from '@server/money/execute';
+import {requirePartner} from '@server/partners/lookup';
+
+function buildApplication(
+  {id, user_id, created_at}: Transaction,
+  {kind, applicant}: ParsedInput<'submitPan'>,
+): PanApplication {
+  return {
+    id,
+    user_id,
+    kind,
+    applicant_name: formatApplicantName(applicant),
+    status: 'submitted',
+    ack_no: null,
+    documents: listPanDocumentKinds(kind),
+    rejection_reason: null,
+    payment_status: 'pending',
+    payment_failure: null,
+    checked_at: null,
+    next_check_at: null,
+    created_at,
+  };
+}
+
+export const submitPan: Handler<'submitPan'> = async (context, input) => {
+  const {kind, applicant, documents} = input;
+  const {aadhaar, ...details} = applicant;
+  const correction = input.kind === 'correction' ? input.correction : null;
+
+  const transaction = await executeTransaction(context, {
+    service: 'pan',
+    clientRef: input.client_ref,
+    businessFields: [details, aadhaar.slice(-4), correction, input.fee_paise],
+    async prepareOrder() {
+      const agency = requirePartner(context.partners.pan);
+      const {pan_fee_paise} = await fetchBusinessSettings(context.db);
+      if (input.fee_paise !== pan_fee_paise)
+        throw new Refusal('pan_fee_changed', {fee_paise: pan_fee_paise});
+      return {
+        amountPaise: pan_fee_paise,
+        customerNumber: aadhaar,
+        payload: {
+          applicant_name: formatApplicantName(applicant),
+          pan_form: PAN_FORM_NAMES[kind],
+        },
+        onReserve: (commit, reserved) =>
+          commit.set(
+            panApplicationsCollection(commit.db).doc(reserved.id),
+            buildApplication(reserved, input),
+          ),
+        submit: request =>
+          agency.submit({...request, applicant, correction, documents}),
+      };
+    },
+  });
+  return {transaction};
+};
