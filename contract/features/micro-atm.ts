@@ -1,5 +1,66 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
+
+import {
+  type CallTable,
+  declareResult,
+  PARTNER_CALL_TIMEOUT_SECONDS,
+} from '../call-definition';
+import {clientRefSchema} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import type {TransactionResult} from '../records/transaction';
+
+const MAX_ENCRYPTED_DATA_LENGTH = 8192;
+
+/** At most the first eight and the last four digits are clear, so a full card number is refused. */
+const MASKED_NUMBER_PATTERN = /^\d{0,8}[X*]{2,15}\d{4}$/;
+
+/** ₹100 to ₹10,000, in whole rupees. */
+export const matmAmountSchema = paiseSchema
+  .min(10_000, {error: 'matm_amount_range', abort: true})
+  .max(1_000_000, {error: 'matm_amount_range', abort: true})
+  .multipleOf(100, {error: 'matm_amount_whole'});
+
+const cardDataSchema = z.object({
+  masked_number: z.string().regex(MASKED_NUMBER_PATTERN),
+  /** The reader's encrypted track, chip and PIN blocks, in the acquiring bank's format. */
+  encrypted_data: z.string().min(1).max(MAX_ENCRYPTED_DATA_LENGTH),
+});
+
+/** What the reader hands over. It passes through to the partner; only the last four digits are stored. */
+export type CardData = z.infer<typeof cardDataSchema>;
+
+const cardAnswerSchema = z.enum(['approved', 'declined', 'interrupted']);
+
+/** The card's final answer to the bank's approval. `interrupted`: it gave none. */
+export type CardAnswer = z.infer<typeof cardAnswerSchema>;
+
+export interface CardAuthorizationResult extends TransactionResult {
+  /** The bank's approval, for the card to verify. It is never stored, so a repeat returns `null`. */
+  issuer_response: string | null;
+}
 
 export const MICRO_ATM_REFUSALS = [] as const;
 
-export const microAtmCalls = {} satisfies CallTable;
+export const microAtmCalls = {
+  /** Authorises a withdrawal, which then stays pending until `finishMatmTxn`. */
+  matmTxn: {
+    access: 'agent',
+    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
+    input: z.object({
+      client_ref: clientRefSchema,
+      amount_paise: matmAmountSchema,
+      card: cardDataSchema,
+    }),
+    result: declareResult<CardAuthorizationResult>(),
+  },
+  /** Confirms the withdrawal if the card approved in time, and otherwise reverses it. The first answer stands. */
+  finishMatmTxn: {
+    access: 'agent',
+    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
+    input: z.object({
+      client_ref: clientRefSchema,
+      card_answer: cardAnswerSchema,
+    }),
+    result: declareResult<TransactionResult>(),
+  },
+} satisfies CallTable;

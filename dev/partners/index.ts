@@ -4,6 +4,7 @@ import type {Clock} from '@server/core/dependencies';
 import type {Partners} from '@server/partners/partners';
 
 import {createStandInAeps} from './aeps';
+import {createStandInCards} from './card';
 import {createStandInNetwork} from './network';
 import {createStandInPan} from './pan';
 import {createStandInSms} from './sms';
@@ -22,6 +23,7 @@ export function createStandInPartners(
     banking: {
       getRequiredSteps: agentId => readStandInSteps(db, agentId),
       aeps: createStandInAeps(context),
+      cards: createStandInCards(context),
       transfers: createStandInTransfers(context),
     },
     pan: createStandInPan(context),

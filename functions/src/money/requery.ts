@@ -1,13 +1,17 @@
-import {SECOND_MS, type Transaction} from '@contract';
+import {isOpenStatus, SECOND_MS, type Transaction} from '@contract';
 import {awaitWithTimeout, processConcurrently} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {fetchPages} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {requirePartner} from '@server/partners/lookup';
-import type {PartnerOutcome} from '@server/partners/money.partner';
+import {
+  type PartnerOutcome,
+  toStatusQuery,
+} from '@server/partners/money.partner';
 import {findMoneyPartner} from '@server/partners/partners';
 
+import {requeryCardWithdrawal} from './card-decision';
 import {askPartnerAndSettle} from './settle';
 
 const STATUS_TIMEOUT_MS = 30 * SECOND_MS;
@@ -16,18 +20,14 @@ const BATCH_SIZE = 250;
 const CONCURRENCY = 25;
 
 function queryPartnerStatus(
-  {partners}: ServerDependencies,
+  dependencies: ServerDependencies,
   transaction: Transaction,
 ): Promise<PartnerOutcome> {
+  if (transaction.service === 'matm' && isOpenStatus(transaction.status))
+    return requeryCardWithdrawal(dependencies, transaction);
   return requirePartner(
-    findMoneyPartner(partners, transaction.service),
-  ).queryStatus({
-    reference: transaction.reference,
-    providerRef: transaction.provider_ref,
-    service: transaction.service,
-    agentId: transaction.user_id,
-    createdAt: transaction.created_at,
-  });
+    findMoneyPartner(dependencies.partners, transaction.service),
+  ).queryStatus(toStatusQuery(transaction));
 }
 
 /** Asks the partner for the status of `transaction` and settles with the answer. */

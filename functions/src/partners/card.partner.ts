@@ -1,3 +1,40 @@
-import type {MoneyPartner} from './money.partner';
+import type {CardData, FailureReason, TransactionPayload} from '@contract';
 
-export type CardPartner = MoneyPartner;
+import type {
+  MoneyPartner,
+  MoneyRequest,
+  PartnerOutcome,
+  StatusQuery,
+} from './money.partner';
+
+/** Adapters must not store or log `card`. */
+export interface CardRequest extends MoneyRequest {
+  card: CardData;
+  ipAddress: string;
+}
+
+/** `failed` only if the bank states that it declined; any doubt is `pending`. */
+export type CardAuthorization =
+  | {
+      status: 'authorized';
+      providerRef: string;
+      /** Passed to the reader unread. */
+      issuerResponse: string;
+      payload?: TransactionPayload;
+    }
+  | {status: 'failed'; reason: FailureReason; code?: string}
+  | {status: 'pending'};
+
+/**
+ * The acquiring bank. A reference receives either `confirm` or `reverse`, never
+ * both. Each is repeated until its answer is final, so both must be idempotent.
+ */
+export interface CardPartner extends MoneyPartner {
+  authorize(request: CardRequest): Promise<CardAuthorization>;
+  /** `success` is the final confirmation, on which the wallet is credited. */
+  confirm(query: StatusQuery): Promise<PartnerOutcome>;
+  /** Returns `unknown_reference` if no authorisation has arrived, because one may still be in flight. */
+  reverse(
+    query: StatusQuery,
+  ): Promise<{status: 'reversed' | 'pending' | 'unknown_reference'}>;
+}

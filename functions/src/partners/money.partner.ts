@@ -1,4 +1,10 @@
-import type {FailureReason, Service, TransactionPayload, User} from '@contract';
+import type {
+  FailureReason,
+  Service,
+  Transaction,
+  TransactionPayload,
+  User,
+} from '@contract';
 
 /** The agent on whose behalf a partner is called. */
 export type PartnerAgent = Pick<
@@ -48,6 +54,16 @@ export interface StatusQuery {
   service: Service;
   agentId: string;
   createdAt: number;
+}
+
+export function toStatusQuery(transaction: Transaction): StatusQuery {
+  return {
+    reference: transaction.reference,
+    providerRef: transaction.provider_ref,
+    service: transaction.service,
+    agentId: transaction.user_id,
+    createdAt: transaction.created_at,
+  };
 }
 
 /** What every partner that moves money provides. */

@@ -1,4 +1,20 @@
-import type {microAtmCalls} from '@contract';
+import {getTransactionId, type microAtmCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
+import {finishCardWithdrawal} from '@server/money/card-decision';
 
-export const microAtmHandlers: Handlers<typeof microAtmCalls> = {};
+import {matmTxn} from './matm-txn';
+
+export const microAtmHandlers: Handlers<typeof microAtmCalls> = {
+  matmTxn,
+
+  async finishMatmTxn(context, {client_ref, card_answer}) {
+    const transactionId = getTransactionId(context.caller.id, client_ref);
+    return {
+      transaction: await finishCardWithdrawal(
+        context,
+        transactionId,
+        card_answer,
+      ),
+    };
+  },
+};
