@@ -1,5 +1,128 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const REPORTS_REFUSALS = [] as const;
+import {type CallTable, declareResult} from '../call-definition';
+import type {DocumentFile} from '../documents';
+import {formatIst, type Language, LANGUAGES} from '../format';
+import {daySchema, documentIdSchema} from '../input/identifiers';
+import {SERVICES} from '../money/services';
+import type {LedgerReason} from '../records/wallet';
+import {getIstDayStart} from '../time';
 
-export const reportsCalls = {} satisfies CallTable;
+/** The most transactions that one statement holds, by format. */
+export const MAX_STATEMENT_ROWS = {CSV: 50_000, PDF: 2000} as const;
+
+/** IST days (`YYYY-MM-DD`); both ends are inclusive. */
+export interface DayRange {
+  from_day: string;
+  to_day: string;
+}
+
+/** `1 Mar 2027 – 9 Mar 2027`, or one date for a range of one day. */
+export function formatDayRange(range: DayRange, language: Language): string {
+  return [...new Set([range.from_day, range.to_day])]
+    .map(day => formatIst(getIstDayStart(day), 'date', language))
+    .join(' – ');
+}
+
+const statementRequestSchema = z
+  .object({
+    /** Defaults to the caller. */
+    user_id: documentIdSchema.nullish(),
+    from_day: daySchema,
+    to_day: daySchema,
+    /** Defaults to every service. */
+    service: z.enum(SERVICES, {error: 'not_in_list'}).nullish(),
+    language: z.enum(LANGUAGES, {error: 'not_in_list'}),
+  })
+  .refine(({from_day, to_day}) => from_day <= to_day, {
+    path: ['to_day'],
+    error: 'day_range_order',
+  });
+export type StatementRequest = z.output<typeof statementRequestSchema>;
+
+const wholeNumberSchema = z.int().nonnegative();
+
+/** The last exported transaction, and the sums of the rows up to it. */
+const statementCursorSchema = z.object({
+  created_at: wholeNumberSchema,
+  transaction_id: documentIdSchema,
+  sums: z.object({
+    success_count: wholeNumberSchema,
+    amount_paise: wholeNumberSchema,
+    charge_paise: wholeNumberSchema,
+    commission_paise: wholeNumberSchema,
+    uncounted_paise: wholeNumberSchema,
+  }),
+});
+export type StatementCursor = z.output<typeof statementCursorSchema>;
+
+/** `uncounted_paise` is the amount of pending, failed and reversed transactions; the rest cover successes. */
+export type StatementSums = StatementCursor['sums'];
+
+/** The bytes of the chunks, joined in order, are the CSV file. */
+export interface StatementChunk {
+  file: DocumentFile;
+  /** Transactions in this chunk. */
+  row_count: number;
+  /** `null` in the last chunk. */
+  next_cursor: StatementCursor | null;
+}
+
+/**
+ * Why the wallet moved.
+ * - `withdrawal`: cash paid out to a customer.
+ * - `payment`: cash taken in, net of refunds on the same day.
+ * - `held`: a payment that is still pending.
+ * - `late_refund`: the refund of an earlier day's payment.
+ */
+export type WalletMovement =
+  | 'withdrawal'
+  | 'payment'
+  | 'held'
+  | 'late_refund'
+  | Exclude<LedgerReason, 'txn' | 'reversal'>;
+
+export interface PendingCash {
+  count: number;
+  /** Amounts plus charges. */
+  total_paise: number;
+}
+
+/** One IST day of a wallet, by the day on which the money moved. */
+export interface DayClose {
+  day: string;
+  generated_at: number;
+  opening_paise: number;
+  /** Signed: credits are positive. They sum to `closing_paise - opening_paise`. */
+  movements: Partial<Record<WalletMovement, number>>;
+  closing_paise: number;
+  /** Transactions of this day or earlier that have no result yet. */
+  pending: {payments: PendingCash; withdrawals: PendingCash};
+}
+
+export const REPORTS_REFUSALS = ['statement_too_long'] as const;
+
+export const reportsCalls = {
+  getStatementCsvChunk: {
+    access: 'user',
+    hourlyLimit: 300,
+    input: statementRequestSchema.safeExtend({
+      cursor: statementCursorSchema.nullish(),
+    }),
+    result: declareResult<StatementChunk>(),
+  },
+  getStatementPdf: {
+    access: 'user',
+    hourlyLimit: 60,
+    timeoutSeconds: 120,
+    memory: '1GiB',
+    input: statementRequestSchema,
+    result: declareResult<DocumentFile>(),
+  },
+  getDayClose: {
+    access: 'user',
+    hourlyLimit: 120,
+    input: z.object({day: daySchema}),
+    result: declareResult<DayClose>(),
+  },
+} satisfies CallTable;

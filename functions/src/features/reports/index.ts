@@ -1,4 +1,11 @@
 import type {reportsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const reportsHandlers: Handlers<typeof reportsCalls> = {};
+import {getDayClose} from './day-close';
+import {getStatementCsvChunk, getStatementPdf} from './statements';
+
+export const reportsHandlers: Handlers<typeof reportsCalls> = {
+  getDayClose,
+  getStatementCsvChunk,
+  getStatementPdf,
+};

@@ -1,0 +1,114 @@
+import {stringify} from 'csv-stringify/sync';
+
+import {
+  formatIst,
+  getDisplayStatus,
+  istDay,
+  type Language,
+  RECEIPT_LABELS,
+  type StatementSums,
+  type Transaction,
+} from '@contract';
+
+import {STATEMENT_LABELS} from './statement-labels';
+import {sumTransactions} from './statement-sums';
+
+const COLUMN_KEYS = [
+  'date',
+  'time',
+  'reference',
+  'service',
+  'status',
+  'amount',
+  'charge',
+  'commission',
+  'uncounted',
+  'customer',
+  'name',
+  'provider',
+  'providerReference',
+] as const;
+
+type CsvRecord = Partial<Record<(typeof COLUMN_KEYS)[number], string>>;
+
+function formatDecimalRupees(amountPaise: number): string {
+  return (amountPaise / 100).toFixed(2);
+}
+
+function buildAmountCells(sums: StatementSums): CsvRecord {
+  return {
+    amount: formatDecimalRupees(sums.amount_paise),
+    charge: formatDecimalRupees(sums.charge_paise),
+    commission: formatDecimalRupees(sums.commission_paise),
+    uncounted: formatDecimalRupees(sums.uncounted_paise),
+  };
+}
+
+/** The `#` keeps Excel from parsing digits as a number, which drops leading zeros and rounds to 15 digits. */
+function formatProviderReference({payload, provider_ref}: Transaction): string {
+  const reference =
+    payload.bank_reference ??
+    payload.operator_reference ??
+    payload.bill_reference ??
+    payload.ack_no ??
+    provider_ref;
+  return reference ? `#${reference}` : '';
+}
+
+function buildRecord(transaction: Transaction, language: Language): CsvRecord {
+  const {services, statuses} = RECEIPT_LABELS[language];
+  const {created_at, payload} = transaction;
+  return {
+    date: istDay(created_at),
+    // Excel parses only the English AM and PM.
+    time: formatIst(created_at, 'time', 'en'),
+    reference: transaction.reference,
+    service: services[transaction.service],
+    status: statuses[getDisplayStatus(transaction.status)],
+    ...buildAmountCells(sumTransactions([transaction])),
+    customer: `XXXX ${transaction.customer_ref}`,
+    name:
+      payload.beneficiary_name ??
+      payload.customer_name ??
+      payload.applicant_name,
+    provider: payload.bank_name ?? payload.operator_name ?? payload.biller_name,
+    providerReference: formatProviderReference(transaction),
+  };
+}
+
+function buildTotalsRecord(sums: StatementSums, language: Language): CsvRecord {
+  return {
+    date: STATEMENT_LABELS[language].total,
+    status: `${RECEIPT_LABELS[language].statuses.success}: ${sums.success_count}`,
+    ...buildAmountCells(sums),
+  };
+}
+
+interface CsvChunkOptions {
+  language: Language;
+  /** The first chunk starts with the byte order mark and the header row. */
+  isFirstChunk: boolean;
+  /** Set for the last chunk, which ends with the totals row. */
+  finalSums: StatementSums | null;
+}
+
+/** Renders one chunk of a statement, as CSV that Excel opens without altering a value. */
+export function renderStatementCsv(
+  transactions: readonly Transaction[],
+  {language, isFirstChunk, finalSums}: CsvChunkOptions,
+): string {
+  const records = transactions.map(transaction =>
+    buildRecord(transaction, language),
+  );
+  if (finalSums) records.push(buildTotalsRecord(finalSums, language));
+  return stringify(records, {
+    bom: isFirstChunk,
+    header: isFirstChunk,
+    columns: COLUMN_KEYS.map(key => ({
+      key,
+      header: STATEMENT_LABELS[language][key],
+    })),
+    escape_formulas: true,
+    record_delimiter: 'windows',
+  });
+}

@@ -1,0 +1,46 @@
+import type {Language} from '@contract';
+
+const ENGLISH_LABELS = {
+  title: 'Statement',
+  allServices: 'All services',
+  date: 'Date',
+  time: 'Time (IST)',
+  reference: 'Reference',
+  service: 'Service',
+  status: 'Status',
+  customer: 'Customer',
+  name: 'Name',
+  provider: 'Bank or provider',
+  providerReference: 'Provider reference',
+  amount: 'Amount',
+  charge: 'Charge',
+  commission: 'Commission',
+  uncounted: 'Amount not counted',
+  total: 'Total',
+  footer: 'Totals count successful transactions only. Times are IST.',
+  generatedAt: 'Made on',
+};
+
+export const STATEMENT_LABELS: Record<Language, typeof ENGLISH_LABELS> = {
+  en: ENGLISH_LABELS,
+  hi: {
+    title: 'स्टेटमेंट',
+    allServices: 'सभी सेवाएँ',
+    date: 'तारीख',
+    time: 'समय (IST)',
+    reference: 'रेफ़रेंस',
+    service: 'सेवा',
+    status: 'स्थिति',
+    customer: 'ग्राहक',
+    name: 'नाम',
+    provider: 'बैंक या कंपनी',
+    providerReference: 'बैंक या कंपनी का रेफ़रेंस',
+    amount: 'रकम',
+    charge: 'शुल्क',
+    commission: 'कमीशन',
+    uncounted: 'न गिनी गई रकम',
+    total: 'कुल',
+    footer: 'कुल में केवल सफल लेन-देन गिने गए हैं। समय IST में है।',
+    generatedAt: 'बनने का समय',
+  },
+};
