@@ -1,3 +1,5 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const certificateScreens: ScreenMap = {};
+import {CertificateScreen} from './presentation/screens/CertificateScreen';
+
+export const certificateScreens: ScreenMap = {Certificate: CertificateScreen};

@@ -1,3 +1,20 @@
+import type {PanApplication, PanKind} from '@contract';
 import type {ScreenMap} from '@shared/routes';
 
-export const panScreens: ScreenMap = {};
+import {PanApplicationScreen} from './presentation/screens/PanApplicationScreen';
+import {PanFormScreen} from './presentation/screens/PanFormScreen';
+import {PanScreen} from './presentation/screens/PanScreen';
+
+declare module '@shared/routes' {
+  interface RouteParams {
+    PanForm: {kind: PanKind; resumesDraft?: boolean};
+    /** `application` is shown until the live document arrives, and when offline. */
+    PanApplication: {application: PanApplication};
+  }
+}
+
+export const panScreens: ScreenMap = {
+  Pan: PanScreen,
+  PanForm: PanFormScreen,
+  PanApplication: PanApplicationScreen,
+};

@@ -8,7 +8,9 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '@components/ui';
 import {useAppNavigation} from '@shared/routes';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+export function isBackAction({type}: NavigationAction): boolean {
+  return type === 'GO_BACK' || type === 'POP';
+}
 
 /** Asks before Back discards typed text. `replace`, `popTo` and `reset` pass, so use one after a save. */
 export function DiscardGuard({hasUnsavedText}: {hasUnsavedText: boolean}) {
@@ -19,7 +21,7 @@ export function DiscardGuard({hasUnsavedText}: {hasUnsavedText: boolean}) {
   );
 
   usePreventRemove(hasUnsavedText, ({data: {action}}) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
+    if (isBackAction(action)) setBlockedAction(action);
     else navigation.dispatch(action);
   });
 

@@ -10,6 +10,7 @@ import {
   type UserProfile,
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {ReceiptPdfButtons} from '@shared/documents/ReceiptPdfButtons';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
 
 import {OutcomeCard} from './OutcomeCard';
@@ -41,6 +42,9 @@ export function ReceiptDetails({
       transaction.needs_follow_up ||
       isOpenStatus(transaction.status));
 
+  // The server stores no account data, so its PDF would omit an enquiry's answer.
+  const offersPdf = isOwn && !(account && transaction.amount_paise === 0);
+
   return (
     <>
       {needsAction && <OutcomeCard transaction={transaction} />}
@@ -64,6 +68,7 @@ export function ReceiptDetails({
         }
         fileName={`receipt-${transaction.reference}`}
       />
+      {offersPdf && <ReceiptPdfButtons transactionId={transaction.id} />}
     </>
   );
 }

@@ -1,0 +1,24 @@
+import type {DocumentSource, ListSource} from '@api/sources';
+import type {PagedSource} from '@api/usePagedList';
+import type {CommissionSlab, PanApplication} from '@contract';
+
+export function getPanApplicationsSource(
+  userId: string,
+): PagedSource<PanApplication> {
+  return {
+    path: 'panApplications',
+    where: [['user_id', '==', userId]],
+    orderBy: ['created_at', 'desc'],
+    isSaved: true,
+  };
+}
+
+export function getPanApplicationSource(
+  applicationId: string,
+): DocumentSource<PanApplication> {
+  return {path: `panApplications/${applicationId}`};
+}
+
+export function getPanSlabsSource(): ListSource<CommissionSlab> {
+  return {path: 'slabs', where: [['service', '==', 'pan']]};
+}
