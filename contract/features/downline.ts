@@ -19,7 +19,10 @@ export const MAX_VOLUME_USER_COUNT = 30;
 
 const REASON_REQUIRED = {error: 'required', path: ['reason']};
 
-export const DOWNLINE_REFUSALS = ['decided_by_admin'] as const;
+export const DOWNLINE_REFUSALS = [
+  'decided_by_admin',
+  'kyc_under_review',
+] as const;
 
 export const downlineCalls = {
   decideKyc: {

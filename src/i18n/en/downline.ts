@@ -37,6 +37,8 @@ export const downline = {
     disabled: 'An admin disabled this account. To enable it, write to Support.',
   },
   refusals: {
+    kyc_under_review:
+      'Your earlier details are being checked. Wait for the decision.',
     decided_by_admin:
       'An admin decided this, so only an admin can change it. Write to Support.',
   },

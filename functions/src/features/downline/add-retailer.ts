@@ -4,6 +4,8 @@ import {recordAudit} from '@server/access/audit';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {mobilesCollection, usersCollection} from '@server/db/collections';
 
+import {hasSameDetails} from './same-details';
+
 /** The account from an earlier call with the same `details`, if its owner has not signed in yet. */
 async function findAddedRetailer(
   {db, caller}: CallContext,
@@ -13,10 +15,7 @@ async function findAddedRetailer(
   if (!claim) return undefined;
   const user = (await usersCollection(db).doc(claim.user_id).get()).data();
   if (user?.parent_id !== caller.id || user.pin_hash !== null) return undefined;
-  const hasSameDetails = Object.entries(details).every(
-    ([field, value]) => user[field as keyof AgentDetails] === value,
-  );
-  return hasSameDetails ? user : undefined;
+  return hasSameDetails(user, details) ? user : undefined;
 }
 
 export const addRetailer: Handler<'addRetailer'> = async (context, details) => {

@@ -7,6 +7,8 @@ import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 
+import {hasSameDetails} from './same-details';
+
 export const decideKyc: Handler<'decideKyc'> = (
   context,
   {user_id, decision, reason},
@@ -43,8 +45,10 @@ export const resubmitKyc: Handler<'resubmitKyc'> = (context, details) =>
     const user = await commit.getExisting(userRef);
     if (user.status !== 'active') throw new Refusal('session_ended');
     if (user.kyc_status === 'approved') throw new Refusal('already_decided');
-    // A retry after a lost reply. Details never change while they are under review.
-    if (user.kyc_status === 'pending') return;
+    if (user.kyc_status === 'pending') {
+      if (hasSameDetails(user, details)) return;
+      throw new Refusal('kyc_under_review');
+    }
 
     commit.update(userRef, {
       ...details,
