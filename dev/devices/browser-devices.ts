@@ -5,12 +5,18 @@ import {browserPhotos} from './browser-photos';
 import {browserViews} from './browser-views';
 import {recordDeviceEvent} from './events';
 import {standInLocation} from './stand-in-location';
+import {standInPrinter} from './stand-in-printer';
+import {addPeripherals, standInRadio} from './stand-in-radio';
+import {standInReader} from './stand-in-reader';
+import {standInReaderDriver} from './stand-in-reader-driver';
 import {standInScanner} from './stand-in-scanner';
 
 /** The devices that the browser entry passes to `App`. */
 export function createBrowserDevices(): Devices {
   return {
     fingerprint: standInScanner,
+    bluetooth: addPeripherals(standInRadio, [standInReader, standInPrinter]),
+    cardReaderDriver: standInReaderDriver,
     location: standInLocation,
     photos: browserPhotos,
     files: browserFiles,

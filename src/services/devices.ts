@@ -1,5 +1,7 @@
 import type {DeviceDetails} from '@contract';
 
+import type {BluetoothRadio} from './bluetooth/bluetooth.types';
+import type {CardReaderDriver} from './card-reader/card-reader.types';
 import type {FileService} from './files/files.types';
 import type {FingerprintModule} from './fingerprint/fingerprint.types';
 import type {LocationService} from './location/location.types';
@@ -10,6 +12,9 @@ import type {NativeViews} from './views/views.types';
 export interface Devices {
   /** `null` on iOS, which has no registered device services. */
   fingerprint: FingerprintModule | null;
+  bluetooth: BluetoothRadio;
+  /** Comes with the acquiring bank. Without one, Micro ATM says that readers are not supported. */
+  cardReaderDriver: CardReaderDriver | null;
   location: LocationService;
   photos: PhotoPicker;
   files: FileService;

@@ -3,6 +3,7 @@ import DeviceInfo from 'react-native-device-info';
 
 import type {DeviceDetails} from '@contract';
 
+import {phoneRadio} from './bluetooth/bluetooth.adapter';
 import type {Devices} from './devices';
 import {phoneFiles} from './files/files.adapter';
 import {nativeFingerprintService} from './fingerprint/specs/NativeFingerprintService';
@@ -26,6 +27,8 @@ async function getDeviceDetails(): Promise<DeviceDetails> {
 export function createPhoneDevices(): Devices {
   return {
     fingerprint: nativeFingerprintService ?? null,
+    bluetooth: phoneRadio,
+    cardReaderDriver: null,
     location: createPhoneLocation(),
     photos: phonePhotos,
     files: phoneFiles,

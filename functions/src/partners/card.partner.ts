@@ -18,7 +18,7 @@ export type CardAuthorization =
   | {
       status: 'authorized';
       providerRef: string;
-      /** Passed to the reader unread. */
+      /** Passed to the reader unread; empty for a swiped card. */
       issuerResponse: string;
       payload?: TransactionPayload;
     }

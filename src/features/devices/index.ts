@@ -1,3 +1,5 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const devicesScreens: ScreenMap = {};
+import {DevicesScreen} from './presentation/screens/DevicesScreen';
+
+export const devicesScreens: ScreenMap = {Devices: DevicesScreen};

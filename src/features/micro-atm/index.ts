@@ -1,3 +1,5 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const microAtmScreens: ScreenMap = {};
+import {MicroAtmScreen} from './presentation/screens/MicroAtmScreen';
+
+export const microAtmScreens: ScreenMap = {MicroAtm: MicroAtmScreen};

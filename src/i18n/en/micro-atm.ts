@@ -1,5 +1,6 @@
 export const microAtm = {
   amountHint: '₹100 to ₹10,000',
+  changeReader: 'Paired. Tap to change.',
   start: 'Read card',
   startForAmount: 'Read card for {{amount}}',
   withdrawalOf: '{{amount}} withdrawal',

@@ -2,6 +2,7 @@ import type {microAtm as english} from '../en/micro-atm';
 
 export const microAtm: typeof english = {
   amountHint: '₹100 से ₹10,000 तक',
+  changeReader: 'जुड़ा है। बदलने के लिए दबाएँ।',
   start: 'कार्ड पढ़ें',
   startForAmount: '{{amount}} के लिए कार्ड पढ़ें',
   withdrawalOf: '{{amount}} की निकासी',

@@ -5,6 +5,7 @@ import {SLOW_CALL_MS} from '@config/app.config';
 import {
   getTransactionId,
   isOpenStatus,
+  type Transaction,
   type TransactionResult,
   WALLET_EFFECT,
 } from '@contract';
@@ -22,6 +23,11 @@ import {
 /** `unknown`: the reply was lost. `not_received`: after that, the server has no record so far. */
 export type SubmissionStatus =
   'idle' | 'sending' | 'slow' | 'refused' | 'unknown' | 'not_received';
+
+/** Micro ATM's second call runs while its record is already `pending`. */
+function mayHaveCallInFlight({service, status}: Transaction): boolean {
+  return service === 'matm' ? isOpenStatus(status) : status === 'initiated';
+}
 
 /**
  * Sends one intent under one `client_ref`, and calls `onResult` once its result is
@@ -52,9 +58,9 @@ export function useSubmission(
   }, [attempt, clientRef]);
 
   const deliverResult = (result: TransactionResult) => {
-    // An `initiated` record is settled by a call that nobody is waiting for, so
-    // its reference stays saved and the Dashboard follows it up.
-    if (result.transaction.status !== 'initiated') removeReference(clientRef);
+    // If a call that nobody is waiting for may settle the record, its reference
+    // stays saved and the Dashboard follows it up.
+    if (!mayHaveCallInFlight(result.transaction)) removeReference(clientRef);
     onResult(result);
   };
 

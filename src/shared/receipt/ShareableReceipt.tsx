@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +10,8 @@ import type {Language, ReceiptDescription} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {captureViewAsPng} from '@services/capture/capture';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {PrintingStatus} from '@shared/printing/PrintingStatus';
+import {usePrinting} from '@shared/printing/usePrinting';
 import {useLanguage} from '@store/preferences.store';
 
 import {ReceiptCard} from './ReceiptCard';
@@ -24,6 +27,7 @@ export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
   const {t} = useTranslation();
   const {files} = useDevices();
   const cardRef = useRef<View>(null);
+  const printing = usePrinting(describe);
   const share = useMutation({
     mutationFn: async () =>
       files.shareFile({
@@ -45,7 +49,16 @@ export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
           loading={share.isPending}
           onPress={share.mutate}
         />
+        <Button
+          variant="secondary"
+          className="flex-1"
+          icon={Printer}
+          title={t('devices.printer.print')}
+          loading={printing.job.isPending}
+          onPress={printing.print}
+        />
       </View>
+      <PrintingStatus printing={printing} />
       <ErrorBanner error={share.error} />
     </View>
   );

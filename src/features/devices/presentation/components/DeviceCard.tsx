@@ -1,0 +1,39 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Card, IconDisc, Text} from '@components/ui';
+
+interface DeviceCardProps {
+  icon: LucideIcon;
+  title: string;
+  status: string;
+  isSetUp?: boolean;
+  children?: ReactNode;
+}
+
+/** One device: its name and status, over its actions. */
+export function DeviceCard({
+  icon,
+  title,
+  status,
+  isSetUp,
+  children,
+}: DeviceCardProps) {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconDisc icon={icon} tone={isSetUp ? 'success' : 'neutral'} />
+        <View className="flex-1">
+          <Text role="heading" variant="strong">
+            {title}
+          </Text>
+          <Text variant="small" aria-live="polite">
+            {status}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}

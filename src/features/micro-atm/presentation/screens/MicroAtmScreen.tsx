@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {MessageCard} from '@components/ui';
+import {useDevices} from '@providers/devices.context';
+import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {AppScreen} from '@shared/layout/AppScreen';
+
+import {MicroAtmForm} from '../components/MicroAtmForm';
+
+export function MicroAtmScreen() {
+  const {t} = useTranslation();
+  const {cardReaderDriver} = useDevices();
+  if (cardReaderDriver) return <MicroAtmForm driver={cardReaderDriver} />;
+  return (
+    <AppScreen title={t('services.matm')}>
+      <MessageCard
+        icon={SERVICE_ICONS.matm}
+        title={t('microAtm.noDriverTitle')}
+        message={t('microAtm.noDriverMessage')}
+      />
+    </AppScreen>
+  );
+}
