@@ -24,6 +24,7 @@ export * from './features/topups';
 export * from './features/transfer';
 export * from './fingerprint/capture';
 export * from './format';
+export * from './input/field-rule';
 export * from './input/identifiers';
 export * from './input/photo';
 export * from './input/rupees';

@@ -1,5 +1,154 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
 
-export const BILLS_REFUSALS = [] as const;
+import {
+  type CallTable,
+  declareResult,
+  PARTNER_CALL_TIMEOUT_SECONDS,
+} from '../call-definition';
+import {createFieldSchema, type FieldRule} from '../input/field-rule';
+import {
+  clientRefSchema,
+  documentIdSchema,
+  mobileSchema,
+  pinSchema,
+} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import {rawTextSchema} from '../input/text';
+import type {TransactionResult} from '../records/transaction';
 
-export const billsCalls = {} satisfies CallTable;
+export const BILL_CATEGORIES = [
+  'electricity',
+  'water',
+  'gas',
+  'insurance',
+  'broadband',
+  'postpaid',
+] as const;
+export type BillCategory = (typeof BILL_CATEGORIES)[number];
+
+/** The bill system's limit on one cash payment: ₹49,999. */
+export const MAX_CASH_PAYMENT_PAISE = 4_999_900;
+export const MAX_BILLER_QUERY_LENGTH = 100;
+const MAX_BILLER_FIELD_COUNT = 20;
+
+/** How a payment must relate to the due amount. */
+export type BillAmountRule = 'exact' | 'at_least' | 'at_most' | 'any';
+
+export interface BillerSummary {
+  id: string;
+  name: string;
+  category: BillCategory;
+  /** The code of the state that it serves, such as `MH`; `null` for a national biller. */
+  state: string | null;
+}
+
+export interface BillerField extends FieldRule {
+  /** The biller's own label: free text, so never a key or a path. */
+  name: string;
+}
+
+export interface Biller extends BillerSummary {
+  fields: BillerField[];
+  fetch_mode: 'mandatory' | 'optional' | 'unsupported';
+  amount_rule: BillAmountRule;
+}
+
+export interface FetchedBill {
+  /** Passed to `payBill` as `bill_id`. */
+  id: string;
+  customer_name: string | null;
+  bill_number: string | null;
+  due_paise: number;
+  /** `YYYY-MM-DD`. */
+  due_date: string | null;
+  amount_rule: BillAmountRule;
+}
+
+/** A customer's account at a biller. The form and the server both validate with this. */
+export function createBillAccountSchema(fields: readonly BillerField[]) {
+  type FieldSchema = ReturnType<typeof createFieldSchema>;
+  return z.object({
+    values: z.tuple(
+      fields.map(createFieldSchema) as [FieldSchema, ...FieldSchema[]],
+      {error: 'format'},
+    ),
+    customer_mobile: mobileSchema,
+  });
+}
+
+const cashAmountSchema = paiseSchema.max(MAX_CASH_PAYMENT_PAISE, {
+  error: 'bill_cash_limit',
+  abort: true,
+});
+
+/** The amounts that may be paid against `bill`, or without a fetch if it is `null`. */
+export function createBillAmountSchema(bill: FetchedBill | null) {
+  switch (bill?.amount_rule) {
+    case 'exact':
+      return cashAmountSchema.refine(paise => paise === bill.due_paise, {
+        error: 'bill_amount_exact',
+      });
+    case 'at_least':
+      return cashAmountSchema.min(bill.due_paise, {error: 'bill_amount_low'});
+    case 'at_most':
+      return cashAmountSchema.max(bill.due_paise, {error: 'bill_amount_high'});
+    default:
+      return cashAmountSchema;
+  }
+}
+
+const accountInput = z.object({
+  biller_id: documentIdSchema,
+  /** One value for each of the biller's `fields`, in their order. */
+  values: z.array(rawTextSchema).max(MAX_BILLER_FIELD_COUNT),
+  customer_mobile: mobileSchema,
+});
+export type BillAccount = z.output<typeof accountInput>;
+
+export const BILLS_REFUSALS = [
+  'biller_unavailable',
+  'bill_account_unknown',
+  'bill_fetch_unsupported',
+  'bill_fetch_required',
+  'bill_expired',
+  'bill_already_paid',
+  'bill_payment_pending',
+] as const;
+
+export const billsCalls = {
+  /** The best matches only; `match_count` counts all of them. */
+  searchBillers: {
+    access: 'agent',
+    input: z.object({
+      category: z.enum(BILL_CATEGORIES),
+      query: z.string().max(MAX_BILLER_QUERY_LENGTH, {error: 'too_long'}),
+    }),
+    result: declareResult<{billers: BillerSummary[]; match_count: number}>(),
+  },
+  getBiller: {
+    access: 'agent',
+    hourlyLimit: 600,
+    input: z.object({biller_id: documentIdSchema}),
+    result: declareResult<Biller>(),
+  },
+  /** `bill` is `null` when nothing is due. */
+  fetchBill: {
+    access: 'agent',
+    hourlyLimit: 300,
+    input: accountInput,
+    result: declareResult<{bill: FetchedBill | null}>(),
+  },
+  /** `bill_id` may be absent only if the biller's fetch is not mandatory. */
+  payBill: {
+    access: 'agent',
+    requiresPin: true,
+    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
+    input: accountInput.extend({
+      client_ref: clientRefSchema,
+      pin: pinSchema,
+      bill_id: documentIdSchema.nullish(),
+      amount_paise: cashAmountSchema,
+    }),
+    result: declareResult<TransactionResult>(),
+  },
+} satisfies CallTable;

@@ -1,5 +1,107 @@
-import type {CallTable} from '../call-definition';
+import {z} from 'zod';
+
+import {
+  type CallTable,
+  declareResult,
+  PARTNER_CALL_TIMEOUT_SECONDS,
+} from '../call-definition';
+import {createFieldSchema, type FieldRule} from '../input/field-rule';
+import {
+  clientRefSchema,
+  documentIdSchema,
+  mobileSchema,
+  pinSchema,
+} from '../input/identifiers';
+import {paiseSchema} from '../input/rupees';
+import {rawTextSchema} from '../input/text';
+import type {TransactionResult} from '../records/transaction';
+
+const RECHARGE_SERVICES = ['recharge', 'dth'] as const;
+export type RechargeService = (typeof RECHARGE_SERVICES)[number];
+
+export type RechargeOperator = {id: string; name: string} & (
+  {service: 'recharge'} | {service: 'dth'; subscriber_id_rule: FieldRule}
+);
+
+export interface RechargeCircle {
+  id: string;
+  name: string;
+}
+
+export interface RechargeCatalogue {
+  operators: RechargeOperator[];
+  circles: RechargeCircle[];
+}
+
+export interface OperatorDetection {
+  operator_id: string;
+  circle_id: string | null;
+  is_postpaid: boolean;
+}
+
+/** The text fields are the operator's own wording. */
+export interface RechargePlan {
+  category: string;
+  amount_paise: number;
+  validity: string | null;
+  description: string;
+}
+
+/** Whole rupees, ₹10 to ₹49,999. */
+export const rechargeAmountSchema = paiseSchema
+  .min(1000, {error: 'recharge_amount_range', abort: true})
+  .max(4_999_900, {error: 'recharge_amount_range', abort: true})
+  .multipleOf(100, {error: 'recharge_amount_whole'});
+
+/** The mobile number or subscriber id of `operator`, for the form and the server. */
+export function createRechargeNumberSchema(
+  operator: RechargeOperator,
+): z.ZodType<string, string> {
+  return operator.service === 'dth'
+    ? createFieldSchema(operator.subscriber_id_rule)
+    : mobileSchema;
+}
+
+const subscriberInput = z.object({
+  service: z.enum(RECHARGE_SERVICES),
+  /** Its format depends on the operator: see `createRechargeNumberSchema`. */
+  number: rawTextSchema,
+  operator_id: documentIdSchema,
+  /** Required for `recharge`, ignored for `dth`. */
+  circle_id: documentIdSchema.nullish(),
+});
+export type RechargeSubscriber = z.output<typeof subscriberInput>;
 
 export const RECHARGE_REFUSALS = [] as const;
 
-export const rechargeCalls = {} satisfies CallTable;
+export const rechargeCalls = {
+  getRechargeCatalogue: {
+    access: 'agent',
+    input: z.object({}),
+    result: declareResult<RechargeCatalogue>(),
+  },
+  /** `detection` is `null` if the partner does not know the number. */
+  detectOperator: {
+    access: 'agent',
+    hourlyLimit: 600,
+    input: z.object({number: mobileSchema}),
+    result: declareResult<{detection: OperatorDetection | null}>(),
+  },
+  listRechargePlans: {
+    access: 'agent',
+    hourlyLimit: 600,
+    input: subscriberInput,
+    result: declareResult<{plans: RechargePlan[]}>(),
+  },
+  recharge: {
+    access: 'agent',
+    requiresPin: true,
+    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
+    input: subscriberInput.extend({
+      client_ref: clientRefSchema,
+      pin: pinSchema,
+      amount_paise: rechargeAmountSchema,
+    }),
+    result: declareResult<TransactionResult>(),
+  },
+} satisfies CallTable;

@@ -4,9 +4,11 @@ import type {Clock} from '@server/core/dependencies';
 import type {Partners} from '@server/partners/partners';
 
 import {createStandInAeps} from './aeps';
+import {createStandInBills} from './bills';
 import {createStandInCards} from './card';
 import {createStandInNetwork} from './network';
 import {createStandInPan} from './pan';
+import {createStandInRecharge} from './recharge';
 import {createStandInSms} from './sms';
 import {readStandInSteps} from './steps';
 import {createStandInTransfers} from './transfer';
@@ -27,6 +29,8 @@ export function createStandInPartners(
       transfers: createStandInTransfers(context),
     },
     pan: createStandInPan(context),
+    bills: createStandInBills(context),
+    recharge: createStandInRecharge(context),
     sms: createStandInSms(context),
     upiCollection: createStandInUpiCollection(context),
   };

@@ -1,14 +1,10 @@
-import {
-  type CallDefinition,
-  type CallName,
-  type CallResult,
-  getCallDefinition,
-} from '@contract';
+import {type CallName, type CallResult, getCallDefinition} from '@contract';
 
 import {authorizeCaller, type CallerClaims} from './access/authorize';
 import {verifyUserPin} from './access/pin';
 import {consumeRateLimit} from './access/rate-limit';
 import type {ServerDependencies} from './core/dependencies';
+import {parseInput} from './core/parse-input';
 import {Refusal} from './core/refusal';
 import {commitAtomically} from './db/commit-atomically';
 import {HANDLERS} from './handlers';
@@ -18,18 +14,6 @@ export interface CallRequest {
   claims: CallerClaims | undefined;
   ipAddress: string;
   data: unknown;
-}
-
-function parseInput(definition: CallDefinition, data: unknown): unknown {
-  const parsed = definition.input.safeParse(data ?? {}, {
-    error: issue => (issue.input === undefined ? 'required' : 'format'),
-  });
-  if (parsed.success) return parsed.data;
-  const [issue] = parsed.error.issues;
-  throw new Refusal('invalid_input', {
-    field: issue?.path.join('.'),
-    code: issue?.message,
-  });
 }
 
 /** Runs one callable: access, input, rate limit and PIN checks, then its handler. */
@@ -44,7 +28,7 @@ export async function invokeCall<Name extends CallName>(
     access === 'public'
       ? undefined
       : await authorizeCaller(dependencies, claims, access);
-  const input = parseInput(definition, data);
+  const input = parseInput(definition.input, data ?? {});
 
   if (hourlyLimit !== undefined) {
     const limit = {

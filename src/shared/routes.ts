@@ -5,7 +5,12 @@ import type {
 } from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 
-import type {AepsService, CustomerAccountData, Transaction} from '@contract';
+import type {
+  AepsService,
+  BillCategory,
+  CustomerAccountData,
+  Transaction,
+} from '@contract';
 
 /**
  * The routes by which features meet. A feature adds its private routes by
@@ -21,6 +26,8 @@ export interface RouteParams {
   Recharge: undefined;
   Dth: undefined;
   Bills: undefined;
+  /** `mobile` prefills the chosen biller's form. */
+  Billers: {category: BillCategory; mobile?: string};
   Pan: undefined;
   Transactions: undefined;
   Receipt: {

@@ -1,3 +1,30 @@
 import type {recharge as english} from '../en/recharge';
 
-export const recharge: typeof english = {};
+export const recharge: typeof english = {
+  connection: 'कनेक्शन का प्रकार',
+  prepaid: 'प्रीपेड',
+  postpaid: 'पोस्टपेड',
+  operator: 'ऑपरेटर',
+  circle: 'सर्कल',
+  subscriberId: 'सब्सक्राइबर ID',
+  detecting: 'ऑपरेटर खोजा जा रहा है…',
+  notDetected: 'ऑपरेटर का पता नहीं चला। ऑपरेटर और सर्कल खुद चुनें।',
+  otherOperator: 'यह नंबर {{operator}} का लगता है। ग्राहक से पूछ लें।',
+  seemsPostpaid: 'यह नंबर पोस्टपेड लगता है।',
+  postpaidHint: 'आगे ऑपरेटर चुनकर बिल देखें।',
+  findBill: 'बिल खोजें',
+  submit: 'रिचार्ज करें',
+  submitAmount: '{{amount}} का रिचार्ज करें',
+  validity: 'वैधता',
+  plans: 'प्लान',
+  planCategory: 'प्लान का प्रकार',
+  searchPlans: 'प्लान खोजें',
+  searchPlansHint: 'कीमत, दिन या डेटा',
+  noPlans: 'कोई प्लान नहीं मिला। रकम खुद लिखें।',
+  plansFailed: 'प्लान नहीं खुले। आप रकम खुद लिख सकते हैं।',
+  noPlanForAmount: 'इस कीमत का कोई प्लान नहीं मिला। भुगतान से पहले जाँच लें।',
+  invalid: {
+    recharge_amount_range: '₹10 से ₹49,999 तक की रकम लिखें।',
+    recharge_amount_whole: 'पूरे रुपये लिखें, पैसे नहीं।',
+  },
+};

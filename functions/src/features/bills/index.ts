@@ -1,4 +1,14 @@
 import type {billsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-export const billsHandlers: Handlers<typeof billsCalls> = {};
+import {getBiller} from './account';
+import {fetchBill} from './fetch-bill';
+import {payBill} from './pay-bill';
+import {searchBillers} from './search-billers';
+
+export const billsHandlers: Handlers<typeof billsCalls> = {
+  searchBillers,
+  getBiller,
+  fetchBill,
+  payBill,
+};

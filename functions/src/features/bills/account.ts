@@ -1,0 +1,58 @@
+import {
+  type BillAccount,
+  type Biller,
+  createBillAccountSchema,
+} from '@contract';
+import type {CallContext, Handler} from '@server/access/handlers';
+import {computeKeyedHash} from '@server/core/crypto';
+import {parseInput} from '@server/core/parse-input';
+import {Refusal} from '@server/core/refusal';
+import type {BillRequest} from '@server/partners/bills.partner';
+import {requirePartner, runLookup} from '@server/partners/lookup';
+import {toPartnerAgent} from '@server/partners/money.partner';
+
+export interface ResolvedAccount {
+  biller: Biller;
+  request: BillRequest;
+  /** Identifies the biller and the field values, which are never stored. */
+  digest: string;
+}
+
+export const getBiller: Handler<'getBiller'> = async (
+  {partners},
+  {biller_id},
+) => {
+  const partner = requirePartner(partners.bills);
+  const biller = await runLookup('bills.getBiller', () =>
+    partner.getBiller(biller_id),
+  );
+  if (!biller) throw new Refusal('biller_unavailable');
+  return biller;
+};
+
+/** Validates `input` against its biller's own fields. */
+export async function resolveAccount(
+  context: CallContext,
+  input: BillAccount,
+): Promise<ResolvedAccount> {
+  const biller = await getBiller(context, input);
+  const {values} = parseInput(createBillAccountSchema(biller.fields), input);
+  const parameters = biller.fields.flatMap(({name}, index) => {
+    const value = values[index];
+    return value ? [{name, value}] : [];
+  });
+  return {
+    biller,
+    request: {
+      agent: toPartnerAgent(context.caller),
+      ipAddress: context.ipAddress,
+      billerId: biller.id,
+      parameters,
+      customerMobile: input.customer_mobile,
+    },
+    digest: computeKeyedHash(context.secrets, 'bill-account', [
+      biller.id,
+      values,
+    ]),
+  };
+}

@@ -1,0 +1,68 @@
+import {randomUUID} from 'node:crypto';
+
+import {type Biller, daySchema, type FetchedBill, MINUTE_MS} from '@contract';
+import type {Handler} from '@server/access/handlers';
+import {computeKeyedHash} from '@server/core/crypto';
+import {Refusal} from '@server/core/refusal';
+import {
+  fetchedBillsCollection,
+  type StoredBill,
+} from '@server/db/bills.collections';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {sanitizePartnerText} from '@server/money/payload';
+import type {PartnerBill} from '@server/partners/bills.partner';
+import {requirePartner, runLookup} from '@server/partners/lookup';
+
+import {resolveAccount} from './account';
+import {assertBillUnpaid} from './claim';
+
+const FETCH_LIFETIME_MS = 15 * MINUTE_MS;
+
+function toFetchedBill(bill: PartnerBill, biller: Biller): FetchedBill {
+  return {
+    id: randomUUID(),
+    customer_name: sanitizePartnerText(bill.customerName ?? '') || null,
+    bill_number: sanitizePartnerText(bill.billNumber ?? '') || null,
+    due_paise: bill.duePaise,
+    due_date: daySchema.safeParse(bill.dueDate).data ?? null,
+    amount_rule: bill.amountRule ?? biller.amount_rule,
+  };
+}
+
+export const fetchBill: Handler<'fetchBill'> = async (context, input) => {
+  const partner = requirePartner(context.partners.bills);
+  const {biller, request, digest} = await resolveAccount(context, input);
+  if (biller.fetch_mode === 'unsupported')
+    throw new Refusal('bill_fetch_unsupported');
+
+  const outcome = await runLookup('bills.fetchBill', () =>
+    partner.fetchBill(request),
+  );
+  if (outcome.status === 'unknown_account')
+    throw new Refusal('bill_account_unknown');
+  if (outcome.status === 'nothing_due' || outcome.bill.duePaise <= 0)
+    return {bill: null};
+
+  const bill = toFetchedBill(outcome.bill, biller);
+  const expiresAt = context.clock.now() + FETCH_LIFETIME_MS;
+  const stored: StoredBill = {
+    ...bill,
+    user_id: context.caller.id,
+    account_digest: digest,
+    claim_id: computeKeyedHash(context.secrets, 'bill-claim', [
+      digest,
+      bill.bill_number,
+      bill.due_date,
+      bill.due_paise,
+    ]),
+    fetch_reference: outcome.bill.fetchReference,
+    transaction_id: null,
+    expires_at: expiresAt,
+    delete_at: new Date(expiresAt),
+  };
+  await commitAtomically(context, async commit => {
+    await assertBillUnpaid(commit, stored);
+    commit.set(fetchedBillsCollection(commit.db).doc(bill.id), stored);
+  });
+  return {bill};
+};
