@@ -31,3 +31,15 @@ export const companySettingsSchema = z.object({
     .nullable(),
 });
 export type CompanySettings = z.output<typeof companySettingsSchema>;
+
+/** `settings` with the bank account as one string, for comparison and for the audit log. */
+export function flattenSettings({
+  company_bank_account: account,
+  ...scalars
+}: Partial<CompanySettings>): Record<string, string | number | null> {
+  if (account === undefined) return scalars;
+  return {
+    ...scalars,
+    company_bank_account: account && `${account.account_no} ${account.ifsc}`,
+  };
+}

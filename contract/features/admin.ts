@@ -10,7 +10,7 @@ import {paiseSchema} from '../input/rupees';
 import {reasonSchema} from '../input/text';
 import {SERVICES} from '../money/services';
 import {type Transaction, TRANSACTION_STATUSES} from '../records/transaction';
-import type {LedgerEntry} from '../records/wallet';
+import type {UserProfile} from '../records/user';
 import {REVIEW_RESOLUTIONS} from './admin-review';
 import {companySettingsSchema} from './admin-settings';
 import {slabBoundSchema, slabSchema} from './admin-slabs';
@@ -19,22 +19,19 @@ export * from './admin-review';
 export * from './admin-settings';
 export * from './admin-slabs';
 
-/** `adjustments/{id}`: an admin's change to a wallet. `id` is the ledger entry's `ref_id`. */
-export interface WalletAdjustment {
-  id: string;
-  user_id: string;
-  type: LedgerEntry['type'];
-  amount_paise: number;
-  reason: string;
-  /** The transaction that it corrects, if it closed a review. */
-  transaction_id: string | null;
-  at: number;
-}
-
 /** At most ₹10,00,000, which bounds the cost of a typing mistake. */
 export const adjustmentAmountSchema = paiseSchema.max(100_000_000, {
   error: 'adjustment_amount_range',
 });
+
+/** The `actor_id` of an audit record that an operator's script wrote. */
+export const OPERATOR_ACTOR_ID = 'operator';
+
+export function isPromotable({role, status, kyc_status}: UserProfile): boolean {
+  return (
+    role === 'retailer' && status === 'active' && kyc_status === 'approved'
+  );
+}
 
 export const ADMIN_REFUSALS = [
   'slab_overlap',

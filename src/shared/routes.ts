@@ -55,6 +55,11 @@ export interface RouteParams {
   Approvals: undefined;
   KycReview: {userId: string};
   AdminConsole: undefined;
+  AdminUsers: undefined;
+  AdminReviews: undefined;
+  AdminReferenceSearch: undefined;
+  AdminServices: undefined;
+  AdminSettings: undefined;
   AdminPayouts: undefined;
   AdminCoupons: undefined;
   AdminTickets: undefined;

@@ -61,7 +61,7 @@ function buildUser(
 
 /** The caller holds the mobile's lease, so an existing Auth user has no account and is replaced. */
 async function createAuthUser(
-  {auth}: ServerDependencies,
+  {auth}: Pick<ServerDependencies, 'auth'>,
   uid: string,
   account: NewAccount,
 ): Promise<void> {
@@ -78,7 +78,7 @@ async function createAuthUser(
  * share no transaction, so a lease on the mobile excludes concurrent attempts.
  */
 export async function createAccount(
-  dependencies: ServerDependencies,
+  dependencies: Pick<ServerDependencies, 'db' | 'auth' | 'clock'>,
   account: NewAccount,
 ): Promise<User> {
   const userRef = usersCollection(dependencies.db).doc();

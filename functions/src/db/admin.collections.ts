@@ -1,6 +1,18 @@
-import type {WalletAdjustment} from '@contract';
+import type {LedgerEntry} from '@contract';
 
 import {defineCollection} from './collection';
+
+/** `adjustments/{id}`: an admin's change to a wallet. Its reason is in the audit log. */
+export interface WalletAdjustment {
+  /** The `ref_id` of its ledger entry. */
+  id: string;
+  user_id: string;
+  type: LedgerEntry['type'];
+  amount_paise: number;
+  /** The transaction that it corrects, if it closed a review. */
+  transaction_id: string | null;
+  at: number;
+}
 
 export const adjustmentsCollection =
   defineCollection<WalletAdjustment>('adjustments');

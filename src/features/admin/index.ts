@@ -1,3 +1,43 @@
+import type {CommissionSlab, Service} from '@contract';
 import type {ScreenMap} from '@shared/routes';
 
-export const adminScreens: ScreenMap = {};
+import {AdjustmentScreen} from './presentation/screens/AdjustmentScreen';
+import {AuditLogScreen} from './presentation/screens/AuditLogScreen';
+import {CompanySettingsScreen} from './presentation/screens/CompanySettingsScreen';
+import {ConsoleScreen} from './presentation/screens/ConsoleScreen';
+import {ReferenceSearchScreen} from './presentation/screens/ReferenceSearchScreen';
+import {ReviewQueueScreen} from './presentation/screens/ReviewQueueScreen';
+import {ServiceSwitchesScreen} from './presentation/screens/ServiceSwitchesScreen';
+import {SlabFormScreen} from './presentation/screens/SlabFormScreen';
+import {SlabsScreen} from './presentation/screens/SlabsScreen';
+import {TransactionReviewScreen} from './presentation/screens/TransactionReviewScreen';
+import {UserScreen} from './presentation/screens/UserScreen';
+import {UserSearchScreen} from './presentation/screens/UserSearchScreen';
+
+declare module '@shared/routes' {
+  interface RouteParams {
+    AdminUser: {userId: string};
+    AdminAdjustment: {userId: string};
+    AdminTransaction: {transactionId: string};
+    AdminSlabs: undefined;
+    /** With `slab`, edits that slab; otherwise adds one. */
+    AdminSlabForm: {service: Service; slab?: CommissionSlab};
+    /** With `userId`, only the actions that affected that user. */
+    AdminAudit: {userId: string} | undefined;
+  }
+}
+
+export const adminScreens: ScreenMap = {
+  AdminConsole: ConsoleScreen,
+  AdminUsers: UserSearchScreen,
+  AdminUser: UserScreen,
+  AdminAdjustment: AdjustmentScreen,
+  AdminReviews: ReviewQueueScreen,
+  AdminReferenceSearch: ReferenceSearchScreen,
+  AdminTransaction: TransactionReviewScreen,
+  AdminSlabs: SlabsScreen,
+  AdminSlabForm: SlabFormScreen,
+  AdminServices: ServiceSwitchesScreen,
+  AdminSettings: CompanySettingsScreen,
+  AdminAudit: AuditLogScreen,
+};

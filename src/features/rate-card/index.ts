@@ -1,3 +1,5 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const rateCardScreens: ScreenMap = {};
+import {RateCardScreen} from './presentation/screens/RateCardScreen';
+
+export const rateCardScreens: ScreenMap = {RateCard: RateCardScreen};

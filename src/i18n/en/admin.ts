@@ -1,4 +1,245 @@
 export const admin = {
+  notSet: 'Not set',
+  noChange: 'No change',
+  queues: {
+    noAccount:
+      'Agents cannot pay the company yet. Add its UPI address or bank account.',
+    title: 'Waiting for you',
+    paused: 'Paused for all agents',
+  },
+  fields: {
+    service: 'Service',
+    amount_paise: 'Amount',
+    commission_paise: 'Commission on success',
+    wallet_change_paise: "Agent's wallet",
+    reference: 'Reference',
+    provider_ref: "Partner's reference",
+    utr: 'UTR',
+    decision: 'Decision',
+    resolution: 'Decision',
+    status: 'New status',
+    is_paused: 'New status',
+    company_name: 'Company name',
+    company_upi_address: 'UPI address',
+    company_bank_account: 'Bank account',
+    pan_fee_paise: 'PAN fee',
+    messaging_url: 'Messaging link',
+  },
+  rates: {
+    introduction:
+      'What you earn on each successful transaction. It goes to your wallet at once. Amounts not listed earn nothing.',
+    range: '{{min}} to {{max}}',
+    eachEnquiry: 'Each enquiry',
+    gap: '{{range}} earns no commission.',
+    noCommission: 'No commission.',
+    transferCharge:
+      'Charge: 1% of the amount, at least ₹10. Your wallet pays it, so collect it from the customer.',
+    panFee:
+      'Fee: {{fee}}. Your wallet pays it, so collect it from the customer.',
+  },
+  slabs: {
+    title: 'Commission slabs',
+    summary: 'What each service pays agents',
+    introduction:
+      'A change applies to new transactions only. An amount outside every slab earns nothing.',
+    add: 'Add slab: {{service}}',
+    from: 'From (₹)',
+    to: 'Up to (₹)',
+    type: 'Kind of rate',
+    types: {
+      percent: 'Percentage',
+      flat: 'Flat',
+    },
+    value: {
+      percent: 'Commission (%)',
+      flat: 'Commission (₹)',
+    },
+    example: 'The agent earns',
+    exampleAmount: 'On {{amount}}',
+    save: 'Save slab',
+    delete: 'Delete slab',
+  },
+  users: {
+    title: 'Users',
+    summary: 'Wallet, KYC, role and sign-in',
+    search: 'Name, shop or mobile',
+    emptyTitle: 'No user found',
+  },
+  user: {
+    title: 'User',
+    joined: 'Joined',
+    referralCode: 'Referral code',
+    kycReason: 'Why KYC was rejected',
+    parent: 'Their distributor',
+    actions: 'Actions',
+    kyc: {
+      approved: {
+        title: 'Approve KYC',
+        message:
+          'Their services unlock at once. Only an admin can change this afterwards.',
+      },
+      rejected: {
+        title: 'Reject KYC',
+        message:
+          'Their services are locked. They see your reason, and can correct and resubmit.',
+      },
+    },
+    promoteToDistributor: {
+      title: 'Make distributor',
+      message:
+        "They get a referral code and can add retailers. They leave their distributor's downline, who still decides any top-up already paid to them. This cannot be undone.",
+      done: 'They are now a distributor.',
+    },
+    resetCredentials: {
+      title: 'Reset password and PIN',
+      message:
+        'Use this when both are forgotten, after you have checked who is asking. They are signed out, and set new ones with an OTP on their mobile. You never see them.',
+      done: 'Reset. Ask them to open Khidki and tap "First sign-in".',
+    },
+  },
+  adjustment: {
+    title: 'Adjust wallet',
+    direction: 'Add or take',
+    types: {
+      credit: 'Add money',
+      debit: 'Take money',
+    },
+    confirm: {
+      credit: 'Add {{amount}}',
+      debit: 'Take {{amount}}',
+    },
+    reasonHint: 'Kept in the audit log.',
+  },
+  review: {
+    title: 'Review queue',
+    summary: 'Transactions that are stuck',
+    transaction: 'Transaction',
+    details: 'Details',
+    failureCode: "Partner's error code",
+    emptyTitle: 'Nothing is stuck',
+    emptyMessage:
+      'A transaction comes here after 30 minutes without an answer, or when the partner changes its answer.',
+    requery: 'Ask the partner again',
+    stillOpen: 'The partner still has no final answer.',
+    resolve: 'Decide it yourself',
+    walletChange: "Agent's wallet: {{change}}",
+    closed: 'The review is closed.',
+    reasons: {
+      no_answer: {
+        title: 'No answer',
+        message:
+          'The partner gave no final answer in 30 minutes. The money may or may not have moved. Khidki asks again every 4 hours.',
+      },
+      reversed_after_success: {
+        title: 'Failed after success',
+        message:
+          'Khidki recorded a success and settled the wallet. The partner now says that it failed or never arrived.',
+      },
+      success_after_failure: {
+        title: 'Succeeded after failure',
+        message:
+          'Khidki closed this as failed, so the wallet does not include it. The partner now says that it went through.',
+      },
+    },
+    resolutions: {
+      mark_success: 'Mark as successful',
+      mark_failed: 'Mark as failed',
+      correct_wallet: 'Correct the wallet and close',
+      keep_wallet: 'Close without a change',
+    },
+    warnings: {
+      mark_success:
+        "Do this only if the partner's statement or support confirms that the money moved.",
+      mark_failed:
+        "Do this only if the partner's statement or support confirms that no money moved.",
+      correct_wallet:
+        "The wallet changes to match the partner's new answer. Tell the agent, who may have to settle cash with the customer.",
+      keep_wallet:
+        'Do this if the first answer was right, or the money was settled another way.',
+    },
+  },
+  search: {
+    title: 'Find a transaction',
+    summary: "By our reference or the partner's",
+    hint: "The one on the receipt, which starts with KH, or the partner's own.",
+    emptyTitle: 'No transaction found',
+    emptyMessage: 'Enter the whole reference and check each character.',
+  },
+  switches: {
+    title: 'Pause services',
+    summary: 'Stop or restart a service for all agents',
+    introduction:
+      'A paused service takes no new transactions. Pending ones still finish.',
+    running: 'Running',
+    paused: 'Paused',
+    notConnected: 'No partner is connected',
+    pause: 'Pause service',
+    resume: 'Restart service',
+  },
+  settings: {
+    title: 'Company settings',
+    summary: 'UPI, bank account, PAN fee and chat link',
+    panFeeHint: "In rupees. The agent's wallet pays it for each application.",
+    messagingHint: 'Agents open it from Support. Leave it empty for none.',
+    topups: 'Where agents pay',
+    topupsHint: 'Agents send their top-ups here. Check each character.',
+    accountNumber: 'Account number',
+    ifsc: 'IFSC',
+    save: 'Save settings',
+    saved: 'Settings saved.',
+  },
+  payouts: {title: 'Payouts', summary: "Send money to agents' bank accounts"},
+  tickets: {title: 'Tickets', summary: "Answer agents' questions"},
+  coupons: {
+    title: 'Coupons',
+    summary: 'Give an agent wallet credit',
+  },
+  books: {
+    title: 'Books check',
+    summary: 'Does every wallet match its ledger?',
+  },
+  audit: {
+    title: 'Audit log',
+    summary: 'Who did what, when and why',
+    actor: 'By',
+    user: 'For',
+    operator: "The operator's script",
+    emptyTitle: 'Nothing recorded yet',
+    emptyMessage: 'Each action of an admin or a distributor appears here.',
+    values: {
+      approved: 'Approved',
+      rejected: 'Rejected',
+      paid: 'Paid',
+      active: 'Enabled',
+      disabled: 'Disabled',
+      true: 'Paused',
+      false: 'Running',
+    },
+    actions: {
+      addRetailer: 'Retailer added',
+      adjustWallet: 'Wallet adjusted',
+      approveTopup: 'Top-up decided',
+      claimPayout: 'Payout taken up',
+      closeTicket: 'Ticket closed',
+      createAdmin: 'Admin created',
+      decideKyc: 'KYC decided',
+      deleteSlab: 'Slab deleted',
+      finishPayout: 'Payout decided',
+      issueCoupon: 'Coupon issued',
+      promoteToDistributor: 'Made a distributor',
+      releasePayout: 'Payout handed back',
+      replyToTicket: 'Ticket answered',
+      requeryTransaction: 'Partner asked again',
+      resetCredentials: 'Password and PIN reset',
+      resolveReview: 'Stuck transaction decided',
+      savePayoutAccount: 'Payout account saved',
+      saveSlab: 'Slab saved',
+      setServicePaused: 'Service paused or restarted',
+      setUserStatus: 'Account status changed',
+      uncreditedQrPayment: 'QR payment received but not credited',
+      updateSettings: 'Settings changed',
+    },
+  },
   refusals: {
     slab_overlap:
       'This overlaps the slab for {{min_paise}} to {{max_paise}}. Change one of them.',

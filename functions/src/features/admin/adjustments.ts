@@ -1,8 +1,11 @@
-import type {Wallet, WalletAdjustment} from '@contract';
+import type {Wallet} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
-import {adjustmentsCollection} from '@server/db/admin.collections';
+import {
+  adjustmentsCollection,
+  type WalletAdjustment,
+} from '@server/db/admin.collections';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -67,7 +70,6 @@ export const adjustWallet: Handler<'adjustWallet'> = (
       user_id,
       type,
       amount_paise,
-      reason,
       transaction_id: null,
     });
     recordAudit(commit, {

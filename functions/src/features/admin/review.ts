@@ -2,7 +2,7 @@ import {
   getResolutionChangePaise,
   isOpenStatus,
   listReviewResolutions,
-  type ParsedInput,
+  type ReviewResolution,
   type Transaction,
   WALLET_EFFECT,
 } from '@contract';
@@ -35,7 +35,6 @@ async function settleAsAdmin(
 async function correctWallet(
   commit: Commit,
   transaction: Transaction,
-  reason: string,
 ): Promise<void> {
   const {id, user_id, service, status} = transaction;
   await readAdjustableWallet(commit, user_id);
@@ -50,7 +49,6 @@ async function correctWallet(
     user_id,
     type: changePaise > 0 ? 'credit' : 'debit',
     amount_paise: Math.abs(changePaise),
-    reason,
     transaction_id: id,
   });
 }
@@ -58,7 +56,7 @@ async function correctWallet(
 async function applyResolution(
   commit: Commit,
   transaction: Transaction,
-  {resolution, reason}: ParsedInput<'resolveReview'>,
+  resolution: ReviewResolution,
 ): Promise<void> {
   switch (resolution) {
     case 'mark_success':
@@ -66,7 +64,7 @@ async function applyResolution(
     case 'mark_failed':
       return settleAsAdmin(commit, transaction, 'failed');
     case 'correct_wallet':
-      return correctWallet(commit, transaction, reason);
+      return correctWallet(commit, transaction);
     case 'keep_wallet':
       return;
   }
@@ -84,7 +82,7 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
       throw new Refusal('transaction_changed');
     }
 
-    await applyResolution(commit, transaction, input);
+    await applyResolution(commit, transaction, resolution);
     commit.update(ref, {in_review: false, updated_at: commit.now});
     recordAudit(commit, {
       actor_id: context.caller.id,

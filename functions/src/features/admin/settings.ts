@@ -2,6 +2,7 @@ import {
   BUSINESS_SETTINGS_ID,
   type BusinessSettings,
   DEFAULT_BUSINESS_SETTINGS,
+  flattenSettings,
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
@@ -23,20 +24,13 @@ export const updateSettings: Handler<'updateSettings'> = async (
   {changes},
 ) => {
   if (Object.keys(changes).length === 0) return;
-  const {company_bank_account: account, ...scalarChanges} = changes;
   await commitAtomically(context, async commit => {
     await writeSettings(commit, () => changes);
     recordAudit(commit, {
       actor_id: context.caller.id,
       action: 'updateSettings',
       target_id: BUSINESS_SETTINGS_ID,
-      details: {
-        ...scalarChanges,
-        ...(account !== undefined && {
-          company_bank_account:
-            account && `${account.account_no} ${account.ifsc}`,
-        }),
-      },
+      details: flattenSettings(changes),
     });
   });
 };

@@ -1,3 +1,4 @@
+import {isPromotable} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {assertManages} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';
@@ -19,13 +20,7 @@ export const promoteToDistributor: Handler<'promoteToDistributor'> = (
   commitAtomically(context, async commit => {
     const userRef = usersCollection(commit.db).doc(user_id);
     const user = await commit.getExisting(userRef);
-    if (
-      user.role !== 'retailer' ||
-      user.status !== 'active' ||
-      user.kyc_status !== 'approved'
-    ) {
-      throw new Refusal('not_promotable');
-    }
+    if (!isPromotable(user)) throw new Refusal('not_promotable');
 
     // A code that is taken fails the precondition, and the retry draws another.
     const referralCode = generateCode(REFERRAL_CODE_LENGTH);

@@ -7,7 +7,9 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Percent from 'lucide-react-native/icons/percent';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
@@ -60,12 +62,6 @@ export const SERVICE_TILES: Tile[] = [
   {name: 'pan', icon: SERVICE_ICONS.pan, service: 'pan', route: 'Pan'},
 ];
 
-const APPROVALS_TILE: Tile = {
-  name: 'approvals',
-  icon: ClipboardCheck,
-  route: 'Approvals',
-};
-
 const AGENT_TILES: Tile[] = [
   {name: 'wallet', icon: Wallet, route: 'Wallet'},
   {name: 'payout', icon: BanknoteArrowUp, route: 'Payout'},
@@ -80,12 +76,14 @@ const AGENT_TILES: Tile[] = [
 export const BUSINESS_TILES: Record<Role, Tile[]> = {
   retailer: AGENT_TILES,
   distributor: [
-    APPROVALS_TILE,
+    {name: 'approvals', icon: ClipboardCheck, route: 'Approvals'},
     {name: 'downline', icon: Users, route: 'Downline'},
     ...AGENT_TILES,
   ],
   admin: [
-    APPROVALS_TILE,
+    {name: 'users', icon: Users, route: 'AdminUsers'},
+    {name: 'referenceSearch', icon: Search, route: 'AdminReferenceSearch'},
+    {name: 'coupons', icon: Ticket, route: 'AdminCoupons'},
     {name: 'admin', icon: ShieldCheck, route: 'AdminConsole'},
   ],
 };

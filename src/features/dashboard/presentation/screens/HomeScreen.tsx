@@ -11,9 +11,11 @@ import type {RouteProps} from '@shared/routes';
 import {FollowUpBanners} from '../components/FollowUpBanners';
 import {KycBanner} from '../components/KycBanner';
 import {RecentSection} from '../components/RecentSection';
+import {SettingsBanners} from '../components/SettingsBanners';
 import {TileGrid} from '../components/TileGrid';
 import {UnresolvedBanners} from '../components/UnresolvedBanners';
 import {WalletCard} from '../components/WalletCard';
+import {WorkQueues} from '../components/WorkQueues';
 import {BUSINESS_TILES, SERVICE_TILES} from '../tiles';
 
 export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
@@ -53,6 +55,12 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <Section title={t('dashboard.services')}>
             <TileGrid tiles={SERVICE_TILES} />
           </Section>
+        </>
+      )}
+      {!isAgent && (
+        <>
+          <SettingsBanners />
+          <WorkQueues />
         </>
       )}
       <Section title={t(isAgent ? 'dashboard.manage' : 'dashboard.backOffice')}>

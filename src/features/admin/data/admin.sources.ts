@@ -1,0 +1,58 @@
+import type {DocumentSource, ListSource} from '@api/sources';
+import type {PagedSource} from '@api/usePagedList';
+import {
+  type AuditRecord,
+  normalizeCode,
+  normalizeTyped,
+  type Transaction,
+  type Wallet,
+} from '@contract';
+
+const RECENT_TRANSACTION_COUNT = 5;
+
+/** Different partners may issue the same reference. */
+const MAX_REFERENCE_MATCH_COUNT = 10;
+
+export const REVIEW_QUEUE_SOURCE: PagedSource<Transaction> = {
+  path: 'transactions',
+  where: [['in_review', '==', true]],
+  orderBy: ['created_at', 'asc'],
+};
+
+/** Matches `text` as typed and as a code, because a partner's reference may have lower case or dashes. */
+export function getReferenceMatchesSource(
+  field: 'reference' | 'provider_ref',
+  text: string,
+): ListSource<Transaction> {
+  return {
+    path: 'transactions',
+    where: [
+      [field, 'in', [...new Set([normalizeTyped(text), normalizeCode(text)])]],
+    ],
+    limit: MAX_REFERENCE_MATCH_COUNT,
+  };
+}
+
+export function getUserWalletSource(userId: string): DocumentSource<Wallet> {
+  return {path: `wallets/${userId}`};
+}
+
+export function getUserTransactionsSource(
+  userId: string,
+): ListSource<Transaction> {
+  return {
+    path: 'transactions',
+    where: [['user_id', '==', userId]],
+    orderBy: ['created_at', 'desc'],
+    limit: RECENT_TRANSACTION_COUNT,
+  };
+}
+
+/** The audit log, newest first. With `userId`, only the actions that affected that user. */
+export function getAuditSource(userId?: string): PagedSource<AuditRecord> {
+  return {
+    path: 'audit',
+    where: userId ? [['user_id', '==', userId]] : [],
+    orderBy: ['at', 'desc'],
+  };
+}

@@ -1,0 +1,55 @@
+import {z} from 'zod';
+
+import {
+  type CompanySettings,
+  companySettingsSchema,
+  flattenSettings,
+  rupeesSchema,
+  toRupeesText,
+} from '@contract';
+
+const {shape} = companySettingsSchema;
+
+const blankAsNullSchema = z.string().transform(text => text.trim() || null);
+
+/** Typed text to settings. A blank optional field clears its setting. */
+export const settingsFormSchema = z.object({
+  company_name: shape.company_name,
+  company_upi_address: blankAsNullSchema.pipe(shape.company_upi_address),
+  company_bank_account: z
+    .object({account_no: z.string().trim(), ifsc: z.string().trim()})
+    .transform(account => (account.account_no || account.ifsc ? account : null))
+    .pipe(shape.company_bank_account),
+  pan_fee_paise: rupeesSchema.pipe(shape.pan_fee_paise),
+  messaging_url: blankAsNullSchema.pipe(shape.messaging_url),
+});
+export type SettingsFormValues = z.input<typeof settingsFormSchema>;
+
+export function toSettingsFormValues(
+  settings: CompanySettings,
+): SettingsFormValues {
+  return {
+    company_name: settings.company_name,
+    company_upi_address: settings.company_upi_address ?? '',
+    company_bank_account: settings.company_bank_account ?? {
+      account_no: '',
+      ifsc: '',
+    },
+    pan_fee_paise: toRupeesText(settings.pan_fee_paise),
+    messaging_url: settings.messaging_url ?? '',
+  };
+}
+
+/** Only the edited fields are sent, so two admins do not overwrite each other's changes. */
+export function pickChangedSettings(
+  initial: CompanySettings,
+  edited: CompanySettings,
+): Partial<CompanySettings> {
+  const initialValues = flattenSettings(initial);
+  const editedValues = flattenSettings(edited);
+  return Object.fromEntries(
+    Object.entries(edited).filter(
+      ([field]) => editedValues[field] !== initialValues[field],
+    ),
+  );
+}

@@ -1,0 +1,50 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ListRow} from '@components/ui';
+import type {UserProfile} from '@contract';
+
+import {ReasonPinCallSheet} from './PinCallSheet';
+
+const ICONS = {promoteToDistributor: Users, resetCredentials: KeyRound};
+
+export type AccountAction = keyof typeof ICONS;
+
+interface AccountActionRowProps {
+  user: UserProfile;
+  callName: AccountAction;
+  onSuccess(callName: AccountAction): void;
+}
+
+/** A change to an account that needs a reason and the admin's PIN. */
+export function AccountActionRow({
+  user,
+  callName,
+  onSuccess,
+}: AccountActionRowProps) {
+  const {t} = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t(`admin.user.${callName}.title`);
+  return (
+    <>
+      <ListRow
+        icon={ICONS[callName]}
+        title={title}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ReasonPinCallSheet
+          callName={callName}
+          title={title}
+          message={t(`admin.user.${callName}.message`)}
+          rows={[{label: user.name, value: user.mobile}]}
+          buildInput={confirmation => ({...confirmation, user_id: user.id})}
+          onSuccess={() => onSuccess(callName)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type {UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {TextField} from '@components/form';
+import {Section, Text} from '@components/ui';
+import type {CompanySettings} from '@contract';
+
+import type {SettingsFormValues} from '../../domain/settings-form';
+
+export function SettingsFields({
+  form,
+}: {
+  form: UseFormReturn<SettingsFormValues, unknown, CompanySettings>;
+}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <TextField
+        form={form}
+        name="company_name"
+        kind="name"
+        label={t('admin.fields.company_name')}
+      />
+      <TextField
+        form={form}
+        name="pan_fee_paise"
+        kind="decimal"
+        label={t('admin.fields.pan_fee_paise')}
+        hint={t('admin.settings.panFeeHint')}
+      />
+      <TextField
+        form={form}
+        name="messaging_url"
+        kind="url"
+        label={t('admin.fields.messaging_url')}
+        hint={t('admin.settings.messagingHint')}
+      />
+      <Section title={t('admin.settings.topups')}>
+        <Text variant="small">{t('admin.settings.topupsHint')}</Text>
+      </Section>
+      <TextField
+        form={form}
+        name="company_upi_address"
+        kind="email"
+        label={t('admin.fields.company_upi_address')}
+      />
+      <TextField
+        form={form}
+        name="company_bank_account.account_no"
+        nextName="company_bank_account.ifsc"
+        kind="digits"
+        label={t('admin.settings.accountNumber')}
+      />
+      <TextField
+        form={form}
+        name="company_bank_account.ifsc"
+        kind="code"
+        label={t('admin.settings.ifsc')}
+      />
+    </>
+  );
+}

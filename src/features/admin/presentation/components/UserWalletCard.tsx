@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+
+import {useLiveDocument} from '@api/useLive';
+import {Skeleton} from '@components/ui';
+import {formatRupees} from '@contract';
+import {HeroCard} from '@shared/layout/HeroCard';
+import {QueryView} from '@shared/layout/QueryView';
+
+import {getUserWalletSource} from '../../data/admin.sources';
+
+export function UserWalletCard({userId}: {userId: string}) {
+  const {t} = useTranslation();
+  return (
+    <QueryView
+      query={useLiveDocument(getUserWalletSource(userId))}
+      skeleton={<Skeleton rowCount={1} rowHeight={97} />}>
+      {wallet =>
+        wallet && (
+          <HeroCard
+            label={t('dashboard.balance')}
+            figure={formatRupees(wallet.balance_paise)}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,56 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useTranslation} from 'react-i18next';
+
+import {useLivePagedList} from '@api/useLivePagedList';
+import {ListRow} from '@components/ui';
+import {formatIst, formatRupees, type Transaction} from '@contract';
+import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {PagedList} from '@shared/layout/PagedList';
+import {useAppNavigation} from '@shared/routes';
+import {getUserName} from '@shared/users/appearance';
+import {useUser} from '@shared/users/useUser';
+import {useLanguage} from '@store/preferences.store';
+
+import {REVIEW_QUEUE_SOURCE} from '../../data/admin.sources';
+
+function ReviewRow({transaction}: {transaction: Transaction}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const language = useLanguage();
+  const agent = useUser(transaction.user_id).data;
+  const {id, service, amount_paise, created_at} = transaction;
+  const reason = transaction.review_reason ?? 'no_answer';
+  return (
+    <ListRow
+      icon={SERVICE_ICONS[service]}
+      iconTone={reason === 'no_answer' ? 'pending' : 'danger'}
+      title={t(`admin.review.reasons.${reason}.title`)}
+      subtitle={`${t(`services.${service}`)}\n${agent ? getUserName(agent) : '…'}`}
+      value={amount_paise > 0 ? formatRupees(amount_paise) : undefined}
+      valueCaption={formatIst(created_at, 'dayMonth', language)}
+      onPress={() =>
+        navigation.navigate('AdminTransaction', {transactionId: id})
+      }
+    />
+  );
+}
+
+export function ReviewQueueScreen() {
+  const {t} = useTranslation();
+  const queue = useLivePagedList(REVIEW_QUEUE_SOURCE);
+  return (
+    <AppScreen title={t('admin.review.title')} layout="list">
+      <PagedList
+        list={queue}
+        renderItem={transaction => <ReviewRow transaction={transaction} />}
+        empty={{
+          icon: CircleCheck,
+          tone: 'success',
+          title: t('admin.review.emptyTitle'),
+          message: t('admin.review.emptyMessage'),
+        }}
+      />
+    </AppScreen>
+  );
+}

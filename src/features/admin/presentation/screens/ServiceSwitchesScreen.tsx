@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Switch, View} from 'react-native';
+
+import {ListRow, Text} from '@components/ui';
+import {type Service, SERVICES} from '@contract';
+import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {useBusinessSettings} from '@shared/business/useBusinessSettings';
+import {useServiceBlocker} from '@shared/business/useServiceBlocker';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {QueryView} from '@shared/layout/QueryView';
+import {colors} from '@theme/tokens';
+
+import {PinCallSheet} from '../components/PinCallSheet';
+import {describeDetails} from '../describe-audit';
+
+const TRACK_COLORS = {true: colors.primary.DEFAULT, false: colors.muted};
+
+interface PauseChange {
+  service: Service;
+  is_paused: boolean;
+}
+
+export function ServiceSwitchesScreen() {
+  const {t} = useTranslation();
+  const settings = useBusinessSettings();
+  const getBlocker = useServiceBlocker();
+  const [change, setChange] = useState<PauseChange | null>(null);
+
+  const renderRow = (service: Service, isPaused: boolean) => {
+    const isConnected = getBlocker(service) !== 'service_unavailable';
+    const state = isPaused ? 'paused' : 'running';
+    return (
+      <ListRow
+        key={service}
+        icon={SERVICE_ICONS[service]}
+        iconTone={isPaused ? 'pending' : 'primary'}
+        title={t(`services.${service}`)}
+        subtitle={t(`admin.switches.${isConnected ? state : 'notConnected'}`)}
+        accessory={
+          <View className="px-3">
+            <Switch
+              aria-label={t(`services.${service}`)}
+              value={!isPaused}
+              trackColor={TRACK_COLORS}
+              thumbColor={colors.surface}
+              onValueChange={isOn => setChange({service, is_paused: !isOn})}
+            />
+          </View>
+        }
+      />
+    );
+  };
+
+  return (
+    <AppScreen title={t('admin.switches.title')}>
+      <Text variant="small">{t('admin.switches.introduction')}</Text>
+      <QueryView query={settings}>
+        {({paused_services}) => (
+          <View className="gap-2">
+            {SERVICES.map(service =>
+              renderRow(service, paused_services.includes(service)),
+            )}
+          </View>
+        )}
+      </QueryView>
+      {change && (
+        <PinCallSheet
+          callName="setServicePaused"
+          title={t(`admin.switches.${change.is_paused ? 'pause' : 'resume'}`)}
+          rows={describeDetails({service: change.service})}
+          confirmVariant={change.is_paused ? 'danger' : 'primary'}
+          buildInput={pin => ({...change, pin})}
+          onClose={() => setChange(null)}
+        />
+      )}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner, Button, IconButton} from '@components/ui';
+import {type CommissionSlab, findOverlappingSlab} from '@contract';
+import {describeRefusal} from '@i18n/messages';
+import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {useSchemaForm} from '@shared/forms/useSchemaForm';
+import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
+import {useSlabs} from '@shared/slabs/useSlabs';
+
+import {getSlabFormDefaults, slabFormSchema} from '../../domain/slab-form';
+import {PinCallSheet} from '../components/PinCallSheet';
+import {SlabFields} from '../components/SlabFields';
+import {describeSlabRows} from '../describe-audit';
+
+export function SlabFormScreen({
+  navigation,
+  route,
+}: RouteProps<'AdminSlabForm'>) {
+  const {t} = useTranslation();
+  const {service, slab: original} = route.params;
+  const [draft, setDraft] = useState<CommissionSlab | null>(null);
+  const [overlapping, setOverlapping] = useState<CommissionSlab>();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useSchemaForm(
+    slabFormSchema,
+    getSlabFormDefaults(service, original),
+  );
+  const otherSlabs = (useSlabs().data ?? []).filter(
+    slab => slab.service === service && slab.min_paise !== original?.min_paise,
+  );
+
+  // The server checks for overlaps too; this reports one before the PIN is typed.
+  const reviewSlab = (slab: CommissionSlab) => {
+    const conflict = findOverlappingSlab(otherSlabs, slab);
+    setOverlapping(conflict);
+    if (!conflict) setDraft(slab);
+  };
+  const returnToSlabs = () => navigation.popTo('AdminSlabs');
+
+  return (
+    <AppScreen
+      requiresNetwork
+      title={t(`services.${service}`)}
+      headerAction={
+        original && (
+          <IconButton
+            icon={Trash2}
+            label={t('admin.slabs.delete')}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          {overlapping && (
+            <Banner
+              tone="danger"
+              message={describeRefusal({
+                ...overlapping,
+                reason: 'slab_overlap',
+              })}
+            />
+          )}
+          <Button
+            title={t('common.continue')}
+            onPress={form.handleSubmit(reviewSlab)}
+          />
+        </>
+      }>
+      <SlabFields form={form} />
+      <DiscardGuard hasUnsavedText={form.formState.isDirty} />
+      {draft && (
+        <PinCallSheet
+          callName="saveSlab"
+          title={t('admin.slabs.save')}
+          rows={describeSlabRows(draft)}
+          buildInput={pin => ({
+            pin,
+            slab: draft,
+            replaces_min_paise: original?.min_paise,
+          })}
+          onSuccess={returnToSlabs}
+          onClose={() => setDraft(null)}
+        />
+      )}
+      {isDeleting && original && (
+        <PinCallSheet
+          callName="deleteSlab"
+          title={t('admin.slabs.delete')}
+          rows={describeSlabRows(original)}
+          confirmVariant="danger"
+          buildInput={pin => ({pin, service, min_paise: original.min_paise})}
+          onSuccess={returnToSlabs}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </AppScreen>
+  );
+}

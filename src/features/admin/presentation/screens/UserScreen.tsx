@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+
+import {Section} from '@components/ui';
+import type {UserProfile} from '@contract';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {QueryView} from '@shared/layout/QueryView';
+import type {RouteProps} from '@shared/routes';
+import {getUserName} from '@shared/users/appearance';
+import {useUser} from '@shared/users/useUser';
+
+import {LinkedUserRow} from '../components/LinkedUserRow';
+import {UserActionsSection} from '../components/UserActionsSection';
+import {UserActivitySection} from '../components/UserActivitySection';
+import {UserDetailsCard} from '../components/UserDetailsCard';
+import {UserWalletCard} from '../components/UserWalletCard';
+
+function UserOverview({user}: {user: UserProfile}) {
+  const {t} = useTranslation();
+  const isAgent = user.role !== 'admin';
+  return (
+    <>
+      {isAgent && <UserWalletCard userId={user.id} />}
+      <UserDetailsCard user={user} />
+      <UserActionsSection user={user} />
+      {user.parent_id !== null && (
+        <Section title={t('admin.user.parent')}>
+          <LinkedUserRow userId={user.parent_id} />
+        </Section>
+      )}
+      {isAgent && <UserActivitySection userId={user.id} />}
+    </>
+  );
+}
+
+export function UserScreen({route}: RouteProps<'AdminUser'>) {
+  const {t} = useTranslation();
+  const user = useUser(route.params.userId);
+  return (
+    <AppScreen
+      title={user.data ? getUserName(user.data) : t('admin.user.title')}>
+      <QueryView query={user}>
+        {data => data && <UserOverview user={data} />}
+      </QueryView>
+    </AppScreen>
+  );
+}

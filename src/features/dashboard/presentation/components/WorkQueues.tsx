@@ -1,0 +1,101 @@
+import type {LucideIcon} from 'lucide-react-native';
+import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Headset from 'lucide-react-native/icons/headset';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconDisc, Section, Text, Touchable} from '@components/ui';
+import {useProfile} from '@providers/profile.context';
+import {
+  getPendingKycSource,
+  getPendingTopupsSource,
+} from '@shared/approvals/approvals.sources';
+import {
+  formatPendingCount,
+  useLiveCount,
+} from '@shared/approvals/usePendingCounts';
+import {useAppNavigation} from '@shared/routes';
+
+import {
+  OPEN_REVIEWS_SOURCE,
+  OPEN_TICKETS_SOURCE,
+  UNPAID_PAYOUTS_SOURCE,
+} from '../../data/queues.sources';
+
+interface QueueCardProps {
+  title: string;
+  icon: LucideIcon;
+  route: 'Approvals' | 'AdminReviews' | 'AdminPayouts' | 'AdminTickets';
+  /** An unknown count is never shown as 0. */
+  count: number | undefined;
+}
+
+function QueueCard({title, icon, route, count}: QueueCardProps) {
+  const navigation = useAppNavigation();
+  const countText = count === undefined ? '…' : formatPendingCount(count);
+  return (
+    <Touchable
+      aria-label={`${title}: ${countText}`}
+      onPress={() => navigation.navigate(route)}
+      className="flex-1 gap-3 rounded-2xl border border-border bg-surface p-4">
+      <View className="flex-row items-center justify-between">
+        <IconDisc icon={icon} tone={count ? 'pending' : 'neutral'} />
+        <Text variant="title" tone={count ? 'ink' : 'muted'}>
+          {countText}
+        </Text>
+      </View>
+      <Text variant="label">{title}</Text>
+    </Touchable>
+  );
+}
+
+function useApprovalCount(): number | undefined {
+  const profile = useProfile();
+  const topupCount = useLiveCount(getPendingTopupsSource(profile));
+  const kycCount = useLiveCount(getPendingKycSource(profile));
+  if (topupCount === undefined || kycCount === undefined) return undefined;
+  return topupCount + kycCount;
+}
+
+/** The admin's four queues with their live counts. */
+export function WorkQueues() {
+  const {t} = useTranslation();
+  const approvalCount = useApprovalCount();
+  const reviewCount = useLiveCount(OPEN_REVIEWS_SOURCE);
+  const payoutCount = useLiveCount(UNPAID_PAYOUTS_SOURCE);
+  const ticketCount = useLiveCount(OPEN_TICKETS_SOURCE);
+  return (
+    <Section title={t('admin.queues.title')}>
+      <View className="flex-row gap-2">
+        <QueueCard
+          title={t('dashboard.tiles.approvals')}
+          icon={ClipboardCheck}
+          route="Approvals"
+          count={approvalCount}
+        />
+        <QueueCard
+          title={t('admin.review.title')}
+          icon={TriangleAlert}
+          route="AdminReviews"
+          count={reviewCount}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <QueueCard
+          title={t('admin.payouts.title')}
+          icon={BanknoteArrowUp}
+          route="AdminPayouts"
+          count={payoutCount}
+        />
+        <QueueCard
+          title={t('admin.tickets.title')}
+          icon={Headset}
+          route="AdminTickets"
+          count={ticketCount}
+        />
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,14 @@
+import {type CommissionSlab, formatRupees, type SlabRange} from '@contract';
+import {i18n} from '@i18n/i18n';
+
+export function describeSlabRange({min_paise, max_paise}: SlabRange): string {
+  if (max_paise === 0) return i18n.t('admin.rates.eachEnquiry');
+  return i18n.t('admin.rates.range', {
+    min: formatRupees(min_paise),
+    max: formatRupees(max_paise),
+  });
+}
+
+export function describeSlabRate({type, value}: CommissionSlab): string {
+  return type === 'flat' ? formatRupees(value) : `${value}%`;
+}
