@@ -66,14 +66,11 @@ export interface FetchedBill {
 
 /** A customer's account at a biller. The form and the server both validate with this. */
 export function createBillAccountSchema(fields: readonly BillerField[]) {
-  type FieldSchema = ReturnType<typeof createFieldSchema>;
-  return z.object({
-    values: z.tuple(
-      fields.map(createFieldSchema) as [FieldSchema, ...FieldSchema[]],
-      {error: 'format'},
-    ),
-    customer_mobile: mobileSchema,
-  });
+  // `z.tuple` is typed for a length that is known at compile time.
+  const values = z.tuple(fields.map(createFieldSchema) as [], {
+    error: 'format',
+  }) as z.ZodType<string[], string[]>;
+  return z.object({values, customer_mobile: mobileSchema});
 }
 
 const cashAmountSchema = paiseSchema.max(MAX_CASH_PAYMENT_PAISE, {

@@ -5,7 +5,7 @@ import {
   declareResult,
   PARTNER_CALL_TIMEOUT_SECONDS,
 } from '../call-definition';
-import {createFieldSchema, type FieldRule} from '../input/field-rule';
+import type {FieldRule} from '../input/field-rule';
 import {
   clientRefSchema,
   documentIdSchema,
@@ -53,18 +53,9 @@ export const rechargeAmountSchema = paiseSchema
   .max(4_999_900, {error: 'recharge_amount_range', abort: true})
   .multipleOf(100, {error: 'recharge_amount_whole'});
 
-/** The mobile number or subscriber id of `operator`, for the form and the server. */
-export function createRechargeNumberSchema(
-  operator: RechargeOperator,
-): z.ZodType<string, string> {
-  return operator.service === 'dth'
-    ? createFieldSchema(operator.subscriber_id_rule)
-    : mobileSchema;
-}
-
 const subscriberInput = z.object({
   service: z.enum(RECHARGE_SERVICES),
-  /** Its format depends on the operator: see `createRechargeNumberSchema`. */
+  /** A mobile number, or an id that meets the operator's `subscriber_id_rule`. */
   number: rawTextSchema,
   operator_id: documentIdSchema,
   /** Required for `recharge`, ignored for `dth`. */

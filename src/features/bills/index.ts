@@ -1,3 +1,22 @@
+import type {BillerSummary} from '@contract';
 import type {ScreenMap} from '@shared/routes';
 
-export const billsScreens: ScreenMap = {};
+import type {BillOrder} from './domain/bill-order';
+import {BillAccountScreen} from './presentation/screens/BillAccountScreen';
+import {BillersScreen} from './presentation/screens/BillersScreen';
+import {BillPaymentScreen} from './presentation/screens/BillPaymentScreen';
+import {BillsScreen} from './presentation/screens/BillsScreen';
+
+declare module '@shared/routes' {
+  interface RouteParams {
+    BillAccount: {biller: BillerSummary; mobile?: string};
+    BillPayment: BillOrder;
+  }
+}
+
+export const billsScreens: ScreenMap = {
+  Bills: BillsScreen,
+  Billers: BillersScreen,
+  BillAccount: BillAccountScreen,
+  BillPayment: BillPaymentScreen,
+};

@@ -1,3 +1,9 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const rechargeScreens: ScreenMap = {};
+import {DthScreen} from './presentation/screens/DthScreen';
+import {RechargeScreen} from './presentation/screens/RechargeScreen';
+
+export const rechargeScreens: ScreenMap = {
+  Recharge: RechargeScreen,
+  Dth: DthScreen,
+};

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
 import {
-  createRechargeNumberSchema,
+  createFieldSchema,
+  mobileSchema,
   type RechargeCatalogue,
   type RechargeSubscriber,
   type TransactionPayload,
@@ -50,10 +51,11 @@ export async function resolveSubscriber(
   );
   const circle =
     input.service === 'dth' ? null : getListedItem(circles, input, 'circle_id');
-  const {number} = parseInput(
-    z.object({number: createRechargeNumberSchema(operator)}),
-    input,
-  );
+  const numberSchema =
+    operator.service === 'dth'
+      ? createFieldSchema(operator.subscriber_id_rule)
+      : mobileSchema;
+  const {number} = parseInput(z.object({number: numberSchema}), input);
   return {
     subscriber: {
       service: input.service,

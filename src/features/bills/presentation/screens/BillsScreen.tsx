@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+
+import {ListRow, Section} from '@components/ui';
+import {BILL_CATEGORIES} from '@contract';
+import {ServiceScreen} from '@shared/layout/ServiceScreen';
+import type {RouteProps} from '@shared/routes';
+
+import {useRecentBillersStore} from '../../data/recent-billers.store';
+import {BILL_CATEGORY_ICONS} from '../category-icons';
+import {BillerRow} from '../components/BillerRow';
+
+export function BillsScreen({navigation}: RouteProps<'Bills'>) {
+  const {t} = useTranslation();
+  const recentBillers = useRecentBillersStore(state => state.billers);
+  return (
+    <ServiceScreen service="bill" title={t('services.bill')}>
+      {recentBillers.length > 0 && (
+        <Section title={t('bills.recent')}>
+          {recentBillers.map(biller => (
+            <BillerRow key={biller.id} biller={biller} />
+          ))}
+        </Section>
+      )}
+      <Section title={t('bills.category')}>
+        {BILL_CATEGORIES.map(category => (
+          <ListRow
+            key={category}
+            icon={BILL_CATEGORY_ICONS[category]}
+            title={t(`bills.categories.${category}`)}
+            onPress={() => navigation.navigate('Billers', {category})}
+          />
+        ))}
+      </Section>
+    </ServiceScreen>
+  );
+}

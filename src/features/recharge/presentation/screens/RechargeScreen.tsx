@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Banner, Button, Text} from '@components/ui';
+import {mobileSchema} from '@contract';
+import {useServiceBlocker} from '@shared/business/useServiceBlocker';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
+
+import {CatalogueSelect} from '../components/CatalogueSelect';
+import {
+  ConnectionFields,
+  type ConnectionType,
+} from '../components/ConnectionFields';
+import {DetectionNotice} from '../components/DetectionNotice';
+import {RechargeLayout} from '../components/RechargeLayout';
+import {useCatalogue} from '../hooks/useCatalogue';
+import {useOperatorSelection} from '../hooks/useOperatorSelection';
+import {useRechargeForm} from '../hooks/useRechargeForm';
+import type {RechargeTarget} from '../hooks/useRechargeOrder';
+
+export function RechargeScreen({navigation}: RouteProps<'Recharge'>) {
+  const {t} = useTranslation();
+  const [connectionType, setConnectionType] =
+    useState<ConnectionType>('prepaid');
+  const billBlocker = useServiceBlocker()('bill');
+  const catalogue = useCatalogue('recharge');
+  const form = useRechargeForm(mobileSchema);
+  const mobile = mobileSchema.safeParse(form.watch('number')).data;
+  const selection = useOperatorSelection(mobile, catalogue);
+  const {operator, circle} = selection;
+
+  const findPostpaidBill = async () => {
+    if (await form.trigger('number', {shouldFocus: true}))
+      navigation.navigate('Billers', {category: 'postpaid', mobile});
+  };
+  const connectionFields = (
+    <ConnectionFields
+      form={form}
+      type={connectionType}
+      onTypeChange={setConnectionType}
+    />
+  );
+
+  if (connectionType === 'postpaid') {
+    return (
+      <AppScreen
+        requiresNetwork
+        title={t('services.recharge')}
+        footer={
+          !billBlocker && (
+            <Button title={t('recharge.findBill')} onPress={findPostpaidBill} />
+          )
+        }>
+        {connectionFields}
+        {billBlocker ? (
+          <Banner tone="pending" message={t(`refusals.${billBlocker}`)} />
+        ) : (
+          <Text variant="small">{t('recharge.postpaidHint')}</Text>
+        )}
+      </AppScreen>
+    );
+  }
+
+  const target: RechargeTarget | null =
+    mobile && operator && circle
+      ? {
+          subscriber: {
+            service: 'recharge',
+            number: mobile,
+            operator_id: operator.id,
+            circle_id: circle.id,
+          },
+          rows: [
+            {label: t('common.fields.mobile'), value: mobile},
+            {
+              label: t('recharge.operator'),
+              value: `${operator.name}, ${circle.name}`,
+            },
+          ],
+        }
+      : null;
+
+  return (
+    <RechargeLayout service="recharge" form={form} target={target}>
+      {connectionFields}
+      <ErrorBanner error={catalogue.error} onRetry={catalogue.refetch} />
+      <View className="flex-row gap-2">
+        <View className="flex-[3]">
+          <CatalogueSelect
+            label={t('recharge.operator')}
+            items={catalogue.operators}
+            selected={operator}
+            isSubmitted={form.formState.isSubmitted}
+            onChange={selection.chooseOperator}
+          />
+        </View>
+        <View className="flex-[4]">
+          <CatalogueSelect
+            label={t('recharge.circle')}
+            items={catalogue.circles}
+            selected={circle}
+            isSubmitted={form.formState.isSubmitted}
+            onChange={selection.chooseCircle}
+          />
+        </View>
+      </View>
+      <DetectionNotice selection={selection} onFindBill={findPostpaidBill} />
+    </RechargeLayout>
+  );
+}
