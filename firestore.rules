@@ -33,8 +33,28 @@ service cloud.firestore {
       return isUser(getUser(userId).parent_id);
     }
 
+    // search_tokens follows shop_name. It must keep the mobile, so a user can always be found.
+    function hasValidContactDetails(user) {
+      return user.shop_name is string && user.shop_name.size() <= 120
+        && user.shop_name.matches('[^[:cntrl:] ][^[:cntrl:]]*')
+        && user.email is string && user.email.size() <= 254
+        && user.email.matches('[[:graph:]]+@[[:graph:]]+[.][[:graph:]]+')
+        && user.state in [
+          'AN', 'AP', 'AR', 'AS', 'BR', 'CH', 'CG', 'DH', 'DL', 'GA', 'GJ', 'HR',
+          'HP', 'JK', 'JH', 'KA', 'KL', 'LA', 'LD', 'MP', 'MH', 'MN', 'ML', 'MZ',
+          'NL', 'OD', 'PY', 'PB', 'RJ', 'SK', 'TN', 'TS', 'TR', 'UP', 'UK', 'WB'
+        ]
+        && user.search_tokens is list && user.search_tokens.size() <= 400
+        && user.search_tokens.join('').size() <= 3000
+        && user.mobile in user.search_tokens;
+    }
+
     match /users/{userId} {
       allow read: if isAdmin() || isUser(userId) || isUser(resource.data.parent_id);
+      allow update: if isUser(userId)
+        && request.resource.data.diff(resource.data).affectedKeys()
+          .hasOnly(['shop_name', 'email', 'state', 'search_tokens'])
+        && hasValidContactDetails(request.resource.data);
     }
 
     match /wallets/{userId} {

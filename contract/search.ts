@@ -23,6 +23,14 @@ export function buildSearchTokens(texts: readonly string[]): string[] {
   return [...new Set(prefixes)];
 }
 
+export function buildUserSearchTokens(user: {
+  name: string;
+  shop_name: string;
+  mobile: string;
+}): string[] {
+  return buildSearchTokens([user.name, user.shop_name, user.mobile]);
+}
+
 /** Whether every word of `query` starts some word of `text`. */
 export function matchesSearch(text: string, query: string): boolean {
   const words = splitSearchWords(text);

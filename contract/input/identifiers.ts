@@ -52,6 +52,8 @@ export const passwordSchema = rawTextSchema
   .min(8, {error: 'password_length'})
   .max(128, {error: 'too_long'});
 
+export const currentPasswordSchema = rawTextSchema.min(1, {error: 'required'});
+
 /** The idempotency key that the app generates for one confirmed intent. */
 export const clientRefSchema = z.guid({error: 'format'}).toLowerCase();
 

@@ -7,6 +7,7 @@ import type {ServerDependencies} from './core/dependencies';
 import {parseInput} from './core/parse-input';
 import {Refusal} from './core/refusal';
 import {commitAtomically} from './db/commit-atomically';
+import {findRepeatedDeletion} from './features/deletion/delete-account';
 import {HANDLERS} from './handlers';
 
 export interface CallRequest {
@@ -22,6 +23,15 @@ export async function invokeCall<Name extends CallName>(
   name: Name,
   {claims, ipAddress, data}: CallRequest,
 ): Promise<CallResult<Name>> {
+  if (name === 'deleteAccount' && claims) {
+    const firstResult = await findRepeatedDeletion(
+      dependencies.db,
+      claims.uid,
+      data,
+    );
+    if (firstResult) return firstResult as CallResult<Name>;
+  }
+
   const definition = getCallDefinition(name);
   const {access, hourlyLimit, requiresPin} = definition;
   const caller =

@@ -3,6 +3,7 @@ import {runBooksCheck} from './features/books/run-books-check';
 import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
 import {refreshDuePanApplications} from './features/pan/track-applications';
+import {finishDeletions} from './features/deletion/finish-deletions';
 import {requeryDueTransactions} from './money/requery';
 
 export interface ScheduledJob {
@@ -39,6 +40,11 @@ export const SCHEDULED_JOBS = {
     schedule: '*/15 * * * *',
     timeoutSeconds: 360,
     run: refreshDuePanApplications,
+  },
+  finishDeletions: {
+    schedule: '* * * * *',
+    timeoutSeconds: 540,
+    run: finishDeletions,
   },
 } satisfies Record<string, ScheduledJob>;
 

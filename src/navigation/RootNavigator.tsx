@@ -4,10 +4,15 @@ import {View} from 'react-native';
 
 import {watchAuthState} from '@api/sign-out';
 import {Logo} from '@components/ui';
-import {LockOverlay, PinScreen, ProfileLoader} from '@features/auth';
+import {
+  authScreens,
+  LockOverlay,
+  PinScreen,
+  ProfileLoader,
+} from '@features/auth';
 import {useSessionStage} from '@store/session.store';
 
-import {SCREENS_BY_ROLE, SIGNED_OUT_SCREENS} from './screens';
+import {SCREENS_BY_ROLE} from './screens';
 import {ScreenStack} from './ScreenStack';
 
 /** Selects what to show from the sign-in stage. */
@@ -25,7 +30,7 @@ export function RootNavigator() {
         </View>
       );
     case 'signed_out':
-      return <ScreenStack screens={SIGNED_OUT_SCREENS} initialRoute="SignIn" />;
+      return <ScreenStack screens={authScreens} initialRoute="SignIn" />;
     case 'needs_pin':
       return <PinScreen />;
     case 'signed_in':

@@ -2,7 +2,6 @@ import type {Role} from '@contract';
 import {adminScreens} from '@features/admin';
 import {aepsScreens} from '@features/aeps';
 import {approvalsScreens, kycScreens} from '@features/approvals';
-import {authScreens} from '@features/auth';
 import {billsScreens} from '@features/bills';
 import {booksScreens} from '@features/books';
 import {certificateScreens} from '@features/certificate';
@@ -14,18 +13,12 @@ import {panScreens} from '@features/pan';
 import {profileScreens} from '@features/profile';
 import {rateCardScreens} from '@features/rate-card';
 import {rechargeScreens} from '@features/recharge';
-import {recoveryScreens} from '@features/recovery';
 import {reportsScreens} from '@features/reports';
 import {supportAdminScreens, supportScreens} from '@features/support';
 import {transactionsScreens} from '@features/transactions';
 import {transferScreens} from '@features/transfer';
 import {walletAdminScreens, walletScreens} from '@features/wallet';
 import type {ScreenMap} from '@shared/routes';
-
-export const SIGNED_OUT_SCREENS: ScreenMap = {
-  ...authScreens,
-  ...recoveryScreens,
-};
 
 const COMMON_SCREENS: ScreenMap = {
   ...dashboardScreens,

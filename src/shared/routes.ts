@@ -49,7 +49,7 @@ export interface RouteParams {
   Devices: undefined;
   Support: undefined;
   NewTicket: {transactionId: string} | undefined;
-  Profile: undefined;
+  Profile: {saved: 'contact' | 'password' | 'pin'} | undefined;
   KycResubmit: undefined;
   Downline: undefined;
   Approvals: undefined;

@@ -2,7 +2,8 @@ import {useSyncExternalStore} from 'react';
 
 import {createDeviceStore} from './persisted.store';
 
-export type SignOutReason = 'session_ended' | 'account_disabled';
+export type SignOutReason =
+  'session_ended' | 'account_disabled' | 'account_deleted';
 
 interface SessionState {
   /** `undefined` until Firebase Auth has restored its state; `null` when signed out. */

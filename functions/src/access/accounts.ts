@@ -1,6 +1,6 @@
 import {
   type AgentDetails,
-  buildSearchTokens,
+  buildUserSearchTokens,
   MINUTE_MS,
   type Role,
   toAuthEmail,
@@ -24,12 +24,6 @@ export interface NewAccount {
   password?: string;
   /** Adds writes to the commit that creates the User document. */
   onCreate?(commit: Commit, user: User): void;
-}
-
-export function buildUserSearchTokens(
-  user: Pick<User, 'name' | 'shop_name' | 'mobile'>,
-): string[] {
-  return buildSearchTokens([user.name, user.shop_name, user.mobile]);
 }
 
 function buildUser(

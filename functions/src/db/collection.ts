@@ -4,6 +4,7 @@ import type {
   Firestore,
   FirestoreDataConverter,
   Query,
+  QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 /** Types a collection, and hides the `commit_id` that `commitAtomically` adds. */
@@ -35,15 +36,23 @@ export async function fetchAll<Data>(query: Query<Data>): Promise<Data[]> {
 }
 
 /** Yields the results of `query` in pages, so memory use is bounded by `pageSize`. */
-export async function* fetchPages<Data>(
+export async function* fetchSnapshotPages<Data>(
   query: Query<Data>,
   pageSize: number,
   runQuery = (pageQuery: Query<Data>) => pageQuery.get(),
-): AsyncGenerator<Data[]> {
+): AsyncGenerator<QueryDocumentSnapshot<Data>[]> {
   let page = await runQuery(query.limit(pageSize));
   while (!page.empty) {
-    yield page.docs.map(snapshot => snapshot.data());
+    yield page.docs;
     if (page.size < pageSize) return;
     page = await runQuery(query.startAfter(page.docs.at(-1)).limit(pageSize));
   }
+}
+
+/** Like `fetchSnapshotPages`, but yields the documents' data. */
+export async function* fetchPages<Data>(
+  ...parameters: Parameters<typeof fetchSnapshotPages<Data>>
+): AsyncGenerator<Data[]> {
+  for await (const snapshots of fetchSnapshotPages(...parameters))
+    yield snapshots.map(snapshot => snapshot.data());
 }

@@ -1,3 +1,24 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const profileScreens: ScreenMap = {};
+import {ChangePasswordScreen} from './presentation/screens/ChangePasswordScreen';
+import {ChangePinScreen} from './presentation/screens/ChangePinScreen';
+import {ContactDetailsScreen} from './presentation/screens/ContactDetailsScreen';
+import {DeleteAccountScreen} from './presentation/screens/DeleteAccountScreen';
+import {ProfileScreen} from './presentation/screens/ProfileScreen';
+
+declare module '@shared/routes' {
+  interface RouteParams {
+    ContactDetails: undefined;
+    ChangePassword: undefined;
+    ChangePin: undefined;
+    DeleteAccount: undefined;
+  }
+}
+
+export const profileScreens: ScreenMap = {
+  Profile: ProfileScreen,
+  ContactDetails: ContactDetailsScreen,
+  ChangePassword: ChangePasswordScreen,
+  ChangePin: ChangePinScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

@@ -1,1 +1,65 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  role: 'Role',
+  account: 'Account',
+  contactTitle: 'Contact details',
+  contactNote:
+    'Your name, mobile number and PAN are part of your KYC and cannot be edited here.',
+  changePassword: 'Change password',
+  changePin: 'Change PIN',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  currentPin: 'Current PIN',
+  newPin: 'New PIN',
+  repeatPin: 'New PIN again',
+  otherPhones: 'This signs you out on every other phone.',
+  saved: {
+    contact: 'Contact details saved.',
+    password: 'Password changed.',
+    pin: 'PIN changed.',
+  },
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'The history saved on this phone is removed. Your account and wallet stay as they are.',
+  signOutUnresolved:
+    'A transaction is still being checked. If you sign out now, look for it in History later.',
+  recovery: {
+    forgotPassword: 'Forgot password',
+    firstSignIn: 'First sign-in',
+    forgotPin: 'Forgot PIN',
+    sendOtp: 'Send OTP',
+    setPassword: 'Set password',
+    setPin: 'Set PIN',
+    passwordIntro:
+      'You need an SMS OTP and your PIN. If you forgot both password and PIN, ask the back office to reset your account.',
+    firstSignInIntro:
+      'Added by your distributor, or reset by the back office? Choose your own password with an SMS OTP.',
+    pinIntro:
+      'You need your password and an SMS OTP. If you forgot both password and PIN, ask the back office to reset your account.',
+  },
+  deletion: {
+    title: 'Delete account',
+    explanation:
+      'Your name, contact details, bank account, tickets and photos are removed. Transaction records are kept without your name, as the law requires. This cannot be undone.',
+    blockersTitle: 'Do this first',
+    moveToBank: 'Move {{amount}} to bank',
+    confirm: 'Delete my account',
+    closingTitle: 'Your account is closing',
+    closingMessage:
+      'It is deleted once your money reaches your bank. If that payment is rejected, the account stays open.',
+    deleted: 'Your account was deleted.',
+  },
+  refusals: {
+    mobile_unknown: 'No account has this number.',
+    password_proof_required: 'Enter your password again.',
+    wallet_not_empty: 'Your wallet still holds money.',
+    items_pending:
+      'A transaction or top-up is still pending. Wait for it to finish.',
+    downline_not_empty:
+      'You still have retailers. Ask support to move them to another distributor.',
+    last_admin: 'You are the only admin. Add another one first.',
+  },
+  invalid: {
+    pins_differ: 'The two PINs differ.',
+  },
+};

@@ -1,4 +1,15 @@
 import type {deletionCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
+import {commitAtomically} from '@server/db/commit-atomically';
 
-export const deletionHandlers: Handlers<typeof deletionCalls> = {};
+import {listBlockers} from './blockers';
+import {deleteAccount} from './delete-account';
+
+export const deletionHandlers: Handlers<typeof deletionCalls> = {
+  deleteAccount,
+  listDeletionBlockers: async context => ({
+    blockers: await commitAtomically(context, commit =>
+      listBlockers(commit, context.caller),
+    ),
+  }),
+};

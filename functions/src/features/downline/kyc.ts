@@ -1,5 +1,4 @@
-import {canOverrule} from '@contract';
-import {buildUserSearchTokens} from '@server/access/accounts';
+import {buildUserSearchTokens, canOverrule} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {assertManages} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,6 +10,7 @@ import {describeRefusal} from '@i18n/messages';
 import {useSessionStore} from '@store/session.store';
 import {useNow} from '@utils/useNow';
 
+import {ResetPinScreen} from '../screens/ResetPinScreen';
 import {BrandedScreen} from './BrandedScreen';
 
 /** Surrounds a PIN prompt, and replaces it while the server has locked the account. */
@@ -17,12 +18,30 @@ export function PinFrame({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   const lockedUntil = useSessionStore(state => state.lockedUntil);
   const now = useNow(SECOND_MS);
+  const [isResetting, setIsResetting] = useState(false);
+  const isAccountLocked = lockedUntil !== null && now < lockedUntil;
+
+  if (isResetting)
+    return <ResetPinScreen onBack={() => setIsResetting(false)} />;
   return (
     <BrandedScreen
       links={
-        <Button variant="link" title={t('auth.signOut')} onPress={endSession} />
+        <View className="flex-row justify-evenly">
+          {!isAccountLocked && (
+            <Button
+              variant="link"
+              title={t('profile.recovery.forgotPin')}
+              onPress={() => setIsResetting(true)}
+            />
+          )}
+          <Button
+            variant="link"
+            title={t('auth.signOut')}
+            onPress={endSession}
+          />
+        </View>
       }>
-      {lockedUntil !== null && now < lockedUntil ? (
+      {isAccountLocked ? (
         <View role="alert" className="items-center gap-3 py-4">
           <IconDisc icon={Lock} tone="danger" size={56} />
           <Text variant="heading">{t('auth.lockedTitle')}</Text>

@@ -6,7 +6,7 @@ import {getRefusalDetails} from '@api/errors';
 import {signInWithPassword} from '@api/sign-in';
 import {TextField} from '@components/form';
 import {Banner, Button} from '@components/ui';
-import {mobileSchema, rawTextSchema} from '@contract';
+import {currentPasswordSchema, mobileSchema} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {LanguageTabs} from '@shared/forms/LanguageTabs';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
@@ -17,8 +17,14 @@ import {BrandedScreen} from '../components/BrandedScreen';
 
 const signInSchema = z.object({
   mobile: mobileSchema,
-  password: rawTextSchema.min(1, {error: 'required'}),
+  password: currentPasswordSchema,
 });
+
+const SIGN_OUT_MESSAGE_KEYS = {
+  session_ended: 'refusals.session_ended',
+  account_disabled: 'refusals.account_disabled',
+  account_deleted: 'profile.deletion.deleted',
+} as const;
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const {t} = useTranslation();
@@ -28,6 +34,11 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
     form,
     ({mobile, password}) => signInWithPassword(mobile, password),
   );
+  const openPasswordReset = (isFirstSignIn: boolean) =>
+    navigation.navigate('ResetPassword', {
+      mobile: form.getValues('mobile'),
+      isFirstSignIn,
+    });
 
   return (
     <BrandedScreen
@@ -44,7 +55,10 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
         </>
       }>
       {signOutReason && !error && (
-        <Banner tone="pending" message={t(`refusals.${signOutReason}`)} />
+        <Banner
+          tone="pending"
+          message={t(SIGN_OUT_MESSAGE_KEYS[signOutReason])}
+        />
       )}
       <TextField
         form={form}
@@ -72,6 +86,20 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
         loading={isSubmitting}
         onPress={submit}
       />
+      <View className="-my-2 flex-row justify-between gap-3">
+        <Button
+          variant="link"
+          className="shrink"
+          title={t('profile.recovery.forgotPassword')}
+          onPress={() => openPasswordReset(false)}
+        />
+        <Button
+          variant="link"
+          className="shrink"
+          title={t('profile.recovery.firstSignIn')}
+          onPress={() => openPasswordReset(true)}
+        />
+      </View>
     </BrandedScreen>
   );
 }

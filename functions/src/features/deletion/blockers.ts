@@ -1,0 +1,61 @@
+import type {Query} from 'firebase-admin/firestore';
+
+import {DELETION_REFUSALS, type DeletionBlocker, type User} from '@contract';
+import {transactionsCollection, usersCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
+import {
+  payoutsCollection,
+  topupsCollection,
+} from '@server/db/wallet.collections';
+import {readWallet} from '@server/money/wallet';
+
+async function countDocuments<Data>(query: Query<Data>): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
+/** The wallet is read before the queries, so its precondition detects an item that opens or settles meanwhile. */
+export async function listBlockers(
+  commit: Commit,
+  user: User,
+): Promise<DeletionBlocker[]> {
+  const {db} = commit;
+  const wallet = await readWallet(commit, user.id);
+  const [
+    openPayoutCount,
+    reviewCount,
+    undecidedTopupCount,
+    retailerCount,
+    adminCount,
+  ] = await Promise.all([
+    countDocuments(
+      payoutsCollection(db)
+        .where('user_id', '==', user.id)
+        .where('status', 'in', ['pending', 'claimed']),
+    ),
+    countDocuments(
+      transactionsCollection(db)
+        .where('user_id', '==', user.id)
+        .where('in_review', '==', true),
+    ),
+    countDocuments(
+      topupsCollection(db)
+        .where('approver_id', '==', user.id)
+        .where('status', '==', 'pending'),
+    ),
+    countDocuments(usersCollection(db).where('parent_id', '==', user.id)),
+    countDocuments(
+      usersCollection(db)
+        .where('role', '==', 'admin')
+        .where('status', '==', 'active'),
+    ),
+  ]);
+  const isBlockedBy: Record<DeletionBlocker, boolean> = {
+    wallet_not_empty: wallet.balance_paise > 0,
+    items_pending:
+      wallet.open_item_count > openPayoutCount ||
+      reviewCount + undecidedTopupCount > 0,
+    downline_not_empty: retailerCount > 0,
+    last_admin: user.role === 'admin' && adminCount <= 1,
+  };
+  return DELETION_REFUSALS.filter(blocker => isBlockedBy[blocker]);
+}

@@ -1,0 +1,143 @@
+import {
+  type DocumentData,
+  FieldValue,
+  type Firestore,
+  type Query,
+} from 'firebase-admin/firestore';
+
+import type {PayloadField, Transaction} from '@contract';
+import type {ServerDependencies} from '@server/core/dependencies';
+import {certificatesCollection} from '@server/db/certificate.collections';
+import {fetchAll, fetchSnapshotPages} from '@server/db/collection';
+import {
+  auditCollection,
+  transactionsCollection,
+  usersCollection,
+} from '@server/db/collections';
+import {panApplicationsCollection} from '@server/db/pan.collections';
+import {photosCollection} from '@server/db/photo.collections';
+import {
+  ticketMessagesCollection,
+  ticketsCollection,
+} from '@server/db/support.collections';
+import {remitterGrantsCollection} from '@server/db/transfer.collections';
+import {
+  payoutAccountsCollection,
+  payoutsCollection,
+  topupsCollection,
+} from '@server/db/wallet.collections';
+
+const BATCH_SIZE = 400;
+const NAME_FIELDS: PayloadField[] = [
+  'remitter_name',
+  'beneficiary_name',
+  'customer_name',
+  'applicant_name',
+];
+
+async function deleteDocuments<Data>(query: Query<Data>): Promise<void> {
+  for await (const snapshots of fetchSnapshotPages(
+    query.select(),
+    BATCH_SIZE,
+  )) {
+    const batch = query.firestore.batch();
+    for (const {ref} of snapshots) batch.delete(ref);
+    await batch.commit();
+  }
+}
+
+async function updateDocuments<Data>(
+  query: Query<Data>,
+  getChanges: (data: Data) => DocumentData,
+): Promise<void> {
+  for await (const snapshots of fetchSnapshotPages(query, BATCH_SIZE)) {
+    const batch = query.firestore.batch();
+    for (const snapshot of snapshots) {
+      const changes = getChanges(snapshot.data());
+      if (Object.keys(changes).length > 0) batch.update(snapshot.ref, changes);
+    }
+    await batch.commit();
+  }
+}
+
+function getNameRemovals({payload}: Transaction): DocumentData {
+  return Object.fromEntries(
+    NAME_FIELDS.filter(field => field in payload).map(field => [
+      `payload.${field}`,
+      FieldValue.delete(),
+    ]),
+  );
+}
+
+async function deletePersonalRecords(
+  db: Firestore,
+  userId: string,
+): Promise<void> {
+  const ticketsQuery = ticketsCollection(db).where('user_id', '==', userId);
+  // Messages go first: a ticket is the only way to find them after an interruption.
+  for (const ticket of await fetchAll(ticketsQuery))
+    await deleteDocuments(ticketMessagesCollection(db, ticket.id));
+  await Promise.all([
+    deleteDocuments(ticketsQuery),
+    deleteDocuments(photosCollection(db).where('user_id', '==', userId)),
+    deleteDocuments(
+      photosCollection(db)
+        .where('viewer_ids', 'array-contains', userId)
+        .where('purpose', '==', 'ticket'),
+    ),
+    deleteDocuments(
+      remitterGrantsCollection(db).where('user_id', '==', userId),
+    ),
+    payoutAccountsCollection(db).doc(userId).delete(),
+    certificatesCollection(db).doc(userId).delete(),
+  ]);
+}
+
+/** Free-text reasons are cleared too, because they may name the user. */
+async function anonymiseRetainedRecords(
+  db: Firestore,
+  userId: string,
+): Promise<void> {
+  const clearFields = <Data>(
+    query: Query<Data>,
+    userField: keyof Data & string,
+    changes: Partial<Data>,
+  ) => updateDocuments(query.where(userField, '==', userId), () => changes);
+  await Promise.all([
+    updateDocuments(
+      transactionsCollection(db).where('user_id', '==', userId),
+      getNameRemovals,
+    ),
+    clearFields(panApplicationsCollection(db), 'user_id', {
+      applicant_name: '',
+      rejection_reason: null,
+      next_check_at: null,
+    }),
+    clearFields(topupsCollection(db), 'user_id', {
+      slip_url: null,
+      reason: null,
+    }),
+    clearFields(topupsCollection(db), 'approver_id', {reason: null}),
+    clearFields(payoutsCollection(db), 'user_id', {
+      bank_name: '',
+      ifsc: '',
+      account_last4: '',
+      reason: null,
+    }),
+    clearFields(auditCollection(db), 'user_id', {reason: null}),
+    // A retailer who registered with the referral code while the account was closing.
+    clearFields(usersCollection(db), 'parent_id', {parent_id: null}),
+  ]);
+}
+
+/** Removes a closed account's Auth user and personal data. It is safe to repeat. */
+export async function erasePersonalData(
+  {db, auth}: ServerDependencies,
+  userId: string,
+): Promise<void> {
+  await auth.deleteUser(userId).catch((error: {code?: string}) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+  await deletePersonalRecords(db, userId);
+  await anonymiseRetainedRecords(db, userId);
+}

@@ -1,0 +1,94 @@
+import type {User} from '@contract';
+import type {Handler} from '@server/access/handlers';
+import {
+  assertOtpValid,
+  consumeVerifiedOtp,
+  issueOtp,
+  type OtpScope,
+} from '@server/access/otp';
+import {assertNotLocked, verifyUserPin} from '@server/access/pin';
+import {
+  createSessionToken,
+  updateUserAndEndSessions,
+} from '@server/access/sessions';
+import type {ServerDependencies} from '@server/core/dependencies';
+import {Refusal} from '@server/core/refusal';
+import {mobilesCollection, usersCollection} from '@server/db/collections';
+import {commitAtomically} from '@server/db/commit-atomically';
+
+import {assertPasswordProof} from './password-proof';
+
+async function findActiveUser(
+  {db}: ServerDependencies,
+  mobile: string,
+): Promise<User> {
+  const claim = (await mobilesCollection(db).doc(mobile).get()).data();
+  const user =
+    claim && (await usersCollection(db).doc(claim.user_id).get()).data();
+  if (!user) throw new Refusal('mobile_unknown', {field: 'mobile'});
+  if (user.status !== 'active') throw new Refusal('account_disabled');
+  return user;
+}
+
+function getPasswordOtpScope({
+  id,
+  mobile,
+  pin_hash,
+  pin_epoch,
+}: User): OtpScope {
+  return {
+    purpose: pin_hash === null ? 'account_activation' : 'password_reset',
+    mobile,
+    binding: [id, pin_epoch],
+  };
+}
+
+/** The password is replaced first, so no sign-in with the old one can follow the end of the sessions. */
+async function replacePassword(
+  dependencies: ServerDependencies,
+  userId: string,
+  password: string,
+): Promise<User> {
+  await dependencies.auth.updateUser(userId, {password});
+  return updateUserAndEndSessions(dependencies, userId, () => ({}));
+}
+
+export const changePassword: Handler<'changePassword'> = async (
+  context,
+  {password_proof, new_password},
+) => {
+  await assertPasswordProof(context, password_proof);
+  return createSessionToken(
+    context,
+    await replacePassword(context, context.caller.id, new_password),
+  );
+};
+
+export const sendPasswordOtp: Handler<'sendPasswordOtp'> = async (
+  context,
+  {mobile},
+) => {
+  const user = await findActiveUser(context, mobile);
+  await issueOtp(context, getPasswordOtpScope(user), context.ipAddress);
+  return {needs_pin: user.pin_hash !== null};
+};
+
+/** The OTP is checked before the PIN, so a stranger cannot raise the PIN failure count. */
+export const resetPassword: Handler<'resetPassword'> = async (
+  context,
+  {mobile, otp, pin, new_password},
+) => {
+  const user = await findActiveUser(context, mobile);
+  const scope = getPasswordOtpScope(user);
+  await assertOtpValid(context, scope, otp);
+  assertNotLocked(user, context.clock.now());
+  if (user.pin_hash !== null) {
+    if (!pin)
+      throw new Refusal('invalid_input', {field: 'pin', code: 'required'});
+    await verifyUserPin(context, user, pin);
+  }
+  await commitAtomically(context, commit =>
+    consumeVerifiedOtp(commit, context, scope),
+  );
+  await replacePassword(context, user.id, new_password);
+};

@@ -1,0 +1,43 @@
+import type {User} from '@contract';
+import type {Handler} from '@server/access/handlers';
+import {consumeOtp, issueOtp, type OtpScope} from '@server/access/otp';
+import {assertNotLocked, computePinHash} from '@server/access/pin';
+import {
+  createSessionToken,
+  updateUserAndEndSessions,
+} from '@server/access/sessions';
+
+import {assertPasswordProof} from './password-proof';
+
+function getPinOtpScope({id, mobile, pin_epoch}: User): OtpScope {
+  return {purpose: 'pin_reset', mobile, binding: [id, pin_epoch]};
+}
+
+export const sendPinOtp: Handler<'sendPinOtp'> = async (
+  context,
+  {password_proof},
+) => {
+  const {caller} = context;
+  await assertPasswordProof(context, password_proof);
+  await issueOtp(context, getPinOtpScope(caller), caller.id);
+  return {mobile: caller.mobile};
+};
+
+/** A session is not enough, because whoever holds a locked phone also receives its SMS. */
+export const resetPin: Handler<'resetPin'> = async (
+  context,
+  {password_proof, otp, new_pin},
+) => {
+  await assertPasswordProof(context, password_proof);
+  await consumeOtp(context, getPinOtpScope(context.caller), otp);
+  const pinHash = await computePinHash(context.secrets, new_pin);
+  const user = await updateUserAndEndSessions(
+    context,
+    context.caller.id,
+    (current, commit) => {
+      assertNotLocked(current, commit.now);
+      return {pin_hash: pinHash, pin_fail_count: 0};
+    },
+  );
+  return createSessionToken(context, user);
+};

@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import {callFunction} from '@api/call';
+import {signInWithPassword} from '@api/sign-in';
+import {TextField} from '@components/form';
+import {otpSchema, passwordSchema, pinSchema} from '@contract';
+import {FormScreen} from '@shared/forms/FormScreen';
+import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {useAppNavigation} from '@shared/routes';
+
+interface NewPasswordFormProps {
+  title: string;
+  mobile: string;
+  needsPin: boolean;
+}
+
+export function NewPasswordForm({
+  title,
+  mobile,
+  needsPin,
+}: NewPasswordFormProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const schema = z.object({
+    otp: otpSchema,
+    pin: needsPin ? pinSchema : z.string().transform(() => null),
+    new_password: passwordSchema,
+  });
+  const form = useSchemaForm(schema, {otp: '', pin: '', new_password: ''});
+  const submission = useFormSubmit(form, async values => {
+    await callFunction('resetPassword', {...values, mobile});
+    // The OTP is used up, so a failed sign-in is retried from Sign in.
+    await signInWithPassword(mobile, values.new_password).catch(() =>
+      navigation.popToTop(),
+    );
+  });
+  return (
+    <FormScreen
+      title={title}
+      submission={submission}
+      submitTitle={t('profile.recovery.setPassword')}>
+      <TextField
+        form={form}
+        name="otp"
+        nextName={needsPin ? 'pin' : 'new_password'}
+        kind="otp"
+        label={t('common.otp.label')}
+        hint={t('common.otp.sentTo', {mobile})}
+      />
+      {needsPin && (
+        <TextField
+          form={form}
+          name="pin"
+          nextName="new_password"
+          kind="pin"
+          label={t('profile.currentPin')}
+        />
+      )}
+      <TextField
+        form={form}
+        name="new_password"
+        kind="password"
+        autoComplete="new-password"
+        label={t('profile.newPassword')}
+        hint={t('common.fields.passwordHint')}
+      />
+      <ResendOtpButton
+        onResend={() => callFunction('sendPasswordOtp', {mobile})}
+      />
+    </FormScreen>
+  );
+}

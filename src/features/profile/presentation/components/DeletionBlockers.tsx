@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+
+import {Banner, type ButtonProps, Section} from '@components/ui';
+import {type DeletionBlocker, formatRupees} from '@contract';
+import {useAppNavigation} from '@shared/routes';
+
+/** Each thing that prevents the deletion, with the way to clear it. */
+export function DeletionBlockers({
+  blockers,
+  balancePaise,
+}: {
+  blockers: DeletionBlocker[];
+  balancePaise: number;
+}) {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const actionsByBlocker: Record<DeletionBlocker, ButtonProps[]> = {
+    wallet_not_empty: [
+      {
+        title: t('profile.deletion.moveToBank', {
+          amount: formatRupees(balancePaise),
+        }),
+        onPress: () => navigate('Payout', {amountPaise: balancePaise}),
+      },
+    ],
+    items_pending: [
+      {
+        title: t('dashboard.tiles.history'),
+        onPress: () => navigate('Transactions'),
+      },
+      {title: t('dashboard.tiles.wallet'), onPress: () => navigate('Wallet')},
+    ],
+    downline_not_empty: [
+      {
+        title: t('dashboard.tiles.support'),
+        onPress: () => navigate('NewTicket'),
+      },
+    ],
+    last_admin: [],
+  };
+  if (blockers.length === 0) return null;
+  return (
+    <Section title={t('profile.deletion.blockersTitle')}>
+      {blockers.map(blocker => (
+        <Banner
+          key={blocker}
+          tone="pending"
+          message={t(`refusals.${blocker}`)}
+          actions={actionsByBlocker[blocker]}
+        />
+      ))}
+    </Section>
+  );
+}

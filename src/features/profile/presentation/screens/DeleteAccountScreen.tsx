@@ -1,0 +1,62 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useCallQuery} from '@api/useCall';
+import {Button, MessageCard, Skeleton, Text} from '@components/ui';
+import {useWallet} from '@shared/business/useWallet';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {QueryView} from '@shared/layout/QueryView';
+
+import {DeleteAccountSheet} from '../components/DeleteAccountSheet';
+import {DeletionBlockers} from '../components/DeletionBlockers';
+
+export function DeleteAccountScreen() {
+  const {t} = useTranslation();
+  const wallet = useWallet().data;
+  const blockersQuery = useCallQuery('listDeletionBlockers', {});
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const {refetch} = blockersQuery;
+  useEffect(() => {
+    void refetch();
+  }, [refetch, wallet?.updated_at]);
+
+  if (wallet?.closure === 'closing') {
+    return (
+      <AppScreen title={t('profile.deletion.title')}>
+        <MessageCard
+          icon={Hourglass}
+          tone="pending"
+          title={t('profile.deletion.closingTitle')}
+          message={t('profile.deletion.closingMessage')}
+        />
+      </AppScreen>
+    );
+  }
+  return (
+    <AppScreen
+      title={t('profile.deletion.title')}
+      footer={
+        <Button
+          variant="danger"
+          title={t('common.continue')}
+          disabled={blockersQuery.data?.blockers.length !== 0}
+          onPress={() => setIsConfirming(true)}
+        />
+      }>
+      <Text tone="neutral">{t('profile.deletion.explanation')}</Text>
+      <QueryView query={blockersQuery} skeleton={<Skeleton rowCount={1} />}>
+        {({blockers}) => (
+          <DeletionBlockers
+            blockers={blockers}
+            balancePaise={wallet?.balance_paise ?? 0}
+          />
+        )}
+      </QueryView>
+      {isConfirming && (
+        <DeleteAccountSheet onClose={() => setIsConfirming(false)} />
+      )}
+    </AppScreen>
+  );
+}

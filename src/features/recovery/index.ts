@@ -1,3 +1,0 @@
-import type {ScreenMap} from '@shared/routes';
-
-export const recoveryScreens: ScreenMap = {};
