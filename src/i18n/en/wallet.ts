@@ -6,7 +6,6 @@ export const wallet = {
   utr: 'UTR',
   requestedOn: 'Requested on',
   decidedOn: 'Closed on',
-  agent: 'Agent',
   accountNumber: 'Account number',
   ifsc: 'IFSC',
   bank: 'Bank',
@@ -45,13 +44,12 @@ export const wallet = {
       online: 'UPI QR',
       manual: 'Bank deposit',
     },
-    payee: 'Paid to',
+    payee: 'Payee',
     payees: {
       distributor: 'My distributor',
       company: 'The company',
     },
     payTo: 'Pay to',
-    upiAddress: 'UPI ID',
     reference: 'Reference',
     qrHint:
       'You pay {{company}} from any UPI app. The money is added once the payment is confirmed.',
@@ -70,14 +68,16 @@ export const wallet = {
     noUpiApp: 'No UPI app opened. Scan the QR from another phone, or share it.',
     check: 'Check payment',
     notReceived: 'No payment has arrived for this QR yet.',
-    decider: 'Confirmed by',
+    decider: 'Who decides',
+    approverUnavailable:
+      'Your distributor cannot approve this now. Call them, or ask support.',
+    movedToRetailer: 'The amount moved from your wallet to your retailer’s.',
     deciderBank: 'The bank, automatically',
-    retailer: 'Retailer',
-    cancel: 'Cancel this request',
-    cancelTitle: 'Cancel this request?',
+    cancel: 'Take back this request',
+    cancelTitle: 'Take back this request?',
     cancelMessage:
-      'Cancelling returns no money. If you have paid, send a new request with the UTR.',
-    cancelConfirm: 'Yes, cancel the request',
+      'This returns no money. If you have paid, send a new request with the UTR.',
+    cancelConfirm: 'Yes, take it back',
     emptyTitle: 'No top-ups yet',
     emptyMessage: 'Add money by UPI or a bank deposit.',
     states: {
@@ -85,7 +85,7 @@ export const wallet = {
       pending: 'Pending',
       approved: 'Approved',
       rejected: 'Rejected',
-      cancelled: 'Cancelled',
+      cancelled: 'Taken back',
       expired: 'Expired',
       duplicate: 'Duplicate',
     },
@@ -96,7 +96,7 @@ export const wallet = {
       approved: 'The money was added to the wallet.',
       rejected:
         'Nothing was added. Correct the details and send a new request.',
-      cancelled: 'You cancelled this request. Nothing was added.',
+      cancelled: 'You took this request back. Nothing was added.',
       expired:
         'No payment was confirmed in time. If you paid, send its UTR to the company as a bank deposit.',
       duplicate:
@@ -107,7 +107,6 @@ export const wallet = {
     title: 'Move to bank',
     detailsTitle: 'Withdrawal request',
     available: 'In your wallet: {{amount}}',
-    moveAll: 'Move everything',
     confirm: 'Move {{amount}}',
     open: 'On the way',
     noAccountTitle: 'Add your bank account',
@@ -135,8 +134,7 @@ export const wallet = {
     },
   },
   coupons: {
-    code: 'Coupon code',
-    redeem: 'Redeem {{amount}}',
+    redeem: 'Redeem',
     redeemed: '{{amount}} was added to your wallet.',
     emptyTitle: 'No coupons',
     emptyMessage: 'Coupons that the company gives you appear here.',
@@ -156,6 +154,7 @@ export const wallet = {
     issue: 'Issue a coupon',
     confirm: 'Issue {{amount}} coupon',
     mobile: 'Agent’s mobile number',
+    unknownAgent: 'No agent has this mobile number.',
     validity: 'Valid for',
     days: '{{dayCount}} days',
     emptyMessage:
@@ -217,7 +216,6 @@ export const wallet = {
   },
   invalid: {
     payout_over_balance: 'This is more than your wallet holds.',
-    coupon_agent_unknown: 'No agent has this mobile number.',
     utr_format: 'A UTR has 6 to 22 letters and digits.',
     upi_amount_range:
       'UPI allows ₹1 to ₹1,00,000. For more, use a bank deposit.',

@@ -1,0 +1,42 @@
+import {z} from 'zod';
+
+import {
+  type MaskedAccount,
+  reasonSchema,
+  rupeesSchema,
+  utrSchema,
+} from '@contract';
+
+const ROUND_AMOUNTS_PAISE = [500_000, 1_000_000];
+
+export const PAYOUT_DECISIONS = ['paid', 'rejected'] as const;
+export type PayoutDecision = (typeof PAYOUT_DECISIONS)[number];
+
+export function formatMaskedAccount({account_last4}: MaskedAccount): string {
+  return `XXXX ${account_last4}`;
+}
+
+export function createPayoutFormSchema(balancePaise: number) {
+  return z.object({
+    amount_paise: rupeesSchema.pipe(
+      z.number().max(balancePaise, {error: 'payout_over_balance'}),
+    ),
+  });
+}
+
+/** The admin's form. The field that `decision` hides is not validated. */
+export function createFinishFormSchema(decision: PayoutDecision) {
+  return z.object({
+    utr: decision === 'paid' ? utrSchema : z.string(),
+    reason: decision === 'rejected' ? reasonSchema : z.string(),
+  });
+}
+
+/** The round amounts that the wallet covers, then the whole balance. */
+export function listPayoutPresets(balancePaise: number): number[] {
+  if (balancePaise === 0) return [];
+  return [
+    ...ROUND_AMOUNTS_PAISE.filter(paise => paise < balancePaise),
+    balancePaise,
+  ];
+}

@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+
+import {callFunction} from '@api/call';
+import {TextField} from '@components/form';
+import {Button, Card, DetailRows, Sheet} from '@components/ui';
+import {type CallResult, type ParsedInput, payoutsCalls} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+
+const otpFormSchema = payoutsCalls.savePayoutAccount.input.pick({otp: true});
+
+export type VerifiedAccount = ParsedInput<'verifyPayoutAccount'> &
+  CallResult<'verifyPayoutAccount'>;
+
+interface AccountOtpSheetProps {
+  account: VerifiedAccount;
+  onSaved(): Promise<void>;
+  onClose(): void;
+}
+
+/** Shows the name that the bank holds, and saves the account with the OTP. */
+export function AccountOtpSheet({
+  account,
+  onSaved,
+  onClose,
+}: AccountOtpSheetProps) {
+  const {t} = useTranslation();
+  const {mobile} = useProfile();
+  const {account_no, ifsc, holder_name, bank_name} = account;
+  const form = useSchemaForm(otpFormSchema, {otp: ''});
+  const {submit, error, isSubmitting} = useFormSubmit(form, async ({otp}) => {
+    await callFunction('savePayoutAccount', {
+      account_no,
+      ifsc,
+      holder_name,
+      otp,
+    });
+    await onSaved();
+  });
+  return (
+    <Sheet
+      size="full"
+      title={t('wallet.payout.otpTitle')}
+      isDismissible={!isSubmitting}
+      onClose={onClose}>
+      <Card>
+        <DetailRows
+          rows={[
+            {label: t('wallet.holderName'), value: holder_name},
+            {label: bank_name, value: account_no},
+          ]}
+        />
+      </Card>
+      <TextField
+        form={form}
+        name="otp"
+        kind="otp"
+        label={t('common.otp.label')}
+        hint={t('common.otp.sentTo', {mobile})}
+      />
+      <ErrorBanner error={error} />
+      <Button
+        title={t('wallet.payout.saveAccount')}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+      <ResendOtpButton
+        onResend={() => callFunction('verifyPayoutAccount', {account_no, ifsc})}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usePagedList} from '@api/usePagedList';
+import type {LedgerEntry} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {PagedList} from '@shared/layout/PagedList';
+import {useAppNavigation} from '@shared/routes';
+
+import {getLedgerSource} from '../../data/wallet.sources';
+import {REASON_ICONS} from '../appearance';
+import {EntryCauseSheet} from './EntryCauseSheet';
+import {LedgerRow} from './LedgerRow';
+
+export function LedgerList({header}: {header: ReactNode}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const list = usePagedList(getLedgerSource(useProfile().id));
+  const [sheetEntry, setSheetEntry] = useState<LedgerEntry | null>(null);
+
+  const openCause = (entry: LedgerEntry) => {
+    switch (entry.ref_type) {
+      case 'transaction':
+        return navigation.push('Receipt', {transactionId: entry.ref_id});
+      case 'topup':
+        return navigation.push('TopupDetails', {topupId: entry.ref_id});
+      case 'payout':
+        return navigation.push('PayoutDetails', {payoutId: entry.ref_id});
+      default:
+        return setSheetEntry(entry);
+    }
+  };
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        header={header}
+        renderItem={entry => (
+          <LedgerRow entry={entry} onPress={() => openCause(entry)} />
+        )}
+        empty={{
+          icon: REASON_ICONS.txn,
+          title: t('wallet.ledger.emptyTitle'),
+          message: t('wallet.ledger.emptyMessage'),
+        }}
+      />
+      {sheetEntry && (
+        <EntryCauseSheet
+          entry={sheetEntry}
+          onClose={() => setSheetEntry(null)}
+        />
+      )}
+    </>
+  );
+}

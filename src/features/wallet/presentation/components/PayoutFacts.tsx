@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Payout} from '@contract';
+
+import {formatMaskedAccount} from '../../domain/payout';
+import {RequestFacts} from './RequestFacts';
+
+export function PayoutFacts({payout}: {payout: Payout}) {
+  const {t} = useTranslation();
+  return (
+    <RequestFacts
+      request={payout}
+      rows={[
+        {label: t('wallet.bank'), value: payout.bank_name},
+        {label: t('wallet.accountNumber'), value: formatMaskedAccount(payout)},
+        {label: t('wallet.ifsc'), value: payout.ifsc},
+      ]}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+
+import {formatRupees, type TopupRequest} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {HeroCard} from '@shared/layout/HeroCard';
+import {StoredPhoto} from '@shared/photos/StoredPhoto';
+import type {RouteProps} from '@shared/routes';
+
+import {getTopupSource} from '../../data/wallet.sources';
+import {getTopupState} from '../../domain/topup';
+import {STATE_TONES} from '../appearance';
+import {QrCard} from '../components/QrCard';
+import {RecordView} from '../components/RecordView';
+import {StatusBanner} from '../components/StatusBanner';
+import {
+  CancelTopupButton,
+  CheckPaymentButton,
+} from '../components/TopupActions';
+import {OwnTopupFacts, RetailerTopupFacts} from '../components/TopupFacts';
+
+function TopupDetails({topup}: {topup: TopupRequest}) {
+  const {t} = useTranslation();
+  const {qr, status, slip_url} = topup;
+  const state = getTopupState(topup);
+  const isOwn = useProfile().id === topup.user_id;
+  const canCheckPayment =
+    qr?.is_tracked && !qr.is_paid && status !== 'approved';
+  return (
+    <>
+      {qr && status === 'pending' ? (
+        <QrCard topup={topup} qr={qr} />
+      ) : (
+        <HeroCard
+          label={t(`wallet.topup.modes.${topup.mode}`)}
+          figure={formatRupees(topup.amount_paise)}
+        />
+      )}
+      <StatusBanner
+        tone={STATE_TONES[state]}
+        title={t(`wallet.topup.states.${state}`)}
+        reason={topup.reason}
+        message={t(
+          isOwn
+            ? `wallet.topup.explanations.${state}`
+            : 'wallet.topup.movedToRetailer',
+        )}
+      />
+      {canCheckPayment && <CheckPaymentButton topup={topup} />}
+      {isOwn ? (
+        <OwnTopupFacts topup={topup} />
+      ) : (
+        <RetailerTopupFacts topup={topup} />
+      )}
+      {slip_url ? (
+        <StoredPhoto photoId={slip_url} label={t('wallet.topup.slip')} />
+      ) : null}
+      {isOwn && status === 'pending' && <CancelTopupButton topup={topup} />}
+    </>
+  );
+}
+
+export function TopupDetailsScreen({route}: RouteProps<'TopupDetails'>) {
+  const {t} = useTranslation();
+  return (
+    <AppScreen title={t('wallet.topup.detailsTitle')}>
+      <RecordView source={getTopupSource(route.params.topupId)}>
+        {topup => <TopupDetails topup={topup} />}
+      </RecordView>
+    </AppScreen>
+  );
+}
