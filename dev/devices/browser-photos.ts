@@ -11,7 +11,12 @@ const getCameraState = defineSwitch('camera', ['granted', 'denied']);
 async function downscaleAsset({uri = ''}: Asset): Promise<Asset> {
   const image = new Image();
   image.src = uri;
-  await image.decode();
+  try {
+    await image.decode();
+  } catch {
+    // A file that is not an image is passed on unchanged, for `photoSchema` to refuse.
+    return {base64: uri.split(',')[1]};
+  }
   const {maxWidth, maxHeight, quality} = PHOTO_OPTIONS;
   const scale = Math.min(1, maxWidth / image.width, maxHeight / image.height);
   const canvas = document.createElement('canvas');
