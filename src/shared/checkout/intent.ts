@@ -30,6 +30,22 @@ export function getIntentTotalPaise(intent: CheckoutIntent): number {
   return intent.amountPaise + (intent.chargePaise ?? 0);
 }
 
+/** `recent` with the last checkout's result, which keeps its own time and takes any newer status. */
+export function includeLastResult(
+  recent: Transaction[],
+  lastResult: Transaction | null,
+): Transaction[] {
+  if (!lastResult) return recent;
+  const newerCopy = recent.find(
+    ({id, updated_at}) =>
+      id === lastResult.id && updated_at > lastResult.updated_at,
+  );
+  return [
+    {...lastResult, status: (newerCopy ?? lastResult).status},
+    ...recent.filter(({id}) => id !== lastResult.id),
+  ];
+}
+
 /** Whether `intent` matches a recent transaction that did not fail, or a request with an unknown outcome. */
 export function isLikelyDuplicate(
   intent: CheckoutIntent,

@@ -1,7 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {getRefusalDetails} from '@api/errors';
-import {type TransactionResult, WALLET_EFFECT} from '@contract';
+import {
+  type RefusalDetails,
+  type TransactionResult,
+  WALLET_EFFECT,
+} from '@contract';
 import {useRecentTransactions} from '@shared/activity/useActivity';
 import {useWallet} from '@shared/business/useWallet';
 import {useAppNavigation} from '@shared/routes';
@@ -9,8 +13,10 @@ import {useAppNavigation} from '@shared/routes';
 import {
   type CheckoutIntent,
   getIntentTotalPaise,
+  includeLastResult,
   isLikelyDuplicate,
 } from './intent';
+import {recordLastResult, useLastResultStore} from './last-result.store';
 import {useReferencesStore} from './references.store';
 import {type SubmissionStatus, useSubmission} from './useSubmission';
 
@@ -19,10 +25,14 @@ export type CheckoutStep =
 
 function getSubmissionStep(
   status: SubmissionStatus,
+  refusal: RefusalDetails | undefined,
   needsPin: boolean,
 ): CheckoutStep {
-  if (needsPin && ['idle', 'sending', 'refused'].includes(status)) return 'pin';
-  return status === 'idle' ? 'sending' : status;
+  if (status === 'idle' || status === 'sending')
+    return needsPin ? 'pin' : 'sending';
+  // Entering the PIN again helps only after a wrong PIN, or after an attempt while offline.
+  const canRetryPin = !refusal || refusal.reason === 'wrong_pin';
+  return status === 'refused' && needsPin && canRetryPin ? 'pin' : status;
 }
 
 /** The steps of one checkout: duplicate warning, balance check, PIN, submission, receipt. */
@@ -32,22 +42,21 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   const balancePaise = useWallet().data?.balance_paise;
   const effect = WALLET_EFFECT[intent.service];
 
-  // Both are evaluated once: this checkout's own transaction changes their inputs.
+  // Evaluated once: this checkout's own transaction changes its inputs.
   const [isDuplicate, setIsDuplicate] = useState(() =>
     isLikelyDuplicate(
       intent,
-      recentTransactions,
+      includeLastResult(
+        recentTransactions,
+        useLastResultStore.getState().transaction,
+      ),
       useReferencesStore.getState().references,
       Date.now(),
     ),
   );
-  const [localShortfallPaise] = useState(
-    effect === 'debit' && balancePaise !== undefined
-      ? getIntentTotalPaise(intent) - balancePaise
-      : 0,
-  );
 
   const openReceipt = ({transaction, account}: TransactionResult) => {
+    recordLastResult(transaction);
     intent.onResult?.(transaction);
     onClose();
     // The form stays below the receipt only where using it again is safe.
@@ -62,10 +71,21 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   };
   const submission = useSubmission(intent, openReceipt);
 
+  // Once a request has left, the balance may already include its debit.
+  const isUnsent = submission.status === 'idle' && !submission.hasLostReply;
+  const localShortfallPaise =
+    isUnsent && effect === 'debit' && balancePaise !== undefined
+      ? getIntentTotalPaise(intent) - balancePaise
+      : 0;
+  const refusal =
+    submission.status === 'refused'
+      ? getRefusalDetails(submission.error)
+      : undefined;
   const shortfallPaise = Number(
-    getRefusalDetails(submission.error)?.shortfall_paise ?? localShortfallPaise,
+    refusal?.shortfall_paise ?? localShortfallPaise,
   );
-  let step = getSubmissionStep(submission.status, effect === 'debit');
+
+  let step = getSubmissionStep(submission.status, refusal, effect === 'debit');
   if (isDuplicate) step = 'duplicate';
   else if (shortfallPaise > 0) step = 'low_balance';
 

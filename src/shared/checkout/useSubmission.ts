@@ -43,11 +43,18 @@ export function useSubmission(
   const movesMoney = WALLET_EFFECT[intent.service] !== 'none';
   const [status, setStatus] = useState<SubmissionStatus>('idle');
   const [error, setError] = useState<unknown>(null);
+  /** When the latest reply was lost; `null` if none was. */
+  const [lostAt, setLostAt] = useState<number | null>(null);
   const attempt = useRef({
     isMounted: true,
     isInFlight: false,
-    hasLostReply: false,
   }).current;
+  const hasLostReply = lostAt !== null;
+
+  // An enquiry's account data is only in its reply, so a slow enquiry waits for that.
+  const isWatching = hasLostReply || (status === 'slow' && movesMoney);
+  const stored = useLiveTransaction(isWatching ? transactionId : null);
+  const storedTransaction = stored.data;
 
   useEffect(() => {
     attempt.isMounted = true;
@@ -67,8 +74,12 @@ export function useSubmission(
   const handleFailure = (failure: unknown) => {
     const isDefinite =
       failure instanceof RequestError && failure.kind !== 'unreachable';
-    attempt.hasLostReply ||= !isDefinite;
-    if (!attempt.hasLostReply && attempt.isMounted) removeReference(clientRef);
+    if (!isDefinite) {
+      setLostAt(Date.now());
+      stored.refetch();
+    } else if (!hasLostReply && attempt.isMounted) {
+      removeReference(clientRef);
+    }
     setError(isDefinite ? failure : null);
     setStatus(isDefinite ? 'refused' : 'unknown');
   };
@@ -97,11 +108,6 @@ export function useSubmission(
     }
   };
 
-  // An enquiry's account data is only in its reply, so a slow enquiry waits for that.
-  const isWatching = attempt.hasLostReply || (status === 'slow' && movesMoney);
-  const {data: storedTransaction} = useLiveTransaction(
-    isWatching ? transactionId : null,
-  );
   const isSending = status === 'sending' || status === 'slow';
   const deliverStoredResult = useEffectEvent(deliverResult);
   useEffect(() => {
@@ -113,14 +119,18 @@ export function useSubmission(
     deliverStoredResult({transaction: storedTransaction});
   }, [storedTransaction, isSending]);
 
+  // A snapshot from before the loss proves nothing: the request may have arrived since.
+  const isConfirmedAbsent =
+    lostAt !== null &&
+    storedTransaction === null &&
+    stored.dataUpdatedAt >= lostAt &&
+    !stored.error;
+
   return {
-    status:
-      status === 'unknown' && storedTransaction === null
-        ? 'not_received'
-        : status,
+    status: status === 'unknown' && isConfirmedAbsent ? 'not_received' : status,
     error,
     /** An earlier attempt may still arrive, even if the latest one was refused. */
-    hasLostReply: attempt.hasLostReply,
+    hasLostReply,
     submit,
     /** Returns to `idle` for another attempt with the same `client_ref`. */
     reset: () => setStatus('idle'),

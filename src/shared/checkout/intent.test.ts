@@ -1,0 +1,52 @@
+import {MINUTE_MS} from '@contract';
+
+import {includeLastResult, isLikelyDuplicate} from './intent';
+
+const NOW = 10 * MINUTE_MS;
+const INTENT = {
+  service: 'dmt',
+  amountPaise: 100_000,
+  chargePaise: 1000,
+  customerNumber: '000123456789',
+};
+const TRANSACTION = {
+  id: 'first',
+  service: 'dmt',
+  amount_paise: 100_000,
+  customer_ref: '6789',
+  status: 'pending',
+  created_at: NOW - MINUTE_MS,
+  updated_at: NOW - MINUTE_MS,
+};
+const REFERENCE = {service: 'dmt', totalPaise: 101_000, status: 'unresolved'};
+
+test('the same recipient and amount within two minutes is a duplicate', () => {
+  expect(isLikelyDuplicate(INTENT, [TRANSACTION], [], NOW)).toBe(true);
+});
+
+test.each([
+  {created_at: NOW - 2 * MINUTE_MS},
+  {customer_ref: '0000'},
+  {amount_paise: 50_000},
+  {status: 'failed'},
+  {status: 'reversed'},
+])('a transaction with %j is not a duplicate', overrides => {
+  expect(
+    isLikelyDuplicate(INTENT, [{...TRANSACTION, ...overrides}], [], NOW),
+  ).toBe(false);
+});
+
+test('an unresolved request for the same total is a duplicate', () => {
+  expect(isLikelyDuplicate(INTENT, [], [REFERENCE], NOW)).toBe(true);
+});
+
+test('the last result is included before the live list has it', () => {
+  expect(includeLastResult([], TRANSACTION)).toEqual([TRANSACTION]);
+});
+
+test('the last result takes a newer status from the live list', () => {
+  const reversed = {...TRANSACTION, status: 'reversed', updated_at: NOW};
+  expect(includeLastResult([reversed], TRANSACTION)).toMatchObject([
+    {status: 'reversed'},
+  ]);
+});
