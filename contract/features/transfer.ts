@@ -9,7 +9,6 @@ import {
   aadhaarSchema,
   accountNumberSchema,
   clientRefSchema,
-  daySchema,
   documentIdSchema,
   ifscSchema,
   mobileSchema,
@@ -20,6 +19,7 @@ import {paiseSchema} from '../input/rupees';
 import {codeSchema, createLineSchema, personNameSchema} from '../input/text';
 import type {PartnerSteps} from '../records/settings';
 import type {TransactionResult} from '../records/transaction';
+import {birthDateSchema} from './pan-birth-date';
 
 export const TRANSFER_MODES = ['IMPS', 'NEFT'] as const;
 export type TransferMode = (typeof TRANSFER_MODES)[number];
@@ -45,22 +45,19 @@ export const ID_DOCUMENT_TYPES = [
   'driving_licence',
   'passport',
 ] as const;
-export type IdDocumentType = (typeof ID_DOCUMENT_TYPES)[number];
 
 /** Formats other than Aadhaar's vary by state and year, so only their shape is checked. */
 const otherIdNumberSchema = codeSchema.regex(/^[A-Z0-9/]{8,20}$/, {
   error: 'id_number_format',
 });
 
-export function getIdNumberSchema(type: IdDocumentType) {
-  return type === 'aadhaar' ? aadhaarSchema : otherIdNumberSchema;
-}
+const idHolderFields = {
+  birth_date: birthDateSchema,
+  address: createLineSchema(200),
+};
 
-export const remitterAddressSchema = createLineSchema(200);
-
-const idHolderFields = {birth_date: daySchema, address: remitterAddressSchema};
-
-const idDocumentSchema = z.discriminatedUnion('type', [
+/** Passed to the partner when it declares `remitter_id_document`; never stored. */
+export const idDocumentSchema = z.discriminatedUnion('type', [
   z.object({
     ...idHolderFields,
     type: z.literal('aadhaar'),

@@ -19,7 +19,7 @@ export const transfer = {
   idNumber: 'ID number',
   idHint: 'It goes to the bank. Khidki does not keep it.',
   birthDate: 'Date of birth',
-  birthDatePattern: 'DD/MM/YYYY',
+  birthDateHint: 'Day, month and year, like 25121990',
   address: 'Address on the ID',
   allowance: '{{remaining}} of {{limit}} left this month',
   allowanceUsed: 'This sender can send again from the 1st of next month.',
@@ -27,7 +27,8 @@ export const transfer = {
   addBeneficiary: 'Add account',
   emptyTitle: 'No saved accounts',
   emptyMessage: 'Add the bank account that the money should go to.',
-  notVerified: 'Name not checked',
+  verified: 'Verified',
+  notVerified: 'Not verified',
   notVerifiedMessage:
     'The bank has not confirmed this name. Read the account back to the customer.',
   deleteLabel: 'Delete {{name}}',
@@ -44,7 +45,8 @@ export const transfer = {
   nameAtBank: 'Name at the bank',
   nameQuestion: 'Ask the customer if this is the right person.',
   acceptName: 'Yes, save account',
-  rejectName: 'No, change the details',
+  changeDetails: 'Change the details',
+  noNameTitle: 'Name not checked',
   noNameMessage:
     'The bank gave no name. Check each digit: money sent to a wrong account may not come back.',
   holderName: "Account holder's name",
@@ -54,7 +56,9 @@ export const transfer = {
   mode: 'Send by',
   modes: {IMPS: 'IMPS · at once', NEFT: 'NEFT · 2 hours'},
   sendTo: 'To',
-  otpLabel: "Sender's OTP",
+  account: 'Account',
+  otpTitle: "Sender's OTP",
+  useOtp: 'Use this OTP',
   refusals: {
     remitter_otp_required: 'This sender must give an OTP at your shop first.',
     remitter_rejected:
@@ -71,7 +75,6 @@ export const transfer = {
     id_document_required:
       "The bank needs the sender's ID. Enter the mobile number again.",
     id_number_format: 'Enter the number as printed on the ID.',
-    sender_birth_date: 'Enter a past date, like 25/12/1990.',
     ifsc_unknown: 'No bank has this IFSC. Check the first 4 letters.',
     account_not_found:
       'The bank has no such account. Check the number and the IFSC.',

@@ -1,9 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
-
 import {useIsOnline} from '@api/online';
 import {useCallQuery} from '@api/useCall';
-import {usePagedList} from '@api/usePagedList';
+import {useLivePagedList} from '@api/useLivePagedList';
 import {matchesTransactionSearch, type Transaction} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {readSavedTransactions} from '@shared/activity/saved-transactions';
@@ -14,18 +11,6 @@ import {getHistorySource} from '../../data/transactions.sources';
 import {type HistoryFilter, matchesFilter} from '../../domain/history-filter';
 
 const SEARCH_DELAY_MS = 600;
-
-function useFilteredList(filter: HistoryFilter): ListState<Transaction> {
-  const list = usePagedList(getHistorySource(useProfile().id, filter));
-  const {refetch} = list;
-  // A transaction may have settled while its receipt was open.
-  useFocusEffect(
-    useCallback(() => {
-      void refetch({cancelRefetch: false});
-    }, [refetch]),
-  );
-  return list;
-}
 
 function useSearchList(searchText: string | null): ListState<Transaction> {
   const text = useDebouncedValue(searchText, SEARCH_DELAY_MS);
@@ -48,7 +33,9 @@ export function useHistory(
   searchText: string | null,
 ): {list: ListState<Transaction>; isFromStorage: boolean} {
   const isOnline = useIsOnline();
-  const filteredList = useFilteredList(filter);
+  const filteredList = useLivePagedList(
+    getHistorySource(useProfile().id, filter),
+  );
   const searchList = useSearchList(searchText);
   const list = searchText === null ? filteredList : searchList;
 

@@ -1,0 +1,48 @@
+import {useState} from 'react';
+
+import {callFunction} from '@api/call';
+import {useCallQuery} from '@api/useCall';
+import {ifscSchema} from '@contract';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+
+import {
+  beneficiaryFormSchema,
+  type CheckedAccount,
+} from '../../domain/beneficiary-form';
+
+const EMPTY_FORM = {account_no: '', account_no_repeat: '', ifsc: ''};
+
+/** The account form, up to the result of its name check. */
+export function useBeneficiaryForm(remitterId: string) {
+  const form = useSchemaForm(beneficiaryFormSchema, EMPTY_FORM);
+  const [checkedAccount, setCheckedAccount] = useState<CheckedAccount | null>(
+    null,
+  );
+  const validIfsc = ifscSchema.safeParse(form.watch('ifsc')).data;
+  const bank = useCallQuery(
+    'lookUpIfsc',
+    validIfsc ? {ifsc: validIfsc} : null,
+    {staleTime: Infinity},
+  );
+
+  const nameCheck = useFormSubmit(form, async ({account_no, ifsc}) => {
+    const {account_name} = await callFunction('checkBeneficiaryName', {
+      remitter_id: remitterId,
+      account_no,
+      ifsc,
+    });
+    setCheckedAccount({accountNo: account_no, ifsc, accountName: account_name});
+  });
+
+  return {
+    form,
+    /** `null` if no bank has the IFSC; `undefined` until that is known. */
+    bankName: bank.data?.bank_name,
+    nameCheck,
+    skipNameCheck: form.handleSubmit(({account_no, ifsc}) =>
+      setCheckedAccount({accountNo: account_no, ifsc, accountName: null}),
+    ),
+    checkedAccount,
+    clearCheckedAccount: () => setCheckedAccount(null),
+  };
+}

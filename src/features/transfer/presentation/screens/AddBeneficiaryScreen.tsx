@@ -1,0 +1,93 @@
+import {useTranslation} from 'react-i18next';
+
+import {TextField} from '@components/form';
+import {Banner, Button} from '@components/ui';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {ServiceScreen} from '@shared/layout/ServiceScreen';
+import type {RouteProps} from '@shared/routes';
+
+import {AccountNameSheet} from '../components/AccountNameSheet';
+import {useBeneficiaryForm} from '../hooks/useBeneficiaryForm';
+
+export function AddBeneficiaryScreen({
+  navigation,
+  route,
+}: RouteProps<'AddBeneficiary'>) {
+  const {t} = useTranslation();
+  const {sender} = route.params;
+  const {
+    form,
+    bankName,
+    nameCheck,
+    skipNameCheck,
+    checkedAccount,
+    clearCheckedAccount,
+  } = useBeneficiaryForm(sender.remitterId);
+
+  const footer = (
+    <>
+      <ErrorBanner error={nameCheck.error} />
+      <Button
+        title={t('transfer.checkName')}
+        loading={nameCheck.isSubmitting}
+        onPress={nameCheck.submit}
+      />
+      {nameCheck.error !== null && (
+        <Button
+          variant="link"
+          title={t('transfer.skipNameCheck')}
+          onPress={skipNameCheck}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ServiceScreen
+        service="dmt"
+        title={t('transfer.addBeneficiary')}
+        footer={footer}>
+        <TextField
+          autoFocus
+          form={form}
+          name="account_no"
+          kind="digits"
+          label={t('transfer.accountNumber')}
+          nextName="account_no_repeat"
+        />
+        <TextField
+          form={form}
+          name="account_no_repeat"
+          kind="digits"
+          label={t('transfer.accountNumberAgain')}
+          nextName="ifsc"
+        />
+        <TextField
+          form={form}
+          name="ifsc"
+          kind="code"
+          label={t('transfer.ifsc')}
+          hint={bankName === undefined ? t('transfer.ifscHint') : undefined}
+          onSubmitEditing={nameCheck.submit}
+        />
+        {bankName ? <Banner tone="success" message={bankName} /> : null}
+        {bankName === null && !form.formState.errors.ifsc && (
+          <Banner tone="danger" message={t('invalid.ifsc_unknown')} />
+        )}
+      </ServiceScreen>
+      {checkedAccount && (
+        <AccountNameSheet
+          remitterId={sender.remitterId}
+          account={checkedAccount}
+          onSaved={beneficiary =>
+            navigation.replace('TransferAmount', {sender, beneficiary})
+          }
+          onClose={clearCheckedAccount}
+        />
+      )}
+      <DiscardGuard hasUnsavedText={form.formState.isDirty} />
+    </>
+  );
+}

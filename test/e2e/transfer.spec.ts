@@ -1,0 +1,232 @@
+import {generateRemitterMobile} from '@dev/seed/transfer.seed';
+import {expect, test} from '@test/support/browser-test';
+
+import {
+  confirmTransfer,
+  createTransferShop,
+  openRemitter,
+  startTransfer,
+  submitTransfer,
+} from './flows/transfer';
+
+async function fillSentOtp(app, server, mobile) {
+  await app.expectText(`Sent by SMS to ${mobile}`);
+  await app.fill('OTP', await server.readOtp(mobile));
+}
+
+async function fillAccount(app, accountNumber, repeatedNumber = accountNumber) {
+  await app.fill('Account number', accountNumber);
+  await app.fill('Account number again', repeatedNumber);
+  await app.fill('IFSC', ' hdfc0000001 ');
+  await app.expectText('HDFC Bank');
+}
+
+test(
+  'an empty wallet blocks a ₹1,000 transfer with low balance',
+  {tag: '@check-02'},
+  async ({app, server}) => {
+    const {agent, mobile} = await createTransferShop(server, 0);
+    await app.signIn(agent);
+    await startTransfer(app, mobile);
+    await expect(app.getByRole('dialog', 'Low balance')).toContainText(
+      '₹1,010 short',
+    );
+    await app.auditScreen('transfer-low-balance');
+    expect(await server.listTransactions(agent)).toEqual([]);
+  },
+);
+
+test(
+  'sending ₹1,000 from ₹2,000 shows a ₹10 charge and leaves ₹990 plus commission',
+  {tag: '@check-03'},
+  async ({app, server}) => {
+    const {agent, mobile} = await createTransferShop(server);
+    await app.signIn(agent);
+    await startTransfer(app, mobile);
+    await expect(app.getByRole('dialog', 'Money transfer')).toContainText(
+      /SAMPLE HOLDER 89.*XXXX 6789.*Amount₹1,000Charge₹10Cash to collect₹1,010/,
+    );
+    await confirmTransfer(app, agent.pin);
+    await expect(app.getByTestId('outcome')).toContainText('Collect ₹1,010');
+    await app.auditScreen('transfer-receipt');
+    await app.tap('Done');
+    await expect(app.getByTestId('hero-figure')).toHaveText('₹993');
+  },
+);
+
+test(
+  'a pending transfer that fails is reversed and the balance is restored',
+  {tag: '@check-06'},
+  async ({app, server}) => {
+    const shop = await createTransferShop(server);
+    await server.setPartnerSwitch(
+      shop.agent,
+      'next_transfer_outcome',
+      'pending',
+    );
+    await app.signIn(shop.agent);
+    await submitTransfer(app, shop);
+    await expect(app.getByRole('heading', 'Wait')).toBeVisible();
+    expect(await server.readBalance(shop.agent)).toBe(99_000);
+
+    await server.settleLatest(shop.agent, 'failed');
+    await expect(app.getByTestId('outcome')).toContainText('Return ₹1,010');
+    await app.tap('Done');
+    await app.expectText('Return ₹1,010 to the customer');
+    await expect(app.getByTestId('hero-figure')).toHaveText('₹2,000');
+    expect((await server.listLedger(shop.agent)).at(-1)).toMatchObject({
+      reason: 'reversal',
+      type: 'credit',
+      amount_paise: 101_000,
+    });
+  },
+);
+
+test('the PIN sheet fits a 320 × 640 screen, also with a wrong PIN message', async ({
+  app,
+  server,
+}) => {
+  const {agent, mobile} = await createTransferShop(server);
+  await app.page.setViewportSize({width: 320, height: 640});
+  await app.signIn(agent);
+  await startTransfer(app, mobile);
+  await confirmTransfer(app, '0000');
+  await app.expectText('Wrong PIN. Tries left: 4.');
+  await expect(app.getByRole('dialog', 'Money transfer')).toBeInViewport({
+    ratio: 0.99,
+  });
+  await app.auditScreen('transfer-pin');
+});
+
+test('a new remitter registers, adds a beneficiary and sends by NEFT', async ({
+  app,
+  server,
+}) => {
+  const agent = await server.createUser({balancePaise: 200_000});
+  const mobile = generateRemitterMobile();
+  await app.signIn(agent);
+  await openRemitter(app, `+91 ${mobile}`);
+  await app.expectText('New sender');
+  await app.auditScreen('transfer-new-remitter');
+  await app.tap('Send OTP');
+  await app.fill("Sender's name", 'Sample Sender');
+  await app.expectNoText('ID document');
+  await fillSentOtp(app, server, mobile);
+  await app.tap('Register sender');
+  await app.expectText('₹25,000 of ₹25,000 left');
+  await app.auditScreen('transfer-no-beneficiaries');
+
+  await app.tap('Add account');
+  await fillAccount(app, '0001 2345 6712', '000123456721');
+  await app.tap('Check name');
+  await app.expectText('The two account numbers are different');
+  await app.auditScreen('transfer-account-form');
+  await app.fill('Account number again', '000123456712');
+  await app.tap('Check name');
+  await app.expectText('SAMPLE HOLDER 12');
+  await app.auditScreen('transfer-name-check');
+  await app.tap('Yes, save account');
+
+  await app.fill('Amount', '1,000');
+  await app.tap(/^NEFT/, 'tab');
+  await app.auditScreen('transfer-amount');
+  await app.tap('Continue');
+  await confirmTransfer(app, agent.pin);
+  await expect(app.getByTestId('receipt')).toContainText(
+    /XXXX 6712.*Sample Sender.*SAMPLE HOLDER 12.*HDFC Bank.*NEFT/,
+  );
+});
+
+test('another shop sees the beneficiaries only after an OTP', async ({
+  app,
+  server,
+}) => {
+  const {mobile} = await createTransferShop(server);
+  await app.signIn(await server.createUser());
+  await openRemitter(app, mobile);
+  await app.tap('Send OTP');
+  await app.expectNoText(/Sample Sender|SAMPLE HOLDER/);
+  await fillSentOtp(app, server, mobile);
+  await app.tap('Check OTP');
+  await app.expectText('SAMPLE HOLDER 89');
+});
+
+test('when the name check is down, an account can be saved as not verified', async ({
+  app,
+  server,
+}) => {
+  const {agent, mobile} = await createTransferShop(server);
+  await server.setPartnerSwitch(agent, 'next_name_check', 'timeout');
+  await app.signIn(agent);
+  await openRemitter(app, mobile);
+  await app.tap('Add account');
+  await fillAccount(app, '000123456712');
+  await app.tap('Check name');
+  await app.tap('Continue without the check');
+  await app.fill("Account holder's name", 'Sample Typed Name');
+  await app.auditScreen('transfer-typed-name');
+  await app.tap('Save account');
+  await app.expectText('The bank has not confirmed this name');
+  await app.tap('Back');
+  await expect(app.getButton(/^Sample Typed Name/)).toContainText(
+    'Not verified',
+  );
+  await app.auditScreen('transfer-beneficiaries');
+});
+
+test('a beneficiary is deleted after a confirmation', async ({app, server}) => {
+  const {agent, mobile} = await createTransferShop(server);
+  await app.signIn(agent);
+  await openRemitter(app, mobile);
+  await app.tap('Delete SAMPLE HOLDER 89');
+  await app.tap('Delete');
+  await app.expectText('No saved accounts');
+});
+
+test('a declared ID document is asked for and kept nowhere', async ({
+  app,
+  server,
+}) => {
+  const agent = await server.createUser();
+  const mobile = generateRemitterMobile();
+  await server.setPartnerSwitch(agent, 'partner_steps', 'remitter_id_document');
+  await app.signIn(agent);
+  await openRemitter(app, mobile);
+  await app.tap('Send OTP');
+  await app.fill("Sender's name", 'Sample Sender');
+  await app.select('ID document', 'Voter ID');
+  await app.fill('ID number', 'SMP1234567');
+  await app.fill('Date of birth', '25121990');
+  await app.fill('Address on the ID', 'Sample Street, Pune');
+  await app.auditScreen('transfer-id-document');
+  await fillSentOtp(app, server, mobile);
+  await app.tap('Register sender');
+  await app.expectText('No saved accounts');
+  expect(server.readLogs() + (await app.dumpStorage())).not.toContain(
+    'SMP1234567',
+  );
+});
+
+test('a declared transfer OTP can be corrected after a wrong one', async ({
+  app,
+  server,
+}) => {
+  const {agent, mobile} = await createTransferShop(server);
+  await server.setPartnerSwitch(agent, 'partner_steps', 'transfer_otp');
+  await app.signIn(agent);
+  await startTransfer(app, mobile);
+  await app.expectText("Sender's OTP");
+  const otp = await server.readOtp(mobile);
+  await app.fill('OTP', otp === '000000' ? '000001' : '000000');
+  await app.auditScreen('transfer-otp');
+  await app.tap('Use this OTP');
+  await confirmTransfer(app, agent.pin);
+  await expect(app.getByRole('dialog', 'Not sent')).toContainText('Wrong OTP');
+
+  await app.tap('Back');
+  await app.tap('Continue');
+  await app.fill('OTP', otp);
+  await app.tap('Use this OTP');
+  await confirmTransfer(app, agent.pin);
+  await expect(app.getByTestId('outcome')).toContainText('Collect ₹1,010');
+});
