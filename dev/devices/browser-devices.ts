@@ -10,13 +10,21 @@ import {addPeripherals, standInRadio} from './stand-in-radio';
 import {standInReader} from './stand-in-reader';
 import {standInReaderDriver} from './stand-in-reader-driver';
 import {standInScanner} from './stand-in-scanner';
+import {defineSwitch} from './switches';
+
+const getDriverState = defineSwitch('card_reader_driver', [
+  'installed',
+  'missing',
+]);
 
 /** The devices that the browser entry passes to `App`. */
 export function createBrowserDevices(): Devices {
   return {
     fingerprint: standInScanner,
     bluetooth: addPeripherals(standInRadio, [standInReader, standInPrinter]),
-    cardReaderDriver: standInReaderDriver,
+    get cardReaderDriver() {
+      return getDriverState() === 'installed' ? standInReaderDriver : null;
+    },
     location: standInLocation,
     photos: browserPhotos,
     files: browserFiles,

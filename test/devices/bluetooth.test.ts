@@ -2,7 +2,7 @@ import {standInPrinter} from '@dev/devices/stand-in-printer';
 import {addPeripherals, standInRadio} from '@dev/devices/stand-in-radio';
 import {standInReader} from '@dev/devices/stand-in-reader';
 import {createLink} from '@services/bluetooth/link';
-import {verifyDevice} from '@services/bluetooth/open-link';
+import {openLink, verifyDevice} from '@services/bluetooth/open-link';
 import {
   prepareToConnect,
   prepareToScan,
@@ -144,6 +144,11 @@ describe('verifyDevice', () => {
     expect(radio.disconnect).toHaveBeenCalledTimes(2);
   });
 
+  test('a failed verification does not block the next one', async () => {
+    await getProblem(verifyDevice(radio, standInPrinter.id, []));
+    expect(await getProblem(verifyAsPrinter(standInPrinter))).toBeNull();
+  });
+
   test('rejects and disconnects a device of another kind', async () => {
     jest.spyOn(radio, 'disconnect');
     expect(await getProblem(verifyAsPrinter(standInReader))).toBe(
@@ -151,6 +156,17 @@ describe('verifyDevice', () => {
     );
     expect(radio.disconnect).toHaveBeenCalledWith(standInReader.id);
   });
+});
+
+test('a second link to a device connects only after the first is closed', async () => {
+  jest.spyOn(radio, 'connect');
+  const firstLink = await openLink(radio, standInPrinter.id, PRINTER_PROFILES);
+  const secondOpen = openLink(radio, standInPrinter.id, PRINTER_PROFILES);
+  await jest.runAllTimersAsync();
+  expect(radio.connect).toHaveBeenCalledTimes(1);
+  await firstLink.close();
+  await secondOpen;
+  expect(radio.connect).toHaveBeenCalledTimes(2);
 });
 
 describe('link writes', () => {

@@ -44,12 +44,12 @@ test.describe('Devices', {tag: '@micro-atm'}, () => {
     app,
   }) => {
     await pairPrinter(app);
-    await app.setOffline(true);
     await app.setDeviceSwitch('bluetooth', 'off');
     await app.tap('Print a test slip');
     await app.expectText('Bluetooth is off');
     await app.auditScreen('devices-print-failed');
     await app.setDeviceSwitch('bluetooth', 'on');
+    await app.setOffline(true);
     await app.tap('Print again');
     await expect(getDeviceEvent(app)).toContainText('Test slip');
   });

@@ -47,6 +47,13 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
     expect(secrets.filter(secret => storedText.includes(secret))).toEqual([]);
   });
 
+  test('a build without a reader driver says so', async ({app}) => {
+    await app.setDeviceSwitch('card_reader_driver', 'missing');
+    await app.tap('Micro ATM');
+    await app.expectText('Card readers are not supported yet');
+    await app.auditScreen('matm-no-driver');
+  });
+
   test('refused Bluetooth shows how to allow it', async ({app}) => {
     await app.setDeviceSwitch('bluetooth', 'denied');
     await enterCardAmount(app);
@@ -73,12 +80,12 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
   test('Cancel stops the reader and sends nothing', async ({app, server}) => {
     await app.setDeviceSwitch('card_reader', 'waits_for_pin');
     await startCardWithdrawal(app);
-    await app.expectText('Customer enters the card PIN');
+    await app.expectText('Customer enters the PIN');
     await app.auditScreen('matm-prompt');
     await app.tap('Cancel');
     await expect(getDeviceEvent(app)).toHaveText('Reader shows Cancelled');
     expect(await server.listTransactions(agent)).toEqual([]);
-    await app.expectNoText('Customer enters the card PIN');
+    await app.expectNoText('Customer enters the PIN');
     await app.auditScreen('matm-form');
   });
 

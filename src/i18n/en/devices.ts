@@ -6,6 +6,7 @@ export const devices = {
   searching: 'Searching…',
   searchAgain: 'Search again',
   connecting: 'Connecting…',
+  notListed: 'Not in the list?',
   emptyTitle: 'Nothing found nearby',
   emptyMessage:
     'Check that it is on, near this phone, and not connected to another phone. It must support Bluetooth 4.0 (BLE); older models do not show here.',

@@ -23,8 +23,9 @@ export const microAtm = {
       message: 'This card has a chip. Insert it instead of swiping.',
     },
     enter_pin: {
-      title: 'Customer enters the card PIN',
-      message: 'Hand over the reader. Never ask for the PIN.',
+      title: 'Customer enters the PIN',
+      message:
+        'Hand over the reader with the card still in it. Never ask for the PIN.',
     },
   },
   problems: {

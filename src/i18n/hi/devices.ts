@@ -8,6 +8,7 @@ export const devices: typeof english = {
   searching: 'खोज रहे हैं…',
   searchAgain: 'फिर खोजें',
   connecting: 'जोड़ रहे हैं…',
+  notListed: 'सूची में नहीं दिख रहा?',
   emptyTitle: 'आसपास कुछ नहीं मिला',
   emptyMessage:
     'देख लें कि वह चालू है, फ़ोन के पास है और किसी दूसरे फ़ोन से नहीं जुड़ा है। उसमें ब्लूटूथ 4.0 (BLE) होना चाहिए; पुराने मॉडल यहाँ नहीं दिखते।',

@@ -26,7 +26,7 @@ export const microAtm: typeof english = {
     },
     enter_pin: {
       title: 'ग्राहक कार्ड का PIN डालें',
-      message: 'रीडर ग्राहक को दें। उनसे PIN कभी न पूछें।',
+      message: 'कार्ड लगा रहने दें और रीडर ग्राहक को दें। उनसे PIN कभी न पूछें।',
     },
   },
   problems: {

@@ -6,6 +6,7 @@ import type {
   GattProfile,
   RadioConnection,
 } from './bluetooth.types';
+import {acquireDeviceLock} from './device-lock';
 import {type BluetoothLink, createLink, type LinkCharacteristics} from './link';
 import {prepareToConnect} from './prepare-radio';
 import {applyTimeout, sleep} from './timing';
@@ -59,15 +60,21 @@ export async function openLink(
   profiles: GattProfile[],
 ): Promise<BluetoothLink> {
   await prepareToConnect(radio);
-  const connection = await connectWithRetry(radio, deviceId);
-  const characteristics = findLinkCharacteristics(connection, profiles);
-  if (!characteristics) {
-    await radio.disconnect(deviceId);
-    throw new BluetoothError('wrong_device');
+  const releaseLock = await acquireDeviceLock(radio, deviceId);
+  try {
+    const connection = await connectWithRetry(radio, deviceId);
+    const characteristics = findLinkCharacteristics(connection, profiles);
+    if (!characteristics) {
+      await radio.disconnect(deviceId);
+      throw new BluetoothError('wrong_device');
+    }
+    return createLink(connection, characteristics, () =>
+      radio.disconnect(deviceId).finally(releaseLock),
+    );
+  } catch (error) {
+    releaseLock();
+    throw error;
   }
-  return createLink(connection, characteristics, () =>
-    radio.disconnect(deviceId),
-  );
 }
 
 /** Resolves if the device can be reached and has one of `profiles`. */

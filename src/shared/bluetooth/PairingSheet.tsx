@@ -91,6 +91,11 @@ export function PairingSheet({
           onPress={() => pairDevice(device)}
         />
       ))}
+      {!scan.isScanning && scan.devices.length > 0 && (
+        <Text variant="small">
+          {t('devices.notListed')} {t('devices.emptyMessage')}
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -18,8 +18,6 @@ export function usePrinting(
   const pairedPrinter = usePairedDevice('printer');
   const [isPairing, setIsPairing] = useState(false);
   const job = useMutation({
-    // Jobs of one scope run in sequence, so a second slip cannot disconnect the first.
-    scope: {id: 'printer'},
     mutationFn: (printer: BluetoothDevice) =>
       printSlip(bluetooth, printer.id, describe(SLIP_LANGUAGE)),
   });
