@@ -12,7 +12,7 @@ export async function createPasswordProof(password: string): Promise<string> {
     auth,
     getAuth().currentUser?.email ?? '',
     password,
-  ).catch(rethrowAuthError);
+  ).catch(error => rethrowAuthError(error, 'wrong_password'));
   const idToken = await user.getIdToken();
   await signOut(auth);
   return idToken;

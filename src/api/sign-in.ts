@@ -4,30 +4,27 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 
-import {type RefusalDetails, toAuthEmail} from '@contract';
+import {toAuthEmail} from '@contract';
 import {useSessionStore} from '@store/session.store';
 
 import {RequestError} from './errors';
 import {assertOnline} from './online';
 
-const WRONG_CREDENTIALS: RefusalDetails = {
-  reason: 'invalid_input',
-  field: 'password',
-  code: 'wrong_credentials',
-};
-
-const REFUSAL_BY_AUTH_CODE: Record<string, RefusalDetails> = {
-  'auth/invalid-credential': WRONG_CREDENTIALS,
-  'auth/wrong-password': WRONG_CREDENTIALS,
-  'auth/user-not-found': WRONG_CREDENTIALS,
-  'auth/too-many-requests': {...WRONG_CREDENTIALS, code: 'too_many_passwords'},
-  'auth/user-disabled': {reason: 'account_disabled'},
-};
-
-/** Rethrows a Firebase Auth error as a `RequestError`. */
-export function rethrowAuthError(error: {code?: string}): never {
-  const refusal = REFUSAL_BY_AUTH_CODE[error.code ?? ''];
-  throw new RequestError(refusal ? 'refused' : 'unreachable', refusal);
+/** Rethrows a Firebase Auth error as a `RequestError`. A wrong password is a field error with `wrongPasswordCode`. */
+export function rethrowAuthError(error: {code?: string}, wrongPasswordCode = 'wrong_credentials'): never {
+  const createFieldError = (code: string) => new RequestError('refused', {reason: 'invalid_input', field: 'password', code});
+  switch (error.code) {
+    case 'auth/invalid-credential':
+    case 'auth/wrong-password':
+    case 'auth/user-not-found':
+      throw createFieldError(wrongPasswordCode);
+    case 'auth/too-many-requests':
+      throw createFieldError('too_many_passwords');
+    case 'auth/user-disabled':
+      throw new RequestError('refused', {reason: 'account_disabled'});
+    default:
+      throw new RequestError('unreachable');
+  }
 }
 
 export async function signInWithPassword(

@@ -28,6 +28,7 @@ export const auth = {
   },
   invalid: {
     wrong_credentials: 'Wrong mobile number or password.',
+    wrong_password: 'Wrong password.',
     too_many_passwords: 'Too many wrong passwords. Wait a few minutes.',
   },
 };

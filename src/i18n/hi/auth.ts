@@ -28,6 +28,7 @@ export const auth: typeof english = {
   },
   invalid: {
     wrong_credentials: 'मोबाइल नंबर या पासवर्ड गलत है।',
+    wrong_password: 'पासवर्ड गलत है।',
     too_many_passwords: 'कई बार गलत पासवर्ड डाला गया। कुछ मिनट रुकें।',
   },
 };
