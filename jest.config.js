@@ -45,6 +45,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      setupFilesAfterEnv: ['<rootDir>/test/support/silence-server-log.ts'],
       testMatch: [
         '<rootDir>/test/{server,rules,partners,simulation}/**/*.test.ts',
       ],

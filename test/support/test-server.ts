@@ -4,17 +4,8 @@ import {createDevDependencies} from '@dev/server/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {checkBooks} from '@server/money/books/check-books';
 
+import {createManualClock} from './manual-clock';
 import {createServerHelpers} from './server-helpers';
-
-/** A clock that moves only when a test moves it. */
-export function createManualClock(startTime = '2027-03-10T10:00:00+05:30') {
-  let now = Date.parse(startTime);
-  return {
-    now: () => now,
-    advance: durationMs => (now += durationMs),
-    set: time => (now = Date.parse(time)),
-  };
-}
 
 /** Gives each test of a file an empty project and a manual clock, and checks the books after it. */
 export function setUpTestServer() {
