@@ -1,3 +1,9 @@
 import type {ScreenMap} from '@shared/routes';
 
-export const reportsScreens: ScreenMap = {};
+import {DayCloseScreen} from './presentation/screens/DayCloseScreen';
+import {ReportsScreen} from './presentation/screens/ReportsScreen';
+
+export const reportsScreens: ScreenMap = {
+  Reports: ReportsScreen,
+  DayClose: DayCloseScreen,
+};

@@ -50,6 +50,7 @@ export const reports = {
     drawerUp: 'Drawer should be up by',
     drawerDown: 'Drawer should be down by',
     drawerChange: 'Change in drawer',
+    earnings: 'Earnings',
     cashIn: 'Cash taken in',
     cashOut: 'Cash paid out',
     cashReturned: 'Cash to return for late refunds',

@@ -52,6 +52,7 @@ export const reports: typeof english = {
     drawerUp: 'गल्ले में इतना बढ़ना चाहिए',
     drawerDown: 'गल्ले में इतना घटना चाहिए',
     drawerChange: 'गल्ले में बदलाव',
+    earnings: 'कमाई',
     cashIn: 'नकद लिया',
     cashOut: 'नकद दिया',
     cashReturned: 'देर के रिफ़ंड का नकद लौटाना',

@@ -1,0 +1,115 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+// The package's index adds every chart type to the bundle, as Metro does not tree-shake.
+import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
+
+import {Card, Text} from '@components/ui';
+import {formatRupees} from '@contract';
+import {useLanguage} from '@store/preferences.store';
+import {colors, fontFamilies} from '@theme/tokens';
+
+import {getAxisMaximum} from '../../domain/chart-scale';
+import {
+  formatPeriod,
+  type Grouping,
+  type PeriodTotals,
+} from '../../domain/periods';
+
+const PLOT_HEIGHT = 120;
+/** Keeps the first and last markers inside the plot. */
+const PLOT_INSET = 6;
+/** More markers than this would overlap. */
+const MAX_MARKER_COUNT = 31;
+
+const AXIS_CHARACTER_WIDTH = 8;
+const AXIS_TEXT_STYLE = {
+  color: colors.muted,
+  fontFamily: fontFamilies.latin.regular,
+  fontSize: 11,
+};
+
+function formatAxisLabel(rupees: string | number): string {
+  return formatRupees(Math.round(Number(rupees) * 100));
+}
+
+function AreaPlot({rupees, width}: {rupees: number[]; width: number}) {
+  const maxValue = getAxisMaximum(Math.max(...rupees));
+  const axisWidth = formatAxisLabel(maxValue).length * AXIS_CHARACTER_WIDTH;
+  const plotWidth = width - axisWidth;
+  return (
+    <LineChart
+      areaChart
+      disableScroll
+      data={rupees.map(value => ({value}))}
+      width={plotWidth}
+      height={PLOT_HEIGHT}
+      initialSpacing={PLOT_INSET}
+      endSpacing={0}
+      spacing={(plotWidth - 2 * PLOT_INSET) / (rupees.length - 1)}
+      maxValue={maxValue}
+      noOfSections={2}
+      formatYLabel={formatAxisLabel}
+      yAxisLabelWidth={axisWidth}
+      yAxisTextStyle={AXIS_TEXT_STYLE}
+      yAxisThickness={0}
+      xAxisLabelsHeight={0}
+      xAxisColor={colors.faint}
+      rulesColor={colors.border}
+      color={colors.primary.DEFAULT}
+      hideDataPoints={rupees.length > MAX_MARKER_COUNT}
+      dataPointsColor={colors.primary.DEFAULT}
+      startFillColor={colors.primary.light}
+      endFillColor={colors.primary.light}
+      startOpacity={0.35}
+      endOpacity={0.05}
+    />
+  );
+}
+
+interface VolumeChartProps {
+  periods: PeriodTotals[];
+  grouping: Grouping;
+}
+
+/** Volume by period, fitted to its container. It renders nothing for fewer than two periods. */
+export function VolumeChart({periods, grouping}: VolumeChartProps) {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const [width, setWidth] = useState(0);
+  const [firstPeriod, ...laterPeriods] = periods;
+  const lastPeriod = laterPeriods.at(-1);
+  if (!firstPeriod || !lastPeriod) return null;
+
+  const peakPeriod = periods.reduce((peak, period) =>
+    period.totals.amount_paise > peak.totals.amount_paise ? period : peak,
+  );
+  const first = formatPeriod(firstPeriod, grouping, language);
+  const last = formatPeriod(lastPeriod, grouping, language);
+  const highest = t('reports.highest', {
+    amount: formatRupees(peakPeriod.totals.amount_paise),
+    period: formatPeriod(peakPeriod, grouping, language),
+  });
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={t('reports.chartSummary', {first, last, highest})}>
+      <Text variant="label">{highest}</Text>
+      <View
+        className="overflow-hidden"
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && (
+          <AreaPlot
+            rupees={periods.map(({totals}) => totals.amount_paise / 100)}
+            width={width}
+          />
+        )}
+        <View className="flex-row justify-between">
+          <Text variant="caption">{first}</Text>
+          <Text variant="caption">{last}</Text>
+        </View>
+      </View>
+    </Card>
+  );
+}

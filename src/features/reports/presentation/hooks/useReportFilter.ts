@@ -1,0 +1,31 @@
+import {useState} from 'react';
+
+import {type DayRange, type Service, SERVICES} from '@contract';
+
+import {getPresetRange, type RangePreset} from '../../domain/day-ranges';
+import {getDefaultGrouping, type Grouping} from '../../domain/periods';
+import {useToday} from './useToday';
+
+/** The range, service and grouping that a report shows. */
+export function useReportFilter() {
+  const today = useToday();
+  const [period, setPeriod] = useState<RangePreset | DayRange>('thisMonth');
+  const [service, setService] = useState<Service | null>(null);
+  const [grouping, setGrouping] = useState<Grouping | null>(null);
+  const isPreset = typeof period === 'string';
+  const range = isPreset ? getPresetRange(period, today) : period;
+  return {
+    today,
+    preset: isPreset ? period : null,
+    range,
+    setPeriod,
+    /** `null` selects every service. */
+    service,
+    services: service ? [service] : SERVICES,
+    setService,
+    grouping: grouping ?? getDefaultGrouping(range),
+    setGrouping,
+  };
+}
+
+export type ReportFilter = ReturnType<typeof useReportFilter>;

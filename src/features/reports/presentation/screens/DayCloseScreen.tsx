@@ -1,0 +1,89 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useCallQuery} from '@api/useCall';
+import {Banner, IconButton, Skeleton} from '@components/ui';
+import {addDays, formatIst} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {QueryView} from '@shared/layout/QueryView';
+import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
+import {useLanguage} from '@store/preferences.store';
+
+import {DayButton} from '../components/DayButton';
+import {DrawerCard} from '../components/DrawerCard';
+import {describeDayClose} from '../describe-day-close';
+import {useToday} from '../hooks/useToday';
+
+export function DayCloseScreen() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {shop_name} = useProfile();
+  const today = useToday();
+  const [day, setDay] = useState(today);
+  const {data, error, isFetching, refetch} = useCallQuery(
+    'getDayClose',
+    {day},
+    {isSaved: day === today},
+  );
+
+  return (
+    <AppScreen title={t('reports.dayClose.title')}>
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          icon={ChevronLeft}
+          label={t('reports.dayClose.previousDay')}
+          onPress={() => setDay(addDays(day, -1))}
+        />
+        <DayButton
+          label={t('reports.dayClose.day')}
+          day={day}
+          maxDay={today}
+          onChange={setDay}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('reports.dayClose.nextDay')}
+          disabled={day >= today}
+          onPress={() => setDay(addDays(day, 1))}
+        />
+      </View>
+      {/* Saved figures appear only after a failed refresh, so cash is never counted against stale ones unknowingly. */}
+      <QueryView
+        query={
+          isFetching
+            ? {data: undefined, error: null, refetch}
+            : {data, error, refetch}
+        }
+        skeleton={<Skeleton rowCount={2} rowHeight={160} />}>
+        {dayClose => (
+          <>
+            {error && (
+              <Banner
+                tone="pending"
+                message={t('common.savedAt', {
+                  time: formatIst(
+                    dayClose.generated_at,
+                    'shortDateTime',
+                    language,
+                  ),
+                })}
+                actions={[{title: t('common.retry'), onPress: refetch}]}
+              />
+            )}
+            <DrawerCard dayClose={dayClose} />
+            <ShareableReceipt
+              fileName={`day-close-${dayClose.day}`}
+              describe={receiptLanguage =>
+                describeDayClose(dayClose, shop_name, receiptLanguage)
+              }
+            />
+          </>
+        )}
+      </QueryView>
+    </AppScreen>
+  );
+}
