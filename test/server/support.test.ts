@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {MAX_TICKET_MESSAGE_COUNT} from '@contract';
-import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {buildWithdrawalInput, SAMPLE_AADHAAR} from '@dev/seed/aeps.seed';
 import {buildTicketInput} from '@dev/seed/support.seed';
 import {fetchAll} from '@server/db/collection';
 import {ticketMessagesCollection} from '@server/db/support.collections';
@@ -154,4 +154,10 @@ test("a message cannot attach another user's photo", async () => {
   expect(await getRefusal(sendReply(retailer, {image_url: id}))).toEqual({
     reason: 'photo_missing',
   });
+});
+
+test('an Aadhaar number typed in a ticket is not stored', async () => {
+  const text = `Withdrawal for ${SAMPLE_AADHAAR}`;
+  await createTicket(retailer, {subject: text, body: text});
+  expect(await server.dumpFirestore()).not.toContain(SAMPLE_AADHAAR);
 });

@@ -14,7 +14,7 @@ export const downline = {
   addHint: 'The retailer sets their own password by OTP.',
   addedTitle: 'Retailer added',
   addedMessage:
-    'Ask them to open Khidki and tap "First sign-in". They get an OTP on {{mobile}} and set their own password.',
+    'Ask them to open Khidki and tap "{{link}}". They get an OTP on {{mobile}} and set their own password.',
   activity: 'Recent activity',
   monthVolume: "This month's business",
   monthCount: 'Transactions',
@@ -28,9 +28,9 @@ export const downline = {
   kyc: {pending: 'KYC pending', rejected: 'KYC rejected'},
   enable: 'Enable account',
   disable: 'Disable account',
-  disableTitle: 'Disable {{name}}?',
+  disableTitle: 'Disable this account?',
   disableMessage:
-    'They are signed out at once and cannot sign in. Their money and records stay, and pending transactions still finish.',
+    '{{name}} is signed out at once and cannot sign in. Their money and records stay, and pending transactions still finish.',
   disableConfirm: 'Disable now',
   setByAdmin: {
     active: 'An admin enabled this account. To disable it, write to Support.',

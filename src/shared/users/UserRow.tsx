@@ -12,13 +12,20 @@ export function UserRow({
   ...rowProps
 }: {user: UserProfile} & Partial<ListRowProps>) {
   const {t} = useTranslation();
-  const role = user.role !== 'retailer' && t(`common.roles.${user.role}`);
+  const mobileLine =
+    user.role === 'retailer'
+      ? user.mobile
+      : `${user.mobile} · ${t(`common.roles.${user.role}`)}`;
   return (
     <ListRow
       icon={Store}
       iconTone={user.status === 'active' ? 'primary' : 'neutral'}
       title={getUserName(user)}
-      subtitle={[role, user.shop_name, user.mobile].filter(Boolean).join(' · ')}
+      subtitle={
+        user.status === 'deleted'
+          ? undefined
+          : `${user.shop_name}\n${mobileLine}`
+      }
       pill={getUserPill(user)}
       {...rowProps}
     />

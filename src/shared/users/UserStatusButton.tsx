@@ -48,8 +48,8 @@ function DisableButton({user}: {user: UserProfile}) {
       />
       {isConfirming && (
         <ReasonSheet
-          title={t('downline.disableTitle', {name: user.name})}
-          message={t('downline.disableMessage')}
+          title={t('downline.disableTitle')}
+          message={t('downline.disableMessage', {name: user.name})}
           confirmTitle={t('downline.disableConfirm')}
           onConfirm={disableUser}
           onClose={() => setIsConfirming(false)}

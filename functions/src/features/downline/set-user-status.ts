@@ -39,12 +39,22 @@ async function disableUser(
     recordStatusAudit(commit, context.caller, input);
     return {status: 'disabled', status_set_by_role: context.caller.role};
   });
+  await context.auth.updateUser(input.user_id, {disabled: true});
 }
 
-function enableUser(context: CallContext, input: StatusInput): Promise<void> {
+/** Updates Auth before the User document, so a failure leaves the account disabled and the call can be repeated. */
+async function enableUser(
+  context: CallContext,
+  input: StatusInput,
+): Promise<void> {
   const {caller} = context;
   const userRef = usersCollection(context.db).doc(input.user_id);
-  return commitAtomically(context, async commit => {
+  const storedUser = (await userRef.get()).data();
+  if (!storedUser) throw new Refusal('not_found');
+  assertCanSetStatus(caller, storedUser);
+  await context.auth.updateUser(input.user_id, {disabled: false});
+
+  await commitAtomically(context, async commit => {
     const user = await commit.getExisting(userRef);
     assertCanSetStatus(caller, user);
     if (user.status === 'active') return;
@@ -58,13 +68,7 @@ function enableUser(context: CallContext, input: StatusInput): Promise<void> {
   });
 }
 
-/** Rules and callables read the User document. Auth is updated last, so a retry repairs a failure there. */
-export const setUserStatus: Handler<'setUserStatus'> = async (
-  context,
-  input,
-) => {
-  const disabled = input.status === 'disabled';
-  if (disabled) await disableUser(context, input);
-  else await enableUser(context, input);
-  await context.auth.updateUser(input.user_id, {disabled});
-};
+export const setUserStatus: Handler<'setUserStatus'> = (context, input) =>
+  input.status === 'disabled'
+    ? disableUser(context, input)
+    : enableUser(context, input);

@@ -5,6 +5,7 @@ import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {ticketsCollection} from '@server/db/support.collections';
 
+import {maskAadhaarNumbers} from './mask-aadhaar';
 import {appendMessage} from './thread';
 
 async function assertOwnTransaction(
@@ -31,7 +32,7 @@ export const createTicket: Handler<'createTicket'> = async (
     const ticket: Ticket = {
       id,
       user_id: caller.id,
-      subject,
+      subject: maskAadhaarNumbers(subject),
       category,
       status: 'open',
       transaction_id: transaction_id ?? null,

@@ -13,6 +13,8 @@ import {
   ticketsCollection,
 } from '@server/db/support.collections';
 
+import {maskAadhaarNumbers} from './mask-aadhaar';
+
 /** Reads a ticket for its owner or an admin. For anyone else it does not exist. */
 export async function getAccessibleTicket(
   commit: Commit,
@@ -71,7 +73,7 @@ export async function appendMessage(
     id: client_ref,
     ticket_id: ticket.id,
     author_id: author.id,
-    body,
+    body: maskAadhaarNumbers(body),
     image_url: image_url ?? null,
     seq,
     at: commit.now,

@@ -42,6 +42,7 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
     return (
       <UserRow
         user={user}
+        icon={undefined}
         {...(volumePaise !== undefined && {
           value: formatRupees(volumePaise),
           valueCaption: getUserPill(user) ? undefined : t('downline.thisMonth'),

@@ -30,7 +30,10 @@ export function RetailerScreen({route}: RouteProps<'Retailer'>) {
                 <Banner
                   tone="success"
                   title={t('downline.addedTitle')}
-                  message={t('downline.addedMessage', {mobile: user.mobile})}
+                  message={t('downline.addedMessage', {
+                    link: t('profile.recovery.firstSignIn'),
+                    mobile: user.mobile,
+                  })}
                 />
               )}
               <RetailerStatusBanner user={user} />
