@@ -16,6 +16,8 @@ import {
 import {readPdfText} from '@test/support/pdf-text';
 import {parseStatement, sumColumn} from '@test/support/statement-csv';
 
+import {getDeviceEvent} from './flows/card-withdrawal';
+
 // The previous IST month is complete whenever the tests run.
 const LAST_DAY = addDays(`${getIstMonth(Date.now())}-01`, -1);
 const MONTH = LAST_DAY.slice(0, 7);
@@ -152,6 +154,41 @@ test.describe('Reports', () => {
     expect(parseStatement(content).rows).toHaveLength(1001);
   });
 
+  test("a distributor sees and exports a retailer's report", async ({
+    app,
+    server,
+  }) => {
+    const distributor = await server.createUser({role: 'distributor'});
+    await createAgentWithHistory(server, {
+      parentId: distributor.id,
+      shop_name: 'Sample Retail Point',
+    });
+    await app.signIn(distributor);
+    await app.tap('Downline');
+    await app.tap(/Sample Retail Point/);
+    await app.tap('Full report');
+    await app.tap('Last month', 'radio');
+    await app.expectText('Report: Sample Retail Point');
+    await expect(app.getByTestId('hero-figure')).toHaveText('₹3,799');
+    await app.auditScreen('reports-retailer');
+
+    await app.tap('Get statement');
+    const {content} = await app.download('Share CSV');
+    expect(parseStatement(content).totalsRow.Amount).toBe('3799.00');
+  });
+
+  test('offline, a loaded report stays and is marked as not refreshed', async ({
+    app,
+    server,
+  }) => {
+    await openLastMonth(app, await createAgentWithHistory(server));
+    await app.expectText('₹3,799');
+    await app.setOffline(true);
+    await app.expectText('Could not refresh.');
+    await expect(app.getByTestId('hero-figure')).toHaveText('₹3,799');
+    await app.auditScreen('reports-offline');
+  });
+
   test('a period without transactions offers no statement', async ({
     app,
     server,
@@ -175,7 +212,7 @@ test.describe('Day close', () => {
       [
         'Cash taken in₹0',
         'Cash paid out-₹2,500',
-        'Cash to return for late refunds-₹1,010',
+        'Cash to hand back-₹1,010',
         'Change in drawer-₹3,510',
         'Opening wallet₹2,692.98',
         'Withdrawals+₹2,500',
@@ -199,6 +236,14 @@ test.describe('Day close', () => {
     await app.tap('Day close');
     const {name} = await app.download('Share');
     expect(name).toMatch(/^day-close-\d{4}-\d\d-\d\d\.png$/);
+  });
+
+  test("today's day close is printed", async ({app, server}) => {
+    await app.signIn(await server.createUser({balancePaise: 50_000}));
+    await app.tap('Day close');
+    await app.tap('Print');
+    await app.tap(/^Sample Printer/);
+    await expect(getDeviceEvent(app)).toContainText(/Closing wallet\D+500/);
   });
 
   test('offline, saved figures are marked as not refreshed', async ({

@@ -35,8 +35,8 @@ export const reports = {
     title: 'Statement',
     rowCount: 'Transactions',
     hints: {
-      CSV: 'CSV opens in Excel. Up to {{maxRows}} transactions.',
-      PDF: 'PDF is for printing. Up to {{maxRows}} transactions.',
+      CSV: 'CSV opens in Excel. Up to {{maxRows, number}} transactions.',
+      PDF: 'PDF is for printing. Up to {{maxRows, number}} transactions.',
     },
     progress: 'Received {{received}} of {{total}} transactions',
     resumeHint: 'Tap the button again to continue from here.',
@@ -53,7 +53,7 @@ export const reports = {
     earnings: 'Earnings',
     cashIn: 'Cash taken in',
     cashOut: 'Cash paid out',
-    cashReturned: 'Cash to return for late refunds',
+    cashReturned: 'Cash to hand back',
     opening: 'Opening wallet',
     closing: 'Closing wallet',
     movements: {
@@ -82,7 +82,7 @@ export const reports = {
   },
   refusals: {
     statement_too_long:
-      'This file holds up to {{max_rows}} transactions, and these dates have more. Choose a shorter range.',
+      'This file holds up to {{max_rows, number}} transactions, and these dates have more. Choose a shorter range.',
   },
   invalid: {
     day_range_order: 'The last day cannot be before the first day.',

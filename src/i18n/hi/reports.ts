@@ -37,8 +37,8 @@ export const reports: typeof english = {
     title: 'स्टेटमेंट',
     rowCount: 'लेन-देन',
     hints: {
-      CSV: 'CSV, Excel में खुलती है। {{maxRows}} लेन-देन तक।',
-      PDF: 'PDF छापने के लिए है। {{maxRows}} लेन-देन तक।',
+      CSV: 'CSV, Excel में खुलती है। {{maxRows, number}} लेन-देन तक।',
+      PDF: 'PDF छापने के लिए है। {{maxRows, number}} लेन-देन तक।',
     },
     progress: '{{total}} में से {{received}} लेन-देन आ गए',
     resumeHint: 'यहीं से आगे बढ़ने के लिए बटन फिर दबाएँ।',
@@ -55,7 +55,7 @@ export const reports: typeof english = {
     earnings: 'कमाई',
     cashIn: 'नकद लिया',
     cashOut: 'नकद दिया',
-    cashReturned: 'देर के रिफ़ंड का नकद लौटाना',
+    cashReturned: 'नकद जो लौटाना है',
     opening: 'शुरू में वॉलेट',
     closing: 'आखिर में वॉलेट',
     movements: {
@@ -84,7 +84,7 @@ export const reports: typeof english = {
   },
   refusals: {
     statement_too_long:
-      'इस फ़ाइल में {{max_rows}} लेन-देन तक आते हैं, और इन तारीखों में उससे ज़्यादा हैं। कम दिन चुनें।',
+      'इस फ़ाइल में {{max_rows, number}} लेन-देन तक आते हैं, और इन तारीखों में उससे ज़्यादा हैं। कम दिन चुनें।',
   },
   invalid: {
     day_range_order: 'आखिरी दिन पहले दिन से पहले का नहीं हो सकता।',

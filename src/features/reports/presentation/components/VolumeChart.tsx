@@ -17,10 +17,10 @@ import {
 } from '../../domain/periods';
 
 const PLOT_HEIGHT = 120;
-/** Keeps the first and last markers inside the plot. */
+/** Keeps the outer markers and the zero label from being clipped. */
 const PLOT_INSET = 6;
-/** More markers than this would overlap. */
-const MAX_MARKER_COUNT = 31;
+/** More markers than this would crowd the line. */
+const MAX_MARKER_COUNT = 16;
 
 const AXIS_CHARACTER_WIDTH = 8;
 const AXIS_TEXT_STYLE = {
@@ -53,7 +53,7 @@ function AreaPlot({rupees, width}: {rupees: number[]; width: number}) {
       yAxisLabelWidth={axisWidth}
       yAxisTextStyle={AXIS_TEXT_STYLE}
       yAxisThickness={0}
-      xAxisLabelsHeight={0}
+      xAxisLabelsHeight={PLOT_INSET}
       xAxisColor={colors.faint}
       rulesColor={colors.border}
       color={colors.primary.DEFAULT}

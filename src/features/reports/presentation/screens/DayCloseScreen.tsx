@@ -5,22 +5,21 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useCallQuery} from '@api/useCall';
-import {Banner, IconButton, Skeleton} from '@components/ui';
-import {addDays, formatIst} from '@contract';
+import {IconButton, Skeleton} from '@components/ui';
+import {addDays} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
-import {useLanguage} from '@store/preferences.store';
 
 import {DayButton} from '../components/DayButton';
 import {DrawerCard} from '../components/DrawerCard';
+import {StaleDataBanner} from '../components/StaleDataBanner';
 import {describeDayClose} from '../describe-day-close';
 import {useToday} from '../hooks/useToday';
 
 export function DayCloseScreen() {
   const {t} = useTranslation();
-  const language = useLanguage();
   const {shop_name} = useProfile();
   const today = useToday();
   const [day, setDay] = useState(today);
@@ -51,7 +50,7 @@ export function DayCloseScreen() {
           onPress={() => setDay(addDays(day, 1))}
         />
       </View>
-      {/* Saved figures appear only after a failed refresh, so cash is never counted against stale ones unknowingly. */}
+      {/* Saved figures are hidden during a refresh, so they never appear to be current. */}
       <QueryView
         query={
           isFetching
@@ -62,23 +61,16 @@ export function DayCloseScreen() {
         {dayClose => (
           <>
             {error && (
-              <Banner
-                tone="pending"
-                message={t('common.savedAt', {
-                  time: formatIst(
-                    dayClose.generated_at,
-                    'shortDateTime',
-                    language,
-                  ),
-                })}
-                actions={[{title: t('common.retry'), onPress: refetch}]}
+              <StaleDataBanner
+                savedAt={dayClose.generated_at}
+                onRetry={refetch}
               />
             )}
             <DrawerCard dayClose={dayClose} />
             <ShareableReceipt
               fileName={`day-close-${dayClose.day}`}
-              describe={receiptLanguage =>
-                describeDayClose(dayClose, shop_name, receiptLanguage)
+              describe={language =>
+                describeDayClose(dayClose, shop_name, language)
               }
             />
           </>

@@ -19,6 +19,7 @@ import {PeriodSection} from '../components/PeriodSection';
 import {ReportFilterBar} from '../components/ReportFilterBar';
 import {ReportTotals} from '../components/ReportTotals';
 import {ServiceSection} from '../components/ServiceSection';
+import {StaleDataBanner} from '../components/StaleDataBanner';
 import {StatementSheet} from '../components/StatementSheet';
 import {useReportFilter} from '../hooks/useReportFilter';
 
@@ -56,6 +57,12 @@ export function ReportsScreen({route}: RouteProps<'Reports'>) {
         />
       }>
       <ReportFilterBar filter={filter} />
+      {dailyTotals.data && Boolean(dailyTotals.error) && (
+        <StaleDataBanner
+          savedAt={dailyTotals.dataUpdatedAt}
+          onRetry={dailyTotals.refetch}
+        />
+      )}
       <QueryView
         query={dailyTotals}
         skeleton={<Skeleton rowCount={2} rowHeight={160} />}>
@@ -77,6 +84,8 @@ export function ReportsScreen({route}: RouteProps<'Reports'>) {
       </QueryView>
       {isStatementOpen && (
         <StatementSheet
+          // A preset's range changes at midnight, which must restart the download.
+          key={range.to_day}
           request={{...range, user_id: retailerId, service, language}}
           rowCount={rowCount}
           onClose={() => setIsStatementOpen(false)}
