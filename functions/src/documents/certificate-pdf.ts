@@ -14,6 +14,8 @@ const SEAL = {centerY: 468, radius: 34, lobeCount: 20};
 const DETAIL_WIDTH = 200;
 const DISCLAIMER_TOP = 528;
 
+const MAX_ONE_LINE_NAME_LENGTH = 40;
+
 type LineStyle = Omit<TextStyle, 'width' | 'align'>;
 
 function centerOnPage({canvas}: Pdf, style: LineStyle) {
@@ -54,20 +56,25 @@ function drawSeal({canvas}: Pdf): void {
   canvas.path('M-12 1l8 8l16 -18').stroke(PDF_COLORS.white).restore();
 }
 
+function getNameStyle(name: string): LineStyle {
+  const fit =
+    name.length > MAX_ONE_LINE_NAME_LENGTH
+      ? {size: 24, maxLines: 2}
+      : {size: 38, maxLines: 1};
+  return {...fit, minSize: 12, weight: 'bold'};
+}
+
 /** Draws the sentence, centred vertically because long names take more lines. */
 function drawBody(pdf: Pdf, certificate: CertificateDescription): void {
   const paragraphs: [string, LineStyle][] = [
     [certificate.preamble, {size: 15, color: PDF_COLORS.muted}],
-    [
-      certificate.agentName,
-      {size: 38, minSize: 12, maxLines: 1, weight: 'bold'},
-    ],
+    [certificate.agentName, getNameStyle(certificate.agentName)],
     [
       certificate.shop,
       {
-        size: 19,
+        size: 18,
         minSize: 11,
-        maxLines: 2,
+        maxLines: 3,
         weight: 'semibold',
         color: PDF_COLORS.label,
       },

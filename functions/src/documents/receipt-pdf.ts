@@ -71,8 +71,6 @@ function drawSummary(pdf: Pdf, receipt: ReceiptDescription, y: number): number {
     y,
     width,
     size: 14,
-    minSize: 9,
-    maxLines: 4,
     weight: 'semibold',
   });
   return Math.max(shopBottom, drawAmountAndStatus(pdf, receipt, y)) + ROW_GAP;

@@ -1,6 +1,6 @@
-import type {DocumentSource, ListSource} from '@api/sources';
+import type {DocumentSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
-import type {CommissionSlab, PanApplication} from '@contract';
+import type {PanApplication} from '@contract';
 
 export function getPanApplicationsSource(
   userId: string,
@@ -17,8 +17,4 @@ export function getPanApplicationSource(
   applicationId: string,
 ): DocumentSource<PanApplication> {
   return {path: `panApplications/${applicationId}`};
-}
-
-export function getPanSlabsSource(): ListSource<CommissionSlab> {
-  return {path: 'slabs', where: [['service', '==', 'pan']]};
 }
