@@ -78,12 +78,10 @@ describe('a paid application', () => {
   });
 
   test('stores a rejection reason with its Aadhaar number masked', async () => {
-    jest
-      .spyOn(server.partners.pan, 'queryApplication')
-      .mockResolvedValue({
-        status: 'rejected',
-        rejectionReason: 'Aadhaar 2341 2341 2346 already has a PAN',
-      });
+    jest.spyOn(server.partners.pan, 'queryApplication').mockResolvedValue({
+      status: 'rejected',
+      rejectionReason: 'Aadhaar 2341 2341 2346 already has a PAN',
+    });
     expect((await checkApplication()).application).toMatchObject({
       status: 'rejected',
       rejection_reason: 'Aadhaar XXXX 2346 already has a PAN',

@@ -2,19 +2,17 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
 import {ListRow, Section} from '@components/ui';
 import {formatIst, type PanApplication} from '@contract';
-import {useProfile} from '@providers/profile.context';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
 import type {RouteProps} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
-import {getPanApplicationsSource} from '../../data/pan.sources';
 import {getPanStage} from '../../domain/pan-stage';
 import {DraftCard} from '../components/DraftCard';
+import {usePanApplications} from '../hooks/usePanApplications';
 import {useResumableDraft} from '../hooks/useResumableDraft';
 import {STAGE_TONES} from '../stage-tones';
 
@@ -26,7 +24,7 @@ const START_OPTIONS = [
 export function PanScreen({navigation}: RouteProps<'Pan'>) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const applications = usePagedList(getPanApplicationsSource(useProfile().id));
+  const applications = usePanApplications();
   const draft = useResumableDraft();
 
   const renderApplication = (application: PanApplication) => {
