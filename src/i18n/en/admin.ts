@@ -167,7 +167,7 @@ export const admin = {
   },
   switches: {
     title: 'Pause services',
-    summary: 'Stop or restart a service for all agents',
+    summary: 'Stop or restart a service',
     introduction:
       'A paused service takes no new transactions. Pending ones still finish.',
     running: 'Running',
@@ -178,7 +178,7 @@ export const admin = {
   },
   settings: {
     title: 'Company settings',
-    summary: 'UPI, bank account, PAN fee and chat link',
+    summary: 'UPI, bank, PAN fee, chat link',
     panFeeHint: "In rupees. The agent's wallet pays it for each application.",
     messagingHint: 'Agents open it from Support. Leave it empty for none.',
     topups: 'Where agents pay',

@@ -14,7 +14,7 @@ import {colors} from '@theme/tokens';
 import {PinCallSheet} from '../components/PinCallSheet';
 import {describeDetails} from '../describe-audit';
 
-const TRACK_COLORS = {true: colors.primary.DEFAULT, false: colors.muted};
+const TRACK_COLORS = {true: colors.success.DEFAULT, false: colors.muted};
 
 interface PauseChange {
   service: Service;

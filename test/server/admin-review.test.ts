@@ -1,0 +1,194 @@
+import {randomUUID} from 'node:crypto';
+
+import {DAY_MS} from '@contract';
+import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {executeTransaction} from '@server/money/execute';
+import {requeryTransaction} from '@server/money/requery';
+import {
+  createAdmin,
+  createContradictedWithdrawal,
+  createUnansweredWithdrawal,
+} from '@test/support/admin';
+import {
+  callSimultaneously,
+  getRefusal,
+  setUpTestServer,
+} from '@test/support/test-server';
+
+const server = setUpTestServer();
+const OPENING_PAISE = 200_000;
+const CHANGED = {reason: 'transaction_changed'};
+let admin, agent, transaction;
+
+beforeEach(async () => {
+  await server.seedSlabs();
+  admin = await createAdmin(server);
+  agent = await server.createUser({balancePaise: OPENING_PAISE});
+});
+
+function resolveReview(resolution) {
+  return admin.callWithPin('resolveReview', {
+    transaction_id: transaction.id,
+    expected_status: transaction.status,
+    resolution,
+    reason: 'Sample reason',
+  });
+}
+
+const readTransaction = () =>
+  server.readDocument(`transactions/${transaction.id}`);
+const readBalanceChange = async () =>
+  (await server.readBalance(agent)) - OPENING_PAISE;
+
+test('a pending transaction that is not in review cannot be resolved', async () => {
+  await server.setPartnerSwitch(agent, 'next_aeps_outcome', 'pending');
+  ({transaction} = await agent.call('aepsTxn', buildWithdrawalInput()));
+  expect(await getRefusal(resolveReview('mark_success'))).toEqual(CHANGED);
+});
+
+describe('an unanswered withdrawal', () => {
+  beforeEach(async () => {
+    transaction = await createUnansweredWithdrawal(server, agent);
+  });
+
+  test("is settled by the partner's answer to the admin's re-query", async () => {
+    await server.setPartnerStatus(transaction, 'success');
+    const result = await admin.call('requeryTransaction', {
+      transaction_id: transaction.id,
+    });
+    expect(result.transaction).toMatchObject({
+      status: 'success',
+      in_review: false,
+    });
+  });
+
+  test.each([
+    ['mark_success', 'success', 100_400],
+    ['mark_failed', 'failed', 0],
+  ])('%s settles it as %s', async (resolution, status, changePaise) => {
+    await resolveReview(resolution);
+    expect(await readTransaction()).toMatchObject({status, in_review: false});
+    expect(await readBalanceChange()).toBe(changePaise);
+  });
+
+  test('is not resolved once the partner has answered', async () => {
+    await server.setPartnerStatus(transaction, 'failed');
+    await requeryTransaction(server.dependencies, transaction);
+    expect(await getRefusal(resolveReview('mark_success'))).toEqual(CHANGED);
+  });
+
+  test('takes one of two simultaneous opposite decisions', async () => {
+    const resolutions = ['mark_success', 'mark_failed'];
+    const {refusals} = await callSimultaneously(2, index =>
+      resolveReview(resolutions[index]),
+    );
+    expect(refusals).toEqual([CHANGED]);
+  });
+
+  test('cannot leave the queue while it is open', async () => {
+    expect(await getRefusal(resolveReview('keep_wallet'))).toEqual(CHANGED);
+  });
+
+  test('is credited by a correction if it succeeds after being marked failed', async () => {
+    await resolveReview('mark_failed');
+    await server.setPartnerStatus(transaction, 'success');
+    transaction = await requeryTransaction(server.dependencies, transaction);
+    await resolveReview('correct_wallet');
+    expect(await readBalanceChange()).toBe(100_400);
+  });
+});
+
+describe('a withdrawal that was reversed after success', () => {
+  beforeEach(async () => {
+    transaction = await createContradictedWithdrawal(server, agent);
+  });
+
+  test('simultaneous corrections take back amount and commission once', async () => {
+    await callSimultaneously(3, () => resolveReview('correct_wallet'));
+    expect(await readBalanceChange()).toBe(0);
+  });
+
+  test('can be closed without changing the wallet', async () => {
+    await resolveReview('keep_wallet');
+    expect((await readTransaction()).in_review).toBe(false);
+    expect(await readBalanceChange()).toBe(100_400);
+  });
+
+  test('does not return to the queue when the partner repeats its answer', async () => {
+    await resolveReview('correct_wallet');
+    expect(
+      (await requeryTransaction(server.dependencies, transaction)).in_review,
+    ).toBe(false);
+  });
+
+  test('stays in review if the wallet cannot cover the correction', async () => {
+    await admin.callWithPin('adjustWallet', {
+      client_ref: randomUUID(),
+      user_id: agent.id,
+      type: 'debit',
+      amount_paise: 250_000,
+      reason: 'Sample reason',
+    });
+    expect((await getRefusal(resolveReview('correct_wallet'))).reason).toBe(
+      'adjustment_overdraws',
+    );
+    expect((await readTransaction()).in_review).toBe(true);
+  });
+});
+
+describe('an unanswered ₹1,000 transfer with a ₹10 charge and ₹3 commission', () => {
+  async function answerNextDay(status) {
+    server.partners.banking.transfers = {
+      queryStatus: async () =>
+        status === 'failed' ? {status, reason: 'declined'} : {status},
+    };
+    server.clock.advance(DAY_MS);
+    transaction = await requeryTransaction(server.dependencies, transaction);
+  }
+
+  beforeEach(async () => {
+    const order = {
+      amountPaise: 100_000,
+      chargePaise: 1000,
+      customerNumber: '1234',
+      payload: {},
+      submit: async () => ({status: 'pending'}),
+    };
+    transaction = await executeTransaction(
+      {...server.dependencies, caller: agent},
+      {
+        service: 'dmt',
+        clientRef: randomUUID(),
+        businessFields: [],
+        prepareOrder: async () => order,
+      },
+    );
+    await answerNextDay('pending');
+  });
+
+  test.each([
+    ['mark_success', 300],
+    ['mark_failed', 101_000],
+  ])('%s credits and audits %i paise', async (resolution, changePaise) => {
+    await resolveReview(resolution);
+    expect(await readBalanceChange()).toBe(changePaise - 101_000);
+    expect(await admin.listAudit()).toMatchObject([
+      {details: {resolution, wallet_change_paise: changePaise}},
+    ]);
+  });
+
+  test('is charged by a correction if it succeeds after a refund', async () => {
+    await resolveReview('mark_failed');
+    await answerNextDay('success');
+    await resolveReview('correct_wallet');
+    expect(await readBalanceChange()).toBe(-100_700);
+  });
+
+  test('is refunded once if the partner reports a failure after a correction', async () => {
+    await resolveReview('mark_success');
+    await answerNextDay('unknown_reference');
+    await resolveReview('correct_wallet');
+    await answerNextDay('failed');
+    expect(await readBalanceChange()).toBe(0);
+  });
+});
