@@ -2,15 +2,12 @@ import {useLiveDocument, useLiveList} from '@api/useLive';
 import type {Transaction} from '@contract';
 import {useProfile} from '@providers/profile.context';
 
-const RECENT_COUNT = 5;
+import {getRecentTransactionsSource} from './recent.sources';
 
 /** The signed-in user's last five transactions, live. */
 export function useRecentTransactions() {
-  return useLiveList<Transaction>({
-    path: 'transactions',
-    where: [['user_id', '==', useProfile().id]],
-    orderBy: ['created_at', 'desc'],
-    limit: RECENT_COUNT,
+  return useLiveList({
+    ...getRecentTransactionsSource(useProfile().id),
     isSaved: true,
   });
 }

@@ -8,8 +8,6 @@ import {
   type Wallet,
 } from '@contract';
 
-const RECENT_TRANSACTION_COUNT = 5;
-
 /** Different partners may issue the same reference. */
 const MAX_REFERENCE_MATCH_COUNT = 10;
 
@@ -35,17 +33,6 @@ export function getReferenceMatchesSource(
 
 export function getUserWalletSource(userId: string): DocumentSource<Wallet> {
   return {path: `wallets/${userId}`};
-}
-
-export function getUserTransactionsSource(
-  userId: string,
-): ListSource<Transaction> {
-  return {
-    path: 'transactions',
-    where: [['user_id', '==', userId]],
-    orderBy: ['created_at', 'desc'],
-    limit: RECENT_TRANSACTION_COUNT,
-  };
 }
 
 /** The audit log, newest first. With `userId`, only the actions that affected that user. */

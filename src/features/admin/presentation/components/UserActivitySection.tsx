@@ -2,16 +2,16 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveList} from '@api/useLive';
 import {Section, Text} from '@components/ui';
+import {getRecentTransactionsSource} from '@shared/activity/recent.sources';
 import {QueryView} from '@shared/layout/QueryView';
 import {useAppNavigation} from '@shared/routes';
 
-import {getUserTransactionsSource} from '../../data/admin.sources';
 import {LinkedTransactionRows} from './LinkedTransactionRows';
 
 export function UserActivitySection({userId}: {userId: string}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const recent = useLiveList(getUserTransactionsSource(userId));
+  const recent = useLiveList(getRecentTransactionsSource(userId));
   return (
     <Section
       title={t('dashboard.recent')}
