@@ -11,16 +11,20 @@ import {fetchAll} from '@server/db/collection';
 import {invokeCall} from '@server/invoke-call';
 import {SCHEDULED_JOBS} from '@server/jobs';
 
+/** A snapshot of every document in the project. */
+export async function fetchAllDocuments(db) {
+  const queries = [
+    ...(await db.listCollections()),
+    db.collectionGroup('messages'),
+  ];
+  const results = await Promise.all(queries.map(query => query.get()));
+  return results.flatMap(({docs}) => docs);
+}
+
 /** Every path and value that Khidki stores, as text. Stand-ins' `dev…` collections are excluded. */
 async function dumpFirestore(db) {
-  const collections = (await db.listCollections()).filter(
-    ({id}) => !id.startsWith('dev'),
-  );
-  const results = await Promise.all(
-    [...collections, db.collectionGroup('messages')].map(query => query.get()),
-  );
-  return results
-    .flatMap(({docs}) => docs)
+  return (await fetchAllDocuments(db))
+    .filter(({ref}) => !ref.path.startsWith('dev'))
     .map(snapshot => `${snapshot.ref.path} ${JSON.stringify(snapshot.data())}`)
     .sort()
     .join('\n');
