@@ -20,8 +20,6 @@ export const wallet = {
     emptyTitle: 'No entries yet',
     emptyMessage: 'Add money to start. Every rupee in or out appears here.',
     runningBalance: 'Bal. {{amount}}',
-    balanceAfter: 'Balance after this',
-    time: 'Time',
     adjustmentNote:
       'The company corrected your balance. Ask support if you want to know why.',
     askSupport: 'Ask support',

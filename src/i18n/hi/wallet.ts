@@ -22,8 +22,6 @@ export const wallet: typeof english = {
     emptyTitle: 'अभी कोई एंट्री नहीं',
     emptyMessage: 'शुरू करने के लिए पैसे डालें। हर आया और गया रुपया यहाँ दिखेगा।',
     runningBalance: 'बाकी {{amount}}',
-    balanceAfter: 'इसके बाद बैलेंस',
-    time: 'समय',
     adjustmentNote: 'कंपनी ने आपका बैलेंस सुधारा है। वजह जाननी हो तो सहायता से पूछें।',
     askSupport: 'सहायता से पूछें',
     reasons: {
@@ -62,7 +60,7 @@ export const wallet: typeof english = {
     showQr: 'QR दिखाएँ',
     send: 'अनुरोध भेजें',
     qrLabel: '{{amount}} का UPI QR कोड',
-    validUntil: '{{time}} से पहले, एक ही बार भुगतान करें',
+    validUntil: '{{time}} तक, एक ही बार भेजें',
     openUpiApp: 'UPI ऐप में खोलें',
     noUpiApp: 'कोई UPI ऐप नहीं खुला। दूसरे फ़ोन से QR स्कैन करें या इसे शेयर करें।',
     check: 'भुगतान जाँचें',
@@ -81,7 +79,7 @@ export const wallet: typeof english = {
     emptyMessage: 'UPI से या बैंक में जमा करके पैसे डालें।',
     states: {
       unpaid: 'इंतज़ार',
-      pending: 'बाकी',
+      pending: 'मंज़ूरी बाकी',
       approved: 'मंज़ूर',
       rejected: 'नामंज़ूर',
       cancelled: 'वापस लिया',

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type LedgerEntry} from '@contract';
@@ -6,6 +7,9 @@ import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {useLanguage} from '@store/preferences.store';
 
 import {REASON_ICONS} from '../appearance';
+
+/** In a narrower window, the icon and a long running balance leave no room for the title. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 /** One ledger entry, with the balance after it. */
 export function LedgerRow({
@@ -16,10 +20,12 @@ export function LedgerRow({
   onPress?(): void;
 }) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const {reason, service} = entry;
   const isCredit = entry.type === 'credit';
   const time = formatIst(entry.at, 'shortDateTime', useLanguage());
-  const description =
+  const {icon, title, subtitle} =
     service && reason === 'txn'
       ? {
           icon: SERVICE_ICONS[service],
@@ -33,7 +39,9 @@ export function LedgerRow({
         };
   return (
     <ListRow
-      {...description}
+      icon={hasRoomForIcon ? icon : undefined}
+      title={title}
+      subtitle={subtitle}
       value={(isCredit ? '+' : '−') + formatRupees(entry.amount_paise)}
       valueTone={isCredit ? 'success' : 'ink'}
       valueCaption={t('wallet.ledger.runningBalance', {
