@@ -35,7 +35,7 @@ export function Select<Value extends string>({
         aria-label={`${fieldProps.label}: ${valueText}`}
         onPress={() => setIsOpen(true)}
         className={joinClasses(
-          'min-h-14 flex-row items-center gap-2 rounded-xl border bg-surface px-4',
+          'min-h-14 flex-row items-center gap-1 rounded-xl border bg-surface pl-4 pr-3',
           fieldProps.error ? 'border-danger' : 'border-faint',
         )}>
         <Text

@@ -20,11 +20,11 @@ export const recharge: typeof english = {
   planCategory: 'प्लान का प्रकार',
   searchPlans: 'प्लान खोजें',
   searchPlansHint: 'कीमत, दिन या डेटा',
-  noPlans: 'कोई प्लान नहीं मिला। रकम खुद लिखें।',
-  plansFailed: 'प्लान नहीं खुले। आप रकम खुद लिख सकते हैं।',
+  noPlans: 'कोई प्लान नहीं मिला। राशि खुद लिखें।',
+  plansFailed: 'प्लान नहीं खुले। आप राशि खुद लिख सकते हैं।',
   noPlanForAmount: 'इस कीमत का कोई प्लान नहीं मिला। भुगतान से पहले जाँच लें।',
   invalid: {
-    recharge_amount_range: '₹10 से ₹49,999 तक की रकम लिखें।',
+    recharge_amount_range: '₹10 से ₹49,999 तक की राशि लिखें।',
     recharge_amount_whole: 'पूरे रुपये लिखें, पैसे नहीं।',
   },
 };
