@@ -18,6 +18,9 @@ import {switchAccount} from './switch-account';
 /** Defined by `vite.config.ts`. */
 declare const EMULATOR_PORTS: Ports;
 
+// A phone has its fonts offline; a browser would fetch each at its first use.
+document.fonts.forEach(font => font.load());
+
 initializeFirebase(DEV_FIREBASE_SETTINGS, browserLocalPersistence);
 connectEmulators(EMULATOR_PORTS);
 

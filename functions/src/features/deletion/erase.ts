@@ -7,6 +7,7 @@ import {
 
 import type {PayloadField, Transaction} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import {fetchedBillsCollection} from '@server/db/bills.collections';
 import {certificatesCollection} from '@server/db/certificate.collections';
 import {fetchAll, fetchSnapshotPages} from '@server/db/collection';
 import {
@@ -88,6 +89,7 @@ async function deletePersonalRecords(
     deleteDocuments(
       remitterGrantsCollection(db).where('user_id', '==', userId),
     ),
+    deleteDocuments(fetchedBillsCollection(db).where('user_id', '==', userId)),
     payoutAccountsCollection(db).doc(userId).delete(),
     certificatesCollection(db).doc(userId).delete(),
   ]);
