@@ -11,8 +11,16 @@ import {RequestError} from './errors';
 import {assertOnline} from './online';
 
 /** Rethrows a Firebase Auth error as a `RequestError`. A wrong password is a field error with `wrongPasswordCode`. */
-export function rethrowAuthError(error: {code?: string}, wrongPasswordCode = 'wrong_credentials'): never {
-  const createFieldError = (code: string) => new RequestError('refused', {reason: 'invalid_input', field: 'password', code});
+export function rethrowAuthError(
+  error: {code?: string},
+  wrongPasswordCode = 'wrong_credentials',
+): never {
+  const createFieldError = (code: string) =>
+    new RequestError('refused', {
+      reason: 'invalid_input',
+      field: 'password',
+      code,
+    });
   switch (error.code) {
     case 'auth/invalid-credential':
     case 'auth/wrong-password':

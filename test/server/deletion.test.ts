@@ -3,11 +3,23 @@ import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {prepareBillPayment} from '@dev/seed/bills.seed';
 import {buildRechargeInput} from '@dev/seed/recharge.seed';
 import {buildTicketInput} from '@dev/seed/support.seed';
-import {addPayoutAccount, buildConfirmation, buildDepositInput, requestSamplePayout, SAMPLE_PAYOUT_ACCOUNT} from '@dev/seed/wallet.seed';
+import {
+  addPayoutAccount,
+  buildConfirmation,
+  buildDepositInput,
+  requestSamplePayout,
+  SAMPLE_PAYOUT_ACCOUNT,
+} from '@dev/seed/wallet.seed';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
 const server = setUpTestServer();
-const DETAILS = {name: 'Sample Departing', shop_name: 'Shuttered Emporium', mobile: '8765432109', email: 'departing@example.com', pan: 'ZZZPZ9876Q'};
+const DETAILS = {
+  name: 'Sample Departing',
+  shop_name: 'Shuttered Emporium',
+  mobile: '8765432109',
+  email: 'departing@example.com',
+  pan: 'ZZZPZ9876Q',
+};
 const PHOTO = '/9j/samplephoto1';
 let admin, agent;
 
@@ -16,16 +28,28 @@ beforeEach(async () => {
   agent = await server.createUser(DETAILS);
 });
 
-const deleteAccount = (user = agent) => user.call('deleteAccount', buildConfirmation(user));
-const readStatus = async () => (await server.readDocument(`users/${agent.id}`)).status;
+const deleteAccount = (user = agent) =>
+  user.call('deleteAccount', buildConfirmation(user));
+const readStatus = async () =>
+  (await server.readDocument(`users/${agent.id}`)).status;
 const fundWallet = () => agent.call('aepsTxn', buildWithdrawalInput());
 
 /** Requests a payout of the whole balance, and returns the function with which an admin finishes it. */
 async function requestFullPayout() {
   await addPayoutAccount(server.db, agent);
-  const {id} = await requestSamplePayout(agent, await server.readBalance(agent));
+  const {id} = await requestSamplePayout(
+    agent,
+    await server.readBalance(agent),
+  );
   await admin.call('claimPayout', {payout_id: id});
-  return decision => admin.call('finishPayout', {...buildConfirmation(admin), payout_id: id, decision, utr: 'SAMPLE000001', reason: 'Account closed'});
+  return decision =>
+    admin.call('finishPayout', {
+      ...buildConfirmation(admin),
+      payout_id: id,
+      decision,
+      utr: 'SAMPLE000001',
+      reason: 'Account closed',
+    });
 }
 
 describe('blockers', () => {
@@ -48,7 +72,9 @@ describe('blockers', () => {
   test('a downline', async () => {
     const distributor = await server.createUser({role: 'distributor'});
     await server.createUser({parentId: distributor.id});
-    expect((await getRefusal(deleteAccount(distributor))).reason).toBe('downline_not_empty');
+    expect((await getRefusal(deleteAccount(distributor))).reason).toBe(
+      'downline_not_empty',
+    );
   });
 
   test('being the only admin', async () => {
@@ -86,15 +112,35 @@ test('a rejected payout cancels the deletion', async () => {
 test('after the payout is paid, no personal detail remains and the records stay', async () => {
   await fundWallet();
   await agent.call('payBill', await prepareBillPayment(agent));
-  const photo = await agent.call('uploadPhoto', {purpose: 'ticket', photo: PHOTO});
-  await agent.call('createTicket', {...buildTicketInput(), body: `Call ${agent.name} on ${agent.mobile}`, image_url: photo.id});
-  await admin.call('adjustWallet', {...buildConfirmation(admin), user_id: agent.id, type: 'credit', amount_paise: 100, reason: `For ${agent.shop_name}`});
+  const photo = await agent.call('uploadPhoto', {
+    purpose: 'ticket',
+    photo: PHOTO,
+  });
+  await agent.call('createTicket', {
+    ...buildTicketInput(),
+    body: `Call ${agent.name} on ${agent.mobile}`,
+    image_url: photo.id,
+  });
+  await admin.call('adjustWallet', {
+    ...buildConfirmation(admin),
+    user_id: agent.id,
+    type: 'credit',
+    amount_paise: 100,
+    reason: `For ${agent.shop_name}`,
+  });
   const finishPayout = await requestFullPayout();
   await deleteAccount();
   await finishPayout('paid');
   await server.runJob('finishDeletions');
 
-  const personalValues = [...Object.values(DETAILS), 'departing', 'shuttered', 'Sample Customer', SAMPLE_PAYOUT_ACCOUNT.account_no, PHOTO];
+  const personalValues = [
+    ...Object.values(DETAILS),
+    'departing',
+    'shuttered',
+    'Sample Customer',
+    SAMPLE_PAYOUT_ACCOUNT.account_no,
+    PHOTO,
+  ];
   const stored = await server.dumpFirestore();
   expect(personalValues.filter(value => stored.includes(value))).toEqual([]);
   expect(await server.listTransactions(agent)).toHaveLength(2);
@@ -102,21 +148,30 @@ test('after the payout is paid, no personal detail remains and the records stay'
 
 test('the schedule finishes an interrupted deletion', async () => {
   await agent.call('createTicket', buildTicketInput());
-  jest.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
+  jest
+    .spyOn(server.auth, 'deleteUser')
+    .mockRejectedValueOnce(new Error('Auth is unavailable'));
   await expect(deleteAccount()).rejects.toThrow('Auth is unavailable');
   server.clock.advance(5 * MINUTE_MS);
   await server.runJob('finishDeletions');
   expect(await server.dumpFirestore()).not.toContain('tickets/');
-  await expect(server.auth.getUser(agent.id)).rejects.toMatchObject({code: 'auth/user-not-found'});
+  await expect(server.auth.getUser(agent.id)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
 });
 
 test('a reversal after deletion goes to review instead of the closed wallet', async () => {
   await fundWallet();
-  const {transaction} = await agent.call('recharge', buildRechargeInput(agent.pin, 100_000));
+  const {transaction} = await agent.call(
+    'recharge',
+    buildRechargeInput(agent.pin, 100_000),
+  );
   await deleteAccount();
   await server.setPartnerStatus(transaction, 'reversed');
   server.clock.advance(DAY_MS);
   await server.runJob('requeryTransactions');
-  expect(await server.readDocument(`transactions/${transaction.id}`)).toMatchObject({status: 'success', in_review: true});
+  expect(
+    await server.readDocument(`transactions/${transaction.id}`),
+  ).toMatchObject({status: 'success', in_review: true});
   expect(await readStatus()).toBe('deleted');
 });

@@ -12,22 +12,38 @@ beforeEach(async () => {
 function createIdToken({uid = agent.id, provider = 'password'} = {}) {
   const issuedAt = Math.floor(Date.now() / SECOND_MS);
   const payload = {
-    sub: uid, aud: server.projectId, iss: `https://securetoken.google.com/${server.projectId}`, iat: issuedAt, exp: issuedAt + 3600,
-    auth_time: server.clock.now() / SECOND_MS, firebase: {sign_in_provider: provider},
+    sub: uid,
+    aud: server.projectId,
+    iss: `https://securetoken.google.com/${server.projectId}`,
+    iat: issuedAt,
+    exp: issuedAt + 3600,
+    auth_time: server.clock.now() / SECOND_MS,
+    firebase: {sign_in_provider: provider},
   };
-  const encodePart = part => Buffer.from(JSON.stringify(part)).toString('base64url');
+  const encodePart = part =>
+    Buffer.from(JSON.stringify(part)).toString('base64url');
   return `${encodePart({alg: 'none', typ: 'JWT'})}.${encodePart(payload)}.`;
 }
 
-const getSessionRefusal = async () => (await getRefusal(agent.call('getCapabilities', {}))).reason;
-const lockAccount = () => server.db.doc(`users/${agent.id}`).update({locked_until: server.clock.now() + MINUTE_MS});
+const getSessionRefusal = async () =>
+  (await getRefusal(agent.call('getCapabilities', {}))).reason;
+const lockAccount = () =>
+  server.db
+    .doc(`users/${agent.id}`)
+    .update({locked_until: server.clock.now() + MINUTE_MS});
 
 describe('resetPassword', () => {
   async function resetPassword(overrides = {}) {
     const {mobile, pin} = agent;
     await server.callAs(undefined, 'sendPasswordOtp', {mobile});
     const otp = await server.readOtp(mobile);
-    return server.callAs(undefined, 'resetPassword', {mobile, otp, pin, new_password: 'a new password', ...overrides});
+    return server.callAs(undefined, 'resetPassword', {
+      mobile,
+      otp,
+      pin,
+      new_password: 'a new password',
+      ...overrides,
+    });
   }
 
   test('ends other sessions', async () => {
@@ -36,12 +52,19 @@ describe('resetPassword', () => {
   });
 
   test('a wrong OTP leaves the PIN failure count unchanged', async () => {
-    expect((await getRefusal(resetPassword({otp: '000000', pin: '0000'}))).reason).toBe('otp_wrong');
-    expect((await server.readDocument(`users/${agent.id}`)).pin_fail_count).toBe(0);
+    expect(
+      (await getRefusal(resetPassword({otp: '000000', pin: '0000'}))).reason,
+    ).toBe('otp_wrong');
+    expect(
+      (await server.readDocument(`users/${agent.id}`)).pin_fail_count,
+    ).toBe(0);
   });
 
   test('a wrong PIN counts toward the lock', async () => {
-    expect(await getRefusal(resetPassword({pin: '0000'}))).toEqual({reason: 'wrong_pin', tries_left: 4});
+    expect(await getRefusal(resetPassword({pin: '0000'}))).toEqual({
+      reason: 'wrong_pin',
+      tries_left: 4,
+    });
   });
 
   test('an OTP alone is not enough once a PIN is set', async () => {
@@ -58,7 +81,11 @@ describe('resetPin', () => {
   async function prepareReset() {
     const password_proof = createIdToken();
     await agent.call('sendPinOtp', {password_proof});
-    return {password_proof, otp: await server.readOtp(agent.mobile), new_pin: '7391'};
+    return {
+      password_proof,
+      otp: await server.readOtp(agent.mobile),
+      new_pin: '7391',
+    };
   }
 
   test('ends other sessions', async () => {
@@ -69,17 +96,28 @@ describe('resetPin', () => {
   test('does not lift a running lock', async () => {
     const input = await prepareReset();
     await lockAccount();
-    expect((await getRefusal(agent.call('resetPin', input))).reason).toBe('locked');
+    expect((await getRefusal(agent.call('resetPin', input))).reason).toBe(
+      'locked',
+    );
   });
 
   test("a session's own token is not proof of the password", async () => {
-    const input = {...(await prepareReset()), password_proof: createIdToken({provider: 'custom'})};
-    expect((await getRefusal(agent.call('resetPin', input))).reason).toBe('password_proof_required');
+    const input = {
+      ...(await prepareReset()),
+      password_proof: createIdToken({provider: 'custom'}),
+    };
+    expect((await getRefusal(agent.call('resetPin', input))).reason).toBe(
+      'password_proof_required',
+    );
   });
 });
 
 describe('changePassword', () => {
-  const changePassword = password_proof => agent.call('changePassword', {password_proof, new_password: 'a new password'});
+  const changePassword = password_proof =>
+    agent.call('changePassword', {
+      password_proof,
+      new_password: 'a new password',
+    });
 
   test('ends other sessions', async () => {
     await changePassword(createIdToken());
@@ -89,11 +127,15 @@ describe('changePassword', () => {
   test('refuses a proof older than five minutes', async () => {
     const proof = createIdToken();
     server.clock.advance(6 * MINUTE_MS);
-    expect((await getRefusal(changePassword(proof))).reason).toBe('password_proof_required');
+    expect((await getRefusal(changePassword(proof))).reason).toBe(
+      'password_proof_required',
+    );
   });
 
   test("refuses another user's proof", async () => {
     const proof = createIdToken({uid: (await server.createUser()).id});
-    expect((await getRefusal(changePassword(proof))).reason).toBe('password_proof_required');
+    expect((await getRefusal(changePassword(proof))).reason).toBe(
+      'password_proof_required',
+    );
   });
 });

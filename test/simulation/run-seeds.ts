@@ -1,0 +1,66 @@
+import {parseArgs} from 'node:util';
+
+import {z} from 'zod';
+
+import {runWithEmulators} from '@dev/emulators/run-with-emulators';
+import {processConcurrently} from '@server/core/async';
+import {TEST_PORTS} from '@test/support/ports';
+
+import {buildWorker, runWorker} from './run-worker';
+
+const WORKER_COUNT = 2;
+
+function parseOptions() {
+  const {values} = parseArgs({
+    options: {
+      seed: {type: 'string', default: '1'},
+      operations: {type: 'string', default: '500'},
+      'seed-count': {type: 'string', default: '1'},
+    },
+  });
+  const countSchema = z.coerce.number().int().positive();
+  const parsed = z
+    .object({
+      seed: z.coerce.number().int(),
+      operations: countSchema,
+      'seed-count': countSchema,
+    })
+    .safeParse(values);
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+  return parsed.data;
+}
+
+const options = parseOptions();
+
+runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
+  const bundlePath = await buildWorker('simulation');
+  const seeds = Array.from(
+    {length: options['seed-count']},
+    (_, index) => options.seed + index,
+  );
+  const faultTotals = {};
+  let faultedCount = 0;
+  let violationCount = 0;
+
+  await processConcurrently(seeds, WORKER_COUNT, async seed => {
+    const {faultedOperationCount, faultCounts, violations} = await runWorker(
+      bundlePath,
+      seed,
+      options.operations,
+    );
+    console.log(
+      `Seed ${seed}: ${options.operations} operations, ${faultedOperationCount} faulted, ${violations.length} violations`,
+    );
+    for (const violation of violations) console.log(`  ${violation}`);
+    for (const [kind, count] of Object.entries(faultCounts))
+      faultTotals[kind] = (faultTotals[kind] ?? 0) + count;
+    faultedCount += faultedOperationCount;
+    violationCount += violations.length;
+  });
+
+  console.table(Object.fromEntries(Object.entries(faultTotals).sort()));
+  console.log(
+    `Total: ${seeds.length * options.operations} operations, ${faultedCount} faulted, ${violationCount} violations`,
+  );
+  return violationCount === 0 ? 0 : 1;
+});
