@@ -16,6 +16,7 @@ export const DEV_PORTS = {
   functions: 5001,
   firestoreWebsocket: 9150,
   hub: 4400,
+  logging: 4500,
   eventarc: 9299,
   tasks: 9499,
   inspector: 9229,

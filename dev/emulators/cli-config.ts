@@ -28,6 +28,7 @@ export async function writeCliConfig(
       },
       functions: getAddress(ports.functions),
       hub: getAddress(ports.hub),
+      logging: getAddress(ports.logging),
       eventarc: getAddress(ports.eventarc),
       tasks: getAddress(ports.tasks),
       ui: {enabled: false},
