@@ -1,0 +1,64 @@
+import {expect, test} from '@test/support/browser-test';
+
+import {getDeviceEvent} from './flows/card-withdrawal';
+import {createAgentWithHistory, MONTH, pickDay} from './flows/reports';
+
+test("a chosen day's drawer and wallet figures add up", async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await createAgentWithHistory(server));
+  await app.tap('Day close');
+  await pickDay(app, 'Day', `${MONTH}-15`);
+  await expect(app.getByTestId('receipt')).toContainText(
+    [
+      'Cash taken in₹0',
+      'Cash paid out-₹2,500',
+      'Cash to hand back-₹1,010',
+      'Change in drawer-₹3,510',
+      'Opening wallet₹2,692.98',
+      'Withdrawals+₹2,500',
+      'Payments and charges₹0',
+      'Commission earned+₹7',
+      'Held for pending payments-₹299',
+      'Late refunds+₹1,010',
+      'Top-ups+₹2,000',
+      'Closing wallet₹7,910.98',
+      'Pending payments (1)₹299',
+    ].join(''),
+  );
+  await app.expectText('Drawer should be down by');
+  await app.auditScreen('day-close');
+  await app.getButton('Share').scrollIntoViewIfNeeded();
+  await app.auditScreen('day-close-end');
+});
+
+test("today's day close is shared as an image", async ({app, server}) => {
+  await app.signIn(await server.createUser());
+  await app.tap('Day close');
+  const {name} = await app.download('Share');
+  expect(name).toMatch(/^day-close-\d{4}-\d\d-\d\d\.png$/);
+});
+
+test("today's day close is printed", async ({app, server}) => {
+  await app.signIn(await server.createUser({balancePaise: 50_000}));
+  await app.tap('Day close');
+  await app.tap('Print');
+  await app.tap(/^Sample Printer/);
+  await expect(getDeviceEvent(app)).toContainText(/Closing wallet\D+500/);
+});
+
+test('offline, saved figures are marked as not refreshed', async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await server.createUser({balancePaise: 50_000}));
+  await app.tap('Day close');
+  await app.expectText('Opening wallet');
+  await app.tap('Back');
+  await app.setOffline(true);
+  await app.tap('Day close');
+  await app.expectText('Could not refresh.');
+  await expect(app.getByTestId('receipt')).toContainText('Closing wallet₹500');
+  await app.auditScreen('day-close-offline');
+});
