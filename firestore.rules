@@ -33,10 +33,28 @@ service cloud.firestore {
       return isUser(getUser(userId).parent_id);
     }
 
+    function isUnlocked(user) {
+      return user.locked_until == null || user.locked_until <= request.time.toMillis();
+    }
+
+    // One line without control or format characters, except ZWNJ and ZWJ, which Indic spelling needs.
+    function isValidShopName(name) {
+      return name is string && name.size() <= 120 && name.matches('[^ ].*')
+        && name.matches('([^\\p{Cc}\\p{Cf}\\p{Zl}\\p{Zp}]|\\x{200C}|\\x{200D})+');
+    }
+
     // search_tokens follows shop_name. It must keep the mobile, so a user can always be found.
+    // Rules cannot iterate; only a list of strings equals itself after join and split.
+    function hasValidSearchTokens(user) {
+      let tokens = user.search_tokens;
+      return tokens is list && tokens.size() <= 400
+        && tokens.join('').size() <= 3000
+        && tokens.join(' ').split(' ') == tokens
+        && user.mobile in tokens;
+    }
+
     function hasValidContactDetails(user) {
-      return user.shop_name is string && user.shop_name.size() <= 120
-        && user.shop_name.matches('[^[:cntrl:] ][^[:cntrl:]]*')
+      return isValidShopName(user.shop_name)
         && user.email is string && user.email.size() <= 254
         && user.email.matches('[[:graph:]]+@[[:graph:]]+[.][[:graph:]]+')
         && user.state in [
@@ -44,14 +62,12 @@ service cloud.firestore {
           'HP', 'JK', 'JH', 'KA', 'KL', 'LA', 'LD', 'MP', 'MH', 'MN', 'ML', 'MZ',
           'NL', 'OD', 'PY', 'PB', 'RJ', 'SK', 'TN', 'TS', 'TR', 'UP', 'UK', 'WB'
         ]
-        && user.search_tokens is list && user.search_tokens.size() <= 400
-        && user.search_tokens.join('').size() <= 3000
-        && user.mobile in user.search_tokens;
+        && hasValidSearchTokens(user);
     }
 
     match /users/{userId} {
       allow read: if isAdmin() || isUser(userId) || isUser(resource.data.parent_id);
-      allow update: if isUser(userId)
+      allow update: if isUser(userId) && isUnlocked(resource.data)
         && request.resource.data.diff(resource.data).affectedKeys()
           .hasOnly(['shop_name', 'email', 'state', 'search_tokens'])
         && hasValidContactDetails(request.resource.data);

@@ -1,0 +1,172 @@
+import {
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  getFirestore,
+} from 'firebase/firestore';
+
+import {fetchPage} from '@api/fetch-page';
+import {buildQuery} from '@api/sources';
+
+import {CALLERS} from './callers';
+import {isAllowed, setUpRulesProject} from './rules-project';
+import {listSourceFiles} from './source-files';
+
+jest.mock('firebase/firestore', () => ({
+  ...jest.requireActual('firebase/firestore'),
+  getFirestore: jest.fn(),
+}));
+
+const ADMIN = ['admin'];
+const MANAGERS = ['ownDistributor', 'admin'];
+const OWNER_AND_ADMIN = ['owner', 'admin'];
+const OWNER_AND_MANAGERS = ['owner', ...MANAGERS];
+const EVERY_ROLE = ['owner', 'stranger', 'otherDistributor', ...MANAGERS];
+
+const DAY = '2027-03-10';
+
+/** The name of each exported source, the callers that it must admit, and its arguments. */
+const QUERIES = [
+  ['OPEN_REVIEWS_SOURCE', ADMIN],
+  ['OPEN_TICKETS_SOURCE', ADMIN],
+  ['REVIEW_QUEUE_SOURCE', ADMIN],
+  ['UNPAID_PAYOUTS_SOURCE', ADMIN],
+  ['getAllCouponsSource', ADMIN],
+  ['getAuditSource', ADMIN],
+  ['getAuditSource', ADMIN, 'owner'],
+  ['getBooksChecksSource', ADMIN],
+  ['getCouponSource', OWNER_AND_ADMIN, 'owner_1'],
+  ['getDayTotalsSource', OWNER_AND_MANAGERS, 'owner', DAY],
+  ['getFollowUpsSource', OWNER_AND_MANAGERS, 'owner'],
+  [
+    'getHistorySource',
+    OWNER_AND_MANAGERS,
+    'owner',
+    {service: 'all', status: 'all'},
+  ],
+  [
+    'getHistorySource',
+    OWNER_AND_MANAGERS,
+    'owner',
+    {service: 'dmt', status: 'all'},
+  ],
+  [
+    'getHistorySource',
+    OWNER_AND_MANAGERS,
+    'owner',
+    {service: 'all', status: 'pending'},
+  ],
+  [
+    'getHistorySource',
+    OWNER_AND_MANAGERS,
+    'owner',
+    {service: 'dmt', status: 'pending'},
+  ],
+  ['getLedgerSource', OWNER_AND_ADMIN, 'owner'],
+  ['getMonthTotalsSource', OWNER_AND_MANAGERS, 'owner', '2027-03'],
+  ['getOwnCouponsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getOwnOpenPayoutsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getOwnPayoutsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getOwnTicketsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getOwnTopupsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getPanApplicationSource', OWNER_AND_ADMIN, 'owner_1'],
+  ['getPanApplicationsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getPayoutQueueSource', ADMIN, 'open'],
+  ['getPayoutQueueSource', ADMIN, 'finished'],
+  ['getPayoutSource', OWNER_AND_ADMIN, 'owner_1'],
+  ['getPendingApplicationsSource', OWNER_AND_ADMIN, 'owner'],
+  ['getPendingKycSource', ADMIN, CALLERS.admin.user],
+  ['getPendingKycSource', MANAGERS, CALLERS.ownDistributor.user],
+  ['getPendingTopupsSource', ADMIN, CALLERS.admin.user],
+  ['getPendingTopupsSource', MANAGERS, CALLERS.ownDistributor.user],
+  [
+    'getRangeTotalsSource',
+    OWNER_AND_MANAGERS,
+    'owner',
+    {from_day: DAY, to_day: DAY},
+  ],
+  ['getRecentTransactionsSource', OWNER_AND_MANAGERS, 'owner'],
+  ['getReferenceMatchesSource', ADMIN, 'reference', 'kh-1234'],
+  ['getReferenceMatchesSource', ADMIN, 'provider_ref', 'kh-1234'],
+  ['getRetailerActivitySource', OWNER_AND_MANAGERS, 'owner'],
+  ['getReviewedTopupSource', OWNER_AND_MANAGERS, 'owner_1'],
+  ['getTicketMessagesSource', OWNER_AND_ADMIN, 'owner_1'],
+  ['getTicketSource', OWNER_AND_ADMIN, 'owner_1'],
+  ['getTicketsByStatusSource', ADMIN, 'open'],
+  ['getTicketsByStatusSource', ADMIN, 'closed'],
+  ['getTopupSource', OWNER_AND_MANAGERS, 'owner_1'],
+  ['getUserByMobileSource', ADMIN, CALLERS.owner.user.mobile],
+  ['getUserSearchSource', ADMIN, {searchText: ''}],
+  ['getUserSearchSource', ADMIN, {searchText: 'sample seva'}],
+  [
+    'getUserSearchSource',
+    MANAGERS,
+    {parentId: 'ownDistributor', searchText: ''},
+  ],
+  [
+    'getUserSearchSource',
+    MANAGERS,
+    {parentId: 'ownDistributor', searchText: 'sample seva'},
+  ],
+  ['getUserSource', OWNER_AND_MANAGERS, 'owner'],
+  ['getUserWalletSource', OWNER_AND_MANAGERS, 'owner'],
+].map(([name, expectedCallers, ...sourceArguments]) => ({
+  name,
+  expectedCallers,
+  sourceArguments,
+}));
+
+const APP_EXPORTS = Object.assign(
+  {},
+  ...listSourceFiles('src', '.sources.ts').map(filePath =>
+    jest.requireActual(filePath),
+  ),
+);
+
+const {
+  signInAs,
+  dependencies: {db},
+} = setUpRulesProject();
+
+function fetchSource(source) {
+  const isDocumentPath = source.path.split('/').length % 2 === 0;
+  if (isDocumentPath) return getDocFromServer(doc(getFirestore(), source.path));
+  return source.containsAll
+    ? fetchPage(source, null)
+    : getDocsFromServer(buildQuery(source));
+}
+
+async function listReaders(source) {
+  const readers = [];
+  for (const callerName of EVERY_ROLE) {
+    signInAs(callerName);
+    if (await isAllowed(fetchSource(source))) readers.push(callerName);
+  }
+  return readers;
+}
+
+test('the table lists exactly the sources that the app exports', () => {
+  const sourceNames = Object.keys(APP_EXPORTS).filter(name =>
+    /source$/i.test(name),
+  );
+  expect([...new Set(QUERIES.map(({name}) => name))].sort()).toEqual(
+    sourceNames.sort(),
+  );
+});
+
+test.each(QUERIES)(
+  '$name admits only the expected callers (row $#)',
+  async ({name, expectedCallers, sourceArguments}) => {
+    const exported = APP_EXPORTS[name];
+    const source =
+      typeof exported === 'function' ? exported(...sourceArguments) : exported;
+    expect(await listReaders(source)).toEqual(expectedCallers);
+  },
+);
+
+test("access to a retailer's history follows their current parent_id", async () => {
+  await db.doc('users/stranger').update({parent_id: 'otherDistributor'});
+  expect(
+    await listReaders(APP_EXPORTS.getRecentTransactionsSource('stranger')),
+  ).toEqual(['stranger', 'otherDistributor', 'admin']);
+});

@@ -1,0 +1,101 @@
+const OWNER_AND_ADMIN = ['owner', 'admin'];
+const OWNER_AND_MANAGERS = ['owner', 'ownDistributor', 'admin'];
+const EVERY_VERIFIED_USER = [
+  'owner',
+  'stranger',
+  'ownDistributor',
+  'otherDistributor',
+  'admin',
+  'adminWithoutClaim',
+  'retailerWithAdminClaim',
+];
+
+const SERVER_ONLY_COLLECTIONS = [
+  'adjustments',
+  'agentVerifications',
+  'beneficiaries',
+  'billClaims',
+  'certificateCounters',
+  'commitMarkers',
+  'deletions',
+  'fetchedBills',
+  'mobiles',
+  'nameChecks',
+  'otps',
+  'payoutAccounts',
+  'payoutDestinations',
+  'photoQuotas',
+  'photos',
+  'rateLimits',
+  'referralCodes',
+  'remitterGrants',
+  'remitters',
+  'slabLocks',
+  'utrs',
+];
+
+function allowRead(callerNames) {
+  return {get: callerNames, list: callerNames, listAll: ['admin']};
+}
+
+/**
+ * The callers that each read must admit. `get` reads one user's document, `list`
+ * filters by `ownerField`, and `listAll` has no filter. An omitted read admits nobody.
+ */
+const READABLE_COLLECTIONS = {
+  audit: allowRead(['admin']),
+  booksChecks: allowRead(['admin']),
+  certificates: {get: OWNER_AND_ADMIN, getId: userId => userId},
+  coupons: {...allowRead(OWNER_AND_ADMIN), ownerField: 'assigned_to'},
+  dailyTotals: allowRead(OWNER_AND_MANAGERS),
+  ledger: allowRead(OWNER_AND_ADMIN),
+  messages: {
+    ...allowRead(OWNER_AND_ADMIN),
+    listAll: OWNER_AND_ADMIN,
+    getPath: userId => `tickets/${userId}_1/messages`,
+  },
+  panApplications: allowRead(OWNER_AND_ADMIN),
+  payouts: allowRead(OWNER_AND_ADMIN),
+  settings: {get: EVERY_VERIFIED_USER, getId: () => 'business'},
+  slabs: {...allowRead(EVERY_VERIFIED_USER), listAll: EVERY_VERIFIED_USER},
+  tickets: allowRead(OWNER_AND_ADMIN),
+  topups: {
+    ...allowRead(OWNER_AND_ADMIN),
+    get: OWNER_AND_MANAGERS,
+    fields: {approver_id: 'ownDistributor'},
+  },
+  transactions: allowRead(OWNER_AND_MANAGERS),
+  users: {
+    ...allowRead(['admin']),
+    get: OWNER_AND_MANAGERS,
+    getId: userId => userId,
+    ownerField: 'id',
+  },
+  wallets: {get: OWNER_AND_MANAGERS, getId: userId => userId},
+};
+
+/** Every collection that the server defines. */
+export const COLLECTIONS = [
+  ...Object.keys(READABLE_COLLECTIONS),
+  ...SERVER_ONLY_COLLECTIONS,
+].map(name => ({
+  name,
+  getPath: () => name,
+  getId: userId => `${userId}_1`,
+  ownerField: 'user_id',
+  get: [],
+  list: [],
+  listAll: [],
+  ...READABLE_COLLECTIONS[name],
+}));
+
+/** The document of `userId` in one of `COLLECTIONS`, with the fields that the rules read. */
+export function buildOwnedDocument(
+  {getPath, getId, ownerField, fields},
+  userId,
+) {
+  return {
+    path: `${getPath(userId)}/${getId(userId)}`,
+    data: {...fields, [ownerField]: userId},
+  };
+}
