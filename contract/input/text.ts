@@ -19,11 +19,11 @@ function toAsciiDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
-/** Converts digits to ASCII, removes invisible marks and trims. */
+/** Converts digits to ASCII and trims. Removes invisible marks, and lone surrogates, which Firestore rejects. */
 export function normalizeTyped(text: string): string {
   return text
     .replace(/[\uff01-\uff5e]/g, character => character.normalize('NFKC'))
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Cf}\p{Cs}]/gu, '')
     .replace(/\p{Nd}/gu, toAsciiDigit)
     .trim();
 }
@@ -38,8 +38,8 @@ export function normalizeCode(text: string): string {
 /** Collapses text to one trimmed line without control characters. */
 export function normalizeLine(text: string): string {
   return text
-    .normalize('NFC')
     .replace(INVISIBLE_MARKS, '')
+    .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }

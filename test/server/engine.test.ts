@@ -211,3 +211,8 @@ describe('a transaction without an answer', () => {
     });
   });
 });
+
+test('customer_ref does not split a surrogate pair', async () => {
+  const transaction = await executeDebit({customerNumber: '12🙏345'});
+  expect(transaction.customer_ref).toBe('🙏345');
+});

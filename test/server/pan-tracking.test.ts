@@ -88,6 +88,16 @@ describe('a paid application', () => {
     });
   });
 
+  test('truncates a long rejection reason between code points', async () => {
+    const expectedReason = `${'a'.repeat(299)}🙏`;
+    jest.spyOn(server.partners.pan, 'queryApplication').mockResolvedValue({
+      status: 'rejected',
+      rejectionReason: `${expectedReason} and more`,
+    });
+    const {application} = await checkApplication();
+    expect(application.rejection_reason).toBe(expectedReason);
+  });
+
   test('is not reopened by an answer that arrives after its acceptance', async () => {
     await setProgress('accepted');
     jest

@@ -80,7 +80,7 @@ function buildTransaction(
     charge_paise: order.chargePaise ?? 0,
     commission_paise: computeCommission(key.service, order, slabs),
     status: 'initiated',
-    customer_ref: order.customerNumber.slice(-4),
+    customer_ref: [...order.customerNumber].slice(-4).join(''),
     provider_ref: null,
     client_ref: key.clientRef,
     reference: `KH${generateCode(14)}`,

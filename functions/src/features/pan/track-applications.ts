@@ -28,9 +28,11 @@ const MAX_REASON_LENGTH = 300;
 
 /** The agency's text may quote the Aadhaar number, of which only four digits may be stored. */
 function sanitizeReason(reason: string): string {
-  return normalizeLine(reason)
-    .replace(/(?<!\d)\d{4}[ -]?\d{4}[ -]?(\d{4})(?!\d)/g, 'XXXX $1')
-    .slice(0, MAX_REASON_LENGTH);
+  const masked = normalizeLine(reason).replace(
+    /(?<!\d)\d{4}[ -]?\d{4}[ -]?(\d{4})(?!\d)/g,
+    'XXXX $1',
+  );
+  return [...masked].slice(0, MAX_REASON_LENGTH).join('');
 }
 
 function getProgressChanges(
