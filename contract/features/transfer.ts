@@ -149,7 +149,7 @@ export const transferCalls = {
   /** Asks the bank whose account this is. `account_name` is `null` if the bank gives no names. */
   checkBeneficiaryName: {
     access: 'agent',
-    hourlyLimit: 60,
+    hourlyLimit: 120,
     input: beneficiaryAccountInput,
     result: declareResult<{account_name: string | null}>(),
   },

@@ -1,29 +1,14 @@
-import {MINUTE_MS, SECOND_MS} from '@contract';
+import {MINUTE_MS} from '@contract';
+import {createIdToken, TOKEN_CLOCK_TIME} from '@test/support/id-token';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
 const server = setUpTestServer();
 let agent;
 
 beforeEach(async () => {
+  server.clock.set(TOKEN_CLOCK_TIME);
   agent = await server.createUser();
 });
-
-/** An ID token as the Auth emulator issues it: unsigned. */
-function createIdToken({uid = agent.id, provider = 'password'} = {}) {
-  const issuedAt = Math.floor(Date.now() / SECOND_MS);
-  const payload = {
-    sub: uid,
-    aud: server.projectId,
-    iss: `https://securetoken.google.com/${server.projectId}`,
-    iat: issuedAt,
-    exp: issuedAt + 3600,
-    auth_time: server.clock.now() / SECOND_MS,
-    firebase: {sign_in_provider: provider},
-  };
-  const encodePart = part =>
-    Buffer.from(JSON.stringify(part)).toString('base64url');
-  return `${encodePart({alg: 'none', typ: 'JWT'})}.${encodePart(payload)}.`;
-}
 
 const getSessionRefusal = async () =>
   (await getRefusal(agent.call('getCapabilities', {}))).reason;
@@ -79,7 +64,7 @@ describe('resetPassword', () => {
 
 describe('resetPin', () => {
   async function prepareReset() {
-    const password_proof = createIdToken();
+    const password_proof = createIdToken(server, agent.id);
     await agent.call('sendPinOtp', {password_proof});
     return {
       password_proof,
@@ -104,7 +89,7 @@ describe('resetPin', () => {
   test("a session's own token is not proof of the password", async () => {
     const input = {
       ...(await prepareReset()),
-      password_proof: createIdToken({provider: 'custom'}),
+      password_proof: createIdToken(server, agent.id, 'custom'),
     };
     expect((await getRefusal(agent.call('resetPin', input))).reason).toBe(
       'password_proof_required',
@@ -120,12 +105,12 @@ describe('changePassword', () => {
     });
 
   test('ends other sessions', async () => {
-    await changePassword(createIdToken());
+    await changePassword(createIdToken(server, agent.id));
     expect(await getSessionRefusal()).toBe('session_ended');
   });
 
   test('refuses a proof older than five minutes', async () => {
-    const proof = createIdToken();
+    const proof = createIdToken(server, agent.id);
     server.clock.advance(6 * MINUTE_MS);
     expect((await getRefusal(changePassword(proof))).reason).toBe(
       'password_proof_required',
@@ -133,7 +118,7 @@ describe('changePassword', () => {
   });
 
   test("refuses another user's proof", async () => {
-    const proof = createIdToken({uid: (await server.createUser()).id});
+    const proof = createIdToken(server, (await server.createUser()).id);
     expect((await getRefusal(changePassword(proof))).reason).toBe(
       'password_proof_required',
     );

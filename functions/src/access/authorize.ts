@@ -28,11 +28,13 @@ function assertRole(
   claims: CallerClaims,
   level: AccessLevel,
 ): void {
-  const isAdmin = user.role === 'admin' && claims.admin === true;
+  const isAdmin = user.role === 'admin';
+  // Handlers at level `user` also grant by `role`, so the claim is required at every level.
+  if (isAdmin && claims.admin !== true) throw new Refusal('forbidden');
+  if (level === 'user') return;
   if (isAdmin && (level === 'admin' || level === 'manager')) return;
 
-  const hasRole =
-    level === 'agent' ? user.role !== 'admin' : user.role === 'distributor';
+  const hasRole = level === 'agent' ? !isAdmin : user.role === 'distributor';
   if (level === 'admin' || !hasRole) throw new Refusal('forbidden');
   if (user.kyc_status !== 'approved') throw new Refusal('kyc_required');
 }
@@ -53,7 +55,7 @@ export async function authorizeCaller(
   if (level === 'password') return user;
 
   if (claims.pin_epoch === undefined) throw new Refusal('pin_required');
-  if (level !== 'user') assertRole(user, claims, level);
+  assertRole(user, claims, level);
   return user;
 }
 

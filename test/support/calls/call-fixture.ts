@@ -1,0 +1,205 @@
+import {randomUUID} from 'node:crypto';
+
+import {HOUR_MS} from '@contract';
+import {prepareBillPayment} from '@dev/seed/bills.seed';
+import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
+import {buildPanInput} from '@dev/seed/pan.seed';
+import {
+  addSampleBeneficiary,
+  buildTransferInput,
+  verifySampleRemitter,
+} from '@dev/seed/transfer.seed';
+import {
+  addPayoutAccount,
+  buildConfirmation,
+  buildDepositInput,
+  requestSamplePayout,
+} from '@dev/seed/wallet.seed';
+import {createDevDependencies} from '@dev/server/dependencies';
+import {Refusal} from '@server/core/refusal';
+import {requeryTransaction} from '@server/money/requery';
+
+import {ensureCompanyUpiAddress} from '../company-upi';
+import {createIdToken, TOKEN_CLOCK_TIME} from '../id-token';
+import {createManualClock} from '../manual-clock';
+import {createNetwork} from '../network';
+import {uploadNoisePhoto} from '../noise-photo';
+import {createServerHelpers} from '../server-helpers';
+import {startWriteRecorder} from './write-recorder';
+
+export const REMITTER_MOBILE = '8200000001';
+export const NEW_MOBILE = '8200000002';
+export const NEW_ACCOUNT = {account_no: '000022225678', ifsc: 'SBIN0001234'};
+
+export function buildTicketInput() {
+  return {
+    client_ref: randomUUID(),
+    subject: 'Sample subject',
+    category: 'other',
+    body: 'Sample message',
+  };
+}
+
+async function createUsers(server) {
+  const {
+    admin,
+    distributor,
+    retailer: owner,
+  } = await createNetwork(server, {balancePaise: 5_000_000});
+  return {
+    owner,
+    distributor,
+    admin,
+    stranger: await server.createUser({
+      parentId: distributor.id,
+      balancePaise: 5_000_000,
+    }),
+    otherDistributor: await server.createUser({
+      role: 'distributor',
+      balancePaise: 5_000_000,
+    }),
+    otherAdmin: await server.createUser({role: 'admin'}),
+    // The target of calls that disable an Auth user, which a rollback does not undo.
+    managedRetailer: await server.createUser({parentId: distributor.id}),
+    emptyRetailer: await server.createUser(),
+    pendingRetailer: await server.createUser({
+      parentId: distributor.id,
+      kycStatus: 'pending',
+    }),
+    rejectedDistributor: await server.createUser({
+      role: 'distributor',
+      kycStatus: 'rejected',
+    }),
+  };
+}
+
+/** A remitter, a beneficiary, and a transfer that has been pending long enough to be in review. */
+async function createTransferRecords(server, owner) {
+  const remitter = await verifySampleRemitter(
+    server.db,
+    owner,
+    REMITTER_MOBILE,
+  );
+  const beneficiary = await addSampleBeneficiary(owner, remitter.id);
+  await server.setPartnerSwitch(owner, 'next_transfer_outcome', 'pending');
+  const {transaction} = await owner.call(
+    'sendTransfer',
+    buildTransferInput(owner, beneficiary.id),
+  );
+  server.clock.advance(HOUR_MS);
+  await requeryTransaction(server.dependencies, transaction);
+  return {remitter, beneficiary, transaction};
+}
+
+async function createWalletRecords(server, {owner, admin}) {
+  await ensureCompanyUpiAddress(server.db);
+  await addPayoutAccount(server.db, owner);
+  const claimedPayout = await requestSamplePayout(owner, 10_000);
+  await admin.call('claimPayout', {payout_id: claimedPayout.id});
+  const slipPhotoId = await uploadNoisePhoto(owner, 'slip');
+  return {
+    claimedPayout,
+    slipPhotoId,
+    unclaimedPayout: await requestSamplePayout(owner, 20_000),
+    topup: await owner.call('requestTopup', {
+      ...buildDepositInput(),
+      slip_url: slipPhotoId,
+    }),
+    qrTopup: await owner.call('requestTopup', {
+      client_ref: randomUUID(),
+      mode: 'online',
+      amount_paise: 50_000,
+    }),
+    coupon: await admin.call('issueCoupon', {
+      ...buildConfirmation(admin),
+      user_id: owner.id,
+      value_paise: 10_000,
+      valid_day_count: 30,
+    }),
+  };
+}
+
+async function createServiceRecords(owner) {
+  return {
+    billPayment: await prepareBillPayment(owner),
+    cardWithdrawal: (await owner.call('matmTxn', buildCardWithdrawalInput()))
+      .transaction,
+    panApplicationId: (await owner.call('submitPan', buildPanInput(owner.pin)))
+      .transaction.id,
+    ticket: await owner.call('createTicket', buildTicketInput()),
+    ticketPhotoId: await uploadNoisePhoto(owner, 'ticket'),
+  };
+}
+
+/** A password proof, and one unused OTP for each purpose. */
+async function createCredentials(server, owner) {
+  const requestOtp = async (name, input, mobile = owner.mobile) => {
+    await owner.call(name, input);
+    return server.readOtp(mobile);
+  };
+  const passwordProof = createIdToken(server, owner.id);
+  const {holder_name} = await owner.call('verifyPayoutAccount', NEW_ACCOUNT);
+  return {
+    passwordProof,
+    verifiedAccount: {
+      ...NEW_ACCOUNT,
+      holder_name,
+      otp: await server.readOtp(owner.mobile),
+    },
+    passwordOtp: await requestOtp('sendPasswordOtp', {mobile: owner.mobile}),
+    pinOtp: await requestOtp('sendPinOtp', {password_proof: passwordProof}),
+    remitterOtp: await requestOtp(
+      'sendRemitterOtp',
+      {mobile: NEW_MOBILE},
+      NEW_MOBILE,
+    ),
+  };
+}
+
+/** Gives a test file one project in which every callable can succeed. All records belong to `owner`. */
+export function setUpCallFixture() {
+  const projectId = `demo-${randomUUID().slice(0, 13)}`;
+  const clock = createManualClock(TOKEN_CLOCK_TIME);
+  const server = {
+    ...createServerHelpers(createDevDependencies({projectId, clock})),
+    projectId,
+  };
+  const fixture = {server};
+  let recorder;
+
+  beforeAll(async () => {
+    await server.seedSlabs();
+    const users = await createUsers(server);
+    Object.assign(
+      fixture,
+      users,
+      await createTransferRecords(server, users.owner),
+      await createWalletRecords(server, users),
+      await createServiceRecords(users.owner),
+      await createCredentials(server, users.owner),
+    );
+  });
+  // Started after every `beforeAll`, so that a file can add its own users to the baseline.
+  beforeEach(async () => {
+    recorder ??= await startWriteRecorder(server);
+  });
+  afterAll(() => server.db.terminate());
+
+  /**
+   * Runs one call and rolls its writes back. Returns its `result` or its `refusal`
+   * details, and its `writes`. An internal error is thrown. Calls must not overlap.
+   */
+  async function attemptCall(claims, name, input) {
+    try {
+      const result = await server.callAs(claims, name, input);
+      return {result, refusal: null, writes: recorder.listWrites()};
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return {refusal: error.details, writes: recorder.listWrites()};
+    } finally {
+      await recorder.rollBack();
+    }
+  }
+
+  return {fixture, attemptCall};
+}

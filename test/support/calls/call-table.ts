@@ -1,0 +1,35 @@
+import {ACCOUNT_CALLS} from './account-calls';
+import {BACK_OFFICE_CALLS} from './back-office-calls';
+import {SERVICE_CALLS} from './service-calls';
+
+const DEFAULT_CALLER_NAMES = {
+  distributors: 'distributor',
+  managers: 'distributor',
+  admins: 'admin',
+};
+
+/**
+ * Every callable, written without reference to the contract's `access` values:
+ * - `audience`: who may call it.
+ * - `buildInput(fixture)`: an input with which it succeeds, optional fields included.
+ * - `callerName`: the user of the fixture who sends that input.
+ *
+ * A callable has one row for each variant of its input.
+ */
+export const CALL_TABLE = [
+  ...ACCOUNT_CALLS,
+  ...SERVICE_CALLS,
+  ...BACK_OFFICE_CALLS,
+].map(([name, audience, buildInput, callerName]) => ({
+  name,
+  audience,
+  buildInput: buildInput ?? (() => ({})),
+  callerName: callerName ?? DEFAULT_CALLER_NAMES[audience] ?? 'owner',
+}));
+
+/** The first row of the callable `name`. */
+export function getCallRow(name) {
+  const row = CALL_TABLE.find(candidate => candidate.name === name);
+  if (!row) throw new Error(`CALL_TABLE has no row for callable "${name}"`);
+  return row;
+}
