@@ -17,16 +17,25 @@ test.beforeEach(async ({server}, {testId}) => {
   });
 });
 
-/** Requests ₹5,000 as the agent, then claims it in the app as a new admin, who is returned. */
-async function claimNewPayout(app, server) {
-  const admin = await server.createUser({role: 'admin', name: 'Sample Admin'});
+async function requestPayout(server) {
   await addPayoutAccount(server.db, agent);
-  await requestSamplePayout(agent, 500_000);
+  return requestSamplePayout(agent, 500_000);
+}
+
+/** Opens the agent's payout as a new admin, who is returned. */
+async function openPayoutAsAdmin(app, server) {
+  const admin = await server.createUser({role: 'admin', name: 'Sample Admin'});
   await app.signIn(admin);
   await app.tap(/^Payouts/);
   await app.expectText(agent.name);
   await app.auditScreen('payout-queue');
   await app.tap(new RegExp(`^${agent.name}`));
+  return admin;
+}
+
+async function claimNewPayout(app, server) {
+  await requestPayout(server);
+  const admin = await openPayoutAsAdmin(app, server);
   await app.tap('Claim to pay');
   await app.expectText(accountNumber);
   return admin;
@@ -87,6 +96,11 @@ test.describe('move to bank', {tag: '@payout'}, () => {
     await app.enterPin(admin.pin);
     await app.tap('Record ₹5,000 as paid');
     await app.expectText('Closed on');
+    await app.tap('Back');
+    await app.tap('Finished', 'tab');
+    await expect(
+      app.getButton(new RegExp(`^${agent.name}.*Paid`)),
+    ).toBeVisible();
 
     await app.signIn(agent);
     await app.tap('Wallet');
@@ -112,5 +126,25 @@ test.describe('move to bank', {tag: '@payout'}, () => {
     await app.tap('Wallet');
     await app.tap(/^Reversal/);
     await app.expectText('Reason: Account is frozen');
+  });
+
+  test("taking over a disabled admin's claim warns of a double payment", async ({
+    app,
+    server,
+  }) => {
+    const {id} = await requestPayout(server);
+    const claimer = await server.createUser({
+      role: 'admin',
+      name: 'Sample Claimer',
+    });
+    await claimer.call('claimPayout', {payout_id: id});
+    await server.db.doc(`users/${claimer.id}`).update({status: 'disabled'});
+    await openPayoutAsAdmin(app, server);
+    await app.expectText('Sample Claimer claimed this');
+    await app.auditScreen('payout-held');
+    await app.tap('Take over');
+    await app.tap('Yes, take over');
+    await app.expectText(accountNumber);
+    await app.expectText('may have paid this already');
   });
 });

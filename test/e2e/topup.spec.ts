@@ -99,6 +99,19 @@ test('a deposit names its payee, and its ledger entry opens it once approved', a
   await app.expectText(deposit.utr);
 });
 
+test("the distributor's debit opens the retailer's request", async ({
+  app,
+  server,
+}) => {
+  await retailer.call('requestTopup', buildDepositInput());
+  await decideTopup(server, {decision: 'approved'});
+  await app.signIn(distributor);
+  await app.tap('Wallet');
+  await app.tap(/^Given to retailer/);
+  await app.expectText(retailer.mobile);
+  await app.auditScreen('topup-distributor');
+});
+
 test('a rejected deposit shows the reason', async ({app, server}) => {
   await retailer.call('requestTopup', buildDepositInput());
   await decideTopup(server, {
