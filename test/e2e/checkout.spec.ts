@@ -79,6 +79,19 @@ test('a lost reply ends on the receipt of the one transfer', async ({
   expect(await server.listPartnerRecords(agent)).toHaveLength(1);
 });
 
+test('a lost request is sent again with the same client_ref', async ({
+  app,
+  server,
+}) => {
+  const route = await submitHeldTransfer(app);
+  const {client_ref} = route.request().postDataJSON().data;
+  await route.abort();
+  await app.tap('Send again');
+  await confirmTransfer(app, agent.pin);
+  await expectSuccessReceipt(app);
+  expect(await server.listTransactions(agent)).toMatchObject([{client_ref}]);
+});
+
 test('a slow request that arrives as the signal drops is not reported as unreceived', async ({
   app,
 }) => {

@@ -117,11 +117,12 @@ test('a new remitter registers, adds a beneficiary and sends by NEFT', async ({
   await app.auditScreen('transfer-no-beneficiaries');
 
   await app.tap('Add account');
-  await fillAccount(app, '0001 2345 6712', '000123456721');
+  await fillAccount(app, '000123456721', '0001 2345 6712');
   await app.tap('Check name');
   await app.expectText('The two account numbers are different');
   await app.auditScreen('transfer-account-form');
-  await app.fill('Account number again', '000123456712');
+  await app.fill('Account number', '000123456712');
+  await app.expectNoText('The two account numbers are different');
   await app.tap('Check name');
   await app.expectText('SAMPLE HOLDER 12');
   await app.auditScreen('transfer-name-check');

@@ -1,5 +1,3 @@
-import {logger} from 'firebase-functions';
-
 import {MINUTE_MS} from '@contract';
 import {
   addSampleBeneficiary,
@@ -11,6 +9,8 @@ import {
   getRefusal,
   setUpTestServer,
 } from '@test/support/test-server';
+
+jest.mock('firebase-functions/logger');
 
 const server = setUpTestServer();
 const mobile = '8123456789';
@@ -95,7 +95,6 @@ describe('registration', () => {
   });
 
   test('a partner error leaves the OTP valid', async () => {
-    jest.spyOn(logger, 'write').mockImplementationOnce(() => {});
     spyOnPartner().mockRejectedValueOnce(new Error('timeout'));
     expect((await getRefusal(register())).reason).toBe('partner_unreachable');
     await register();

@@ -2,11 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ChipGroup} from '@components/filters';
-import {type DisplayStatus, SERVICES} from '@contract';
+import {type DisplayStatus, SERVICES, WALLET_EFFECT} from '@contract';
 
 import type {HistoryFilter} from '../../domain/history-filter';
 
 const STATUSES: DisplayStatus[] = ['pending', 'success', 'failed', 'reversed'];
+
+/** Enquiries come last, because they are rarely looked up. */
+const ORDERED_SERVICES = [
+  ...SERVICES.filter(service => WALLET_EFFECT[service] !== 'none'),
+  ...SERVICES.filter(service => WALLET_EFFECT[service] === 'none'),
+];
 
 interface HistoryFilterChipsProps {
   filter: HistoryFilter;
@@ -24,7 +30,10 @@ export function HistoryFilterChips({
         label={t('transactions.service')}
         options={[
           {value: 'all', label: t('transactions.allServices')},
-          ...SERVICES.map(value => ({value, label: t(`services.${value}`)})),
+          ...ORDERED_SERVICES.map(value => ({
+            value,
+            label: t(`services.${value}`),
+          })),
         ]}
         value={filter.service}
         onChange={service => onChange({...filter, service})}

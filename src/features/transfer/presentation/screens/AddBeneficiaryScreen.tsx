@@ -56,6 +56,10 @@ export function AddBeneficiaryScreen({
           kind="digits"
           label={t('transfer.accountNumber')}
           nextName="account_no_repeat"
+          onChangeText={() =>
+            form.formState.errors.account_no_repeat &&
+            form.trigger('account_no_repeat')
+          }
         />
         <TextField
           form={form}
