@@ -30,7 +30,6 @@ export function TopupPinSheet({topup, verdict, onClose}: TopupPinSheetProps) {
   const wallet = useWallet().data;
   const {decision, reason, utr} = verdict;
   const amount = formatRupees(topup.amount_paise);
-  const title = t(`approvals.topups.confirmTitle.${decision}`);
   const isDebit = decision === 'approved' && topup.approver_id !== null;
 
   // Once the call has started, the live balance may already include its debit.
@@ -40,7 +39,7 @@ export function TopupPinSheet({topup, verdict, onClose}: TopupPinSheetProps) {
       : Number(getRefusalDetails(approveTopup.error)?.shortfall_paise ?? 0);
   if (shortfallPaise > 0)
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={t('checkout.lowBalanceTitle')} onClose={onClose}>
         <LowBalanceNotice shortfallPaise={shortfallPaise} onLeave={onClose} />
       </Sheet>
     );
@@ -53,7 +52,7 @@ export function TopupPinSheet({topup, verdict, onClose}: TopupPinSheetProps) {
   ];
   return (
     <PinSheet
-      title={title}
+      title={t(`approvals.topups.confirmTitle.${decision}`)}
       rows={rows.filter(row => row.value)}
       confirmTitle={t(`approvals.topups.confirm.${decision}`, {amount})}
       confirmVariant={decision === 'approved' ? 'primary' : 'danger'}
