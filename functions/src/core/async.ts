@@ -24,3 +24,14 @@ export async function processConcurrently<Item>(
   };
   await Promise.all(Array.from({length: concurrency}, runWorker));
 }
+
+/** Returns a function that runs the tasks of one `key` in sequence, and those of different keys concurrently. */
+export function createKeyedQueue() {
+  const lastTasks = new Map<string, Promise<unknown>>();
+  return <Result>(key: string, runTask: () => Promise<Result>) => {
+    const previousTask = lastTasks.get(key) ?? Promise.resolve();
+    const task = previousTask.then(runTask, runTask);
+    lastTasks.set(key, task);
+    return task;
+  };
+}

@@ -1,9 +1,20 @@
-import {isOpenStatus, SECOND_MS, type Transaction} from '@contract';
-import {awaitWithTimeout, processConcurrently} from '@server/core/async';
+import {
+  isOpenStatus,
+  SECOND_MS,
+  type Service,
+  SERVICES,
+  type Transaction,
+} from '@contract';
+import {
+  awaitWithTimeout,
+  createKeyedQueue,
+  processConcurrently,
+} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {fetchPages} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
+import {commitAtomically} from '@server/db/commit-atomically';
 import {requirePartner} from '@server/partners/lookup';
 import {
   type PartnerOutcome,
@@ -12,9 +23,12 @@ import {
 import {findMoneyPartner} from '@server/partners/partners';
 
 import {requeryCardWithdrawal} from './card-decision';
-import {askPartnerAndSettle} from './settle';
+import {askPartnerAndSettle, fetchAnswer, settleTransaction} from './settle';
+import type {Answer} from './transition';
 
-const STATUS_TIMEOUT_MS = 30 * SECOND_MS;
+export const STATUS_TIMEOUT_MS = 30 * SECOND_MS;
+/** A slower query continues until its timeout, but no longer counts toward `CONCURRENCY`. */
+const SLOW_QUERY_MS = 2 * SECOND_MS;
 const RUN_BUDGET_MS = 50 * SECOND_MS;
 const BATCH_SIZE = 250;
 const CONCURRENCY = 25;
@@ -23,11 +37,13 @@ function queryPartnerStatus(
   dependencies: ServerDependencies,
   transaction: Transaction,
 ): Promise<PartnerOutcome> {
-  if (transaction.service === 'matm' && isOpenStatus(transaction.status))
-    return requeryCardWithdrawal(dependencies, transaction);
-  return requirePartner(
-    findMoneyPartner(dependencies.partners, transaction.service),
-  ).queryStatus(toStatusQuery(transaction));
+  const outcome =
+    transaction.service === 'matm' && isOpenStatus(transaction.status)
+      ? requeryCardWithdrawal(dependencies, transaction)
+      : requirePartner(
+          findMoneyPartner(dependencies.partners, transaction.service),
+        ).queryStatus(toStatusQuery(transaction));
+  return awaitWithTimeout(outcome, STATUS_TIMEOUT_MS);
 }
 
 /** Asks the partner for the status of `transaction` and settles with the answer. */
@@ -36,34 +52,76 @@ export function requeryTransaction(
   transaction: Transaction,
 ): Promise<Transaction> {
   return askPartnerAndSettle(dependencies, transaction, 'requery', () =>
-    awaitWithTimeout(
-      queryPartnerStatus(dependencies, transaction),
-      STATUS_TIMEOUT_MS,
-    ),
+    queryPartnerStatus(dependencies, transaction),
   );
+}
+
+interface ScheduleRun {
+  startedAt: number;
+  /** Keyed by wallet, because concurrent commits on one wallet conflict and retry. */
+  enqueueCommit: ReturnType<typeof createKeyedQueue>;
+}
+
+/** Each answer moves its record to the back of the service's queue, so none starves. */
+async function requeryService(
+  dependencies: ServerDependencies,
+  service: Service,
+  {startedAt, enqueueCommit}: ScheduleRun,
+): Promise<void> {
+  const {db, clock} = dependencies;
+  const isOverBudget = () => clock.now() > startedAt + RUN_BUDGET_MS;
+  const slowSettlements: Promise<void>[] = [];
+
+  async function commitAnswer(transaction: Transaction, answer: Answer) {
+    await enqueueCommit(transaction.user_id, () =>
+      commitAtomically(dependencies, commit =>
+        settleTransaction(commit, transaction, answer),
+      ),
+    ).catch(error =>
+      logError('requery_failed', error, {reference: transaction.reference}),
+    );
+  }
+
+  async function processTransaction(transaction: Transaction) {
+    if (isOverBudget()) return;
+    const query = fetchAnswer(dependencies, transaction, 'requery', () =>
+      queryPartnerStatus(dependencies, transaction),
+    );
+    const settlement = query.then(answer => commitAnswer(transaction, answer));
+    const promptAnswer = await awaitWithTimeout(query, SLOW_QUERY_MS).catch(
+      () => null,
+    );
+    if (promptAnswer) await settlement;
+    else slowSettlements.push(settlement);
+  }
+
+  const dueQuery = transactionsCollection(db)
+    .where('service', '==', service)
+    .where('next_check_at', '<=', startedAt)
+    .orderBy('next_check_at');
+  try {
+    for await (const batch of fetchPages(dueQuery, BATCH_SIZE)) {
+      await processConcurrently(batch, CONCURRENCY, processTransaction);
+      if (isOverBudget()) break;
+    }
+  } catch (error) {
+    logError('requery_failed', error, {service});
+  }
+  await Promise.all(slowSettlements);
 }
 
 /**
  * Re-queries due transactions, longest overdue first, until the run's time budget
- * ends. Each answer moves its record to the back of the queue, so none starves.
+ * ends. Each service has its own queue, so one partner's outage delays no other.
  */
 export async function requeryDueTransactions(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const {db, clock} = dependencies;
-  const startedAt = clock.now();
-  const isOverBudget = () => clock.now() > startedAt + RUN_BUDGET_MS;
-  const dueQuery = transactionsCollection(db)
-    .where('next_check_at', '<=', startedAt)
-    .orderBy('next_check_at');
-
-  for await (const batch of fetchPages(dueQuery, BATCH_SIZE)) {
-    await processConcurrently(batch, CONCURRENCY, async transaction => {
-      if (isOverBudget()) return;
-      await requeryTransaction(dependencies, transaction).catch(error =>
-        logError('requery_failed', error, {reference: transaction.reference}),
-      );
-    });
-    if (isOverBudget()) return;
-  }
+  const run = {
+    startedAt: dependencies.clock.now(),
+    enqueueCommit: createKeyedQueue(),
+  };
+  await Promise.all(
+    SERVICES.map(service => requeryService(dependencies, service, run)),
+  );
 }

@@ -65,13 +65,13 @@ export async function settleTransaction(
   return next;
 }
 
-/** Runs `askPartner` and settles with its outcome. A thrown error counts as `pending`. */
-export async function askPartnerAndSettle(
+/** Runs `askPartner`. A thrown error counts as `pending`. */
+export async function fetchAnswer(
   dependencies: ServerDependencies,
   transaction: Transaction,
   source: 'call' | 'requery',
   askPartner: () => Promise<PartnerOutcome>,
-): Promise<Transaction> {
+): Promise<Answer> {
   const answer: Answer = {
     outcome: {status: 'pending'},
     source,
@@ -86,6 +86,15 @@ export async function askPartnerAndSettle(
       source,
     });
   }
+  return answer;
+}
+
+/** Runs `askPartner` and settles with its outcome. */
+export async function askPartnerAndSettle(
+  ...parameters: Parameters<typeof fetchAnswer>
+): Promise<Transaction> {
+  const [dependencies, transaction] = parameters;
+  const answer = await fetchAnswer(...parameters);
   return commitAtomically(dependencies, commit =>
     settleTransaction(commit, transaction, answer),
   );
