@@ -1,12 +1,33 @@
+import {copyFile} from 'node:fs/promises';
+import path from 'node:path';
+
 import {build} from 'esbuild';
 
-import {prepareFunctionsBundle} from './functions-bundle';
+import {
+  prepareFunctionsBundle,
+  PRODUCTION_DIRECTORY,
+  runNpm,
+} from './functions-bundle';
 
-const OUTPUT_DIRECTORY = 'functions/lib';
+/** Prunes the project's lockfile to the runtime packages, so that a deploy installs the tested versions. */
+async function writeLockfile(): Promise<void> {
+  await copyFile(
+    'package-lock.json',
+    path.join(PRODUCTION_DIRECTORY, 'package-lock.json'),
+  );
+  runNpm(PRODUCTION_DIRECTORY, [
+    'install',
+    '--package-lock-only',
+    '--omit-lockfile-registry-resolved',
+  ]);
+}
 
 async function buildProductionFunctions(): Promise<void> {
   const {metafile} = await build(
-    await prepareFunctionsBundle('functions/src/index.ts', OUTPUT_DIRECTORY),
+    await prepareFunctionsBundle(
+      'functions/src/index.ts',
+      PRODUCTION_DIRECTORY,
+    ),
   );
   const toolingPaths = Object.keys(metafile.inputs).filter(inputPath =>
     /^(dev|test|bench)\//.test(inputPath),
@@ -16,7 +37,8 @@ async function buildProductionFunctions(): Promise<void> {
       `The production functions contain tooling files: ${toolingPaths.join(', ')}`,
     );
   }
-  console.log(`Built the production functions in ${OUTPUT_DIRECTORY}`);
+  await writeLockfile();
+  console.log(`Built the production functions in ${PRODUCTION_DIRECTORY}`);
 }
 
 void buildProductionFunctions();

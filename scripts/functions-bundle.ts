@@ -1,9 +1,13 @@
+import {execFileSync} from 'node:child_process';
 import {cp, mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import type {BuildOptions} from 'esbuild';
 
 import manifest from '../package.json';
+
+/** The `source` of `firebase.json`. */
+export const PRODUCTION_DIRECTORY = 'functions/lib';
 
 /** Installed by Cloud Functions at deploy time. Everything else is bundled. */
 const RUNTIME_PACKAGES = [
@@ -49,4 +53,20 @@ export async function prepareFunctionsBundle(
     // The entry files assign `module.exports`, because function names are computed.
     logOverride: {'commonjs-variable-in-esm': 'silent'},
   } satisfies BuildOptions;
+}
+
+/** Runs npm on a functions package, whose `engines` names the deployed Node version rather than the local one. */
+export function runNpm(directory: string, npmArguments: string[]): void {
+  execFileSync(
+    'npm',
+    [
+      ...npmArguments,
+      '--no-engine-strict',
+      '--prefer-offline',
+      '--no-audit',
+      '--no-fund',
+      '--loglevel=error',
+    ],
+    {cwd: directory, stdio: 'inherit'},
+  );
 }
