@@ -10,7 +10,7 @@ export const admin: typeof english = {
   },
   fields: {
     service: 'सेवा',
-    amount_paise: 'रकम',
+    amount_paise: 'राशि',
     commission_paise: 'सफल होने पर कमीशन',
     wallet_change_paise: 'एजेंट का वॉलेट',
     reference: 'रेफ़रेंस',
@@ -107,7 +107,7 @@ export const admin: typeof english = {
       credit: '{{amount}} जोड़ें',
       debit: '{{amount}} काटें',
     },
-    reasonHint: 'यह ऑडिट लॉग में दर्ज होगी।',
+    reasonHint: 'यह ऑडिट लॉग में दर्ज होगा।',
   },
   review: {
     title: 'अटके लेन-देन',
@@ -200,7 +200,7 @@ export const admin: typeof english = {
     title: 'ऑडिट लॉग',
     summary: 'किसने क्या, कब और क्यों किया',
     actor: 'किसने',
-    user: 'किसके लिए',
+    user: 'यूज़र',
     operator: 'ऑपरेटर की स्क्रिप्ट',
     emptyTitle: 'अभी कुछ दर्ज नहीं है',
     emptyMessage: 'एडमिन और डिस्ट्रीब्यूटर की हर कार्रवाई यहाँ दिखेगी।',

@@ -40,7 +40,7 @@ export const dashboard: typeof english = {
     downline: 'डाउनलाइन',
     approvals: 'मंज़ूरी',
     users: 'यूज़र',
-    referenceSearch: 'लेन-देन खोजें',
+    referenceSearch: 'खोजें',
     coupons: 'कूपन',
     admin: 'एडमिन कंसोल',
     support: 'सहायता',
