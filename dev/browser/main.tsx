@@ -5,6 +5,7 @@ import {browserLocalPersistence} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 
 import {initializeFirebase} from '@api/firebase';
+import {navigationRef} from '@navigation/navigation-ref';
 import {setLanguage} from '@store/preferences.store';
 
 import {App} from '../../App';
@@ -31,5 +32,7 @@ createRoot(document.getElementById('panel') as HTMLElement).render(
   <DevPanel ports={EMULATOR_PORTS} />,
 );
 
-// Browser tests run at phone size, where the panel is hidden, and use these instead.
-Object.assign(window, {khidkiDev: {setSwitch, setLanguage, switchAccount}});
+// Browser tests and the benchmark run at phone size, where the panel is hidden, and use these instead.
+Object.assign(window, {
+  khidkiDev: {setSwitch, setLanguage, switchAccount, navigationRef},
+});

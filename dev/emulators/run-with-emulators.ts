@@ -21,6 +21,8 @@ export interface EmulatorOptions {
    * `parallel`: each function starts its own workers. `off`: no Functions emulator.
    */
   functions: 'off' | 'sequential' | 'parallel';
+  /** The entry file of the functions. The default is the dev entry. */
+  entryPath?: string;
 }
 
 /** Holds the generated configuration, the functions bundle and the logs. */
@@ -39,12 +41,12 @@ function listCliArguments({ports, functions}: EmulatorOptions): string[] {
   ];
 }
 
-async function watchFunctionsBundle(directory: string): Promise<void> {
+async function watchFunctionsBundle(
+  directory: string,
+  entryPath = 'dev/server/index.ts',
+): Promise<void> {
   const bundler = await createEsbuildContext(
-    await prepareFunctionsBundle(
-      'dev/server/index.ts',
-      path.join(directory, 'functions'),
-    ),
+    await prepareFunctionsBundle(entryPath, path.join(directory, 'functions')),
   );
   await bundler.rebuild();
   await bundler.watch();
@@ -68,7 +70,8 @@ async function runTask(
   const directory = getEmulatorDirectory(ports);
   await rm(directory, {recursive: true, force: true});
   const env = await writeCliConfig(directory, ports);
-  if (functions !== 'off') await watchFunctionsBundle(directory);
+  if (functions !== 'off')
+    await watchFunctionsBundle(directory, options.entryPath);
 
   // Detached, so that Ctrl-C reaches the CLI once: a second signal skips its clean shutdown.
   const cli = spawn('firebase', listCliArguments(options), {

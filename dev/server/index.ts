@@ -2,21 +2,9 @@ import './disable-metadata-detection';
 
 import path from 'node:path';
 
-import {onCall} from 'firebase-functions/https';
-
-import {FUNCTIONS_REGION} from '@contract';
-import {createFunctions} from '@server/server';
-
-import {type DevCommand, runDevCommand} from './control';
 import {createDevDependencies} from './dependencies';
+import {createDevFunctions} from './dev-functions';
 
-const dependencies = createDevDependencies({
-  fontDirectory: path.join(__dirname, 'fonts'),
-});
-
-module.exports = {
-  ...createFunctions(dependencies),
-  devControl: onCall<DevCommand>({region: FUNCTIONS_REGION}, ({data}) =>
-    runDevCommand(dependencies, data),
-  ),
-};
+module.exports = createDevFunctions(
+  createDevDependencies({fontDirectory: path.join(__dirname, 'fonts')}),
+);

@@ -5,6 +5,8 @@ import type {ComponentType} from 'react';
 
 import type {RouteName, ScreenMap} from '@shared/routes';
 
+import {navigationRef} from './navigation-ref';
+
 const Stack = createNativeStackNavigator();
 
 /** A stack of `screens`. Sheets render above it, inside its contexts. */
@@ -16,7 +18,7 @@ export function ScreenStack({
   initialRoute: RouteName;
 }) {
   return (
-    <NavigationContainer documentTitle={{enabled: false}}>
+    <NavigationContainer ref={navigationRef} documentTitle={{enabled: false}}>
       <BottomSheetModalProvider>
         <Stack.Navigator
           initialRouteName={initialRoute}

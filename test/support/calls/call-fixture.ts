@@ -24,7 +24,7 @@ import {createIdToken, TOKEN_CLOCK_TIME} from '../id-token';
 import {createManualClock} from '../manual-clock';
 import {createNetwork} from '../network';
 import {uploadNoisePhoto} from '../noise-photo';
-import {createServerHelpers} from '../server-helpers';
+import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
 import {startWriteRecorder} from './write-recorder';
 
 export const REMITTER_MOBILE = '8200000001';
@@ -40,7 +40,8 @@ export function buildTicketInput() {
   };
 }
 
-async function createUsers(server) {
+/** The accounts that `CALL_TABLE` refers to. */
+export async function createFixtureUsers(server) {
   const {
     admin,
     distributor,
@@ -156,6 +157,16 @@ async function createCredentials(server, owner) {
   };
 }
 
+/** The records that `CALL_TABLE` refers to. It advances the manual clock by one hour. */
+export async function createFixtureRecords(server, users) {
+  return {
+    ...(await createTransferRecords(server, users.owner)),
+    ...(await createWalletRecords(server, users)),
+    ...(await createServiceRecords(users.owner)),
+    ...(await createCredentials(server, users.owner)),
+  };
+}
+
 /** Gives a test file one project in which every callable can succeed. All records belong to `owner`. */
 export function setUpCallFixture() {
   const projectId = `demo-${randomUUID().slice(0, 13)}`;
@@ -169,19 +180,12 @@ export function setUpCallFixture() {
 
   beforeAll(async () => {
     await server.seedSlabs();
-    const users = await createUsers(server);
-    Object.assign(
-      fixture,
-      users,
-      await createTransferRecords(server, users.owner),
-      await createWalletRecords(server, users),
-      await createServiceRecords(users.owner),
-      await createCredentials(server, users.owner),
-    );
+    const users = await createFixtureUsers(server);
+    Object.assign(fixture, users, await createFixtureRecords(server, users));
   });
   // Started after every `beforeAll`, so that a file can add its own users to the baseline.
   beforeEach(async () => {
-    recorder ??= await startWriteRecorder(server);
+    recorder ??= startWriteRecorder(server, await fetchAllDocuments(server.db));
   });
   afterAll(() => server.db.terminate());
 

@@ -1,7 +1,5 @@
 import {WriteBatch} from 'firebase-admin/firestore';
 
-import {fetchAllDocuments} from '../server-helpers';
-
 const BATCH_METHODS = ['create', 'set', 'update', 'delete'];
 const AUTH_METHODS = [
   'createUser',
@@ -28,24 +26,33 @@ function isBookkeeping({method, ref, data}) {
   );
 }
 
+/** Logs the calls to `methods` of `target`. The benchmark runs outside Jest, so `jest.spyOn` is unavailable. */
+function spyOnMethods(target, methods) {
+  const calls = [];
+  const originals = {};
+  for (const method of methods) {
+    originals[method] = target[method];
+    target[method] = function (...parameters) {
+      calls.push({method, parameters});
+      return originals[method].apply(this, parameters);
+    };
+  }
+  return {calls, restore: () => Object.assign(target, originals)};
+}
+
 /** Records Firestore and Auth writes from now on. The Admin SDK sends every Firestore write through a `WriteBatch`. */
-export async function startWriteRecorder({db, auth}) {
-  const snapshots = await fetchAllDocuments(db);
+export function startWriteRecorder({db, auth}, snapshots) {
   const baseline = new Map(
     snapshots.map(snapshot => [snapshot.ref.path, snapshot.data()]),
   );
-  const spies = [
-    ...BATCH_METHODS.map(method => jest.spyOn(WriteBatch.prototype, method)),
-    ...AUTH_METHODS.map(method => jest.spyOn(auth, method)),
-  ];
+  const batchSpy = spyOnMethods(WriteBatch.prototype, BATCH_METHODS);
+  const authSpy = spyOnMethods(auth, AUTH_METHODS);
   const listFirestoreWrites = () =>
-    BATCH_METHODS.flatMap(method =>
-      WriteBatch.prototype[method].mock.calls.map(([ref, data]) => ({
-        method,
-        ref,
-        data,
-      })),
-    );
+    batchSpy.calls.map(({method, parameters: [ref, data]}) => ({
+      method,
+      ref,
+      data,
+    }));
 
   return {
     /** The writes since the last rollback, without rate-limit counters, failure counters and commit markers. */
@@ -53,12 +60,10 @@ export async function startWriteRecorder({db, auth}) {
       ...listFirestoreWrites()
         .filter(write => !isBookkeeping(write))
         .map(({method, ref, data}) => ({method, path: ref.path, data})),
-      ...AUTH_METHODS.filter(method => auth[method].mock.calls.length > 0).map(
-        method => ({method}),
-      ),
+      ...authSpy.calls.map(({method}) => ({method})),
     ],
 
-    /** Restores each written document to its state when recording started. Auth is not restored. */
+    /** Restores each written document to its state in `snapshots`. Auth is not restored. */
     async rollBack() {
       const paths = new Set(listFirestoreWrites().map(({ref}) => ref.path));
       const batch = db.batch();
@@ -67,7 +72,13 @@ export async function startWriteRecorder({db, auth}) {
         else batch.delete(db.doc(path));
       }
       if (paths.size > 0) await batch.commit();
-      for (const spy of spies) spy.mockClear();
+      batchSpy.calls.length = 0;
+      authSpy.calls.length = 0;
+    },
+
+    stop() {
+      batchSpy.restore();
+      authSpy.restore();
     },
   };
 }
