@@ -10,6 +10,7 @@ export const CHECKOUT_REFUSALS = [
   'low_balance',
   'service_unavailable',
   'service_paused',
+  'location_required',
   'reference_reused',
   'reference_cancelled',
   'monthly_limit',
@@ -20,11 +21,11 @@ const transactionIdInput = z.object({transaction_id: documentIdSchema});
 
 /** The calls that every service shares. */
 export const checkoutCalls = {
-  /** The services whose partner is connected. */
+  /** The services whose partner is connected, and whether `agent_location` is declared. */
   getCapabilities: {
     access: 'user',
     input: z.object({}),
-    result: declareResult<{services: Service[]}>(),
+    result: declareResult<{services: Service[]; requires_location: boolean}>(),
   },
   /**
    * Resolves a lost reply. Returns the transaction, or cancels `client_ref` and

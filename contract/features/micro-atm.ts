@@ -5,7 +5,11 @@ import {
   declareResult,
   PARTNER_CALL_TIMEOUT_SECONDS,
 } from '../call-definition';
-import {clientRefSchema} from '../input/identifiers';
+import {
+  clientRefSchema,
+  coordinatesSchema,
+  deviceDetailsSchema,
+} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import type {TransactionResult} from '../records/transaction';
 
@@ -50,6 +54,8 @@ export const microAtmCalls = {
       client_ref: clientRefSchema,
       amount_paise: matmAmountSchema,
       card: cardDataSchema,
+      location: coordinatesSchema.nullish(),
+      device: deviceDetailsSchema.nullish(),
     }),
     result: declareResult<CardAuthorizationResult>(),
   },

@@ -31,4 +31,6 @@ export interface PartnerSteps {
   aeps_otp_above_paise: number | null;
   remitter_id_document: boolean;
   transfer_otp: boolean;
+  /** The phone's location with each transfer and card withdrawal. AEPS always requires it. */
+  agent_location: boolean;
 }

@@ -14,6 +14,7 @@ const readDeclaredStep = definePartnerSwitch('partner_steps', [
   'aeps_otp',
   'remitter_id_document',
   'transfer_otp',
+  'agent_location',
 ]);
 
 export async function readStandInSteps(
@@ -29,5 +30,6 @@ export async function readStandInSteps(
     aeps_otp_above_paise: isDeclared('aeps_otp') ? OTP_THRESHOLD_PAISE : null,
     remitter_id_document: isDeclared('remitter_id_document'),
     transfer_otp: isDeclared('transfer_otp'),
+    agent_location: isDeclared('agent_location'),
   };
 }

@@ -13,6 +13,7 @@ export function createStandInUpiCollection({
     async registerCollection(request) {
       if (!(await fetchRecord(request.reference)))
         await network.submit(request, 'pending', {});
+      return {upiLink: null};
     },
 
     async findPayment(reference) {

@@ -6,7 +6,7 @@ import type {TransferPartner} from './transfer.partner';
 
 /** The bank or aggregator. A service that it leaves out is unavailable. */
 export interface BankingPartner {
-  /** Called for each AEPS transaction and transfer, so it should not use the network. */
+  /** Called for each banking transaction, so it should not use the network. */
   getRequiredSteps(agentId: string): Promise<PartnerSteps>;
   aeps?: AepsPartner;
   transfers?: TransferPartner;

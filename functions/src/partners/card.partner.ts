@@ -4,13 +4,13 @@ import type {
   MoneyPartner,
   MoneyRequest,
   PartnerOutcome,
+  RequestOrigin,
   StatusQuery,
 } from './money.partner';
 
 /** Adapters must not store or log `card`. */
-export interface CardRequest extends MoneyRequest {
+export interface CardRequest extends MoneyRequest, RequestOrigin {
   card: CardData;
-  ipAddress: string;
 }
 
 /** `failed` only if the bank states that it declined; any doubt is `pending`. */

@@ -1,4 +1,6 @@
 import type {
+  Coordinates,
+  DeviceDetails,
   FailureReason,
   Service,
   Transaction,
@@ -31,6 +33,14 @@ export interface MoneyRequest {
   amountPaise: number;
 }
 
+/** Where a transfer or card withdrawal was requested. */
+export interface RequestOrigin {
+  ipAddress: string;
+  /** Never `null` if `agent_location` is declared. */
+  location: Coordinates | null;
+  device: DeviceDetails | null;
+}
+
 /**
  * A partner's answer. Return `failed` only when the partner states that no money
  * moved. A timeout, a "duplicate reference" or an unmapped status is `pending`,
@@ -53,6 +63,7 @@ export interface StatusQuery {
   providerRef: string | null;
   service: Service;
   agentId: string;
+  amountPaise: number;
   createdAt: number;
 }
 
@@ -62,6 +73,7 @@ export function toStatusQuery(transaction: Transaction): StatusQuery {
     providerRef: transaction.provider_ref,
     service: transaction.service,
     agentId: transaction.user_id,
+    amountPaise: transaction.amount_paise,
     createdAt: transaction.created_at,
   };
 }

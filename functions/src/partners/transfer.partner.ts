@@ -5,6 +5,7 @@ import type {
   MoneyRequest,
   PartnerAgent,
   PartnerOutcome,
+  RequestOrigin,
 } from './money.partner';
 
 export interface BankAccount {
@@ -28,9 +29,9 @@ export interface TransferDetails extends RemitterRequest {
   amountPaise: number;
 }
 
-export interface TransferRequest extends MoneyRequest, TransferDetails {
+export interface TransferRequest
+  extends MoneyRequest, TransferDetails, RequestOrigin {
   mode: TransferMode;
-  ipAddress: string;
   /** Set only if `sendTransferOtp` issued it. Adapters must not store or log `code`. */
   otp: {code: string; reference: string} | null;
 }

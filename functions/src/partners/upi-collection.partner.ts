@@ -16,8 +16,13 @@ export interface UpiPayment {
 
 /** The bank or gateway that reports payments to the company's UPI address. */
 export interface UpiCollectionPartner {
-  /** Announces a QR before the agent sees it. A retry repeats the same `reference`. */
-  registerCollection(request: UpiCollectionRequest): Promise<void>;
+  /**
+   * Announces a QR before the agent sees it. A retry repeats the same `reference`.
+   * `upiLink` is the gateway's own `upi://pay` link, or `null` if Khidki should build one.
+   */
+  registerCollection(
+    request: UpiCollectionRequest,
+  ): Promise<{upiLink: string | null}>;
   /** The payment for `reference`, or `null` if there is none yet. It must have no side effect. */
   findPayment(reference: string): Promise<UpiPayment | null>;
 }

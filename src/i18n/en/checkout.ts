@@ -27,6 +27,8 @@ export const checkout = {
     low_balance: 'Your wallet is {{shortfall_paise}} short.',
     service_unavailable: 'This service is not available.',
     service_paused: 'This service is paused for now. Try again later.',
+    location_required:
+      'The bank needs your location. Turn on Location, allow it for Khidki in settings, and try again.',
     reference_reused:
       'This request was already used with other details. Start again.',
     reference_cancelled: 'This transaction was cancelled. Start again.',

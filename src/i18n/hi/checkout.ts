@@ -27,6 +27,8 @@ export const checkout: typeof english = {
     low_balance: 'आपके वॉलेट में {{shortfall_paise}} कम हैं।',
     service_unavailable: 'यह सेवा उपलब्ध नहीं है।',
     service_paused: 'यह सेवा अभी रुकी हुई है। बाद में कोशिश करें।',
+    location_required:
+      'बैंक को आपकी लोकेशन चाहिए। लोकेशन चालू करें, सेटिंग में इस ऐप को अनुमति दें और फिर कोशिश करें।',
     reference_reused:
       'यह अनुरोध दूसरी जानकारी के साथ इस्तेमाल हो चुका है। फिर से शुरू करें।',
     reference_cancelled: 'यह लेन-देन रद्द हो चुका है। फिर से शुरू करें।',

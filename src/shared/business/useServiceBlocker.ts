@@ -1,8 +1,8 @@
-import {useCallQuery} from '@api/useCall';
-import {MINUTE_MS, type Service} from '@contract';
+import type {Service} from '@contract';
 import {useProfile} from '@providers/profile.context';
 
 import {useBusinessSettings} from './useBusinessSettings';
+import {useCapabilities} from './useCapabilities';
 
 export type ServiceBlocker =
   'kyc_required' | 'service_unavailable' | 'service_paused';
@@ -12,11 +12,7 @@ export function useServiceBlocker(): (
   service: Service,
 ) => ServiceBlocker | null {
   const {kyc_status} = useProfile();
-  const capabilities = useCallQuery(
-    'getCapabilities',
-    {},
-    {isSaved: true, staleTime: 10 * MINUTE_MS},
-  ).data;
+  const capabilities = useCapabilities();
   const settings = useBusinessSettings().data;
   return service => {
     if (kyc_status !== 'approved') return 'kyc_required';

@@ -29,9 +29,11 @@ function getOwnTransactionRef(
 export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
   findTransactions,
 
-  async getCapabilities({partners}) {
+  async getCapabilities({partners, caller}) {
+    const steps = await partners.banking?.getRequiredSteps(caller.id);
     return {
       services: SERVICES.filter(service => findMoneyPartner(partners, service)),
+      requires_location: steps?.agent_location ?? false,
     };
   },
 

@@ -2,6 +2,7 @@ import type {Handler} from '@server/access/handlers';
 import {isAwaitingCardAnswer} from '@server/money/card-decision';
 import {executeTransaction} from '@server/money/execute';
 import {requirePartner} from '@server/partners/lookup';
+import {resolveRequestOrigin} from '@server/partners/request-origin';
 
 export const matmTxn: Handler<'matmTxn'> = async (context, input) => {
   const {card, amount_paise: amountPaise} = input;
@@ -14,6 +15,7 @@ export const matmTxn: Handler<'matmTxn'> = async (context, input) => {
     businessFields: [lastFourDigits, amountPaise],
     async prepareOrder() {
       const cards = requirePartner(context.partners.banking?.cards);
+      const origin = await resolveRequestOrigin(context, input);
       return {
         amountPaise,
         customerNumber: lastFourDigits,
@@ -22,7 +24,7 @@ export const matmTxn: Handler<'matmTxn'> = async (context, input) => {
           const authorization = await cards.authorize({
             ...request,
             card,
-            ipAddress: context.ipAddress,
+            ...origin,
           });
           if (authorization.status === 'failed') return authorization;
           if (authorization.status !== 'authorized') return {status: 'pending'};

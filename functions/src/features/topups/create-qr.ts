@@ -31,8 +31,9 @@ export async function createQr(
   const reference = `KT${hash.slice(0, 16).toUpperCase()}`;
   const expiresAt =
     clock.now() + (partner ? TRACKED_QR_LIFETIME_MS : UNTRACKED_QR_LIFETIME_MS);
-  if (partner) {
-    await runLookup('upiCollection.registerCollection', () =>
+  const registration =
+    partner &&
+    (await runLookup('upiCollection.registerCollection', () =>
       partner.registerCollection({
         reference,
         agent: toPartnerAgent(caller),
@@ -40,12 +41,13 @@ export async function createQr(
         upiAddress,
         expiresAt,
       }),
-    );
-  }
+    ));
   return {
     reference,
     upi_address: upiAddress,
-    upi_link: buildUpiLink({upiAddress, payeeName, amountPaise, reference}),
+    upi_link:
+      registration?.upiLink ??
+      buildUpiLink({upiAddress, payeeName, amountPaise, reference}),
     is_tracked: partner !== undefined,
     is_paid: false,
     expires_at: expiresAt,

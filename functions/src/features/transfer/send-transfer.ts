@@ -2,6 +2,7 @@ import {computeTransferCharge} from '@contract';
 import type {Handler} from '@server/access/handlers';
 import {executeTransaction} from '@server/money/execute';
 import {requirePartner} from '@server/partners/lookup';
+import {resolveRequestOrigin} from '@server/partners/request-origin';
 
 import {fetchParties, toPartnerParties} from './parties';
 import {checkTransferOtp} from './transfer-otp';
@@ -13,6 +14,7 @@ export const sendTransfer: Handler<'sendTransfer'> = async (context, input) => {
     businessFields: [input.beneficiary_id, input.amount_paise, input.mode],
     async prepareOrder() {
       const transfers = requirePartner(context.partners.banking?.transfers);
+      const origin = await resolveRequestOrigin(context, input);
       const parties = await fetchParties(context, input.beneficiary_id);
       const {partnerOtp, onReserve} = await checkTransferOtp(
         context,
@@ -38,7 +40,7 @@ export const sendTransfer: Handler<'sendTransfer'> = async (context, input) => {
             ...request,
             ...toPartnerParties(parties),
             mode: input.mode,
-            ipAddress: context.ipAddress,
+            ...origin,
             otp: partnerOtp,
           }),
       };

@@ -6,6 +6,7 @@ import {ReaderError} from '@services/card-reader/reader-session';
 import {BluetoothErrorBanner} from '@shared/bluetooth/BluetoothErrorBanner';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
 import type {CheckoutIntent} from '@shared/checkout/intent';
+import {useRequestOrigin} from '@shared/checkout/useRequestOrigin';
 
 import {sendWithdrawal} from '../../data/send-withdrawal';
 import {type CardEntryOptions, useCardEntry} from '../hooks/useCardEntry';
@@ -25,6 +26,7 @@ export function CardWithdrawalSheet({
   ...options
 }: CardWithdrawalSheetProps) {
   const {t} = useTranslation();
+  const getRequestOrigin = useRequestOrigin();
   const entry = useCardEntry(options);
   const {amountPaise} = options;
 
@@ -34,8 +36,13 @@ export function CardWithdrawalSheet({
       service: 'matm',
       amountPaise,
       customerNumber: card.masked_number,
-      send: ({client_ref}) =>
-        sendWithdrawal(session, {client_ref, amount_paise: amountPaise, card}),
+      send: async ({client_ref}) =>
+        sendWithdrawal(session, {
+          client_ref,
+          amount_paise: amountPaise,
+          card,
+          ...(await getRequestOrigin()),
+        }),
     };
     return <CheckoutSheet intent={intent} onClose={onClose} />;
   }

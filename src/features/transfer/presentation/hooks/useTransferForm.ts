@@ -9,6 +9,7 @@ import {
   type TransferMode,
 } from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
+import {useRequestOrigin} from '@shared/checkout/useRequestOrigin';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
 import {
@@ -28,6 +29,7 @@ export function useTransferForm(
   beneficiary: BeneficiarySummary,
 ) {
   const {t} = useTranslation();
+  const getRequestOrigin = useRequestOrigin();
   const schema = createTransferFormSchema(sender.remainingPaise);
   const form = useSchemaForm(schema, {amount_paise: ''});
   const [mode, setMode] = useState<TransferMode>('IMPS');
@@ -49,9 +51,10 @@ export function useTransferForm(
           value: `XXXX ${beneficiary.account_last4} · ${mode}`,
         },
       ],
-      send: credentials =>
+      send: async credentials =>
         callFunction('sendTransfer', {
           ...credentials,
+          ...(await getRequestOrigin()),
           beneficiary_id: beneficiary.id,
           amount_paise: amountPaise,
           mode,
