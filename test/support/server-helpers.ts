@@ -53,10 +53,10 @@ export function createServerHelpers(dependencies) {
     readDocument,
     readBalance: async user =>
       (await readDocument(`wallets/${user.id}`)).balance_paise,
-    listLedger: user =>
-      fetchAll(
-        db.collection('ledger').where('user_id', '==', user.id).orderBy('seq'),
-      ),
+    listLedger: async user =>
+      (
+        await fetchAll(db.collection('ledger').where('user_id', '==', user.id))
+      ).sort((left, right) => left.seq - right.seq),
     /** Newest first. */
     listTransactions: user =>
       fetchAll(

@@ -1,0 +1,37 @@
+import {REFERENCE_PAYLOAD_FIELDS} from '@contract';
+
+/**
+ * The fields of each query that Firestore serves from its automatic single-field
+ * indexes: a query on one field, or with equality filters only. The emulator
+ * reports none of the first kind, and asks for a needless composite index for the second.
+ */
+export const SINGLE_FIELD_QUERIES = {
+  audit: [['at'], ['user_id']],
+  beneficiaries: [['remitter_id']],
+  booksChecks: [['started_at']],
+  coupons: [['created_at'], ['assigned_to', 'code']],
+  deletions: [['stage']],
+  fetchedBills: [['user_id']],
+  messages: [['seq']],
+  panApplications: [['next_check_at'], ['user_id', 'payment_status']],
+  payouts: [['status'], ['user_id', 'status']],
+  photos: [['user_id'], ['viewer_ids', 'purpose']],
+  remitterGrants: [['user_id']],
+  slabs: [['service'], ['min_paise']],
+  tickets: [['user_id'], ['status']],
+  topups: [['user_id'], ['next_check_at'], ['approver_id', 'status']],
+  transactions: [
+    ['allowance.remitter_id', 'allowance.month'],
+    ['user_id', 'in_review'],
+    ['user_id', 'reference'],
+    ['user_id', 'provider_ref'],
+    ...REFERENCE_PAYLOAD_FIELDS.map(field => ['user_id', `payload.${field}`]),
+  ],
+  users: [
+    ['created_at'],
+    ['mobile'],
+    ['parent_id'],
+    ['referral_code'],
+    ['role', 'status'],
+  ],
+};
