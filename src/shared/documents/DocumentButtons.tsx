@@ -48,20 +48,6 @@ export function DocumentButtons({
     isSave && delivery.isError && !(delivery.error instanceof RequestError);
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap gap-2">
-        {ACTIONS.map(({method, icon}) => (
-          <Button
-            key={method}
-            variant="secondary"
-            className="grow"
-            icon={icon}
-            title={t(`documents.${method}`, {fileFormat: format})}
-            loading={delivery.isPending && delivery.variables === method}
-            disabled={disabled || delivery.isPending}
-            onPress={() => delivery.mutate(method)}
-          />
-        ))}
-      </View>
       {isSave && delivery.isSuccess && (
         <Banner
           tone="success"
@@ -78,6 +64,20 @@ export function DocumentButtons({
       ) : (
         <ErrorBanner error={delivery.error} />
       )}
+      <View className="flex-row flex-wrap gap-2">
+        {ACTIONS.map(({method, icon}) => (
+          <Button
+            key={method}
+            variant="secondary"
+            className="grow"
+            icon={icon}
+            title={t(`documents.${method}`, {fileFormat: format})}
+            loading={delivery.isPending && delivery.variables === method}
+            disabled={disabled || delivery.isPending}
+            onPress={() => delivery.mutate(method)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
