@@ -231,3 +231,21 @@ test('a declared transfer OTP can be corrected after a wrong one', async ({
   await confirmTransfer(app, agent.pin);
   await expect(app.getByTestId('outcome')).toContainText('Collect ₹1,010');
 });
+
+test('a declared location blocks the transfer until it is allowed', async ({
+  app,
+  server,
+}) => {
+  const shop = await createTransferShop(server);
+  await server.setPartnerSwitch(shop.agent, 'partner_steps', 'agent_location');
+  await app.signIn(shop.agent);
+  await app.setDeviceSwitch('location', 'denied');
+  await submitTransfer(app, shop);
+  await app.expectText('The bank needs your location');
+
+  await app.setDeviceSwitch('location', 'granted');
+  await app.tap('Back');
+  await app.tap('Continue');
+  await confirmTransfer(app, shop.agent.pin);
+  await expect(app.getByTestId('outcome')).toContainText('Collect ₹1,010');
+});

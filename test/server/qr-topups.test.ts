@@ -212,3 +212,9 @@ describe('without a collection partner', () => {
     });
   });
 });
+
+test("the QR holds the collection partner's own link, if it issues one", async () => {
+  const upiLink = 'upi://pay?pa=sample@example&am=1000.50&tr=GATEWAY1&cu=INR';
+  server.partners.upiCollection.registerCollection = async () => ({upiLink});
+  expect((await requestQr()).qr.upi_link).toBe(upiLink);
+});

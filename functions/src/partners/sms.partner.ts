@@ -1,10 +1,12 @@
-export type OtpPurpose =
-  | 'remitter_access'
-  | 'transfer'
-  | 'payout_account'
-  | 'account_activation'
-  | 'password_reset'
-  | 'pin_reset';
+export const OTP_PURPOSES = [
+  'remitter_access',
+  'transfer',
+  'payout_account',
+  'account_activation',
+  'password_reset',
+  'pin_reset',
+] as const;
+export type OtpPurpose = (typeof OTP_PURPOSES)[number];
 
 export interface SmsPartner {
   /**
