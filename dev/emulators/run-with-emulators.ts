@@ -3,7 +3,7 @@ import {createWriteStream} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import path from 'node:path';
 
-import {context as createEsbuildContext} from 'esbuild';
+import {type BuildContext, context as createEsbuildContext} from 'esbuild';
 
 import {prepareFunctionsBundle} from '../../scripts/functions-bundle';
 import {DEV_HOST, DEV_PROJECT_ID, type Ports} from '../environment';
@@ -44,12 +44,13 @@ function listCliArguments({ports, functions}: EmulatorOptions): string[] {
 async function watchFunctionsBundle(
   directory: string,
   entryPath = 'dev/server/index.ts',
-): Promise<void> {
+): Promise<BuildContext> {
   const bundler = await createEsbuildContext(
     await prepareFunctionsBundle(entryPath, path.join(directory, 'functions')),
   );
   await bundler.rebuild();
   await bundler.watch();
+  return bundler;
 }
 
 function waitForReadyMessage(cli: ChildProcess): Promise<void> {
@@ -70,8 +71,10 @@ async function runTask(
   const directory = getEmulatorDirectory(ports);
   await rm(directory, {recursive: true, force: true});
   const env = await writeCliConfig(directory, ports);
-  if (functions !== 'off')
-    await watchFunctionsBundle(directory, options.entryPath);
+  const bundler =
+    functions === 'off'
+      ? null
+      : await watchFunctionsBundle(directory, options.entryPath);
 
   // Detached, so that Ctrl-C reaches the CLI once: a second signal skips its clean shutdown.
   const cli = spawn('firebase', listCliArguments(options), {
@@ -103,7 +106,7 @@ async function runTask(
     ]);
   } finally {
     cli.kill('SIGINT');
-    await cliExit;
+    await Promise.all([cliExit, bundler?.dispose()]);
   }
 }
 
