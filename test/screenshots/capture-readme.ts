@@ -4,7 +4,7 @@ import accounts from '@dev/accounts.json';
 import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 import {DEV_HOST} from '@dev/environment';
 import {seedDevData} from '@dev/seed';
-import {startTransfer} from '@test/e2e/flows/transfer';
+import {openRemitter} from '@test/e2e/flows/transfer';
 import {fillWithdrawal} from '@test/e2e/flows/withdrawal';
 import {createAppDriver} from '@test/support/app-driver';
 import {getChromiumLaunchOptions} from '@test/support/chromium';
@@ -34,9 +34,12 @@ async function captureScreens(app) {
   await captureScreen('reports');
   await app.tap('Back');
 
-  await startTransfer(app, '8123456789');
-  await app.enterPin(accounts.retailer.pin);
+  await openRemitter(app, '8123456789');
+  await app.tap(/^SAMPLE HOLDER/);
+  await app.tap('₹1,000', 'radio');
   await app.page.evaluate(() => window.khidkiDev.setLanguage('hi'));
+  await app.tap('आगे बढ़ें');
+  await app.enterPin(accounts.retailer.pin);
   await captureScreen('transfer');
 }
 
