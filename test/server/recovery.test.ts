@@ -1,4 +1,5 @@
-import {MINUTE_MS} from '@contract';
+import {MINUTE_MS, toAuthEmail} from '@contract';
+import {updateUserAndEndSessions} from '@server/access/sessions';
 import {createIdToken, TOKEN_CLOCK_TIME} from '@test/support/id-token';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
@@ -16,6 +17,18 @@ const lockAccount = () =>
   server.db
     .doc(`users/${agent.id}`)
     .update({locked_until: server.clock.now() + MINUTE_MS});
+
+/** Ends the agent's sessions after the next call is authorised and before it commits. */
+function endSessionsDuringNextCall() {
+  const verifyIdToken = server.auth.verifyIdToken.bind(server.auth);
+  jest
+    .spyOn(server.auth, 'verifyIdToken')
+    .mockImplementationOnce(async idToken => {
+      const token = await verifyIdToken(idToken);
+      await updateUserAndEndSessions(server.dependencies, agent.id, () => ({}));
+      return token;
+    });
+}
 
 describe('resetPassword', () => {
   async function resetPassword(overrides = {}) {
@@ -35,6 +48,28 @@ describe('resetPassword', () => {
     await resetPassword();
     expect(await getSessionRefusal()).toBe('session_ended');
   });
+
+  test.each([
+    ['is unchanged', async () => {}],
+    [
+      'has another email',
+      () => server.auth.updateUser(agent.id, {email: 'other@example.com'}),
+    ],
+    ['was deleted', () => server.auth.deleteUser(agent.id)],
+  ])(
+    'sets the credentials of an Auth user that %s',
+    async (_, changeAuthUser) => {
+      await changeAuthUser();
+      await resetPassword();
+      // The Auth emulator's hash contains the password as plain text.
+      expect(
+        await server.auth.getUserByEmail(toAuthEmail(agent.mobile)),
+      ).toMatchObject({
+        uid: agent.id,
+        passwordHash: expect.stringContaining('a new password'),
+      });
+    },
+  );
 
   test('a wrong OTP leaves the PIN failure count unchanged', async () => {
     expect(
@@ -86,6 +121,14 @@ describe('resetPin', () => {
     );
   });
 
+  test('returns no session if the sessions were ended during the call', async () => {
+    const input = await prepareReset();
+    endSessionsDuringNextCall();
+    expect((await getRefusal(agent.call('resetPin', input))).reason).toBe(
+      'session_ended',
+    );
+  });
+
   test("a session's own token is not proof of the password", async () => {
     const input = {
       ...(await prepareReset()),
@@ -107,6 +150,14 @@ describe('changePassword', () => {
   test('ends other sessions', async () => {
     await changePassword(createIdToken(server, agent.id));
     expect(await getSessionRefusal()).toBe('session_ended');
+  });
+
+  test('returns no session if the sessions were ended during the call', async () => {
+    const proof = createIdToken(server, agent.id);
+    endSessionsDuringNextCall();
+    expect((await getRefusal(changePassword(proof))).reason).toBe(
+      'session_ended',
+    );
   });
 
   test('refuses a proof older than five minutes', async () => {

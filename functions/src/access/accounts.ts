@@ -3,7 +3,6 @@ import {
   buildUserSearchTokens,
   MINUTE_MS,
   type Role,
-  toAuthEmail,
   type User,
 } from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
@@ -12,6 +11,8 @@ import {mobilesCollection, usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {createWallet} from '@server/money/wallet';
+
+import {saveAuthUser} from './auth-user';
 
 /** Longer than a callable can run, so an expired lease has no live holder. */
 const MOBILE_LEASE_MS = 2 * MINUTE_MS;
@@ -53,18 +54,14 @@ function buildUser(
   };
 }
 
-/** The caller holds the mobile's lease, so an existing Auth user has no account and is replaced. */
 async function createAuthUser(
-  {auth}: Pick<ServerDependencies, 'auth'>,
-  uid: string,
-  account: NewAccount,
+  dependencies: Pick<ServerDependencies, 'auth'>,
+  id: string,
+  {details, password, role}: NewAccount,
 ): Promise<void> {
-  const email = toAuthEmail(account.details.mobile);
-  const [orphan] = (await auth.getUsers([{email}])).users;
-  if (orphan) await auth.deleteUser(orphan.uid);
-  await auth.createUser({uid, email, password: account.password});
-  if (account.role === 'admin')
-    await auth.setCustomUserClaims(uid, {admin: true});
+  await saveAuthUser(dependencies, {id, mobile: details.mobile}, password);
+  if (role === 'admin')
+    await dependencies.auth.setCustomUserClaims(id, {admin: true});
 }
 
 /**

@@ -8,6 +8,8 @@ import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 
+import {assertSameEpoch} from './sessions';
+
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 
 /**
@@ -57,8 +59,7 @@ export async function verifyUserPin(
 
   const refusal = await commitAtomically(dependencies, async commit => {
     const current = await commit.getExisting(userRef);
-    if (current.pin_epoch !== user.pin_epoch)
-      throw new Refusal('session_ended');
+    assertSameEpoch(current, user);
     assertNotLocked(current, commit.now);
     if (isCorrect) {
       commit.update(userRef, {pin_fail_count: 0, locked_until: null});

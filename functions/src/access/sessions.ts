@@ -1,5 +1,6 @@
 import type {User} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -12,6 +13,12 @@ export async function createSessionToken(
   return {
     token: await auth.createCustomToken(user.id, {pin_epoch: user.pin_epoch}),
   };
+}
+
+/** Refuses if the user's sessions were ended after the call read `authorizedUser`. */
+export function assertSameEpoch(currentUser: User, authorizedUser: User): void {
+  if (currentUser.pin_epoch !== authorizedUser.pin_epoch)
+    throw new Refusal('session_ended');
 }
 
 /**

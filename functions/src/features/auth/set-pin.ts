@@ -2,6 +2,7 @@ import type {User} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {computePinHash, verifyUserPin} from '@server/access/pin';
 import {
+  assertSameEpoch,
   createSessionToken,
   updateUserAndEndSessions,
 } from '@server/access/sessions';
@@ -13,8 +14,7 @@ function setFirstPin(context: CallContext, pinHash: string): Promise<User> {
   const userRef = usersCollection(context.db).doc(context.caller.id);
   return commitAtomically(context, async commit => {
     const user = await commit.getExisting(userRef);
-    if (user.pin_epoch !== context.caller.pin_epoch)
-      throw new Refusal('session_ended');
+    assertSameEpoch(user, context.caller);
     if (user.pin_hash !== null)
       throw new Refusal('current_pin_required', {field: 'current_pin'});
     commit.update(userRef, {pin_hash: pinHash});
@@ -29,8 +29,7 @@ async function replacePin(
 ): Promise<User> {
   await verifyUserPin(context, context.caller, currentPin);
   return updateUserAndEndSessions(context, context.caller.id, user => {
-    if (user.pin_epoch !== context.caller.pin_epoch)
-      throw new Refusal('session_ended');
+    assertSameEpoch(user, context.caller);
     return {pin_hash: pinHash};
   });
 }

@@ -1,4 +1,5 @@
 import type {User} from '@contract';
+import {saveAuthUser} from '@server/access/auth-user';
 import type {Handler} from '@server/access/handlers';
 import {
   assertOtpValid,
@@ -8,6 +9,7 @@ import {
 } from '@server/access/otp';
 import {assertNotLocked, verifyUserPin} from '@server/access/pin';
 import {
+  assertSameEpoch,
   createSessionToken,
   updateUserAndEndSessions,
 } from '@server/access/sessions';
@@ -46,11 +48,14 @@ function getPasswordOtpScope({
 /** The password is replaced first, so no sign-in with the old one can follow the end of the sessions. */
 async function replacePassword(
   dependencies: ServerDependencies,
-  userId: string,
+  user: User,
   password: string,
 ): Promise<User> {
-  await dependencies.auth.updateUser(userId, {password});
-  return updateUserAndEndSessions(dependencies, userId, () => ({}));
+  await saveAuthUser(dependencies, user, password);
+  return updateUserAndEndSessions(dependencies, user.id, current => {
+    assertSameEpoch(current, user);
+    return {};
+  });
 }
 
 export const changePassword: Handler<'changePassword'> = async (
@@ -60,7 +65,7 @@ export const changePassword: Handler<'changePassword'> = async (
   await assertPasswordProof(context, password_proof);
   return createSessionToken(
     context,
-    await replacePassword(context, context.caller.id, new_password),
+    await replacePassword(context, context.caller, new_password),
   );
 };
 
@@ -90,5 +95,5 @@ export const resetPassword: Handler<'resetPassword'> = async (
   await commitAtomically(context, commit =>
     consumeVerifiedOtp(commit, context, scope),
   );
-  await replacePassword(context, user.id, new_password);
+  await replacePassword(context, user, new_password);
 };

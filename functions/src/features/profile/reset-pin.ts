@@ -3,6 +3,7 @@ import type {Handler} from '@server/access/handlers';
 import {consumeOtp, issueOtp, type OtpScope} from '@server/access/otp';
 import {assertNotLocked, computePinHash} from '@server/access/pin';
 import {
+  assertSameEpoch,
   createSessionToken,
   updateUserAndEndSessions,
 } from '@server/access/sessions';
@@ -35,6 +36,7 @@ export const resetPin: Handler<'resetPin'> = async (
     context,
     context.caller.id,
     (current, commit) => {
+      assertSameEpoch(current, context.caller);
       assertNotLocked(current, commit.now);
       return {pin_hash: pinHash, pin_fail_count: 0};
     },
