@@ -14,6 +14,7 @@ import type {UserProfile} from '../records/user';
 import {REVIEW_RESOLUTIONS} from './admin-review';
 import {companySettingsSchema} from './admin-settings';
 import {slabBoundSchema, slabSchema} from './admin-slabs';
+import {referralCodeSchema} from './auth';
 
 export * from './admin-review';
 export * from './admin-settings';
@@ -69,6 +70,12 @@ export const adminCalls = {
   }),
   promoteToDistributor: definePinCall({
     user_id: documentIdSchema,
+    reason: reasonSchema,
+  }),
+  /** Moves a retailer to the distributor with `referral_code`, or without one to the company. */
+  moveRetailer: definePinCall({
+    user_id: documentIdSchema,
+    referral_code: referralCodeSchema.nullish(),
     reason: reasonSchema,
   }),
   /** Voids the password and the PIN. The user then sets new ones by OTP. */

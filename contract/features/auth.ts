@@ -37,6 +37,11 @@ export const agentDetailsSchema = z.object({
 });
 export type AgentDetails = z.output<typeof agentDetailsSchema>;
 
+/** A distributor's code. Empty text means no distributor. */
+export const referralCodeSchema = rawTextSchema
+  .overwrite(normalizeCode)
+  .max(20, {error: 'too_long'});
+
 export const AUTH_REFUSALS = [
   'mobile_taken',
   'referral_code_unknown',
@@ -50,10 +55,7 @@ export const authCalls = {
     hourlyLimit: 120,
     input: agentDetailsSchema.extend({
       password: passwordSchema,
-      referral_code: rawTextSchema
-        .overwrite(normalizeCode)
-        .max(20, {error: 'too_long'})
-        .nullish(),
+      referral_code: referralCodeSchema.nullish(),
     }),
     result: declareResult<{id: string}>(),
   },

@@ -56,6 +56,20 @@ test('a promotion shows the referral code and appears in the audit log', async (
   );
 });
 
+test('a retailer is moved to another distributor @deletion', async ({
+  app,
+  server,
+}) => {
+  const distributor = await server.createUser({role: 'distributor'});
+  await app.tap('Change distributor');
+  await app.fill("New distributor's referral code", distributor.referralCode);
+  await app.auditScreen('admin-move-retailer');
+  await giveReason(app, 'The distributor is closing');
+  await confirmWithPin(app, admin, 'Change distributor');
+  await app.expectText('The distributor was changed');
+  await app.expectText(distributor.mobile);
+});
+
 test('a credential reset tells the admin what the user does next', async ({
   app,
 }) => {

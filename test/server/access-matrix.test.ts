@@ -66,6 +66,7 @@ const PIN_CALL_NAMES = [
   'deleteSlab',
   'finishPayout',
   'issueCoupon',
+  'moveRetailer',
   'payBill',
   'promoteToDistributor',
   'recharge',

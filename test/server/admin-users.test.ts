@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {MAX_PIN_FAILURES, PIN_LOCK_MS} from '@contract';
+import {MAX_PIN_FAILURES, PIN_LOCK_MS, toAuthEmail} from '@contract';
 import {createAdmin} from '@test/support/admin';
 import {
   callSimultaneously,
@@ -64,6 +64,57 @@ describe('promoteToDistributor', () => {
       });
     },
   );
+});
+
+describe('moveRetailer', () => {
+  let distributor, retailer;
+  const moveRetailer = (user, referral_code) =>
+    admin.callWithPin('moveRetailer', {
+      user_id: user.id,
+      referral_code,
+      reason: REASON,
+    });
+
+  beforeEach(async () => {
+    distributor = await server.createUser({role: 'distributor'});
+    retailer = await server.createUser({parentId: distributor.id});
+  });
+
+  test('sets the parent to the owner of the referral code', async () => {
+    const expectedParent = await server.createUser({role: 'distributor'});
+    await moveRetailer(retailer, expectedParent.referralCode.toLowerCase());
+    expect((await readUser(retailer)).parent_id).toBe(expectedParent.id);
+  });
+
+  test("moving the last retailer to the company unblocks the distributor's deletion", async () => {
+    await moveRetailer(retailer, '');
+    expect(await distributor.call('listDeletionBlockers', {})).toEqual({
+      blockers: [],
+    });
+  });
+
+  test('a repeat is audited once', async () => {
+    await moveRetailer(retailer, '');
+    await moveRetailer(retailer, '');
+    expect(await admin.listAudit()).toMatchObject([
+      {
+        action: 'moveRetailer',
+        details: {previous_parent_id: distributor.id, parent_id: null},
+      },
+    ]);
+  });
+
+  test('refuses an unknown code', async () => {
+    expect((await getRefusal(moveRetailer(retailer, 'UNKNOWN'))).reason).toBe(
+      'referral_code_unknown',
+    );
+  });
+
+  test('refuses to give a distributor a parent', async () => {
+    expect(
+      await getRefusal(moveRetailer(distributor, distributor.referralCode)),
+    ).toEqual({reason: 'forbidden'});
+  });
 });
 
 describe('adjustWallet', () => {
@@ -155,6 +206,14 @@ describe('resetCredentials', () => {
   test('replaces the password without returning it', async () => {
     expect(await resetCredentials(agent)).toBeNull();
     expect(await readPasswordHash(agent)).not.toContain(agent.password);
+  });
+
+  test('restores a sign-in email that was changed through Firebase Auth', async () => {
+    await server.auth.updateUser(agent.id, {email: 'other@example.com'});
+    await resetCredentials(agent);
+    expect((await server.auth.getUser(agent.id)).email).toBe(
+      toAuthEmail(agent.mobile),
+    );
   });
 
   test('a running session cannot set a new PIN', async () => {

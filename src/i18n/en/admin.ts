@@ -90,6 +90,15 @@ export const admin = {
         "They get a referral code and can add retailers. They leave their distributor's downline, who still decides any top-up already paid to them. This cannot be undone.",
       done: 'They are now a distributor.',
     },
+    moveRetailer: {
+      title: 'Change distributor',
+      code: "New distributor's referral code",
+      codeHint: 'Leave it empty to put this retailer under the company.',
+      company: 'None (company)',
+      message:
+        'The old distributor no longer sees this retailer, but still decides any top-up already paid to them.',
+      done: 'The distributor was changed.',
+    },
     resetCredentials: {
       title: 'Reset password and PIN',
       message:
@@ -226,6 +235,7 @@ export const admin = {
       deleteSlab: 'Slab deleted',
       finishPayout: 'Payout decided',
       issueCoupon: 'Coupon issued',
+      moveRetailer: 'Distributor changed',
       promoteToDistributor: 'Made a distributor',
       releasePayout: 'Payout handed back',
       replyToTicket: 'Ticket answered',

@@ -68,6 +68,14 @@ export const BACK_OFFICE_CALLS = [
   ],
 
   ['promoteToDistributor', 'admins', buildUserActionInput],
+  [
+    'moveRetailer',
+    'admins',
+    fixture => ({
+      ...buildUserActionInput(fixture),
+      referral_code: fixture.otherDistributor.referralCode,
+    }),
+  ],
   ['resetCredentials', 'admins', buildUserActionInput],
   [
     'adjustWallet',

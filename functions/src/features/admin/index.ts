@@ -5,7 +5,7 @@ import {adjustWallet} from './adjustments';
 import {requeryAsAdmin, resolveReview} from './review';
 import {setServicePaused, updateSettings} from './settings';
 import {deleteSlab, saveSlab} from './slabs';
-import {promoteToDistributor, resetCredentials} from './users';
+import {moveRetailer, promoteToDistributor, resetCredentials} from './users';
 
 export const adminHandlers: Handlers<typeof adminCalls> = {
   saveSlab,
@@ -13,6 +13,7 @@ export const adminHandlers: Handlers<typeof adminCalls> = {
   updateSettings,
   setServicePaused,
   promoteToDistributor,
+  moveRetailer,
   resetCredentials,
   adjustWallet,
   resolveReview,

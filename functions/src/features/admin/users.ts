@@ -1,7 +1,9 @@
 import {isPromotable} from '@contract';
 import {recordAudit} from '@server/access/audit';
+import {saveAuthUser} from '@server/access/auth-user';
 import {assertManages} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';
+import {resolveParentId} from '@server/access/referral-codes';
 import {updateUserAndEndSessions} from '@server/access/sessions';
 import {generateCode} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
@@ -39,20 +41,41 @@ export const promoteToDistributor: Handler<'promoteToDistributor'> = (
     });
   });
 
+/** A pending top-up keeps its `approver_id`, because that distributor was paid. */
+export const moveRetailer: Handler<'moveRetailer'> = (
+  context,
+  {user_id, referral_code, reason},
+) =>
+  commitAtomically(context, async commit => {
+    const userRef = usersCollection(commit.db).doc(user_id);
+    const user = await commit.getExisting(userRef);
+    assertManages(context.caller, user);
+    if (user.role !== 'retailer') throw new Refusal('forbidden');
+
+    const parentId = await resolveParentId(commit.db, referral_code);
+    if (parentId === user.parent_id) return;
+    commit.update(userRef, {parent_id: parentId});
+    recordAudit(commit, {
+      actor_id: context.caller.id,
+      action: 'moveRetailer',
+      user_id,
+      reason,
+      details: {previous_parent_id: user.parent_id, parent_id: parentId},
+    });
+  });
+
 /** Leaves `locked_until` and `pin_fail_count` unchanged, so a running lock continues. */
 export const resetCredentials: Handler<'resetCredentials'> = async (
   context,
   {user_id, reason},
 ) => {
-  const {auth, caller, db} = context;
+  const {caller, db} = context;
   const user = (await usersCollection(db).doc(user_id).get()).data();
   if (!user) throw new Refusal('not_found');
   assertManages(caller, user);
 
   // The password goes first: once `pin_hash` is null, a password alone can set a PIN.
-  await auth.updateUser(user_id, {
-    password: generateCode(RANDOM_PASSWORD_LENGTH),
-  });
+  await saveAuthUser(context, user, generateCode(RANDOM_PASSWORD_LENGTH));
   await updateUserAndEndSessions(context, user_id, (_current, commit) => {
     recordAudit(commit, {
       actor_id: caller.id,

@@ -11,13 +11,16 @@ import {UserStatusButton} from '@shared/users/UserStatusButton';
 
 import {type AccountAction, AccountActionRow} from './AccountActionRow';
 import {KycDecisionRow} from './KycDecisionRow';
+import {MoveRetailerRow} from './MoveRetailerRow';
 
 /** The actions that the server allows on `user`. */
 export function UserActionsSection({user}: {user: UserProfile}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const profile = useProfile();
-  const [finishedAction, setFinishedAction] = useState<AccountAction>();
+  const [finishedAction, setFinishedAction] = useState<
+    AccountAction | 'moveRetailer'
+  >();
   const {id: userId, kyc_status} = user;
   const isManageable = userId !== profile.id && user.status !== 'deleted';
   const isAgent = isManageable && user.role !== 'admin';
@@ -41,6 +44,12 @@ export function UserActionsSection({user}: {user: UserProfile}) {
           user={user}
           callName="promoteToDistributor"
           onSuccess={setFinishedAction}
+        />
+      )}
+      {isManageable && user.role === 'retailer' && (
+        <MoveRetailerRow
+          user={user}
+          onSuccess={() => setFinishedAction('moveRetailer')}
         />
       )}
       {isManageable && (

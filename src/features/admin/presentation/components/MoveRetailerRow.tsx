@@ -1,0 +1,85 @@
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import {TextField} from '@components/form';
+import {Button, ListRow, Sheet, Text} from '@components/ui';
+import {reasonSchema, referralCodeSchema, type UserProfile} from '@contract';
+import {useSchemaForm} from '@shared/forms/useSchemaForm';
+
+import {PinCallSheet} from './PinCallSheet';
+
+const moveFormSchema = z.object({
+  referral_code: referralCodeSchema,
+  reason: reasonSchema,
+});
+type MoveDetails = z.output<typeof moveFormSchema>;
+
+type Step = {name: 'closed' | 'form'} | {name: 'pin'; details: MoveDetails};
+
+interface MoveRetailerRowProps {
+  user: UserProfile;
+  onSuccess(): void;
+}
+
+/** Moves a retailer to another distributor, or to the company. The form keeps its values after a refusal. */
+export function MoveRetailerRow({user, onSuccess}: MoveRetailerRowProps) {
+  const {t} = useTranslation();
+  const form = useSchemaForm(moveFormSchema, {referral_code: '', reason: ''});
+  const [step, setStep] = useState<Step>({name: 'closed'});
+  const closeSheet = () => setStep({name: 'closed'});
+  const title = t('admin.user.moveRetailer.title');
+  return (
+    <>
+      <ListRow
+        icon={Users}
+        title={title}
+        onPress={() => setStep({name: 'form'})}
+      />
+      {step.name === 'form' && (
+        <Sheet title={title} size="full" onClose={closeSheet}>
+          <Text variant="small" tone="neutral">
+            {t('admin.user.moveRetailer.message')}
+          </Text>
+          <TextField
+            form={form}
+            name="referral_code"
+            nextName="reason"
+            kind="code"
+            label={t('admin.user.moveRetailer.code')}
+            hint={t('admin.user.moveRetailer.codeHint')}
+          />
+          <TextField form={form} name="reason" label={t('common.reason')} />
+          <Button
+            title={t('common.continue')}
+            onPress={form.handleSubmit(details =>
+              setStep({name: 'pin', details}),
+            )}
+          />
+        </Sheet>
+      )}
+      {step.name === 'pin' && (
+        <PinCallSheet
+          callName="moveRetailer"
+          title={title}
+          rows={[
+            {label: user.name, value: user.mobile},
+            {
+              label: t('admin.user.moveRetailer.code'),
+              value:
+                step.details.referral_code ||
+                t('admin.user.moveRetailer.company'),
+            },
+          ]}
+          buildInput={pin => ({...step.details, pin, user_id: user.id})}
+          onSuccess={() => {
+            form.reset();
+            onSuccess();
+          }}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
