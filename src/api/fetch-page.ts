@@ -1,6 +1,6 @@
 import {
-  getCountFromServer,
   getDocsFromServer,
+  type OrderByDirection,
   query,
   startAfter,
 } from 'firebase/firestore';
@@ -17,7 +17,7 @@ import {
 
 export interface PagedSource<Data> extends ListSource<Data> {
   orderBy: NonNullable<ListSource<Data>['orderBy']>;
-  /** Keeps the documents whose array `field` has every one of `values`. */
+  /** Keeps the documents whose array `field` has every one of `values`. It needs a numeric `orderBy` field. */
   containsAll?: [field: keyof Data & string, values: string[]];
 }
 
@@ -28,20 +28,16 @@ interface Page<Data> {
   nextCursor: Cursor;
 }
 
-/** Documents per request when some of them are dropped on the phone. */
-const FILTERED_BATCH_SIZE = 100;
-
 async function fetchBatch<Data>(
   source: PagedSource<Data>,
   cursor: Cursor,
-  batchSize: number,
 ): Promise<Page<Data>> {
-  const firstBatchQuery = buildQuery({...source, limit: batchSize});
+  const firstBatchQuery = buildQuery({...source, limit: PAGE_SIZE});
   const batchQuery = cursor
     ? query(firstBatchQuery, startAfter(...cursor))
     : firstBatchQuery;
   const {docs} = await getDocsFromServer(batchQuery).catch(rethrowReadError);
-  const lastOfFullBatch = docs[batchSize - 1];
+  const lastOfFullBatch = docs[PAGE_SIZE - 1];
   return {
     items: docs.map(readSnapshot<Data>),
     nextCursor: lastOfFullBatch
@@ -50,45 +46,48 @@ async function fetchBatch<Data>(
   };
 }
 
-async function fetchCount<Data>(source: ListSource<Data>): Promise<number> {
-  const snapshot = await getCountFromServer(buildQuery(source)).catch(
-    rethrowReadError,
+/** Of batches that start at one cursor, the one that covers the most of the list. */
+function findFurthestBatch<Data>(
+  batches: Page<Data>[],
+  direction: OrderByDirection,
+): Page<Data> {
+  const getEndPosition = ({nextCursor}: Page<Data>) => {
+    if (!nextCursor) return Infinity;
+    return direction === 'asc' ? Number(nextCursor[0]) : -Number(nextCursor[0]);
+  };
+  return batches.reduce((furthest, batch) =>
+    getEndPosition(batch) > getEndPosition(furthest) ? batch : furthest,
   );
-  return snapshot.data().count;
-}
-
-async function findSmallestSource<Data>(
-  sources: PagedSource<Data>[],
-): Promise<PagedSource<Data> | undefined> {
-  if (sources.length < 2) return sources[0];
-  const counts = await Promise.all(sources.map(fetchCount));
-  return sources[counts.indexOf(Math.min(...counts))];
 }
 
 /**
  * The page of `source` that follows `cursor`. Firestore allows one `array-contains`
- * per query, so `containsAll` queries its rarest value and checks the others here.
+ * per query, so `containsAll` fetches a batch for each value and filters the batch
+ * of the rarest one, which reaches furthest.
  */
 export async function fetchPage<Data>(
   source: PagedSource<Data>,
   cursor: Cursor,
 ): Promise<Page<Data>> {
   assertOnline();
-  if (!source.containsAll) return fetchBatch(source, cursor, PAGE_SIZE);
+  const [field, values = []] = source.containsAll ?? [];
+  if (!field || values.length === 0) return fetchBatch(source, cursor);
 
-  const [field, values] = source.containsAll;
   const sourcesByValue = values.map((value): PagedSource<Data> => ({
     ...source,
     where: [...(source.where ?? []), [field, 'array-contains', value]],
   }));
-  const smallestSource = (await findSmallestSource(sourcesByValue)) ?? source;
-  const batchSize = values.length > 1 ? FILTERED_BATCH_SIZE : PAGE_SIZE;
   const hasAllValues = (item: Data) =>
     values.every(value => (item[field] as string[]).includes(value));
 
   const page: Page<Data> = {items: [], nextCursor: cursor};
   do {
-    const batch = await fetchBatch(smallestSource, page.nextCursor, batchSize);
+    const batches = await Promise.all(
+      sourcesByValue.map(valueSource =>
+        fetchBatch(valueSource, page.nextCursor),
+      ),
+    );
+    const batch = findFurthestBatch(batches, source.orderBy[1]);
     page.items.push(...batch.items.filter(hasAllValues));
     page.nextCursor = batch.nextCursor;
   } while (page.nextCursor && page.items.length < PAGE_SIZE);

@@ -7,7 +7,7 @@ import {
   type UserProfile,
 } from '@contract';
 
-/** Each word costs one count query, so further words are ignored. */
+/** Each word costs one query, so further words are ignored. */
 const MAX_SEARCH_WORD_COUNT = 6;
 
 /** The start of a mobile number, after an optional country or trunk prefix. */
