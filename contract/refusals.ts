@@ -2,18 +2,14 @@ import {ADMIN_REFUSALS} from './features/admin';
 import {AEPS_REFUSALS} from './features/aeps';
 import {AUTH_REFUSALS} from './features/auth';
 import {BILLS_REFUSALS} from './features/bills';
-import {BOOKS_REFUSALS} from './features/books';
-import {CERTIFICATE_REFUSALS} from './features/certificate';
 import {CHECKOUT_REFUSALS} from './features/checkout';
 import {COUPONS_REFUSALS} from './features/coupons';
 import {DELETION_REFUSALS} from './features/deletion';
 import {DOWNLINE_REFUSALS} from './features/downline';
-import {MICRO_ATM_REFUSALS} from './features/micro-atm';
 import {PAN_REFUSALS} from './features/pan';
 import {PAYOUTS_REFUSALS} from './features/payouts';
 import {PHOTOS_REFUSALS} from './features/photos';
 import {PROFILE_REFUSALS} from './features/profile';
-import {RECHARGE_REFUSALS} from './features/recharge';
 import {REPORTS_REFUSALS} from './features/reports';
 import {SUPPORT_REFUSALS} from './features/support';
 import {TOPUPS_REFUSALS} from './features/topups';
@@ -40,18 +36,14 @@ export const REFUSAL_REASONS = [
   ...AEPS_REFUSALS,
   ...AUTH_REFUSALS,
   ...BILLS_REFUSALS,
-  ...BOOKS_REFUSALS,
-  ...CERTIFICATE_REFUSALS,
   ...CHECKOUT_REFUSALS,
   ...COUPONS_REFUSALS,
   ...DELETION_REFUSALS,
   ...DOWNLINE_REFUSALS,
-  ...MICRO_ATM_REFUSALS,
   ...PAN_REFUSALS,
   ...PAYOUTS_REFUSALS,
   ...PHOTOS_REFUSALS,
   ...PROFILE_REFUSALS,
-  ...RECHARGE_REFUSALS,
   ...REPORTS_REFUSALS,
   ...SUPPORT_REFUSALS,
   ...TOPUPS_REFUSALS,

@@ -27,8 +27,6 @@ export interface BooksCheck {
   violations: BooksViolation[];
 }
 
-export const BOOKS_REFUSALS = [] as const;
-
 export const booksCalls = {
   checkBooks: {
     access: 'admin',

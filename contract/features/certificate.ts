@@ -13,8 +13,6 @@ export interface Certificate {
   issued_at: number;
 }
 
-export const CERTIFICATE_REFUSALS = [] as const;
-
 /** Both calls issue the caller's certificate if there is none yet. */
 export const certificateCalls = {
   getCertificate: {

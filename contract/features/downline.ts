@@ -12,10 +12,10 @@ export function canOverrule(role: Role, decidedByRole: Role | null): boolean {
 }
 
 /** What a rejected agent can correct. The mobile is the sign-in identifier, so it is fixed. */
-export const kycDetailsSchema = agentDetailsSchema.omit({mobile: true});
+const kycDetailsSchema = agentDetailsSchema.omit({mobile: true});
 
 /** Firestore's limit on the values of an `in` filter. */
-export const MAX_VOLUME_USER_COUNT = 30;
+const MAX_VOLUME_USER_COUNT = 30;
 
 const REASON_REQUIRED = {error: 'required', path: ['reason']};
 

@@ -43,8 +43,6 @@ export interface CardAuthorizationResult extends TransactionResult {
   issuer_response: string | null;
 }
 
-export const MICRO_ATM_REFUSALS = [] as const;
-
 export const microAtmCalls = {
   /** Authorises a withdrawal, which then stays pending until `finishMatmTxn`. */
   matmTxn: {

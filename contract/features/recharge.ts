@@ -63,8 +63,6 @@ const subscriberInput = z.object({
 });
 export type RechargeSubscriber = z.output<typeof subscriberInput>;
 
-export const RECHARGE_REFUSALS = [] as const;
-
 export const rechargeCalls = {
   getRechargeCatalogue: {
     access: 'agent',

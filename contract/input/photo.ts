@@ -4,9 +4,7 @@ const MAX_PHOTO_BYTES = 700 * 1024;
 const MAX_BASE64_LENGTH = Math.ceil(MAX_PHOTO_BYTES / 3) * 4;
 
 /** The image type, from the file's first bytes as they appear in base64. */
-export function getPhotoMimeType(
-  base64: string,
-): 'image/jpeg' | 'image/png' | null {
+function getPhotoMimeType(base64: string): 'image/jpeg' | 'image/png' | null {
   if (base64.startsWith('/9j/')) return 'image/jpeg';
   return base64.startsWith('iVBORw0KGg') ? 'image/png' : null;
 }

@@ -68,7 +68,7 @@ export function generateDigits(length: number): string {
   return generateCode(length, '0123456789');
 }
 
-export function toPartnerOutcome(
+function toPartnerOutcome(
   record: Omit<PartnerRecord, 'submit_count'>,
 ): PartnerOutcome {
   const {status, provider_ref: providerRef} = record;

@@ -47,5 +47,3 @@ export const SCHEDULED_JOBS = {
     run: finishDeletions,
   },
 } satisfies Record<string, ScheduledJob>;
-
-export type JobName = keyof typeof SCHEDULED_JOBS;

@@ -3,7 +3,7 @@ import {i18n} from '@i18n/i18n';
 
 import {createDeviceStore} from './persisted.store';
 
-export const usePreferencesStore = createDeviceStore<{language: Language}>(
+const usePreferencesStore = createDeviceStore<{language: Language}>(
   'preferences',
   {language: 'en'},
 );

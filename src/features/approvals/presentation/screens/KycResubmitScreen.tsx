@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
 import {useCall} from '@api/useCall';
-import {Banner, Button} from '@components/ui';
+import {Banner} from '@components/ui';
 import {agentDetailsSchema} from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AgentDetailsFields} from '@shared/forms/AgentDetailsFields';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {FormScreen} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
-import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
 export function KycResubmitScreen({navigation}: RouteProps<'KycResubmit'>) {
@@ -23,23 +22,15 @@ export function KycResubmitScreen({navigation}: RouteProps<'KycResubmit'>) {
     pan,
     state,
   });
-  const {submit, error, isSubmitting} = useFormSubmit(form, async details => {
+  const submission = useFormSubmit(form, async details => {
     await resubmitKyc.mutateAsync(details);
     navigation.popToTop();
   });
   return (
-    <AppScreen
+    <FormScreen
       title={t('approvals.resubmitTitle')}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            title={t('approvals.resubmit')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }>
+      submission={submission}
+      submitTitle={t('approvals.resubmit')}>
       {kyc_reason ? (
         <Banner
           tone="danger"
@@ -49,6 +40,6 @@ export function KycResubmitScreen({navigation}: RouteProps<'KycResubmit'>) {
       ) : null}
       <AgentDetailsFields form={form} hasMobile={false} />
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
-    </AppScreen>
+    </FormScreen>
   );
 }

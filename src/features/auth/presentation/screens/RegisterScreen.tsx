@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {signInWithPassword} from '@api/sign-in';
 import {useCall} from '@api/useCall';
 import {TextField} from '@components/form';
-import {Button, MessageCard} from '@components/ui';
+import {MessageCard} from '@components/ui';
 import {CALLS} from '@contract';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {
   AgentDetailsFields,
   EMPTY_AGENT_DETAILS,
 } from '@shared/forms/AgentDetailsFields';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {FormScreen} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
@@ -24,13 +24,13 @@ export function RegisterScreen({navigation}: RouteProps<'Register'>) {
     password: '',
     referral_code: '',
   });
-  const {submit, error, isSubmitting} = useFormSubmit(form, async values => {
+  const submission = useFormSubmit(form, async values => {
     await register.mutateAsync(values);
     await signInWithPassword(values.mobile, values.password);
   });
 
   // The account exists, but the automatic sign-in failed.
-  if (register.isSuccess && error) {
+  if (register.isSuccess && submission.error) {
     return (
       <AppScreen title={t('auth.registerTitle')}>
         <MessageCard
@@ -45,18 +45,10 @@ export function RegisterScreen({navigation}: RouteProps<'Register'>) {
   }
 
   return (
-    <AppScreen
+    <FormScreen
       title={t('auth.registerTitle')}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            title={t('auth.register')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }>
+      submission={submission}
+      submitTitle={t('auth.register')}>
       <AgentDetailsFields form={form} />
       <TextField
         form={form}
@@ -72,9 +64,9 @@ export function RegisterScreen({navigation}: RouteProps<'Register'>) {
         name="referral_code"
         kind="code"
         label={t('auth.referralCode')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
-    </AppScreen>
+    </FormScreen>
   );
 }

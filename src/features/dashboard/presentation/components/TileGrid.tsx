@@ -15,7 +15,6 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getBlocker = useServiceBlocker();
-  const {routeNames} = navigation.getState();
 
   const renderTile = ({name, icon, service, route, params}: Tile) => {
     const blocker = service && getBlocker(service);
@@ -52,7 +51,7 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
 
   return (
     <View className="flex-row flex-wrap rounded-2xl border border-border bg-surface px-1 py-2">
-      {tiles.filter(({route}) => routeNames.includes(route)).map(renderTile)}
+      {tiles.map(renderTile)}
     </View>
   );
 }

@@ -4,13 +4,11 @@ import {z} from 'zod';
 import {useCall} from '@api/useCall';
 import {ChipGroup} from '@components/filters';
 import {Field, TextField} from '@components/form';
-import {Button} from '@components/ui';
 import {TICKET_CATEGORIES, ticketDetailsSchema} from '@contract';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {FormScreen} from '@shared/forms/FormScreen';
 import {PhotoField} from '@shared/forms/PhotoField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
-import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {LinkedTransaction} from '../components/LinkedTransaction';
@@ -30,7 +28,7 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
     photo: '',
   });
 
-  const {submit, error, isSubmitting} = useFormSubmit(form, async draft => {
+  const submission = useFormSubmit(form, async draft => {
     const {id} = await sendDraft(draft, refs =>
       createTicket.mutateAsync({
         ...refs,
@@ -44,18 +42,10 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
   });
 
   return (
-    <AppScreen
+    <FormScreen
       title={t('support.newTicket')}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            title={t('support.sendTicket')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }>
+      submission={submission}
+      submitTitle={t('support.sendTicket')}>
       {transactionId ? (
         <LinkedTransaction transactionId={transactionId} />
       ) : (
@@ -91,6 +81,6 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
         onChange={base64 => form.setValue('photo', base64, {shouldDirty: true})}
       />
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
-    </AppScreen>
+    </FormScreen>
   );
 }

@@ -6,7 +6,7 @@ import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
 import {Banner, Button, Card, DetailRows, Sheet, Text} from '@components/ui';
 import {type BeneficiarySummary, personNameSchema} from '@contract';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {SubmitFooter} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
 import type {CheckedAccount} from '../../domain/beneficiary-form';
@@ -31,7 +31,7 @@ export function AccountNameSheet({
   const {accountNo, ifsc, accountName} = account;
   const hasName = accountName !== null;
   const form = useSchemaForm(nameFormSchema, {name: accountName ?? ''});
-  const {submit, error, isSubmitting} = useFormSubmit(form, async ({name}) => {
+  const submission = useFormSubmit(form, async ({name}) => {
     const beneficiary = await callFunction('addBeneficiary', {
       remitter_id: remitterId,
       account_no: accountNo,
@@ -46,7 +46,7 @@ export function AccountNameSheet({
     <Sheet
       size={hasName ? 'content' : 'full'}
       title={t(hasName ? 'transfer.nameAtBank' : 'transfer.noNameTitle')}
-      isDismissible={!isSubmitting}
+      isDismissible={!submission.isSubmitting}
       onClose={onClose}>
       {!hasName && (
         <TextField
@@ -70,16 +70,16 @@ export function AccountNameSheet({
       ) : (
         <Banner tone="pending" message={t('transfer.noNameMessage')} />
       )}
-      <ErrorBanner error={error} />
-      <Button
-        title={t(hasName ? 'transfer.acceptName' : 'transfer.saveUnverified')}
-        loading={isSubmitting}
-        onPress={submit}
+      <SubmitFooter
+        submission={submission}
+        submitTitle={t(
+          hasName ? 'transfer.acceptName' : 'transfer.saveUnverified',
+        )}
       />
       <Button
         variant="secondary"
         title={t('transfer.changeDetails')}
-        disabled={isSubmitting}
+        disabled={submission.isSubmitting}
         onPress={onClose}
       />
     </Sheet>

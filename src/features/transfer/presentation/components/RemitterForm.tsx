@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
-import {Button} from '@components/ui';
 import type {PartnerSteps} from '@contract';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {SubmitFooter} from '@shared/forms/FormScreen';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -31,7 +30,7 @@ export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
     getEmptyRemitterForm({needsName: isNew, needsIdDocument}),
   );
   // The look-up also reloads after an error, because a call whose reply was lost may have succeeded.
-  const {submit, error, isSubmitting} = useFormSubmit(form, values =>
+  const submission = useFormSubmit(form, values =>
     callFunction('verifyRemitter', {...values, mobile}).finally(() =>
       refreshCallQuery('lookUpRemitter'),
     ),
@@ -57,13 +56,11 @@ export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
         kind="digits"
         label={t('common.otp.label')}
         hint={t('common.otp.sentTo', {mobile})}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <ErrorBanner error={error} />
-      <Button
-        title={t(isNew ? 'transfer.register' : 'transfer.verify')}
-        loading={isSubmitting}
-        onPress={submit}
+      <SubmitFooter
+        submission={submission}
+        submitTitle={t(isNew ? 'transfer.register' : 'transfer.verify')}
       />
       <ResendOtpButton
         onResend={() => callFunction('sendRemitterOtp', {mobile})}

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
 import {TextField} from '@components/form';
-import {Button, Card, DetailRows, Sheet} from '@components/ui';
+import {Card, DetailRows, Sheet} from '@components/ui';
 import {type CallResult, type ParsedInput, payoutsCalls} from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {SubmitFooter} from '@shared/forms/FormScreen';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -30,7 +30,7 @@ export function AccountOtpSheet({
   const {mobile} = useProfile();
   const {account_no, ifsc, holder_name, bank_name} = account;
   const form = useSchemaForm(otpFormSchema, {otp: ''});
-  const {submit, error, isSubmitting} = useFormSubmit(form, async ({otp}) => {
+  const submission = useFormSubmit(form, async ({otp}) => {
     await callFunction('savePayoutAccount', {
       account_no,
       ifsc,
@@ -43,7 +43,7 @@ export function AccountOtpSheet({
     <Sheet
       size="full"
       title={t('wallet.payout.otpTitle')}
-      isDismissible={!isSubmitting}
+      isDismissible={!submission.isSubmitting}
       onClose={onClose}>
       <Card>
         <DetailRows
@@ -60,11 +60,9 @@ export function AccountOtpSheet({
         label={t('common.otp.label')}
         hint={t('common.otp.sentTo', {mobile})}
       />
-      <ErrorBanner error={error} />
-      <Button
-        title={t('wallet.payout.saveAccount')}
-        loading={isSubmitting}
-        onPress={submit}
+      <SubmitFooter
+        submission={submission}
+        submitTitle={t('wallet.payout.saveAccount')}
       />
       <ResendOtpButton
         onResend={() => callFunction('verifyPayoutAccount', {account_no, ifsc})}
