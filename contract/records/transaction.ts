@@ -94,6 +94,8 @@ export interface Transaction {
   review_reason: ReviewReason | null;
   /** The result came after the agent stopped waiting and is not yet acknowledged. */
   needs_follow_up: boolean;
+  /** When the agent last marked a late result as handled. */
+  acknowledged_at: number | null;
   created_at: number;
   settled_at: number | null;
   updated_at: number;

@@ -96,6 +96,14 @@ describe('an unanswered withdrawal', () => {
     await resolveReview('correct_wallet');
     expect(await readBalanceChange()).toBe(100_400);
   });
+
+  test('no longer tells the agent to give cash once a correction takes the credit back', async () => {
+    await resolveReview('mark_success');
+    await server.setPartnerStatus(transaction, 'failed');
+    transaction = await requeryTransaction(server.dependencies, transaction);
+    await resolveReview('correct_wallet');
+    expect((await readTransaction()).needs_follow_up).toBe(false);
+  });
 });
 
 describe('a withdrawal that was reversed after success', () => {

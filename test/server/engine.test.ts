@@ -114,6 +114,14 @@ describe('resolveReference', () => {
     ).toMatchObject({status: 'success', needs_follow_up: true});
   });
 
+  test('does not reopen a follow-up that the agent acknowledged', async () => {
+    const {id, client_ref, status} = await executeDebit();
+    await agent.call('resolveReference', {client_ref});
+    await agent.call('acknowledgeTransaction', {transaction_id: id, status});
+    const {transaction} = await agent.call('resolveReference', {client_ref});
+    expect(transaction.needs_follow_up).toBe(false);
+  });
+
   test('prevents a delayed request from running afterwards', async () => {
     const clientRef = randomUUID();
     expect(

@@ -96,6 +96,7 @@ function buildTransaction(
     in_review: false,
     review_reason: null,
     needs_follow_up: false,
+    acknowledged_at: null,
     created_at: now,
     settled_at: null,
     updated_at: now,

@@ -51,6 +51,10 @@ async function correctWallet(
     amount_paise: Math.abs(changePaise),
     transaction_id: id,
   });
+  // `status` now differs from the real outcome, so its cash instruction is withdrawn.
+  commit.update(transactionsCollection(commit.db).doc(id), {
+    needs_follow_up: false,
+  });
 }
 
 async function applyResolution(

@@ -48,9 +48,13 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
       await commit.preload(getWalletPath(db, caller.id));
       const transaction = await commit.get(ref);
       if (transaction) {
-        commit.update(ref, {
-          needs_follow_up: WALLET_EFFECT[transaction.service] !== 'none',
-        });
+        // A repeat of this call must not ask for cash that was already handed over.
+        if (
+          WALLET_EFFECT[transaction.service] !== 'none' &&
+          transaction.acknowledged_at === null
+        ) {
+          commit.update(ref, {needs_follow_up: true, updated_at: commit.now});
+        }
         return {transaction: await commit.getExisting(ref)};
       }
       const wallet = await readWallet(commit, caller.id);
@@ -77,8 +81,12 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
     const ref = getOwnTransactionRef(context, transaction_id);
     await commitAtomically(context, async commit => {
       const transaction = await commit.getExisting(ref);
-      if (transaction.status === status)
-        commit.update(ref, {needs_follow_up: false});
+      if (transaction.status !== status) return;
+      commit.update(ref, {
+        needs_follow_up: false,
+        acknowledged_at: commit.now,
+        updated_at: commit.now,
+      });
     });
   },
 };
