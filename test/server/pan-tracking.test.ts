@@ -84,7 +84,7 @@ describe('a paid application', () => {
     });
     expect((await checkApplication()).application).toMatchObject({
       status: 'rejected',
-      rejection_reason: 'Aadhaar XXXX 2346 already has a PAN',
+      rejection_reason: 'Aadhaar XXXX XXXX 2346 already has a PAN',
     });
   });
 

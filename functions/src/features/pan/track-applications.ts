@@ -9,6 +9,7 @@ import {
 import {processConcurrently} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
+import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
 import {Refusal} from '@server/core/refusal';
 import {fetchAll} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
@@ -28,10 +29,7 @@ const MAX_REASON_LENGTH = 300;
 
 /** The agency's text may quote the Aadhaar number, of which only four digits may be stored. */
 function sanitizeReason(reason: string): string {
-  const masked = normalizeLine(reason).replace(
-    /(?<!\d)\d{4}[ -]?\d{4}[ -]?(\d{4})(?!\d)/g,
-    'XXXX $1',
-  );
+  const masked = maskAadhaarNumbers(normalizeLine(reason));
   return [...masked].slice(0, MAX_REASON_LENGTH).join('');
 }
 

@@ -1,11 +1,11 @@
 import type {Ticket} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
+import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
 import {Refusal} from '@server/core/refusal';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {ticketsCollection} from '@server/db/support.collections';
 
-import {maskAadhaarNumbers} from './mask-aadhaar';
 import {appendMessage} from './thread';
 
 async function assertOwnTransaction(

@@ -6,14 +6,13 @@ import {
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {attachPhoto} from '@server/access/photos';
+import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
 import {Refusal} from '@server/core/refusal';
 import type {Commit} from '@server/db/commit';
 import {
   ticketMessagesCollection,
   ticketsCollection,
 } from '@server/db/support.collections';
-
-import {maskAadhaarNumbers} from './mask-aadhaar';
 
 /** Reads a ticket for its owner or an admin. For anyone else it does not exist. */
 export async function getAccessibleTicket(
