@@ -50,12 +50,21 @@ export function getResolutionChangePaise(
   }[resolution];
 }
 
+/** A card withdrawal that the card did not approve is being reversed, so no cash is due. */
+function canSucceed({service, card_decision}: Transaction): boolean {
+  return service !== 'matm' || card_decision === 'confirm';
+}
+
 /** The resolutions that apply to `transaction` in its current state. */
 export function listReviewResolutions(
   transaction: Transaction,
 ): ReviewResolution[] {
   if (!transaction.in_review) return [];
-  if (isOpenStatus(transaction.status)) return ['mark_success', 'mark_failed'];
+  if (isOpenStatus(transaction.status)) {
+    return canSucceed(transaction)
+      ? ['mark_success', 'mark_failed']
+      : ['mark_failed'];
+  }
   return getCorrectionPaise(transaction) === 0
     ? ['keep_wallet']
     : ['correct_wallet', 'keep_wallet'];

@@ -3,6 +3,7 @@ import {SAMPLE_CARD, SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {CARD_ANSWER_TIMEOUT_MS} from '@server/money/card-decision';
+import {createAdmin} from '@test/support/admin';
 import {
   callSimultaneously,
   getRefusal,
@@ -239,5 +240,36 @@ describe('re-query', () => {
     await authorizeWithdrawal();
     await runScheduleAfter(10 * MINUTE_MS);
     expect(await readState()).toEqual({...REVERSED, partnerStatus: undefined});
+  });
+});
+
+describe('a withdrawal in review', () => {
+  /** The partner never answers the decision that follows from `cardAnswer`. */
+  async function markSuccessAfter(cardAnswer) {
+    for (const method of ['confirm', 'reverse'])
+      jest
+        .spyOn(server.partners.banking.cards, method)
+        .mockResolvedValue({status: 'pending'});
+    const {transaction} = await authorizeWithdrawal();
+    await sendCardAnswer(cardAnswer);
+    await runScheduleAfter(30 * MINUTE_MS);
+    const admin = await createAdmin(server);
+    return admin.callWithPin('resolveReview', {
+      transaction_id: transaction.id,
+      expected_status: 'pending',
+      resolution: 'mark_success',
+      reason: 'Sample reason',
+    });
+  }
+
+  test('can be marked successful if the card approved', async () => {
+    await markSuccessAfter('approved');
+    expect(await server.readBalance(agent)).toBe(CONFIRMED.balancePaise);
+  });
+
+  test('cannot be marked successful if the card declined', async () => {
+    expect(await getRefusal(markSuccessAfter('declined'))).toEqual({
+      reason: 'transaction_changed',
+    });
   });
 });
