@@ -13,9 +13,12 @@ export const REFERENCE_PAYLOAD_FIELDS = [
   'ack_no',
 ] as const satisfies PayloadField[];
 
-/** A reference, or the last four characters of a customer's number, with or without the receipt's mask. */
+/** The receipt's mask before the last four characters, or the statement's `#` before a reference. */
+const DISPLAY_PREFIX = /^(?:[x*•\s]+(?=\w{4}$)|#\s*)/i;
+
+/** A reference, or the last four characters of a customer's number, with or without `DISPLAY_PREFIX`. */
 export const transactionSearchSchema = rawTextSchema
-  .overwrite(text => normalizeTyped(text).replace(/^[x*•\s]+(?=\w{4}$)/i, ''))
+  .overwrite(text => normalizeTyped(text).replace(DISPLAY_PREFIX, ''))
   .min(CUSTOMER_REF_LENGTH, {error: 'format'})
   .max(120, {error: 'too_long'});
 

@@ -29,6 +29,10 @@ test.each([
     "the bank's reference in groups",
     () => transaction.payload.bank_reference.replace(/\d{4}/g, '$& '),
   ],
+  [
+    'a reference copied from a statement',
+    () => `#${transaction.payload.bank_reference}`,
+  ],
   ['the last four digits in Devanagari', () => '२३४६'],
   ['the masked number on the receipt', () => 'XXXX 2346'],
 ])(
