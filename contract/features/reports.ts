@@ -98,6 +98,8 @@ export interface DayClose {
   closing_paise: number;
   /** Transactions of this day or earlier that have no result yet. */
   pending: {payments: PendingCash; withdrawals: PendingCash};
+  /** Cash that late results up to this day made due to customers, and that is not marked as handed over. */
+  owed_paise: number;
 }
 
 export const REPORTS_REFUSALS = ['statement_too_long'] as const;

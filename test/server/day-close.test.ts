@@ -89,3 +89,33 @@ test('a withdrawal that succeeds late counts on the day of the result', async ()
     commission: 1000,
   });
 });
+
+describe('cash owed to customers', () => {
+  async function settleLate(order, status) {
+    return today.settle(
+      await today.execute(agent, {...order, status: 'pending'}),
+      status,
+    );
+  }
+
+  test.each([
+    ['an approved withdrawal', 250_000, WITHDRAWAL, 'success'],
+    ['a refunded transfer', 101_000, TRANSFER, 'failed'],
+    ['a failed withdrawal', 0, WITHDRAWAL, 'failed'],
+    ['a successful transfer', 0, TRANSFER, 'success'],
+  ])('for %s is %i paise', async (_, expectedPaise, order, status) => {
+    await settleLate(order, status);
+    expect((await fetchDayClose()).owed_paise).toBe(expectedPaise);
+  });
+
+  test('excludes cash that is marked as handed over', async () => {
+    const {id, status} = await settleLate(WITHDRAWAL, 'success');
+    await agent.call('acknowledgeTransaction', {transaction_id: id, status});
+    expect((await fetchDayClose()).owed_paise).toBe(0);
+  });
+
+  test('excludes a result of a later day', async () => {
+    await today.settle(await yesterday.execute(agent, TRANSFER), 'reversed');
+    expect((await fetchDayClose('2027-03-09')).owed_paise).toBe(0);
+  });
+});

@@ -76,8 +76,8 @@ export const reports = {
     },
     heldNote:
       'If you took the cash for pending payments, the drawer has {{amount}} more.',
-    lateRefundNote:
-      'Late refunds are payments of earlier days that came back. Until you return that cash, the drawer has {{amount}} more.',
+    owedNote:
+      'You still owe customers {{amount}} from late results. Until you hand it over, the drawer has that much more.',
     footer: 'For your own records',
   },
   refusals: {

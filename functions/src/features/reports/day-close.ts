@@ -35,6 +35,28 @@ function fetchOpenTransactions(
   );
 }
 
+function fetchFollowUps(db: Firestore, userId: string): Promise<Transaction[]> {
+  return fetchAll(
+    transactionsCollection(db)
+      .where('user_id', '==', userId)
+      .where('needs_follow_up', '==', true)
+      .orderBy('created_at', 'desc'),
+  );
+}
+
+/** An approved withdrawal or a refunded payment, unless the partner has since contradicted it. */
+function isOwedToCustomer({service, status, in_review}: Transaction): boolean {
+  if (isOpenStatus(status) || in_review) return false;
+  return WALLET_EFFECT[service] === (status === 'success' ? 'credit' : 'debit');
+}
+
+function sumOwedCash(followUps: Transaction[], endTime: number): number {
+  return followUps
+    .filter(isOwedToCustomer)
+    .filter(({settled_at}) => settled_at !== null && settled_at < endTime)
+    .reduce((sum, transaction) => sum + getTotalPaise(transaction), 0);
+}
+
 /** Assigns each of one day's `entries` to exactly one movement, so the movements always add up. */
 function sumMovements(
   entries: LedgerEntry[],
@@ -85,11 +107,13 @@ export const getDayClose: Handler<'getDayClose'> = async (
 ) => {
   const startTime = getIstDayStart(day);
   const endTime = startTime + DAY_MS;
-  const [openingPaise, entries, openTransactions] = await Promise.all([
-    fetchBalanceBefore(db, caller.id, startTime),
-    fetchEntriesBetween(db, caller.id, startTime, endTime),
-    fetchOpenTransactions(db, caller.id, endTime),
-  ]);
+  const [openingPaise, entries, openTransactions, followUps] =
+    await Promise.all([
+      fetchBalanceBefore(db, caller.id, startTime),
+      fetchEntriesBetween(db, caller.id, startTime, endTime),
+      fetchOpenTransactions(db, caller.id, endTime),
+      fetchFollowUps(db, caller.id),
+    ]);
   return {
     day,
     generated_at: clock.now(),
@@ -100,5 +124,6 @@ export const getDayClose: Handler<'getDayClose'> = async (
       payments: sumPendingCash(openTransactions, 'debit'),
       withdrawals: sumPendingCash(openTransactions, 'credit'),
     },
+    owed_paise: sumOwedCash(followUps, endTime),
   };
 };

@@ -82,15 +82,17 @@ function listPendingRows({pending}: DayClose, t: TFunction): ReceiptRow[] {
 }
 
 /** Explains the cash that may be in the drawer without being counted. */
-function listNotes({movements}: DayClose, t: TFunction): string[] {
-  const {held, late_refund} = movements;
+function listNotes(
+  {movements: {held}, owed_paise}: DayClose,
+  t: TFunction,
+): string[] {
   const notes: string[] = [];
   if (held)
     notes.push(t('reports.dayClose.heldNote', {amount: formatRupees(-held)}));
-  if (late_refund) {
-    const amount = formatRupees(late_refund);
-    notes.push(t('reports.dayClose.lateRefundNote', {amount}));
-  }
+  if (owed_paise)
+    notes.push(
+      t('reports.dayClose.owedNote', {amount: formatRupees(owed_paise)}),
+    );
   return notes;
 }
 
