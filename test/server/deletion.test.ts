@@ -1,6 +1,7 @@
 import {DAY_MS, MINUTE_MS} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {prepareBillPayment} from '@dev/seed/bills.seed';
+import {buildPanInput} from '@dev/seed/pan.seed';
 import {buildRechargeInput} from '@dev/seed/recharge.seed';
 import {buildTicketInput} from '@dev/seed/support.seed';
 import {
@@ -144,6 +145,38 @@ test('after the payout is paid, no personal detail remains and the records stay'
   const stored = await server.dumpFirestore();
   expect(personalValues.filter(value => stored.includes(value))).toEqual([]);
   expect(await server.listTransactions(agent)).toHaveLength(2);
+});
+
+test("a distributor's reason for rejecting a top-up is removed", async () => {
+  const distributor = await server.createUser({role: 'distributor'});
+  const retailer = await server.createUser({parentId: distributor.id});
+  const topup = await retailer.call('requestTopup', buildDepositInput());
+  await distributor.call('approveTopup', {
+    ...buildConfirmation(distributor),
+    topup_id: topup.id,
+    decision: 'rejected',
+    reason: `Call me on ${distributor.mobile}`,
+  });
+  await admin.call('moveRetailer', {
+    pin: admin.pin,
+    user_id: retailer.id,
+    reason: 'Sample reason',
+  });
+  await deleteAccount(distributor);
+  expect(await server.dumpFirestore()).not.toContain(distributor.mobile);
+});
+
+test("a PAN application in the agent's own name is anonymised", async () => {
+  await fundWallet();
+  const input = buildPanInput(agent.pin);
+  await agent.call('submitPan', {
+    ...input,
+    applicant: {...input.applicant, first_name: agent.name},
+  });
+  const finishPayout = await requestFullPayout();
+  await finishPayout('paid');
+  await deleteAccount();
+  expect(await server.dumpFirestore()).not.toContain(agent.name);
 });
 
 test('the schedule finishes an interrupted deletion', async () => {

@@ -1,3 +1,4 @@
+import {buildConfirmation} from '@dev/seed/wallet.seed';
 import {
   createEngineAt,
   insertEnquiries,
@@ -127,6 +128,20 @@ describe("another user's statement", () => {
     const admin = await server.createUser({role: 'admin'});
     const {reference} = await executeAt(MORNING, WITHDRAWAL);
     expect(await fetchReferences(admin, {user_id: agent.id})).toEqual([
+      reference,
+    ]);
+  });
+
+  test('is available to an admin after the account is deleted', async () => {
+    const admin = await server.createUser({role: 'admin'});
+    const owner = await server.createUser();
+    const {reference} = await executeAt(
+      MORNING,
+      {...WITHDRAWAL, status: 'failed'},
+      owner,
+    );
+    await owner.call('deleteAccount', buildConfirmation(owner));
+    expect(await fetchReferences(admin, {user_id: owner.id})).toEqual([
       reference,
     ]);
   });

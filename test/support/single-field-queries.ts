@@ -6,7 +6,7 @@ import {REFERENCE_PAYLOAD_FIELDS} from '@contract';
  * reports none of the first kind, and asks for a needless composite index for the second.
  */
 export const SINGLE_FIELD_QUERIES = {
-  audit: [['at'], ['user_id']],
+  audit: [['at'], ['user_id'], ['actor_id']],
   beneficiaries: [['remitter_id']],
   booksChecks: [['started_at']],
   coupons: [['created_at'], ['assigned_to', 'code']],

@@ -130,6 +130,11 @@ async function anonymiseRetainedRecords(
     // A retailer who registered with the referral code while the account was closing.
     clearFields(usersCollection(db), 'parent_id', {parent_id: null}),
   ]);
+
+  // An admin's reasons are the company's record of changes to other users' money.
+  const user = (await usersCollection(db).doc(userId).get()).data();
+  if (user?.role === 'distributor')
+    await clearFields(auditCollection(db), 'actor_id', {reason: null});
 }
 
 /** Removes a closed account's Auth user and personal data. It is safe to repeat. */

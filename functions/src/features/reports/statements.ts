@@ -20,7 +20,7 @@ import {sumTransactions} from '@server/documents/statement-sums';
 /** About 200 KB per reply, so that a retry on a weak signal repeats little. */
 const CSV_CHUNK_ROW_COUNT = 1000;
 
-/** The caller, or a user whom the caller manages. */
+/** The caller or their retailer. An admin may name any user, because a deleted account's records are kept. */
 async function fetchStatementOwner(
   {db, caller}: CallContext,
   {user_id}: StatementRequest,
@@ -28,7 +28,7 @@ async function fetchStatementOwner(
   if (!user_id || user_id === caller.id) return caller;
   const owner = (await usersCollection(db).doc(user_id).get()).data();
   if (!owner) throw new Refusal('not_found');
-  assertManages(caller, owner);
+  if (caller.role !== 'admin') assertManages(caller, owner);
   return owner;
 }
 

@@ -12,8 +12,9 @@ const ROUND_AMOUNTS_PAISE = [500_000, 1_000_000];
 export const PAYOUT_DECISIONS = ['paid', 'rejected'] as const;
 export type PayoutDecision = (typeof PAYOUT_DECISIONS)[number];
 
+/** Empty for the payout of a deleted account. */
 export function formatMaskedAccount({account_last4}: MaskedAccount): string {
-  return `XXXX ${account_last4}`;
+  return account_last4 ? `XXXX ${account_last4}` : '';
 }
 
 export function createPayoutFormSchema(balancePaise: number) {

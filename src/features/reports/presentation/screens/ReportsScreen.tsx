@@ -10,6 +10,7 @@ import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
+import {getUserName} from '@shared/users/appearance';
 import {useUser} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
 
@@ -45,7 +46,9 @@ export function ReportsScreen({route}: RouteProps<'Reports'>) {
     <AppScreen
       title={
         retailer
-          ? t('reports.retailerTitle', {shopName: retailer.shop_name})
+          ? t('reports.retailerTitle', {
+              shopName: retailer.shop_name || getUserName(retailer),
+            })
           : t('reports.title')
       }
       footer={
