@@ -51,7 +51,6 @@ export function OptionSheet<Value extends string>({
           kind="search"
           label={t('common.search')}
           placeholder={t('common.search')}
-          value={searchText}
           onChangeText={setSearchText}
         />
       )}

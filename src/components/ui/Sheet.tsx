@@ -13,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {GUTTER} from '@theme/tokens';
 import {useBackButton} from '@utils/useBackButton';
+import {useKeyboardHeight} from '@utils/useKeyboardHeight';
 
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -41,7 +42,11 @@ function SheetHandle() {
   );
 }
 
-/** A bottom sheet that is open while it is mounted. Children are 12 points apart. */
+/**
+ * A bottom sheet that is open while it is mounted. Children are 12 points apart.
+ * They receive new props one render late, through a portal, so an `Input` whose `value`
+ * is held outside the sheet reverts each keystroke. Omit `value`, or use `TextField`.
+ */
 export function Sheet({
   title,
   onClose,
@@ -51,11 +56,15 @@ export function Sheet({
 }: SheetProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // The library leaves a sheet on screen if it unmounts before its opening animation starts.
+    return () => modal?.dismiss();
   }, []);
 
   useBackButton(() => isDismissible && onClose());
@@ -102,7 +111,7 @@ export function Sheet({
           className="gap-3"
           style={{
             paddingHorizontal: GUTTER,
-            paddingBottom: insets.bottom + 16,
+            paddingBottom: insets.bottom + keyboardHeight + 16,
           }}>
           <View className="-mb-2 -mr-3 min-h-12 flex-row items-center">
             <Text role="heading" variant="heading" className="flex-1">

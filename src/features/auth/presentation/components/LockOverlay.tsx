@@ -33,7 +33,11 @@ export function LockOverlay({children}: {children: ReactNode}) {
   const {recordTouch} = useIdleLock();
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={recordTouch}>
-      <View aria-hidden={isLocked} collapsable={false} className="flex-1">
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        className="flex-1"
+        style={{pointerEvents: isLocked ? 'none' : 'auto'}}>
         {children}
       </View>
       {isLocked && <LockScreen />}

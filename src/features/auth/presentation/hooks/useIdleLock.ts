@@ -29,6 +29,8 @@ function recordTouch(): boolean {
 /** Locks the session after five idle minutes. Timers stop in the background, so it also checks on return. */
 export function useIdleLock() {
   useEffect(() => {
+    // Android can recreate the activity while the process, and this store, stay alive.
+    lockIfIdle();
     const timer = setInterval(lockIfIdle, RESOLUTION_MS);
     const subscription = AppState.addEventListener('change', lockIfIdle);
     return () => {

@@ -22,7 +22,6 @@ export function PlanSearchSheet({
         kind="search"
         label={t('recharge.searchPlans')}
         placeholder={t('recharge.searchPlansHint')}
-        value={query}
         onChangeText={setQuery}
       />
       {matches.length === 0 && (
