@@ -47,3 +47,8 @@ export function formatRupees(amountPaise: number): string {
 export function toRupeesText(amountPaise: number): string {
   return formatRupees(amountPaise).replace(/[₹,]/g, '');
 }
+
+/** Formats an account, card, Aadhaar or mobile number of which only `lastDigits` are kept. */
+export function formatMaskedNumber(lastDigits: string): string {
+  return `XXXX ${lastDigits}`;
+}

@@ -1,4 +1,9 @@
-import {formatIst, formatRupees, type Language} from '../format';
+import {
+  formatIst,
+  formatMaskedNumber,
+  formatRupees,
+  type Language,
+} from '../format';
 import {getTotalPaise, WALLET_EFFECT} from '../money/services';
 import {
   type CustomerAccountData,
@@ -46,7 +51,7 @@ function listDetailRows(
     },
     {
       label: customerRefs[transaction.service],
-      value: `XXXX ${transaction.customer_ref}`,
+      value: formatMaskedNumber(transaction.customer_ref),
     },
     ...PAYLOAD_FIELDS.flatMap(field => {
       const value = transaction.payload[field];

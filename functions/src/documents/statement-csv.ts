@@ -2,6 +2,7 @@ import {stringify} from 'csv-stringify/sync';
 
 import {
   formatIst,
+  formatMaskedNumber,
   getDisplayStatus,
   istDay,
   type Language,
@@ -66,7 +67,7 @@ function buildRecord(transaction: Transaction, language: Language): CsvRecord {
     service: services[transaction.service],
     status: statuses[getDisplayStatus(transaction.status)],
     ...buildAmountCells(sumTransactions([transaction])),
-    customer: `XXXX ${transaction.customer_ref}`,
+    customer: formatMaskedNumber(transaction.customer_ref),
     name:
       payload.beneficiary_name ??
       payload.customer_name ??

@@ -2,6 +2,7 @@ import {
   type DocumentFile,
   formatDayRange,
   formatIst,
+  formatMaskedNumber,
   formatRupees,
   getDisplayStatus,
   type Language,
@@ -44,7 +45,7 @@ function buildRow(transaction: Transaction, language: Language): TableRow {
     date: formatIst(transaction.created_at, 'dateTime', language),
     reference: transaction.reference,
     service: services[transaction.service],
-    customer: `XXXX ${transaction.customer_ref}`,
+    customer: formatMaskedNumber(transaction.customer_ref),
     status: statuses[getDisplayStatus(transaction.status)],
   };
   if (transaction.status === 'success')

@@ -192,8 +192,6 @@ export const admin = {
     messagingHint: 'Agents open it from Support. Leave it empty for none.',
     topups: 'Where agents pay',
     topupsHint: 'Agents send their top-ups here. Check each character.',
-    accountNumber: 'Account number',
-    ifsc: 'IFSC',
     save: 'Save settings',
     saved: 'Settings saved.',
   },

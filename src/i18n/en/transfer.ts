@@ -36,9 +36,7 @@ export const transfer = {
   deleteMessage:
     "{{name}}, XXXX {{last4}}, leaves this sender's list at every shop.",
   delete: 'Delete',
-  accountNumber: 'Account number',
   accountNumberAgain: 'Account number again',
-  ifsc: 'IFSC',
   ifscHint: 'It is on the passbook or cheque.',
   checkName: 'Check name',
   skipNameCheck: 'Continue without the check',

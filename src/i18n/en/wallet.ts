@@ -6,8 +6,6 @@ export const wallet = {
   utr: 'UTR',
   requestedOn: 'Requested on',
   decidedOn: 'Closed on',
-  accountNumber: 'Account number',
-  ifsc: 'IFSC',
   bank: 'Bank',
   holderName: 'Name at the bank',
   tabs: {

@@ -37,7 +37,7 @@ export const aeps: typeof english = {
       'बैंक आपकी पहचान नहीं कर पाया। आधार और बैंक जाँचें, या दूसरी उंगली लगाएँ।',
   },
   invalid: {
-    aeps_amount_range: '₹100 से ₹10,000 तक डालें।',
+    aeps_amount_range: '₹100 से ₹10,000 तक की राशि डालें।',
     aeps_amount_multiple: 'राशि ₹50 के गुणज में होनी चाहिए।',
     consent_required: 'ग्राहक की सहमति ज़रूरी है।',
     capture_invalid: 'स्कैन अधूरा रहा। फिर स्कैन करें।',

@@ -24,7 +24,7 @@ export const recharge: typeof english = {
   plansFailed: 'प्लान नहीं खुले। आप राशि खुद लिख सकते हैं।',
   noPlanForAmount: 'इस कीमत का कोई प्लान नहीं मिला। भुगतान से पहले जाँच लें।',
   invalid: {
-    recharge_amount_range: '₹10 से ₹49,999 तक की राशि लिखें।',
-    recharge_amount_whole: 'पूरे रुपये लिखें, पैसे नहीं।',
+    recharge_amount_range: '₹10 से ₹49,999 तक की राशि डालें।',
+    recharge_amount_whole: 'पूरे रुपये डालें, पैसे नहीं।',
   },
 };

@@ -20,7 +20,7 @@ export const transfer: typeof english = {
   },
   idNumber: 'पहचान पत्र का नंबर',
   idHint: 'यह बैंक को जाता है। खिड़की इसे नहीं रखती।',
-  birthDate: 'जन्म तिथि',
+  birthDate: 'जन्मतिथि',
   birthDateHint: 'दिन, महीना और साल, जैसे 25121990',
   address: 'पहचान पत्र पर लिखा पता',
   allowance: 'इस महीने {{limit}} में से {{remaining}} बचे हैं',
@@ -37,9 +37,7 @@ export const transfer: typeof english = {
   deleteMessage:
     '{{name}}, XXXX {{last4}}, हर दुकान पर इस ग्राहक की सूची से हट जाएगा।',
   delete: 'हटा दें',
-  accountNumber: 'खाता नंबर',
   accountNumberAgain: 'खाता नंबर दोबारा',
-  ifsc: 'IFSC',
   ifscHint: 'यह पासबुक या चेक पर लिखा होता है।',
   checkName: 'नाम जाँचें',
   skipNameCheck: 'बिना जाँच के आगे बढ़ें',

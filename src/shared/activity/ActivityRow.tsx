@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/ui';
 import {
   formatIst,
+  formatMaskedNumber,
   formatRupees,
   getDisplayStatus,
   type Transaction,
@@ -43,7 +44,9 @@ export function ActivitySummaryRow({
     <ListRow
       icon={SERVICE_ICONS[service]}
       title={t(`services.${service}`)}
-      subtitle={customerRef ? `XXXX ${customerRef}\n${time}` : time}
+      subtitle={
+        customerRef ? `${formatMaskedNumber(customerRef)}\n${time}` : time
+      }
       value={
         amount_paise > 0
           ? SIGNS[effect] + formatRupees(amount_paise)

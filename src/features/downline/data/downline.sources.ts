@@ -1,7 +1,5 @@
 import type {ListSource} from '@api/sources';
-import type {DailyTotals, Transaction} from '@contract';
-
-const ACTIVITY_COUNT = 5;
+import type {DailyTotals} from '@contract';
 
 /** The user's daily totals since the first day of `month` (`YYYY-MM`). */
 export function getMonthTotalsSource(
@@ -15,16 +13,5 @@ export function getMonthTotalsSource(
       ['day', '>=', `${month}-01`],
     ],
     orderBy: ['day', 'asc'],
-  };
-}
-
-export function getRetailerActivitySource(
-  userId: string,
-): ListSource<Transaction> {
-  return {
-    path: 'transactions',
-    where: [['user_id', '==', userId]],
-    orderBy: ['created_at', 'desc'],
-    limit: ACTIVITY_COUNT,
   };
 }

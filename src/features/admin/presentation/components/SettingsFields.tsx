@@ -49,13 +49,13 @@ export function SettingsFields({
         name="company_bank_account.account_no"
         nextName="company_bank_account.ifsc"
         kind="digits"
-        label={t('admin.settings.accountNumber')}
+        label={t('common.fields.accountNumber')}
       />
       <TextField
         form={form}
         name="company_bank_account.ifsc"
         kind="code"
-        label={t('admin.settings.ifsc')}
+        label={t('common.fields.ifsc')}
       />
     </>
   );

@@ -8,8 +8,7 @@ import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
 import {useAppNavigation} from '@shared/routes';
-import {getUserName} from '@shared/users/appearance';
-import {useUser} from '@shared/users/useUser';
+import {useUserName} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
 
 import {REVIEW_QUEUE_SOURCE} from '../../data/admin.sources';
@@ -18,7 +17,7 @@ function ReviewRow({transaction}: {transaction: Transaction}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const language = useLanguage();
-  const agent = useUser(transaction.user_id).data;
+  const agentName = useUserName(transaction.user_id);
   const {id, service, amount_paise, created_at} = transaction;
   const reason = transaction.review_reason ?? 'no_answer';
   return (
@@ -26,7 +25,7 @@ function ReviewRow({transaction}: {transaction: Transaction}) {
       icon={SERVICE_ICONS[service]}
       iconTone={reason === 'no_answer' ? 'pending' : 'danger'}
       title={t(`admin.review.reasons.${reason}.title`)}
-      subtitle={`${t(`services.${service}`)}\n${agent ? getUserName(agent) : '…'}`}
+      subtitle={`${t(`services.${service}`)}\n${agentName}`}
       value={amount_paise > 0 ? formatRupees(amount_paise) : undefined}
       valueCaption={formatIst(created_at, 'dayMonth', language)}
       onPress={() =>

@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 
 import {TextField} from '@components/form';
 import {Banner, Button, Sheet} from '@components/ui';
-import {otpSchema} from '@contract';
 import type {ScannerProblem} from '@services/fingerprint/scanner';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {otpFormSchema} from '@shared/forms/OtpField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
-
-const otpFormSchema = z.object({otp: otpSchema});
 
 interface CustomerOtpSheetProps {
   scannerProblem: ScannerProblem | null;

@@ -6,6 +6,7 @@ import {signInWithPassword} from '@api/sign-in';
 import {TextField} from '@components/form';
 import {otpSchema, passwordSchema, pinSchema} from '@contract';
 import {FormScreen} from '@shared/forms/FormScreen';
+import {OtpField} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useAppNavigation} from '@shared/routes';
@@ -41,13 +42,12 @@ export function NewPasswordForm({
       title={title}
       submission={submission}
       submitTitle={t('profile.recovery.setPassword')}>
-      <TextField
+      <OtpField
         form={form}
-        name="otp"
+
         nextName={needsPin ? 'pin' : 'new_password'}
-        kind="otp"
-        label={t('common.otp.label')}
-        hint={t('common.otp.sentTo', {mobile})}
+        mobile={mobile}
+        recipient="user"
       />
       {needsPin && (
         <TextField

@@ -10,6 +10,7 @@ import {Screen, Text} from '@components/ui';
 import {currentPasswordSchema, otpSchema} from '@contract';
 import {SubmitFooter} from '@shared/forms/FormScreen';
 import {NewPinFields, newPinSchema} from '@shared/forms/NewPinFields';
+import {OtpField} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useBackButton} from '@utils/useBackButton';
@@ -64,13 +65,12 @@ function OtpStep({mobile, password}: {mobile: string; password: string}) {
   });
   return (
     <>
-      <TextField
+      <OtpField
         form={form}
-        name="otp"
+
         nextName="new_pin"
-        kind="otp"
-        label={t('common.otp.label')}
-        hint={t('common.otp.sentTo', {mobile})}
+        mobile={mobile}
+        recipient="user"
       />
       <NewPinFields form={form} />
       <SubmitFooter

@@ -10,15 +10,13 @@ import {
   sumDailyTotals,
 } from '@contract';
 import {ActivityRow} from '@shared/activity/ActivityRow';
+import {getRecentTransactionsSource} from '@shared/activity/recent.sources';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
 import {useAppNavigation} from '@shared/routes';
 import {useNow} from '@utils/useNow';
 
-import {
-  getMonthTotalsSource,
-  getRetailerActivitySource,
-} from '../../data/downline.sources';
+import {getMonthTotalsSource} from '../../data/downline.sources';
 
 export function VolumeCard({userId}: {userId: string}) {
   const {t} = useTranslation();
@@ -55,7 +53,7 @@ export function VolumeCard({userId}: {userId: string}) {
 export function ActivitySection({userId}: {userId: string}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const activity = useLiveList(getRetailerActivitySource(userId));
+  const activity = useLiveList(getRecentTransactionsSource(userId));
   return (
     <Section
       title={t('downline.activity')}

@@ -60,8 +60,8 @@ export function AccountNameSheet({
         {hasName && <Text variant="figure">{accountName}</Text>}
         <DetailRows
           rows={[
-            {label: t('transfer.accountNumber'), value: accountNo},
-            {label: t('transfer.ifsc'), value: ifsc},
+            {label: t('common.fields.accountNumber'), value: accountNo},
+            {label: t('common.fields.ifsc'), value: ifsc},
           ]}
         />
       </Card>

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow, type ListRowProps} from '@components/ui';
-import type {BeneficiarySummary} from '@contract';
+import {type BeneficiarySummary, formatMaskedNumber} from '@contract';
 
 interface BeneficiaryRowProps extends Pick<
   ListRowProps,
@@ -21,7 +21,7 @@ export function BeneficiaryRow({beneficiary, ...props}: BeneficiaryRowProps) {
       icon={verified ? BadgeCheck : TriangleAlert}
       iconTone={verified ? 'success' : 'pending'}
       title={name}
-      subtitle={`XXXX ${account_last4} · ${nameStatus}\n${bank_name}`}
+      subtitle={`${formatMaskedNumber(account_last4)} · ${nameStatus}\n${bank_name}`}
       {...props}
     />
   );

@@ -6,6 +6,7 @@ import {TextField} from '@components/form';
 import type {PartnerSteps} from '@contract';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {SubmitFooter} from '@shared/forms/FormScreen';
+import {OtpField} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -49,13 +50,12 @@ export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
         />
       )}
       {needsIdDocument && <IdDocumentFields form={form} />}
-      <TextField
+      <OtpField
         autoFocus={!isNew}
         form={form}
-        name="otp"
-        kind="digits"
-        label={t('common.otp.label')}
-        hint={t('common.otp.sentTo', {mobile})}
+
+        mobile={mobile}
+        recipient="customer"
         onSubmitEditing={submission.submit}
       />
       <SubmitFooter

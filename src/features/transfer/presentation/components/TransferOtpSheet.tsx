@@ -1,13 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 
-import {TextField} from '@components/form';
 import {Button, Sheet} from '@components/ui';
-import {otpSchema} from '@contract';
+import {OtpField, otpFormSchema} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
-
-const otpFormSchema = z.object({otp: otpSchema});
 
 interface TransferOtpSheetProps {
   mobile: string;
@@ -27,12 +23,11 @@ export function TransferOtpSheet({
   const form = useSchemaForm(otpFormSchema, {otp: ''});
   return (
     <Sheet size="full" title={t('transfer.otpTitle')} onClose={onClose}>
-      <TextField
+      <OtpField
         form={form}
-        name="otp"
-        kind="digits"
-        label={t('common.otp.label')}
-        hint={t('common.otp.sentTo', {mobile})}
+
+        mobile={mobile}
+        recipient="customer"
       />
       <Button
         title={t('transfer.useOtp')}

@@ -6,6 +6,7 @@ import {refreshCallQuery} from '@api/useCall';
 import {
   type BeneficiarySummary,
   computeTransferCharge,
+  formatMaskedNumber,
   type TransferMode,
 } from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
@@ -48,7 +49,7 @@ export function useTransferForm(
         {label: t('transfer.sendTo'), value: beneficiary.name},
         {
           label: t('transfer.account'),
-          value: `XXXX ${beneficiary.account_last4} · ${mode}`,
+          value: `${formatMaskedNumber(beneficiary.account_last4)} · ${mode}`,
         },
       ],
       send: async credentials =>

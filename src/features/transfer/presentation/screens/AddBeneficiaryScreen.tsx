@@ -54,7 +54,7 @@ export function AddBeneficiaryScreen({
           form={form}
           name="account_no"
           kind="digits"
-          label={t('transfer.accountNumber')}
+          label={t('common.fields.accountNumber')}
           nextName="account_no_repeat"
           onChangeText={() =>
             form.formState.errors.account_no_repeat &&
@@ -72,7 +72,7 @@ export function AddBeneficiaryScreen({
           form={form}
           name="ifsc"
           kind="code"
-          label={t('transfer.ifsc')}
+          label={t('common.fields.ifsc')}
           hint={bankName === undefined ? t('transfer.ifscHint') : undefined}
           onSubmitEditing={nameCheck.submit}
         />

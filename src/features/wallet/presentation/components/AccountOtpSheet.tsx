@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {TextField} from '@components/form';
 import {Card, DetailRows, Sheet} from '@components/ui';
-import {type CallResult, type ParsedInput, payoutsCalls} from '@contract';
+import {type CallResult, type ParsedInput} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {SubmitFooter} from '@shared/forms/FormScreen';
+import {OtpField, otpFormSchema} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
-
-const otpFormSchema = payoutsCalls.savePayoutAccount.input.pick({otp: true});
 
 export type VerifiedAccount = ParsedInput<'verifyPayoutAccount'> &
   CallResult<'verifyPayoutAccount'>;
@@ -53,12 +51,11 @@ export function AccountOtpSheet({
           ]}
         />
       </Card>
-      <TextField
+      <OtpField
         form={form}
-        name="otp"
-        kind="otp"
-        label={t('common.otp.label')}
-        hint={t('common.otp.sentTo', {mobile})}
+
+        mobile={mobile}
+        recipient="user"
       />
       <SubmitFooter
         submission={submission}

@@ -32,8 +32,8 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
             <DetailRows
               rows={[
                 {label: t('wallet.holderName'), value: holder_name},
-                {label: t('wallet.accountNumber'), value: account_no},
-                {label: t('wallet.ifsc'), value: payout.ifsc},
+                {label: t('common.fields.accountNumber'), value: account_no},
+                {label: t('common.fields.ifsc'), value: payout.ifsc},
                 {label: t('wallet.bank'), value: payout.bank_name},
               ]}
             />

@@ -35,8 +35,8 @@ function CompanyCard({settings}: {settings: BusinessSettings}) {
     <PayeeCard
       name={name}
       rows={[
-        {label: t('wallet.accountNumber'), value: account.account_no},
-        {label: t('wallet.ifsc'), value: account.ifsc},
+        {label: t('common.fields.accountNumber'), value: account.account_no},
+        {label: t('common.fields.ifsc'), value: account.ifsc},
       ]}
       hint={t('wallet.topup.companyHint')}
     />

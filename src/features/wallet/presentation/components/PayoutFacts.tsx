@@ -12,8 +12,11 @@ export function PayoutFacts({payout}: {payout: Payout}) {
       request={payout}
       rows={[
         {label: t('wallet.bank'), value: payout.bank_name},
-        {label: t('wallet.accountNumber'), value: formatMaskedAccount(payout)},
-        {label: t('wallet.ifsc'), value: payout.ifsc},
+        {
+          label: t('common.fields.accountNumber'),
+          value: formatMaskedAccount(payout),
+        },
+        {label: t('common.fields.ifsc'), value: payout.ifsc},
       ]}
     />
   );

@@ -6,11 +6,11 @@ import type {Coupon} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
 import type {RouteProps} from '@shared/routes';
+import {useUserName} from '@shared/users/useUser';
 
 import {getAllCouponsSource} from '../../data/wallet.sources';
 import {REASON_ICONS} from '../appearance';
 import {CouponRow} from '../components/CouponRow';
-import {useUserName} from '../hooks/useUserName';
 
 function IssuedCouponRow({coupon}: {coupon: Coupon}) {
   const assigneeName = useUserName(coupon.assigned_to);

@@ -7,6 +7,7 @@ import type {Payout} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
 import {useAppNavigation} from '@shared/routes';
+import {useUserName} from '@shared/users/useUser';
 
 import {
   getPayoutQueueSource,
@@ -15,7 +16,6 @@ import {
 } from '../../data/wallet.sources';
 import {REASON_ICONS} from '../appearance';
 import {PayoutRow} from '../components/PayoutRow';
-import {useUserName} from '../hooks/useUserName';
 
 function QueueRow({payout}: {payout: Payout}) {
   const navigation = useAppNavigation();

@@ -49,13 +49,13 @@ export function PayoutAccountScreen({navigation}: RouteProps<'PayoutAccount'>) {
         name="account_no"
         nextName="ifsc"
         kind="digits"
-        label={t('wallet.accountNumber')}
+        label={t('common.fields.accountNumber')}
       />
       <TextField
         form={form}
         name="ifsc"
         kind="code"
-        label={t('wallet.ifsc')}
+        label={t('common.fields.ifsc')}
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
