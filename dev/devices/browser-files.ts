@@ -22,6 +22,8 @@ async function downloadFile(file: FileContent): Promise<void> {
 export const browserFiles: FileService = {
   shareFile: downloadFile,
   saveFile: downloadFile,
+  // A download leaves no cached copy.
+  async deleteSharedFiles() {},
   async shareText(message) {
     downloadBlob('message.txt', new Blob([message], {type: 'text/plain'}));
   },

@@ -1,5 +1,6 @@
 import {getAuth, onAuthStateChanged, signOut} from 'firebase/auth';
 
+import type {FileService} from '@services/files/files.types';
 import {wipeUserStorage} from '@store/persisted.store';
 import {type SignOutReason, useSessionStore} from '@store/session.store';
 
@@ -15,7 +16,7 @@ export async function endSession(
 }
 
 /** Mirrors Firebase Auth into the session store, and wipes the user's data on any sign-out. */
-export function watchAuthState(): () => void {
+export function watchAuthState(files: FileService): () => void {
   return onAuthStateChanged(getAuth(), async user => {
     // A write before hydration would overwrite the saved state with the defaults.
     if (!useSessionStore.persist.hasHydrated())
@@ -32,5 +33,6 @@ export function watchAuthState(): () => void {
     });
     await wipeUserStorage();
     queryClient.clear();
+    await files.deleteSharedFiles();
   });
 }

@@ -10,6 +10,7 @@ import {
   PinScreen,
   ProfileLoader,
 } from '@features/auth';
+import {useDevices} from '@providers/devices.context';
 import {useSessionStage} from '@store/session.store';
 
 import {SCREENS_BY_ROLE} from './screens';
@@ -18,9 +19,13 @@ import {ScreenStack} from './ScreenStack';
 /** Selects what to show from the sign-in stage. */
 export function RootNavigator() {
   const stage = useSessionStage();
+  const {files} = useDevices();
   const isRestoring = useIsRestoring();
   // Started after the restore, so that a sign-out wipes the restored history too.
-  useEffect(() => (isRestoring ? undefined : watchAuthState()), [isRestoring]);
+  useEffect(
+    () => (isRestoring ? undefined : watchAuthState(files)),
+    [isRestoring, files],
+  );
 
   switch (stage) {
     case 'starting':

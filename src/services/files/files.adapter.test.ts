@@ -54,6 +54,14 @@ describe('shareFile', () => {
   });
 });
 
+describe('deleteSharedFiles', () => {
+  it('deletes a shared file that has not expired', async () => {
+    fs.readDir.mockResolvedValueOnce([{path: 'recent.png', mtime: new Date()}]);
+    await phoneFiles.deleteSharedFiles();
+    expect(fs.unlink.mock.calls).toEqual([['recent.png']]);
+  });
+});
+
 describe('saveFile', () => {
   it.each([
     [{OS: 'android', Version: 30}, '/downloads/report.csv'],

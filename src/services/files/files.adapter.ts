@@ -64,6 +64,8 @@ export const phoneFiles: FileService = {
     });
   },
 
+  deleteSharedFiles: () => deleteMatchingFiles(SHARE_DIRECTORY, () => true),
+
   async shareText(message) {
     await Share.open({message, failOnCancel: false});
   },
