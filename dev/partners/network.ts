@@ -16,7 +16,7 @@ import type {
   PartnerOutcome,
 } from '@server/partners/money.partner';
 
-const SLOW_ANSWER_MS = 12_000;
+const SLOW_RESPONSE_MS = 12_000;
 
 /**
  * The outcomes that every `next_…_outcome` switch offers, before its own failure reasons.
@@ -100,7 +100,7 @@ export function createStandInNetwork(
     async submit({reference, agent, amountPaise}, scripted, payload) {
       if (scripted === 'timeout_before')
         throw new Error('Stand-in timeout before acting');
-      if (scripted === 'slow') await sleep(SLOW_ANSWER_MS);
+      if (scripted === 'slow') await sleep(SLOW_RESPONSE_MS);
 
       const failureReason =
         FAILURE_REASONS.find(reason => reason === scripted) ?? null;

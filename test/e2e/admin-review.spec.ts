@@ -5,7 +5,7 @@ import {
 } from '@test/support/admin';
 import {expect, test} from '@test/support/browser-test';
 
-import {confirmWithPin, giveReason} from './flows/admin';
+import {confirmWithPin, submitReason} from './flows/admin';
 
 let admin, agent;
 
@@ -35,7 +35,7 @@ test('an unanswered withdrawal leaves the queue when it is marked successful', a
   await app.expectText('still has no final answer');
   await app.auditScreen('admin-review');
   await app.tap(/^Mark as successful.*\+₹1,004/);
-  await giveReason(app, "On the partner's statement");
+  await submitReason(app, "On the partner's statement");
   await confirmWithPin(app, admin, 'Mark as successful');
   await app.expectText('The review is closed');
   expect(await server.readBalance(agent)).toBe(100_400);
@@ -53,7 +53,7 @@ test("a contradiction found by the partner's reference is closed with a correcti
   await app.expectText('Failed after success');
   await app.auditScreen('admin-contradiction');
   await app.tap(/^Correct the wallet and close.*−₹1,004/);
-  await giveReason(app, 'The bank refunded the customer');
+  await submitReason(app, 'The bank refunded the customer');
   await confirmWithPin(app, admin, 'Correct the wallet and close');
   await app.expectText('The review is closed');
   expect(await server.readBalance(agent)).toBe(0);
@@ -66,7 +66,7 @@ test('a decision is refused if the partner answers while the admin types', async
   const {reference} = await createUnansweredWithdrawal(server, agent);
   await openByReference(app, ` ${reference.toLowerCase()} `);
   await app.tap(/^Mark as failed/);
-  await giveReason(app, 'Not on the statement');
+  await submitReason(app, 'Not on the statement');
   await server.settleLatest(agent, 'success');
   await confirmWithPin(app, admin, 'Mark as failed');
   await app.expectText('This transaction has just changed');

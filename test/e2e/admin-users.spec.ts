@@ -3,7 +3,7 @@ import {expect, test} from '@test/support/browser-test';
 
 import {
   confirmWithPin,
-  giveReason,
+  submitReason,
   openConsoleEntry,
   openUser,
 } from './flows/admin';
@@ -26,7 +26,7 @@ test('an adjustment that is retried after a lost reply is posted once', async ({
   await app.tap('Take money', 'tab');
   await app.fill('Amount', '120.50');
   await app.auditScreen('admin-adjustment');
-  await giveReason(app, 'Top-up credited twice');
+  await submitReason(app, 'Top-up credited twice');
   await app.dropNextReply('adjustWallet');
   await confirmWithPin(app, admin, 'Take ₹120.50');
   await app.expectText('Could not reach Khidki');
@@ -41,7 +41,7 @@ test('a promotion shows the referral code and appears in the audit log', async (
   server,
 }) => {
   await app.tap('Make distributor');
-  await giveReason(app, 'Serves twelve shops');
+  await submitReason(app, 'Serves twelve shops');
   await confirmWithPin(app, admin, 'Make distributor');
   await app.expectText('They are now a distributor');
   await app.expectText(
@@ -64,7 +64,7 @@ test('a retailer is moved to another distributor @deletion', async ({
   await app.tap('Change distributor');
   await app.fill("New distributor's referral code", distributor.referralCode);
   await app.auditScreen('admin-move-retailer');
-  await giveReason(app, 'The distributor is closing');
+  await submitReason(app, 'The distributor is closing');
   await confirmWithPin(app, admin, 'Change distributor');
   await app.expectText('The distributor was changed');
   await app.expectText(distributor.mobile);
@@ -75,7 +75,7 @@ test('a credential reset tells the admin what the user does next', async ({
 }) => {
   await app.tap('Reset password and PIN');
   await app.auditScreen('admin-reset');
-  await giveReason(app, 'Identity checked by phone');
+  await submitReason(app, 'Identity checked by phone');
   await confirmWithPin(app, admin, 'Reset password and PIN');
   await app.expectText('tap "First sign-in"');
   await app.getButton('Disable account').scrollIntoViewIfNeeded();

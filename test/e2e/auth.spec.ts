@@ -79,9 +79,9 @@ test(
     const agent = await server.createUser();
     await app.launch();
     await submitPassword(app, agent);
-    for (const triesLeft of [4, 3, 2, 1]) {
+    for (const remainingAttemptCount of [4, 3, 2, 1]) {
       await app.enterPin('1111');
-      await app.expectText(`Tries left: ${triesLeft}`);
+      await app.expectText(`Tries left: ${remainingAttemptCount}`);
     }
     await app.enterPin('1111');
     await app.expectText('Account locked');

@@ -21,7 +21,7 @@ const ADMIN = ['admin'];
 const MANAGERS = ['ownDistributor', 'admin'];
 const OWNER_AND_ADMIN = ['owner', 'admin'];
 const OWNER_AND_MANAGERS = ['owner', ...MANAGERS];
-const EVERY_ROLE = ['owner', 'stranger', 'otherDistributor', ...MANAGERS];
+const EVERY_ROLE = ['owner', 'otherRetailer', 'otherDistributor', ...MANAGERS];
 
 const DAY = '2027-03-10';
 
@@ -164,8 +164,8 @@ test.each(QUERIES)(
 );
 
 test("access to a retailer's history follows their current parent_id", async () => {
-  await db.doc('users/stranger').update({parent_id: 'otherDistributor'});
+  await db.doc('users/otherRetailer').update({parent_id: 'otherDistributor'});
   expect(
-    await listReaders(APP_EXPORTS.getRecentTransactionsSource('stranger')),
-  ).toEqual(['stranger', 'otherDistributor', 'admin']);
+    await listReaders(APP_EXPORTS.getRecentTransactionsSource('otherRetailer')),
+  ).toEqual(['otherRetailer', 'otherDistributor', 'admin']);
 });

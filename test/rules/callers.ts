@@ -22,7 +22,7 @@ const CALLER_OVERRIDES = {
   noUserDocument: {claims: ADMIN_CLAIMS, targetId: 'noUserDocument'},
   disabled: {user: {status: 'disabled'}, targetId: 'disabled'},
   owner: {user: {parent_id: 'ownDistributor'}},
-  stranger: {user: {parent_id: 'ownDistributor'}},
+  otherRetailer: {user: {parent_id: 'ownDistributor'}},
   ownDistributor: {user: {role: 'distributor'}},
   otherDistributor: {user: {role: 'distributor'}},
   admin: {user: {role: 'admin'}, claims: ADMIN_CLAIMS},

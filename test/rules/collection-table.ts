@@ -2,7 +2,7 @@ const OWNER_AND_ADMIN = ['owner', 'admin'];
 const OWNER_AND_MANAGERS = ['owner', 'ownDistributor', 'admin'];
 const EVERY_VERIFIED_USER = [
   'owner',
-  'stranger',
+  'otherRetailer',
   'ownDistributor',
   'otherDistributor',
   'admin',

@@ -127,7 +127,7 @@ test("an `in` filter cannot add another user's entries to the caller's own", asy
     getDocsFromServer(
       query(
         collection(firestore, 'ledger'),
-        where('user_id', 'in', ['owner', 'stranger']),
+        where('user_id', 'in', ['owner', 'otherRetailer']),
       ),
     ),
   );

@@ -145,7 +145,7 @@ describe('a withdrawal that was reversed after success', () => {
 });
 
 describe('an unanswered ₹1,000 transfer with a ₹10 charge and ₹3 commission', () => {
-  async function answerNextDay(status) {
+  async function requeryNextDay(status) {
     server.partners.banking.transfers = {
       queryStatus: async () =>
         status === 'failed' ? {status, reason: 'declined'} : {status},
@@ -171,7 +171,7 @@ describe('an unanswered ₹1,000 transfer with a ₹10 charge and ₹3 commissio
         prepareOrder: async () => order,
       },
     );
-    await answerNextDay('pending');
+    await requeryNextDay('pending');
   });
 
   test.each([
@@ -187,16 +187,16 @@ describe('an unanswered ₹1,000 transfer with a ₹10 charge and ₹3 commissio
 
   test('is charged by a correction if it succeeds after a refund', async () => {
     await resolveReview('mark_failed');
-    await answerNextDay('success');
+    await requeryNextDay('success');
     await resolveReview('correct_wallet');
     expect(await readBalanceChange()).toBe(-100_700);
   });
 
   test('is refunded once if the partner reports a failure after a correction', async () => {
     await resolveReview('mark_success');
-    await answerNextDay('unknown_reference');
+    await requeryNextDay('unknown_reference');
     await resolveReview('correct_wallet');
-    await answerNextDay('failed');
+    await requeryNextDay('failed');
     expect(await readBalanceChange()).toBe(0);
   });
 });

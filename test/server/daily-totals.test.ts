@@ -31,7 +31,7 @@ async function runSteps(steps) {
   const orderedSteps = steps.toSorted((left, right) =>
     left.istTime.localeCompare(right.istTime),
   );
-  const lateAnswers = [];
+  const lateOutcomes = [];
   for (const {istTime, lateStatuses, ...order} of orderedSteps) {
     const effect = WALLET_EFFECT[order.service];
     const transaction = await createEngineAt(server, istTime).execute(agent, {
@@ -39,10 +39,10 @@ async function runSteps(steps) {
       amountPaise: effect === 'none' ? 0 : order.amountPaise,
       chargePaise: effect === 'debit' ? order.chargePaise : 0,
     });
-    lateAnswers.push(...lateStatuses.map(status => [transaction, status]));
+    lateOutcomes.push(...lateStatuses.map(status => [transaction, status]));
   }
   const engine = createEngineAt(server, '2027-04-01T20:00');
-  for (const [transaction, status] of lateAnswers)
+  for (const [transaction, status] of lateOutcomes)
     await engine.settle(transaction, status);
   return agent;
 }

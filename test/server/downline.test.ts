@@ -62,8 +62,10 @@ test('the same mobile with other details is refused', async () => {
 
 test('the same details from another distributor are refused', async () => {
   await addRetailer(distributor);
-  const stranger = await server.createUser({role: 'distributor'});
-  expect((await getRefusal(addRetailer(stranger))).reason).toBe('mobile_taken');
+  const otherDistributor = await server.createUser({role: 'distributor'});
+  expect((await getRefusal(addRetailer(otherDistributor))).reason).toBe(
+    'mobile_taken',
+  );
 });
 
 test('a retailer cannot add a retailer', async () => {
@@ -90,6 +92,6 @@ test('the volume excludes failed transactions', async () => {
 });
 
 test('a distributor gets no volume outside their downline', async () => {
-  const stranger = await server.createUser({role: 'distributor'});
-  expect(await getVolumes(stranger)).toEqual({});
+  const otherDistributor = await server.createUser({role: 'distributor'});
+  expect(await getVolumes(otherDistributor)).toEqual({});
 });

@@ -66,8 +66,8 @@ test('a repeated decision is audited once', async () => {
 test.each(['distributor', 'retailer'])(
   'an unrelated %s cannot decide',
   async role => {
-    const stranger = await server.createUser({role});
-    expect(await getRefusal(approveKyc(stranger))).toEqual({
+    const unrelatedUser = await server.createUser({role});
+    expect(await getRefusal(approveKyc(unrelatedUser))).toEqual({
       reason: 'forbidden',
     });
   },

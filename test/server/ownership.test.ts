@@ -1,9 +1,9 @@
 import {setUpCallFixture} from '@test/support/calls/call-fixture';
 import {CALL_TABLE, getCallRow} from '@test/support/calls/call-table';
 
-const OTHER_AGENTS = ['stranger', 'distributor', 'otherDistributor'];
+const OTHER_AGENTS = ['otherRetailer', 'distributor', 'otherDistributor'];
 const OTHER_USERS = [...OTHER_AGENTS, 'admin'];
-const NON_MANAGERS = ['stranger', 'otherDistributor'];
+const NON_MANAGERS = ['otherRetailer', 'otherDistributor'];
 
 /** Each callable, its refusal, the users who send another user's valid input, and changes to that input. */
 const REFUSED_CALLS = [
@@ -55,17 +55,17 @@ const REFUSED_CALLS = [
 const FILTERED_CALLS = [
   {
     name: 'findTransactions',
-    callerName: 'stranger',
+    callerName: 'otherRetailer',
     expected: {transactions: []},
   },
   {
     name: 'resolveReference',
-    callerName: 'stranger',
+    callerName: 'otherRetailer',
     expected: {transaction: null},
   },
   {
     name: 'lookUpRemitter',
-    callerName: 'stranger',
+    callerName: 'otherRetailer',
     expected: expect.objectContaining({remitter: null}),
   },
   {name: 'getDownlineVolumes', callerName: 'otherDistributor', expected: {}},

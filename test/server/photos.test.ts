@@ -77,9 +77,10 @@ test('an admin can fetch the slip', async () => {
 test.each(['retailer', 'distributor'])(
   'an unrelated %s cannot fetch the slip',
   async role => {
-    const stranger = await server.createUser({role});
+    const unrelatedUser = await server.createUser({role});
     expect(
-      (await getRefusal(fetchSlip(stranger, await requestWithSlip()))).reason,
+      (await getRefusal(fetchSlip(unrelatedUser, await requestWithSlip())))
+        .reason,
     ).toBe('not_found');
   },
 );

@@ -148,7 +148,7 @@ test('a partner error does not expire the request', async () => {
   });
 });
 
-test('a stranger cannot check a QR', async () => {
+test('another user cannot check a QR', async () => {
   const topup = await requestQr(await server.createUser());
   expect((await getRefusal(checkTopup(topup))).reason).toBe('not_found');
 });

@@ -64,8 +64,8 @@ test.each([
 });
 
 test('a distributor cannot disable outside their downline', async () => {
-  const stranger = await server.createUser({role: 'distributor'});
-  expect(await getRefusal(setStatus(stranger, 'disabled'))).toEqual({
+  const otherDistributor = await server.createUser({role: 'distributor'});
+  expect(await getRefusal(setStatus(otherDistributor, 'disabled'))).toEqual({
     reason: 'forbidden',
   });
 });

@@ -1,11 +1,14 @@
 import type {
   CollectionReference,
   DocumentData,
+  DocumentReference,
   Firestore,
   FirestoreDataConverter,
   Query,
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
+
+import {Refusal} from '@server/core/refusal';
 
 /** Types a collection, and hides the `commit_id` that `commitAtomically` adds. */
 export function createConverter<Data>(): FirestoreDataConverter<Data> {
@@ -28,6 +31,21 @@ export function defineCollection<Data>(name: string) {
 /** A short-lived document. Firestore's TTL policy removes it some time after `delete_at`. */
 export interface Expiring {
   delete_at: Date;
+}
+
+/** Reads the document at `ref`, and refuses with `not_found` if there is none. */
+export async function fetchExisting<Data>(
+  ref: DocumentReference<Data>,
+): Promise<Data> {
+  const data = (await ref.get()).data();
+  if (!data) throw new Refusal('not_found');
+  return data;
+}
+
+export async function countDocuments<Data>(
+  query: Query<Data>,
+): Promise<number> {
+  return (await query.count().get()).data().count;
 }
 
 /** Runs `query` and returns the data of its documents. */

@@ -201,7 +201,7 @@ export const admin: typeof english = {
   },
   books: {
     title: 'हिसाब की जाँच',
-    summary: 'क्या हर वॉलेट अपने खाते से मिलता है?',
+    summary: 'क्या हर वॉलेट अपनी बही से मिलता है?',
   },
   audit: {
     title: 'ऑडिट लॉग',

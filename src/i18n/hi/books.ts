@@ -3,7 +3,7 @@ import type {books as english} from '../en/books';
 export const books: typeof english = {
   title: 'हिसाब की जाँच',
   explanation:
-    'हर रात, बदले हुए हर वॉलेट का मिलान उसके खाते, लेन-देन, दिन के जोड़ और भेजने वालों की सीमा से होता है।',
+    'हर रात, बदले हुए हर वॉलेट का मिलान उसकी बही, लेन-देन, दिन के जोड़ और भेजने वालों की सीमा से होता है।',
   checkChanges: 'अभी जाँचें',
   checkAll: 'सब कुछ जाँचें',
   balanced: 'हिसाब सही है',
@@ -13,8 +13,8 @@ export const books: typeof english = {
   scopes: {changes: 'बदलाव', all: 'सब कुछ'},
   emptyTitle: 'अभी कोई जाँच नहीं हुई',
   kinds: {
-    wallet_balance: 'वॉलेट अपने खाते से नहीं मिलता',
-    ledger_chain: 'खाते में कोई एंट्री छूटी है या बैलेंस गलत है',
+    wallet_balance: 'वॉलेट अपनी बही से नहीं मिलता',
+    ledger_chain: 'बही में कोई एंट्री छूटी है या बैलेंस गलत है',
     transaction_entries: 'लेन-देन की एंट्री गलत हैं',
     daily_totals: 'दिन का जोड़ लेन-देन से नहीं मिलता',
     allowance: 'भेजने वाले की इस्तेमाल हुई सीमा ट्रांसफ़र से नहीं मिलती',

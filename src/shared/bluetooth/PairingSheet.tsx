@@ -12,7 +12,7 @@ import type {
 import {verifyDevice} from '@services/bluetooth/open-link';
 
 import {BluetoothErrorBanner} from './BluetoothErrorBanner';
-import {type DeviceKind, rememberDevice} from './paired-devices.store';
+import {type DeviceKind, savePairedDevice} from './paired-devices.store';
 import {useDeviceScan} from './useDeviceScan';
 
 interface PairingSheetProps {
@@ -44,7 +44,7 @@ export function PairingSheet({
     scan.stopScan();
     verification.mutate(device, {
       onSuccess() {
-        rememberDevice(kind, device);
+        savePairedDevice(kind, device);
         onClose();
         onPaired?.(device);
       },

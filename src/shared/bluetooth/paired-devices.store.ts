@@ -7,18 +7,18 @@ const usePairedDevicesStore = createDeviceStore<
   Record<DeviceKind, BluetoothDevice | null>
 >('paired-devices', {reader: null, printer: null});
 
-/** The remembered device of `kind`. It belongs to the phone, so it survives sign-out. */
+/** The paired device of `kind`. It belongs to the phone, so it survives sign-out. */
 export function usePairedDevice(kind: DeviceKind): BluetoothDevice | null {
   return usePairedDevicesStore(devices => devices[kind]);
 }
 
-export function rememberDevice(
+export function savePairedDevice(
   kind: DeviceKind,
   {id, name}: BluetoothDevice,
 ): void {
   usePairedDevicesStore.setState({[kind]: {id, name}});
 }
 
-export function forgetDevice(kind: DeviceKind): void {
+export function removePairedDevice(kind: DeviceKind): void {
   usePairedDevicesStore.setState({[kind]: null});
 }

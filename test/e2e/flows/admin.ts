@@ -14,7 +14,7 @@ export async function openUser(app, user) {
   await app.tap(new RegExp(user.mobile));
 }
 
-export async function giveReason(app, reason) {
+export async function submitReason(app, reason) {
   await app.fill('Reason', reason);
   await app.tap('Continue');
 }

@@ -51,7 +51,7 @@ export async function createFixtureUsers(server) {
     owner,
     distributor,
     admin,
-    stranger: await server.createUser({
+    otherRetailer: await server.createUser({
       parentId: distributor.id,
       balancePaise: 5_000_000,
     }),

@@ -9,6 +9,7 @@ import {
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -107,8 +108,7 @@ export const requeryAsAdmin: Handler<'requeryTransaction'> = async (
   {transaction_id},
 ) => {
   const ref = transactionsCollection(context.db).doc(transaction_id);
-  const transaction = (await ref.get()).data();
-  if (!transaction) throw new Refusal('not_found');
+  const transaction = await fetchExisting(ref);
   if (!isOpenStatus(transaction.status)) return {transaction};
 
   await commitAtomically(context, async commit =>

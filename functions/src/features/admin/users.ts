@@ -8,6 +8,7 @@ import {updateUserAndEndSessions} from '@server/access/sessions';
 import {generateCode} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
 import {referralCodesCollection} from '@server/db/admin.collections';
+import {fetchExisting} from '@server/db/collection';
 import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 
@@ -70,8 +71,7 @@ export const resetCredentials: Handler<'resetCredentials'> = async (
   {user_id, reason},
 ) => {
   const {caller, db} = context;
-  const user = (await usersCollection(db).doc(user_id).get()).data();
-  if (!user) throw new Refusal('not_found');
+  const user = await fetchExisting(usersCollection(db).doc(user_id));
   assertManages(caller, user);
 
   // The password goes first: once `pin_hash` is null, a password alone can set a PIN.

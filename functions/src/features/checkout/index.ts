@@ -7,6 +7,7 @@ import {
 } from '@contract';
 import type {CallContext, Handlers} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {requeryTransaction} from '@server/money/requery';
@@ -69,10 +70,9 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
   },
 
   async checkTransaction(context, {transaction_id}) {
-    const transaction = (
-      await getOwnTransactionRef(context, transaction_id).get()
-    ).data();
-    if (!transaction) throw new Refusal('not_found');
+    const transaction = await fetchExisting(
+      getOwnTransactionRef(context, transaction_id),
+    );
     if (!isOpenStatus(transaction.status)) return {transaction};
     return {transaction: await requeryTransaction(context, transaction)};
   },

@@ -1,6 +1,5 @@
-import type {Query} from 'firebase-admin/firestore';
-
 import {DELETION_REFUSALS, type DeletionBlocker, type User} from '@contract';
+import {countDocuments} from '@server/db/collection';
 import {transactionsCollection, usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {
@@ -8,10 +7,6 @@ import {
   topupsCollection,
 } from '@server/db/wallet.collections';
 import {readWallet} from '@server/money/wallet';
-
-async function countDocuments<Data>(query: Query<Data>): Promise<number> {
-  return (await query.count().get()).data().count;
-}
 
 /** The wallet is read before the queries, so its precondition detects an item that opens or settles meanwhile. */
 export async function listBlockers(

@@ -4,6 +4,7 @@ import {assertManages} from '@server/access/authorize';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {updateUserAndEndSessions} from '@server/access/sessions';
 import {Refusal} from '@server/core/refusal';
+import {fetchExisting} from '@server/db/collection';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -49,8 +50,7 @@ async function enableUser(
 ): Promise<void> {
   const {caller} = context;
   const userRef = usersCollection(context.db).doc(input.user_id);
-  const storedUser = (await userRef.get()).data();
-  if (!storedUser) throw new Refusal('not_found');
+  const storedUser = await fetchExisting(userRef);
   assertCanSetStatus(caller, storedUser);
   await context.auth.updateUser(input.user_id, {disabled: false});
 

@@ -10,8 +10,7 @@ import {processConcurrently} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
-import {Refusal} from '@server/core/refusal';
-import {fetchAll} from '@server/db/collection';
+import {fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {panApplicationsCollection} from '@server/db/pan.collections';
@@ -73,9 +72,7 @@ export async function fetchFeeTransaction(
   {db}: ServerDependencies,
   {id}: PanApplication,
 ) {
-  const transaction = (await transactionsCollection(db).doc(id).get()).data();
-  if (!transaction) throw new Refusal('not_found');
-  return transaction;
+  return fetchExisting(transactionsCollection(db).doc(id));
 }
 
 /** Asks the agency about a paid application and stores its answer. */

@@ -78,7 +78,7 @@ export const sendPasswordOtp: Handler<'sendPasswordOtp'> = async (
   return {needs_pin: user.pin_hash !== null};
 };
 
-/** The OTP is checked before the PIN, so a stranger cannot raise the PIN failure count. */
+/** The OTP is checked before the PIN, so a caller without the OTP cannot raise the PIN failure count. */
 export const resetPassword: Handler<'resetPassword'> = async (
   context,
   {mobile, otp, pin, new_password},

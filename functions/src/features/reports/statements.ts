@@ -11,7 +11,7 @@ import {
 import {assertManages} from '@server/access/authorize';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
-import {fetchAll} from '@server/db/collection';
+import {fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection, usersCollection} from '@server/db/collections';
 import {renderStatementCsv} from '@server/documents/statement-csv';
 import {renderStatementPdf} from '@server/documents/statement-pdf';
@@ -26,8 +26,7 @@ async function fetchStatementOwner(
   {user_id}: StatementRequest,
 ): Promise<User> {
   if (!user_id || user_id === caller.id) return caller;
-  const owner = (await usersCollection(db).doc(user_id).get()).data();
-  if (!owner) throw new Refusal('not_found');
+  const owner = await fetchExisting(usersCollection(db).doc(user_id));
   if (caller.role !== 'admin') assertManages(caller, owner);
   return owner;
 }

@@ -32,7 +32,7 @@ export async function checkQrTopup(
 ): Promise<TopupRequest> {
   const {id, qr} = request;
   if (!qr || qr.is_paid) return request;
-  const askedAt = dependencies.clock.now();
+  const queriedAt = dependencies.clock.now();
   const payment = qr.is_tracked
     ? await fetchPayment(dependencies, qr.reference)
     : null;
@@ -50,9 +50,9 @@ export async function checkQrTopup(
       return applyPayment(commit, paid, payment);
     }
     const topup = updateTopup(commit, stored, {
-      next_check_at: getNextCheckTime(qr, askedAt),
+      next_check_at: getNextCheckTime(qr, queriedAt),
     });
-    if (topup.status === 'pending' && askedAt >= qr.expires_at)
+    if (topup.status === 'pending' && queriedAt >= qr.expires_at)
       return rejectTopup(commit, topup, {closed_as: 'expired'});
     return topup;
   });

@@ -44,7 +44,6 @@ export function NewPasswordForm({
       submitTitle={t('profile.recovery.setPassword')}>
       <OtpField
         form={form}
-
         nextName={needsPin ? 'pin' : 'new_password'}
         mobile={mobile}
         recipient="user"

@@ -67,7 +67,6 @@ function OtpStep({mobile, password}: {mobile: string; password: string}) {
     <>
       <OtpField
         form={form}
-
         nextName="new_pin"
         mobile={mobile}
         recipient="user"

@@ -6,7 +6,7 @@ import {Button} from '@components/ui';
 import type {GattProfile} from '@services/bluetooth/bluetooth.types';
 import {
   type DeviceKind,
-  forgetDevice,
+  removePairedDevice,
   usePairedDevice,
 } from '@shared/bluetooth/paired-devices.store';
 import {PairingSheet} from '@shared/bluetooth/PairingSheet';
@@ -48,7 +48,7 @@ export function PairedDeviceCard({
             variant="link"
             className="-my-2"
             title={t(`devices.${kind}.forget`)}
-            onPress={() => forgetDevice(kind)}
+            onPress={() => removePairedDevice(kind)}
           />
         </>
       ) : (

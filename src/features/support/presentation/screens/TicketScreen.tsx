@@ -1,14 +1,13 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {type ComponentRef, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {useCall} from '@api/useCall';
 import {useLiveDocument} from '@api/useLive';
-import {Button, MessageCard} from '@components/ui';
+import {Button} from '@components/ui';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AppScreen} from '@shared/layout/AppScreen';
-import {QueryView} from '@shared/layout/QueryView';
+import {DocumentView} from '@shared/layout/DocumentView';
 import type {RouteProps} from '@shared/routes';
 
 import {getTicketSource} from '../../data/support.sources';
@@ -45,15 +44,9 @@ export function TicketScreen({route}: RouteProps<'Ticket'>) {
         contentContainerClassName="gap-3 px-5 pb-4 pt-2"
         onLayout={scrollToNewest}
         onContentSizeChange={scrollToNewest}>
-        <QueryView query={ticket}>
-          {data =>
-            data ? (
-              <TicketThread ticket={data} />
-            ) : (
-              <MessageCard icon={SearchX} title={t('refusals.not_found')} />
-            )
-          }
-        </QueryView>
+        <DocumentView query={ticket}>
+          {data => <TicketThread ticket={data} />}
+        </DocumentView>
         <ErrorBanner error={closeTicket.error} />
       </ScrollView>
     </AppScreen>

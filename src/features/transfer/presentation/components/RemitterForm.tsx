@@ -53,7 +53,6 @@ export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
       <OtpField
         autoFocus={!isNew}
         form={form}
-
         mobile={mobile}
         recipient="customer"
         onSubmitEditing={submission.submit}

@@ -23,12 +23,7 @@ export function TransferOtpSheet({
   const form = useSchemaForm(otpFormSchema, {otp: ''});
   return (
     <Sheet size="full" title={t('transfer.otpTitle')} onClose={onClose}>
-      <OtpField
-        form={form}
-
-        mobile={mobile}
-        recipient="customer"
-      />
+      <OtpField form={form} mobile={mobile} recipient="customer" />
       <Button
         title={t('transfer.useOtp')}
         onPress={form.handleSubmit(({otp}) => onSubmit(otp))}

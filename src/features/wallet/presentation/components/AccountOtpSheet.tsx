@@ -51,12 +51,7 @@ export function AccountOtpSheet({
           ]}
         />
       </Card>
-      <OtpField
-        form={form}
-
-        mobile={mobile}
-        recipient="user"
-      />
+      <OtpField form={form} mobile={mobile} recipient="user" />
       <SubmitFooter
         submission={submission}
         submitTitle={t('wallet.payout.saveAccount')}

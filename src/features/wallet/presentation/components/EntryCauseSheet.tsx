@@ -19,7 +19,7 @@ export function EntryCauseSheet({
 }) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const askSupport = () => {
+  const openNewTicket = () => {
     onClose();
     navigation.navigate('NewTicket');
   };
@@ -35,7 +35,7 @@ export function EntryCauseSheet({
           tone="neutral"
           message={t('wallet.ledger.adjustmentNote')}
           actions={[
-            {title: t('wallet.ledger.askSupport'), onPress: askSupport},
+            {title: t('wallet.ledger.askSupport'), onPress: openNewTicket},
           ]}
         />
       )}

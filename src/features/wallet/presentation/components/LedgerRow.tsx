@@ -21,7 +21,7 @@ export function LedgerRow({
 }) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
-  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
+  const isIconVisible = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const {reason, service} = entry;
   const isCredit = entry.type === 'credit';
   const time = formatIst(entry.at, 'shortDateTime', useLanguage());
@@ -39,7 +39,7 @@ export function LedgerRow({
         };
   return (
     <ListRow
-      icon={hasRoomForIcon ? icon : undefined}
+      icon={isIconVisible ? icon : undefined}
       title={title}
       subtitle={subtitle}
       value={(isCredit ? '+' : '−') + formatRupees(entry.amount_paise)}

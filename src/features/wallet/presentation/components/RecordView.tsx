@@ -1,11 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {DocumentSource} from '@api/sources';
 import {useLiveDocument} from '@api/useLive';
-import {MessageCard, Skeleton} from '@components/ui';
-import {QueryView} from '@shared/layout/QueryView';
+import {Skeleton} from '@components/ui';
+import {DocumentView} from '@shared/layout/DocumentView';
 
 interface RecordViewProps<Data> {
   source: DocumentSource<Data>;
@@ -20,19 +18,12 @@ export function RecordView<Data>({
   skeletonHeight = 280,
   children,
 }: RecordViewProps<Data>) {
-  const {t} = useTranslation();
   const query = useLiveDocument(source);
   return (
-    <QueryView
+    <DocumentView
       query={query}
       skeleton={<Skeleton rowCount={1} rowHeight={skeletonHeight} />}>
-      {record =>
-        record === null ? (
-          <MessageCard icon={SearchX} title={t('refusals.not_found')} />
-        ) : (
-          children(record)
-        )
-      }
-    </QueryView>
+      {children}
+    </DocumentView>
   );
 }
