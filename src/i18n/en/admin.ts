@@ -1,3 +1,6 @@
+import {adminAudit} from './admin-audit';
+import {adminReview} from './admin-review';
+
 export const admin = {
   notSet: 'Not set',
   noChange: 'No change',
@@ -119,54 +122,7 @@ export const admin = {
     },
     reasonHint: 'Kept in the audit log.',
   },
-  review: {
-    title: 'Review queue',
-    summary: 'Transactions that are stuck',
-    transaction: 'Transaction',
-    details: 'Details',
-    failureCode: "Partner's error code",
-    emptyTitle: 'Nothing is stuck',
-    emptyMessage:
-      'A transaction comes here after 30 minutes without an answer, or when the partner changes its answer.',
-    requery: 'Ask the partner again',
-    stillOpen: 'The partner still has no final answer.',
-    resolve: 'Decide it yourself',
-    walletChange: "Agent's wallet: {{change}}",
-    closed: 'The review is closed.',
-    reasons: {
-      no_answer: {
-        title: 'No answer',
-        message:
-          'The partner gave no final answer in 30 minutes. The money may or may not have moved. Khidki asks again every 4 hours.',
-      },
-      reversed_after_success: {
-        title: 'Failed after success',
-        message:
-          'Khidki recorded a success and settled the wallet. The partner now says that it failed or never arrived.',
-      },
-      success_after_failure: {
-        title: 'Succeeded after failure',
-        message:
-          'Khidki closed this as failed, so the wallet does not include it. The partner now says that it went through.',
-      },
-    },
-    resolutions: {
-      mark_success: 'Mark as successful',
-      mark_failed: 'Mark as failed',
-      correct_wallet: 'Correct the wallet and close',
-      keep_wallet: 'Close without a change',
-    },
-    warnings: {
-      mark_success:
-        "Do this only if the partner's statement or support confirms that the money moved.",
-      mark_failed:
-        "Do this only if the partner's statement or support confirms that no money moved.",
-      correct_wallet:
-        "The wallet changes to match the partner's new answer. Tell the agent, who may have to settle cash with the customer.",
-      keep_wallet:
-        'Do this if the first answer was right, or the money was settled another way.',
-    },
-  },
+  review: adminReview,
   search: {
     title: 'Find a transaction',
     summary: "By our reference or the partner's",
@@ -205,49 +161,7 @@ export const admin = {
     title: 'Books check',
     summary: 'Does every wallet match its ledger?',
   },
-  audit: {
-    title: 'Audit log',
-    summary: 'Who did what, when and why',
-    actor: 'By',
-    user: 'For',
-    operator: "The operator's script",
-    emptyTitle: 'Nothing recorded yet',
-    emptyMessage: 'Each action of an admin or a distributor appears here.',
-    values: {
-      approved: 'Approved',
-      rejected: 'Rejected',
-      paid: 'Paid',
-      active: 'Enabled',
-      disabled: 'Disabled',
-      true: 'Paused',
-      false: 'Running',
-    },
-    actions: {
-      addRetailer: 'Retailer added',
-      adjustWallet: 'Wallet adjusted',
-      approveTopup: 'Top-up decided',
-      claimPayout: 'Payout taken up',
-      closeTicket: 'Ticket closed',
-      createAdmin: 'Admin created',
-      decideKyc: 'KYC decided',
-      deleteSlab: 'Slab deleted',
-      finishPayout: 'Payout decided',
-      issueCoupon: 'Coupon issued',
-      moveRetailer: 'Distributor changed',
-      promoteToDistributor: 'Made a distributor',
-      releasePayout: 'Payout handed back',
-      replyToTicket: 'Ticket answered',
-      requeryTransaction: 'Partner asked again',
-      resetCredentials: 'Password and PIN reset',
-      resolveReview: 'Stuck transaction decided',
-      savePayoutAccount: 'Payout account saved',
-      saveSlab: 'Slab saved',
-      setServicePaused: 'Service paused or restarted',
-      setUserStatus: 'Account status changed',
-      uncreditedQrPayment: 'QR payment received but not credited',
-      updateSettings: 'Settings changed',
-    },
-  },
+  audit: adminAudit,
   refusals: {
     slab_overlap:
       'This overlaps the slab for {{min_paise}} to {{max_paise}}. Change one of them.',

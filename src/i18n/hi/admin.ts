@@ -1,4 +1,6 @@
 import type {admin as english} from '../en/admin';
+import {adminAudit} from './admin-audit';
+import {adminReview} from './admin-review';
 
 export const admin: typeof english = {
   notSet: 'दर्ज नहीं',
@@ -118,54 +120,7 @@ export const admin: typeof english = {
     },
     reasonHint: 'यह ऑडिट लॉग में दर्ज होगा।',
   },
-  review: {
-    title: 'अटके लेन-देन',
-    summary: 'पार्टनर से फिर पूछें या ख़ुद फ़ैसला करें',
-    transaction: 'लेन-देन',
-    details: 'जानकारी',
-    failureCode: 'पार्टनर का एरर कोड',
-    emptyTitle: 'कुछ नहीं अटका है',
-    emptyMessage:
-      '30 मिनट तक जवाब न मिले या पार्टनर अपना जवाब बदल दे, तो लेन-देन यहाँ आता है।',
-    requery: 'पार्टनर से फिर पूछें',
-    stillOpen: 'पार्टनर से अब भी पक्का जवाब नहीं मिला।',
-    resolve: 'ख़ुद फ़ैसला करें',
-    walletChange: 'एजेंट का वॉलेट: {{change}}',
-    closed: 'जाँच पूरी हो गई है।',
-    reasons: {
-      no_answer: {
-        title: 'जवाब नहीं मिला',
-        message:
-          'पार्टनर ने 30 मिनट में पक्का जवाब नहीं दिया। पैसे गए या नहीं, यह पता नहीं है। हर 4 घंटे में अपने आप फिर पूछा जाता है।',
-      },
-      reversed_after_success: {
-        title: 'पहले सफल, अब असफल',
-        message:
-          'खिड़की ने इसे सफल मानकर वॉलेट का हिसाब कर दिया था। अब पार्टनर कहता है कि यह असफल हुआ या पहुँचा ही नहीं।',
-      },
-      success_after_failure: {
-        title: 'पहले असफल, अब सफल',
-        message:
-          'खिड़की ने इसे असफल मानकर बंद किया था, इसलिए यह वॉलेट में शामिल नहीं है। अब पार्टनर कहता है कि यह हो गया था।',
-      },
-    },
-    resolutions: {
-      mark_success: 'सफल मानें',
-      mark_failed: 'असफल मानें',
-      correct_wallet: 'वॉलेट सुधारकर बंद करें',
-      keep_wallet: 'बिना बदलाव बंद करें',
-    },
-    warnings: {
-      mark_success:
-        'यह तभी करें जब पार्टनर के स्टेटमेंट या सपोर्ट से पक्का हो कि पैसे गए हैं।',
-      mark_failed:
-        'यह तभी करें जब पार्टनर के स्टेटमेंट या सपोर्ट से पक्का हो कि पैसे नहीं गए।',
-      correct_wallet:
-        'वॉलेट पार्टनर के नए जवाब के हिसाब से बदल जाएगा। एजेंट को बता दें, उन्हें ग्राहक से नकद का हिसाब करना पड़ सकता है।',
-      keep_wallet:
-        'यह तब करें जब पहला जवाब सही था, या हिसाब किसी और तरीके से हो चुका है।',
-    },
-  },
+  review: adminReview,
   search: {
     title: 'लेन-देन खोजें',
     summary: 'हमारे या पार्टनर के रेफ़रेंस से',
@@ -203,49 +158,7 @@ export const admin: typeof english = {
     title: 'हिसाब की जाँच',
     summary: 'क्या हर वॉलेट अपनी बही से मिलता है?',
   },
-  audit: {
-    title: 'ऑडिट लॉग',
-    summary: 'किसने क्या, कब और क्यों किया',
-    actor: 'किसने',
-    user: 'यूज़र',
-    operator: 'ऑपरेटर की स्क्रिप्ट',
-    emptyTitle: 'अभी कुछ दर्ज नहीं है',
-    emptyMessage: 'एडमिन और डिस्ट्रीब्यूटर की हर कार्रवाई यहाँ दिखेगी।',
-    values: {
-      approved: 'मंज़ूर',
-      rejected: 'नामंज़ूर',
-      paid: 'भुगतान हुआ',
-      active: 'चालू',
-      disabled: 'बंद',
-      true: 'रुकी है',
-      false: 'चालू है',
-    },
-    actions: {
-      addRetailer: 'रिटेलर जोड़ा गया',
-      adjustWallet: 'वॉलेट में सुधार हुआ',
-      approveTopup: 'टॉप-अप अनुरोध पर फ़ैसला',
-      claimPayout: 'निकासी का ज़िम्मा लिया गया',
-      closeTicket: 'टिकट बंद हुआ',
-      createAdmin: 'एडमिन बनाया गया',
-      decideKyc: 'KYC पर फ़ैसला',
-      deleteSlab: 'स्लैब हटाया गया',
-      finishPayout: 'निकासी पर फ़ैसला',
-      issueCoupon: 'कूपन दिया गया',
-      moveRetailer: 'डिस्ट्रीब्यूटर बदला गया',
-      promoteToDistributor: 'डिस्ट्रीब्यूटर बनाया गया',
-      releasePayout: 'निकासी का ज़िम्मा छोड़ा गया',
-      replyToTicket: 'टिकट का जवाब दिया गया',
-      requeryTransaction: 'पार्टनर से फिर पूछा गया',
-      resetCredentials: 'पासवर्ड और PIN रीसेट हुए',
-      resolveReview: 'अटके लेन-देन पर फ़ैसला',
-      savePayoutAccount: 'निकासी का खाता सेव हुआ',
-      saveSlab: 'स्लैब सेव हुआ',
-      setServicePaused: 'सेवा रोकी या चालू की गई',
-      setUserStatus: 'खाते की स्थिति बदली',
-      uncreditedQrPayment: 'QR से पैसे आए, पर वॉलेट में नहीं जुड़े',
-      updateSettings: 'सेटिंग बदली गई',
-    },
-  },
+  audit: adminAudit,
   refusals: {
     slab_overlap:
       'यह {{min_paise}} से {{max_paise}} वाले स्लैब से टकराता है। दोनों में से एक बदलें।',

@@ -2,34 +2,12 @@ import {readCapture} from '@contract';
 
 import type {FingerprintModule} from './fingerprint.types';
 import {buildPidOptions, RD_ACTIONS, readServiceStatus} from './rd-protocol';
-
-/**
- * The vendor's app holds the USB permission, so a USB refusal is reported as
- * `not_ready` or `not_connected`.
- */
-export const SCANNER_PROBLEMS = [
-  'needs_android',
-  'service_missing',
-  'not_connected',
-  'not_registered',
-  'not_ready',
-  'in_use',
-  'no_finger',
-  'capture_failed',
-  'needs_reset',
-  'unsupported',
-  'poor_quality',
-  'device_error',
-  'cancelled',
-] as const;
-export type ScannerProblem = (typeof SCANNER_PROBLEMS)[number];
-
-export interface ScannerFailure {
-  ok: false;
-  problem: ScannerProblem;
-  /** The vendor's raw error code or status, for support. */
-  code: string | null;
-}
+import {
+  createFailure,
+  mapVendorCode,
+  type ScannerFailure,
+  type ScannerProblem,
+} from './scanner-problems';
 
 export type ScannerCheck =
   {ok: true; label: string; packageName: string} | ScannerFailure;
@@ -47,36 +25,11 @@ type ResultExtras = Record<string, string>;
 const MIN_ACCEPTED_QUALITY = 25;
 const MIN_GOOD_QUALITY = 45;
 
-const PROBLEM_BY_CODE = new Map<string | null, ScannerProblem>([
-  ['DNC', 'not_connected'],
-  ['DNR', 'not_registered'],
-  ['NOTREADY', 'not_ready'],
-  ['USED', 'in_use'],
-  ['700', 'no_finger'],
-  ['710', 'in_use'],
-  ['720', 'not_ready'],
-  ['730', 'capture_failed'],
-  ['740', 'needs_reset'],
-  ['750', 'unsupported'],
-]);
-
 /** Problems that only a service whose scanner is attached can report. */
 const ATTACHED_SCANNER_PROBLEMS: ScannerProblem[] = [
   'in_use',
   'not_registered',
 ];
-
-function createFailure(problem: ScannerProblem): ScannerFailure {
-  return {ok: false, problem, code: null};
-}
-
-function mapVendorCode(code: string | null): ScannerFailure {
-  return {
-    ok: false,
-    problem: PROBLEM_BY_CODE.get(code) ?? 'device_error',
-    code,
-  };
-}
 
 /** IDEMIA returns a `DNC` or `DNR` extra instead of XML. */
 function findErrorExtra(extras: ResultExtras): string | undefined {

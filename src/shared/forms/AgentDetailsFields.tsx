@@ -1,9 +1,10 @@
 import type {FieldPath, UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {type Option, SelectField, TextField} from '@components/form';
-import {type AgentDetails, STATE_CODES, STATE_NAMES} from '@contract';
-import {useLanguage} from '@store/preferences.store';
+import {SelectField, TextField} from '@components/form';
+import type {AgentDetails} from '@contract';
+
+import {useStateOptions} from './useStateOptions';
 
 type AgentDetailsInput = Record<keyof AgentDetails, string>;
 
@@ -15,16 +16,6 @@ export const EMPTY_AGENT_DETAILS: AgentDetailsInput = {
   pan: '',
   state: '',
 };
-
-/** The states, labelled in the current language and searchable in English too. */
-export function useStateOptions(): Option[] {
-  const language = useLanguage();
-  return STATE_CODES.map(code => ({
-    value: code,
-    label: STATE_NAMES[code][language],
-    keywords: `${code} ${STATE_NAMES[code].en}`,
-  }));
-}
 
 /** The fields of `agentDetailsSchema`. */
 export function AgentDetailsFields<Values extends AgentDetailsInput, Output>({

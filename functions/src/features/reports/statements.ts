@@ -11,7 +11,7 @@ import {
 import {assertManages} from '@server/access/authorize';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
-import {fetchAll, fetchExisting} from '@server/db/collection';
+import {countDocuments, fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection, usersCollection} from '@server/db/collections';
 import {renderStatementCsv} from '@server/documents/statement-csv';
 import {renderStatementPdf} from '@server/documents/statement-pdf';
@@ -51,11 +51,8 @@ async function assertRowLimit(
   query: Query<Transaction>,
   maxRowCount: number,
 ): Promise<void> {
-  const snapshot = await query
-    .limit(maxRowCount + 1)
-    .count()
-    .get();
-  if (snapshot.data().count > maxRowCount)
+  const rowCount = await countDocuments(query.limit(maxRowCount + 1));
+  if (rowCount > maxRowCount)
     throw new Refusal('statement_too_long', {max_rows: maxRowCount});
 }
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {TextField} from '@components/form';
 import {Banner, Button, Sheet} from '@components/ui';
-import type {ScannerProblem} from '@services/fingerprint/scanner';
+import type {ScannerProblem} from '@services/fingerprint/scanner-problems';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {otpFormSchema} from '@shared/forms/OtpField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';

@@ -3,10 +3,8 @@ import {useState} from 'react';
 
 import type {Coordinates, DeviceDetails} from '@contract';
 import {useDevices} from '@providers/devices.context';
-import {
-  captureFingerprint,
-  type ScannerProblem,
-} from '@services/fingerprint/scanner';
+import {captureFingerprint} from '@services/fingerprint/scanner';
+import type {ScannerProblem} from '@services/fingerprint/scanner-problems';
 
 /** The fields that every fingerprint callable takes. */
 export interface FingerprintProof {

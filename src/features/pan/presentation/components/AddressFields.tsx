@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {SelectField} from '@components/form';
-import {useStateOptions} from '@shared/forms/AgentDetailsFields';
+import {useStateOptions} from '@shared/forms/useStateOptions';
 
 import {PanField, type StepFieldsProps} from './PanField';
 

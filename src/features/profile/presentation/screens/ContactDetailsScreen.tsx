@@ -4,10 +4,10 @@ import {SelectField, TextField} from '@components/form';
 import {Text} from '@components/ui';
 import {contactDetailsSchema} from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {useStateOptions} from '@shared/forms/AgentDetailsFields';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {FormScreen} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {useStateOptions} from '@shared/forms/useStateOptions';
 import type {RouteProps} from '@shared/routes';
 
 import {saveContactDetails} from '../../data/contact.remote';
