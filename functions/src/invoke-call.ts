@@ -1,4 +1,9 @@
-import {type CallName, type CallResult, getCallDefinition} from '@contract';
+import {
+  type CallName,
+  type CallResult,
+  getCallDefinition,
+  type User,
+} from '@contract';
 
 import {authorizeCaller, type CallerClaims} from './access/authorize';
 import {verifyUserPin} from './access/pin';
@@ -15,6 +20,22 @@ export interface CallRequest {
   claims: CallerClaims | undefined;
   ipAddress: string;
   data: unknown;
+}
+
+type UntypedStage = (...parameters: unknown[]) => Promise<unknown>;
+
+interface UntypedStages {
+  prefetch?: UntypedStage;
+  handle: UntypedStage;
+}
+
+async function verifyCallerPin(
+  dependencies: ServerDependencies,
+  caller: User | undefined,
+  input: unknown,
+): Promise<void> {
+  if (!caller) throw new Refusal('unauthenticated');
+  await verifyUserPin(dependencies, caller, (input as {pin: string}).pin);
 }
 
 /** Runs one callable: access, input, rate limit and PIN checks, then its handler. */
@@ -50,16 +71,16 @@ export async function invokeCall<Name extends CallName>(
       consumeRateLimit(commit, dependencies.secrets, limit),
     );
   }
-  if (requiresPin) {
-    if (!caller) throw new Refusal('unauthenticated');
-    await verifyUserPin(dependencies, caller, (input as {pin: string}).pin);
-  }
-
   // TypeScript cannot correlate `name` with its handler's parameter types.
-  const handler = HANDLERS[name] as (
-    context: unknown,
-    input: unknown,
-  ) => Promise<unknown>;
-  const result = await handler({...dependencies, ipAddress, caller}, input);
+  const handler = HANDLERS[name] as UntypedStage | UntypedStages;
+  const {prefetch, handle}: UntypedStages =
+    typeof handler === 'function' ? {handle: handler} : handler;
+  const context = {...dependencies, ipAddress, caller};
+
+  const [prefetched] = await Promise.all([
+    prefetch?.(context, input),
+    requiresPin && verifyCallerPin(dependencies, caller, input),
+  ]);
+  const result = await handle(context, input, prefetched);
   return (result ?? null) as CallResult<Name>;
 }

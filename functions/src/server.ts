@@ -14,6 +14,7 @@ import {
 } from '@contract';
 
 import type {ServerDependencies} from './core/dependencies';
+import {KeyedQueue} from './core/keyed-queue';
 import {logError, logEvent} from './core/logging';
 import {Refusal} from './core/refusal';
 import {invokeCall} from './invoke-call';
@@ -115,8 +116,9 @@ function createScheduledFunction(
 
 /** Builds every Cloud Function, keyed by its deployed name. */
 export function createFunctions(
-  dependencies: ServerDependencies,
+  entryDependencies: ServerDependencies,
 ): Record<string, unknown> {
+  const dependencies = {...entryDependencies, commitQueue: new KeyedQueue()};
   return Object.fromEntries([
     ...CALL_NAMES.map(name => [name, createCallable(dependencies, name)]),
     ...Object.entries(SCHEDULED_JOBS).map(([name, job]) => [

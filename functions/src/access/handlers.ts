@@ -20,4 +20,18 @@ export type Handler<Name extends CallName> = (
   ? Promise<void>
   : Promise<CallResult<Name>>;
 
-export type Handlers<Table> = {[Name in keyof Table & CallName]: Handler<Name>};
+/** A handler whose first reads overlap with the PIN hash. */
+export interface PrefetchingHandler<Name extends CallName, Data = unknown> {
+  /** Starts before the PIN is verified, so it must only read: no write, partner call or refusal. */
+  prefetch(context: CallContext, input: ParsedInput<Name>): Promise<Data>;
+  /** Runs after every check, like a `Handler`. */
+  handle(
+    context: CallContext,
+    input: ParsedInput<Name>,
+    data: Data,
+  ): Promise<CallResult<Name>>;
+}
+
+export type Handlers<Table> = {
+  [Name in keyof Table & CallName]: Handler<Name> | PrefetchingHandler<Name>;
+};

@@ -6,7 +6,7 @@ import {computeKeyedHash} from '@server/core/crypto';
 import type {Secrets, ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
-import {commitAtomically} from '@server/db/commit-atomically';
+import {commitQueued} from '@server/db/commit-atomically';
 
 import {assertSameEpoch} from './sessions';
 
@@ -57,7 +57,7 @@ export async function verifyUserPin(
   );
   const userRef = usersCollection(dependencies.db).doc(user.id);
 
-  const refusal = await commitAtomically(dependencies, async commit => {
+  const refusal = await commitQueued(dependencies, userRef, async commit => {
     const current = await commit.getExisting(userRef);
     assertSameEpoch(current, user);
     assertNotLocked(current, commit.now);

@@ -3,6 +3,8 @@ import type {Firestore} from 'firebase-admin/firestore';
 
 import type {Partners} from '@server/partners/partners';
 
+import type {KeyedQueue} from './keyed-queue';
+
 export interface Clock {
   /** Epoch milliseconds. */
   now(): number;
@@ -22,4 +24,6 @@ export interface ServerDependencies {
   partners: Partners;
   /** The directory that holds the TTF files for PDFs. */
   fontDirectory: string;
+  /** Shared by the calls of one instance. Without it, calls race as if each had its own instance. */
+  commitQueue?: KeyedQueue;
 }

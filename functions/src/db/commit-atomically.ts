@@ -78,3 +78,19 @@ export async function commitAtomically<Result>(
   }
   throw new Error(`Commit was not applied in ${MAX_ATTEMPT_COUNT} attempts`);
 }
+
+/**
+ * Like `commitAtomically`, but starts after this instance's earlier commits on
+ * `contendedRef` instead of conflicting with them. Atomicity does not rest on the queue.
+ */
+export function commitQueued<Result>(
+  dependencies: Pick<ServerDependencies, 'db' | 'clock' | 'commitQueue'>,
+  contendedRef: {path: string},
+  build: (commit: Commit) => Promise<Result>,
+): Promise<Result> {
+  const {commitQueue} = dependencies;
+  const runCommit = () => commitAtomically(dependencies, build);
+  return commitQueue
+    ? commitQueue.runTask(contendedRef.path, runCommit)
+    : runCommit();
+}

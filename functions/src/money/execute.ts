@@ -2,9 +2,7 @@ import {getTransactionId, type Service, type Transaction} from '@contract';
 import type {CallContext} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
-import {fetchAll} from '@server/db/collection';
-import {slabsCollection, transactionsCollection} from '@server/db/collections';
-import {fetchBusinessSettings} from '@server/db/settings';
+import {transactionsCollection} from '@server/db/collections';
 import {
   type MoneyRequest,
   type PartnerOutcome,
@@ -12,6 +10,7 @@ import {
 } from '@server/partners/money.partner';
 
 import {type Order, reserveTransaction, type TransactionKey} from './reserve';
+import {fetchServiceTerms, type ServiceTerms} from './service-terms';
 import {askPartnerAndSettle} from './settle';
 
 export interface SubmittableOrder extends Order {
@@ -24,6 +23,8 @@ export interface ServiceRequest {
   clientRef: string;
   /** The values that define the intent. Never a PIN, full Aadhaar number, fingerprint or card data. */
   businessFields: unknown[];
+  /** Set if this call has already read them. */
+  terms?: ServiceTerms;
   /** Validates and prices the order. Its refusals do not apply to a repeat. */
   prepareOrder(): Promise<SubmittableOrder>;
 }
@@ -36,13 +37,11 @@ async function reserveOrFindExisting(
 ): Promise<{transaction: Transaction; order: SubmittableOrder | null}> {
   const {db} = context;
   try {
-    const [order, settings, slabs] = await Promise.all([
+    const [order, {isPaused, slabs}] = await Promise.all([
       request.prepareOrder(),
-      fetchBusinessSettings(db),
-      fetchAll(slabsCollection(db).where('service', '==', key.service)),
+      request.terms ?? fetchServiceTerms(db, key.service),
     ]);
-    if (settings.paused_services.includes(key.service))
-      throw new Refusal('service_paused');
+    if (isPaused) throw new Refusal('service_paused');
     const {transaction, isNew} = await reserveTransaction(
       context,
       key,

@@ -18,7 +18,7 @@ import {
   transactionsCollection,
 } from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
-import {commitAtomically} from '@server/db/commit-atomically';
+import {commitQueued} from '@server/db/commit-atomically';
 
 import {consumeAllowance} from './allowance';
 import {updateDailyTotals} from './daily-totals';
@@ -117,16 +117,13 @@ export function reserveTransaction(
   const transactionRef = transactionsCollection(db).doc(
     getTransactionId(key.userId, key.clientRef),
   );
+  const walletPath = getWalletPath(db, key.userId);
   const remitterRefs = order.remitterId
     ? [remittersCollection(db).doc(order.remitterId)]
     : [];
 
-  return commitAtomically(dependencies, async commit => {
-    await commit.preload(
-      transactionRef,
-      getWalletPath(db, key.userId),
-      ...remitterRefs,
-    );
+  return commitQueued(dependencies, walletPath, async commit => {
+    await commit.preload(transactionRef, walletPath, ...remitterRefs);
     const existing = await commit.get(transactionRef);
     if (existing) return {transaction: existing, isNew: false};
 

@@ -3,7 +3,7 @@ import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
-import {commitAtomically} from '@server/db/commit-atomically';
+import {commitQueued} from '@server/db/commit-atomically';
 import type {PartnerOutcome} from '@server/partners/money.partner';
 
 import {restoreAllowance} from './allowance';
@@ -95,7 +95,8 @@ export async function askPartnerAndSettle(
 ): Promise<Transaction> {
   const [dependencies, transaction] = parameters;
   const answer = await fetchAnswer(...parameters);
-  return commitAtomically(dependencies, commit =>
+  const walletPath = getWalletPath(dependencies.db, transaction.user_id);
+  return commitQueued(dependencies, walletPath, commit =>
     settleTransaction(commit, transaction, answer),
   );
 }

@@ -7,27 +7,44 @@ import {
 } from '@server/db/transfer.collections';
 import type {TransferDetails} from '@server/partners/transfer.partner';
 
-import {requireGrantedRemitter} from './remitter-access';
+import {
+  fetchRemitter,
+  type RemitterAccess,
+  requireGrant,
+} from './remitter-access';
 
 export interface TransferParties {
   remitter: Remitter;
   beneficiary: Beneficiary;
 }
 
-/** The beneficiary and their remitter. Refuses unless the caller's shop has access to them. */
-export async function fetchParties(
+/** `null` if the beneficiary does not exist. */
+export type PartyRecords = {
+  beneficiary: Beneficiary;
+  access: RemitterAccess;
+} | null;
+
+export async function fetchPartyRecords(
   context: CallContext,
   beneficiaryId: string,
-): Promise<TransferParties> {
+): Promise<PartyRecords> {
   const beneficiary = (
     await beneficiariesCollection(context.db).doc(beneficiaryId).get()
   ).data();
-  if (!beneficiary) throw new Refusal('not_found');
-  const remitter = await requireGrantedRemitter(
-    context,
-    beneficiary.remitter_id,
-  );
-  return {remitter, beneficiary};
+  if (!beneficiary) return null;
+  return {
+    beneficiary,
+    access: await fetchRemitter(context, beneficiary.remitter_id),
+  };
+}
+
+/** The beneficiary and their remitter. Refuses unless the caller's shop has access to them. */
+export function requireParties(records: PartyRecords): TransferParties {
+  if (!records) throw new Refusal('not_found');
+  return {
+    remitter: requireGrant(records.access),
+    beneficiary: records.beneficiary,
+  };
 }
 
 export function toPartnerParties({

@@ -8,10 +8,15 @@ export function getGrantRef({db, caller}: CallContext, remitterId: string) {
 }
 
 /** The remitter, if registered, and whether they have given an OTP at the caller's shop. */
+export interface RemitterAccess {
+  remitter: Remitter | undefined;
+  isGranted: boolean;
+}
+
 export async function fetchRemitter(
   context: CallContext,
   remitterId: string,
-): Promise<{remitter: Remitter | undefined; isGranted: boolean}> {
+): Promise<RemitterAccess> {
   const [remitterSnapshot, grantSnapshot] = await Promise.all([
     remittersCollection(context.db).doc(remitterId).get(),
     getGrantRef(context, remitterId).get(),
@@ -20,11 +25,14 @@ export async function fetchRemitter(
 }
 
 /** Refuses with `remitter_otp_required` unless the caller's shop has access to the remitter. */
+export function requireGrant({remitter, isGranted}: RemitterAccess): Remitter {
+  if (!remitter || !isGranted) throw new Refusal('remitter_otp_required');
+  return remitter;
+}
+
 export async function requireGrantedRemitter(
   context: CallContext,
   remitterId: string,
 ): Promise<Remitter> {
-  const {remitter, isGranted} = await fetchRemitter(context, remitterId);
-  if (!remitter || !isGranted) throw new Refusal('remitter_otp_required');
-  return remitter;
+  return requireGrant(await fetchRemitter(context, remitterId));
 }

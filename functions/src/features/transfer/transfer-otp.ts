@@ -12,7 +12,12 @@ import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 import type {TransferRequest} from '@server/partners/transfer.partner';
 
-import {fetchParties, toPartnerParties, type TransferParties} from './parties';
+import {
+  fetchPartyRecords,
+  requireParties,
+  toPartnerParties,
+  type TransferParties,
+} from './parties';
 
 interface OtpCheck {
   /** An OTP that the partner issued, and checks itself. */
@@ -38,7 +43,9 @@ export const sendTransferOtp: Handler<'sendTransferOtp'> = async (
   input,
 ) => {
   const transfers = requirePartner(context.partners.banking?.transfers);
-  const parties = await fetchParties(context, input.beneficiary_id);
+  const parties = requireParties(
+    await fetchPartyRecords(context, input.beneficiary_id),
+  );
   const sendPartnerOtp = transfers.sendTransferOtp?.bind(transfers);
   if (!sendPartnerOtp) {
     const scope = getTransferOtpScope(context, parties, input.amount_paise);
