@@ -33,11 +33,25 @@ export interface LiveResult<Data> extends Loadable<Data> {
   dataUpdatedAt: number;
 }
 
+function getLiveQueryKey(source: {isSaved?: boolean} | null) {
+  return [getQueryScope(source?.isSaved), 'live', source];
+}
+
+/** Shows `data` from a callable's reply, unless the listener already has a later version. */
+export function updateLiveDocument<Data extends {updated_at: number}>(
+  source: DocumentSource<Data>,
+  data: Data,
+): void {
+  queryClient.setQueryData<Data | null>(getLiveQueryKey(source), cached =>
+    cached && cached.updated_at >= data.updated_at ? cached : data,
+  );
+}
+
 function useSubscription<Data>(
   source: {isSaved?: boolean} | null,
   subscribe: Subscribe<Data> | null,
 ): LiveResult<Data> {
-  const queryKey = [getQueryScope(source?.isSaved), 'live', source];
+  const queryKey = getLiveQueryKey(source);
   const {data, dataUpdatedAt} = useQuery<Data>({queryKey, queryFn: skipToken});
   const [error, setError] = useState<RequestError | null>(null);
   const [retryCount, setRetryCount] = useState(0);

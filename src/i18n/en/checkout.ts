@@ -5,6 +5,9 @@ export const checkout = {
   duplicateTitle: 'Same as a moment ago',
   duplicateMessage:
     'You made a {{amount}} transaction for this customer in the last two minutes. Make another one?',
+  openDuplicateTitle: 'An earlier one is pending',
+  openDuplicateMessage:
+    'An earlier {{amount}} transaction has no result yet and may still go through. Make another one?',
   duplicateConfirm: 'Yes, make another',
   lowBalanceTitle: 'Low balance',
   addMoney: 'Add money',

@@ -22,7 +22,7 @@ export const profile = {
   signOutMessage:
     'The history saved on this phone is removed. Your account and wallet stay as they are.',
   signOutUnresolved:
-    'A transaction is still being checked. If you sign out now, look for it in History later.',
+    'A transaction is still being checked. Its result appears when you next sign in on this phone.',
   recovery: {
     forgotPassword: 'Forgot password',
     firstSignIn: 'First sign-in',

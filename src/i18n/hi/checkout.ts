@@ -7,6 +7,9 @@ export const checkout: typeof english = {
   duplicateTitle: 'अभी-अभी यही लेन-देन हुआ है',
   duplicateMessage:
     'पिछले दो मिनट में आपने इस ग्राहक के लिए {{amount}} का लेन-देन किया है। एक और करें?',
+  openDuplicateTitle: 'पिछला लेन-देन अभी लंबित है',
+  openDuplicateMessage:
+    '{{amount}} के पिछले लेन-देन का नतीजा नहीं आया है। वह अब भी पूरा हो सकता है। एक और करें?',
   duplicateConfirm: 'हाँ, एक और करें',
   lowBalanceTitle: 'बैलेंस कम है',
   addMoney: 'पैसे जोड़ें',

@@ -1,5 +1,6 @@
-import {useLiveDocument, useLiveList} from '@api/useLive';
-import type {Transaction} from '@contract';
+import type {DocumentSource} from '@api/sources';
+import {updateLiveDocument, useLiveDocument, useLiveList} from '@api/useLive';
+import type {Transaction, TransactionResult} from '@contract';
 import {useProfile} from '@providers/profile.context';
 
 import {getRecentTransactionsSource} from './recent.sources';
@@ -12,8 +13,17 @@ export function useRecentTransactions() {
   });
 }
 
+function getTransactionSource(id: string): DocumentSource<Transaction> {
+  return {path: `transactions/${id}`};
+}
+
 export function useLiveTransaction(transactionId: string | null) {
-  return useLiveDocument<Transaction>(
-    transactionId ? {path: `transactions/${transactionId}`} : null,
+  return useLiveDocument(
+    transactionId ? getTransactionSource(transactionId) : null,
   );
+}
+
+/** Passes a callable's reply to `useLiveTransaction`, whose listener can lag on a weak signal. */
+export function updateLiveTransaction({transaction}: TransactionResult): void {
+  updateLiveDocument(getTransactionSource(transaction.id), transaction);
 }

@@ -14,12 +14,18 @@ import {useCheckout} from './useCheckout';
 
 const TITLE_KEYS = {
   duplicate: 'checkout.duplicateTitle',
+  open_duplicate: 'checkout.openDuplicateTitle',
   low_balance: 'checkout.lowBalanceTitle',
   sending: 'checkout.sendingTitle',
   slow: 'checkout.slowTitle',
   refused: 'checkout.refusedTitle',
   unknown: 'checkout.unknownTitle',
   not_received: 'checkout.notReceivedTitle',
+} as const;
+
+const DUPLICATE_MESSAGE_KEYS = {
+  duplicate: 'checkout.duplicateMessage',
+  open_duplicate: 'checkout.openDuplicateMessage',
 } as const;
 
 function listSummaryRows(intent: CheckoutIntent, t: TFunction): ReceiptRow[] {
@@ -62,11 +68,11 @@ export function CheckoutSheet({
       }
       isDismissible={!isSending}
       onClose={close}>
-      {step === 'duplicate' && (
+      {(step === 'duplicate' || step === 'open_duplicate') && (
         <>
           <Banner
             tone="pending"
-            message={t('checkout.duplicateMessage', {
+            message={t(DUPLICATE_MESSAGE_KEYS[step], {
               amount: formatRupees(intent.amountPaise),
             })}
           />

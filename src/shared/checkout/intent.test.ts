@@ -1,6 +1,10 @@
 import {MINUTE_MS} from '@contract';
 
-import {includeLastResult, isLikelyDuplicate} from './intent';
+import {
+  computeShortfallPaise,
+  findDuplicateKind,
+  includeLastResult,
+} from './intent';
 
 const NOW = 10 * MINUTE_MS;
 const INTENT = {
@@ -14,14 +18,20 @@ const TRANSACTION = {
   service: 'dmt',
   amount_paise: 100_000,
   customer_ref: '6789',
-  status: 'pending',
+  status: 'success',
   created_at: NOW - MINUTE_MS,
+  settled_at: NOW - MINUTE_MS,
   updated_at: NOW - MINUTE_MS,
 };
 const REFERENCE = {service: 'dmt', totalPaise: 101_000, status: 'unresolved'};
 
 test('the same recipient and amount within two minutes is a duplicate', () => {
-  expect(isLikelyDuplicate(INTENT, [TRANSACTION], [], NOW)).toBe(true);
+  expect(findDuplicateKind(INTENT, [TRANSACTION], [], NOW)).toBe('recent');
+});
+
+test('a pending transaction is a duplicate after two minutes too', () => {
+  const pending = {...TRANSACTION, status: 'pending', created_at: 0};
+  expect(findDuplicateKind(INTENT, [pending], [], NOW)).toBe('open');
 });
 
 test.each([
@@ -32,12 +42,12 @@ test.each([
   {status: 'reversed'},
 ])('a transaction with %j is not a duplicate', overrides => {
   expect(
-    isLikelyDuplicate(INTENT, [{...TRANSACTION, ...overrides}], [], NOW),
-  ).toBe(false);
+    findDuplicateKind(INTENT, [{...TRANSACTION, ...overrides}], [], NOW),
+  ).toBeNull();
 });
 
 test('an unresolved request for the same total is a duplicate', () => {
-  expect(isLikelyDuplicate(INTENT, [], [REFERENCE], NOW)).toBe(true);
+  expect(findDuplicateKind(INTENT, [], [REFERENCE], NOW)).toBe('open');
 });
 
 test('the last result is included before the live list has it', () => {
@@ -49,4 +59,14 @@ test('the last result takes a newer status from the live list', () => {
   expect(includeLastResult([reversed], TRANSACTION)).toMatchObject([
     {status: 'reversed'},
   ]);
+});
+
+test('the shortfall includes the charge', () => {
+  const wallet = {balance_paise: 100_000, updated_at: TRANSACTION.settled_at};
+  expect(computeShortfallPaise(INTENT, wallet, TRANSACTION)).toBe(1000);
+});
+
+test('a wallet that predates the last result reports no shortfall', () => {
+  const wallet = {balance_paise: 0, updated_at: TRANSACTION.settled_at - 1};
+  expect(computeShortfallPaise(INTENT, wallet, TRANSACTION)).toBe(0);
 });

@@ -1,9 +1,11 @@
 import {DUPLICATE_WINDOW_MS} from '@config/app.config';
-import type {
-  ReceiptRow,
-  Service,
-  Transaction,
-  TransactionResult,
+import {
+  isOpenStatus,
+  type ReceiptRow,
+  type Service,
+  type Transaction,
+  type TransactionResult,
+  type Wallet,
 } from '@contract';
 
 import type {SavedReference} from './references.store';
@@ -46,26 +48,44 @@ export function includeLastResult(
   ];
 }
 
-/** Whether `intent` matches a recent transaction that did not fail, or a request with an unknown outcome. */
-export function isLikelyDuplicate(
+/** `open`: the earlier request has no result yet. `recent`: it succeeded a moment ago. */
+export type DuplicateKind = 'open' | 'recent';
+
+/** How `intent` repeats an earlier request, or `null` if it does not. */
+export function findDuplicateKind(
   intent: CheckoutIntent,
   recent: Transaction[],
   references: SavedReference[],
   now: number,
-): boolean {
-  const matchesTransaction = (transaction: Transaction) =>
-    transaction.service === intent.service &&
-    transaction.amount_paise === intent.amountPaise &&
-    transaction.customer_ref === intent.customerNumber?.slice(-4) &&
-    transaction.status !== 'failed' &&
-    transaction.status !== 'reversed' &&
-    now - transaction.created_at < DUPLICATE_WINDOW_MS;
-  const matchesReference = (saved: SavedReference) =>
-    saved.status !== 'cancelled' &&
-    saved.service === intent.service &&
-    saved.totalPaise === getIntentTotalPaise(intent);
-  return (
-    intent.amountPaise > 0 &&
-    (recent.some(matchesTransaction) || references.some(matchesReference))
+): DuplicateKind | null {
+  if (intent.amountPaise === 0) return null;
+  const matches = recent.filter(
+    transaction =>
+      transaction.service === intent.service &&
+      transaction.amount_paise === intent.amountPaise &&
+      transaction.customer_ref === intent.customerNumber?.slice(-4),
   );
+  const hasMatchingReference = references.some(
+    saved =>
+      saved.status !== 'cancelled' &&
+      saved.service === intent.service &&
+      saved.totalPaise === getIntentTotalPaise(intent),
+  );
+  if (hasMatchingReference || matches.some(({status}) => isOpenStatus(status)))
+    return 'open';
+  const hasRecentSuccess = matches.some(
+    ({status, created_at}) =>
+      status === 'success' && now - created_at < DUPLICATE_WINDOW_MS,
+  );
+  return hasRecentSuccess ? 'recent' : null;
+}
+
+/** What `wallet` lacks for `intent`. It is 0 if `wallet` predates `lastResult`; the server then decides. */
+export function computeShortfallPaise(
+  intent: CheckoutIntent,
+  wallet: Wallet,
+  lastResult: Transaction | null,
+): number {
+  if (wallet.updated_at < (lastResult?.settled_at ?? 0)) return 0;
+  return Math.max(0, getIntentTotalPaise(intent) - wallet.balance_paise);
 }

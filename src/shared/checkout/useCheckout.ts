@@ -12,16 +12,20 @@ import {useAppNavigation} from '@shared/routes';
 
 import {
   type CheckoutIntent,
-  getIntentTotalPaise,
+  computeShortfallPaise,
+  findDuplicateKind,
   includeLastResult,
-  isLikelyDuplicate,
 } from './intent';
 import {recordLastResult, useLastResultStore} from './last-result.store';
-import {useReferencesStore} from './references.store';
+import {useSavedReferences} from './references.store';
 import {type SubmissionStatus, useSubmission} from './useSubmission';
 
 export type CheckoutStep =
-  'duplicate' | 'low_balance' | 'pin' | Exclude<SubmissionStatus, 'idle'>;
+  | 'duplicate'
+  | 'open_duplicate'
+  | 'low_balance'
+  | 'pin'
+  | Exclude<SubmissionStatus, 'idle'>;
 
 function getSubmissionStep(
   status: SubmissionStatus,
@@ -39,18 +43,17 @@ function getSubmissionStep(
 export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   const navigation = useAppNavigation();
   const recentTransactions = useRecentTransactions().data ?? [];
-  const balancePaise = useWallet().data?.balance_paise;
+  const lastResult = useLastResultStore(state => state.transaction);
+  const references = useSavedReferences();
+  const wallet = useWallet();
   const effect = WALLET_EFFECT[intent.service];
 
   // Evaluated once: this checkout's own transaction changes its inputs.
-  const [isDuplicate, setIsDuplicate] = useState(() =>
-    isLikelyDuplicate(
+  const [duplicateKind, setDuplicateKind] = useState(() =>
+    findDuplicateKind(
       intent,
-      includeLastResult(
-        recentTransactions,
-        useLastResultStore.getState().transaction,
-      ),
-      useReferencesStore.getState().references,
+      includeLastResult(recentTransactions, lastResult),
+      references,
       Date.now(),
     ),
   );
@@ -74,8 +77,8 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   // Once a request has left, the balance may already include its debit.
   const isUnsent = submission.status === 'idle' && !submission.hasLostReply;
   const localShortfallPaise =
-    isUnsent && effect === 'debit' && balancePaise !== undefined
-      ? getIntentTotalPaise(intent) - balancePaise
+    isUnsent && effect === 'debit' && wallet.data && !wallet.error
+      ? computeShortfallPaise(intent, wallet.data, lastResult)
       : 0;
   const refusal =
     submission.status === 'refused'
@@ -86,7 +89,8 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   );
 
   let step = getSubmissionStep(submission.status, refusal, effect === 'debit');
-  if (isDuplicate) step = 'duplicate';
+  if (duplicateKind === 'open') step = 'open_duplicate';
+  else if (duplicateKind === 'recent') step = 'duplicate';
   else if (shortfallPaise > 0) step = 'low_balance';
 
   const isReadyWithoutPin = step === 'sending' && submission.status === 'idle';
@@ -99,7 +103,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
     step,
     shortfallPaise,
     submission,
-    confirmDuplicate: () => setIsDuplicate(false),
+    confirmDuplicate: () => setDuplicateKind(null),
     /** With an outcome still unknown, this leaves the form for the Dashboard, which reports it. */
     close() {
       onClose();

@@ -15,9 +15,9 @@ import {useLiveTransaction} from '@shared/activity/useActivity';
 import {useClientRef} from './client-ref';
 import {type CheckoutIntent, getIntentTotalPaise} from './intent';
 import {
+  changeReferenceStatus,
   removeReference,
   saveReference,
-  setReferenceStatus,
 } from './references.store';
 
 /** `unknown`: the reply was lost. `not_received`: after that, the server has no record so far. */
@@ -27,6 +27,11 @@ export type SubmissionStatus =
 /** Micro ATM's second call runs while its record is already `pending`. */
 function mayHaveCallInFlight({service, status}: Transaction): boolean {
   return service === 'matm' ? isOpenStatus(status) : status === 'initiated';
+}
+
+/** Leaves the reference for the Dashboard to resolve. */
+function releaseReference(clientRef: string): void {
+  changeReferenceStatus(clientRef, {from: 'active', to: 'unresolved'});
 }
 
 /**
@@ -39,7 +44,8 @@ export function useSubmission(
   onResult: (result: TransactionResult) => void,
 ) {
   const clientRef = useClientRef();
-  const transactionId = getTransactionId(useProfile().id, clientRef);
+  const userId = useProfile().id;
+  const transactionId = getTransactionId(userId, clientRef);
   const movesMoney = WALLET_EFFECT[intent.service] !== 'none';
   const [status, setStatus] = useState<SubmissionStatus>('idle');
   const [error, setError] = useState<unknown>(null);
@@ -60,14 +66,15 @@ export function useSubmission(
     attempt.isMounted = true;
     return () => {
       attempt.isMounted = false;
-      if (!attempt.isInFlight) setReferenceStatus(clientRef, 'unresolved');
+      if (!attempt.isInFlight) releaseReference(clientRef);
     };
   }, [attempt, clientRef]);
 
   const deliverResult = (result: TransactionResult) => {
     // If a call that nobody is waiting for may settle the record, its reference
     // stays saved and the Dashboard follows it up.
-    if (!mayHaveCallInFlight(result.transaction)) removeReference(clientRef);
+    if (!mayHaveCallInFlight(result.transaction))
+      changeReferenceStatus(clientRef, {from: 'active', to: 'delivered'});
     onResult(result);
   };
 
@@ -93,6 +100,7 @@ export function useSubmission(
       if (movesMoney)
         await saveReference({
           clientRef,
+          userId,
           service: intent.service,
           totalPaise: getIntentTotalPaise(intent),
           status: 'active',
@@ -104,7 +112,7 @@ export function useSubmission(
     } finally {
       clearTimeout(slowTimer);
       attempt.isInFlight = false;
-      if (!attempt.isMounted) setReferenceStatus(clientRef, 'unresolved');
+      if (!attempt.isMounted) releaseReference(clientRef);
     }
   };
 

@@ -24,18 +24,16 @@ const OUTCOME_TONES = {
   open: 'pending',
 } as const;
 
-function getOutcome(status: Transaction['status']) {
-  if (isOpenStatus(status)) return 'open';
+/** A closed transaction is in review when the partner has contradicted its `status`. */
+function getOutcome({status, in_review}: Transaction) {
+  if (isOpenStatus(status) || in_review) return 'open';
   return status === 'success' ? 'success' : 'failure';
 }
 
 /** What the agent must do with the cash, given the transaction's current status. */
-export function getCashInstruction({
-  service,
-  status,
-}: Pick<Transaction, 'service' | 'status'>) {
-  const outcome = getOutcome(status);
-  const kind = INSTRUCTIONS[WALLET_EFFECT[service]][outcome];
+export function getCashInstruction(transaction: Transaction) {
+  const outcome = getOutcome(transaction);
+  const kind = INSTRUCTIONS[WALLET_EFFECT[transaction.service]][outcome];
   // Green always means that cash changes hands, so a finished enquiry is blue.
   const tone = kind === 'enquiry_done' ? 'primary' : OUTCOME_TONES[outcome];
   return {kind, tone} as const;

@@ -15,19 +15,26 @@ function getTitleKey(transaction: Transaction) {
 /** The button that marks a late result as handled; `action` is `null` if there is none to mark. */
 export function useAcknowledgement(transaction: Transaction): {
   action: ButtonProps | null;
+  /** The server confirmed the mark; `transaction` may not show it yet. */
+  isAcknowledged: boolean;
   error: unknown;
 } {
   const {t} = useTranslation();
-  const {mutate, isPending, error} = useCall('acknowledgeTransaction');
-  const {id, status, needs_follow_up} = transaction;
-  if (!needs_follow_up || status === 'initiated' || status === 'pending')
-    return {action: null, error};
+  const {mutate, isPending, isSuccess, variables, error} = useCall(
+    'acknowledgeTransaction',
+  );
+  const {id, status, needs_follow_up, in_review} = transaction;
+  const isAcknowledged = isSuccess && variables.status === status;
+  const isSettled = status !== 'initiated' && status !== 'pending';
+  if (!needs_follow_up || !isSettled || in_review || isAcknowledged)
+    return {action: null, isAcknowledged, error};
   return {
     action: {
       title: t(getTitleKey(transaction)),
       loading: isPending,
       onPress: () => mutate({transaction_id: id, status}),
     },
+    isAcknowledged,
     error,
   };
 }

@@ -27,7 +27,7 @@ const SETTLED_KINDS = [
 function FollowUpBanner({transaction}: {transaction: Transaction}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {action, error} = useAcknowledgement(transaction);
+  const {action, isAcknowledged, error} = useAcknowledgement(transaction);
   const {kind, tone} = getCashInstruction(transaction);
   const titleKey =
     SETTLED_KINDS.find(settledKind => settledKind === kind) ?? 'waiting';
@@ -44,6 +44,7 @@ function FollowUpBanner({transaction}: {transaction: Transaction}) {
         transaction,
       }),
   };
+  if (isAcknowledged) return null;
   return (
     <>
       <Banner

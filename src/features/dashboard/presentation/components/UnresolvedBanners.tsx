@@ -1,25 +1,31 @@
 import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
+import {useLiveList} from '@api/useLive';
 import {Banner} from '@components/ui';
 import {formatRupees, SECOND_MS, WALLET_EFFECT} from '@contract';
+import {useProfile} from '@providers/profile.context';
 import {
+  changeReferenceStatus,
   removeReference,
   type SavedReference,
-  setReferenceStatus,
-  useReferencesStore,
+  useSavedReferences,
 } from '@shared/checkout/references.store';
+
+import {getFollowUpsSource} from '../../data/dashboard.sources';
 
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
-/** If the transaction exists, the server flags it and `FollowUpBanners` shows it from then on. */
+/** If the transaction exists, the server flags it for `FollowUpBanners`. */
 async function resolveReference(clientRef: string): Promise<null> {
   const {transaction} = await callFunction('resolveReference', {
     client_ref: clientRef,
   });
-  if (transaction) removeReference(clientRef);
-  else setReferenceStatus(clientRef, 'cancelled');
+  if (!transaction)
+    changeReferenceStatus(clientRef, {from: 'unresolved', to: 'cancelled'});
+  else if (!transaction.needs_follow_up) removeReference(clientRef);
   return null;
 }
 
@@ -36,6 +42,15 @@ function UnresolvedBanner({
     enabled: status === 'unresolved',
     refetchInterval: RETRY_INTERVAL_MS,
   });
+
+  // The listener can lag behind the call, so this banner stays until its follow-up is shown.
+  const followUps = useLiveList(getFollowUpsSource(useProfile().id)).data;
+  const hasFollowUp = followUps?.some(
+    ({client_ref}) => client_ref === clientRef,
+  );
+  useEffect(() => {
+    if (hasFollowUp) removeReference(clientRef);
+  }, [hasFollowUp, clientRef]);
 
   const values = {
     amount: formatRupees(totalPaise),
@@ -72,7 +87,9 @@ function UnresolvedBanner({
 
 /** Looks up each request whose reply was lost, and reports it. It never resends one. */
 export function UnresolvedBanners() {
-  const references = useReferencesStore(state => state.references);
+  const references = useSavedReferences().filter(
+    ({status}) => status !== 'delivered',
+  );
   return references.map(reference => (
     <UnresolvedBanner key={reference.clientRef} {...reference} />
   ));

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import {endSession} from '@api/sign-out';
 import {Banner, ConfirmSheet} from '@components/ui';
-import {useReferencesStore} from '@shared/checkout/references.store';
+import {useSavedReferences} from '@shared/checkout/references.store';
 
 export function SignOutSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
-  const hasUnresolvedRequest = useReferencesStore(({references}) =>
-    references.some(({status}) => status !== 'cancelled'),
+  const hasUnresolvedRequest = useSavedReferences().some(
+    ({status}) => status !== 'cancelled',
   );
   return (
     <ConfirmSheet

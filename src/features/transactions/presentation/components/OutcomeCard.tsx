@@ -12,6 +12,7 @@ import {
   isOpenStatus,
   type Transaction,
 } from '@contract';
+import {updateLiveTransaction} from '@shared/activity/useActivity';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {getCashInstruction} from '@shared/receipt/cash-instruction';
 import {useAcknowledgement} from '@shared/receipt/useAcknowledgement';
@@ -60,7 +61,12 @@ export function OutcomeCard({transaction}: {transaction: Transaction}) {
             variant="secondary"
             title={t('receipt.checkNow')}
             loading={check.isPending}
-            onPress={() => check.mutate({transaction_id: transaction.id})}
+            onPress={() =>
+              check.mutate(
+                {transaction_id: transaction.id},
+                {onSuccess: updateLiveTransaction},
+              )
+            }
           />
         )}
         {isOpen && check.isSuccess && (

@@ -6,6 +6,7 @@ import {Button, MessageCard, Skeleton} from '@components/ui';
 import {type Transaction, WALLET_EFFECT} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useLiveTransaction} from '@shared/activity/useActivity';
+import {useResultDelivery} from '@shared/checkout/useResultDelivery';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
@@ -27,6 +28,7 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
     account,
     isFresh = false,
   } = route.params;
+  useResultDelivery(isFresh ? initial?.client_ref : undefined);
   const live = useLiveTransaction(transactionId);
   const isLiveStale =
     initial && (live.data?.updated_at ?? 0) < initial.updated_at;

@@ -1,0 +1,103 @@
+import {expect, test} from '@test/support/browser-test';
+
+import {fillWithdrawal, submitWithdrawal} from './flows/withdrawal';
+
+const LISTENER_URL = /Firestore\/Listen/;
+const OWED_TEXT = 'You owe this customer ₹1,000';
+let agent;
+
+test.beforeEach(async ({app, server}) => {
+  agent = await server.createUser();
+  await app.signIn(agent);
+});
+
+/** Blocks Firestore's listeners. Callables still work, and the phone still reports a connection. */
+const blockListeners = app =>
+  app.page.route(LISTENER_URL, route => route.abort());
+
+/** Completes a withdrawal whose receipt opens while the app is in the background. */
+async function withdrawInBackground(app) {
+  await fillWithdrawal(app);
+  await app.page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', {value: 'hidden'});
+  });
+  await app.tap(/Scan finger/);
+  await app.expectText('Give ₹1,000');
+}
+
+async function submitPendingWithdrawal(app, server) {
+  await server.setPartnerSwitch(agent, 'next_aeps_outcome', 'pending');
+  await submitWithdrawal(app);
+  await expect(app.getByRole('heading', 'Wait')).toBeVisible();
+}
+
+test('a result that arrives in the background is reported after a kill', async ({
+  app,
+}) => {
+  await withdrawInBackground(app);
+  await app.restartAndUnlock(agent);
+  await app.expectText(OWED_TEXT);
+});
+
+test('a receipt that the agent has seen leaves no saved reference', async ({
+  app,
+}) => {
+  await submitWithdrawal(app);
+  await app.expectText('Give ₹1,000');
+  await expect.poll(app.dumpStorage).not.toContain('clientRef');
+});
+
+test('a receipt that the agent closes at once raises no follow-up', async ({
+  app,
+  server,
+}) => {
+  await withdrawInBackground(app);
+  await app.tap('Done');
+  await expect.poll(app.dumpStorage).not.toContain('clientRef');
+  expect(await server.listTransactions(agent)).toMatchObject([
+    {needs_follow_up: false},
+  ]);
+});
+
+test('an unseen result waits for its own user across a sign-out', async ({
+  app,
+  server,
+}) => {
+  await withdrawInBackground(app);
+  await app.signIn(await server.createUser({name: 'Sample Colleague'}));
+  await app.expectNoText('₹1,000');
+  await app.signIn(agent);
+  await app.expectText(OWED_TEXT);
+});
+
+test('an unseen result stays on the Dashboard while listeners are down', async ({
+  app,
+}) => {
+  await withdrawInBackground(app);
+  await expect.poll(app.dumpStorage).toContain(agent.shop_name);
+  await blockListeners(app);
+  const resolution = app.page.waitForResponse(/resolveReference/);
+  await app.restartAndUnlock(agent);
+  await resolution;
+  await app.expectText('Checking ₹1,000');
+});
+
+test('Check now shows its answer while listeners are down', async ({
+  app,
+  server,
+}) => {
+  await blockListeners(app);
+  await submitPendingWithdrawal(app, server);
+  const [transaction] = await server.listTransactions(agent);
+  await server.setPartnerStatus(transaction, 'success');
+  await app.tap('Check now');
+  await app.expectText('Give ₹1,000');
+});
+
+test('repeating a pending withdrawal asks first', async ({app, server}) => {
+  await submitPendingWithdrawal(app, server);
+  await app.tap('Done');
+  await submitWithdrawal(app);
+  await app.expectText('An earlier one is pending');
+  await app.auditScreen('checkout-open-duplicate');
+});
