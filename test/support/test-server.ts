@@ -4,10 +4,11 @@ import {createDevDependencies} from '@dev/server/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {checkBooks} from '@server/money/books/check-books';
 
+import {assertIndexesDeclared} from './index-usage';
 import {createManualClock} from './manual-clock';
 import {createServerHelpers} from './server-helpers';
 
-/** Gives each test of a file an empty project and a manual clock, and checks the books after it. */
+/** Gives each test of a file an empty project and a manual clock, and checks the books and the indexes after it. */
 export function setUpTestServer() {
   const server = {} as ReturnType<typeof createServerHelpers>;
   beforeEach(() => {
@@ -24,6 +25,7 @@ export function setUpTestServer() {
     const {violations} = await checkBooks(server.db, 0);
     await server.db.terminate();
     expect(violations).toEqual([]);
+    await assertIndexesDeclared(server.projectId);
   });
   return server;
 }
