@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {executeTransaction} from '@server/money/execute';
 import {postLedgerEntry} from '@server/money/ledger';
-import {askPartnerAndSettle} from '@server/money/settle';
+import {callPartnerAndSettle} from '@server/money/settle';
 
 import {createServerHelpers} from './server-helpers';
 
@@ -36,7 +36,7 @@ export function createEngineAt(server, istTime) {
         },
       ),
     settle: (transaction, status) =>
-      askPartnerAndSettle(
+      callPartnerAndSettle(
         dependencies,
         transaction,
         'requery',

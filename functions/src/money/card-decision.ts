@@ -14,7 +14,7 @@ import {
   toStatusQuery,
 } from '@server/partners/money.partner';
 
-import {askPartnerAndSettle} from './settle';
+import {callPartnerAndSettle} from './settle';
 
 /** Counted from `created_at`. It exceeds the longest authorisation plus the card's answer. */
 export const CARD_ANSWER_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -54,7 +54,7 @@ function recordCardDecision(
 }
 
 /** Sends the recorded decision, or queries the status if there is none. Only `confirm` can yield `success`. */
-async function askCardPartner(
+async function callCardPartner(
   {partners}: ServerDependencies,
   transaction: Transaction,
 ): Promise<PartnerOutcome> {
@@ -85,8 +85,8 @@ export async function finishCardWithdrawal(
     answer,
   );
   if (!isOpenStatus(transaction.status)) return transaction;
-  return askPartnerAndSettle(dependencies, transaction, 'call', () =>
-    askCardPartner(dependencies, transaction),
+  return callPartnerAndSettle(dependencies, transaction, 'call', () =>
+    callCardPartner(dependencies, transaction),
   );
 }
 
@@ -98,5 +98,5 @@ export async function requeryCardWithdrawal(
   const current = isCardAnswerOverdue(transaction, dependencies.clock.now())
     ? await recordCardDecision(dependencies, transaction.id, 'interrupted')
     : transaction;
-  return askCardPartner(dependencies, current);
+  return callCardPartner(dependencies, current);
 }

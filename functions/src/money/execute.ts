@@ -11,7 +11,7 @@ import {
 
 import {type Order, reserveTransaction, type TransactionKey} from './reserve';
 import {fetchServiceTerms, type ServiceTerms} from './service-terms';
-import {askPartnerAndSettle} from './settle';
+import {callPartnerAndSettle} from './settle';
 
 export interface SubmittableOrder extends Order {
   /** The partner call. The engine runs it at most once, after the reserve commit. */
@@ -81,7 +81,7 @@ export async function executeTransaction(
     throw new Refusal('reference_reused');
   if (!order) return transaction;
 
-  return askPartnerAndSettle(context, transaction, 'call', async () => {
+  return callPartnerAndSettle(context, transaction, 'call', async () => {
     if (clock.now() > transaction.send_by)
       return {status: 'failed', reason: 'not_received'};
     return order.submit({

@@ -23,8 +23,8 @@ import {
 import {findMoneyPartner} from '@server/partners/partners';
 
 import {requeryCardWithdrawal} from './card-decision';
-import {askPartnerAndSettle, fetchAnswer, settleTransaction} from './settle';
-import type {Answer} from './transition';
+import {callPartnerAndSettle, fetchResponse, settleTransaction} from './settle';
+import type {PartnerResponse} from './transition';
 
 export const STATUS_TIMEOUT_MS = 30 * SECOND_MS;
 /** A slower query continues until its timeout, but no longer counts toward `CONCURRENCY`. */
@@ -46,12 +46,12 @@ function queryPartnerStatus(
   return awaitWithTimeout(outcome, STATUS_TIMEOUT_MS);
 }
 
-/** Asks the partner for the status of `transaction` and settles with the answer. */
+/** Asks the partner for the status of `transaction` and settles with the response. */
 export function requeryTransaction(
   dependencies: ServerDependencies,
   transaction: Transaction,
 ): Promise<Transaction> {
-  return askPartnerAndSettle(dependencies, transaction, 'requery', () =>
+  return callPartnerAndSettle(dependencies, transaction, 'requery', () =>
     queryPartnerStatus(dependencies, transaction),
   );
 }
@@ -62,7 +62,7 @@ interface ScheduleRun {
   enqueueCommit: ReturnType<typeof createKeyedQueue>;
 }
 
-/** Each answer moves its record to the back of the service's queue, so none starves. */
+/** Each response moves its record to the back of the service's queue, so none starves. */
 async function requeryService(
   dependencies: ServerDependencies,
   service: Service,
@@ -72,10 +72,13 @@ async function requeryService(
   const isOverBudget = () => clock.now() > startedAt + RUN_BUDGET_MS;
   const slowSettlements: Promise<void>[] = [];
 
-  async function commitAnswer(transaction: Transaction, answer: Answer) {
+  async function commitResponse(
+    transaction: Transaction,
+    response: PartnerResponse,
+  ) {
     await enqueueCommit(transaction.user_id, () =>
       commitAtomically(dependencies, commit =>
-        settleTransaction(commit, transaction, answer),
+        settleTransaction(commit, transaction, response),
       ),
     ).catch(error =>
       logError('requery_failed', error, {reference: transaction.reference}),
@@ -84,14 +87,16 @@ async function requeryService(
 
   async function processTransaction(transaction: Transaction) {
     if (isOverBudget()) return;
-    const query = fetchAnswer(dependencies, transaction, 'requery', () =>
+    const query = fetchResponse(dependencies, transaction, 'requery', () =>
       queryPartnerStatus(dependencies, transaction),
     );
-    const settlement = query.then(answer => commitAnswer(transaction, answer));
-    const promptAnswer = await awaitWithTimeout(query, SLOW_QUERY_MS).catch(
+    const settlement = query.then(response =>
+      commitResponse(transaction, response),
+    );
+    const timelyResponse = await awaitWithTimeout(query, SLOW_QUERY_MS).catch(
       () => null,
     );
-    if (promptAnswer) await settlement;
+    if (timelyResponse) await settlement;
     else slowSettlements.push(settlement);
   }
 

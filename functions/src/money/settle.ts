@@ -12,7 +12,7 @@ import {postLedgerEntry} from './ledger';
 import {syncPanApplication} from './pan-application';
 import {listPostings} from './postings';
 import {
-  type Answer,
+  type PartnerResponse,
   getReviewChanges,
   getTransitionChanges,
 } from './transition';
@@ -32,21 +32,21 @@ async function moveMoney(
 }
 
 /**
- * Applies `answer` to a transaction, with its ledger entries, allowance and daily
+ * Applies `response` to a transaction, with its ledger entries, allowance and daily
  * totals. The callable, the schedule and the admin all settle through this, and
- * a repeated answer changes nothing.
+ * a repeated response changes nothing.
  */
 export async function settleTransaction(
   commit: Commit,
   {id, user_id}: Pick<Transaction, 'id' | 'user_id'>,
-  answer: Answer,
+  response: PartnerResponse,
 ): Promise<Transaction> {
   const ref = transactionsCollection(commit.db).doc(id);
   await commit.preload(ref, getWalletPath(commit.db, user_id));
   const previous = await commit.getExisting(ref);
   const wallet = await readWallet(commit, user_id);
 
-  let changes = getTransitionChanges(previous, answer, commit.now);
+  let changes = getTransitionChanges(previous, response, commit.now);
   if (changes.status === 'reversed' && wallet.closure === 'closed') {
     // A deleted account cannot receive the refund, so an admin arranges it.
     changes = {
@@ -65,20 +65,20 @@ export async function settleTransaction(
   return next;
 }
 
-/** Runs `askPartner`. A thrown error counts as `pending`. */
-export async function fetchAnswer(
+/** Runs `callPartner`. A thrown error counts as `pending`. */
+export async function fetchResponse(
   dependencies: ServerDependencies,
   transaction: Transaction,
   source: 'call' | 'requery',
-  askPartner: () => Promise<PartnerOutcome>,
-): Promise<Answer> {
-  const answer: Answer = {
+  callPartner: () => Promise<PartnerOutcome>,
+): Promise<PartnerResponse> {
+  const response: PartnerResponse = {
     outcome: {status: 'pending'},
     source,
-    askedAt: dependencies.clock.now(),
+    requestedAt: dependencies.clock.now(),
   };
   try {
-    answer.outcome = await askPartner();
+    response.outcome = await callPartner();
   } catch (error) {
     logError('partner_call_failed', error, {
       reference: transaction.reference,
@@ -86,17 +86,17 @@ export async function fetchAnswer(
       source,
     });
   }
-  return answer;
+  return response;
 }
 
-/** Runs `askPartner` and settles with its outcome. */
-export async function askPartnerAndSettle(
-  ...parameters: Parameters<typeof fetchAnswer>
+/** Runs `callPartner` and settles with its outcome. */
+export async function callPartnerAndSettle(
+  ...parameters: Parameters<typeof fetchResponse>
 ): Promise<Transaction> {
   const [dependencies, transaction] = parameters;
-  const answer = await fetchAnswer(...parameters);
+  const response = await fetchResponse(...parameters);
   const walletPath = getWalletPath(dependencies.db, transaction.user_id);
   return commitQueued(dependencies, walletPath, commit =>
-    settleTransaction(commit, transaction, answer),
+    settleTransaction(commit, transaction, response),
   );
 }

@@ -26,12 +26,12 @@ const MAX_IN_FLIGHT_MS = PARTNER_CALL_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
 /** Services whose success a partner may reverse. */
 const RECHECKED_SERVICES: Service[] = ['dmt', 'recharge', 'dth'];
 
-export interface Answer {
+export interface PartnerResponse {
   outcome: PartnerOutcome;
   /** `call`: the agent is waiting for this reply. `requery`: a later status query. */
   source: 'call' | 'requery' | 'admin';
   /** The time just before the partner was asked. */
-  askedAt: number;
+  requestedAt: number;
 }
 
 type Changes = Partial<Transaction>;
@@ -87,20 +87,20 @@ function getPendingChanges(transaction: Transaction, now: number): Changes {
 
 function isNeverReceived(
   transaction: Transaction,
-  {outcome, askedAt}: Answer,
+  {outcome, requestedAt}: PartnerResponse,
 ): boolean {
   return (
     outcome.status === 'unknown_reference' &&
-    askedAt > transaction.send_by + MAX_IN_FLIGHT_MS
+    requestedAt > transaction.send_by + MAX_IN_FLIGHT_MS
   );
 }
 
 function getChangesWhileOpen(
   transaction: Transaction,
-  answer: Answer,
+  response: PartnerResponse,
   now: number,
 ): Changes {
-  const {outcome, source} = answer;
+  const {outcome, source} = response;
   const effect = WALLET_EFFECT[transaction.service];
   const failedStatus =
     effect === 'debit' && source !== 'call' ? 'reversed' : 'failed';
@@ -122,7 +122,7 @@ function getChangesWhileOpen(
     return close('success', RECHECKED_SERVICES.includes(transaction.service));
   if (outcome.status === 'failed' || outcome.status === 'reversed')
     return close(failedStatus, false);
-  if (isNeverReceived(transaction, answer)) {
+  if (isNeverReceived(transaction, response)) {
     return {
       ...close(failedStatus, true),
       failure: {reason: 'not_received', code: null},
@@ -136,14 +136,14 @@ function getChangesWhileOpen(
 
 function getChangesAfterClose(
   transaction: Transaction,
-  answer: Answer,
+  response: PartnerResponse,
   now: number,
 ): Changes {
-  const {outcome, askedAt} = answer;
+  const {outcome, requestedAt} = response;
   const isSuccess = outcome.status === 'success';
   const isFailure =
     outcome.status === 'failed' || outcome.status === 'reversed';
-  const isUnreceived = isNeverReceived(transaction, answer);
+  const isUnreceived = isNeverReceived(transaction, response);
 
   if (
     transaction.status === 'success' &&
@@ -172,7 +172,8 @@ function getChangesAfterClose(
   }
 
   const isRecheck =
-    transaction.next_check_at !== null && askedAt >= transaction.next_check_at;
+    transaction.next_check_at !== null &&
+    requestedAt >= transaction.next_check_at;
   if (!isRecheck) return {};
   const isFinal = isSuccess || isFailure || isUnreceived;
   const isExpired = now >= (transaction.settled_at ?? now) + RECHECK_WINDOW_MS;
@@ -181,13 +182,13 @@ function getChangesAfterClose(
   };
 }
 
-/** The transaction state machine: the fields that `answer` changes. It is pure. */
+/** The transaction state machine: the fields that `response` changes. It is pure. */
 export function getTransitionChanges(
   transaction: Transaction,
-  answer: Answer,
+  response: PartnerResponse,
   now: number,
 ): Changes {
   return isOpenStatus(transaction.status)
-    ? getChangesWhileOpen(transaction, answer, now)
-    : getChangesAfterClose(transaction, answer, now);
+    ? getChangesWhileOpen(transaction, response, now)
+    : getChangesAfterClose(transaction, response, now);
 }

@@ -29,7 +29,7 @@ async function settleAsAdmin(
         ? {status, providerRef: transaction.provider_ref ?? ''}
         : {status, reason: 'declined'},
     source: 'admin',
-    askedAt: commit.now,
+    requestedAt: commit.now,
   });
 }
 

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {
+  formatMaskedNumber,
   type MaskedAccount,
   reasonSchema,
   rupeesSchema,
@@ -14,7 +15,7 @@ export type PayoutDecision = (typeof PAYOUT_DECISIONS)[number];
 
 /** Empty for the payout of a deleted account. */
 export function formatMaskedAccount({account_last4}: MaskedAccount): string {
-  return account_last4 ? `XXXX ${account_last4}` : '';
+  return account_last4 ? formatMaskedNumber(account_last4) : '';
 }
 
 export function createPayoutFormSchema(balancePaise: number) {

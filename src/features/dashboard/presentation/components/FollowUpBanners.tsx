@@ -4,6 +4,7 @@ import {useLiveList} from '@api/useLive';
 import {Banner} from '@components/ui';
 import {
   formatIst,
+  formatMaskedNumber,
   formatRupees,
   getTotalPaise,
   type Transaction,
@@ -52,7 +53,7 @@ function FollowUpBanner({transaction}: {transaction: Transaction}) {
         title={t(`dashboard.followUp.${titleKey}`, {
           amount: formatRupees(getTotalPaise(transaction)),
         })}
-        message={`${t(`services.${transaction.service}`)} · XXXX ${transaction.customer_ref} · ${time}`}
+        message={`${t(`services.${transaction.service}`)} · ${formatMaskedNumber(transaction.customer_ref)} · ${time}`}
         actions={action ? [action, openReceipt] : [openReceipt]}
       />
       <ErrorBanner error={error} />

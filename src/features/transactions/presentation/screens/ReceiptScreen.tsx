@@ -1,14 +1,13 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, MessageCard, Skeleton} from '@components/ui';
+import {Button, Skeleton} from '@components/ui';
 import {type Transaction, WALLET_EFFECT} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useLiveTransaction} from '@shared/activity/useActivity';
 import {useResultDelivery} from '@shared/checkout/useResultDelivery';
 import {AppScreen} from '@shared/layout/AppScreen';
-import {QueryView} from '@shared/layout/QueryView';
+import {DocumentView} from '@shared/layout/DocumentView';
 import type {RouteProps} from '@shared/routes';
 
 import {ReceiptDetails} from '../components/ReceiptDetails';
@@ -66,21 +65,17 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
       title={t('receipt.title')}
       headerAction={helpButton}
       footer={footer}>
-      <QueryView
+      <DocumentView
         query={{...live, data: isLiveStale ? initial : live.data}}
         skeleton={<Skeleton rowCount={1} rowHeight={320} />}>
-        {transaction =>
-          transaction ? (
-            <ReceiptDetails
-              transaction={transaction}
-              account={account}
-              isFresh={isFresh}
-            />
-          ) : (
-            <MessageCard icon={SearchX} title={t('refusals.not_found')} />
-          )
-        }
-      </QueryView>
+        {transaction => (
+          <ReceiptDetails
+            transaction={transaction}
+            account={account}
+            isFresh={isFresh}
+          />
+        )}
+      </DocumentView>
     </AppScreen>
   );
 }
