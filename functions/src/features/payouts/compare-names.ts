@@ -28,14 +28,16 @@ function compareNames(firstName: string, secondName: string): NameMatch {
   return hasCommonWord ? 'uncertain' : 'different';
 }
 
-/** The closer match of a bank's `holderName` with the agent's name or shop name. */
+/**
+ * Compares a bank's `holderName` with the agent's name and shop name. An agent can
+ * edit `shop_name` after KYC, so a match with it alone is at most `uncertain`.
+ */
 export function matchHolderName(
   holderName: string,
   agent: Pick<User, 'name' | 'shop_name'>,
 ): NameMatch {
-  const matches = [agent.name, agent.shop_name].map(name =>
-    compareNames(holderName, name),
-  );
-  if (matches.includes('same')) return 'same';
-  return matches.includes('uncertain') ? 'uncertain' : 'different';
+  const nameMatch = compareNames(holderName, agent.name);
+  if (nameMatch !== 'different') return nameMatch;
+  const shopNameMatch = compareNames(holderName, agent.shop_name);
+  return shopNameMatch === 'different' ? 'different' : 'uncertain';
 }
