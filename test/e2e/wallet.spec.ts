@@ -10,6 +10,8 @@ test('a ledger entry opens its receipt', async ({app, server}) => {
   await app.auditScreen('wallet-ledger');
   await app.tap(/^Commission/);
   await app.expectText(transaction.reference);
+  await app.getButton('Share PDF').scrollIntoViewIfNeeded();
+  await app.auditScreen('receipt-actions');
 });
 
 test('offline, the ledger stays readable and Add money is disabled', async ({

@@ -14,7 +14,6 @@ export const reports = {
   rangeLimit: 'A report covers up to {{dayCount}} days.',
   service: 'Service',
   allServices: 'All services',
-  volume: 'Volume',
   volumeOfSuccesses: 'Volume · {{total}} successful',
   commission: 'Commission',
   charges: 'Charges',

@@ -16,7 +16,6 @@ export const reports: typeof english = {
   rangeLimit: 'एक रिपोर्ट ज़्यादा से ज़्यादा {{dayCount}} दिन की बनती है।',
   service: 'सेवा',
   allServices: 'सभी सेवाएँ',
-  volume: 'कारोबार',
   volumeOfSuccesses: 'कारोबार · {{total}} सफल',
   commission: 'कमीशन',
   charges: 'शुल्क',

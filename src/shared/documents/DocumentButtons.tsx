@@ -69,7 +69,7 @@ export function DocumentButtons({
           <Button
             key={method}
             variant="secondary"
-            className="grow"
+            className="min-w-40 grow"
             icon={icon}
             title={t(`documents.${method}`, {fileFormat: format})}
             loading={delivery.isPending && delivery.variables === method}

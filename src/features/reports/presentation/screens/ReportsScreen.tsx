@@ -16,6 +16,7 @@ import {useLanguage} from '@store/preferences.store';
 
 import {getRangeTotalsSource} from '../../data/reports.sources';
 import {countTransactions} from '../../domain/status-totals';
+import {ChartSection} from '../components/ChartSection';
 import {PeriodSection} from '../components/PeriodSection';
 import {ReportFilterBar} from '../components/ReportFilterBar';
 import {ReportTotals} from '../components/ReportTotals';
@@ -79,6 +80,7 @@ export function ReportsScreen({route}: RouteProps<'Reports'>) {
           ) : (
             <>
               <ReportTotals days={days} services={services} />
+              <ChartSection days={days} filter={filter} />
               {!service && <ServiceSection days={days} services={services} />}
               <PeriodSection days={days} filter={filter} />
             </>
