@@ -117,12 +117,15 @@ test('a distributor who cannot fund an approval is led to a top-up', async ({
   await expect(app.getField('Amount')).toHaveValue('2000');
 });
 
-test('an admin approves a QR top-up with the UTR from the statement', async ({
+test("an admin approves a QR top-up with the statement's UTR, not the agent's", async ({
   app,
   server,
 }) => {
   await ensureCompanyUpiAddress(server.db);
-  const {id} = await requestTopup(731_900, {mode: 'online', utr: null});
+  const {id} = await requestTopup(731_900, {
+    mode: 'online',
+    utr: generateUtr(),
+  });
   const utr = generateUtr();
   await openRequest(app, admin, /₹7,319/);
   await app.expectText('A QR proves no payment');

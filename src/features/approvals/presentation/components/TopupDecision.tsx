@@ -23,7 +23,9 @@ export function TopupDecision({topup}: {topup: TopupRequest}) {
     <>
       <DecisionButtons
         onApprove={() =>
-          topup.utr ? askForPin({decision: 'approved'}) : setStep({name: 'utr'})
+          topup.mode === 'online'
+            ? setStep({name: 'utr'})
+            : askForPin({decision: 'approved'})
         }
         onReject={() => setStep({name: 'reason'})}
       />
