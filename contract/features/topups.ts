@@ -8,6 +8,7 @@ import {
 } from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import {codeSchema, optionalReasonSchema} from '../input/text';
+import type {UserProfile} from '../records/user';
 
 export const TOPUP_MODES = ['online', 'manual'] as const;
 export type TopupMode = (typeof TOPUP_MODES)[number];
@@ -57,6 +58,15 @@ export interface TopupRequest {
   next_check_at: number | null;
   created_at: number;
   decided_at: number | null;
+}
+
+/** Only the side that was paid decides, and nobody decides their own request. */
+export function isTopupApprover(
+  {id, role}: Pick<UserProfile, 'id' | 'role'>,
+  {user_id, approver_id}: TopupRequest,
+): boolean {
+  const isPayee = approver_id === null ? role === 'admin' : id === approver_id;
+  return isPayee && id !== user_id;
 }
 
 /** A bank reference of 6 to 22 letters and digits. A pasted label such as `UTR No:` is removed. */

@@ -53,9 +53,15 @@ export interface RouteParams {
   KycResubmit: undefined;
   Downline: undefined;
   Approvals: undefined;
+  TopupReview: {topupId: string};
   KycReview: {userId: string};
   AdminConsole: undefined;
-  AdminUsers: undefined;
+  /** With `parentId`, only that distributor's retailers. */
+  AdminUsers: {parentId: string} | undefined;
+  AdminUser: {userId: string};
+  AdminWalletHistory: {userId: string};
+  /** With `userId`, only the actions that affected that user. */
+  AdminAudit: {userId: string} | undefined;
   AdminReviews: undefined;
   AdminReferenceSearch: undefined;
   AdminServices: undefined;

@@ -136,6 +136,21 @@ test('a deposit to the company can be taken back', async ({app, server}) => {
   ]);
 });
 
+test('a deposit that waits for a disabled distributor leads to support', async ({
+  app,
+  server,
+}) => {
+  await retailer.call('requestTopup', buildDepositInput());
+  await server.db.doc(`users/${distributor.id}`).update({status: 'disabled'});
+  await app.tap('Wallet');
+  await app.tap('Top-ups', 'tab');
+  await app.tap(/^Bank deposit/);
+  await app.expectText('Your distributor cannot approve this now');
+  await app.auditScreen('topup-approver-unavailable');
+  await app.tap('Ask support');
+  await expect(app.getButton('Send ticket')).toBeVisible();
+});
+
 test('an oversized or non-image slip is refused and the form keeps its contents', async ({
   app,
 }) => {

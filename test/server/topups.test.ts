@@ -251,6 +251,16 @@ describe('cancelTopup', () => {
     );
   });
 
+  test('a request to a distributor who is then disabled can be cancelled and sent to the company', async () => {
+    const {id, utr} = await requestDeposit();
+    await server.db.doc(`users/${distributor.id}`).update({status: 'disabled'});
+    await retailer.call('cancelTopup', {topup_id: id});
+    expect(await requestDeposit({utr, payee: 'company'})).toMatchObject({
+      status: 'pending',
+      approver_id: null,
+    });
+  });
+
   test('only the owner can cancel', async () => {
     const {id} = await requestDeposit();
     expect(

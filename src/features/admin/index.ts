@@ -16,14 +16,11 @@ import {UserSearchScreen} from './presentation/screens/UserSearchScreen';
 
 declare module '@shared/routes' {
   interface RouteParams {
-    AdminUser: {userId: string};
     AdminAdjustment: {userId: string};
     AdminTransaction: {transactionId: string};
     AdminSlabs: undefined;
     /** With `slab`, edits that slab; otherwise adds one. */
     AdminSlabForm: {service: Service; slab?: CommissionSlab};
-    /** With `userId`, only the actions that affected that user. */
-    AdminAudit: {userId: string} | undefined;
   }
 }
 

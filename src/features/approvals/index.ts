@@ -5,12 +5,6 @@ import {KycResubmitScreen} from './presentation/screens/KycResubmitScreen';
 import {KycReviewScreen} from './presentation/screens/KycReviewScreen';
 import {TopupReviewScreen} from './presentation/screens/TopupReviewScreen';
 
-declare module '@shared/routes' {
-  interface RouteParams {
-    TopupReview: {topupId: string};
-  }
-}
-
 export const approvalsScreens: ScreenMap = {
   Approvals: ApprovalsScreen,
   KycReview: KycReviewScreen,

@@ -3,6 +3,7 @@ import type {ScreenMap} from '@shared/routes';
 import {AdminCouponsScreen} from './presentation/screens/AdminCouponsScreen';
 import {AdminPayoutScreen} from './presentation/screens/AdminPayoutScreen';
 import {AdminPayoutsScreen} from './presentation/screens/AdminPayoutsScreen';
+import {AdminWalletHistoryScreen} from './presentation/screens/AdminWalletHistoryScreen';
 import {IssueCouponScreen} from './presentation/screens/IssueCouponScreen';
 import {PayoutAccountScreen} from './presentation/screens/PayoutAccountScreen';
 import {PayoutDetailsScreen} from './presentation/screens/PayoutDetailsScreen';
@@ -31,6 +32,7 @@ export const walletScreens: ScreenMap = {
 };
 
 export const walletAdminScreens: ScreenMap = {
+  AdminWalletHistory: AdminWalletHistoryScreen,
   AdminPayouts: AdminPayoutsScreen,
   AdminPayout: AdminPayoutScreen,
   AdminCoupons: AdminCouponsScreen,

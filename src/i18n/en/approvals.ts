@@ -19,6 +19,9 @@ export const approvals = {
       online:
         'A QR proves no payment. Approve only after you see this reference and amount in the bank account.',
     },
+    withDistributor:
+      'Only the distributor who was paid can decide this. The agent can take it back.',
+    paidTo: 'Paid to',
     agent: 'Agent',
     utr: 'UTR',
     utrTitle: 'Which payment is it?',

@@ -2,6 +2,7 @@ export const wallet = {
   enlargePhoto: 'Enlarge: {{label}}',
   title: 'Wallet',
   balance: 'Wallet balance',
+  history: 'Ledger and top-ups',
   status: 'Status',
   utr: 'UTR',
   requestedOn: 'Requested on',

@@ -1,4 +1,4 @@
-import type {TopupRequest, User} from '@contract';
+import {isTopupApprover} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
@@ -7,16 +7,6 @@ import {topupsCollection} from '@server/db/wallet.collections';
 
 import {creditTopup, rejectTopup, replaceTopupUtr} from './settle-topup';
 
-/** Only the side that was paid decides, and nobody decides their own request. */
-function assertApprover(caller: User, topup: TopupRequest): void {
-  const isApprover =
-    topup.approver_id === null
-      ? caller.role === 'admin'
-      : caller.id === topup.approver_id;
-  if (!isApprover || caller.id === topup.user_id)
-    throw new Refusal('forbidden');
-}
-
 export const approveTopup: Handler<'approveTopup'> = (context, input) =>
   commitAtomically(context, async commit => {
     const {db, caller} = context;
@@ -24,7 +14,7 @@ export const approveTopup: Handler<'approveTopup'> = (context, input) =>
     const topup = await commit.getExisting(
       topupsCollection(db).doc(input.topup_id),
     );
-    assertApprover(caller, topup);
+    if (!isTopupApprover(caller, topup)) throw new Refusal('forbidden');
     if (topup.decision_ref === client_ref) {
       if (topup.status !== decision) throw new Refusal('reference_reused');
       return topup;

@@ -1,10 +1,12 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 
-import {Section} from '@components/ui';
+import {ListRow, Section} from '@components/ui';
 import type {UserProfile} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
-import type {RouteProps} from '@shared/routes';
+import {type RouteProps, useAppNavigation} from '@shared/routes';
 import {getUserName} from '@shared/users/appearance';
 import {useUser} from '@shared/users/useUser';
 
@@ -16,10 +18,27 @@ import {UserWalletCard} from '../components/UserWalletCard';
 
 function UserOverview({user}: {user: UserProfile}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const isAgent = user.role !== 'admin';
   return (
     <>
       {isAgent && <UserWalletCard userId={user.id} />}
+      {isAgent && (
+        <ListRow
+          icon={BookOpen}
+          title={t('wallet.history')}
+          onPress={() =>
+            navigation.push('AdminWalletHistory', {userId: user.id})
+          }
+        />
+      )}
+      {user.role === 'distributor' && (
+        <ListRow
+          icon={Users}
+          title={t('dashboard.tiles.downline')}
+          onPress={() => navigation.push('AdminUsers', {parentId: user.id})}
+        />
+      )}
       <UserDetailsCard user={user} />
       <UserActionsSection user={user} />
       {user.parent_id !== null && (

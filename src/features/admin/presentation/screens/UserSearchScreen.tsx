@@ -11,14 +11,20 @@ import {UserRow} from '@shared/users/UserRow';
 import {getUserSearchSource} from '@shared/users/users.sources';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
 
-export function UserSearchScreen({navigation}: RouteProps<'AdminUsers'>) {
+export function UserSearchScreen({
+  navigation,
+  route,
+}: RouteProps<'AdminUsers'>) {
   const {t} = useTranslation();
+  const parentId = route.params?.parentId;
   const [searchText, setSearchText] = useState('');
   const users = usePagedList(
-    getUserSearchSource({searchText: useDebouncedValue(searchText)}),
+    getUserSearchSource({parentId, searchText: useDebouncedValue(searchText)}),
   );
   return (
-    <AppScreen title={t('admin.users.title')} layout="list">
+    <AppScreen
+      title={t(parentId ? 'dashboard.tiles.downline' : 'admin.users.title')}
+      layout="list">
       <PagedList
         list={users}
         header={
@@ -33,13 +39,13 @@ export function UserSearchScreen({navigation}: RouteProps<'AdminUsers'>) {
         renderItem={user => (
           <UserRow
             user={user}
-            onPress={() => navigation.navigate('AdminUser', {userId: user.id})}
+            onPress={() => navigation.push('AdminUser', {userId: user.id})}
           />
         )}
         empty={{
           icon: SearchX,
           title: t('admin.users.emptyTitle'),
-          message: t('common.noMatches'),
+          message: searchText ? t('common.noMatches') : undefined,
         }}
       />
     </AppScreen>

@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveDocument} from '@api/useLive';
 import {Banner, Button} from '@components/ui';
-import type {TopupRequest} from '@contract';
+import {isTopupApprover, type TopupRequest} from '@contract';
+import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
@@ -14,12 +15,26 @@ import {TopupDetails} from '../components/TopupDetails';
 function TopupStatusBanner({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
   const {status, mode, reason} = topup;
+  const isApprover = isTopupApprover(useProfile(), topup);
   if (status === 'pending')
     return (
-      <Banner tone="pending" message={t(`approvals.topups.check.${mode}`)} />
+      <Banner
+        tone="pending"
+        message={t(
+          isApprover
+            ? `approvals.topups.check.${mode}`
+            : 'approvals.topups.withDistributor',
+        )}
+      />
     );
   if (topup.closed_as)
-    return <Banner tone="neutral" title={t('approvals.topups.closed')} />;
+    return (
+      <Banner
+        tone="neutral"
+        title={t('approvals.topups.closed')}
+        message={t(`wallet.topup.states.${topup.closed_as}`)}
+      />
+    );
   return (
     <Banner
       tone={status === 'approved' ? 'success' : 'danger'}
@@ -34,9 +49,11 @@ export function TopupReviewScreen({
   route,
 }: RouteProps<'TopupReview'>) {
   const {t} = useTranslation();
+  const profile = useProfile();
   const request = useLiveDocument(getReviewedTopupSource(route.params.topupId));
   const footer =
-    request.data?.status === 'pending' ? (
+    request.data?.status === 'pending' &&
+    isTopupApprover(profile, request.data) ? (
       <TopupDecision topup={request.data} />
     ) : (
       <Button title={t('common.done')} onPress={navigation.goBack} />

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Card, Pill, Text} from '@components/ui';
 import type {Ticket} from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {useAppNavigation} from '@shared/routes';
 import {UserRow} from '@shared/users/UserRow';
 import {useUser} from '@shared/users/useUser';
 
@@ -13,6 +14,7 @@ import {LinkedTransaction} from './LinkedTransaction';
 /** Subject, status and transaction; for an admin, also the agent who asked. */
 export function TicketSummary({ticket}: {ticket: Ticket}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const isOwn = useProfile().id === ticket.user_id;
   const owner = useUser(isOwn ? null : ticket.user_id).data;
   return (
@@ -26,7 +28,12 @@ export function TicketSummary({ticket}: {ticket: Ticket}) {
           <Pill {...getTicketPill(ticket.status)} />
         </View>
       </Card>
-      {owner && <UserRow user={owner} />}
+      {owner && (
+        <UserRow
+          user={owner}
+          onPress={() => navigation.push('AdminUser', {userId: owner.id})}
+        />
+      )}
       {ticket.transaction_id ? (
         <LinkedTransaction transactionId={ticket.transaction_id} />
       ) : null}

@@ -4,6 +4,7 @@ import {useCallQuery} from '@api/useCall';
 import {Banner} from '@components/ui';
 import type {TopupRequest} from '@contract';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
+import {useAppNavigation} from '@shared/routes';
 import {useUser} from '@shared/users/useUser';
 import {UserRow} from '@shared/users/UserRow';
 
@@ -12,6 +13,7 @@ import {RequestFacts} from './RequestFacts';
 /** The agent's view of their own request: whom it pays and who confirms it. */
 export function OwnTopupFacts({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const companyName = useBusinessSettings().data?.company_name;
   const distributor = useCallQuery(
     'getTopupDistributor',
@@ -22,7 +24,16 @@ export function OwnTopupFacts({topup}: {topup: TopupRequest}) {
   return (
     <>
       {distributor === null && topup.status === 'pending' && (
-        <Banner tone="danger" message={t('wallet.topup.approverUnavailable')} />
+        <Banner
+          tone="danger"
+          message={t('wallet.topup.approverUnavailable')}
+          actions={[
+            {
+              title: t('wallet.ledger.askSupport'),
+              onPress: () => navigation.navigate('NewTicket'),
+            },
+          ]}
+        />
       )}
       <RequestFacts
         request={topup}
