@@ -4,7 +4,7 @@ export const wallet: typeof english = {
   enlargePhoto: 'बड़ा करके देखें: {{label}}',
   title: 'वॉलेट',
   balance: 'वॉलेट बैलेंस',
-  history: 'खाता और जमा के अनुरोध',
+  history: 'बही और टॉप-अप',
   status: 'स्थिति',
   utr: 'UTR',
   requestedOn: 'अनुरोध का समय',
