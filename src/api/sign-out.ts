@@ -10,6 +10,7 @@ import {queryClient} from './query-client';
 export async function endSession(
   reason: SignOutReason | null = null,
 ): Promise<void> {
+  await getAuth().authStateReady();
   if (!getAuth().currentUser) return;
   useSessionStore.setState({signOutReason: reason});
   await signOut(getAuth());

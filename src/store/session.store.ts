@@ -6,7 +6,10 @@ export type SignOutReason =
   'session_ended' | 'account_disabled' | 'account_deleted';
 
 interface SessionState {
-  /** `undefined` until Firebase Auth has restored its state; `null` when signed out. */
+  /**
+   * `undefined` until known; `null` when signed out. It is saved because Firebase Auth
+   * reports its user only after a network request, which can hang for a minute.
+   */
   userId: string | null | undefined;
   /** Whether the Firebase session carries the `pin_epoch` claim. */
   isPinVerified: boolean;
@@ -32,7 +35,11 @@ export const useSessionStore = createDeviceStore<SessionState>(
     lastActiveAt: 0,
     signOutReason: null,
   },
-  ({isPinVerified, lastActiveAt}) => ({isPinVerified, lastActiveAt}),
+  ({userId, isPinVerified, lastActiveAt}) => ({
+    userId,
+    isPinVerified,
+    lastActiveAt,
+  }),
 );
 
 export type SessionStage =
