@@ -20,15 +20,63 @@ const ES_MODULE_PACKAGES = [
   'unicode-trie',
 ];
 
+const SWC_TRANSFORMER = ['@swc/jest', {jsc: {target: 'es2022'}}];
+
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
-  transform: {'\\.(js|tsx?)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transform: {'\\.(js|tsx?)$': SWC_TRANSFORMER},
   transformIgnorePatterns: [
     `/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
   setupFiles: ['<rootDir>/test/support/seed-property-tests.ts'],
+};
+
+/** Packages that publish JSX, Flow, TypeScript or worklets, which need the Babel config. */
+const SOURCE_PACKAGES = [
+  '[^/]*react-native[^/]*',
+  '@dr.pogodin',
+  '@gorhom',
+].join('|');
+
+/** Packages that publish plain ES modules. SWC converts them much faster than Babel. */
+const COMPILED_PACKAGES = [
+  '@?firebase',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+].join('|');
+
+/** The Android app under React Native's preset and the real Babel config. */
+const nativeProject = {
+  displayName: 'native',
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/native/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+  moduleNameMapper: {
+    '/global\\.css$': '<rootDir>/test/native/support/register-styles.ts',
+    // Metro uses the source too. Worklets in the CommonJS build capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^firebase/firestore$': '<rootDir>/test/native/support/mock-firestore.ts',
+  },
+  transform: {
+    [`/node_modules/(${COMPILED_PACKAGES})/.*\\.m?js$`]: SWC_TRANSFORMER,
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${SOURCE_PACKAGES}|${COMPILED_PACKAGES})/)`,
+    '/react-native-css-interop/dist/css-to-rn/',
+  ],
+  setupFiles: [
+    '@testing-library/react-native/dont-cleanup-after-each',
+    '<rootDir>/test/native/support/mock-native-modules.ts',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/fail-on-console.ts'],
 };
 
 module.exports = {
@@ -50,5 +98,6 @@ module.exports = {
         '<rootDir>/test/{server,rules,partners,simulation}/**/*.test.ts',
       ],
     },
+    nativeProject,
   ],
 };

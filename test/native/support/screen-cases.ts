@@ -1,0 +1,103 @@
+import * as records from './sample-records';
+
+const sender = {
+  remitterId: 'remitter',
+  mobile: '9000000003',
+  remainingPaise: 2_500_000,
+  needsTransferOtp: false,
+};
+const beneficiary = {
+  ...records.bankAccount,
+  id: 'beneficiary',
+  name: 'Sample Beneficiary',
+  verified: true,
+};
+const bill = {
+  id: 'bill',
+  customer_name: 'Sample Customer',
+  bill_number: '1001',
+  due_paise: 84_000,
+  due_date: '2027-01-31',
+  amount_rule: 'exact',
+};
+const account = {
+  biller_id: records.biller.id,
+  values: ['1234567890'],
+  customer_mobile: sender.mobile,
+};
+const userParams = {userId: 'retailer'};
+const transactionParams = {transactionId: records.transaction.id};
+const payoutParams = {payoutId: records.payout.id};
+
+/** Every route: text that its screen shows once loaded, and its params. */
+export const SCREEN_CASES = {
+  SignIn: ['Sign in'],
+  Register: ['Register'],
+  ResetPassword: ['OTP', {mobile: '9000000001', isFirstSignIn: false}],
+
+  Dashboard: ['Sample'],
+  Transactions: ['Success'],
+  Receipt: ['Sample Beneficiary', transactionParams],
+  Reports: ['₹1,000'],
+  DayClose: ['₹8,660'],
+  Profile: ['Sample'],
+  ContactDetails: ['Email'],
+  ChangePassword: ['password'],
+  ChangePin: ['PIN'],
+  DeleteAccount: ['Delete'],
+
+  Aeps: ['Aadhaar number'],
+  Transfer: ['mobile'],
+  AddBeneficiary: ['IFSC', {sender}],
+  TransferAmount: ['Sample Beneficiary', {sender, beneficiary}],
+  MicroAtm: ['reader'],
+  Recharge: ['Mobile number'],
+  Dth: ['DTH'],
+  Bills: ['Electricity'],
+  Billers: ['Sample Power', {category: 'electricity'}],
+  BillAccount: ['Consumer number', {biller: records.biller}],
+  BillPayment: ['₹840', {biller: records.biller, account, bill}],
+  Pan: ['Sample Customer'],
+  PanForm: ['name', {kind: 'new'}],
+  PanApplication: ['Sample Customer', {application: records.panApplication}],
+  Wallet: ['₹1,010'],
+  Topup: ['Amount'],
+  TopupDetails: ['sample@upi', {topupId: records.qrTopup.id}],
+  Payout: ['Sample Bank'],
+  PayoutAccount: ['IFSC'],
+  PayoutDetails: ['₹2,500', payoutParams],
+  RateCard: ['0.4%'],
+  Certificate: ['KSAMPLE0003'],
+  Devices: ['scanner'],
+  Support: ['Sample subject'],
+  NewTicket: ['₹1,000', transactionParams],
+  Ticket: ['Sample message', {ticketId: records.ticket.id}],
+  Messaging: ['Chat', {url: 'https://example.com/chat'}],
+  KycResubmit: ['KYC'],
+
+  Downline: ['Sample Retailer'],
+  AddRetailer: ['Shop name'],
+  Retailer: ['Sample Retailer', userParams],
+  Approvals: ['₹5,000'],
+  KycReview: ['Sample Applicant', {userId: 'applicant'}],
+  TopupReview: ['₹5,000', {topupId: records.manualTopup.id}],
+
+  AdminConsole: ['Users'],
+  AdminUsers: ['Sample Retailer'],
+  AdminUser: ['₹7,654', userParams],
+  AdminAdjustment: ['₹7,654', userParams],
+  AdminReviews: ['₹1,000'],
+  AdminReferenceSearch: ['reference'],
+  AdminTransaction: ['KSAMPLE0001', transactionParams],
+  AdminSlabs: ['0.4%'],
+  AdminSlabForm: ['Percent', {service: 'dmt', slab: records.slab}],
+  AdminServices: ['Micro ATM'],
+  AdminSettings: ['Company name'],
+  AdminAudit: ['Sample reason'],
+  AdminPayouts: ['₹2,500'],
+  AdminPayout: ['₹2,500', payoutParams],
+  AdminCoupons: ['₹150'],
+  IssueCoupon: ['coupon'],
+  AdminTickets: ['Sample subject'],
+  AdminBooks: ['321'],
+};

@@ -1,0 +1,68 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {Linking, NativeModules} from 'react-native';
+
+import {AndroidDayDialog} from '@services/views/day-dialog.adapter';
+import {WebPage} from '@services/views/web-page.adapter';
+
+const {RNCDatePicker, RNCWebViewModule} = NativeModules;
+
+beforeEach(() => jest.clearAllMocks());
+afterEach(() => screen.unmount());
+
+describe('the day picker', () => {
+  const props = {day: '2027-01-08', onPick: jest.fn(), onCancel: jest.fn()};
+
+  it('reports the day that the dialog displayed', async () => {
+    RNCDatePicker.open.mockResolvedValue({
+      action: 'dateSetAction',
+      timestamp: new Date(2027, 0, 5, 0, 30).getTime(),
+    });
+    render(<AndroidDayDialog {...props} />);
+    await waitFor(() =>
+      expect(props.onPick).toHaveBeenCalledWith('2027-01-05'),
+    );
+  });
+
+  it('reports a dismissal', async () => {
+    RNCDatePicker.open.mockResolvedValue({action: 'dismissedAction'});
+    render(<AndroidDayDialog {...props} />);
+    await waitFor(() => expect(props.onCancel).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('the web page', () => {
+  const onError = jest.fn();
+
+  function followLink(url) {
+    render(<WebPage url="https://example.com" onError={onError} />);
+    fireEvent(
+      screen.UNSAFE_getByType('RNCWebView'),
+      'shouldStartLoadWithRequest',
+      {nativeEvent: {url, lockIdentifier: 1}},
+    );
+  }
+
+  it('loads an https link itself', () => {
+    followLink('https://example.com/chat');
+    expect(
+      RNCWebViewModule.shouldStartLoadWithLockIdentifier,
+    ).toHaveBeenCalledWith(true, 1);
+  });
+
+  it('passes another scheme to its app', () => {
+    Linking.openURL.mockResolvedValue(true);
+    followLink('whatsapp://send');
+    expect(Linking.openURL).toHaveBeenCalledWith('whatsapp://send');
+  });
+
+  it('reports a link that no app opens', async () => {
+    Linking.openURL.mockRejectedValue(new Error('No Activity found'));
+    followLink('whatsapp://send');
+    await waitFor(() => expect(onError).toHaveBeenCalledTimes(1));
+  });
+});
