@@ -1,3 +1,5 @@
+const runtimeVersion = require('@babel/runtime/package.json').version;
+
 const {paths} = require('./tsconfig.json').compilerOptions;
 
 const alias = Object.fromEntries(
@@ -8,7 +10,11 @@ const alias = Object.fromEntries(
 );
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [
+    // Without the version, Babel copies its newer helpers into every file that uses them.
+    ['module:@react-native/babel-preset', {enableBabelRuntime: runtimeVersion}],
+    'nativewind/babel',
+  ],
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
