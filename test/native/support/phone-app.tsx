@@ -19,6 +19,9 @@ import {mockFirebaseFetch} from './mock-fetch';
 
 configure({asyncUtilTimeout: 30_000});
 
+// Garbage collection timers would keep Jest from exiting.
+queryClient.setQueryDefaults([], {gcTime: Infinity});
+
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../../index');
 const [registeredName, getRoot] = registerComponent.mock.lastCall;
