@@ -86,6 +86,7 @@ export const SCREEN_CASES = {
   AdminUsers: ['Sample Retailer'],
   AdminUser: ['₹7,654', userParams],
   AdminAdjustment: ['₹7,654', userParams],
+  AdminWalletHistory: ['₹1,010', userParams],
   AdminReviews: ['₹1,000'],
   AdminReferenceSearch: ['reference'],
   AdminTransaction: ['KSAMPLE0001', transactionParams],
