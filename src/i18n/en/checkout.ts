@@ -8,6 +8,7 @@ export const checkout = {
   openDuplicateTitle: 'An earlier one is pending',
   openDuplicateMessage:
     'An earlier {{amount}} transaction has no result yet and may still go through. Make another one?',
+  duplicateDecline: 'No, go back',
   duplicateConfirm: 'Yes, make another',
   lowBalanceTitle: 'Low balance',
   addMoney: 'Add money',

@@ -10,6 +10,7 @@ export const checkout: typeof english = {
   openDuplicateTitle: 'पिछला लेन-देन अभी लंबित है',
   openDuplicateMessage:
     '{{amount}} के पिछले लेन-देन का नतीजा नहीं आया है। वह अब भी पूरा हो सकता है। एक और करें?',
+  duplicateDecline: 'नहीं, वापस जाएँ',
   duplicateConfirm: 'हाँ, एक और करें',
   lowBalanceTitle: 'बैलेंस कम है',
   addMoney: 'पैसे जोड़ें',

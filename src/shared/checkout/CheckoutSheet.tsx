@@ -76,7 +76,7 @@ export function CheckoutSheet({
               amount: formatRupees(intent.amountPaise),
             })}
           />
-          <Button title={t('common.cancel')} onPress={close} />
+          <Button title={t('checkout.duplicateDecline')} onPress={close} />
           <Button
             variant="secondary"
             title={t('checkout.duplicateConfirm')}
