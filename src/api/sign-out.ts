@@ -1,7 +1,7 @@
 import {getAuth, onAuthStateChanged, signOut} from 'firebase/auth';
 
 import type {FileService} from '@services/files/files.types';
-import {wipeUserStorage} from '@store/persisted.store';
+import {clearUserStorage} from '@store/persisted.store';
 import {type SignOutReason, useSessionStore} from '@store/session.store';
 
 import {queryClient} from './query-client';
@@ -32,7 +32,7 @@ export function watchAuthState(files: FileService): () => void {
       isLocked: true,
       lockedUntil: null,
     });
-    await wipeUserStorage();
+    await clearUserStorage();
     queryClient.clear();
     await files.deleteSharedFiles();
   });

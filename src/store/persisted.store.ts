@@ -40,7 +40,7 @@ export function createUserStore<State extends object>(
 export const USER_KEY_PREFIX = 'user.';
 
 /** Resets the loaded user stores, then deletes every user key, loaded or not. */
-export async function wipeUserStorage(): Promise<void> {
+export async function clearUserStorage(): Promise<void> {
   await Promise.all(userStoreResets.map(reset => reset()));
   const keys = await appStorage.getAllKeys();
   await appStorage.removeMany(

@@ -199,9 +199,12 @@ describe('approveTopup', () => {
   test.each(['distributor', 'admin', 'retailer'])(
     'another %s cannot decide a request that paid the distributor',
     async role => {
-      const outsider = await server.createUser({role, balancePaise: 800_000});
+      const nonApprover = await server.createUser({
+        role,
+        balancePaise: 800_000,
+      });
       expect(
-        (await getRefusal(decideTopup(outsider, await requestDeposit())))
+        (await getRefusal(decideTopup(nonApprover, await requestDeposit())))
           .reason,
       ).toBe('forbidden');
     },

@@ -1,3 +1,4 @@
+import type {DocumentSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import type {TopupRequest, UserProfile} from '@contract';
 
@@ -30,4 +31,8 @@ export function getPendingKycSource({
   if (role !== 'admin')
     where.push(['parent_id', '==', id], ['kyc_decided_by_role', '==', null]);
   return {path: 'users', where, orderBy: ['kyc_submitted_at', 'asc']};
+}
+
+export function getTopupSource(topupId: string): DocumentSource<TopupRequest> {
+  return {path: `topups/${topupId}`};
 }

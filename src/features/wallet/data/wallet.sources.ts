@@ -64,10 +64,6 @@ export function getOwnOpenPayoutsSource(userId: string): ListSource<Payout> {
   };
 }
 
-export function getTopupSource(topupId: string): DocumentSource<TopupRequest> {
-  return {path: `topups/${topupId}`};
-}
-
 export function getPayoutSource(payoutId: string): DocumentSource<Payout> {
   return {path: `payouts/${payoutId}`};
 }

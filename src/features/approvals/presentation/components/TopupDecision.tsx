@@ -6,18 +6,20 @@ import {ReasonSheet} from '@shared/users/ReasonSheet';
 
 import {DecisionButtons} from './DecisionButtons';
 import {StatementUtrSheet} from './StatementUtrSheet';
-import {TopupPinSheet, type TopupVerdict} from './TopupPinSheet';
+import {TopupPinSheet, type TopupDecisionInput} from './TopupPinSheet';
 
 const PRESET_NAMES = ['notReceived', 'amount', 'utr'] as const;
 
-type Step = {name: 'reason' | 'utr'} | {name: 'pin'; verdict: TopupVerdict};
+type Step =
+  {name: 'reason' | 'utr'} | {name: 'pin'; decisionInput: TopupDecisionInput};
 
 /** The buttons and sheets that decide a pending top-up. */
 export function TopupDecision({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
   const [step, setStep] = useState<Step | null>(null);
   const closeSheet = () => setStep(null);
-  const askForPin = (verdict: TopupVerdict) => setStep({name: 'pin', verdict});
+  const openPinSheet = (decisionInput: TopupDecisionInput) =>
+    setStep({name: 'pin', decisionInput});
 
   return (
     <>
@@ -25,13 +27,13 @@ export function TopupDecision({topup}: {topup: TopupRequest}) {
         onApprove={() =>
           topup.mode === 'online'
             ? setStep({name: 'utr'})
-            : askForPin({decision: 'approved'})
+            : openPinSheet({decision: 'approved'})
         }
         onReject={() => setStep({name: 'reason'})}
       />
       {step?.name === 'utr' && (
         <StatementUtrSheet
-          onConfirm={utr => askForPin({decision: 'approved', utr})}
+          onConfirm={utr => openPinSheet({decision: 'approved', utr})}
           onClose={closeSheet}
         />
       )}
@@ -44,14 +46,14 @@ export function TopupDecision({topup}: {topup: TopupRequest}) {
           )}
           confirmTitle={t('common.continue')}
           confirmVariant="primary"
-          onConfirm={reason => askForPin({decision: 'rejected', reason})}
+          onConfirm={reason => openPinSheet({decision: 'rejected', reason})}
           onClose={closeSheet}
         />
       )}
       {step?.name === 'pin' && (
         <TopupPinSheet
           topup={topup}
-          verdict={step.verdict}
+          decisionInput={step.decisionInput}
           onClose={closeSheet}
         />
       )}

@@ -10,25 +10,29 @@ import {LowBalanceNotice} from '@shared/checkout/LowBalanceNotice';
 import {PinSheet} from '@shared/checkout/PinConfirmation';
 import {useUser} from '@shared/users/useUser';
 
-export type TopupVerdict = Pick<
+export type TopupDecisionInput = Pick<
   CallInput<'approveTopup'>,
   'decision' | 'reason' | 'utr'
 >;
 
 interface TopupPinSheetProps {
   topup: TopupRequest;
-  verdict: TopupVerdict;
+  decisionInput: TopupDecisionInput;
   onClose(): void;
 }
 
-/** Confirms `verdict` with the PIN. A distributor who cannot fund an approval is led to a top-up instead. */
-export function TopupPinSheet({topup, verdict, onClose}: TopupPinSheetProps) {
+/** Confirms `decisionInput` with the PIN. A distributor who cannot fund an approval is led to a top-up instead. */
+export function TopupPinSheet({
+  topup,
+  decisionInput,
+  onClose,
+}: TopupPinSheetProps) {
   const {t} = useTranslation();
   const clientRef = useClientRef();
   const approveTopup = useCall('approveTopup');
   const requester = useUser(topup.user_id).data;
   const wallet = useWallet().data;
-  const {decision, reason, utr} = verdict;
+  const {decision, reason, utr} = decisionInput;
   const amount = formatRupees(topup.amount_paise);
   const isDebit = decision === 'approved' && topup.approver_id !== null;
 
@@ -60,7 +64,7 @@ export function TopupPinSheet({topup, verdict, onClose}: TopupPinSheetProps) {
       isPending={approveTopup.isPending}
       onConfirm={pin =>
         approveTopup.mutate(
-          {...verdict, client_ref: clientRef, topup_id: topup.id, pin},
+          {...decisionInput, client_ref: clientRef, topup_id: topup.id, pin},
           {onSuccess: onClose},
         )
       }

@@ -4,11 +4,11 @@ import {useLiveDocument} from '@api/useLive';
 import {Banner, Button} from '@components/ui';
 import {isTopupApprover, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {getTopupSource} from '@shared/approvals/approvals.sources';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
 
-import {getReviewedTopupSource} from '../../data/review.sources';
 import {TopupDecision} from '../components/TopupDecision';
 import {TopupDetails} from '../components/TopupDetails';
 
@@ -50,7 +50,7 @@ export function TopupReviewScreen({
 }: RouteProps<'TopupReview'>) {
   const {t} = useTranslation();
   const profile = useProfile();
-  const request = useLiveDocument(getReviewedTopupSource(route.params.topupId));
+  const request = useLiveDocument(getTopupSource(route.params.topupId));
   const footer =
     request.data?.status === 'pending' &&
     isTopupApprover(profile, request.data) ? (

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import {formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {getTopupSource} from '@shared/approvals/approvals.sources';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {StoredPhoto} from '@shared/photos/StoredPhoto';
 import type {RouteProps} from '@shared/routes';
 
-import {getTopupSource} from '../../data/wallet.sources';
 import {getTopupState} from '../../domain/topup';
 import {STATE_TONES} from '../appearance';
 import {QrCard} from '../components/QrCard';
