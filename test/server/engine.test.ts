@@ -224,3 +224,12 @@ test('customer_ref does not split a surrogate pair', async () => {
   const transaction = await executeDebit({customerNumber: '12🙏345'});
   expect(transaction.customer_ref).toBe('🙏345');
 });
+
+test('a reversal is refunded after status queries failed for over a week', async () => {
+  await executeDebit();
+  queryStatus.mockRejectedValue(new Error('Partner timeout'));
+  await runRequeryAfter(8 * DAY_MS);
+  queryStatus.mockResolvedValue({status: 'reversed', reason: 'declined'});
+  await runRequeryAfter(DAY_MS);
+  expect(await server.readBalance(agent)).toBe(OPENING_PAISE);
+});

@@ -18,7 +18,9 @@ export const REQUERY_INTERVAL_MS = MINUTE_MS;
 const REQUERY_WINDOW_MS = 30 * MINUTE_MS;
 const SLOW_REQUERY_INTERVAL_MS = 4 * HOUR_MS;
 const RECHECK_DELAY_MS = DAY_MS;
-const RECHECK_WINDOW_MS = 7 * DAY_MS;
+
+/** After this, an unanswered recheck repeats daily. Only a final answer ends it. */
+const FREQUENT_RECHECK_WINDOW_MS = 7 * DAY_MS;
 
 /** After `send_by` plus this, no request can still be on its way to the partner. */
 const MAX_IN_FLIGHT_MS = PARTNER_CALL_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
@@ -175,10 +177,12 @@ function getChangesAfterClose(
     transaction.next_check_at !== null &&
     requestedAt >= transaction.next_check_at;
   if (!isRecheck) return {};
-  const isFinal = isSuccess || isFailure || isUnreceived;
-  const isExpired = now >= (transaction.settled_at ?? now) + RECHECK_WINDOW_MS;
+  if (isSuccess || isFailure || isUnreceived) return {next_check_at: null};
+  const isRecent =
+    now < (transaction.settled_at ?? now) + FREQUENT_RECHECK_WINDOW_MS;
   return {
-    next_check_at: isFinal || isExpired ? null : now + SLOW_REQUERY_INTERVAL_MS,
+    next_check_at:
+      now + (isRecent ? SLOW_REQUERY_INTERVAL_MS : RECHECK_DELAY_MS),
   };
 }
 
