@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@contract';
+import {DAY_MS, MINUTE_MS} from '@contract';
 import {SAMPLE_CARD, SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
@@ -240,6 +240,18 @@ describe('re-query', () => {
     await authorizeWithdrawal();
     await runScheduleAfter(10 * MINUTE_MS);
     expect(await readState()).toEqual({...REVERSED, partnerStatus: undefined});
+  });
+
+  test('an authorisation that reaches the partner after the record failed is reversed', async () => {
+    const {cards} = server.partners.banking;
+    const authorizeSpy = jest
+      .spyOn(cards, 'authorize')
+      .mockRejectedValueOnce(new Error('Partner timeout'));
+    await authorizeWithdrawal();
+    await runScheduleAfter(10 * MINUTE_MS);
+    await cards.authorize(...authorizeSpy.mock.lastCall);
+    await runScheduleAfter(DAY_MS);
+    expect(await readState()).toEqual(REVERSED);
   });
 });
 

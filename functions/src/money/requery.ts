@@ -37,12 +37,15 @@ function queryPartnerStatus(
   dependencies: ServerDependencies,
   transaction: Transaction,
 ): Promise<PartnerOutcome> {
-  const outcome =
-    transaction.service === 'matm' && isOpenStatus(transaction.status)
-      ? requeryCardWithdrawal(dependencies, transaction)
-      : requirePartner(
-          findMoneyPartner(dependencies.partners, transaction.service),
-        ).queryStatus(toStatusQuery(transaction));
+  const {service, status, card_decision} = transaction;
+  // A reversal is repeated after the record closes, until the partner has released the customer's money.
+  const isCardFlow =
+    service === 'matm' && (isOpenStatus(status) || card_decision === 'reverse');
+  const outcome = isCardFlow
+    ? requeryCardWithdrawal(dependencies, transaction)
+    : requirePartner(
+        findMoneyPartner(dependencies.partners, service),
+      ).queryStatus(toStatusQuery(transaction));
   return awaitWithTimeout(outcome, STATUS_TIMEOUT_MS);
 }
 
