@@ -148,6 +148,25 @@ test('a partner error does not expire the request', async () => {
   });
 });
 
+test('a partner error does not queue a request that was credited meanwhile', async () => {
+  const topup = await requestQr();
+  await payQr(topup);
+  const {upiCollection} = server.partners;
+  const {findPayment} = upiCollection;
+  const findPaymentSpy = jest.spyOn(upiCollection, 'findPayment');
+  findPaymentSpy.mockImplementation(async reference => {
+    if (reference !== topup.qr.reference) return findPayment(reference);
+    findPaymentSpy.mockRestore();
+    await checkTopup(topup);
+    throw new Error('Partner timeout');
+  });
+  await runJobAfter(MINUTE_MS);
+  expect(await readTopup(topup)).toMatchObject({
+    status: 'approved',
+    next_check_at: null,
+  });
+});
+
 test('another user cannot check a QR', async () => {
   const topup = await requestQr(await server.createUser());
   expect((await getRefusal(checkTopup(topup))).reason).toBe('not_found');

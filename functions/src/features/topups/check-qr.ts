@@ -58,6 +58,20 @@ export async function checkQrTopup(
   });
 }
 
+/** A request that a concurrent check has taken off the queue stays off it. */
+function postponeCheck(
+  dependencies: ServerDependencies,
+  topupId: string,
+): Promise<void> {
+  return commitAtomically(dependencies, async commit => {
+    const topup = await commit.getExisting(
+      topupsCollection(commit.db).doc(topupId),
+    );
+    if (topup.next_check_at !== null)
+      updateTopup(commit, topup, {next_check_at: commit.now + MINUTE_MS});
+  });
+}
+
 /** Checks due QR requests, longest overdue first. One that fails stays as it is and moves to the back of the queue. */
 export async function checkDueQrTopups(
   dependencies: ServerDependencies,
@@ -74,9 +88,7 @@ export async function checkDueQrTopups(
       await checkQrTopup(dependencies, topup);
     } catch (error) {
       logError('qr_check_failed', error, {topup_id: topup.id});
-      await topupsCollection(db)
-        .doc(topup.id)
-        .update({next_check_at: clock.now() + MINUTE_MS});
+      await postponeCheck(dependencies, topup.id);
     }
   });
 }
