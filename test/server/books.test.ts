@@ -1,5 +1,10 @@
 import {DAY_MS, HOUR_MS, istDay} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {
+  addSampleBeneficiary,
+  buildTransferInput,
+  verifySampleRemitter,
+} from '@dev/seed/transfer.seed';
 import {setUpTestServer} from '@test/support/test-server';
 
 const server = setUpTestServer();
@@ -48,6 +53,25 @@ test.each([
     admin.call('checkBooks', {scope: 'all'}),
   );
   expect(violations).toContainEqual({kind, path: getPath()});
+});
+
+test('reports allowance', async () => {
+  const fundedAgent = await server.createUser({balancePaise: 200_000});
+  const remitter = await verifySampleRemitter(
+    server.db,
+    fundedAgent,
+    '8123456700',
+  );
+  const beneficiary = await addSampleBeneficiary(fundedAgent, remitter.id);
+  await fundedAgent.call(
+    'sendTransfer',
+    await buildTransferInput(fundedAgent, beneficiary.id, 100_000),
+  );
+  const path = `remitters/${remitter.id}`;
+  const {violations} = await runWithCorruption(path, {used_by_month: {}}, () =>
+    admin.call('checkBooks', {scope: 'all'}),
+  );
+  expect(violations).toEqual([{kind: 'allowance', path}]);
 });
 
 test('the nightly check skips wallets that did not change', async () => {

@@ -93,7 +93,14 @@ export async function listViolations(world) {
     if (closure === 'closed' && balance_paise !== 0)
       violations.push(`money in a closed wallet: ${user_id}`);
   }
+  const pendingReferences = new Set(
+    collections.devPartnerRecords
+      .filter(({status}) => status === 'pending')
+      .map(({reference}) => reference),
+  );
   for (const {id, reference, status, in_review} of collections.transactions) {
+    if (pendingReferences.has(reference))
+      violations.push(`still pending at the partner: ${reference}`);
     if (isOpenStatus(status) || in_review)
       violations.push(`unsettled transaction: ${id}`);
     if (world.network.submitCounts.get(reference) > 1)

@@ -11,8 +11,8 @@ const COMMON_FAULT_KINDS = [
   'disabling_during_call',
 ];
 
-/** A service makes up to three commits, and a two-step operation up to six. */
-const MAX_COMMIT_INDEX = {oneStep: 2, twoSteps: 5};
+/** A service makes up to four commits (rate limit, PIN, reserve, settle), and a two-step operation up to six. */
+const MAX_COMMIT_INDEX = {oneStep: 3, twoSteps: 5};
 
 /** Services are twice as frequent as wallet operations, and transfers more so. */
 const OPERATIONS = [

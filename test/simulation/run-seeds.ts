@@ -7,6 +7,7 @@ import {processConcurrently} from '@server/core/async';
 import {TEST_PORTS} from '@test/support/ports';
 
 import {buildWorker, runWorker} from './run-worker';
+import {addStatusCount} from './status-counts';
 
 const WORKER_COUNT = 2;
 
@@ -30,6 +31,14 @@ function parseOptions() {
   return parsed.data;
 }
 
+function printTable(title, rowsByName) {
+  const names = Object.keys(rowsByName).sort();
+  console.log(title);
+  console.table(
+    Object.fromEntries(names.map(name => [name, rowsByName[name]])),
+  );
+}
+
 const options = parseOptions();
 
 runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
@@ -39,26 +48,29 @@ runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
     (_, index) => options.seed + index,
   );
   const faultTotals = {};
+  const statusTotals = {};
   let faultedCount = 0;
   let violationCount = 0;
 
   await processConcurrently(seeds, WORKER_COUNT, async seed => {
-    const {faultedOperationCount, faultCounts, violations} = await runWorker(
-      bundlePath,
-      seed,
-      options.operations,
-    );
+    const {faultedOperationCount, faultCounts, statusCounts, violations} =
+      await runWorker(bundlePath, seed, options.operations);
     console.log(
       `Seed ${seed}: ${options.operations} operations, ${faultedOperationCount} faulted, ${violations.length} violations`,
     );
     for (const violation of violations) console.log(`  ${violation}`);
     for (const [kind, count] of Object.entries(faultCounts))
       faultTotals[kind] = (faultTotals[kind] ?? 0) + count;
+    for (const [kind, counts] of Object.entries(statusCounts)) {
+      for (const [status, count] of Object.entries(counts))
+        addStatusCount(statusTotals, kind, status, count);
+    }
     faultedCount += faultedOperationCount;
     violationCount += violations.length;
   });
 
-  console.table(Object.fromEntries(Object.entries(faultTotals).sort()));
+  printTable('Faults by kind', faultTotals);
+  printTable('Records by final status', statusTotals);
   console.log(
     `Total: ${seeds.length * options.operations} operations, ${faultedCount} faulted, ${violationCount} violations`,
   );

@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, listReviewResolutions} from '@contract';
+import {DAY_MS, HOUR_MS, isOpenStatus, listReviewResolutions} from '@contract';
 import {buildConfirmation} from '@dev/seed/wallet.seed';
 import {fetchAll} from '@server/db/collection';
 
@@ -48,9 +48,10 @@ async function correctContradictions({db, admins: [admin]}) {
   for (const transaction of await fetchAll(
     db.collection('transactions').where('in_review', '==', true),
   )) {
-    if (!listReviewResolutions(transaction).includes('correct_wallet'))
-      continue;
     const {id, user_id, status} = transaction;
+    if (isOpenStatus(status)) continue;
+    // `correct_wallet`, or `keep_wallet` if the correction is zero.
+    const [resolution] = listReviewResolutions(transaction);
     const reason = 'Partner record';
     await admin.call('adjustWallet', {
       ...buildConfirmation(admin),
@@ -63,7 +64,7 @@ async function correctContradictions({db, admins: [admin]}) {
       pin: admin.pin,
       transaction_id: id,
       expected_status: status,
-      resolution: 'correct_wallet',
+      resolution,
       reason,
     });
   }

@@ -16,6 +16,7 @@ import {createRandom} from './random';
 import {runOperation} from './run-operation';
 import {ignoreExpectedFailure} from './scenarios';
 import {MINUTE_JOBS, settleWorld} from './settle-world';
+import {countStatuses} from './status-counts';
 import {createWorld} from './world';
 
 /** Operations that run concurrently. */
@@ -125,6 +126,7 @@ export async function runSimulation(seed, operationCount) {
 
   await settleWorld(world);
   report.violations.push(...(await listViolations(world)));
+  const statusCounts = await countStatuses(world.db);
   await world.db.terminate();
-  return report;
+  return {...report, statusCounts};
 }

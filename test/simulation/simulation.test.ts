@@ -1,7 +1,37 @@
 import {runSimulation} from './simulate';
 
-test('a short faulted run violates no invariant', async () => {
-  const {violations, faultedOperationCount} = await runSimulation(1, 120);
-  expect(violations).toEqual([]);
-  expect(faultedOperationCount).toBeGreaterThan(120 / 5);
+const OPERATION_COUNT = 120;
+let report;
+
+beforeAll(async () => {
+  report = await runSimulation(1, OPERATION_COUNT);
 }, 600_000);
+
+test('a short run violates no invariant', () => {
+  expect(report.violations).toEqual([]);
+});
+
+test('over a fifth of the operations meet a fault', () => {
+  expect(report.faultedOperationCount).toBeGreaterThan(OPERATION_COUNT / 5);
+});
+
+// Refusals are ignored, so an operation that is always refused would violate no invariant.
+test.each([
+  ['transactions/aeps_cw', 'success'],
+  ['transactions/aeps_ms', 'success'],
+  ['transactions/bill', 'success'],
+  ['transactions/dmt', 'success'],
+  ['transactions/dth', 'success'],
+  ['transactions/matm', 'success'],
+  ['transactions/pan', 'success'],
+  ['transactions/recharge', 'success'],
+  ['transactions', 'failed'],
+  ['topups', 'approved'],
+  ['coupons', 'redeemed'],
+])('some %s end as %s', (kind, status) => {
+  expect(report.statusCounts[kind][status]).toBeGreaterThan(0);
+});
+
+test('some payouts are requested', () => {
+  expect(report.statusCounts).toHaveProperty('payouts');
+});
