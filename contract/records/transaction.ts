@@ -92,6 +92,8 @@ export interface Transaction {
   in_review: boolean;
   /** The latest review reason. It stays set after an admin resolves the review. */
   review_reason: ReviewReason | null;
+  /** An admin corrected the wallet, because the real outcome is the opposite of `status`. */
+  is_corrected: boolean;
   /** The result came after the agent stopped waiting and is not yet acknowledged. */
   needs_follow_up: boolean;
   /** When the agent last marked a late result as handled. */

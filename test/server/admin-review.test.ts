@@ -97,12 +97,15 @@ describe('an unanswered withdrawal', () => {
     expect(await readBalanceChange()).toBe(100_400);
   });
 
-  test('no longer tells the agent to give cash once a correction takes the credit back', async () => {
+  test('asks the agent to follow up once a correction takes the credit back', async () => {
     await resolveReview('mark_success');
     await server.setPartnerStatus(transaction, 'failed');
     transaction = await requeryTransaction(server.dependencies, transaction);
     await resolveReview('correct_wallet');
-    expect((await readTransaction()).needs_follow_up).toBe(false);
+    expect(await readTransaction()).toMatchObject({
+      is_corrected: true,
+      needs_follow_up: true,
+    });
   });
 });
 

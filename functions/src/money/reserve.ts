@@ -95,6 +95,7 @@ function buildTransaction(
     next_check_at: now + REQUERY_INTERVAL_MS,
     in_review: false,
     review_reason: null,
+    is_corrected: false,
     needs_follow_up: false,
     acknowledged_at: null,
     created_at: now,

@@ -25,8 +25,9 @@ const OUTCOME_TONES = {
 } as const;
 
 /** A closed transaction is in review when the partner has contradicted its `status`. */
-function getOutcome({status, in_review}: Transaction) {
+function getOutcome({status, in_review, is_corrected}: Transaction) {
   if (isOpenStatus(status) || in_review) return 'open';
+  if (is_corrected) return status === 'success' ? 'failure' : 'success';
   return status === 'success' ? 'success' : 'failure';
 }
 

@@ -52,9 +52,9 @@ async function correctWallet(
     amount_paise: Math.abs(changePaise),
     transaction_id: id,
   });
-  // `status` now differs from the real outcome, so its cash instruction is withdrawn.
   commit.update(transactionsCollection(commit.db).doc(id), {
-    needs_follow_up: false,
+    is_corrected: true,
+    needs_follow_up: WALLET_EFFECT[service] !== 'none',
   });
 }
 

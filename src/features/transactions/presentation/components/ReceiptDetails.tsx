@@ -48,7 +48,10 @@ export function ReceiptDetails({
   return (
     <>
       {needsAction && <OutcomeCard transaction={transaction} />}
-      {failure && (
+      {transaction.is_corrected && (
+        <Banner tone="primary" message={t('receipt.corrected')} />
+      )}
+      {failure && !transaction.is_corrected && (
         <Banner
           tone="danger"
           message={
