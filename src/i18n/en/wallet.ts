@@ -102,7 +102,7 @@ export const wallet = {
   },
   payout: {
     title: 'Move to bank',
-    detailsTitle: 'Withdrawal request',
+    detailsTitle: 'Move to bank request',
     available: 'In your wallet: {{amount}}',
     confirm: 'Move {{amount}}',
     open: 'On the way',

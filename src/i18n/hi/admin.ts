@@ -148,7 +148,7 @@ export const admin: typeof english = {
     save: 'सेटिंग सेव करें',
     saved: 'सेटिंग सेव हो गई।',
   },
-  payouts: {title: 'निकासी के अनुरोध', summary: 'एजेंटों के बैंक खाते में पैसे भेजें'},
+  payouts: {title: 'बैंक भुगतान के अनुरोध', summary: 'एजेंटों के बैंक खाते में पैसे भेजें'},
   tickets: {title: 'टिकट', summary: 'एजेंटों के सवालों के जवाब दें'},
   coupons: {
     title: 'कूपन',

@@ -14,7 +14,7 @@ export const wallet: typeof english = {
   tabs: {
     ledger: 'बही',
     topups: 'टॉप-अप',
-    payouts: 'निकासी',
+    payouts: 'बैंक भुगतान',
     coupons: 'कूपन',
   },
   ledger: {
@@ -99,7 +99,7 @@ export const wallet: typeof english = {
   },
   payout: {
     title: 'बैंक में भेजें',
-    detailsTitle: 'निकासी का अनुरोध',
+    detailsTitle: 'बैंक भुगतान का अनुरोध',
     available: 'वॉलेट में: {{amount}}',
     confirm: '{{amount}} भेजें',
     open: 'रास्ते में',
@@ -111,7 +111,7 @@ export const wallet: typeof english = {
     verify: 'नाम जाँचें और OTP भेजें',
     otpTitle: 'क्या यह आपका खाता है?',
     saveAccount: 'खाता सेव करें',
-    emptyTitle: 'अभी कोई निकासी नहीं',
+    emptyTitle: 'अभी कोई बैंक भुगतान नहीं',
     emptyMessage: 'नकद कम है? वॉलेट के पैसे अपने बैंक खाते में भेजें।',
     states: {
       pending: 'इंतज़ार',
@@ -153,7 +153,7 @@ export const wallet: typeof english = {
     emptyMessage: 'कूपन भुनाने पर उसकी राशि उस एजेंट के वॉलेट में जुड़ती है।',
   },
   adminPayouts: {
-    title: 'निकासी के अनुरोध',
+    title: 'बैंक भुगतान के अनुरोध',
     tabs: {
       open: 'भेजना बाकी',
       finished: 'निपट चुके',

@@ -20,15 +20,10 @@ interface DocumentButtonsProps {
   format: 'PDF' | 'CSV';
   /** Called on each press, so the file is never stale. */
   fetchDocument(): Promise<DocumentFile>;
-  disabled?: boolean;
 }
 
 /** Download and Share for a file that the server generates. */
-export function DocumentButtons({
-  format,
-  fetchDocument,
-  disabled,
-}: DocumentButtonsProps) {
+export function DocumentButtons({format, fetchDocument}: DocumentButtonsProps) {
   const {t} = useTranslation();
   const {files} = useDevices();
   const delivery = useMutation({
@@ -73,7 +68,7 @@ export function DocumentButtons({
             icon={icon}
             title={t(`documents.${method}`, {fileFormat: format})}
             loading={delivery.isPending && delivery.variables === method}
-            disabled={disabled || delivery.isPending}
+            disabled={delivery.isPending}
             onPress={() => delivery.mutate(method)}
           />
         ))}
