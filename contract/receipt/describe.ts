@@ -17,6 +17,8 @@ import {RECEIPT_LABELS} from './labels';
 export interface ReceiptRow {
   label: string;
   value: string;
+  /** The sum of the rows above it; emphasised on screen. */
+  isTotal?: boolean;
 }
 
 /** The one description from which the screen, image, slip and PDF are rendered. */

@@ -19,7 +19,7 @@ test('a nightly check without differences is listed', async ({app, server}) => {
     violations: [],
   });
   await openConsoleEntry(app, 'Books check');
-  await app.expectText(/The books balance.*Changes · Wallets: 4321/);
+  await app.expectText(/The books balance.*Changed wallets: 4321/);
   await app.auditScreen('admin-books');
 });
 

@@ -11,23 +11,24 @@ interface DetailRowsProps {
 
 /** Labels at the left and values at the right. A long value wraps to its own line. */
 export function DetailRows({rows, background = 'light'}: DetailRowsProps) {
-  const isDark = background === 'dark';
+  const labelTone = background === 'dark' ? 'faint' : 'muted';
+  const valueTone = background === 'dark' ? 'white' : 'ink';
   return (
     <View className="gap-2">
-      {rows.map(({label, value}, index) => (
+      {rows.map(({label, value, isTotal}, index) => (
         <View
           key={index}
-          className="flex-row flex-wrap justify-between gap-x-4">
+          className="flex-row flex-wrap items-center justify-between gap-x-4">
           <Text
-            variant="small"
-            tone={isDark ? 'faint' : 'muted'}
+            variant={isTotal ? 'label' : 'small'}
+            tone={isTotal ? valueTone : labelTone}
             className="shrink">
             {label}
           </Text>
           <Text
             selectable
-            variant="label"
-            tone={isDark ? 'white' : 'ink'}
+            variant={isTotal ? 'strong' : 'label'}
+            tone={valueTone}
             className="max-w-full shrink grow text-right">
             {value}
           </Text>

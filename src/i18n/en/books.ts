@@ -8,8 +8,8 @@ export const books = {
   unbalanced: 'Differences found: {{total}}',
   unbalancedAdvice:
     'Give these records to your engineer before you adjust any wallet.',
-  summary: '{{time}} · {{scope}} · Wallets: {{total}}',
-  scopes: {changes: 'Changes', all: 'Everything'},
+  summary: '{{scope}}: {{total}}\n{{time}}',
+  scopes: {changes: 'Changed wallets', all: 'All wallets'},
   emptyTitle: 'No check has run yet',
   kinds: {
     wallet_balance: 'A wallet differs from its ledger',

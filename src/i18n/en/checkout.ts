@@ -17,10 +17,10 @@ export const checkout = {
   sendingMessage: 'Keep the app open.',
   slowTitle: 'Pending',
   slowMessage:
-    'This is taking longer than usual. Do not repeat it, and do not hand over cash yet.',
+    'This is taking longer than usual. Do not repeat it, and keep the cash for now.',
   unknownTitle: 'Checking what happened',
   unknownMessage:
-    'The reply was lost. Do not repeat it, and do not hand over cash yet. The result appears when the signal returns.',
+    'The reply was lost. Do not repeat it, and keep the cash for now. The result appears when the signal returns.',
   checkLater: 'Tell me on the home screen',
   notReceivedTitle: 'It has not reached us',
   notReceivedMessage:

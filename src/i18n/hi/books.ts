@@ -9,8 +9,8 @@ export const books: typeof english = {
   balanced: 'हिसाब सही है',
   unbalanced: 'अंतर मिले: {{total}}',
   unbalancedAdvice: 'कोई वॉलेट बदलने से पहले ये रिकॉर्ड अपने इंजीनियर को दें।',
-  summary: '{{time}} · {{scope}} · वॉलेट: {{total}}',
-  scopes: {changes: 'बदलाव', all: 'सब कुछ'},
+  summary: '{{scope}}: {{total}}\n{{time}}',
+  scopes: {changes: 'बदले हुए वॉलेट', all: 'सभी वॉलेट'},
   emptyTitle: 'अभी कोई जाँच नहीं हुई',
   kinds: {
     wallet_balance: 'वॉलेट अपनी बही से नहीं मिलता',

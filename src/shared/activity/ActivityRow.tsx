@@ -11,6 +11,7 @@ import {
 } from '@contract';
 import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
+import {useIsNarrowWindow} from '@utils/useIsNarrowWindow';
 
 import {SERVICE_ICONS, STATUS_TONES} from './appearance';
 
@@ -32,6 +33,7 @@ export function ActivitySummaryRow({
   onPress,
 }: ActivitySummaryRowProps) {
   const {t} = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const {service, amount_paise} = transaction;
   const status = getDisplayStatus(transaction.status);
   const effect = status === 'success' ? WALLET_EFFECT[service] : 'none';
@@ -42,7 +44,7 @@ export function ActivitySummaryRow({
   );
   return (
     <ListRow
-      icon={SERVICE_ICONS[service]}
+      icon={isNarrowWindow ? undefined : SERVICE_ICONS[service]}
       title={t(`services.${service}`)}
       subtitle={
         customerRef ? `${formatMaskedNumber(customerRef)}\n${time}` : time

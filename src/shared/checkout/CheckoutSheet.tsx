@@ -41,6 +41,7 @@ function listSummaryRows(intent: CheckoutIntent, t: TFunction): ReceiptRow[] {
     {
       label: t('checkout.cashToCollect'),
       value: formatRupees(getIntentTotalPaise(intent)),
+      isTotal: true,
     },
   ];
 }

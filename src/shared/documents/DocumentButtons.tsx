@@ -64,7 +64,7 @@ export function DocumentButtons({format, fetchDocument}: DocumentButtonsProps) {
           <Button
             key={method}
             variant="secondary"
-            className="min-w-40 grow"
+            className="grow"
             icon={icon}
             title={t(`documents.${method}`, {fileFormat: format})}
             loading={delivery.isPending && delivery.variables === method}

@@ -1,7 +1,6 @@
-import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Text} from '@components/ui';
+import {DetailRows, Text} from '@components/ui';
 import type {ReceiptRow} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {colors} from '@theme/tokens';
@@ -17,11 +16,12 @@ interface HeroCardProps {
   figure: string;
   /** Up to two inset figures. */
   tiles?: ReceiptRow[];
-  children?: ReactNode;
+  /** Details under the figure. */
+  rows?: ReceiptRow[];
 }
 
 /** The one dark card of a screen, for its main figure. */
-export function HeroCard({label, figure, tiles, children}: HeroCardProps) {
+export function HeroCard({label, figure, tiles, rows}: HeroCardProps) {
   const {Gradient} = useDevices().views;
   return (
     <Gradient colors={GRADIENT_COLORS} style={CARD_STYLE}>
@@ -56,7 +56,11 @@ export function HeroCard({label, figure, tiles, children}: HeroCardProps) {
           ))}
         </View>
       )}
-      {children}
+      {rows && (
+        <View className="px-1">
+          <DetailRows rows={rows} background="dark" />
+        </View>
+      )}
     </Gradient>
   );
 }

@@ -22,7 +22,7 @@ interface ShareableReceiptProps {
   fileName: string;
 }
 
-/** Any receipt, with the actions that hand it to the customer. */
+/** Any receipt, with Share and Print above it so that they need no scrolling. */
 export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
   const {t} = useTranslation();
   const {files} = useDevices();
@@ -39,7 +39,6 @@ export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
   });
   return (
     <View className="gap-3">
-      <ReceiptCard ref={cardRef} receipt={describe(useLanguage())} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
@@ -60,6 +59,7 @@ export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
       </View>
       <PrintingStatus printing={printing} />
       <ErrorBanner error={share.error} />
+      <ReceiptCard ref={cardRef} receipt={describe(useLanguage())} />
     </View>
   );
 }

@@ -43,7 +43,10 @@ function listDrawerRows(dayClose: DayClose, t: TFunction): ReceiptRow[] {
     ...(cashReturnedPaise
       ? [buildChangeRow(t('reports.dayClose.cashReturned'), cashReturnedPaise)]
       : []),
-    buildChangeRow(t('reports.dayClose.drawerChange'), netPaise),
+    {
+      ...buildChangeRow(t('reports.dayClose.drawerChange'), netPaise),
+      isTotal: true,
+    },
   ];
 }
 
@@ -61,7 +64,11 @@ function listWalletRows(dayClose: DayClose, t: TFunction): ReceiptRow[] {
         movements[movement],
       ),
     ),
-    {label: t('reports.dayClose.closing'), value: formatRupees(closing_paise)},
+    {
+      label: t('reports.dayClose.closing'),
+      value: formatRupees(closing_paise),
+      isTotal: true,
+    },
   ];
 }
 

@@ -2,13 +2,18 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveDocument} from '@api/useLive';
 import {Skeleton} from '@components/ui';
-import {formatRupees} from '@contract';
+import {formatRupees, type ReceiptRow} from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
 
 import {getUserWalletSource} from '../../data/admin.sources';
 
-export function UserWalletCard({userId}: {userId: string}) {
+interface UserWalletCardProps {
+  userId: string;
+  rows?: ReceiptRow[];
+}
+
+export function UserWalletCard({userId, rows}: UserWalletCardProps) {
   const {t} = useTranslation();
   return (
     <QueryView
@@ -19,6 +24,7 @@ export function UserWalletCard({userId}: {userId: string}) {
           <HeroCard
             label={t('dashboard.balance')}
             figure={formatRupees(wallet.balance_paise)}
+            rows={rows}
           />
         )
       }

@@ -37,6 +37,7 @@ export function AdjustmentScreen({
   const {t} = useTranslation();
   const {userId} = route.params;
   const user = useUser(userId).data;
+  const ownerRows = user ? [{label: user.name, value: user.mobile}] : [];
   const clientRef = useClientRef();
   const [draft, setDraft] = useState<Draft | null>(null);
   const form = useSchemaForm(adjustmentFormSchema, {
@@ -55,7 +56,7 @@ export function AdjustmentScreen({
           onPress={form.handleSubmit(values => setDraft(values))}
         />
       }>
-      <UserWalletCard userId={userId} />
+      <UserWalletCard userId={userId} rows={ownerRows} />
       <Tabs
         label={t('admin.adjustment.direction')}
         options={ADJUSTMENT_TYPES.map(value => ({
@@ -83,7 +84,7 @@ export function AdjustmentScreen({
         <PinCallSheet
           callName="adjustWallet"
           title={t('admin.adjustment.title')}
-          rows={[{label: user.name, value: user.mobile}]}
+          rows={ownerRows}
           confirmTitle={t(`admin.adjustment.confirm.${draft.type}`, {
             amount: formatRupees(draft.amount_paise),
           })}

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {ListRow, Section} from '@components/ui';
 import type {UserProfile} from '@contract';
@@ -24,20 +25,22 @@ function UserOverview({user}: {user: UserProfile}) {
     <>
       {isAgent && <UserWalletCard userId={user.id} />}
       {isAgent && (
-        <ListRow
-          icon={BookOpen}
-          title={t('wallet.history')}
-          onPress={() =>
-            navigation.push('AdminWalletHistory', {userId: user.id})
-          }
-        />
-      )}
-      {user.role === 'distributor' && (
-        <ListRow
-          icon={Users}
-          title={t('dashboard.tiles.downline')}
-          onPress={() => navigation.push('AdminUsers', {parentId: user.id})}
-        />
+        <View className="gap-2">
+          <ListRow
+            icon={BookOpen}
+            title={t('wallet.history')}
+            onPress={() =>
+              navigation.push('AdminWalletHistory', {userId: user.id})
+            }
+          />
+          {user.role === 'distributor' && (
+            <ListRow
+              icon={Users}
+              title={t('dashboard.tiles.downline')}
+              onPress={() => navigation.push('AdminUsers', {parentId: user.id})}
+            />
+          )}
+        </View>
       )}
       <UserDetailsCard user={user} />
       <UserActionsSection user={user} />

@@ -28,7 +28,7 @@ export function BrandedScreen({
           </View>
         </View>
         <View
-          className="gap-4 rounded-3xl border border-border bg-surface p-5"
+          className="gap-4 rounded-3xl border border-border bg-surface px-4 py-5"
           style={CARD_SHADOW}>
           {children}
         </View>

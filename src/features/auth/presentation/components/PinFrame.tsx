@@ -13,8 +13,14 @@ import {useNow} from '@utils/useNow';
 import {ResetPinScreen} from '../screens/ResetPinScreen';
 import {BrandedScreen} from './BrandedScreen';
 
+interface PinFrameProps {
+  /** False for an account that has no PIN yet. */
+  canResetPin?: boolean;
+  children: ReactNode;
+}
+
 /** Surrounds a PIN prompt, and replaces it while the server has locked the account. */
-export function PinFrame({children}: {children: ReactNode}) {
+export function PinFrame({canResetPin = true, children}: PinFrameProps) {
   const {t} = useTranslation();
   const lockedUntil = useSessionStore(state => state.lockedUntil);
   const now = useNow(SECOND_MS);
@@ -27,7 +33,7 @@ export function PinFrame({children}: {children: ReactNode}) {
     <BrandedScreen
       links={
         <View className="flex-row justify-evenly">
-          {!isAccountLocked && (
+          {canResetPin && !isAccountLocked && (
             <Button
               variant="link"
               title={t('profile.recovery.forgotPin')}

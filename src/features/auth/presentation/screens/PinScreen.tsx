@@ -5,6 +5,7 @@ import {PinFrame} from '../components/PinFrame';
 import {SetPinPrompt} from '../components/SetPinPrompt';
 import {VerifyPinPrompt} from '../components/VerifyPinPrompt';
 
+/** Remounts after an account lock or a PIN reset, which refetches the status. */
 function PinStep() {
   const pinStatus = useCallQuery('getPinStatus', {});
   return (
@@ -16,8 +17,9 @@ function PinStep() {
 
 /** The second step of sign-in. */
 export function PinScreen() {
+  const hasPin = useCallQuery('getPinStatus', {}).data?.has_pin ?? false;
   return (
-    <PinFrame>
+    <PinFrame canResetPin={hasPin}>
       <PinStep />
     </PinFrame>
   );

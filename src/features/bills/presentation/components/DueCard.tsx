@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Banner, DetailRows} from '@components/ui';
+import {Banner} from '@components/ui';
 import {
   type FetchedBill,
   formatIst,
@@ -31,11 +30,9 @@ export function DueCard({bill}: {bill: FetchedBill}) {
     <>
       <HeroCard
         label={t('bills.dueAmount')}
-        figure={formatRupees(bill.due_paise)}>
-        <View className="px-1">
-          <DetailRows rows={rows} background="dark" />
-        </View>
-      </HeroCard>
+        figure={formatRupees(bill.due_paise)}
+        rows={rows}
+      />
       {bill.due_date !== null && bill.due_date < today && (
         <Banner tone="pending" message={t('bills.overdue')} />
       )}

@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type LedgerEntry} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {useLanguage} from '@store/preferences.store';
+import {useIsNarrowWindow} from '@utils/useIsNarrowWindow';
 
 import {REASON_ICONS} from '../appearance';
-
-/** In a narrower window, the icon and a long running balance leave no room for the title. */
-const MIN_WIDTH_WITH_ICON = 360;
 
 /** One ledger entry, with the balance after it. */
 export function LedgerRow({
@@ -20,8 +17,7 @@ export function LedgerRow({
   onPress?(): void;
 }) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  const isIconVisible = width / fontScale >= MIN_WIDTH_WITH_ICON;
+  const isNarrowWindow = useIsNarrowWindow();
   const {reason, service} = entry;
   const isCredit = entry.type === 'credit';
   const time = formatIst(entry.at, 'shortDateTime', useLanguage());
@@ -39,7 +35,7 @@ export function LedgerRow({
         };
   return (
     <ListRow
-      icon={isIconVisible ? icon : undefined}
+      icon={isNarrowWindow ? undefined : icon}
       title={title}
       subtitle={subtitle}
       value={(isCredit ? '+' : '−') + formatRupees(entry.amount_paise)}
