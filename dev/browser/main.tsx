@@ -2,6 +2,7 @@ import './fonts.css';
 import './preview.css';
 
 import {browserLocalPersistence} from 'firebase/auth';
+import {disableNetwork, getFirestore} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
 
 import {initializeFirebase} from '@api/firebase';
@@ -34,5 +35,11 @@ createRoot(document.getElementById('panel') as HTMLElement).render(
 
 // Browser tests and the benchmark run at phone size, where the panel is hidden, and use these instead.
 Object.assign(window, {
-  khidkiDev: {setSwitch, setLanguage, switchAccount, navigationRef},
+  khidkiDev: {
+    setSwitch,
+    setLanguage,
+    switchAccount,
+    navigationRef,
+    disconnectFirestore: () => disableNetwork(getFirestore()),
+  },
 });

@@ -15,6 +15,19 @@ import {createServerHelpers} from './server-helpers';
 const NETWORK_ERROR =
   /^Failed to load resource|Could not reach Cloud Firestore backend/;
 
+const CHANNEL_CLOSE_TIMEOUT_MS = 500;
+
+/**
+ * The emulator keeps a closed page's listeners and re-evaluates them on every
+ * write, which slows later tests. A page that has no open channel sends no request.
+ */
+function closeFirestoreChannel(page) {
+  return Promise.allSettled([
+    page.waitForResponse(/TYPE=terminate/, {timeout: CHANNEL_CLOSE_TIMEOUT_MS}),
+    page.evaluate(() => window.khidkiDev.disconnectFirestore()),
+  ]);
+}
+
 function createBrowserTestServer() {
   const server = createServerHelpers(createDevDependencies());
   return {
@@ -53,6 +66,7 @@ export const test = baseTest.extend({
     });
     await provide(createAppDriver(page));
     expect(errors).toEqual([]);
+    await closeFirestoreChannel(page);
   },
 });
 
