@@ -47,11 +47,13 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
     expect(secrets.filter(secret => storedText.includes(secret))).toEqual([]);
   });
 
-  test('a build without a reader driver says so', async ({app}) => {
+  test('a build without a reader driver offers Aadhaar cash', async ({app}) => {
     await app.setDeviceSwitch('card_reader_driver', 'missing');
     await app.tap('Micro ATM');
     await app.expectText('Card readers are not supported yet');
     await app.auditScreen('matm-no-driver');
+    await app.tap('Open Aadhaar cash');
+    await app.expectText('Aadhaar banking');
   });
 
   test('refused Bluetooth shows how to allow it', async ({app}) => {

@@ -30,7 +30,7 @@ test.describe('PAN form', {tag: '@pan'}, () => {
     await app.auditScreen('pan-review');
     await openPanCheckout(app);
     await expect(app.getByRole('dialog', 'PAN application')).toContainText(
-      /Fee₹107Your margin₹10/,
+      'Fee₹107Your margin (in the fee)₹10',
     );
     await app.auditScreen('pan-pin');
     await payPanFee(app, agent);

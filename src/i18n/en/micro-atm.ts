@@ -7,6 +7,7 @@ export const microAtm = {
   noDriverTitle: 'Card readers are not supported yet',
   noDriverMessage:
     "This version of Khidki does not include the bank's card reader software. Use Aadhaar cash for withdrawals.",
+  openAeps: 'Open Aadhaar cash',
   stoppedTitle: 'The card was not read',
   nothingTaken: "No money was taken from the customer's account.",
   prompts: {

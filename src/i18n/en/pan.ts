@@ -93,7 +93,7 @@ export const pan = {
     'The customer confirms these details and agrees to send them, with their Aadhaar, to the PAN agency.',
   submit: 'Submit for {{amount}}',
   fee: 'Fee',
-  margin: 'Your margin',
+  margin: 'Your margin (in the fee)',
   application: 'Application',
   type: 'Type',
   submittedOn: 'Sent on',

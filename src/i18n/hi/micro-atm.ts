@@ -9,6 +9,7 @@ export const microAtm: typeof english = {
   noDriverTitle: 'कार्ड रीडर अभी नहीं चलते',
   noDriverMessage:
     'खिड़की के इस वर्ज़न में बैंक का कार्ड रीडर सॉफ़्टवेयर नहीं है। पैसे निकालने के लिए आधार निकासी इस्तेमाल करें।',
+  openAeps: 'आधार निकासी खोलें',
   stoppedTitle: 'कार्ड पढ़ा नहीं गया',
   nothingTaken: 'ग्राहक के खाते से कोई पैसा नहीं कटा।',
   prompts: {

@@ -91,7 +91,7 @@ export const pan: typeof english = {
     'ग्राहक ने जानकारी सही बताई है और इसे आधार के साथ PAN एजेंसी को भेजने की सहमति दी है।',
   submit: '{{amount}} में जमा करें',
   fee: 'फ़ीस',
-  margin: 'आपकी कमाई',
+  margin: 'इसमें आपकी कमाई',
   application: 'आवेदन',
   type: 'प्रकार',
   submittedOn: 'भेजने की तारीख',

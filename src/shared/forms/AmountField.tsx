@@ -29,6 +29,7 @@ export function AmountField<Values extends FieldValues, Output>({
     <View className="gap-2">
       <TextField kind="amount" label={t('common.amount')} {...props} />
       <ChipGroup
+        layout="wrap"
         label={t('common.presets')}
         options={presetsPaise.map(paise => ({
           value: toRupeesText(paise),

@@ -52,6 +52,7 @@ export function ReasonSheet({
       <TextField form={form} name="reason" label={t('common.reason')} />
       {presets && (
         <ChipGroup
+          layout="wrap"
           label={t('common.presets')}
           options={presets.map(preset => ({value: preset, label: preset}))}
           value={form.watch('reason')}

@@ -4,10 +4,11 @@ import {MessageCard} from '@components/ui';
 import {useDevices} from '@providers/devices.context';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {AppScreen} from '@shared/layout/AppScreen';
+import type {RouteProps} from '@shared/routes';
 
 import {MicroAtmForm} from '../components/MicroAtmForm';
 
-export function MicroAtmScreen() {
+export function MicroAtmScreen({navigation}: RouteProps<'MicroAtm'>) {
   const {t} = useTranslation();
   const {cardReaderDriver} = useDevices();
   if (cardReaderDriver) return <MicroAtmForm driver={cardReaderDriver} />;
@@ -17,6 +18,10 @@ export function MicroAtmScreen() {
         icon={SERVICE_ICONS.matm}
         title={t('microAtm.noDriverTitle')}
         message={t('microAtm.noDriverMessage')}
+        action={{
+          title: t('microAtm.openAeps'),
+          onPress: () => navigation.replace('Aeps'),
+        }}
       />
     </AppScreen>
   );
