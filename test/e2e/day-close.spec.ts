@@ -29,7 +29,10 @@ test("a chosen day's drawer and wallet figures add up", async ({
   );
   await app.expectText('Drawer should be down by');
   await app.auditScreen('day-close');
-  await app.getButton('Share').scrollIntoViewIfNeeded();
+  await app
+    .getByTestId('receipt')
+    .getByText('For your own records')
+    .scrollIntoViewIfNeeded();
   await app.auditScreen('day-close-end');
 });
 

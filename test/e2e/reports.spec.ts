@@ -38,7 +38,7 @@ test("@check-10 the month's CSV sums to the totals on screen", async ({
     formatRupees(sumColumn(filterRows(status), 'Amount not counted'));
   expect(screenText).toBe(
     [
-      `Volume · ${filterRows('Successful').length} successful${formatSum('Amount')}`,
+      `Business · ${filterRows('Successful').length} successful${formatSum('Amount')}`,
       `Commission${formatSum('Commission')}`,
       `Charges${formatSum('Charge')}`,
       'Not counted in the totals',

@@ -18,7 +18,7 @@ export function DetailRows({rows, background = 'light'}: DetailRowsProps) {
       {rows.map(({label, value, isTotal}, index) => (
         <View
           key={index}
-          className="flex-row flex-wrap items-center justify-between gap-x-4">
+          className="flex-row flex-wrap items-baseline justify-between gap-x-4">
           <Text
             variant={isTotal ? 'label' : 'small'}
             tone={isTotal ? valueTone : labelTone}

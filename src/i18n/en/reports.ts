@@ -14,7 +14,7 @@ export const reports = {
   rangeLimit: 'A report covers up to {{dayCount}} days.',
   service: 'Service',
   allServices: 'All services',
-  volumeOfSuccesses: 'Volume · {{total}} successful',
+  volumeOfSuccesses: 'Business · {{total}} successful',
   commission: 'Commission',
   charges: 'Charges',
   successCount: '{{total}} successful',
@@ -26,7 +26,7 @@ export const reports = {
   byService: 'By service',
   showEarlier: 'Show earlier days',
   highest: 'Highest: {{amount}}, {{period}}',
-  chartSummary: 'Chart of volume from {{first}} to {{last}}. {{highest}}',
+  chartSummary: 'Chart of business from {{first}} to {{last}}. {{highest}}',
   emptyTitle: 'No transactions in this period',
   emptyMessage: 'Choose other dates or another service.',
   statement: {

@@ -1,8 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {Button} from '@components/ui';
+import {Button, Text} from '@components/ui';
 import {SECOND_MS} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {useNow} from '@utils/useNow';
@@ -22,16 +23,17 @@ export function ResendOtpButton({onResend}: {onResend(): Promise<unknown>}) {
     Math.floor((useNow(SECOND_MS) - sentAt) / SECOND_MS),
   );
   const seconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+  if (seconds > 0)
+    return (
+      <View className="min-h-12 items-center justify-center">
+        <Text tone="muted">{t('common.otp.resendIn', {seconds})}</Text>
+      </View>
+    );
   return (
     <>
       <Button
         variant="link"
-        title={
-          seconds > 0
-            ? t('common.otp.resendIn', {seconds})
-            : t('common.otp.resend')
-        }
-        disabled={seconds > 0}
+        title={t('common.otp.resend')}
         loading={resend.isPending}
         onPress={resend.mutate}
       />
