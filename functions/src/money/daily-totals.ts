@@ -1,12 +1,14 @@
-import {FieldValue} from 'firebase-admin/firestore';
+import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 
 import {
+  type DailyTotals,
   getDailyTotalsId,
   getDisplayStatus,
   istDay,
   type Totals,
   type Transaction,
 } from '@contract';
+import {fetchAll} from '@server/db/collection';
 import type {Commit} from '@server/db/commit';
 import {dailyTotalsCollection} from '@server/db/money.collections';
 
@@ -54,5 +56,18 @@ export function updateDailyTotals(
         },
       },
     },
+  );
+}
+
+/** The totals of at most 30 users, from `firstDay` on. */
+export function fetchDailyTotals(
+  db: Firestore,
+  userIds: string[],
+  firstDay: string,
+): Promise<DailyTotals[]> {
+  return fetchAll(
+    dailyTotalsCollection(db)
+      .where('user_id', 'in', userIds)
+      .where('day', '>=', firstDay),
   );
 }

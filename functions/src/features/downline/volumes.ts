@@ -1,8 +1,7 @@
 import {getIstMonth, sumDailyTotals} from '@contract';
 import type {Handler} from '@server/access/handlers';
-import {fetchAll} from '@server/db/collection';
 import {usersCollection} from '@server/db/collections';
-import {dailyTotalsCollection} from '@server/db/money.collections';
+import {fetchDailyTotals} from '@server/money/daily-totals';
 
 /** Sums on the server, so the phone receives one number per retailer instead of up to 31 documents. */
 export const getDownlineVolumes: Handler<'getDownlineVolumes'> = async (
@@ -17,10 +16,10 @@ export const getDownlineVolumes: Handler<'getDownlineVolumes'> = async (
     .map(snapshot => snapshot.id);
   if (retailerIds.length === 0) return {};
 
-  const days = await fetchAll(
-    dailyTotalsCollection(db)
-      .where('user_id', 'in', retailerIds)
-      .where('day', '>=', `${getIstMonth(clock.now())}-01`),
+  const days = await fetchDailyTotals(
+    db,
+    retailerIds,
+    `${getIstMonth(clock.now())}-01`,
   );
   return Object.fromEntries(
     retailerIds.map(userId => {
