@@ -7,6 +7,7 @@ import {
 
 import {PAGE_SIZE} from '@config/app.config';
 
+import {waitForReconnection} from './firestore-connection';
 import {assertOnline} from './online';
 import {
   buildQuery,
@@ -70,6 +71,7 @@ export async function fetchPage<Data>(
   cursor: Cursor,
 ): Promise<Page<Data>> {
   assertOnline();
+  await waitForReconnection();
   const [field, values = []] = source.containsAll ?? [];
   if (!field || values.length === 0) return fetchBatch(source, cursor);
 

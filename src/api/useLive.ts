@@ -10,6 +10,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useSessionStore} from '@store/session.store';
 
 import {RequestError} from './errors';
+import {reconnectFirestore} from './firestore-connection';
 import {useIsOnline} from './online';
 import {getQueryScope, type Loadable, queryClient} from './query-client';
 import {
@@ -74,7 +75,10 @@ function useSubscription<Data>(
     data,
     dataUpdatedAt,
     error: isOnline ? error : new RequestError('offline'),
-    refetch: () => setRetryCount(count => count + 1),
+    refetch() {
+      if (error) reconnectFirestore();
+      setRetryCount(count => count + 1);
+    },
   };
 }
 

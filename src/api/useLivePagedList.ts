@@ -1,5 +1,5 @@
 import {hashKey} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 
 import {PAGE_SIZE} from '@config/app.config';
 
@@ -15,10 +15,10 @@ export function useLivePagedList<Data>(
   const liveHash = livePage && hashKey(livePage);
   const loadedHash = list.data && hashKey(list.data.slice(0, PAGE_SIZE));
 
-  const {refetch} = list;
+  const reloadList = useEffectEvent(() => list.refetch());
   useEffect(() => {
-    if (liveHash && loadedHash && liveHash !== loadedHash) void refetch();
-  }, [liveHash, loadedHash, refetch]);
+    if (liveHash && loadedHash && liveHash !== loadedHash) void reloadList();
+  }, [liveHash, loadedHash]);
 
   return list;
 }

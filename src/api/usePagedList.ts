@@ -2,6 +2,7 @@ import {type Query, useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 
 import {type Cursor, fetchPage, type PagedSource} from './fetch-page';
+import {reconnectFirestore} from './firestore-connection';
 import {getQueryScope, queryClient} from './query-client';
 import {trimPages} from './saved-queries';
 
@@ -49,7 +50,10 @@ export function usePagedList<Data>(source: PagedSource<Data>) {
     error,
     dataUpdatedAt,
     isFetchingNextPage,
-    refetch,
+    refetch() {
+      if (error) reconnectFirestore();
+      return refetch();
+    },
     loadNextPage() {
       if (hasNextPage && !isFetching) void fetchNextPage();
     },

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import type {ReactNode} from 'react';
 
+import {reconnectFirestore} from '@api/firestore-connection';
 import {queryClient, SAVED_SCOPE} from '@api/query-client';
 import {serializeSavedQueries} from '@api/saved-queries';
 import {subscribeToNetwork} from '@services/network/network';
@@ -13,6 +14,9 @@ import {appStorage} from '@services/storage/storage';
 import {USER_KEY_PREFIX} from '@store/persisted.store';
 
 onlineManager.setEventListener(subscribeToNetwork);
+onlineManager.subscribe(isOnline => {
+  if (isOnline) reconnectFirestore();
+});
 
 const PERSIST_OPTIONS: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({
