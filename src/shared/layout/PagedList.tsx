@@ -1,22 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useIsOnline} from '@api/online';
 import type {Loadable} from '@api/query-client';
-import {
-  Banner,
-  MessageCard,
-  type MessageCardProps,
-  Skeleton,
-} from '@components/ui';
-import {formatIst} from '@contract';
+import {MessageCard, type MessageCardProps, Skeleton} from '@components/ui';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
-import {useLanguage} from '@store/preferences.store';
 import {GUTTER} from '@theme/tokens';
 
 import {QueryView} from './QueryView';
+import {StaleDataBanner} from './StaleDataBanner';
 
 const CONTENT_STYLE = {paddingHorizontal: GUTTER, paddingBottom: 24};
 
@@ -46,8 +39,6 @@ export function PagedList<Item extends {id: string}>({
   header,
   empty,
 }: PagedListProps<Item>) {
-  const {t} = useTranslation();
-  const language = useLanguage();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isStale = list.data !== undefined && (!isOnline || Boolean(list.error));
@@ -74,12 +65,7 @@ export function PagedList<Item extends {id: string}>({
         <View className="gap-3 pb-3 pt-2">
           {header}
           {isStale && (
-            <Banner
-              tone="pending"
-              message={t('common.savedAt', {
-                time: formatIst(list.dataUpdatedAt, 'shortDateTime', language),
-              })}
-            />
+            <StaleDataBanner savedAt={list.dataUpdatedAt} onRetry={refresh} />
           )}
         </View>
       }

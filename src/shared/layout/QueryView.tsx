@@ -1,10 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
+import {useIsOnline} from '@api/online';
 import type {Loadable} from '@api/query-client';
 import {MessageCard, Skeleton} from '@components/ui';
 import {describeError} from '@shared/errors/describeError';
+
+import {SlowLoadNotice} from './SlowLoadNotice';
 
 interface QueryViewProps<Data> {
   query: Loadable<Data>;
@@ -19,8 +24,26 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   if (query.data !== undefined) return children(query.data);
-  if (!query.error) return skeleton;
+  // Every query reloads on reconnection, so there is nothing to retry offline.
+  if (!isOnline) {
+    return (
+      <MessageCard
+        icon={WifiOff}
+        title={t('common.needsInternetTitle')}
+        message={t('common.needsInternetMessage')}
+      />
+    );
+  }
+  if (!query.error) {
+    return (
+      <View>
+        <SlowLoadNotice />
+        {skeleton}
+      </View>
+    );
+  }
   return (
     <MessageCard
       icon={CloudOff}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Switch, View} from 'react-native';
 
+import {useIsOnline} from '@api/online';
 import {ListRow, Text} from '@components/ui';
 import {type Service, SERVICES} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
@@ -23,6 +24,7 @@ interface PauseChange {
 
 export function ServiceSwitchesScreen() {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const settings = useBusinessSettings();
   const getBlocker = useServiceBlocker();
   const [change, setChange] = useState<PauseChange | null>(null);
@@ -42,6 +44,7 @@ export function ServiceSwitchesScreen() {
             <Switch
               aria-label={t(`services.${service}`)}
               value={!isPaused}
+              disabled={!isOnline}
               trackColor={TRACK_COLORS}
               thumbColor={colors.surface}
               onValueChange={isOn => setChange({service, is_paused: !isOn})}
@@ -53,7 +56,7 @@ export function ServiceSwitchesScreen() {
   };
 
   return (
-    <AppScreen title={t('admin.switches.title')}>
+    <AppScreen requiresNetwork title={t('admin.switches.title')}>
       <Text variant="small">{t('admin.switches.introduction')}</Text>
       <QueryView query={settings}>
         {({paused_services}) => (

@@ -15,6 +15,8 @@ interface RechargeLayoutProps {
   service: RechargeService;
   form: RechargeForm;
   target: RechargeTarget | null;
+  /** Until the catalogue loads, no operator can be chosen, so submitting is disabled. */
+  isCatalogueLoaded: boolean;
   /** The fields that identify the subscriber. */
   children: ReactNode;
 }
@@ -24,6 +26,7 @@ export function RechargeLayout({
   service,
   form,
   target,
+  isCatalogueLoaded,
   children,
 }: RechargeLayoutProps) {
   const {t} = useTranslation();
@@ -42,7 +45,13 @@ export function RechargeLayout({
       <ServiceScreen
         service={service}
         title={t(`services.${service}`)}
-        footer={<Button title={submitTitle} onPress={order.submit} />}>
+        footer={
+          <Button
+            title={submitTitle}
+            disabled={!isCatalogueLoaded}
+            onPress={order.submit}
+          />
+        }>
         {children}
         <TextField
           form={form}

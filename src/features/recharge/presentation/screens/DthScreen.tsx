@@ -2,10 +2,10 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {createFieldSchema, type FieldRule} from '@contract';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {RuleField} from '@shared/forms/RuleField';
 
 import {CatalogueSelect} from '../components/CatalogueSelect';
+import {CatalogueView} from '../components/CatalogueView';
 import {RechargeLayout} from '../components/RechargeLayout';
 import {useCatalogue} from '../hooks/useCatalogue';
 import {useRechargeForm} from '../hooks/useRechargeForm';
@@ -49,15 +49,20 @@ export function DthScreen() {
       : null;
 
   return (
-    <RechargeLayout service="dth" form={form} target={target}>
-      <ErrorBanner error={catalogue.error} onRetry={catalogue.refetch} />
-      <CatalogueSelect
-        label={t('recharge.operator')}
-        items={catalogue.operators}
-        selected={operator}
-        isSubmitted={form.formState.isSubmitted}
-        onChange={setOperatorId}
-      />
+    <RechargeLayout
+      service="dth"
+      form={form}
+      target={target}
+      isCatalogueLoaded={catalogue.isLoaded}>
+      <CatalogueView catalogue={catalogue}>
+        <CatalogueSelect
+          label={t('recharge.operator')}
+          items={catalogue.operators}
+          selected={operator}
+          isSubmitted={form.formState.isSubmitted}
+          onChange={setOperatorId}
+        />
+      </CatalogueView>
       <RuleField
         form={form}
         name="number"

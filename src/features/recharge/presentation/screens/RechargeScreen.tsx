@@ -5,11 +5,11 @@ import {View} from 'react-native';
 import {Banner, Button, Text} from '@components/ui';
 import {mobileSchema} from '@contract';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {CatalogueSelect} from '../components/CatalogueSelect';
+import {CatalogueView} from '../components/CatalogueView';
 import {
   ConnectionFields,
   type ConnectionType,
@@ -84,29 +84,34 @@ export function RechargeScreen({navigation}: RouteProps<'Recharge'>) {
       : null;
 
   return (
-    <RechargeLayout service="recharge" form={form} target={target}>
+    <RechargeLayout
+      service="recharge"
+      form={form}
+      target={target}
+      isCatalogueLoaded={catalogue.isLoaded}>
       {connectionFields}
-      <ErrorBanner error={catalogue.error} onRetry={catalogue.refetch} />
-      <View className="flex-row gap-2">
-        <View className="flex-[3]">
-          <CatalogueSelect
-            label={t('recharge.operator')}
-            items={catalogue.operators}
-            selected={operator}
-            isSubmitted={form.formState.isSubmitted}
-            onChange={selection.chooseOperator}
-          />
+      <CatalogueView catalogue={catalogue}>
+        <View className="flex-row gap-2">
+          <View className="flex-[3]">
+            <CatalogueSelect
+              label={t('recharge.operator')}
+              items={catalogue.operators}
+              selected={operator}
+              isSubmitted={form.formState.isSubmitted}
+              onChange={selection.chooseOperator}
+            />
+          </View>
+          <View className="flex-[4]">
+            <CatalogueSelect
+              label={t('recharge.circle')}
+              items={catalogue.circles}
+              selected={circle}
+              isSubmitted={form.formState.isSubmitted}
+              onChange={selection.chooseCircle}
+            />
+          </View>
         </View>
-        <View className="flex-[4]">
-          <CatalogueSelect
-            label={t('recharge.circle')}
-            items={catalogue.circles}
-            selected={circle}
-            isSubmitted={form.formState.isSubmitted}
-            onChange={selection.chooseCircle}
-          />
-        </View>
-      </View>
+      </CatalogueView>
       <DetectionNotice selection={selection} onFindBill={findPostpaidBill} />
     </RechargeLayout>
   );

@@ -10,11 +10,11 @@ import {addDays} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
+import {StaleDataBanner} from '@shared/layout/StaleDataBanner';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
 
 import {DayButton} from '../components/DayButton';
 import {DrawerCard} from '../components/DrawerCard';
-import {StaleDataBanner} from '../components/StaleDataBanner';
 import {describeDayClose} from '../describe-day-close';
 import {useToday} from '../hooks/useToday';
 

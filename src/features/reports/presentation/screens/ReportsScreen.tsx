@@ -9,6 +9,7 @@ import {Button, MessageCard, Skeleton} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
+import {StaleDataBanner} from '@shared/layout/StaleDataBanner';
 import type {RouteProps} from '@shared/routes';
 import {getUserName} from '@shared/users/appearance';
 import {useUser} from '@shared/users/useUser';
@@ -21,7 +22,6 @@ import {PeriodSection} from '../components/PeriodSection';
 import {ReportFilterBar} from '../components/ReportFilterBar';
 import {ReportTotals} from '../components/ReportTotals';
 import {ServiceSection} from '../components/ServiceSection';
-import {StaleDataBanner} from '../components/StaleDataBanner';
 import {StatementSheet} from '../components/StatementSheet';
 import {useReportFilter} from '../hooks/useReportFilter';
 

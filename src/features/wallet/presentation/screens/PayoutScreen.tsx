@@ -30,7 +30,7 @@ export function PayoutScreen({
     );
   }
   return (
-    <AppScreen title={t('wallet.payout.title')}>
+    <AppScreen requiresNetwork title={t('wallet.payout.title')}>
       <QueryView<unknown> query={account ? wallet : accountQuery}>
         {() => (
           <MessageCard

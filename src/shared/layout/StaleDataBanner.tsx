@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useIsOnline} from '@api/online';
 import {Banner} from '@components/ui';
 import {formatIst} from '@contract';
 import {useLanguage} from '@store/preferences.store';
@@ -9,15 +10,18 @@ interface StaleDataBannerProps {
   onRetry(): unknown;
 }
 
-/** Marks saved figures that could not be refreshed. */
+/** Marks saved data that could not be refreshed. Offline, it offers no retry. */
 export function StaleDataBanner({savedAt, onRetry}: StaleDataBannerProps) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const time = formatIst(savedAt, 'shortDateTime', useLanguage());
   return (
     <Banner
       tone="pending"
       message={t('common.savedAt', {time})}
-      actions={[{title: t('common.retry'), onPress: onRetry}]}
+      actions={
+        isOnline ? [{title: t('common.retry'), onPress: onRetry}] : undefined
+      }
     />
   );
 }
