@@ -6,10 +6,17 @@ import {callFunction} from './call';
 import {getQueryScope, queryClient} from './query-client';
 import {refreshPagedLists} from './usePagedList';
 
-/** A callable as a mutation. Mounted paged lists reload after it. */
-export function useCall<Name extends CallName>(name: Name) {
+/**
+ * A callable as a mutation. Mounted paged lists reload after it. `onSuccess` runs
+ * even if a listener saw the change first and unmounted the component.
+ */
+export function useCall<Name extends CallName>(
+  name: Name,
+  onSuccess?: () => void,
+) {
   return useMutation({
     mutationFn: (input: CallInput<Name>) => callFunction(name, input),
+    onSuccess,
     onSettled: refreshPagedLists,
   });
 }

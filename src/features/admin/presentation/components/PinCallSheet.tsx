@@ -26,18 +26,17 @@ export function PinCallSheet<Name extends CallName>({
   onSuccess,
   ...sheetProps
 }: ConfirmationProps<Name> & {buildInput(pin: string): CallInput<Name>}) {
-  const call = useCall(callName);
-  const finishCall = () => {
+  const call = useCall(callName, () => {
     sheetProps.onClose();
     onSuccess?.();
-  };
+  });
   return (
     <PinSheet
       confirmTitle={sheetProps.title}
       {...sheetProps}
       error={call.error}
       isPending={call.isPending}
-      onConfirm={pin => call.mutate(buildInput(pin), {onSuccess: finishCall})}
+      onConfirm={pin => call.mutate(buildInput(pin))}
     />
   );
 }
