@@ -7,6 +7,7 @@ import {createRoot} from 'react-dom/client';
 
 import {initializeFirebase} from '@api/firebase';
 import {navigationRef} from '@navigation/navigation-ref';
+import {endSession} from '@api/sign-out';
 import {setLanguage} from '@store/preferences.store';
 
 import {App} from '../../App';
@@ -40,6 +41,7 @@ Object.assign(window, {
     setLanguage,
     switchAccount,
     navigationRef,
+    endSession,
     disconnectFirestore: () => disableNetwork(getFirestore()),
   },
 });

@@ -21,8 +21,16 @@ const CHANNEL_CLOSE_TIMEOUT_MS = 500;
  * The emulator keeps a closed page's listeners and re-evaluates them on every
  * write, which slows later tests. A page that has no open channel sends no request.
  */
-function closeFirestoreChannel(page) {
-  return Promise.allSettled([
+async function closeFirestoreChannel(page) {
+  const isUnlistenResponse = response =>
+    response.request().postData()?.includes('removeTarget');
+  await Promise.allSettled([
+    page.waitForResponse(isUnlistenResponse, {
+      timeout: CHANNEL_CLOSE_TIMEOUT_MS,
+    }),
+    page.evaluate(() => window.khidkiDev.endSession()),
+  ]);
+  await Promise.allSettled([
     page.waitForResponse(/TYPE=terminate/, {timeout: CHANNEL_CLOSE_TIMEOUT_MS}),
     page.evaluate(() => window.khidkiDev.disconnectFirestore()),
   ]);
