@@ -1,13 +1,5 @@
 import type {z} from 'zod';
 
-/** The region of every function. */
-export const FUNCTIONS_REGION = 'asia-south1';
-
-export const DEFAULT_CALL_TIMEOUT_SECONDS = 60;
-
-/** For callables that wait on a partner, which may take 180 s to answer. */
-export const PARTNER_CALL_TIMEOUT_SECONDS = 240;
-
 /**
  * Who may call a function.
  * - `public`: anyone.
@@ -40,8 +32,6 @@ export interface CallDefinition {
   requiresPin?: true;
   /** Calls allowed per hour, per user (per IP address for `public` calls). */
   hourlyLimit?: number;
-  timeoutSeconds?: number;
-  memory?: '1GiB';
 }
 
 export type CallTable = Record<string, CallDefinition>;

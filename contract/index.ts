@@ -1,4 +1,5 @@
 export * from './call-definition';
+export * from './call-routing';
 export * from './calls';
 export * from './documents';
 export * from './features/admin';

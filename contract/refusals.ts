@@ -18,6 +18,7 @@ import {TRANSFER_REFUSALS} from './features/transfer';
 /** The closed list of reasons for which a callable refuses. */
 export const REFUSAL_REASONS = [
   'invalid_input',
+  'unknown_call',
   'unauthenticated',
   'pin_required',
   'session_ended',

@@ -6,12 +6,15 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {mock} from 'node:test';
 
-import {CALL_NAMES, FUNCTIONS_REGION} from '@contract';
-import {SCHEDULED_JOBS} from '@server/jobs';
+import {CALLABLE_FUNCTIONS, FUNCTIONS_REGION} from '@contract';
+import {SCHEDULES} from '@server/jobs';
 
-import {PRODUCTION_DIRECTORY, runNpm} from './functions-bundle';
+import {FILE_PACKAGES, PRODUCTION_DIRECTORY, runNpm} from './functions-bundle';
 
 const SECRET_NAME = 'KHIDKI_HASH_KEY';
+
+/** A new project's CPU quota does not allow many more. */
+const MAX_FUNCTION_COUNT = 20;
 const MAX_DOCUMENT_CONCURRENCY = 16;
 
 interface DeployedFunction {
@@ -27,17 +30,20 @@ interface DeployedFunction {
 }
 
 type DeployedFunctions = Record<string, DeployedFunction> & {
-  getCapabilities: DeployedFunction;
+  api: DeployedFunction;
 };
 
 function checkEndpoints(functions: DeployedFunctions): void {
   assert.deepEqual(
     Object.keys(functions).sort(),
-    [...CALL_NAMES, ...Object.keys(SCHEDULED_JOBS)].sort(),
+    Object.keys({...CALLABLE_FUNCTIONS, ...SCHEDULES}).sort(),
+  );
+  assert.ok(
+    Object.keys(functions).length <= MAX_FUNCTION_COUNT,
+    `More than ${MAX_FUNCTION_COUNT} functions would be deployed`,
   );
   for (const [name, {__endpoint: endpoint}] of Object.entries(functions)) {
-    const trigger =
-      name in SCHEDULED_JOBS ? 'scheduleTrigger' : 'callableTrigger';
+    const trigger = name in SCHEDULES ? 'scheduleTrigger' : 'callableTrigger';
     assert.ok(endpoint[trigger], `${name} has no ${trigger}`);
     assert.deepEqual(
       endpoint.region,
@@ -48,7 +54,7 @@ function checkEndpoints(functions: DeployedFunctions): void {
       endpoint.secretEnvironmentVariables.some(({key}) => key === SECRET_NAME),
       `${name} is not bound to secret ${SECRET_NAME}`,
     );
-    if (/Pdf|Photo/.test(name)) {
+    if (name === 'files') {
       assert.ok(
         endpoint.concurrency <= MAX_DOCUMENT_CONCURRENCY,
         `${name} has concurrency ${endpoint.concurrency}, above ${MAX_DOCUMENT_CONCURRENCY}`,
@@ -69,14 +75,18 @@ async function checkInstalledBuild(directory: string): Promise<void> {
   const functions: DeployedFunctions = requireFromBuild(directory);
   checkEndpoints(functions);
   await assert.rejects(
-    functions.getCapabilities.run({}),
+    functions.api.run({}),
     new RegExp(SECRET_NAME),
     `Start-up must fail without ${SECRET_NAME}`,
   );
-  assert.ok(
-    !(requireFromBuild.resolve('pdfkit') in requireFromBuild.cache),
-    'pdfkit must load on first use, not at start-up',
-  );
+  const loadedPaths = Object.keys(requireFromBuild.cache);
+  for (const name of FILE_PACKAGES) {
+    const packageDirectory = path.join('node_modules', name, path.sep);
+    assert.ok(
+      !loadedPaths.some(loadedPath => loadedPath.includes(packageDirectory)),
+      `${name} must load on first use, not at start-up`,
+    );
+  }
   assert.equal(connect.mock.callCount(), 0, 'Start-up opened a connection');
   await access(path.join(directory, 'fonts'));
   console.log(`Checked ${Object.keys(functions).length} production functions`);

@@ -9,12 +9,14 @@ import manifest from '../package.json';
 /** The `source` of `firebase.json`. */
 export const PRODUCTION_DIRECTORY = 'functions/lib';
 
+/** Only calls of the `files` function load these, at first use. */
+export const FILE_PACKAGES = ['any-ascii', 'csv-stringify', 'pdfkit'] as const;
+
 /** Installed by Cloud Functions at deploy time. Everything else is bundled. */
 const RUNTIME_PACKAGES = [
-  'any-ascii',
+  ...FILE_PACKAGES,
   'firebase-admin',
   'firebase-functions',
-  'pdfkit',
 ] as const;
 
 /**

@@ -1,10 +1,6 @@
 import {z} from 'zod';
 
-import {
-  type CallTable,
-  declareResult,
-  PARTNER_CALL_TIMEOUT_SECONDS,
-} from '../call-definition';
+import {type CallTable, declareResult} from '../call-definition';
 import {MAX_CAPTURE_LENGTH, readCapture} from '../fingerprint/capture';
 import {
   aadhaarSchema,
@@ -100,7 +96,6 @@ export const aepsCalls = {
   },
   aepsTxn: {
     access: 'agent',
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: z.discriminatedUnion('service', [
       z.object({
         ...transactionFields,

@@ -1,10 +1,6 @@
 import {z} from 'zod';
 
-import {
-  type CallTable,
-  declareResult,
-  PARTNER_CALL_TIMEOUT_SECONDS,
-} from '../call-definition';
+import {type CallTable, declareResult} from '../call-definition';
 import {createFieldSchema, type FieldRule} from '../input/field-rule';
 import {
   clientRefSchema,
@@ -139,7 +135,6 @@ export const billsCalls = {
   payBill: {
     access: 'agent',
     requiresPin: true,
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: accountInput.extend({
       client_ref: clientRefSchema,
       pin: pinSchema,

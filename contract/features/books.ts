@@ -31,7 +31,6 @@ export const booksCalls = {
   checkBooks: {
     access: 'admin',
     hourlyLimit: 30,
-    timeoutSeconds: 540,
     input: z.object({scope: z.enum(['changes', 'all'])}),
     result: declareResult<BooksCheck>(),
   },

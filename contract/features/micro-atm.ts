@@ -1,10 +1,6 @@
 import {z} from 'zod';
 
-import {
-  type CallTable,
-  declareResult,
-  PARTNER_CALL_TIMEOUT_SECONDS,
-} from '../call-definition';
+import {type CallTable, declareResult} from '../call-definition';
 import {
   clientRefSchema,
   coordinatesSchema,
@@ -47,7 +43,6 @@ export const microAtmCalls = {
   /** Authorises a withdrawal, which then stays pending until `finishMatmTxn`. */
   matmTxn: {
     access: 'agent',
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: z.object({
       client_ref: clientRefSchema,
       amount_paise: matmAmountSchema,
@@ -60,7 +55,6 @@ export const microAtmCalls = {
   /** Confirms the withdrawal if the card approved in time, and otherwise reverses it. The first answer stands. */
   finishMatmTxn: {
     access: 'agent',
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: z.object({
       client_ref: clientRefSchema,
       card_answer: cardAnswerSchema,

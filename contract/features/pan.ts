@@ -1,10 +1,6 @@
 import {z} from 'zod';
 
-import {
-  type CallTable,
-  declareResult,
-  PARTNER_CALL_TIMEOUT_SECONDS,
-} from '../call-definition';
+import {type CallTable, declareResult} from '../call-definition';
 import {
   clientRefSchema,
   documentIdSchema,
@@ -81,8 +77,6 @@ export const panCalls = {
     access: 'agent',
     requiresPin: true,
     hourlyLimit: 60,
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
-    memory: '1GiB',
     input: z.discriminatedUnion('kind', [
       z.object({
         ...submissionFields,
@@ -102,7 +96,6 @@ export const panCalls = {
   checkPanApplication: {
     access: 'user',
     hourlyLimit: 120,
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: z.object({application_id: documentIdSchema}),
     result: declareResult<{application: PanApplication}>(),
   },

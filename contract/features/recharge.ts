@@ -1,10 +1,6 @@
 import {z} from 'zod';
 
-import {
-  type CallTable,
-  declareResult,
-  PARTNER_CALL_TIMEOUT_SECONDS,
-} from '../call-definition';
+import {type CallTable, declareResult} from '../call-definition';
 import type {FieldRule} from '../input/field-rule';
 import {
   clientRefSchema,
@@ -85,7 +81,6 @@ export const rechargeCalls = {
   recharge: {
     access: 'agent',
     requiresPin: true,
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: subscriberInput.extend({
       client_ref: clientRefSchema,
       pin: pinSchema,

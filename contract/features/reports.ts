@@ -116,8 +116,6 @@ export const reportsCalls = {
   getStatementPdf: {
     access: 'user',
     hourlyLimit: 60,
-    timeoutSeconds: 120,
-    memory: '1GiB',
     input: statementRequestSchema,
     result: declareResult<DocumentFile>(),
   },

@@ -1,10 +1,6 @@
 import {z} from 'zod';
 
-import {
-  type CallTable,
-  declareResult,
-  PARTNER_CALL_TIMEOUT_SECONDS,
-} from '../call-definition';
+import {type CallTable, declareResult} from '../call-definition';
 import {
   aadhaarSchema,
   accountNumberSchema,
@@ -177,7 +173,6 @@ export const transferCalls = {
   sendTransfer: {
     access: 'agent',
     requiresPin: true,
-    timeoutSeconds: PARTNER_CALL_TIMEOUT_SECONDS,
     input: transferInput.extend({
       client_ref: clientRefSchema,
       pin: pinSchema,

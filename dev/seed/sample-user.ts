@@ -69,7 +69,7 @@ export async function createSampleUser(
     state: 'MH',
     ...givenDetails,
   };
-  const pinHash = await computePinHash(dependencies.secrets, pin);
+  const pinHash = await computePinHash(dependencies, pin);
 
   const {id} = await createAccount(dependencies, {
     details,

@@ -1,6 +1,6 @@
 import type {ServerDependencies} from '@server/core/dependencies';
 import {fetchAll} from '@server/db/collection';
-import {SCHEDULED_JOBS} from '@server/jobs';
+import {runScheduledJobs, type ScheduleName, SCHEDULES} from '@server/jobs';
 
 import {
   type PartnerRecord,
@@ -14,7 +14,6 @@ import {
   setPartnerSwitch,
 } from '../partners/switches';
 
-const EVERY_MINUTE = '* * * * *';
 const LIST_LENGTH = 6;
 
 export type DevCommand =
@@ -40,9 +39,9 @@ export async function runDevCommand(
 ): Promise<DevState> {
   const {db} = dependencies;
   if (command.action === 'runJobs') {
-    for (const job of Object.values(SCHEDULED_JOBS)) {
-      if (command.scope === 'all' || job.schedule === EVERY_MINUTE)
-        await job.run(dependencies);
+    for (const name of Object.keys(SCHEDULES) as ScheduleName[]) {
+      if (command.scope === 'all' || name === 'everyMinute')
+        await runScheduledJobs(dependencies, name);
     }
   } else if (command.action === 'setSwitch') {
     await setPartnerSwitch(db, command.name, command.value);

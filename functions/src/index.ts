@@ -7,6 +7,7 @@ import {setGlobalOptions} from 'firebase-functions/options';
 import {defineSecret} from 'firebase-functions/params';
 import {onInit} from 'firebase-functions/v2/core';
 
+import {PIN_HASH_COST} from './access/pin';
 import {createFunctions} from './server';
 
 const MIN_HASH_KEY_LENGTH = 32;
@@ -28,6 +29,7 @@ module.exports = createFunctions({
   auth: getAuth(),
   clock: Date,
   secrets: {getHashKey: () => hashKey.value()},
+  pinHashCost: PIN_HASH_COST,
   // The operator's partner adapters go here; see docs/partners.md.
   partners: {},
   fontDirectory: path.join(__dirname, 'fonts'),

@@ -1,4 +1,5 @@
 import type {ServerDependencies} from './core/dependencies';
+import {logError, logEvent} from './core/logging';
 import {runBooksCheck} from './features/books/run-books-check';
 import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
@@ -6,44 +7,63 @@ import {refreshDuePanApplications} from './features/pan/track-applications';
 import {finishDeletions} from './features/deletion/finish-deletions';
 import {requeryDueTransactions} from './money/requery';
 
-export interface ScheduledJob {
-  /** A cron expression, in IST. */
-  schedule: string;
-  timeoutSeconds: number;
+/** Runs overlap when one outlasts its interval. Each gets an instance of its own. */
+const JOB_LIMITS = {memory: '512MiB', concurrency: 1} as const;
+
+/** Every scheduled function. `schedule` is a cron expression, in IST. */
+export const SCHEDULES = {
+  everyMinute: {...JOB_LIMITS, schedule: '* * * * *', timeoutSeconds: 540},
+  everyQuarterHour: {
+    ...JOB_LIMITS,
+    schedule: '*/15 * * * *',
+    timeoutSeconds: 840,
+  },
+  nightly: {...JOB_LIMITS, schedule: '30 2 * * *', timeoutSeconds: 1800},
+};
+export type ScheduleName = keyof typeof SCHEDULES;
+
+interface ScheduledJob {
+  schedule: ScheduleName;
   /** Must be safe to run concurrently with itself. */
   run(dependencies: ServerDependencies): Promise<unknown>;
 }
 
-/** Every scheduled function. */
 export const SCHEDULED_JOBS = {
-  requeryTransactions: {
-    schedule: '* * * * *',
-    timeoutSeconds: 120,
-    run: requeryDueTransactions,
-  },
-  checkQrTopups: {
-    schedule: '* * * * *',
-    timeoutSeconds: 120,
-    run: checkDueQrTopups,
-  },
-  expireCoupons: {
-    schedule: '5 0 * * *',
-    timeoutSeconds: 300,
-    run: expireCoupons,
-  },
-  checkBooksNightly: {
-    schedule: '30 2 * * *',
-    timeoutSeconds: 1800,
-    run: dependencies => runBooksCheck(dependencies, 'changes'),
-  },
+  requeryTransactions: {schedule: 'everyMinute', run: requeryDueTransactions},
+  checkQrTopups: {schedule: 'everyMinute', run: checkDueQrTopups},
+  finishDeletions: {schedule: 'everyMinute', run: finishDeletions},
+  expireCoupons: {schedule: 'everyQuarterHour', run: expireCoupons},
   refreshPanApplications: {
-    schedule: '*/15 * * * *',
-    timeoutSeconds: 360,
+    schedule: 'everyQuarterHour',
     run: refreshDuePanApplications,
   },
-  finishDeletions: {
-    schedule: '* * * * *',
-    timeoutSeconds: 540,
-    run: finishDeletions,
+  checkBooksNightly: {
+    schedule: 'nightly',
+    run: dependencies => runBooksCheck(dependencies, 'changes'),
   },
 } satisfies Record<string, ScheduledJob>;
+
+/** Runs the jobs of `scheduleName` concurrently. A failed job stops no other; it fails the run at the end. */
+export async function runScheduledJobs(
+  dependencies: ServerDependencies,
+  scheduleName: ScheduleName,
+): Promise<void> {
+  const failedJobNames: string[] = [];
+  const jobs = Object.entries<ScheduledJob>(SCHEDULED_JOBS).filter(
+    ([, {schedule}]) => schedule === scheduleName,
+  );
+  await Promise.all(
+    jobs.map(async ([name, {run}]) => {
+      try {
+        await run(dependencies);
+        logEvent('job_finished', {job: name});
+      } catch (error) {
+        logError('job_failed', error, {job: name});
+        failedJobNames.push(name);
+      }
+    }),
+  );
+  // A new error, so that the framework does not log the original messages.
+  if (failedJobNames.length > 0)
+    throw new Error(`Scheduled jobs failed: ${failedJobNames.join(', ')}`);
+}

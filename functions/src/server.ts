@@ -6,11 +6,9 @@ import {
 import {onSchedule} from 'firebase-functions/scheduler';
 
 import {
-  CALL_NAMES,
-  type CallName,
-  DEFAULT_CALL_TIMEOUT_SECONDS,
+  CALLABLE_FUNCTIONS,
+  type FunctionName,
   FUNCTIONS_REGION,
-  getCallDefinition,
 } from '@contract';
 
 import type {ServerDependencies} from './core/dependencies';
@@ -18,31 +16,11 @@ import {KeyedQueue} from './core/keyed-queue';
 import {logError, logEvent} from './core/logging';
 import {Refusal} from './core/refusal';
 import {invokeCall} from './invoke-call';
-import {SCHEDULED_JOBS, type ScheduledJob} from './jobs';
-
-/** A PIN hash takes 16 MiB, and Node computes four at a time. */
-const DEFAULT_MEMORY = '512MiB';
-
-/** Requests per instance. Most calls only wait for Firestore or a partner. */
-const DEFAULT_CONCURRENCY = 80;
-
-/** Lower limits for the calls that render documents or hold photos or many records in memory. */
-const CONCURRENCY_BY_CALL: Partial<Record<CallName, number>> = {
-  checkBooks: 1,
-  getStatementPdf: 1,
-  getCertificatePdf: 4,
-  getReceiptPdf: 4,
-  getStatementCsvChunk: 8,
-  submitPan: 8,
-  getPhoto: 16,
-  uploadPhoto: 16,
-};
+import {runScheduledJobs, type ScheduleName, SCHEDULES} from './jobs';
+import {routeCall} from './route-call';
 
 /** Per function. It bounds the cost of a request flood. */
 const MAX_INSTANCE_COUNT = 20;
-
-/** Runs overlap when one outlasts its interval. Each gets an instance of its own. */
-const JOB_CONCURRENCY = 1;
 
 const COMMON_OPTIONS = {
   region: FUNCTIONS_REGION,
@@ -57,24 +35,27 @@ function getIpAddress({rawRequest}: CallableRequest): string {
   );
 }
 
-function createCallable(dependencies: ServerDependencies, name: CallName) {
-  const {
-    timeoutSeconds = DEFAULT_CALL_TIMEOUT_SECONDS,
-    memory = DEFAULT_MEMORY,
-  } = getCallDefinition(name);
-  const concurrency = CONCURRENCY_BY_CALL[name] ?? DEFAULT_CONCURRENCY;
+function createCallable(
+  dependencies: ServerDependencies,
+  functionName: FunctionName,
+) {
   return onCall(
-    {...COMMON_OPTIONS, timeoutSeconds, memory, concurrency},
+    {...COMMON_OPTIONS, ...CALLABLE_FUNCTIONS[functionName]},
     async request => {
-      const logFields = {call: name, user_id: request.auth?.uid ?? null};
+      const logFields = {
+        call: functionName as string,
+        user_id: request.auth?.uid ?? null,
+      };
       try {
+        const {name, input} = routeCall(functionName, request.data);
+        logFields.call = name;
         return await invokeCall(dependencies, name, {
           claims: request.auth && {
             ...request.auth.token,
             uid: request.auth.uid,
           },
           ipAddress: getIpAddress(request),
-          data: request.data,
+          data: input,
         });
       } catch (error) {
         if (error instanceof Refusal) {
@@ -91,26 +72,11 @@ function createCallable(dependencies: ServerDependencies, name: CallName) {
 
 function createScheduledFunction(
   dependencies: ServerDependencies,
-  name: string,
-  {schedule, timeoutSeconds, run}: ScheduledJob,
+  name: ScheduleName,
 ) {
   return onSchedule(
-    {
-      ...COMMON_OPTIONS,
-      schedule,
-      timeZone: 'Asia/Kolkata',
-      timeoutSeconds,
-      memory: DEFAULT_MEMORY,
-      concurrency: JOB_CONCURRENCY,
-    },
-    async () => {
-      await run(dependencies).catch(error => {
-        // Replaced so that the framework does not log the original message.
-        logError('job_failed', error, {job: name});
-        throw new Error(`Scheduled job ${name} failed`);
-      });
-      logEvent('job_finished', {job: name});
-    },
+    {...COMMON_OPTIONS, ...SCHEDULES[name], timeZone: 'Asia/Kolkata'},
+    () => runScheduledJobs(dependencies, name),
   );
 }
 
@@ -119,11 +85,13 @@ export function createFunctions(
   entryDependencies: ServerDependencies,
 ): Record<string, unknown> {
   const dependencies = {...entryDependencies, commitQueue: new KeyedQueue()};
+  const callableNames = Object.keys(CALLABLE_FUNCTIONS) as FunctionName[];
+  const scheduleNames = Object.keys(SCHEDULES) as ScheduleName[];
   return Object.fromEntries([
-    ...CALL_NAMES.map(name => [name, createCallable(dependencies, name)]),
-    ...Object.entries(SCHEDULED_JOBS).map(([name, job]) => [
+    ...callableNames.map(name => [name, createCallable(dependencies, name)]),
+    ...scheduleNames.map(name => [
       name,
-      createScheduledFunction(dependencies, name, job),
+      createScheduledFunction(dependencies, name),
     ]),
   ]);
 }

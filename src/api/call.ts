@@ -1,11 +1,12 @@
 import {httpsCallable} from 'firebase/functions';
 
 import {
+  buildCallData,
   type CallInput,
   type CallName,
   type CallResult,
-  DEFAULT_CALL_TIMEOUT_SECONDS,
-  getCallDefinition,
+  getCallTimeoutSeconds,
+  getFunctionName,
   type RefusalDetails,
   SECOND_MS,
 } from '@contract';
@@ -16,7 +17,7 @@ import {getRegionalFunctions} from './firebase';
 import {assertOnline} from './online';
 import {endSession} from './sign-out';
 
-/** The app waits this much longer than the function may run. */
+/** The app waits this much longer than the call may run. */
 const TIMEOUT_MARGIN_SECONDS = 10;
 
 async function applyRefusalToSession({
@@ -42,17 +43,16 @@ export async function callFunction<Name extends CallName>(
   input: CallInput<Name>,
 ): Promise<CallResult<Name>> {
   assertOnline();
-  const {timeoutSeconds = DEFAULT_CALL_TIMEOUT_SECONDS} =
-    getCallDefinition(name);
-  const callable = httpsCallable<CallInput<Name>, CallResult<Name>>(
+  const callable = httpsCallable<unknown, CallResult<Name>>(
     getRegionalFunctions(),
-    name,
+    getFunctionName(name),
     {
-      timeout: (timeoutSeconds + TIMEOUT_MARGIN_SECONDS) * SECOND_MS,
+      timeout:
+        (getCallTimeoutSeconds(name) + TIMEOUT_MARGIN_SECONDS) * SECOND_MS,
     },
   );
   try {
-    return (await callable(input)).data;
+    return (await callable(buildCallData(name, input))).data;
   } catch (error) {
     const {details} = error as {details?: RefusalDetails};
     if (!details?.reason) throw new RequestError('unreachable');

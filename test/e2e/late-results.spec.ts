@@ -76,7 +76,7 @@ test('an unseen result stays on the Dashboard while listeners are down', async (
   await withdrawInBackground(app);
   await expect.poll(app.dumpStorage).toContain(agent.shop_name);
   await blockListeners(app);
-  const resolution = app.page.waitForResponse(/resolveReference/);
+  const resolution = app.waitForCallResponse('resolveReference');
   await app.restartAndUnlock(agent);
   await resolution;
   await app.expectText('Checking ₹1,000');

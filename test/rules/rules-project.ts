@@ -2,9 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
+import {createTestDependencies} from '@test/support/test-dependencies';
 import {getFirestore, setLogLevel} from 'firebase/firestore';
-
-import {createDevDependencies} from '@dev/server/dependencies';
 
 import {CALLERS} from './callers';
 import {buildOwnedDocument, COLLECTIONS} from './collection-table';
@@ -41,7 +40,7 @@ export async function isAllowed(request) {
 /** Gives a test file its own project, with `firestore.rules`, every caller and a document in every collection. */
 export function setUpRulesProject() {
   const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
-  const dependencies = createDevDependencies({projectId});
+  const dependencies = createTestDependencies({projectId});
   const clients = [];
   let environment;
 

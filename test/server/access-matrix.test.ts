@@ -3,11 +3,6 @@ import {setUpCallFixture} from '@test/support/calls/call-fixture';
 import {CALL_TABLE, getCallRow} from '@test/support/calls/call-table';
 import {getRefusal} from '@test/support/test-server';
 
-jest.mock(
-  'node:crypto',
-  () => jest.requireActual('@test/support/calls/low-cost-crypto').lowCostCrypto,
-);
-
 const INVALID_SESSIONS = {
   anonymous: 'unauthenticated',
   noUserDocument: 'unauthenticated',

@@ -7,11 +7,6 @@ import {setUpCallFixture} from '@test/support/calls/call-fixture';
 import {CALL_TABLE, getCallRow} from '@test/support/calls/call-table';
 import {describeMutation, listMutations} from '@test/support/calls/mutations';
 
-jest.mock(
-  'node:crypto',
-  () => jest.requireActual('@test/support/calls/low-cost-crypto').lowCostCrypto,
-);
-
 /** Per row, how many of the mutations that pass the schema are sent. `Infinity` sends all. */
 const ACCEPTED_SAMPLE_SIZE = Number(process.env.KHIDKI_MUTATION_COUNT ?? 6);
 const REJECTED_SAMPLE_SIZE = 1;

@@ -7,9 +7,9 @@ import {
   verifySampleRemitter,
 } from '@dev/seed/transfer.seed';
 import {addPayoutAccount} from '@dev/seed/wallet.seed';
-import {createDevDependencies} from '@dev/server/dependencies';
 import {createManualClock} from '@test/support/manual-clock';
 import {createServerHelpers} from '@test/support/server-helpers';
+import {createTestDependencies} from '@test/support/test-dependencies';
 
 import {createFaultyNetwork} from './faulty-network';
 
@@ -23,7 +23,7 @@ const REMITTER_COUNT = 4;
 /** A new project with two admins, a distributor and agents who are ready for every operation. */
 export async function createWorld() {
   const clock = createManualClock('2027-01-31T20:00:00+05:30');
-  const dependencies = createDevDependencies({
+  const dependencies = createTestDependencies({
     projectId: `demo-${randomUUID().slice(0, 13)}`,
     clock,
   });

@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 
 import {expect} from '@playwright/test';
 
+import {getFunctionName, isDedicatedFunction} from '@contract';
 import {getFunctionUrl} from '@dev/send-dev-command';
 
 import {TEST_PORTS} from './ports';
@@ -24,6 +25,13 @@ async function dumpBrowserStorage() {
     database.close();
   }
   return JSON.stringify(values);
+}
+
+function isCallRequest(request, name) {
+  return (
+    request.url() === getFunctionUrl(TEST_PORTS, getFunctionName(name)) &&
+    (isDedicatedFunction(name) || request.postDataJSON()?.data.name === name)
+  );
 }
 
 /** Drives the app as a user does. A string name must match exactly; use a RegExp for a part. */
@@ -82,8 +90,20 @@ export function createAppDriver(page) {
       page.evaluate(pair => window.khidkiDev.setSwitch(...pair), [name, value]),
     setOffline: isOffline => page.context().setOffline(isOffline),
     /** Passes the next request to callable `name` to a Playwright route handler. */
-    interceptNextCall: (name, handleRoute) =>
-      page.route(getFunctionUrl(TEST_PORTS, name), handleRoute, {times: 1}),
+    interceptNextCall(name, handleRoute) {
+      let isIntercepted = false;
+      return page.route(
+        getFunctionUrl(TEST_PORTS, getFunctionName(name)),
+        route => {
+          if (isIntercepted || !isCallRequest(route.request(), name))
+            return route.fallback();
+          isIntercepted = true;
+          return handleRoute(route);
+        },
+      );
+    },
+    waitForCallResponse: name =>
+      page.waitForResponse(response => isCallRequest(response.request(), name)),
     dropNextRequest: name =>
       app.interceptNextCall(name, route => route.abort()),
     dropNextReply: name =>

@@ -4,12 +4,12 @@ import path from 'node:path';
 import {expect, test as baseTest} from '@playwright/test';
 
 import {getEmulatorDirectory} from '@dev/emulators/run-with-emulators';
-import {createDevDependencies} from '@dev/server/dependencies';
 import {requeryTransaction} from '@server/money/requery';
 
 import {createAppDriver} from './app-driver';
 import {TEST_PORTS} from './ports';
 import {createServerHelpers} from './server-helpers';
+import {createTestDependencies} from './test-dependencies';
 
 /** Chromium and the Firestore SDK log every refused or dropped request as an error. */
 const NETWORK_ERROR =
@@ -37,7 +37,7 @@ async function closeFirestoreChannel(page) {
 }
 
 function createBrowserTestServer() {
-  const server = createServerHelpers(createDevDependencies());
+  const server = createServerHelpers(createTestDependencies());
   return {
     ...server,
     /** Gives the user's newest transaction a final answer at the partner, and re-queries it as the schedule does. */

@@ -1,6 +1,12 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell opens a page with much less work. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Launch options for the Chromium in `CHROMIUM_PATH`, or else the one on PATH. */
 export function getChromiumLaunchOptions() {

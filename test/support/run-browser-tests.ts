@@ -6,9 +6,16 @@ import {TEST_PORTS} from './ports';
 import {runCommand} from './run-command';
 import {servePreviewBuild} from './serve-preview-build';
 
-runWithEmulators({ports: TEST_PORTS, functions: 'sequential'}, async () => {
-  await servePreviewBuild();
-  const exitCode = await runCommand('playwright', ['test']);
-  await assertIndexesDeclared(DEV_PROJECT_ID);
-  return exitCode;
-});
+runWithEmulators(
+  {
+    ports: TEST_PORTS,
+    functions: 'sequential',
+    entryPath: 'test/support/functions-entry.ts',
+  },
+  async () => {
+    await servePreviewBuild();
+    const exitCode = await runCommand('playwright', ['test']);
+    await assertIndexesDeclared(DEV_PROJECT_ID);
+    return exitCode;
+  },
+);

@@ -1,38 +1,85 @@
-import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import axe from 'axe-core';
 
-const VIEWPORTS = [
-  {width: 320, height: 640},
-  {width: 360, height: 800},
-];
-const LAYOUT_DELAY_MS = 350;
+const NARROW_VIEWPORT = {width: 320, height: 640};
+const SCREENSHOT_DELAY_MS = 350;
 
-/** Keyboard scrolling of a region applies to browsers only; a phone scrolls by touch. */
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  iframes: false,
+  // Keyboard scrolling of a region applies to browsers only; a phone scrolls by touch.
+  rules: {'scrollable-region-focusable': {enabled: false}},
+};
 
-/**
- * With `SCREENSHOTS=1`, saves the current screen at both sizes in both languages to
- * `build/screenshots`, and fails on a serious accessibility finding. Otherwise does nothing.
- */
-export async function auditScreen(page, name) {
-  if (!process.env.SCREENSHOTS) return;
+/** Runs in the page: the visible text that is wider than its box or the window. */
+function listOverflowingTexts() {
+  const isInHorizontalList = element =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      isInHorizontalList(element.parentElement));
+  const isOverflowing = element => {
+    const {left, right} = element.getBoundingClientRect();
+    const isClipped =
+      element.scrollWidth > element.clientWidth + 1 &&
+      getComputedStyle(element).textOverflow !== 'ellipsis';
+    const isOutsideWindow = left < -1 || right > window.innerWidth + 1;
+    return isClipped || (isOutsideWindow && !isInHorizontalList(element));
+  };
+  return [
+    ...document.querySelectorAll('#phone [dir="auto"]:not(input, textarea)'),
+  ]
+    .filter(element => element.checkVisibility() && isOverflowing(element))
+    .map(element => element.textContent);
+}
+
+/** Runs in the page. Resize observers and the renders that they cause take two frames. */
+async function waitForLayout() {
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}
+
+async function listSeriousViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async options => (await window.axe.run('#phone', options)).violations,
+    AXE_OPTIONS,
+  );
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+}
+
+async function saveScreenshots(page, name, viewports) {
   for (const language of ['hi', 'en']) {
     await page.evaluate(value => window.khidkiDev.setLanguage(value), language);
-    for (const viewport of VIEWPORTS) {
+    for (const viewport of viewports) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.waitForTimeout(SCREENSHOT_DELAY_MS);
       await page.screenshot({
         path: `build/screenshots/${name}.${language}.${viewport.width}.png`,
       });
     }
   }
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .include('#phone')
-    .disableRules(BROWSER_ONLY_RULES)
-    .analyze();
-  const seriousFindings = violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`);
-  expect.soft(seriousFindings, `accessibility of ${name}`).toEqual([]);
+}
+
+/**
+ * Fails on a serious accessibility finding, or on text that overflows a narrow phone.
+ * With `SCREENSHOTS=1`, it also saves the screen at both sizes in both languages.
+ */
+export async function auditScreen(page, name) {
+  const viewport = page.viewportSize();
+  expect
+    .soft(await listSeriousViolations(page), `accessibility of ${name}`)
+    .toEqual([]);
+
+  await page.setViewportSize({...viewport, width: NARROW_VIEWPORT.width});
+  await page.evaluate(waitForLayout);
+  await expect
+    .poll(() => page.evaluate(listOverflowingTexts), `overflow of ${name}`)
+    .toEqual([]);
+  await page.setViewportSize(viewport);
+
+  if (process.env.SCREENSHOTS)
+    await saveScreenshots(page, name, [NARROW_VIEWPORT, viewport]);
 }

@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
-import {createDevDependencies} from '@dev/server/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {checkBooks} from '@server/money/books/check-books';
 
 import {assertIndexesDeclared} from './index-usage';
 import {createManualClock} from './manual-clock';
 import {createServerHelpers} from './server-helpers';
+import {createTestDependencies} from './test-dependencies';
 
 /** Gives each test of a file an empty project and a manual clock, and checks the books and the indexes after it. */
 export function setUpTestServer() {
@@ -16,7 +16,7 @@ export function setUpTestServer() {
     Object.assign(
       server,
       createServerHelpers(
-        createDevDependencies({projectId, clock: createManualClock()}),
+        createTestDependencies({projectId, clock: createManualClock()}),
       ),
       {projectId},
     );

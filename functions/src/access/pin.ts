@@ -1,37 +1,51 @@
-import {randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
+import {
+  randomBytes,
+  scrypt,
+  type ScryptOptions,
+  timingSafeEqual,
+} from 'node:crypto';
 import {promisify} from 'node:util';
 
 import {MAX_PIN_FAILURES, PIN_LOCK_MS, type User} from '@contract';
 import {computeKeyedHash} from '@server/core/crypto';
-import type {Secrets, ServerDependencies} from '@server/core/dependencies';
+import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
 import {commitQueued} from '@server/db/commit-atomically';
 
 import {assertSameEpoch} from './sessions';
 
-const deriveKey = promisify<string, string, number, Buffer>(scrypt);
+/** The `pinHashCost` of production: 16 MiB per hash. */
+export const PIN_HASH_COST = 2 ** 14;
+
+type HashSettings = Pick<ServerDependencies, 'secrets' | 'pinHashCost'>;
+
+const deriveKey = promisify<string, string, number, ScryptOptions, Buffer>(
+  scrypt,
+);
 
 /**
  * Returns `scrypt:<salt>:<key>`. The owner's distributor can read the hash and
  * there are only 10,000 PINs, so the input is keyed with the server's secret.
  */
 export async function computePinHash(
-  secrets: Secrets,
+  {secrets, pinHashCost}: HashSettings,
   pin: string,
   salt = randomBytes(16).toString('base64url'),
 ): Promise<string> {
-  const key = await deriveKey(computeKeyedHash(secrets, 'pin', pin), salt, 32);
+  const key = await deriveKey(computeKeyedHash(secrets, 'pin', pin), salt, 32, {
+    N: pinHashCost,
+  });
   return `scrypt:${salt}:${key.toString('base64url')}`;
 }
 
 async function matchesPinHash(
-  secrets: Secrets,
+  settings: HashSettings,
   pin: string,
   pinHash: string,
 ): Promise<boolean> {
   const [, salt] = pinHash.split(':');
-  const candidateHash = await computePinHash(secrets, pin, salt);
+  const candidateHash = await computePinHash(settings, pin, salt);
   return timingSafeEqual(Buffer.from(candidateHash), Buffer.from(pinHash));
 }
 
@@ -50,11 +64,7 @@ export async function verifyUserPin(
   pin: string,
 ): Promise<void> {
   if (user.pin_hash === null) throw new Refusal('pin_not_set');
-  const isCorrect = await matchesPinHash(
-    dependencies.secrets,
-    pin,
-    user.pin_hash,
-  );
+  const isCorrect = await matchesPinHash(dependencies, pin, user.pin_hash);
   const userRef = usersCollection(dependencies.db).doc(user.id);
 
   const refusal = await commitQueued(dependencies, userRef, async commit => {

@@ -21,6 +21,8 @@ export interface ServerDependencies {
   auth: Auth;
   clock: Clock;
   secrets: Secrets;
+  /** scrypt's `N` for PIN hashes. Stored hashes verify only with the value that made them. */
+  pinHashCost: number;
   partners: Partners;
   /** The directory that holds the TTF files for PDFs. */
   fontDirectory: string;

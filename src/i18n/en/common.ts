@@ -76,6 +76,7 @@ export const common = {
   },
   refusals: {
     invalid_input: 'Check what you entered.',
+    unknown_call: 'This version of Khidki cannot do that. Update the app.',
     unauthenticated:
       'No Khidki account belongs to this sign-in. Sign out and register.',
     pin_required: 'Enter your PIN first.',

@@ -26,22 +26,31 @@ function getEndpoint(url) {
   return new URL(url).pathname.split('/').at(-1);
 }
 
+/** `api` and `files` take the call's name in their data. */
+function readCall(url, {body}) {
+  const endpoint = getEndpoint(url);
+  const {data} = JSON.parse(body);
+  return ['api', 'files'].includes(endpoint)
+    ? data
+    : {name: endpoint, input: data};
+}
+
 /** Answers the requests of the real Auth and Functions SDKs. Any password signs in as `userId`. */
 export function mockFirebaseFetch(userId) {
   const authResponses = createAuthResponses(userId);
-  globalThis.fetch = jest.fn(async url => {
-    const endpoint = getEndpoint(url);
-    if (endpoint in authResponses)
-      return Response.json(authResponses[endpoint]);
-    if (!(endpoint in CALL_RESULTS))
-      console.error(`CALL_RESULTS has no entry for "${endpoint}"`);
-    return Response.json({result: CALL_RESULTS[endpoint]});
+  globalThis.fetch = jest.fn(async (url, options) => {
+    const {name} = readCall(url, options);
+    if (name in authResponses) return Response.json(authResponses[name]);
+    if (!(name in CALL_RESULTS))
+      console.error(`CALL_RESULTS has no entry for "${name}"`);
+    return Response.json({result: CALL_RESULTS[name]});
   });
 }
 
 /** The inputs that callable `name` has received. */
 export function listCallInputs(name) {
   return fetch.mock.calls
-    .filter(([url]) => getEndpoint(url) === name)
-    .map(([, {body}]) => JSON.parse(body).data);
+    .map(([url, options]) => readCall(url, options))
+    .filter(call => call.name === name)
+    .map(({input}) => input);
 }

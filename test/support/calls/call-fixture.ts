@@ -15,9 +15,9 @@ import {
   buildDepositInput,
   requestSamplePayout,
 } from '@dev/seed/wallet.seed';
-import {createDevDependencies} from '@dev/server/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {requeryTransaction} from '@server/money/requery';
+import {createTestDependencies} from '@test/support/test-dependencies';
 
 import {ensureCompanyUpiAddress} from '../company-upi';
 import {createIdToken, TOKEN_CLOCK_TIME} from '../id-token';
@@ -172,7 +172,7 @@ export function setUpCallFixture() {
   const projectId = `demo-${randomUUID().slice(0, 13)}`;
   const clock = createManualClock(TOKEN_CLOCK_TIME);
   const server = {
-    ...createServerHelpers(createDevDependencies({projectId, clock})),
+    ...createServerHelpers(createTestDependencies({projectId, clock})),
     projectId,
   };
   const fixture = {server};

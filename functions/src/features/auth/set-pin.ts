@@ -38,7 +38,7 @@ export const setPin: Handler<'setPin'> = async (
   context,
   {pin, current_pin},
 ) => {
-  const pinHash = await computePinHash(context.secrets, pin);
+  const pinHash = await computePinHash(context, pin);
   const user = current_pin
     ? await replacePin(context, pinHash, current_pin)
     : await setFirstPin(context, pinHash);

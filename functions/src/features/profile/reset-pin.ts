@@ -31,7 +31,7 @@ export const resetPin: Handler<'resetPin'> = async (
 ) => {
   await assertPasswordProof(context, password_proof);
   await consumeOtp(context, getPinOtpScope(context.caller), otp);
-  const pinHash = await computePinHash(context.secrets, new_pin);
+  const pinHash = await computePinHash(context, new_pin);
   const user = await updateUserAndEndSessions(
     context,
     context.caller.id,

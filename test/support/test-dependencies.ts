@@ -1,0 +1,8 @@
+import {createDevDependencies} from '@dev/server/dependencies';
+
+const MIN_SCRYPT_COST = 2;
+
+/** The dev dependencies with the cheapest PIN hash, because tests check thousands of PINs. */
+export function createTestDependencies(options = {}) {
+  return createDevDependencies({...options, pinHashCost: MIN_SCRYPT_COST});
+}
