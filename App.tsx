@@ -1,27 +1,37 @@
 import './global.css';
 
+import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {queryClient} from '@api/query-client';
 import {ErrorBoundary} from '@components/ui';
 import {RootNavigator} from '@navigation/RootNavigator';
 import {DevicesContext} from '@providers/devices.context';
-import {ServerDataProvider} from '@providers/ServerDataProvider';
 import type {Devices} from '@services/devices';
+import {StartupGate} from '@startup/StartupGate';
 
-/** The whole app. The entry file initialises Firebase and chooses the devices. */
-export function App({devices}: {devices: Devices}) {
+interface AppProps {
+  devices: Devices;
+  /** The result of `startApp`. */
+  startup: Promise<void>;
+}
+
+/** The whole app. The entry file chooses the devices and the Firebase project. */
+export function App({devices, startup}: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
         <DevicesContext value={devices}>
-          <ServerDataProvider>
+          <QueryClientProvider client={queryClient}>
             <ErrorBoundary>
-              <RootNavigator />
+              <StartupGate startup={startup}>
+                <RootNavigator />
+              </StartupGate>
             </ErrorBoundary>
-          </ServerDataProvider>
+          </QueryClientProvider>
         </DevicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

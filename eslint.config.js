@@ -6,7 +6,7 @@ const typescript = require('typescript-eslint');
 
 /** Each layer may import its own row and every row below it. */
 const APP_LAYERS = [
-  ['navigation'],
+  ['navigation', 'startup'],
   ['features'],
   ['shared'],
   ['components', 'providers'],
@@ -24,9 +24,11 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/*',
   '@react-native-community/*',
   'react-native-ble-plx',
+  'react-native-capture-protection',
   'react-native-config',
   'react-native-device-info',
   'react-native-image-picker',
+  'react-native-keychain',
   'react-native-linear-gradient',
   'react-native-share',
   'react-native-view-shot',
@@ -130,6 +132,21 @@ module.exports = typescript.config(
             ...listPolicies('app', APP_LAYERS),
             ...listPolicies('server', SERVER_LAYERS),
           ],
+        },
+      ],
+    },
+  },
+  {
+    // Metro loads a module at its first use, so a top-level call runs at no defined time.
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Program > ExpressionStatement',
+          message:
+            'Run this from src/startup/start-app.ts, not at module load.',
         },
       ],
     },

@@ -6,16 +6,19 @@ import {AppRegistry} from 'react-native';
 import {initializePhoneFirebase} from '@api/firebase.phone';
 import {readFirebaseSettings} from '@services/build-settings';
 import {createPhoneDevices} from '@services/phone-devices';
+import {startApp} from '@startup/start-app';
 
 import {App} from './App';
 import {name as appName} from './app.json';
 
-initializePhoneFirebase(readFirebaseSettings());
-
 const devices = createPhoneDevices();
+const firebaseSettings = readFirebaseSettings();
+const startup = startApp(devices, () =>
+  initializePhoneFirebase(firebaseSettings),
+);
 
 function Root() {
-  return <App devices={devices} />;
+  return <App devices={devices} startup={startup} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -99,5 +99,11 @@ module.exports = {
       ],
     },
     nativeProject,
+    {
+      ...nodeProject,
+      displayName: 'release',
+      setupFilesAfterEnv: ['<rootDir>/test/support/silence-server-log.ts'],
+      testMatch: ['<rootDir>/test/release/*.test.ts'],
+    },
   ],
 };

@@ -1,3 +1,4 @@
+export * from './app-version';
 export * from './call-definition';
 export * from './call-routing';
 export * from './calls';
@@ -27,6 +28,7 @@ export * from './fingerprint/capture';
 export * from './format';
 export * from './input/field-rule';
 export * from './input/identifiers';
+export * from './input/mask-aadhaar';
 export * from './input/photo';
 export * from './input/rupees';
 export * from './input/states';

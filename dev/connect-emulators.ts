@@ -1,12 +1,17 @@
 import {connectAuthEmulator, getAuth} from 'firebase/auth';
 import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
-import {connectFunctionsEmulator} from 'firebase/functions';
 
-import {getPasswordCheckAuth, getRegionalFunctions} from '@api/firebase';
+import {type FirebaseSettings, getPasswordCheckAuth} from '@api/firebase';
 
-import {DEV_HOST, type Ports} from './environment';
+import {DEV_FIREBASE_SETTINGS, DEV_HOST, type Ports} from './environment';
+import {getFunctionsUrl} from './send-dev-command';
 
-/** Points the app's initialised Firebase clients at the local emulators. */
+/** The settings with which a dev entry initialises Firebase. */
+export function getEmulatorSettings(ports: Ports): FirebaseSettings {
+  return {...DEV_FIREBASE_SETTINGS, functionsUrl: getFunctionsUrl(ports)};
+}
+
+/** Points the app's initialised Auth and Firestore clients at the local emulators. */
 export function connectEmulators(ports: Ports): void {
   for (const auth of [getAuth(), getPasswordCheckAuth()]) {
     connectAuthEmulator(auth, `http://${DEV_HOST}:${ports.auth}`, {
@@ -14,5 +19,4 @@ export function connectEmulators(ports: Ports): void {
     });
   }
   connectFirestoreEmulator(getFirestore(), DEV_HOST, ports.firestore);
-  connectFunctionsEmulator(getRegionalFunctions(), DEV_HOST, ports.functions);
 }

@@ -3,8 +3,12 @@ import {FUNCTIONS_REGION} from '@contract';
 import {DEV_HOST, DEV_PROJECT_ID, type Ports} from './environment';
 import type {DevCommand, DevState} from './server/control';
 
+export function getFunctionsUrl(ports: Ports): string {
+  return `http://${DEV_HOST}:${ports.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
+}
+
 export function getFunctionUrl(ports: Ports, name: string): string {
-  return `http://${DEV_HOST}:${ports.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+  return `${getFunctionsUrl(ports)}/${name}`;
 }
 
 /** Calls the dev entry's `devControl` function. */

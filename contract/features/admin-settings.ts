@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {appVersionSchema} from '../app-version';
 import {accountNumberSchema, ifscSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import {createLineSchema, normalizeTyped, rawTextSchema} from '../input/text';
@@ -29,6 +30,7 @@ export const companySettingsSchema = z.object({
     .max(500, {error: 'too_long', abort: true})
     .regex(HTTPS_URL, {error: 'https_url_format'})
     .nullable(),
+  min_app_version: appVersionSchema.nullable(),
 });
 export type CompanySettings = z.output<typeof companySettingsSchema>;
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 const MAX_PHOTO_BYTES = 700 * 1024;
-const MAX_BASE64_LENGTH = Math.ceil(MAX_PHOTO_BYTES / 3) * 4;
+export const MAX_PHOTO_BASE64_LENGTH = Math.ceil(MAX_PHOTO_BYTES / 3) * 4;
 
 /** The image type, from the file's first bytes as they appear in base64. */
 function getPhotoMimeType(base64: string): 'image/jpeg' | 'image/png' | null {
@@ -17,7 +17,7 @@ export function toPhotoUri(base64: string): string {
 export const photoSchema = z
   .string({error: 'photo_required'})
   .min(1, {error: 'photo_required', abort: true})
-  .max(MAX_BASE64_LENGTH, {error: 'photo_too_large', abort: true})
+  .max(MAX_PHOTO_BASE64_LENGTH, {error: 'photo_too_large', abort: true})
   .refine(
     base64 =>
       getPhotoMimeType(base64) !== null &&

@@ -8,18 +8,21 @@ export interface BusinessSettings {
   company_bank_account: {account_no: string; ifsc: string} | null;
   pan_fee_paise: number;
   messaging_url: string | null;
+  /** An older app shows only a request to update. */
+  min_app_version: string | null;
   paused_services: Service[];
 }
 
 export const BUSINESS_SETTINGS_ID = 'business';
 
-/** In effect until an admin saves the settings. */
+/** Each is in effect until an admin saves that setting. */
 export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
   company_name: 'Khidki',
   company_upi_address: null,
   company_bank_account: null,
   pan_fee_paise: 10_700,
   messaging_url: null,
+  min_app_version: null,
   paused_services: [],
 };
 

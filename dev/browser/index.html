@@ -8,6 +8,10 @@
   </head>
   <body>
     <main id="phone"></main>
+    <label id="panel-toggle">
+      <input type="checkbox" />
+      Dev panel
+    </label>
     <aside id="panel" aria-label="Dev panel"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -8,13 +8,14 @@ import {createRoot} from 'react-dom/client';
 import {initializeFirebase} from '@api/firebase';
 import {navigationRef} from '@navigation/navigation-ref';
 import {endSession} from '@api/sign-out';
+import {startApp} from '@startup/start-app';
 import {setLanguage} from '@store/preferences.store';
 
 import {App} from '../../App';
-import {connectEmulators} from '../connect-emulators';
+import {connectEmulators, getEmulatorSettings} from '../connect-emulators';
 import {createBrowserDevices} from '../devices/browser-devices';
 import {setSwitch} from '../devices/switches';
-import {DEV_FIREBASE_SETTINGS, type Ports} from '../environment';
+import type {Ports} from '../environment';
 import {DevPanel} from './panel/DevPanel';
 import {switchAccount} from './switch-account';
 
@@ -24,17 +25,23 @@ declare const EMULATOR_PORTS: Ports;
 // A phone has its fonts offline; a browser would fetch each at its first use.
 document.fonts.forEach(font => font.load());
 
-initializeFirebase(DEV_FIREBASE_SETTINGS, browserLocalPersistence);
-connectEmulators(EMULATOR_PORTS);
+const devices = createBrowserDevices();
+const startup = startApp(devices, () => {
+  initializeFirebase(
+    getEmulatorSettings(EMULATOR_PORTS),
+    browserLocalPersistence,
+  );
+  connectEmulators(EMULATOR_PORTS);
+});
 
 createRoot(document.getElementById('phone') as HTMLElement).render(
-  <App devices={createBrowserDevices()} />,
+  <App devices={devices} startup={startup} />,
 );
 createRoot(document.getElementById('panel') as HTMLElement).render(
   <DevPanel ports={EMULATOR_PORTS} />,
 );
 
-// Browser tests and the benchmark run at phone size, where the panel is hidden, and use these instead.
+// Browser tests and the benchmark run at phone size, where the panel is closed, and use these instead.
 Object.assign(window, {
   khidkiDev: {
     setSwitch,

@@ -54,6 +54,40 @@ body {
   width: 190px;
 }
 
+/* On a narrow window, a tab in the app's right gutter opens the dev panel over it. */
+#panel-toggle {
+  position: fixed;
+  z-index: 2;
+  top: 40%;
+  right: 0;
+  padding: 12px 0;
+  border-radius: 8px 0 0 8px;
+  background: #0f172a;
+  color: #fff;
+  font: 11px/18px 'Inter-SemiBold';
+  writing-mode: vertical-rl;
+  cursor: pointer;
+}
+#panel-toggle input {
+  appearance: none;
+}
+@media (width < 860px) {
+  #panel-toggle:has(:checked) + #panel {
+    position: fixed;
+    z-index: 1;
+    inset: 0;
+    display: block;
+    width: auto;
+    max-height: none;
+    border-radius: 0;
+    overflow-wrap: anywhere;
+  }
+  #panel select {
+    flex: none;
+    width: 130px;
+  }
+}
+
 /* On a wide window, the app sits in a phone-sized frame beside the dev panel. */
 @media (min-width: 860px) {
   #phone {
@@ -65,5 +99,8 @@ body {
   }
   #panel {
     display: block;
+  }
+  #panel-toggle {
+    display: none;
   }
 }

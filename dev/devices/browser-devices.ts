@@ -1,6 +1,8 @@
 import type {Devices} from '@services/devices';
 
+import {version} from '../../package.json';
 import {browserFiles} from './browser-files';
+import {browserPhotoCache} from './browser-photo-cache';
 import {browserPhotos} from './browser-photos';
 import {browserViews} from './browser-views';
 import {recordDeviceEvent} from './events';
@@ -27,15 +29,20 @@ export function createBrowserDevices(): Devices {
     },
     location: standInLocation,
     photos: browserPhotos,
+    photoCache: browserPhotoCache,
     files: browserFiles,
     views: browserViews,
+    appVersion: version,
     getDeviceDetails: async () => ({
       id: 'browser-preview',
       model: 'Browser preview',
       os: 'web',
-      app_version: '1.0.0',
+      app_version: version,
     }),
     openSettings: async () => recordDeviceEvent('Opened app settings'),
+    openStore: async () => recordDeviceEvent('Opened the app store'),
+    // A browser cannot block screenshots.
+    setScreenProtected() {},
     openUrl: async url => recordDeviceEvent(`Opened ${url}`),
   };
 }

@@ -9,6 +9,7 @@ import {
 } from './sample-capture';
 import {defineSwitch} from './switches';
 
+const PACKAGE_NAME = 'com.example.rdservice';
 const CAPTURE_DURATION_MS = 300;
 
 const getScannerState = defineSwitch('scanner', [
@@ -60,7 +61,7 @@ function createCaptureExtras(): Record<string, string> | null {
 export const standInScanner: FingerprintModule = {
   async listServices() {
     if (getScannerState() === 'missing') return [];
-    return [{packageName: 'com.example.rdservice', label: 'Sample RD Service'}];
+    return [{packageName: PACKAGE_NAME, label: 'Sample RD Service'}];
   },
   async startForResult(action) {
     if (action === RD_ACTIONS.info) return createInfoExtras();
@@ -68,3 +69,23 @@ export const standInScanner: FingerprintModule = {
     return createCaptureExtras();
   },
 };
+
+/** The phone's own scanner services, or the stand-in if none is installed. */
+export function preferInstalledScanner(
+  phoneModule: FingerprintModule | null,
+): FingerprintModule {
+  if (!phoneModule) return standInScanner;
+  return {
+    async listServices(action) {
+      const services = await phoneModule.listServices(action);
+      return services.length > 0
+        ? services
+        : standInScanner.listServices(action);
+    },
+    startForResult(action, packageName, extras) {
+      const module =
+        packageName === PACKAGE_NAME ? standInScanner : phoneModule;
+      return module.startForResult(action, packageName, extras);
+    },
+  };
+}

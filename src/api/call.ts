@@ -1,4 +1,4 @@
-import {httpsCallable} from 'firebase/functions';
+import {getFunctions, httpsCallableFromURL} from 'firebase/functions';
 
 import {
   buildCallData,
@@ -13,7 +13,7 @@ import {
 import {useSessionStore} from '@store/session.store';
 
 import {RequestError} from './errors';
-import {getRegionalFunctions} from './firebase';
+import {getCallableUrl} from './firebase';
 import {assertOnline} from './online';
 import {endSession} from './sign-out';
 
@@ -43,9 +43,9 @@ export async function callFunction<Name extends CallName>(
   input: CallInput<Name>,
 ): Promise<CallResult<Name>> {
   assertOnline();
-  const callable = httpsCallable<unknown, CallResult<Name>>(
-    getRegionalFunctions(),
-    getFunctionName(name),
+  const callable = httpsCallableFromURL<unknown, CallResult<Name>>(
+    getFunctions(),
+    getCallableUrl(getFunctionName(name)),
     {
       timeout:
         (getCallTimeoutSeconds(name) + TIMEOUT_MARGIN_SECONDS) * SECOND_MS,

@@ -1,13 +1,15 @@
-import type {FirebaseOptions} from 'firebase/app';
 import {
   getReactNativePersistence,
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
 
-import {authStorage} from '@services/storage/storage';
+import {
+  migrateSavedSignIn,
+  secureStorage,
+} from '@services/storage/secure-storage';
 
-import {initializeFirebase} from './firebase';
+import {type FirebaseSettings, initializeFirebase} from './firebase';
 
 declare module 'firebase/auth' {
   /** Exported by the SDK's React Native build, but missing from its published types. */
@@ -17,6 +19,9 @@ declare module 'firebase/auth' {
 }
 
 /** Initialises Firebase with a sign-in that survives restarts. */
-export function initializePhoneFirebase(settings: FirebaseOptions): void {
-  initializeFirebase(settings, getReactNativePersistence(authStorage));
+export async function initializePhoneFirebase(
+  settings: FirebaseSettings,
+): Promise<void> {
+  await migrateSavedSignIn();
+  initializeFirebase(settings, getReactNativePersistence(secureStorage));
 }

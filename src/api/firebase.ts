@@ -7,15 +7,22 @@ import {
   type Persistence,
 } from 'firebase/auth';
 import {initializeFirestore} from 'firebase/firestore';
-import {type Functions, getFunctions} from 'firebase/functions';
 
-import {FUNCTIONS_REGION} from '@contract';
+import type {FunctionName} from '@contract';
 
 const PASSWORD_CHECK_APP_NAME = 'password-check';
 
-/** Creates the default Firebase app. The entry file calls it before rendering. */
+export interface FirebaseSettings extends FirebaseOptions {
+  /**
+   * The address under which the functions are served. The SDK cannot derive it from a
+   * region: React Native's `URL` accepts any text, so it takes the region for a domain.
+   */
+  functionsUrl: string;
+}
+
+/** Creates the default Firebase app. */
 export function initializeFirebase(
-  settings: FirebaseOptions,
+  settings: FirebaseSettings,
   persistence: Persistence,
 ): void {
   const app = initializeApp(settings);
@@ -27,8 +34,9 @@ export function initializeFirebase(
   initializeFirestore(app, {experimentalForceLongPolling: true});
 }
 
-export function getRegionalFunctions(): Functions {
-  return getFunctions(getApp(), FUNCTIONS_REGION);
+/** The address of the function `functionName`. */
+export function getCallableUrl(functionName: FunctionName): string {
+  return `${(getApp().options as FirebaseSettings).functionsUrl}/${functionName}`;
 }
 
 /** A second Auth instance, so that checking a password leaves the PIN-verified session intact. */

@@ -16,8 +16,6 @@ export const queryClient = new QueryClient({
 /** First element of the keys of queries that are saved on the phone. */
 export const SAVED_SCOPE = 'saved';
 
-queryClient.setQueryDefaults([SAVED_SCOPE], {gcTime: Infinity});
-
 export function getQueryScope(isSaved: boolean | undefined): string {
   return isSaved ? SAVED_SCOPE : 'memory';
 }

@@ -1,7 +1,15 @@
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import type {InfiniteData} from '@tanstack/react-query';
-import type {PersistedClient} from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  persistQueryClient,
+} from '@tanstack/react-query-persist-client';
 
 import {MAX_SAVED_PAGE_COUNT, MAX_SAVED_QUERY_COUNT} from '@config/app.config';
+import {appStorage} from '@services/storage/storage';
+import {USER_KEY_PREFIX} from '@store/persisted.store';
+
+import {queryClient, SAVED_SCOPE} from './query-client';
 
 /** Drops the pages after `MAX_SAVED_PAGE_COUNT`. Other data is returned unchanged. */
 export function trimPages<Data>(data: Data): Data {
@@ -14,8 +22,8 @@ export function trimPages<Data>(data: Data): Data {
   } as Data;
 }
 
-/** Serialises the most recently updated queries only, which bounds the saved history. */
-export function serializeSavedQueries(client: PersistedClient): string {
+/** Serialises the most recently updated queries only, which bounds the storage used. */
+function serializeSavedQueries(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
     .slice(0, MAX_SAVED_QUERY_COUNT)
@@ -30,4 +38,24 @@ export function serializeSavedQueries(client: PersistedClient): string {
       },
     }));
   return JSON.stringify({...client, clientState: {queries, mutations: []}});
+}
+
+/** Restores the saved queries, and saves each later change to them. */
+export async function restoreSavedQueries(): Promise<void> {
+  queryClient.setQueryDefaults([SAVED_SCOPE], {gcTime: Infinity});
+  const [, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage: appStorage,
+      key: `${USER_KEY_PREFIX}queries`,
+      serialize: serializeSavedQueries,
+    }),
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // A failed refetch keeps its data, which must stay saved.
+      shouldDehydrateQuery: ({queryKey, state}) =>
+        queryKey[0] === SAVED_SCOPE && state.data !== undefined,
+    },
+  });
+  await restoration;
 }

@@ -1,6 +1,6 @@
 import {getAuth, onAuthStateChanged, signOut} from 'firebase/auth';
 
-import type {FileService} from '@services/files/files.types';
+import type {Devices} from '@services/devices';
 import {clearUserStorage} from '@store/persisted.store';
 import {type SignOutReason, useSessionStore} from '@store/session.store';
 
@@ -17,11 +17,8 @@ export async function endSession(
 }
 
 /** Mirrors Firebase Auth into the session store, and wipes the user's data on any sign-out. */
-export function watchAuthState(files: FileService): () => void {
+export function watchAuthState({files, photoCache}: Devices): () => void {
   return onAuthStateChanged(getAuth(), async user => {
-    // A write before hydration would overwrite the saved state with the defaults.
-    if (!useSessionStore.persist.hasHydrated())
-      await useSessionStore.persist.rehydrate();
     if (user) {
       useSessionStore.setState({userId: user.uid, signOutReason: null});
       return;
@@ -34,6 +31,6 @@ export function watchAuthState(files: FileService): () => void {
     });
     await clearUserStorage();
     queryClient.clear();
-    await files.deleteSharedFiles();
+    await Promise.all([files.deleteSharedFiles(), photoCache.deletePhotos('')]);
   });
 }

@@ -6,7 +6,10 @@ export const IDLE_LOCK_MS = 5 * MINUTE_MS;
 /** Documents per page of a list. */
 export const PAGE_SIZE = 25;
 
-/** Bounds of the history that is saved on the phone. */
+/** The latest transactions that are saved on the phone. */
+export const SAVED_TRANSACTION_COUNT = 200;
+
+/** Bounds of the other lists that are saved on the phone. */
 export const MAX_SAVED_PAGE_COUNT = 4;
 export const MAX_SAVED_QUERY_COUNT = 24;
 

@@ -14,12 +14,15 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  initAsync: false,
-  resources: {
-    en: {translation: CATALOGUES.en},
-    hi: {translation: CATALOGUES.hi},
-  },
-  interpolation: {escapeValue: false},
-});
+/** Synchronous. It also makes `i18n` the instance behind `useTranslation`. */
+export function initializeTranslations(): void {
+  void i18n.use(initReactI18next).init({
+    lng: 'en',
+    initAsync: false,
+    resources: {
+      en: {translation: CATALOGUES.en},
+      hi: {translation: CATALOGUES.hi},
+    },
+    interpolation: {escapeValue: false},
+  });
+}

@@ -1,5 +1,7 @@
 import Config from 'react-native-config';
 
+import {FUNCTIONS_REGION} from '@contract';
+
 function readSetting(key: string): string {
   const value = Config[key]?.trim();
   if (!value) {
@@ -11,14 +13,12 @@ function readSetting(key: string): string {
 }
 
 /** The Firebase project that `.env` named when the native app was built. */
-export function readFirebaseSettings(): {
-  apiKey: string;
-  projectId: string;
-  appId: string;
-} {
+export function readFirebaseSettings() {
+  const projectId = readSetting('FIREBASE_PROJECT_ID');
   return {
     apiKey: readSetting('FIREBASE_API_KEY'),
-    projectId: readSetting('FIREBASE_PROJECT_ID'),
+    projectId,
     appId: readSetting('FIREBASE_APP_ID'),
+    functionsUrl: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
   };
 }

@@ -5,7 +5,7 @@ import type {CardReaderDriver} from './card-reader/card-reader.types';
 import type {FileService} from './files/files.types';
 import type {FingerprintModule} from './fingerprint/fingerprint.types';
 import type {LocationService} from './location/location.types';
-import type {PhotoPicker} from './photos/photos.types';
+import type {PhotoCache, PhotoPicker} from './photos/photos.types';
 import type {NativeViews} from './views/views.types';
 
 /** Everything that the app needs from the phone. The entry file passes it to `App`. */
@@ -17,11 +17,18 @@ export interface Devices {
   cardReaderDriver: CardReaderDriver | null;
   location: LocationService;
   photos: PhotoPicker;
+  photoCache: PhotoCache;
   files: FileService;
   views: NativeViews;
+  /** The version name of this build. */
+  appVersion: string;
   getDeviceDetails(): Promise<DeviceDetails>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Opens the store from which this app is updated. */
+  openStore(): Promise<void>;
+  /** Blocks or allows screenshots, screen recording and, on Android, other apps' overlays. */
+  setScreenProtected(isProtected: boolean): void;
   /** Opens `url` in another app; rejects if none handles it. */
   openUrl(url: string): Promise<void>;
 }

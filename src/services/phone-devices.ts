@@ -1,4 +1,5 @@
 import {Linking, Platform} from 'react-native';
+import {CaptureProtection} from 'react-native-capture-protection';
 import DeviceInfo from 'react-native-device-info';
 
 import type {DeviceDetails} from '@contract';
@@ -8,6 +9,7 @@ import type {Devices} from './devices';
 import {phoneFiles} from './files/files.adapter';
 import {nativeFingerprintService} from './fingerprint/specs/NativeFingerprintService';
 import {createPhoneLocation} from './location/location.adapter';
+import {phonePhotoCache} from './photos/photo-cache.adapter';
 import {phonePhotos} from './photos/photos.adapter';
 import {AndroidDayDialog} from './views/day-dialog.adapter';
 import {IosDayModal} from './views/day-modal.adapter';
@@ -23,6 +25,21 @@ async function getDeviceDetails(): Promise<DeviceDetails> {
   };
 }
 
+function getStoreUrl(): string {
+  return Platform.OS === 'android'
+    ? `https://play.google.com/store/apps/details?id=${DeviceInfo.getBundleId()}`
+    : 'itms-apps://apps.apple.com';
+}
+
+/** On Android, `MainActivity` also hides overlays while this is on. */
+function setScreenProtected(isProtected: boolean): void {
+  const change = isProtected
+    ? CaptureProtection.prevent()
+    : CaptureProtection.allow();
+  // It rejects once Android has destroyed the activity, which then shows nothing.
+  change.catch(() => undefined);
+}
+
 /** The real devices, which the phone entry passes to `App`. */
 export function createPhoneDevices(): Devices {
   return {
@@ -31,13 +48,17 @@ export function createPhoneDevices(): Devices {
     cardReaderDriver: null,
     location: createPhoneLocation(),
     photos: phonePhotos,
+    photoCache: phonePhotoCache,
     files: phoneFiles,
     views: {
       Gradient,
       DayPicker: Platform.OS === 'android' ? AndroidDayDialog : IosDayModal,
       WebPage,
     },
+    appVersion: DeviceInfo.getVersion(),
     getDeviceDetails,
+    setScreenProtected,
+    openStore: () => Linking.openURL(getStoreUrl()),
     openSettings: () => Linking.openSettings(),
     openUrl: url => Linking.openURL(url),
   };

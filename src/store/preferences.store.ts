@@ -8,7 +8,9 @@ const usePreferencesStore = createDeviceStore<{language: Language}>(
   {language: 'en'},
 );
 
-usePreferencesStore.subscribe(({language}) => i18n.changeLanguage(language));
+export function applySavedLanguage(): void {
+  void i18n.changeLanguage(usePreferencesStore.getState().language);
+}
 
 export function useLanguage(): Language {
   return usePreferencesStore(state => state.language);
@@ -16,4 +18,5 @@ export function useLanguage(): Language {
 
 export function setLanguage(language: Language): void {
   usePreferencesStore.setState({language});
+  applySavedLanguage();
 }

@@ -1,5 +1,3 @@
-import {useSyncExternalStore} from 'react';
-
 import {createDeviceStore} from './persisted.store';
 
 export type SignOutReason =
@@ -47,10 +45,8 @@ export type SessionStage =
 
 /** The stage selects the navigator, so no screen navigates after sign-in. */
 export function useSessionStage(): SessionStage {
-  const {onFinishHydration, hasHydrated} = useSessionStore.persist;
-  const isHydrated = useSyncExternalStore(onFinishHydration, hasHydrated);
   return useSessionStore(({userId, isPinVerified}) => {
-    if (!isHydrated || userId === undefined) return 'starting';
+    if (userId === undefined) return 'starting';
     if (userId === null) return 'signed_out';
     return isPinVerified ? 'signed_in' : 'needs_pin';
   });

@@ -146,7 +146,7 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
     server,
   }) => {
     await app.interceptNextCall('finishMatmTxn', route =>
-      route.continue({postData: {data: {}}}),
+      route.continue({postData: {data: {name: 'finishMatmTxn'}}}),
     );
     await startCardWithdrawal(app);
     await expect(app.getByRole('heading', 'Wait')).toBeVisible();

@@ -137,6 +137,24 @@ describe('photos', () => {
     });
   });
 
+  it('converts a PNG that is over the limit to JPEG, and deletes the copy', async () => {
+    const base64 = 'iVBORw0KGg'.padEnd(2_000_000, 'A');
+    ImagePicker.launchImageLibrary.mockImplementation((_options, respond) =>
+      respond({
+        assets: [{base64, uri: 'file:///large.png', width: 1400, height: 1050}],
+      }),
+    );
+    NativeModules.RNCImageEditor.cropImage.mockResolvedValue({
+      base64: '/9j/2Q==',
+      path: '/converted.jpg',
+    });
+    expect((await photos.pickPhoto('gallery')).photo).toEqual({
+      mimeType: 'image/jpeg',
+      base64: '/9j/2Q==',
+    });
+    expect(ReactNativeFs.unlink).toHaveBeenCalledWith('/converted.jpg');
+  });
+
   it("deletes only the picker's temporary copies", async () => {
     const names = ['rn_image_picker_lib_temp_1.jpg', 'shared'];
     ReactNativeFs.readDir.mockResolvedValue(

@@ -11,7 +11,6 @@ import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 import {IDLE_LOCK_MS} from '@config/app.config';
 import {MINUTE_MS} from '@contract';
 import {VolumeChart} from '@features/reports/presentation/components/VolumeChart';
-import {authStorage} from '@services/storage/storage';
 import {useSessionStore} from '@store/session.store';
 import {colors} from '@theme/tokens';
 
@@ -59,11 +58,15 @@ describe('index.js', () => {
     });
   });
 
-  it('saves the Firebase session in async storage', async () => {
+  it('saves the Firebase session in the Keystore', async () => {
     await signIn('retailer');
-    expect(await authStorage.getAllKeys()).toEqual([
+    expect(
+      NativeModules.RNKeychainManager.setGenericPasswordForOptions,
+    ).toHaveBeenLastCalledWith(
+      expect.objectContaining({storage: 'KeystoreAESGCM_NoAuth'}),
       'firebase:authUser:sample-key:[DEFAULT]',
-    ]);
+      expect.stringContaining('sample-refresh-token'),
+    );
   });
 });
 
@@ -118,6 +121,15 @@ describe('the idle lock', () => {
   it('stays open after a minute in the scanner or camera app', async () => {
     await returnFromOtherApp(MINUTE_MS);
     expect(screen.queryByTestId('lock')).not.toBeOnTheScreen();
+  });
+
+  it('is postponed by typing', async () => {
+    await returnFromOtherApp(4 * MINUTE_MS);
+    const typedAt = Date.now();
+    await fireEventAsync.changeText(screen.getByLabelText(/mobile/i), '900001');
+    expect(useSessionStore.getState().lastActiveAt).toBeGreaterThanOrEqual(
+      typedAt,
+    );
   });
 
   it('has no text outside Text', async () => {

@@ -37,9 +37,16 @@ describe('the day picker', () => {
 
 describe('the web page', () => {
   const onError = jest.fn();
+  const onAppMissing = jest.fn();
 
   function followLink(url) {
-    render(<WebPage url="https://example.com" onError={onError} />);
+    render(
+      <WebPage
+        url="https://example.com"
+        onError={onError}
+        onAppMissing={onAppMissing}
+      />,
+    );
     fireEvent(
       screen.UNSAFE_getByType('RNCWebView'),
       'shouldStartLoadWithRequest',
@@ -54,15 +61,29 @@ describe('the web page', () => {
     ).toHaveBeenCalledWith(true, 1);
   });
 
-  it('passes another scheme to its app', () => {
+  it('passes a WhatsApp link to its app', () => {
     Linking.openURL.mockResolvedValue(true);
     followLink('whatsapp://send');
     expect(Linking.openURL).toHaveBeenCalledWith('whatsapp://send');
   });
 
-  it('reports a link that no app opens', async () => {
+  it.each([
+    'upi://pay?pa=sample@upi',
+    'intent://scan#Intent;end',
+    'sms:121',
+    'http://example.com',
+  ])('ignores %s', url => {
+    followLink(url);
+    expect(Linking.openURL).not.toHaveBeenCalledWith(url);
+    expect(
+      RNCWebViewModule.shouldStartLoadWithLockIdentifier,
+    ).toHaveBeenLastCalledWith(false, 1);
+  });
+
+  it('reports a link that no app opens, without failing the page', async () => {
     Linking.openURL.mockRejectedValue(new Error('No Activity found'));
     followLink('whatsapp://send');
-    await waitFor(() => expect(onError).toHaveBeenCalledTimes(1));
+    await waitFor(() => expect(onAppMissing).toHaveBeenCalledTimes(1));
+    expect(onError).not.toHaveBeenCalled();
   });
 });

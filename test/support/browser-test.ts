@@ -66,6 +66,8 @@ export const test = baseTest.extend({
     {scope: 'worker'},
   ],
   async app({page}, provide) {
+    // The headless shell does not fire its change event, so NetInfo must use `online` and `offline`.
+    await page.addInitScript(() => delete Navigator.prototype.connection);
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {

@@ -5,12 +5,13 @@ import {assertIndexesDeclared} from './index-usage';
 import {TEST_PORTS} from './ports';
 import {runCommand} from './run-command';
 import {servePreviewBuild} from './serve-preview-build';
+import {TEST_FUNCTIONS_ENTRY} from './test-dependencies';
 
 runWithEmulators(
   {
     ports: TEST_PORTS,
     functions: 'sequential',
-    entryPath: 'test/support/functions-entry.ts',
+    entryPath: TEST_FUNCTIONS_ENTRY,
   },
   async () => {
     await servePreviewBuild();

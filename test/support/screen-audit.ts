@@ -28,7 +28,12 @@ function listOverflowingTexts() {
   return [
     ...document.querySelectorAll('#phone [dir="auto"]:not(input, textarea)'),
   ]
-    .filter(element => element.checkVisibility() && isOverflowing(element))
+    .filter(
+      element =>
+        element.textContent &&
+        element.checkVisibility() &&
+        isOverflowing(element),
+    )
     .map(element => element.textContent);
 }
 

@@ -12,5 +12,5 @@ export async function fetchBusinessSettings(
   db: Firestore,
 ): Promise<BusinessSettings> {
   const snapshot = await settingsCollection(db).doc(BUSINESS_SETTINGS_ID).get();
-  return snapshot.data() ?? DEFAULT_BUSINESS_SETTINGS;
+  return {...DEFAULT_BUSINESS_SETTINGS, ...snapshot.data()};
 }

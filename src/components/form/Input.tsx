@@ -1,15 +1,17 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
-import {type Ref, useContext, useState} from 'react';
+import {type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
-import {DisabledContext, IconButton, Text} from '@components/ui';
+import {IconButton, Text} from '@components/ui';
+import {recordActivity} from '@store/session-activity';
 import {colors, fontFamilies} from '@theme/tokens';
 import {joinClasses} from '@utils/joinClasses';
 
 import {INPUT_KINDS, type InputKind} from './input-kinds';
+import {useScreenProtection} from './useScreenProtection';
 
 const TEXT_STYLE = {
   color: colors.ink,
@@ -36,10 +38,11 @@ export function Input({
   kind = 'text',
   isInvalid = false,
   onBlur,
+  onChangeText,
   ...props
 }: InputProps) {
   const {t} = useTranslation();
-  const isDisabled = useContext(DisabledContext);
+  useScreenProtection(kind === 'aadhaar' || kind === 'pin');
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorder = isFocused ? 'border-primary' : 'border-faint';
@@ -50,7 +53,6 @@ export function Input({
         'flex-row items-center gap-2 rounded-xl border bg-surface pl-4 pr-1',
         kind === 'amount' ? 'min-h-16' : 'min-h-14',
         isInvalid ? 'border-danger' : validBorder,
-        isDisabled && 'opacity-50',
       )}>
       {kind === 'amount' && (
         <Text aria-hidden variant="title" tone="muted">
@@ -60,8 +62,6 @@ export function Input({
       {kind === 'search' && <Search size={20} color={colors.muted} />}
       <TextInput
         aria-label={label}
-        aria-disabled={isDisabled}
-        readOnly={isDisabled}
         placeholderTextColor={colors.muted}
         className={joinClasses(
           'min-w-0 flex-1 self-stretch pl-0 pr-3',
@@ -73,6 +73,10 @@ export function Input({
         onBlur={event => {
           setIsFocused(false);
           onBlur?.(event);
+        }}
+        onChangeText={text => {
+          recordActivity();
+          onChangeText?.(text);
         }}
         {...INPUT_KINDS[kind]}
         {...(isRevealed && {secureTextEntry: false})}

@@ -7,6 +7,8 @@ import {PIN_DIGIT_COUNT} from '@contract';
 import {colors} from '@theme/tokens';
 import {joinClasses} from '@utils/joinClasses';
 
+import {useScreenProtection} from './useScreenProtection';
+
 const DIGIT_ROWS = ['123', '456', '789'];
 const KEY_CLASSES = 'h-12 flex-1 items-center justify-center rounded-xl';
 
@@ -19,6 +21,7 @@ interface PinPadProps {
 /** Four masked boxes over the app's own keypad, so no third-party keyboard sees the PIN. */
 export function PinPad({value, onChange, disabled}: PinPadProps) {
   const {t} = useTranslation();
+  useScreenProtection(true);
   const renderDigitKey = (digit: string) => (
     <Touchable
       key={digit}

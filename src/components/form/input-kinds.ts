@@ -18,6 +18,7 @@ export const INPUT_KINDS = {
   message: {multiline: true},
   mobile: {...LITERAL, inputMode: 'tel'},
   digits: {...LITERAL, inputMode: 'numeric'},
+  aadhaar: {...LITERAL, inputMode: 'numeric'},
   decimal: {...LITERAL, inputMode: 'decimal'},
   amount: {...LITERAL, inputMode: 'decimal', placeholder: '0'},
   code: {...LITERAL, autoCapitalize: 'characters'},

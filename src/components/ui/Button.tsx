@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {createContext, useContext} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {colors} from '@theme/tokens';
@@ -16,6 +17,9 @@ const VARIANTS = {
   },
   link: {container: 'min-h-12 min-w-12', color: colors.primary.DEFAULT},
 };
+
+/** Disables the primary and danger buttons below it, as a service screen does when offline. */
+export const SubmitDisabledContext = createContext(false);
 
 export interface ButtonProps {
   title: string;
@@ -37,10 +41,13 @@ export function Button({
   className,
 }: ButtonProps) {
   const {container, color} = VARIANTS[variant];
+  const isSubmitDisabled =
+    useContext(SubmitDisabledContext) &&
+    (variant === 'primary' || variant === 'danger');
   return (
     <Touchable
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || isSubmitDisabled}
       onPress={() => onPress()}
       className={joinClasses(
         'flex-row items-center justify-center gap-2 rounded-xl py-2',

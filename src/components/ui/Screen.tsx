@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {SubmitDisabledContext} from './Button';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
-import {DisabledContext} from './Touchable';
 
 export interface ScreenProps {
   title?: string;
@@ -19,8 +19,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** `list`: the child scrolls itself and supplies its own gutter. */
   layout?: 'scroll' | 'list';
-  /** Disables every control except those in the header. */
-  disabled?: boolean;
+  /** Disables the buttons that submit. Fields and choices stay usable. */
+  isSubmitDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -32,7 +32,7 @@ export function Screen({
   strip,
   footer,
   layout = 'scroll',
-  disabled = false,
+  isSubmitDisabled = false,
   children,
 }: ScreenProps) {
   const {t} = useTranslation();
@@ -61,7 +61,7 @@ export function Screen({
         </View>
       ) : null}
       {strip}
-      <DisabledContext value={disabled}>
+      <SubmitDisabledContext value={isSubmitDisabled}>
         {/* Android draws edge to edge, so the window no longer resizes for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           {layout === 'scroll' ? (
@@ -79,7 +79,7 @@ export function Screen({
             </View>
           ) : null}
         </KeyboardAvoidingView>
-      </DisabledContext>
+      </SubmitDisabledContext>
     </View>
   );
 }

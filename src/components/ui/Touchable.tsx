@@ -1,14 +1,10 @@
-import {createContext, useContext} from 'react';
 import {Pressable, type PressableProps} from 'react-native';
 
 import {joinClasses} from '@utils/joinClasses';
 
-/** Disables every control below it, as a service screen does when offline. */
-export const DisabledContext = createContext(false);
-
 /** The base of everything tappable: pressed and disabled states in one place. */
 export function Touchable({disabled, className, ...props}: PressableProps) {
-  const isDisabled = useContext(DisabledContext) || Boolean(disabled);
+  const isDisabled = Boolean(disabled);
   return (
     <Pressable
       role="button"

@@ -14,6 +14,7 @@ export * from './Screen';
 export * from './Section';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './Splash';
 export * from './Text';
 export * from './Touchable';
 export * from './tones';

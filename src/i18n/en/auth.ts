@@ -17,6 +17,10 @@ export const auth = {
   offlineLockTitle: 'Connect to unlock',
   offlineLockMessage:
     'Your PIN is checked online. These are the transactions saved on this phone.',
+  noAnswer:
+    'Khidki is not answering. You can still try your PIN. Saved transactions are below.',
+  savedTitle: 'Saved transactions',
+  showOlder: 'Show older',
   savedAt: 'Saved on {{time}}',
   nothingSaved: 'No transactions are saved yet.',
   refusals: {

@@ -44,6 +44,23 @@ export const dashboard = {
     support: 'Support',
     profile: 'Profile',
   },
+  interrupted: {
+    pan: 'A PAN application is not finished',
+    topup: 'An Add money request was not sent',
+    ticket: 'A ticket was not sent',
+    reply: 'A reply was not sent',
+    message:
+      'The app closed while you were filling it in. Its photos are kept for a day.',
+    resume: 'Resume',
+  },
+  update: {
+    title: 'Update Khidki',
+    message:
+      'This phone has version {{installed}}. You need {{minimum}} or later to carry on. Your wallet and history are safe.',
+    openStore: 'Get the update',
+    storeFailed:
+      'The store did not open. Open it yourself and search for Khidki.',
+  },
   followUp: {
     give_cash: 'You owe this customer {{amount}}',
     return_cash: 'Return {{amount}} to the customer',

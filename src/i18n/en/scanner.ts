@@ -1,5 +1,6 @@
 export const scanner = {
   problemTitle: 'No fingerprint was taken',
+  code: '(Scanner code {{code}})',
   problems: {
     needs_android:
       'Fingerprint scanners work with Android phones only. Use Khidki on Android for Aadhaar banking.',

@@ -8,6 +8,7 @@ export const support = {
   chatHint: 'For a quick question',
   chatFailed: 'The chat did not open',
   chatFailedMessage: 'Check your signal, or go back and raise a ticket.',
+  chatAppMissing: 'The app for that link is not on this phone.',
   emptyTitle: 'No tickets yet',
   emptyMessage: 'Tell us about any problem. Our reply appears here.',
   adminEmptyTitle: 'No tickets here',

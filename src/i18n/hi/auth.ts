@@ -18,6 +18,9 @@ export const auth: typeof english = {
   lockedTitle: 'खाता लॉक है',
   offlineLockTitle: 'खोलने के लिए इंटरनेट चालू करें',
   offlineLockMessage: 'PIN की जाँच ऑनलाइन होती है। ये इस फ़ोन में सेव लेन-देन हैं।',
+  noAnswer: 'खिड़की से जवाब नहीं आ रहा। PIN फिर भी डाल सकते हैं। सेव लेन-देन नीचे हैं।',
+  savedTitle: 'सेव लेन-देन',
+  showOlder: 'और पुराने दिखाएँ',
   savedAt: '{{time}} को सेव किया गया',
   nothingSaved: 'अभी कोई लेन-देन सेव नहीं है।',
   refusals: {

@@ -46,6 +46,21 @@ export const dashboard: typeof english = {
     support: 'सहायता',
     profile: 'प्रोफ़ाइल',
   },
+  interrupted: {
+    pan: 'एक PAN आवेदन अधूरा है',
+    topup: 'पैसे जोड़ने का अनुरोध भेजा नहीं गया',
+    ticket: 'एक टिकट भेजा नहीं गया',
+    reply: 'एक जवाब भेजा नहीं गया',
+    message: 'भरते समय ऐप बंद हो गया था। इसकी फ़ोटो एक दिन तक रखी जाती हैं।',
+    resume: 'जारी रखें',
+  },
+  update: {
+    title: 'खिड़की अपडेट करें',
+    message:
+      'इस फ़ोन में वर्शन {{installed}} है। आगे काम करने के लिए {{minimum}} या उससे नया चाहिए। आपका वॉलेट और लेन-देन सुरक्षित हैं।',
+    openStore: 'अपडेट लें',
+    storeFailed: 'स्टोर नहीं खुला। उसे ख़ुद खोलकर Khidki खोजें।',
+  },
   followUp: {
     give_cash: 'इस ग्राहक को {{amount}} देने हैं',
     return_cash: 'ग्राहक को {{amount}} लौटाएँ',

@@ -2,6 +2,7 @@ import type {scanner as english} from '../en/scanner';
 
 export const scanner: typeof english = {
   problemTitle: 'फ़िंगरप्रिंट नहीं लिया गया',
+  code: '(स्कैनर कोड {{code}})',
   problems: {
     needs_android:
       'फ़िंगरप्रिंट स्कैनर केवल Android फ़ोन पर चलते हैं। आधार बैंकिंग के लिए Android पर खिड़की चलाएँ।',

@@ -10,6 +10,7 @@ export const support: typeof english = {
   chatHint: 'छोटे सवाल के लिए',
   chatFailed: 'चैट नहीं खुली',
   chatFailedMessage: 'सिग्नल जाँचें, या वापस जाकर टिकट बनाएँ।',
+  chatAppMissing: 'उस लिंक का ऐप इस फ़ोन में नहीं है।',
   emptyTitle: 'अभी कोई टिकट नहीं',
   emptyMessage: 'कोई भी परेशानी हो तो हमें बताएँ। हमारा जवाब यहीं दिखेगा।',
   adminEmptyTitle: 'यहाँ कोई टिकट नहीं',

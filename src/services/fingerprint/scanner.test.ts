@@ -177,3 +177,37 @@ describe('captureFingerprint', () => {
     expect(await captureWithExtras(extras)).toMatchObject({ok: false, problem});
   });
 });
+
+describe('with several vendor apps and a last working one', () => {
+  const goodCapture = {PID_DATA: createSampleCapture()};
+
+  async function listOpenedApps(lastAppCapture) {
+    const module = createModule({
+      mantra: {info: createInfo('READY'), capture: goodCapture},
+      morpho: {capture: lastAppCapture},
+    });
+    await captureFingerprint(module, {lastPackageName: 'morpho'});
+    return module.startForResult.mock.calls.map(([action, name]) => [
+      action,
+      name,
+    ]);
+  }
+
+  it('opens only that one', async () => {
+    expect(await listOpenedApps(goodCapture)).toEqual([[CAPTURE, 'morpho']]);
+  });
+
+  it('opens no other after a missed finger', async () => {
+    expect(
+      await listOpenedApps({PID_DATA: createFailedCapture('700', '')}),
+    ).toEqual([[CAPTURE, 'morpho']]);
+  });
+
+  it('uses another when its scanner is unplugged', async () => {
+    expect(await listOpenedApps({DNC: ''})).toEqual([
+      [CAPTURE, 'morpho'],
+      [INFO, 'mantra'],
+      [CAPTURE, 'mantra'],
+    ]);
+  });
+});

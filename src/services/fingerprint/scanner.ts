@@ -13,7 +13,13 @@ export type ScannerCheck =
   {ok: true; label: string; packageName: string} | ScannerFailure;
 
 export type CaptureResult =
-  | {ok: true; pidXml: string; quality: number | null; isWeak: boolean}
+  | {
+      ok: true;
+      packageName: string;
+      pidXml: string;
+      quality: number | null;
+      isWeak: boolean;
+    }
   | ScannerFailure;
 
 interface VendorService {
@@ -29,6 +35,14 @@ const MIN_GOOD_QUALITY = 45;
 const ATTACHED_SCANNER_PROBLEMS: ScannerProblem[] = [
   'in_use',
   'not_registered',
+];
+
+/** Problems of a capture on a working scanner. Another service would not help. */
+const CAPTURE_PROBLEMS: ScannerProblem[] = [
+  'no_finger',
+  'capture_failed',
+  'poor_quality',
+  'cancelled',
 ];
 
 /** IDEMIA returns a `DNC` or `DNR` extra instead of XML. */
@@ -73,22 +87,24 @@ async function findReadyService(
   );
 }
 
-/** Skips the INFO round trip for a single service: its capture reports the same problems. */
-async function selectService(module: FingerprintModule): Promise<ScannerCheck> {
-  const services = await module.listServices(RD_ACTIONS.capture);
-  const [firstService] = services;
-  if (firstService && services.length === 1) return {ok: true, ...firstService};
-  return findReadyService(module, services);
-}
-
-function parseCaptureResult(extras: ResultExtras | null): CaptureResult {
+function parseCaptureResult(
+  packageName: string,
+  extras: ResultExtras | null,
+): CaptureResult {
   if (!extras) return createFailure('cancelled');
   const pidXml = extras.PID_DATA ?? '';
   const {ok, code, quality} = readCapture(pidXml);
   if (!ok) return mapVendorCode(findErrorExtra(extras) ?? code);
-  if (quality === null) return {ok: true, pidXml, quality, isWeak: false};
+  if (quality === null)
+    return {ok: true, packageName, pidXml, quality, isWeak: false};
   if (quality < MIN_ACCEPTED_QUALITY) return createFailure('poor_quality');
-  return {ok: true, pidXml, quality, isWeak: quality < MIN_GOOD_QUALITY};
+  return {
+    ok: true,
+    packageName,
+    pidXml,
+    quality,
+    isWeak: quality < MIN_GOOD_QUALITY,
+  };
 }
 
 /** Finds a vendor service whose scanner is ready. Never rejects. */
@@ -104,21 +120,48 @@ export async function checkScanner(
   }
 }
 
-/** Captures one fingerprint. Send `pidXml` unchanged, once, and never store it. Never rejects. */
+async function captureWithService(
+  module: FingerprintModule,
+  {packageName}: VendorService,
+  otp: string | undefined,
+): Promise<CaptureResult> {
+  const extras = await module.startForResult(RD_ACTIONS.capture, packageName, {
+    PID_OPTIONS: buildPidOptions(otp),
+  });
+  return parseCaptureResult(packageName, extras);
+}
+
+/**
+ * Captures one fingerprint. The service of `lastPackageName`, or an only service, is asked
+ * without an INFO round trip; the others open only if its scanner does not work.
+ * Send `pidXml` unchanged, once, and never store it. Never rejects.
+ */
 export async function captureFingerprint(
   module: FingerprintModule | null,
-  options: {otp?: string} = {},
+  {otp, lastPackageName}: {otp?: string; lastPackageName?: string | null} = {},
 ): Promise<CaptureResult> {
   if (!module) return createFailure('needs_android');
   try {
-    const service = await selectService(module);
-    if (!service.ok) return service;
-    const extras = await module.startForResult(
-      RD_ACTIONS.capture,
-      service.packageName,
-      {PID_OPTIONS: buildPidOptions(options.otp)},
+    const services = await module.listServices(RD_ACTIONS.capture);
+    const preferred =
+      services.length === 1
+        ? services[0]
+        : services.find(({packageName}) => packageName === lastPackageName);
+    const firstResult =
+      preferred && (await captureWithService(module, preferred, otp));
+    if (
+      firstResult &&
+      (firstResult.ok || CAPTURE_PROBLEMS.includes(firstResult.problem))
+    )
+      return firstResult;
+
+    const other = await findReadyService(
+      module,
+      services.filter(service => service !== preferred),
     );
-    return parseCaptureResult(extras);
+    return other.ok
+      ? await captureWithService(module, other, otp)
+      : (firstResult ?? other);
   } catch {
     return createFailure('device_error');
   }

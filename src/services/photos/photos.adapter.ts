@@ -1,10 +1,14 @@
 import {
   CachesDirectoryPath,
   TemporaryDirectoryPath,
+  unlink,
 } from '@dr.pogodin/react-native-fs';
+import ImageEditor from '@react-native-community/image-editor';
 import {PermissionsAndroid, Platform} from 'react-native';
 import type {ImagePickerResponse} from 'react-native-image-picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+
+import {MAX_PHOTO_BASE64_LENGTH} from '@contract';
 
 import {deleteMatchingFiles} from '../files/delete-files';
 import {createPhotoPicker, PHOTO_OPTIONS} from './photo-picker';
@@ -36,12 +40,33 @@ function deleteTemporaryFiles(response: ImagePickerResponse): Promise<void> {
   );
 }
 
+/** The picker downscales a PNG but cannot compress it. A PNG that fits stays as it is, because JPEG has no transparency. */
+async function compressOversizedPhoto(
+  response: ImagePickerResponse,
+): Promise<ImagePickerResponse> {
+  const {base64 = '', uri, width, height} = response.assets?.[0] ?? {};
+  if (base64.length <= MAX_PHOTO_BASE64_LENGTH || !uri || !width || !height)
+    return response;
+  const jpeg = await ImageEditor.cropImage(uri, {
+    offset: {x: 0, y: 0},
+    size: {width, height},
+    format: 'jpeg',
+    quality: PHOTO_OPTIONS.quality,
+    includeBase64: true,
+  });
+  await unlink(jpeg.path);
+  return {assets: [{base64: jpeg.base64}]};
+}
+
 /** The phone's camera and system photo picker. The latter needs no permission. */
 export const phonePhotos = createPhotoPicker(async source => {
   const response =
     source === 'camera'
       ? await takePhoto()
       : await launchImageLibrary(PHOTO_OPTIONS);
-  await deleteTemporaryFiles(response);
-  return response;
+  try {
+    return await compressOversizedPhoto(response);
+  } finally {
+    await deleteTemporaryFiles(response);
+  }
 });

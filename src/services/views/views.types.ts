@@ -22,8 +22,10 @@ export interface DayPickerProps {
 
 export interface WebPageProps {
   url: string;
-  /** The page failed to load, or no app handles a link in it. */
+  /** The page failed to load. */
   onError(): void;
+  /** No installed app handles a link in the page. */
+  onAppMissing(): void;
 }
 
 /** Components that wrap native views. */

@@ -4,15 +4,17 @@ import {WebView} from 'react-native-webview';
 import type {WebPageProps} from './views.types';
 
 const IN_PAGE_URL_PATTERN = /^(https|about):/i;
+const APP_URL_PATTERN = /^(tel|mailto|whatsapp):/i;
 
 // Every URL must reach our handler: the library drops a non-matching URL that no app opens.
 const ALL_ORIGINS = ['*'];
 
-/** Shows an https page, and passes links with other schemes (`whatsapp:`, `tel:`) to their apps. */
-export function WebPage({url, onError}: WebPageProps) {
+/** Shows an https page, and passes `tel:`, `mailto:` and `whatsapp:` links to their apps. It ignores any other scheme. */
+export function WebPage({url, onError, onAppMissing}: WebPageProps) {
   function routeRequest(request: {url: string}): boolean {
     if (IN_PAGE_URL_PATTERN.test(request.url)) return true;
-    Linking.openURL(request.url).catch(() => onError());
+    if (APP_URL_PATTERN.test(request.url))
+      Linking.openURL(request.url).catch(() => onAppMissing());
     return false;
   }
 

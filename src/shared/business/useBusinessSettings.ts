@@ -1,3 +1,5 @@
+import {useMemo} from 'react';
+
 import type {Loadable} from '@api/query-client';
 import {useLiveDocument} from '@api/useLive';
 import {
@@ -11,8 +13,13 @@ export function useBusinessSettings(): Loadable<BusinessSettings> {
     path: `settings/${BUSINESS_SETTINGS_ID}`,
     isSaved: true,
   });
-  return {
-    ...settings,
-    data: settings.data === null ? DEFAULT_BUSINESS_SETTINGS : settings.data,
-  };
+  const stored = settings.data;
+  const data = useMemo(
+    () =>
+      stored === undefined
+        ? undefined
+        : {...DEFAULT_BUSINESS_SETTINGS, ...stored},
+    [stored],
+  );
+  return {...settings, data};
 }

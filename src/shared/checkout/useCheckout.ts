@@ -6,6 +6,7 @@ import {
   type TransactionResult,
   WALLET_EFFECT,
 } from '@contract';
+import {addToSavedHistory} from '@shared/activity/saved-history.store';
 import {useRecentTransactions} from '@shared/activity/useActivity';
 import {useWallet} from '@shared/business/useWallet';
 import {useAppNavigation} from '@shared/routes';
@@ -60,6 +61,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
 
   const openReceipt = ({transaction, account}: TransactionResult) => {
     recordLastResult(transaction);
+    addToSavedHistory(transaction);
     intent.onResult?.(transaction);
     onClose();
     // The form stays below the receipt only where using it again is safe.

@@ -9,9 +9,9 @@ import {colors} from '@theme/tokens';
 
 export interface AppScreenOptions extends Omit<
   ScreenProps,
-  'strip' | 'disabled'
+  'strip' | 'isSubmitDisabled'
 > {
-  /** Disables the screen's controls while offline. */
+  /** Disables submitting while offline. */
   requiresNetwork?: boolean;
 }
 
@@ -38,7 +38,7 @@ export function AppScreen({
     <Screen
       onBack={navigation.goBack}
       strip={!isOnline && offlineStrip}
-      disabled={requiresNetwork && !isOnline}
+      isSubmitDisabled={requiresNetwork && !isOnline}
       {...props}
     />
   );

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {useIsOnline} from '@api/online';
 import type {Loadable} from '@api/query-client';
+import {restartStalledLoads} from '@api/restart-loads';
 import {MessageCard, Skeleton} from '@components/ui';
 import {describeError} from '@shared/errors/describeError';
 
@@ -39,7 +40,7 @@ export function QueryView<Data>({
   if (!query.error) {
     return (
       <View>
-        <SlowLoadNotice />
+        <SlowLoadNotice onRetry={restartStalledLoads} />
         {skeleton}
       </View>
     );

@@ -1,23 +1,23 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {Text} from '@components/ui';
+import {Banner} from '@components/ui';
 import {SECOND_MS} from '@contract';
+import {useHasLasted} from '@utils/useHasLasted';
 
 const SLOW_LOAD_MS = 6 * SECOND_MS;
 
-/** Explains a skeleton that has been mounted for `SLOW_LOAD_MS`. */
-export function SlowLoadNotice() {
+/** Explains a skeleton that has been mounted for `SLOW_LOAD_MS`, and offers a retry. */
+export function SlowLoadNotice({onRetry}: {onRetry(): unknown}) {
   const {t} = useTranslation();
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isSlow) return null;
+  if (!useHasLasted(true, SLOW_LOAD_MS)) return null;
   return (
-    <Text aria-live="polite" variant="label" tone="pending" className="pb-2">
-      {t('common.slowLoad')}
-    </Text>
+    <View className="pb-2">
+      <Banner
+        tone="pending"
+        message={t('common.slowLoad')}
+        actions={[{title: t('common.retry'), onPress: onRetry}]}
+      />
+    </View>
   );
 }

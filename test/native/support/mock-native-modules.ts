@@ -60,6 +60,7 @@ Object.assign(NativeModules, {
       DisconnectionEvent: 'DisconnectionEvent',
     },
   ),
+  CaptureProtection: createNativeModule(['allow', 'prevent']),
   DeviceEventManager: createNativeModule(['invokeDefaultBackPressHandler']),
   FingerprintService: {
     listServices: async () => [
@@ -90,7 +91,13 @@ Object.assign(NativeModules, {
     'setConfiguration',
     'getCurrentPosition',
   ]),
+  RNCImageEditor: createNativeModule(['cropImage']),
   RNCWebViewModule: createNativeModule(['shouldStartLoadWithLockIdentifier']),
+  RNKeychainManager: createNativeModule([
+    'getGenericPasswordForOptions',
+    'resetGenericPasswordForOptions',
+    'setGenericPasswordForOptions',
+  ]),
   RNShare: createNativeModule(['isBase64File', 'open']),
   RNViewShot: createNativeModule(['captureRef']),
 });

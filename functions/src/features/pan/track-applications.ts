@@ -2,6 +2,7 @@ import {
   DAY_MS,
   HOUR_MS,
   isPanApplicationOpen,
+  maskAadhaarNumbers,
   MINUTE_MS,
   normalizeLine,
   type PanApplication,
@@ -9,7 +10,6 @@ import {
 import {processConcurrently} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
-import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
 import {fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';

@@ -1,6 +1,5 @@
-import type {Ticket} from '@contract';
+import {maskAadhaarNumbers, type Ticket} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
-import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
 import {Refusal} from '@server/core/refusal';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';

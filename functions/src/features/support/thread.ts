@@ -1,4 +1,5 @@
 import {
+  maskAadhaarNumbers,
   MAX_TICKET_MESSAGE_COUNT,
   type Ticket,
   type TicketMessageInput,
@@ -6,7 +7,6 @@ import {
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {attachPhoto} from '@server/access/photos';
-import {maskAadhaarNumbers} from '@server/core/mask-aadhaar';
 import {Refusal} from '@server/core/refusal';
 import type {Commit} from '@server/db/commit';
 import {

@@ -22,6 +22,7 @@ export const settingsFormSchema = z.object({
     .pipe(shape.company_bank_account),
   pan_fee_paise: rupeesSchema.pipe(shape.pan_fee_paise),
   messaging_url: blankAsNullSchema.pipe(shape.messaging_url),
+  min_app_version: blankAsNullSchema.pipe(shape.min_app_version),
 });
 export type SettingsFormValues = z.input<typeof settingsFormSchema>;
 
@@ -37,6 +38,7 @@ export function toSettingsFormValues(
     },
     pan_fee_paise: toRupeesText(settings.pan_fee_paise),
     messaging_url: settings.messaging_url ?? '',
+    min_app_version: settings.min_app_version ?? '',
   };
 }
 

@@ -5,9 +5,8 @@ import {
   TRANSACTION_STATUSES,
 } from '@contract';
 
-import {type HistoryFilter, isFilterEmpty} from '../domain/history-filter';
+import type {HistoryFilter} from '../domain/history-filter';
 
-/** Only the unfiltered list is saved: offline, filters apply to that list. */
 export function getHistorySource(
   userId: string,
   filter: HistoryFilter,
@@ -24,6 +23,5 @@ export function getHistorySource(
     path: 'transactions',
     where,
     orderBy: ['created_at', 'desc'],
-    isSaved: isFilterEmpty(filter),
   };
 }

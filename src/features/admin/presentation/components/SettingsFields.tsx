@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {TextField} from '@components/form';
 import {Section, Text} from '@components/ui';
 import type {CompanySettings} from '@contract';
+import {useDevices} from '@providers/devices.context';
 
 import type {SettingsFormValues} from '../../domain/settings-form';
 
@@ -13,6 +14,7 @@ export function SettingsFields({
   form: UseFormReturn<SettingsFormValues, unknown, CompanySettings>;
 }) {
   const {t} = useTranslation();
+  const {appVersion} = useDevices();
   return (
     <>
       <TextField
@@ -34,6 +36,13 @@ export function SettingsFields({
         kind="url"
         label={t('admin.fields.messaging_url')}
         hint={t('admin.settings.messagingHint')}
+      />
+      <TextField
+        form={form}
+        name="min_app_version"
+        kind="code"
+        label={t('admin.fields.min_app_version')}
+        hint={t('admin.settings.versionHint', {version: appVersion})}
       />
       <Section title={t('admin.settings.topups')}>
         <Text variant="small">{t('admin.settings.topupsHint')}</Text>

@@ -45,7 +45,7 @@ export function AccountFields<
         autoFocus
         form={form}
         name={'aadhaar' as FieldPath<Values>}
-        kind="digits"
+        kind="aadhaar"
         label={t('aeps.aadhaar')}
         placeholder="0000 0000 0000"
         isComplete={isAadhaarComplete}

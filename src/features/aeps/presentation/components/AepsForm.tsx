@@ -94,7 +94,7 @@ export function AepsForm({initialService, banks, steps}: AepsFormProps) {
       </ServiceScreen>
       {aeps.otpPrompt && (
         <CustomerOtpSheet
-          scannerProblem={proof.scannerProblem}
+          scannerFailure={proof.scannerProblem}
           {...aeps.otpPrompt}
         />
       )}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner, Button, Sheet, Text} from '@components/ui';
 import {useDevices} from '@providers/devices.context';
+import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
 
 import type {FingerprintProofState} from '../hooks/useFingerprintProof';
 
@@ -9,7 +10,7 @@ import type {FingerprintProofState} from '../hooks/useFingerprintProof';
 export function ProofNotices({proof}: {proof: FingerprintProofState}) {
   const {t} = useTranslation();
   const {openSettings} = useDevices();
-  const {locationProblem, scannerProblem, weakScan} = proof;
+  const {locationProblem, scannerFailure, weakScan} = proof;
   const retryAction = {
     title: t('common.retry'),
     loading: proof.isLocating,
@@ -32,11 +33,11 @@ export function ProofNotices({proof}: {proof: FingerprintProofState}) {
           }
         />
       )}
-      {scannerProblem && (
+      {scannerFailure && (
         <Banner
           tone="danger"
           title={t('scanner.problemTitle')}
-          message={t(`scanner.problems.${scannerProblem}`)}
+          message={describeScannerFailure(scannerFailure)}
         />
       )}
       {weakScan && (

@@ -4,7 +4,8 @@ import {useState} from 'react';
 import type {Coordinates, DeviceDetails} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {captureFingerprint} from '@services/fingerprint/scanner';
-import type {ScannerProblem} from '@services/fingerprint/scanner-problems';
+import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
+import {useLastScannerStore} from '@shared/scanner/last-scanner.store';
 
 /** The fields that every fingerprint callable takes. */
 export interface FingerprintProof {
@@ -21,7 +22,7 @@ export function useFingerprintProof() {
     queryFn: () => devices.location.getLocation(),
     gcTime: 0,
   });
-  const [scannerProblem, setScannerProblem] = useState<ScannerProblem | null>(
+  const [scannerFailure, setScannerFailure] = useState<ScannerFailure | null>(
     null,
   );
   const [weakScan, setWeakScan] = useState<{
@@ -38,15 +39,19 @@ export function useFingerprintProof() {
   const captureProof = async (
     otp?: string,
   ): Promise<FingerprintProof | null> => {
-    setScannerProblem(null);
+    setScannerFailure(null);
     const coordinates = await getCoordinates();
     if (!coordinates) return null;
 
-    const capture = await captureFingerprint(devices.fingerprint, {otp});
+    const capture = await captureFingerprint(devices.fingerprint, {
+      otp,
+      lastPackageName: useLastScannerStore.getState().packageName,
+    });
     if (!capture.ok) {
-      setScannerProblem(capture.problem);
+      setScannerFailure(capture);
       return null;
     }
+    useLastScannerStore.setState({packageName: capture.packageName});
     if (capture.isWeak) {
       const choice = await new Promise(resolve => setWeakScan({resolve}));
       setWeakScan(null);
@@ -63,7 +68,7 @@ export function useFingerprintProof() {
   return {
     captureProof,
     getCoordinates,
-    scannerProblem,
+    scannerFailure,
     weakScan,
     locationProblem:
       location.data && location.data.status !== 'found'

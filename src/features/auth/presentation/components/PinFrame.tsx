@@ -16,11 +16,13 @@ import {BrandedScreen} from './BrandedScreen';
 interface PinFrameProps {
   /** False for an account that has no PIN yet. */
   canResetPin?: boolean;
+  /** Shown under the links. */
+  below?: ReactNode;
   children: ReactNode;
 }
 
 /** Surrounds a PIN prompt, and replaces it while the server has locked the account. */
-export function PinFrame({canResetPin = true, children}: PinFrameProps) {
+export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
   const {t} = useTranslation();
   const lockedUntil = useSessionStore(state => state.lockedUntil);
   const now = useNow(SECOND_MS);
@@ -32,20 +34,23 @@ export function PinFrame({canResetPin = true, children}: PinFrameProps) {
   return (
     <BrandedScreen
       links={
-        <View className="flex-row justify-evenly">
-          {canResetPin && !isAccountLocked && (
+        <>
+          <View className="flex-row justify-evenly">
+            {canResetPin && !isAccountLocked && (
+              <Button
+                variant="link"
+                title={t('profile.recovery.forgotPin')}
+                onPress={() => setIsResetting(true)}
+              />
+            )}
             <Button
               variant="link"
-              title={t('profile.recovery.forgotPin')}
-              onPress={() => setIsResetting(true)}
+              title={t('auth.signOut')}
+              onPress={endSession}
             />
-          )}
-          <Button
-            variant="link"
-            title={t('auth.signOut')}
-            onPress={endSession}
-          />
-        </View>
+          </View>
+          {below}
+        </>
       }>
       {isAccountLocked ? (
         <View role="alert" className="items-center gap-3 py-4">

@@ -1,13 +1,15 @@
 import {type ReactNode, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {getRefusalDetails} from '@api/errors';
+import {endSession} from '@api/sign-out';
 import {useCall} from '@api/useCall';
-import {useLiveDocument} from '@api/useLive';
-import {Screen} from '@components/ui';
+import {Button, Screen} from '@components/ui';
 import type {UserProfile} from '@contract';
 import {ProfileContext} from '@providers/profile.context';
 import {QueryView} from '@shared/layout/QueryView';
-import {useSessionStore} from '@store/session.store';
+
+import {useLiveProfile} from '../hooks/useLiveProfile';
 
 /** Provides the live profile, and notices when the server ends this session. */
 export function ProfileLoader({
@@ -15,11 +17,8 @@ export function ProfileLoader({
 }: {
   children(profile: UserProfile): ReactNode;
 }) {
-  const userId = useSessionStore(state => state.userId);
-  const query = useLiveDocument<UserProfile>({
-    path: `users/${userId}`,
-    isSaved: true,
-  });
+  const {t} = useTranslation();
+  const query = useLiveProfile();
   const profile = query.data;
 
   // Rules give no reason for a denial. A callable does, and its refusal signs out with that reason.
@@ -35,6 +34,7 @@ export function ProfileLoader({
     return (
       <Screen>
         <QueryView query={query}>{() => null}</QueryView>
+        <Button variant="link" title={t('auth.signOut')} onPress={endSession} />
       </Screen>
     );
   }

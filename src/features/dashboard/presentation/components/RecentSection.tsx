@@ -4,11 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {MessageCard, Section} from '@components/ui';
 import {ActivityRow} from '@shared/activity/ActivityRow';
 import {useRecentTransactions} from '@shared/activity/useActivity';
+import {useHistorySync} from '@shared/activity/useHistorySync';
 import {QueryView} from '@shared/layout/QueryView';
 
 export function RecentSection() {
   const {t} = useTranslation();
   const recent = useRecentTransactions();
+  // The Dashboard stays mounted under every other screen.
+  useHistorySync();
   return (
     <Section title={t('dashboard.recent')}>
       <QueryView query={recent}>

@@ -4,11 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {IconButton, Section, Text} from '@components/ui';
+import {isOlderVersion} from '@contract';
+import {useDevices} from '@providers/devices.context';
 import {useProfile} from '@providers/profile.context';
+import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {FollowUpBanners} from '../components/FollowUpBanners';
+import {InterruptedFormBanners} from '../components/InterruptedFormBanners';
 import {KycBanner} from '../components/KycBanner';
 import {RecentSection} from '../components/RecentSection';
 import {SettingsBanners} from '../components/SettingsBanners';
@@ -17,11 +21,17 @@ import {UnresolvedBanners} from '../components/UnresolvedBanners';
 import {WalletCard} from '../components/WalletCard';
 import {WorkQueues} from '../components/WorkQueues';
 import {BUSINESS_TILES, SERVICE_TILES} from '../tiles';
+import {UpdateScreen} from './UpdateScreen';
 
 export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
   const {t} = useTranslation();
   const {name, shop_name, role} = useProfile();
   const isAgent = role !== 'admin';
+  const {appVersion} = useDevices();
+  const minimumVersion = useBusinessSettings().data?.min_app_version;
+  if (minimumVersion && isOlderVersion(appVersion, minimumVersion))
+    return <UpdateScreen minimumVersion={minimumVersion} />;
+
   return (
     <AppScreen>
       <View className="flex-row items-center gap-2 pt-2">
@@ -46,6 +56,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           onPress={() => navigation.navigate('Profile')}
         />
       </View>
+      <InterruptedFormBanners />
       {isAgent && (
         <>
           <KycBanner />

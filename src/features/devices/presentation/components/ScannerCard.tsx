@@ -5,6 +5,8 @@ import {Banner, Button} from '@components/ui';
 import {useDevices} from '@providers/devices.context';
 import {checkScanner} from '@services/fingerprint/scanner';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
+import {useLastScannerStore} from '@shared/scanner/last-scanner.store';
 
 import {DeviceCard} from './DeviceCard';
 
@@ -12,7 +14,13 @@ import {DeviceCard} from './DeviceCard';
 export function ScannerCard() {
   const {t} = useTranslation();
   const {fingerprint} = useDevices();
-  const check = useMutation({mutationFn: () => checkScanner(fingerprint)});
+  const check = useMutation({
+    mutationFn: () => checkScanner(fingerprint),
+    onSuccess(scanner) {
+      if (scanner.ok)
+        useLastScannerStore.setState({packageName: scanner.packageName});
+    },
+  });
   const result = check.data;
   return (
     <DeviceCard
@@ -25,10 +33,7 @@ export function ScannerCard() {
       }
       isSetUp={result?.ok}>
       {result?.ok === false && (
-        <Banner
-          tone="danger"
-          message={t(`scanner.problems.${result.problem}`)}
-        />
+        <Banner tone="danger" message={describeScannerFailure(result)} />
       )}
       <Button
         variant="secondary"

@@ -31,7 +31,7 @@ export function DocumentFields({
           )}
         />
       ))}
-      <PanField form={form} name="aadhaar" kind="digits" />
+      <PanField form={form} name="aadhaar" kind="aadhaar" />
     </>
   );
 }

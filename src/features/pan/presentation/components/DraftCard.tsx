@@ -4,13 +4,24 @@ import {View} from 'react-native';
 
 import {Button, Card, ConfirmSheet, Text} from '@components/ui';
 import {formatApplicantName} from '@contract';
+import {useDevices} from '@providers/devices.context';
 import {useAppNavigation} from '@shared/routes';
+import {
+  discardSavedForm,
+  useInterruptedForms,
+} from '@shared/saved-forms/saved-forms.store';
+import {useFormResumption} from '@shared/saved-forms/useFormResumption';
 
 import {clearPanDraft, type PanDraft} from '../../data/pan-draft.store';
 
 export function DraftCard({draft: {kind, values}}: {draft: PanDraft}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {photoCache} = useDevices();
+  const interruptedForm = useInterruptedForms().find(
+    form => form.kind === 'pan',
+  );
+  const resumeForm = useFormResumption();
   const [isConfirming, setIsConfirming] = useState(false);
   const {first_name = '', middle_name = '', last_name = ''} = values;
   const applicantName = formatApplicantName({
@@ -37,7 +48,9 @@ export function DraftCard({draft: {kind, values}}: {draft: PanDraft}) {
           className="flex-auto"
           title={t('pan.draft.resume')}
           onPress={() =>
-            navigation.navigate('PanForm', {kind, resumesDraft: true})
+            interruptedForm
+              ? resumeForm(interruptedForm)
+              : navigation.navigate('PanForm', {kind, resumesDraft: true})
           }
         />
       </View>
@@ -48,7 +61,10 @@ export function DraftCard({draft: {kind, values}}: {draft: PanDraft}) {
           confirm={{
             title: t('common.discard'),
             variant: 'danger',
-            onPress: clearPanDraft,
+            onPress() {
+              clearPanDraft();
+              discardSavedForm(photoCache, 'pan');
+            },
           }}
           onClose={() => setIsConfirming(false)}
         />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
-import type {PanKind} from '@contract';
+import {listPanDocumentKinds, type PanKind} from '@contract';
+import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
 import {savePanDraft, usePanDraftStore} from '../../data/pan-draft.store';
 import {
@@ -12,12 +13,22 @@ import {
 
 /** The values and the current step of one application. Each change is saved to the draft. */
 export function usePanForm(kind: PanKind, resumesDraft: boolean) {
+  const resumedPhotos = useResumedFields();
   const [values, setValues] = useState<PanFormValues>(() => ({
     ...EMPTY_PAN_FORM,
-    ...(resumesDraft && usePanDraftStore.getState().draft?.values),
+    ...((resumesDraft || resumedPhotos) &&
+      usePanDraftStore.getState().draft?.values),
+    ...resumedPhotos,
   }));
   const [step, setStep] = useState(() => findIncompleteStep(kind, values));
   const steps = listSteps(kind);
+
+  // A submitted draft is not offered on the Dashboard, where sending it again could charge twice.
+  const isUnsent = usePanDraftStore(({draft}) => draft?.transactionId === null);
+  const photos = Object.fromEntries(
+    listPanDocumentKinds(kind).map(name => [name, values[name] ?? '']),
+  );
+  useSavedForm('pan', isUnsent ? {text: {}, photos} : null);
 
   return {
     values,

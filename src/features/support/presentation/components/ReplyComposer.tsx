@@ -7,32 +7,41 @@ import {z} from 'zod';
 import {useCall} from '@api/useCall';
 import {Input} from '@components/form';
 import {Banner, Button, IconButton} from '@components/ui';
-import {ticketBodySchema} from '@contract';
+import {maskAadhaarNumbers, ticketBodySchema} from '@contract';
 import {describeFieldError} from '@i18n/messages';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {PhotoField} from '@shared/forms/PhotoField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
 import {useMessageSender} from '../hooks/useMessageSender';
 
 const replyFormSchema = z.object({body: ticketBodySchema, photo: z.string()});
+const EMPTY_REPLY = {body: '', photo: ''};
 
 export function ReplyComposer({ticketId}: {ticketId: string}) {
   const {t} = useTranslation();
   const reply = useCall('replyToTicket');
   const sendDraft = useMessageSender();
   const [isAttaching, setIsAttaching] = useState(false);
-  const form = useSchemaForm(replyFormSchema, {body: '', photo: ''});
+  const form = useSchemaForm(replyFormSchema, {
+    ...EMPTY_REPLY,
+    ...useResumedFields(),
+  });
   const {body, photo} = form.watch();
   const bodyError = describeFieldError(form.formState.errors.body);
   const hasDraft = Boolean(body || photo);
+  useSavedForm(
+    'reply',
+    hasDraft ? {text: {body: maskAadhaarNumbers(body)}, photos: {photo}} : null,
+  );
 
   const {submit, error, isSubmitting} = useFormSubmit(form, async draft => {
     await sendDraft(draft, refs =>
       reply.mutateAsync({...refs, ticket_id: ticketId, body: draft.body}),
     );
-    form.reset();
+    form.reset(EMPTY_REPLY);
     setIsAttaching(false);
   });
 

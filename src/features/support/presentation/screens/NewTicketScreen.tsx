@@ -4,12 +4,17 @@ import {z} from 'zod';
 import {useCall} from '@api/useCall';
 import {ChipGroup} from '@components/filters';
 import {Field, TextField} from '@components/form';
-import {TICKET_CATEGORIES, ticketDetailsSchema} from '@contract';
+import {
+  maskAadhaarNumbers,
+  TICKET_CATEGORIES,
+  ticketDetailsSchema,
+} from '@contract';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {FormScreen} from '@shared/forms/FormScreen';
 import {PhotoField} from '@shared/forms/PhotoField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import type {RouteProps} from '@shared/routes';
+import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
 import {LinkedTransaction} from '../components/LinkedTransaction';
 import {useMessageSender} from '../hooks/useMessageSender';
@@ -21,12 +26,22 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
   const transactionId = route.params?.transactionId;
   const createTicket = useCall('createTicket');
   const sendDraft = useMessageSender();
+  const resumedFields = useResumedFields();
   const form = useSchemaForm(ticketFormSchema, {
     subject: transactionId ? t('support.transactionSubject') : '',
     category: transactionId ? 'transaction' : 'other',
     body: '',
     photo: '',
+    ...resumedFields,
   });
+  const {subject, category, body, photo} = form.watch();
+  const hasDraft = form.formState.isDirty || resumedFields !== undefined;
+  const savedText = {
+    category,
+    subject: maskAadhaarNumbers(subject),
+    body: maskAadhaarNumbers(body),
+  };
+  useSavedForm('ticket', hasDraft ? {text: savedText, photos: {photo}} : null);
 
   const submission = useFormSubmit(form, async draft => {
     const {id} = await sendDraft(draft, refs =>
@@ -57,7 +72,7 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
               value,
               label: t(`support.categories.${value}`),
             }))}
-            value={form.watch('category')}
+            value={category}
             onChange={category => form.setValue('category', category)}
           />
         </Field>
@@ -77,10 +92,10 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
       />
       <PhotoField
         label={t('support.optionalPhoto')}
-        value={form.watch('photo')}
+        value={photo}
         onChange={base64 => form.setValue('photo', base64, {shouldDirty: true})}
       />
-      <DiscardGuard hasUnsavedText={form.formState.isDirty} />
+      <DiscardGuard hasUnsavedText={hasDraft} />
     </FormScreen>
   );
 }

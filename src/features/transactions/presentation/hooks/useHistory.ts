@@ -3,12 +3,16 @@ import {useCallQuery} from '@api/useCall';
 import {useLivePagedList} from '@api/useLivePagedList';
 import {matchesTransactionSearch, type Transaction} from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {readSavedTransactions} from '@shared/activity/saved-transactions';
+import {useSavedHistoryStore} from '@shared/activity/saved-history.store';
 import type {ListState} from '@shared/layout/PagedList';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
 
 import {getHistorySource} from '../../data/transactions.sources';
-import {type HistoryFilter, matchesFilter} from '../../domain/history-filter';
+import {
+  type HistoryFilter,
+  isFilterEmpty,
+  matchesFilter,
+} from '../../domain/history-filter';
 
 const SEARCH_DELAY_MS = 600;
 
@@ -26,7 +30,7 @@ function useSearchList(searchText: string | null): ListState<Transaction> {
 
 /**
  * The transactions that match `searchText`, or else `filter`. When the server is out
- * of reach, it selects from every saved list, the Dashboard's included.
+ * of reach, it selects from the saved history.
  */
 export function useHistory(
   filter: HistoryFilter,
@@ -39,9 +43,15 @@ export function useHistory(
   const searchList = useSearchList(searchText);
   const list = searchText === null ? filteredList : searchList;
 
-  const hasFailed = Boolean(list.error) && list.data === undefined;
-  const saved = !isOnline || hasFailed ? readSavedTransactions() : null;
-  if (!saved?.savedAt) return {list, isFromStorage: false};
+  const saved = useSavedHistoryStore();
+  const hasFailed = Boolean(list.error) && list.dataUpdatedAt <= saved.savedAt;
+  const canShowSavedWhileLoading =
+    list.data === undefined &&
+    searchText === null &&
+    isFilterEmpty(filter) &&
+    saved.transactions.length > 0;
+  const prefersSaved = !isOnline || hasFailed || canShowSavedWhileLoading;
+  if (!prefersSaved || saved.savedAt === 0) return {list, isFromStorage: false};
 
   const data = saved.transactions.filter(transaction =>
     searchText === null
@@ -52,7 +62,7 @@ export function useHistory(
     list: {
       data,
       error: list.error,
-      dataUpdatedAt: list.dataUpdatedAt || saved.savedAt,
+      dataUpdatedAt: saved.savedAt,
       refetch: list.refetch,
     },
     isFromStorage: true,

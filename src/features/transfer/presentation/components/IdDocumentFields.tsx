@@ -27,7 +27,7 @@ export function IdDocumentFields({
       <TextField
         form={form}
         name="id_document.number"
-        kind={form.watch('id_document.type') === 'aadhaar' ? 'digits' : 'code'}
+        kind={form.watch('id_document.type') === 'aadhaar' ? 'aadhaar' : 'code'}
         label={t('transfer.idNumber')}
         hint={t('transfer.idHint')}
         nextName="id_document.birth_date"

@@ -16,6 +16,7 @@ import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {uploadOptionalPhoto} from '@shared/photos/upload-photo';
 import {useAppNavigation} from '@shared/routes';
+import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
 import {createTopupFormSchema} from '../../domain/topup';
 import {useDepositPayee} from '../hooks/useDepositPayee';
@@ -32,8 +33,9 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const hasUpiAddress = settings.company_upi_address !== null;
+  const resumedFields = useResumedFields();
   const [mode, setMode] = useState<TopupMode>(
-    hasUpiAddress ? 'online' : 'manual',
+    hasUpiAddress && !resumedFields ? 'online' : 'manual',
   );
   const depositPayee = useDepositPayee();
   const clientRef = useClientRef();
@@ -42,8 +44,19 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
     amount_paise: initialAmountText,
     utr: '',
     slip: '',
+    ...resumedFields,
   });
   const slipField = useController({control: form.control, name: 'slip'}).field;
+  const [amountText, utrText] = form.watch(['amount_paise', 'utr']);
+  useSavedForm(
+    'topup',
+    mode === 'manual'
+      ? {
+          text: {amount_paise: amountText, utr: utrText},
+          photos: {slip: slipField.value},
+        }
+      : null,
+  );
 
   const {submit, error, isSubmitting} = useFormSubmit(
     form,
@@ -128,9 +141,7 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
           />
         </>
       )}
-      <DiscardGuard
-        hasUnsavedText={Boolean(form.watch('utr') || slipField.value)}
-      />
+      <DiscardGuard hasUnsavedText={Boolean(utrText || slipField.value)} />
     </AppScreen>
   );
 }

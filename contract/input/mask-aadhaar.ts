@@ -1,4 +1,4 @@
-import {aadhaarSchema} from '@contract';
+import {aadhaarSchema} from './identifiers';
 
 const TWELVE_DIGITS = /(?<!\p{Nd})\p{Nd}{4}(?:[ -]?\p{Nd}{4}){2}(?!\p{Nd})/gu;
 

@@ -1,0 +1,29 @@
+import type {ListSource} from '@api/sources';
+import {SAVED_TRANSACTION_COUNT} from '@config/app.config';
+import {MINUTE_MS, type Transaction} from '@contract';
+
+/** `updated_at` is the start of a commit, so a change can be stored after one with a later time. */
+const COMMIT_DELAY_MARGIN_MS = 2 * MINUTE_MS;
+
+/** The changes after `syncedUntil`, or the latest transactions if that is `null`. */
+export function getHistorySyncSource(
+  userId: string,
+  syncedUntil: number | null,
+): ListSource<Transaction> {
+  const source = {path: 'transactions', limit: SAVED_TRANSACTION_COUNT};
+  if (syncedUntil === null) {
+    return {
+      ...source,
+      where: [['user_id', '==', userId]],
+      orderBy: ['created_at', 'desc'],
+    };
+  }
+  return {
+    ...source,
+    where: [
+      ['user_id', '==', userId],
+      ['updated_at', '>=', syncedUntil - COMMIT_DELAY_MARGIN_MS],
+    ],
+    orderBy: ['updated_at', 'desc'],
+  };
+}

@@ -1,0 +1,46 @@
+import type {InfiniteData} from '@tanstack/react-query';
+import type {PersistedClient} from '@tanstack/react-query-persist-client';
+
+import type {Transaction} from '@contract';
+import {appStorage} from '@services/storage/storage';
+import {mergeTransactions} from '@shared/activity/merge-transactions';
+import type {SavedHistory} from '@shared/activity/saved-history.store';
+
+/** Format 1 has no such key. */
+const FORMAT_KEY = 'format';
+const CURRENT_FORMAT = '2';
+
+type Format1List = Transaction[] | InfiniteData<{items: Transaction[]}>;
+
+/** Format 1 kept transactions only in the saved queries of the lists that showed them. */
+function extractHistory({clientState}: PersistedClient): SavedHistory {
+  const states = clientState.queries
+    .filter(
+      ({queryKey}) =>
+        (queryKey[2] as {path?: string} | null)?.path === 'transactions',
+    )
+    .map(({state}) => state);
+  const transactions = states.flatMap(({data}) => {
+    const list = data as Format1List;
+    return Array.isArray(list) ? list : list.pages.flatMap(page => page.items);
+  });
+  return {
+    transactions: mergeTransactions([], transactions),
+    syncedUntil: null,
+    savedAt: Math.max(0, ...states.map(state => state.dataUpdatedAt)),
+  };
+}
+
+/** Takes the phone's saved data to the current format. It can be interrupted and repeated. */
+export async function migrateSavedData(): Promise<void> {
+  if ((await appStorage.getItem(FORMAT_KEY)) === CURRENT_FORMAT) return;
+  const savedQueries = await appStorage.getItem('user.queries');
+  if (savedQueries) {
+    const state = extractHistory(JSON.parse(savedQueries));
+    await appStorage.setItem(
+      'user.history',
+      JSON.stringify({state, version: 1}),
+    );
+  }
+  await appStorage.setItem(FORMAT_KEY, CURRENT_FORMAT);
+}

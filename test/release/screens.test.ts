@@ -1,0 +1,101 @@
+import {HOUR_MS} from '@contract';
+import {DEV_PROJECT_ID} from '@dev/environment';
+import {
+  createFixtureRecords,
+  createFixtureUsers,
+} from '@test/support/calls/call-fixture';
+import {createManualClock} from '@test/support/manual-clock';
+import {buildRouteParams} from '@test/support/route-params';
+
+import {setUpPhone} from './phone/phone';
+import {setUpReleaseServer} from './release-server';
+
+/** A dotted name that is not part of an email address or URL, or an unfilled placeholder. */
+const RAW_KEY = /(?<![\w@/.])[a-z][A-Za-z]+(\.[A-Za-z_]+)+(?![\w@])|\{\{/g;
+
+const LANGUAGES = [
+  {
+    name: 'English',
+    script: /[A-Za-z]/,
+    loading: 'Loading',
+    loadFailed: 'Could not load',
+  },
+  {
+    name: 'हिन्दी',
+    script: /\p{Script=Devanagari}/u,
+    loading: 'लोड हो रहा है',
+    loadFailed: 'लोड नहीं हो सका',
+  },
+];
+
+const clock = createManualClock(new Date(Date.now() - HOUR_MS).toISOString());
+const server = {...setUpReleaseServer({clock}), projectId: DEV_PROJECT_ID};
+const phone = setUpPhone();
+let users, routeParamsByUser;
+
+async function createRouteParams(owner) {
+  // `createFixtureRecords` advances the clock by an hour, to the present.
+  clock.set(new Date(Date.now() - HOUR_MS).toISOString());
+  const records = await createFixtureRecords(server, {...users, owner});
+  return buildRouteParams({server, ...users, owner, ...records});
+}
+
+beforeAll(async () => {
+  users = await createFixtureUsers(server);
+  const retailerParams = await createRouteParams(users.owner);
+  const {Retailer, TopupReview} = retailerParams;
+  routeParamsByUser = {
+    owner: retailerParams,
+    admin: retailerParams,
+    distributor: {
+      ...(await createRouteParams(users.distributor)),
+      Retailer,
+      TopupReview,
+    },
+  };
+});
+
+async function expectEveryScreenTranslated(language, routeParams) {
+  const navigation = phone.getNavigation();
+  const {routeNames, routes} = navigation.getState();
+  for (const route of routeNames) {
+    navigation.navigate(route, routeParams[route]);
+    await phone.waitUntil(
+      `route ${route}`,
+      () => phone.getRouteName() === route,
+    );
+    await phone.expectNoText(language.loading);
+
+    const text = phone.readScreen();
+    expect({route, rawKeys: text.match(RAW_KEY)}).toEqual({
+      route,
+      rawKeys: null,
+    });
+    expect(text).toMatch(language.script);
+    expect(text).not.toContain(language.loadFailed);
+    navigation.popTo(routes[0].name);
+    await phone.waitUntil(
+      'the first screen',
+      () => phone.getRouteName() === routes[0].name,
+    );
+  }
+}
+
+describe.each(LANGUAGES)('in $name, no raw key is on any screen', language => {
+  test('before sign-in', async () => {
+    phone.launch();
+    await phone.tap(language.name, 'tab');
+    await expectEveryScreenTranslated(language, routeParamsByUser.owner);
+  });
+
+  test.each([
+    ['a retailer', 'owner'],
+    ['a distributor', 'distributor'],
+    ['an admin', 'admin'],
+  ])('of %s', async (_role, userKey) => {
+    await phone.signIn(users[userKey]);
+    await phone.tap('Profile');
+    await phone.tap(language.name, 'tab');
+    await expectEveryScreenTranslated(language, routeParamsByUser[userKey]);
+  });
+});
