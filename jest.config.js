@@ -7,7 +7,7 @@ const moduleNameMapper = Object.fromEntries(
   ]),
 );
 
-/** The PDF libraries' packages that have no CommonJS build, so Jest must transform them. */
+/** The packages that have no CommonJS build, so Jest must transform them. */
 const ES_MODULE_PACKAGES = [
   '@noble/ciphers',
   '@noble/hashes',
@@ -16,6 +16,8 @@ const ES_MODULE_PACKAGES = [
   'dfa',
   'fontkit',
   'linebreak',
+  'p-map',
+  'p-timeout',
   'unicode-properties',
   'unicode-trie',
 ];
@@ -31,6 +33,16 @@ const nodeProject = {
     `/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
   setupFiles: ['<rootDir>/test/support/seed-property-tests.ts'],
+};
+
+/** Tests that run the functions' code against the emulators. */
+const emulatorProject = {
+  ...nodeProject,
+  testEnvironment: '<rootDir>/test/support/server-environment.js',
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/share-admin-sdk.ts',
+    '<rootDir>/test/support/silence-server-log.ts',
+  ],
 };
 
 /** Packages that publish JSX, Flow, TypeScript or worklets, which need the Babel config. */
@@ -91,18 +103,16 @@ module.exports = {
       ],
     },
     {
-      ...nodeProject,
+      ...emulatorProject,
       displayName: 'server',
-      setupFilesAfterEnv: ['<rootDir>/test/support/silence-server-log.ts'],
       testMatch: [
         '<rootDir>/test/{server,rules,partners,simulation}/**/*.test.ts',
       ],
     },
     nativeProject,
     {
-      ...nodeProject,
+      ...emulatorProject,
       displayName: 'release',
-      setupFilesAfterEnv: ['<rootDir>/test/support/silence-server-log.ts'],
       testMatch: ['<rootDir>/test/release/*.test.ts'],
     },
   ],

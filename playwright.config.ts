@@ -17,7 +17,9 @@ export default defineConfig({
     viewport: {width: 360, height: 800},
     // Not IST, so that any use of the device's time zone fails a test.
     timezoneId: 'America/Los_Angeles',
-    contextOptions: {reducedMotion: 'reduce'},
+    reducedMotion: 'reduce',
+    // Playwright clears the storage between tests. A new context would start a renderer process for each.
+    reuseContext: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

@@ -13,6 +13,7 @@ import {
   OPERATOR_ACTOR_ID,
   passwordSchema,
 } from '@contract';
+import {initializeTranslations} from '@i18n/i18n';
 import {describeInvalidInput} from '@i18n/messages';
 import {createAccount} from '@server/access/accounts';
 import {recordAudit} from '@server/access/audit';
@@ -113,6 +114,7 @@ async function main(): Promise<void> {
   console.log(`Created admin ${details.mobile} in project ${project}.`);
 }
 
+initializeTranslations();
 main().catch(error => {
   console.error(describeFailure(error));
   process.exitCode = 1;

@@ -20,25 +20,25 @@ import {DevPanel} from './panel/DevPanel';
 import {switchAccount} from './switch-account';
 
 /** Defined by `vite.config.ts`. */
-declare const EMULATOR_PORTS: Ports;
+declare const PORT_SETS: [Ports, ...Ports[]];
+
+const ports =
+  PORT_SETS.find(({app}) => app === Number(location.port)) ?? PORT_SETS[0];
 
 // A phone has its fonts offline; a browser would fetch each at its first use.
 document.fonts.forEach(font => font.load());
 
 const devices = createBrowserDevices();
 const startup = startApp(devices, () => {
-  initializeFirebase(
-    getEmulatorSettings(EMULATOR_PORTS),
-    browserLocalPersistence,
-  );
-  connectEmulators(EMULATOR_PORTS);
+  initializeFirebase(getEmulatorSettings(ports), browserLocalPersistence);
+  connectEmulators(ports);
 });
 
 createRoot(document.getElementById('phone') as HTMLElement).render(
   <App devices={devices} startup={startup} />,
 );
 createRoot(document.getElementById('panel') as HTMLElement).render(
-  <DevPanel ports={EMULATOR_PORTS} />,
+  <DevPanel ports={ports} />,
 );
 
 // Browser tests and the benchmark run at phone size, where the panel is closed, and use these instead.

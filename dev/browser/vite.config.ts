@@ -21,8 +21,14 @@ const EXTENSIONS = [
 /** Several React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = {'.js': 'jsx'} as const;
 
-/** The browser preview. It maps `react-native` to `react-native-web` and swaps nothing else. */
-export function createViteConfig(ports: Ports): InlineConfig {
+/**
+ * The browser preview. It maps `react-native` to `react-native-web` and swaps nothing else.
+ * Its build can be served at the app port of any of `portSets`.
+ */
+export function createViteConfig(
+  ports: Ports,
+  portSets = [ports],
+): InlineConfig {
   const address = {host: DEV_HOST, port: ports.app, strictPort: true};
   return {
     configFile: false,
@@ -33,7 +39,7 @@ export function createViteConfig(ports: Ports): InlineConfig {
       global: 'globalThis',
       __DEV__: 'false',
       'process.env': '{}',
-      EMULATOR_PORTS: JSON.stringify(ports),
+      PORT_SETS: JSON.stringify(portSets),
     },
     resolve: {
       tsconfigPaths: true,
@@ -60,6 +66,7 @@ export function createViteConfig(ports: Ports): InlineConfig {
       },
     },
     server: address,
-    preview: address,
+    // On loopback, compression costs more than it saves.
+    preview: {...address, headers: {'content-encoding': 'identity'}},
   };
 }

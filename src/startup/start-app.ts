@@ -1,6 +1,6 @@
-import {watchNetwork} from '@api/online';
 import {restoreSavedQueries} from '@api/saved-queries';
 import {watchAuthState} from '@api/sign-out';
+import {watchNetwork} from '@api/watch-network';
 import {initializeTranslations} from '@i18n/i18n';
 import type {Devices} from '@services/devices';
 import {discardExpiredForms} from '@shared/saved-forms/saved-forms.store';

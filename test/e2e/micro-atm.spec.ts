@@ -1,4 +1,5 @@
 import {SAMPLE_CARD, SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
+import {SCAN_DURATION_MS} from '@services/bluetooth/scan';
 import {expect, test} from '@test/support/browser-test';
 
 import {
@@ -72,10 +73,14 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
   test('an empty scan explains itself', async ({app}) => {
     await app.setDeviceSwitch('card_reader', 'switched_off');
     await app.setDeviceSwitch('printer', 'switched_off');
+    await app.page.clock.install();
     await enterCardAmount(app);
-    await expect(app.getText('Nothing found nearby')).toBeVisible({
-      timeout: 30_000,
-    });
+    await expect(async () => {
+      await app.page.clock.fastForward(SCAN_DURATION_MS);
+      await expect(app.getText('Nothing found nearby')).toBeVisible({
+        timeout: 500,
+      });
+    }).toPass();
     await app.auditScreen('matm-empty-scan');
   });
 

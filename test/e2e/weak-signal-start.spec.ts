@@ -1,3 +1,4 @@
+import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {expect, test} from '@test/support/browser-test';
 
 import {stallServers} from './flows/stall-servers';
@@ -29,4 +30,20 @@ test('a PIN that is entered before any server answers unlocks once they do', asy
   resumeServers();
 
   await expect(app.getButton('Aadhaar cash')).toBeVisible();
+});
+
+test('while no server answers, the lock also shows the saved history', async ({
+  app,
+  server,
+}) => {
+  const agent = await server.createUser();
+  await agent.call('aepsTxn', buildWithdrawalInput());
+  await app.signIn(agent);
+  await expect.poll(app.dumpStorage).toMatch(/syncedUntil\W+\d/);
+
+  await stallServers(app);
+  await app.page.reload();
+
+  await expect(app.getByTestId('lock')).toContainText('+₹1,000');
+  await app.auditScreen('lock-no-answer');
 });

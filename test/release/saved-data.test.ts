@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 
 import {SAMPLE_PHOTO_BASE64} from './phone/library-modules';
@@ -125,4 +127,55 @@ test('screenshots are blocked only while an Aadhaar field or a PIN pad shows', a
   await waitForProtection(false);
   phone.launch();
   await waitForProtection(true);
+});
+
+describe('data saved in format 1', () => {
+  beforeEach(async () => {
+    const {provider_ref} = await withdrawOnAnotherPhone(10_000);
+    const {databases, keystore} = phone.device;
+    await phone.waitUntil('saved queries', () =>
+      databases.khidki.get('user.queries')?.includes(provider_ref),
+    );
+    phone.kill();
+
+    const reference = {
+      clientRef: randomUUID(),
+      userId: agent.id,
+      service: 'dmt',
+      totalPaise: 71_000,
+      status: 'unresolved',
+    };
+    const format1Entries = [...databases.khidki].filter(([key]) =>
+      ['session', 'user.queries'].includes(key),
+    );
+    databases.khidki = new Map([
+      ...format1Entries,
+      [
+        'references',
+        JSON.stringify({state: {references: [reference]}, version: 1}),
+      ],
+    ]);
+    databases['khidki-auth'] = new Map(
+      [...keystore].map(([key, {password}]) => [key, password]),
+    );
+    keystore.clear();
+  });
+
+  test('keeps its history for an offline start', async () => {
+    phone.setNetwork('offline');
+    phone.launch();
+    await phone.expectText('+₹100');
+  });
+
+  test('keeps its sign-in, which moves to the Keystore', async () => {
+    phone.launch();
+    await phone.unlock(agent);
+    expect(dumpPlainStorage()).not.toContain('refreshToken');
+  });
+
+  test('keeps its unresolved reference', async () => {
+    phone.launch();
+    await phone.unlock(agent);
+    await phone.expectText('₹710 was not sent');
+  });
 });

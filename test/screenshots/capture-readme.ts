@@ -16,7 +16,10 @@ const LAYOUT_DELAY_MS = 1000;
 async function captureScreens(app) {
   const captureScreen = async name => {
     await app.page.waitForTimeout(LAYOUT_DELAY_MS);
-    await app.page.screenshot({path: `docs/screenshots/${name}.png`});
+    await app.page.screenshot({
+      path: `docs/screenshots/${name}.png`,
+      style: '#panel-toggle {display: none}',
+    });
   };
 
   await app.signIn({...accounts.retailer, name: 'Sample Retailer'});

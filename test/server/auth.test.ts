@@ -178,7 +178,11 @@ describe('PIN', () => {
 
   test('its hash depends on the server secret', async () => {
     const computeWithKey = key =>
-      computePinHash({getHashKey: () => key}, '1234', 'salt');
+      computePinHash(
+        {...server, secrets: {getHashKey: () => key}},
+        '1234',
+        'salt',
+      );
     expect(await computeWithKey('first')).not.toBe(
       await computeWithKey('second'),
     );

@@ -75,8 +75,11 @@ export const test = baseTest.extend({
         errors.push(message.text());
     });
     await provide(createAppDriver(page));
-    expect(errors).toEqual([]);
+    const testErrors = [...errors];
+    // The next test reuses this context.
+    await page.context().setOffline(false);
     await closeFirestoreChannel(page);
+    expect(testErrors).toEqual([]);
   },
 });
 

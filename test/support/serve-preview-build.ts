@@ -5,15 +5,24 @@ import {createDevDependencies} from '@dev/server/dependencies';
 
 import {TEST_PORTS} from './ports';
 
-/** Builds and serves the browser preview, seeds the slabs and starts the functions worker. */
+// A static import would make tsx recompile Vite, which breaks the helpers that Vite inlines.
+const importVite = () => import('vite');
+
+/** Builds the browser preview for `portSets`, and returns its directory. */
+export async function buildPreview(portSets) {
+  const config = createViteConfig(TEST_PORTS, portSets);
+  await (await importVite()).build(config);
+  return config.build.outDir;
+}
+
+/** Serves the preview in `KHIDKI_PREVIEW_BUILD`, or a new build. Also seeds the slabs and starts the functions worker. */
 export async function servePreviewBuild() {
-  // A static import would make tsx recompile Vite, which breaks the helpers that Vite inlines.
-  const {build, preview} = await import('vite');
-  const config = createViteConfig(TEST_PORTS);
-  await Promise.all([
-    build(config),
+  const [outDir] = await Promise.all([
+    process.env.KHIDKI_PREVIEW_BUILD ?? buildPreview([TEST_PORTS]),
     seedSlabs(createDevDependencies().db),
     sendDevCommand(TEST_PORTS, {action: 'getState'}),
   ]);
-  await preview(config);
+  await (
+    await importVite()
+  ).preview({...createViteConfig(TEST_PORTS), build: {outDir}});
 }

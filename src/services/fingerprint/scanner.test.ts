@@ -100,6 +100,7 @@ describe('captureFingerprint', () => {
     const pidXml = `\n${createSampleCapture(80)} `;
     expect(await captureWithExtras({PID_DATA: pidXml})).toEqual({
       ok: true,
+      packageName: 'mantra',
       pidXml,
       quality: 80,
       isWeak: false,

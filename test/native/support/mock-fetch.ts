@@ -1,3 +1,4 @@
+import {mockConnection} from './mock-connection';
 import {CALL_RESULTS} from './sample-server';
 
 const TOKEN_LIFETIME_SECONDS = 3600;
@@ -39,6 +40,9 @@ function readCall(url, {body}) {
 export function mockFirebaseFetch(userId) {
   const authResponses = createAuthResponses(userId);
   globalThis.fetch = jest.fn(async (url, options) => {
+    if (mockConnection.state === 'stalled') await new Promise(() => {});
+    if (mockConnection.state === 'unreachable')
+      throw new TypeError('Network request failed');
     const {name} = readCall(url, options);
     if (name in authResponses) return Response.json(authResponses[name]);
     if (!(name in CALL_RESULTS))
@@ -53,4 +57,9 @@ export function listCallInputs(name) {
     .map(([url, options]) => readCall(url, options))
     .filter(call => call.name === name)
     .map(({input}) => input);
+}
+
+/** Answers the next request with an error. */
+export function rejectNextRequest(error) {
+  fetch.mockResolvedValueOnce(Response.json({error}, {status: 400}));
 }

@@ -1,4 +1,5 @@
 /** Replaces `firebase/firestore`, whose transport is a stream, with reads of the sample collections. */
+import {mockConnection} from './mock-connection';
 import {COLLECTIONS} from './sample-server';
 
 const OPERATORS = {
@@ -9,6 +10,11 @@ const OPERATORS = {
   'array-contains': (actual, expected) => actual.includes(expected),
 };
 const metadata = {fromCache: false};
+const EMPTY_CACHED_SNAPSHOT = {
+  metadata: {fromCache: true},
+  exists: () => false,
+  empty: true,
+};
 
 function createDocumentSnapshot(record) {
   return {
@@ -34,6 +40,8 @@ export const initializeFirestore = jest.fn();
 export const getFirestore = jest.fn();
 export const documentId = jest.fn();
 export const orderBy = jest.fn();
+export const disableNetwork = async () => {};
+export const enableNetwork = jest.fn(async () => {});
 export const limit = jest.fn();
 
 export function doc(_firestore, documentPath) {
@@ -54,10 +62,16 @@ export function query({path}, ...constraints) {
 }
 
 export async function getDocsFromServer(target) {
+  if (mockConnection.state === 'stalled') await new Promise(() => {});
+  if (mockConnection.state === 'unreachable') throw new Error('unavailable');
   return createSnapshot(target);
 }
 
 export function onSnapshot(target, _options, observer) {
-  const timer = setTimeout(() => observer.next(createSnapshot(target)));
+  const {state} = mockConnection;
+  const timer = setTimeout(() => {
+    if (state === 'connected') observer.next(createSnapshot(target));
+    if (state === 'unreachable') observer.next(EMPTY_CACHED_SNAPSHOT);
+  });
   return () => clearTimeout(timer);
 }

@@ -9,11 +9,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-device-info', () =>
-  jest.requireActual(
+jest.mock('react-native-device-info', () => ({
+  ...jest.requireActual(
     'react-native-device-info/jest/react-native-device-info-mock',
   ),
-);
+  getVersion: () => '2.0.0',
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -63,10 +64,10 @@ Object.assign(NativeModules, {
   CaptureProtection: createNativeModule(['allow', 'prevent']),
   DeviceEventManager: createNativeModule(['invokeDefaultBackPressHandler']),
   FingerprintService: {
-    listServices: async () => [
+    listServices: jest.fn(async () => [
       {packageName: 'com.example.scanner', label: 'Sample Scanner'},
-    ],
-    startForResult: async () => null,
+    ]),
+    startForResult: jest.fn(async () => null),
   },
   ImagePicker: createNativeModule(['launchCamera', 'launchImageLibrary']),
   PermissionsAndroid: createNativeModule([
@@ -87,10 +88,15 @@ Object.assign(NativeModules, {
   RNCTimePicker: createNativeModule(['open', 'dismiss']),
   RNCMaterialDatePicker: createNativeModule(['open', 'dismiss']),
   RNCMaterialTimePicker: createNativeModule(['open', 'dismiss']),
-  RNCGeolocation: createNativeModule([
-    'setConfiguration',
-    'getCurrentPosition',
-  ]),
+  RNCGeolocation: {
+    ...createNativeModule(['setConfiguration']),
+    getCurrentPosition: jest.fn((_options, report) =>
+      report({
+        coords: {latitude: 19.07, longitude: 72.87, accuracy: 20},
+        timestamp: Date.now(),
+      }),
+    ),
+  },
   RNCImageEditor: createNativeModule(['cropImage']),
   RNCWebViewModule: createNativeModule(['shouldStartLoadWithLockIdentifier']),
   RNKeychainManager: createNativeModule([

@@ -1,8 +1,10 @@
 /** Drives the component that `index.js` registers. */
+import {onlineManager} from '@tanstack/react-query';
 import {
   act,
   configure,
   fireEvent,
+  fireEventAsync,
   renderAsync,
   screen,
   waitFor,
@@ -15,6 +17,7 @@ import {authScreens} from '@features/auth';
 import {i18n} from '@i18n/i18n';
 import {SCREENS_BY_ROLE} from '@navigation/screens';
 
+import {mockConnection} from './mock-connection';
 import {mockFirebaseFetch} from './mock-fetch';
 
 configure({asyncUtilTimeout: 30_000});
@@ -33,8 +36,26 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', {name}));
 }
 
+/** Presses the topmost element with `text`. It is much faster than a query by role. */
+export async function pressText(text) {
+  await fireEventAsync.press((await screen.findAllByText(text)).at(-1));
+}
+
+export function fillField(label, text) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+export function expectText(text) {
+  return screen.findAllByText(text, {exact: false});
+}
+
+export function setOffline(isOffline) {
+  mockConnection.state = isOffline ? 'unreachable' : 'connected';
+  return act(async () => onlineManager.setOnline(!isOffline));
+}
+
 export async function enterPin() {
-  for (const digit of '2580') await pressButton(digit);
+  for (const digit of '2580') await pressText(digit);
 }
 
 export function pressBackButton() {
@@ -63,7 +84,7 @@ export async function openScreen(route, params) {
 
 export async function launchApp() {
   await renderAsync(<Root />);
-  await screen.findByRole('button', {name: i18n.t('auth.signIn')});
+  await screen.findByText(i18n.t('auth.signIn'));
 }
 
 /** Remounts the app without reloading its JavaScript, as Android does for a new activity. */
@@ -72,17 +93,22 @@ export async function recreateActivity() {
   await renderAsync(<Root />);
 }
 
-export async function signIn(role) {
-  mockFirebaseFetch(role);
+export async function submitPassword() {
   fireEvent.changeText(screen.getByLabelText('Mobile number'), '9000000001');
   fireEvent.changeText(screen.getByLabelText('Password'), 'sample-password');
-  await pressButton(i18n.t('auth.signIn'));
+  await pressText(i18n.t('auth.signIn'));
+}
+
+export async function signIn(role) {
+  mockFirebaseFetch(role);
+  await submitPassword();
   await enterPin();
   await waitFor(getNavigation);
   await waitUntilLoaded();
 }
 
 export async function closeApp() {
+  await setOffline(false);
   await act(() => endSession());
   await screen.unmountAsync();
   queryClient.clear();

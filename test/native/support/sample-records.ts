@@ -35,6 +35,7 @@ export const users = [
   createUser('admin', 'Sample Admin', {}),
   createUser('distributor', 'Sample Distributor', {referral_code: 'SAMPLE23'}),
   createUser('retailer', 'Sample Retailer', {parent_id: 'distributor'}),
+  createUser('newRetailer', 'Sample Newcomer', {role: 'retailer'}),
   createUser('applicant', 'Sample Applicant', {
     role: 'retailer',
     parent_id: 'distributor',

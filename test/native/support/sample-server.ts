@@ -137,6 +137,7 @@ export const CALL_RESULTS = {
   },
   listDeletionBlockers: {blockers: []},
   searchBillers: {billers: [records.biller], match_count: 1},
+  sendPinOtp: {mobile: '9000000001'},
   sendTransfer: {transaction: records.transaction},
   verifyPin: {token: 'sample-custom-token'},
 };

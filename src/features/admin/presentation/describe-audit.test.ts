@@ -1,6 +1,10 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
+import {initializeTranslations} from '@i18n/i18n';
+
 import {describeAction, describeDetails} from './describe-audit';
+
+beforeAll(initializeTranslations);
 
 /** An `action` field, or the last argument of a wrapper such as `auditAdminAction`. */
 const ACTION_LITERAL = /\b(?:action: |audit\w+\([^)]*)'(\w+)'/g;

@@ -1,0 +1,5 @@
+// Loading and warming up the Admin SDK again would take seconds for each test file.
+for (const name of ['app', 'auth', 'firestore']) {
+  const moduleName = `firebase-admin/${name}`;
+  jest.doMock(moduleName, () => globalThis.requireInWorker(moduleName));
+}
