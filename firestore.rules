@@ -129,6 +129,14 @@ service cloud.firestore {
       }
     }
 
+    match /journal/{entryId} {
+      allow read: if isAdmin();
+    }
+
+    match /journalTotals/{period} {
+      allow read: if isAdmin();
+    }
+
     match /audit/{recordId} {
       allow read: if isAdmin();
     }

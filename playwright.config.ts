@@ -8,9 +8,10 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'build/test-results',
   reporter: 'list',
-  workers: 2,
+  workers: '100%',
+  fullyParallel: true,
   forbidOnly: true,
-  timeout: 180_000,
+  timeout: 120_000,
   expect: {timeout: 20_000},
   use: {
     baseURL: `http://${DEV_HOST}:${TEST_PORTS.app}`,

@@ -29,7 +29,7 @@ export interface CallDefinition {
   input: z.ZodType;
   result: ResultType<unknown>;
   /** The server verifies `input.pin` against the lock counter before the handler runs. */
-  requiresPin?: true;
+  requiresPin?: boolean;
   /** Calls allowed per hour, per user (per IP address for `public` calls). */
   hourlyLimit?: number;
 }

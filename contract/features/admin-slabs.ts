@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {MAX_AMOUNT_PAISE} from '../input/rupees';
 import type {CommissionSlab} from '../money/commission';
-import {type Service, SERVICES, WALLET_EFFECT} from '../money/services';
+import {type Service, SERVICES, getWalletEffect} from '../services';
 
 const MAX_FLAT_COMMISSION_PAISE = 100_000;
 
@@ -19,7 +19,7 @@ export function getSlabId({
 
 /** An enquiry's amount is always 0, so it has at most one slab: flat, from 0 to 0. */
 export function isEnquiryService(service: Service): boolean {
-  return WALLET_EFFECT[service] === 'none';
+  return getWalletEffect(service) === 'none';
 }
 
 export function findOverlappingSlab(

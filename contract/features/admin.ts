@@ -8,7 +8,7 @@ import {
 } from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import {reasonSchema} from '../input/text';
-import {SERVICES} from '../money/services';
+import {SERVICES} from '../services';
 import {type Transaction, TRANSACTION_STATUSES} from '../records/transaction';
 import type {UserProfile} from '../records/user';
 import {REVIEW_RESOLUTIONS} from './admin-review';
@@ -97,11 +97,11 @@ export const adminCalls = {
     resolution: z.enum(REVIEW_RESOLUTIONS),
     reason: reasonSchema,
   }),
-  /** Asks the partner about any agent's open transaction. */
+  /** Asks the partner about any transaction, open or not. `is_answered` is false if it gave no final answer. */
   requeryTransaction: {
     access: 'admin',
     hourlyLimit: 600,
     input: z.object({transaction_id: documentIdSchema}),
-    result: declareResult<{transaction: Transaction}>(),
+    result: declareResult<{transaction: Transaction; is_answered: boolean}>(),
   },
 } satisfies CallTable;

@@ -4,15 +4,15 @@ import {type CallTable, declareResult} from '../call-definition';
 import {MAX_CAPTURE_LENGTH, readCapture} from '../fingerprint/capture';
 import {
   aadhaarSchema,
-  clientRefSchema,
   coordinatesSchema,
   deviceDetailsSchema,
   documentIdSchema,
   mobileSchema,
 } from '../input/identifiers';
-import {paiseSchema} from '../input/rupees';
 import type {PartnerSteps} from '../records/settings';
 import type {TransactionResult} from '../records/transaction';
+import {AEPS_WITHDRAWAL_SERVICE} from '../services/aeps';
+import {createAmountSchema, getCredentialFields} from '../services/inputs';
 
 export const AEPS_SERVICES = ['aeps_cw', 'aeps_be', 'aeps_ms'] as const;
 export type AepsService = (typeof AEPS_SERVICES)[number];
@@ -22,11 +22,10 @@ export interface AepsBank {
   name: string;
 }
 
-/** ₹100 to ₹10,000, in multiples of ₹50. */
-export const aepsAmountSchema = paiseSchema
-  .min(10_000, {error: 'aeps_amount_range', abort: true})
-  .max(1_000_000, {error: 'aeps_amount_range', abort: true})
-  .multipleOf(5000, {error: 'aeps_amount_multiple'});
+export const aepsAmountSchema = createAmountSchema(
+  AEPS_WITHDRAWAL_SERVICE.limits,
+  {range: 'aeps_amount_range', step: 'aeps_amount_multiple'},
+);
 
 /** Whether the partner requires a customer OTP for a withdrawal of `amountPaise`. */
 export function requiresAepsOtp(
@@ -56,7 +55,7 @@ const fingerprintFields = {
 
 const transactionFields = {
   ...fingerprintFields,
-  client_ref: clientRefSchema,
+  ...getCredentialFields(AEPS_WITHDRAWAL_SERVICE),
   consent: z.literal(true, {error: 'consent_required'}),
   customer_mobile: mobileSchema.nullish(),
   otp_reference: z.string().max(100).nullish(),
@@ -96,6 +95,7 @@ export const aepsCalls = {
   },
   aepsTxn: {
     access: 'agent',
+    requiresPin: AEPS_WITHDRAWAL_SERVICE.requiresPin,
     input: z.discriminatedUnion('service', [
       z.object({
         ...transactionFields,

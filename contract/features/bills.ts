@@ -2,15 +2,12 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import {createFieldSchema, type FieldRule} from '../input/field-rule';
-import {
-  clientRefSchema,
-  documentIdSchema,
-  mobileSchema,
-  pinSchema,
-} from '../input/identifiers';
+import {documentIdSchema, mobileSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import {rawTextSchema} from '../input/text';
 import type {TransactionResult} from '../records/transaction';
+import {BILL_SERVICE} from '../services/bills';
+import {getCredentialFields} from '../services/inputs';
 
 export const BILL_CATEGORIES = [
   'electricity',
@@ -23,7 +20,7 @@ export const BILL_CATEGORIES = [
 export type BillCategory = (typeof BILL_CATEGORIES)[number];
 
 /** The bill system's limit on one cash payment: ₹49,999. */
-export const MAX_CASH_PAYMENT_PAISE = 4_999_900;
+export const MAX_CASH_PAYMENT_PAISE = BILL_SERVICE.limits.maxPaise;
 export const MAX_BILLER_QUERY_LENGTH = 100;
 const MAX_BILLER_FIELD_COUNT = 20;
 
@@ -134,10 +131,9 @@ export const billsCalls = {
   /** `bill_id` may be absent only if the biller's fetch is not mandatory. */
   payBill: {
     access: 'agent',
-    requiresPin: true,
+    requiresPin: BILL_SERVICE.requiresPin,
     input: accountInput.extend({
-      client_ref: clientRefSchema,
-      pin: pinSchema,
+      ...getCredentialFields(BILL_SERVICE),
       bill_id: documentIdSchema.nullish(),
       amount_paise: cashAmountSchema,
     }),

@@ -1,26 +1,37 @@
 import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
+import type {JournalCause} from '../records/journal';
 
 export interface BooksViolation {
   kind:
     | 'wallet_balance'
+    | 'wallet_debt'
     | 'ledger_chain'
-    | 'transaction_entries'
+    | 'journal'
+    | `${Exclude<JournalCause, 'opening' | 'migration'>}_entries`
     | 'daily_totals'
     | 'allowance';
+  /** `null` in a migrated result. */
+  user_id: string | null;
   /** The path of the document at fault. */
   path: string;
+  /** What the other records call for, and what was found. They are equal if only a count or an order differs. */
+  expected_paise: number;
+  actual_paise: number;
 }
 
-/** `changes`: what changed since the last check that found nothing. */
+/** `changes`: the wallets that changed or had a violation since their last check, or have had none for a week. */
 export type BooksCheckScope = 'changes' | 'all';
 
-/** `booksChecks/{id}`: the result of one run. */
+/** `booksChecks/{id}`: the progress and result of one run. */
 export interface BooksCheck {
   id: string;
   scope: BooksCheckScope;
   started_at: number;
+  is_finished: boolean;
+  /** The run resumes after this wallet; `null` before the first. */
+  last_user_id: string | null;
   wallet_count: number;
   violation_count: number;
   /** The first 50. */

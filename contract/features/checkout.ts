@@ -2,12 +2,14 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import {clientRefSchema, documentIdSchema} from '../input/identifiers';
-import type {Service} from '../money/services';
+import type {Service} from '../services';
 import type {Transaction, TransactionResult} from '../records/transaction';
 import {transactionSearchSchema} from '../transaction-search';
 
 export const CHECKOUT_REFUSALS = [
   'low_balance',
+  'amount_held',
+  'migration_required',
   'service_unavailable',
   'service_paused',
   'location_required',

@@ -6,19 +6,19 @@ import {
   coordinatesSchema,
   deviceDetailsSchema,
 } from '../input/identifiers';
-import {paiseSchema} from '../input/rupees';
 import type {TransactionResult} from '../records/transaction';
+import {createAmountSchema, getCredentialFields} from '../services/inputs';
+import {MICRO_ATM_SERVICE} from '../services/micro-atm';
 
 const MAX_ENCRYPTED_DATA_LENGTH = 8192;
 
 /** At most the first eight and the last four digits are clear, so a full card number is refused. */
 const MASKED_NUMBER_PATTERN = /^\d{0,8}[X*]{2,15}\d{4}$/;
 
-/** ₹100 to ₹10,000, in whole rupees. */
-export const matmAmountSchema = paiseSchema
-  .min(10_000, {error: 'matm_amount_range', abort: true})
-  .max(1_000_000, {error: 'matm_amount_range', abort: true})
-  .multipleOf(100, {error: 'matm_amount_whole'});
+export const matmAmountSchema = createAmountSchema(MICRO_ATM_SERVICE.limits, {
+  range: 'matm_amount_range',
+  step: 'matm_amount_whole',
+});
 
 const cardDataSchema = z.object({
   masked_number: z.string().regex(MASKED_NUMBER_PATTERN),
@@ -43,8 +43,9 @@ export const microAtmCalls = {
   /** Authorises a withdrawal, which then stays pending until `finishMatmTxn`. */
   matmTxn: {
     access: 'agent',
+    requiresPin: MICRO_ATM_SERVICE.requiresPin,
     input: z.object({
-      client_ref: clientRefSchema,
+      ...getCredentialFields(MICRO_ATM_SERVICE),
       amount_paise: matmAmountSchema,
       card: cardDataSchema,
       location: coordinatesSchema.nullish(),

@@ -1,17 +1,15 @@
 import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
-import {
-  clientRefSchema,
-  documentIdSchema,
-  pinSchema,
-} from '../input/identifiers';
+import {documentIdSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import type {
   DisplayStatus,
   FailureReason,
   TransactionResult,
 } from '../records/transaction';
+import {getCredentialFields} from '../services/inputs';
+import {PAN_SERVICE} from '../services/pan';
 import {
   PAN_DOCUMENT_SCHEMAS,
   panApplicantSchema,
@@ -64,8 +62,7 @@ export function isPanApplicationOpen({
 export const PAN_REFUSALS = ['pan_fee_changed'] as const;
 
 const submissionFields = {
-  client_ref: clientRefSchema,
-  pin: pinSchema,
+  ...getCredentialFields(PAN_SERVICE),
   /** The fee that the agent confirmed. It must equal the current setting. */
   fee_paise: paiseSchema,
   consent: z.literal(true, {error: 'pan_consent_required'}),
@@ -75,7 +72,7 @@ const submissionFields = {
 export const panCalls = {
   submitPan: {
     access: 'agent',
-    requiresPin: true,
+    requiresPin: PAN_SERVICE.requiresPin,
     hourlyLimit: 60,
     input: z.discriminatedUnion('kind', [
       z.object({

@@ -11,7 +11,7 @@ import {
 } from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import {personNameSchema, reasonSchema} from '../input/text';
-import {utrSchema} from './topups';
+import {utrSchema} from '../input/utr';
 
 /** A bank account as the app sees it. */
 export interface MaskedAccount {
@@ -33,6 +33,8 @@ export interface Payout extends MaskedAccount {
   claimed_at: number | null;
   /** An earlier claimer did not finish or release it, and may already have paid. */
   was_taken_over: boolean;
+  /** When it was claimed, the agent's debt or held amount exceeded their balance, so it must not be paid. */
+  is_blocked: boolean;
   utr: string | null;
   reason: string | null;
   /** The `client_ref` of the finishing call. */
@@ -56,6 +58,7 @@ export const PAYOUTS_REFUSALS = [
   'payout_account_required',
   'payout_account_not_own',
   'payout_account_unverifiable',
+  'payout_blocked',
   'payout_claimed',
   'payout_not_claimed',
 ] as const;

@@ -2,15 +2,11 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {FieldRule} from '../input/field-rule';
-import {
-  clientRefSchema,
-  documentIdSchema,
-  mobileSchema,
-  pinSchema,
-} from '../input/identifiers';
-import {paiseSchema} from '../input/rupees';
+import {documentIdSchema, mobileSchema} from '../input/identifiers';
 import {rawTextSchema} from '../input/text';
 import type {TransactionResult} from '../records/transaction';
+import {createAmountSchema, getCredentialFields} from '../services/inputs';
+import {RECHARGE_SERVICE} from '../services/recharge';
 
 const RECHARGE_SERVICES = ['recharge', 'dth'] as const;
 export type RechargeService = (typeof RECHARGE_SERVICES)[number];
@@ -43,11 +39,10 @@ export interface RechargePlan {
   description: string;
 }
 
-/** Whole rupees, ₹10 to ₹49,999. */
-export const rechargeAmountSchema = paiseSchema
-  .min(1000, {error: 'recharge_amount_range', abort: true})
-  .max(4_999_900, {error: 'recharge_amount_range', abort: true})
-  .multipleOf(100, {error: 'recharge_amount_whole'});
+export const rechargeAmountSchema = createAmountSchema(
+  RECHARGE_SERVICE.limits,
+  {range: 'recharge_amount_range', step: 'recharge_amount_whole'},
+);
 
 const subscriberInput = z.object({
   service: z.enum(RECHARGE_SERVICES),
@@ -80,10 +75,9 @@ export const rechargeCalls = {
   },
   recharge: {
     access: 'agent',
-    requiresPin: true,
+    requiresPin: RECHARGE_SERVICE.requiresPin,
     input: subscriberInput.extend({
-      client_ref: clientRefSchema,
-      pin: pinSchema,
+      ...getCredentialFields(RECHARGE_SERVICE),
       amount_paise: rechargeAmountSchema,
     }),
     result: declareResult<TransactionResult>(),

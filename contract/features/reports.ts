@@ -4,7 +4,7 @@ import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
 import {formatIst, type Language, LANGUAGES} from '../format';
 import {daySchema, documentIdSchema} from '../input/identifiers';
-import {SERVICES} from '../money/services';
+import {SERVICES} from '../services';
 import type {LedgerReason} from '../records/wallet';
 import {getIstDayStart} from '../time';
 
@@ -80,7 +80,7 @@ export type WalletMovement =
   | 'payment'
   | 'held'
   | 'late_refund'
-  | Exclude<LedgerReason, 'txn' | 'reversal'>;
+  | Exclude<LedgerReason, 'txn' | 'reversal' | 'debt' | 'recovery'>;
 
 export interface PendingCash {
   count: number;

@@ -7,7 +7,8 @@ import {
   pinSchema,
 } from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
-import {codeSchema, optionalReasonSchema} from '../input/text';
+import {optionalReasonSchema} from '../input/text';
+import {utrSchema} from '../input/utr';
 import type {UserProfile} from '../records/user';
 
 export const TOPUP_MODES = ['online', 'manual'] as const;
@@ -68,11 +69,6 @@ export function isTopupApprover(
   const isPayee = approver_id === null ? role === 'admin' : id === approver_id;
   return isPayee && id !== user_id;
 }
-
-/** A bank reference of 6 to 22 letters and digits. A pasted label such as `UTR No:` is removed. */
-export const utrSchema = codeSchema
-  .overwrite(text => text.replace(/^[A-Z.]{1,20}[:#]/, '').replace(/[./]/g, ''))
-  .regex(/^[A-Z0-9]{6,22}$/, {error: 'utr_format'});
 
 /** An empty string parses to `null`. */
 const optionalUtrSchema = z

@@ -4,33 +4,30 @@ import {type CallTable, declareResult} from '../call-definition';
 import {
   aadhaarSchema,
   accountNumberSchema,
-  clientRefSchema,
   coordinatesSchema,
   deviceDetailsSchema,
   documentIdSchema,
   ifscSchema,
   mobileSchema,
   otpSchema,
-  pinSchema,
 } from '../input/identifiers';
-import {paiseSchema} from '../input/rupees';
 import {codeSchema, createLineSchema, personNameSchema} from '../input/text';
 import type {PartnerSteps} from '../records/settings';
 import type {TransactionResult} from '../records/transaction';
+import {createAmountSchema, getCredentialFields} from '../services/inputs';
+import {TRANSFER_SERVICE} from '../services/transfer';
 import {birthDateSchema} from './pan-birth-date';
 
 export const TRANSFER_MODES = ['IMPS', 'NEFT'] as const;
 export type TransferMode = (typeof TRANSFER_MODES)[number];
 
-export const MIN_TRANSFER_PAISE = 10_000;
-const MAX_TRANSFER_PAISE = 500_000;
+export const MIN_TRANSFER_PAISE = TRANSFER_SERVICE.limits.minPaise;
 const MIN_TRANSFER_CHARGE_PAISE = 1000;
 
-/** ₹100 to ₹5,000, in whole rupees. */
-export const transferAmountSchema = paiseSchema
-  .min(MIN_TRANSFER_PAISE, {error: 'transfer_amount_range', abort: true})
-  .max(MAX_TRANSFER_PAISE, {error: 'transfer_amount_range', abort: true})
-  .multipleOf(100, {error: 'transfer_whole_rupees'});
+export const transferAmountSchema = createAmountSchema(
+  TRANSFER_SERVICE.limits,
+  {range: 'transfer_amount_range', step: 'transfer_whole_rupees'},
+);
 
 /** 1% of `amountPaise`, at least ₹10. Whole rupees make the result whole paise. */
 export function computeTransferCharge(amountPaise: number): number {
@@ -172,10 +169,9 @@ export const transferCalls = {
   },
   sendTransfer: {
     access: 'agent',
-    requiresPin: true,
+    requiresPin: TRANSFER_SERVICE.requiresPin,
     input: transferInput.extend({
-      client_ref: clientRefSchema,
-      pin: pinSchema,
+      ...getCredentialFields(TRANSFER_SERVICE),
       mode: z.enum(TRANSFER_MODES),
       otp: otpSchema.nullish(),
       otp_reference: z.string().max(100).nullish(),

@@ -1,5 +1,4 @@
-import {getMatchLengthRange, matchesPattern} from './pattern-matcher';
-import {parsePattern, type PatternNode, type Range} from './pattern-parser';
+import {compilePartnerPattern} from './partner-pattern';
 import {
   normalizeCode,
   normalizeLine,
@@ -20,27 +19,20 @@ export interface FieldRule {
 }
 
 /** The lengths that `rule` allows. Zero, negative or contradictory limits count as not stated. */
-export function getFieldLengthRange(rule: FieldRule): Range {
+export function getFieldLengthRange(rule: FieldRule): {
+  min: number;
+  max: number;
+} {
   const min = Math.max(rule.min_length ?? 0, 1);
   const statedMax = Math.max(rule.max_length ?? 0, 0);
   const max = Math.min(statedMax || Infinity, MAX_FIELD_LENGTH);
   return min <= max ? {min, max} : {min: 1, max: MAX_FIELD_LENGTH};
 }
 
-/** A pattern that is malformed, or that no allowed length satisfies, is left to the partner to enforce. */
-function findUsablePattern(rule: FieldRule): PatternNode | null {
-  const pattern = parsePattern(rule.pattern ?? '');
-  if (!pattern) return null;
-  const allowed = getFieldLengthRange(rule);
-  const matched = getMatchLengthRange(pattern);
-  return matched.min <= allowed.max && matched.max >= allowed.min
-    ? pattern
-    : null;
-}
-
 function createValueSchema(rule: FieldRule) {
   const {min, max} = getFieldLengthRange(rule);
-  const pattern = findUsablePattern(rule);
+  const pattern =
+    rule.pattern && compilePartnerPattern(rule.pattern, {min, max});
   return rawTextSchema
     .min(1, {error: 'required', abort: true})
     .refine(value => !rule.is_numeric || /^\d+$/.test(value), {
@@ -49,7 +41,7 @@ function createValueSchema(rule: FieldRule) {
     })
     .min(min, {error: 'field_too_short', abort: true})
     .max(max, {error: 'too_long', abort: true})
-    .refine(value => !pattern || matchesPattern(pattern, value), {
+    .refine(value => !pattern || pattern.matches(value), {
       error: 'field_pattern',
     });
 }

@@ -4,12 +4,12 @@ import {
   formatRupees,
   type Language,
 } from '../format';
-import {getTotalPaise, WALLET_EFFECT} from '../money/services';
+import {getTotalPaise, getWalletEffect, SERVICE_DESCRIPTORS} from '../services';
 import {
   type CustomerAccountData,
   type DisplayStatus,
   getDisplayStatus,
-  PAYLOAD_FIELDS,
+  isFailedStatus,
   type Transaction,
 } from '../records/transaction';
 import {RECEIPT_LABELS} from './labels';
@@ -55,7 +55,7 @@ function listDetailRows(
       label: customerRefs[transaction.service],
       value: formatMaskedNumber(transaction.customer_ref),
     },
-    ...PAYLOAD_FIELDS.flatMap(field => {
+    ...SERVICE_DESCRIPTORS[transaction.service].receiptFields.flatMap(field => {
       const value = transaction.payload[field];
       return value ? [{label: fields[field], value}] : [];
     }),
@@ -97,8 +97,8 @@ function listNotes(
 ): string[] {
   const labels = RECEIPT_LABELS[language];
   if (
-    transaction.status === 'failed' &&
-    WALLET_EFFECT[transaction.service] === 'credit'
+    isFailedStatus(transaction.status) &&
+    getWalletEffect(transaction.service) === 'credit'
   ) {
     return [labels.bankRefundNote];
   }

@@ -1,5 +1,5 @@
 import type {Language} from '../format';
-import type {Service} from '../money/services';
+import type {Service} from '../services';
 import type {DisplayStatus, PayloadField} from '../records/transaction';
 
 type ReceiptField =

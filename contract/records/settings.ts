@@ -1,4 +1,4 @@
-import type {Service} from '../money/services';
+import type {Service} from '../services';
 
 /** `settings/business`: set by admins, readable by every signed-in user. */
 export interface BusinessSettings {

@@ -1,4 +1,4 @@
-import {SERVICES, type Service} from '../money/services';
+import {SERVICES, type Service} from '../services';
 import type {DisplayStatus} from './transaction';
 
 export interface Totals {

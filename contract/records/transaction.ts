@@ -1,4 +1,4 @@
-import type {Service} from '../money/services';
+import type {Service} from '../services';
 
 export const TRANSACTION_STATUSES = [
   'initiated',
@@ -31,7 +31,7 @@ export const FAILURE_REASONS = [
 ] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
-/** The allow-list of `payload` keys, in the order that receipts show them. */
+/** The allow-list of `payload` keys. */
 export const PAYLOAD_FIELDS = [
   'remitter_name',
   'beneficiary_name',
@@ -58,7 +58,11 @@ export type TransactionPayload = Partial<Record<PayloadField, string>>;
 
 /** Why a transaction is in the admin's review queue. */
 export type ReviewReason =
-  'no_answer' | 'reversed_after_success' | 'success_after_failure';
+  | 'no_answer'
+  | 'partner_missing'
+  | 'unknown_reference'
+  | 'reversed_after_success'
+  | 'success_after_failure';
 
 /** `transactions/{uid}_{client_ref}`. */
 export interface Transaction {
@@ -69,9 +73,14 @@ export interface Transaction {
   charge_paise: number;
   /** Fixed at reserve time; credited only while `status` is `success`. */
   commission_paise: number;
+  /** The true outcome, as far as it is known. */
   status: TransactionStatus;
+  /** How often a final status has been set. */
+  transition_count: number;
   /** Last four characters of the Aadhaar, account, card or subscriber number. */
   customer_ref: string;
+  /** The only partner that is asked about it. `null` in a migrated record until its first query. */
+  partner_id: string | null;
   provider_ref: string | null;
   client_ref: string;
   /** The server-generated reference sent to the partner and shown on receipts. */
@@ -92,8 +101,6 @@ export interface Transaction {
   in_review: boolean;
   /** The latest review reason. It stays set after an admin resolves the review. */
   review_reason: ReviewReason | null;
-  /** An admin corrected the wallet, because the real outcome is the opposite of `status`. */
-  is_corrected: boolean;
   /** The result came after the agent stopped waiting and is not yet acknowledged. */
   needs_follow_up: boolean;
   /** When the agent last marked a late result as handled. */
@@ -110,6 +117,12 @@ export function getTransactionId(userId: string, clientRef: string): string {
 /** Whether the partner's final answer is still outstanding. */
 export function isOpenStatus(status: TransactionStatus): boolean {
   return status === 'initiated' || status === 'pending';
+}
+
+export function isFailedStatus(
+  status: string,
+): status is 'failed' | 'reversed' {
+  return status === 'failed' || status === 'reversed';
 }
 
 /** A status as users and totals see it: `initiated` counts as `pending`. */

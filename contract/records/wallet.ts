@@ -1,12 +1,21 @@
-import type {Service} from '../money/services';
+import type {Service} from '../services';
+import type {JournalCause} from './journal';
 
 /** `wallets/{uid}`. */
 export interface Wallet {
   user_id: string;
+  /** The stored format of this user's records. */
+  format_version: number;
   balance_paise: number;
+  /** The part of the balance that open reviews may take back. It cannot be spent. */
+  held_paise: number;
+  /** What the agent owes. It is negative if the company owes a closed account. */
+  debt_paise: number;
+  /** The latest transactions that added to the debt; empty without one. */
+  debt_transaction_ids: string[];
   /** `seq` of the newest ledger entry; 0 for an empty ledger. */
   last_seq: number;
-  /** Unsettled transactions, top-ups and payouts. */
+  /** Unsettled top-ups and payouts, and transactions that are open or in review. */
   open_item_count: number;
   /** Set by account deletion. A wallet with a closure opens no new item. */
   closure: 'closing' | 'closed' | null;
@@ -15,6 +24,20 @@ export interface Wallet {
   updated_at: number;
 }
 
+/** What the agent can spend or move to their bank. */
+export function getSpendablePaise(wallet: Wallet): number {
+  return Math.max(0, wallet.balance_paise - wallet.held_paise);
+}
+
+/** What `wallet` must receive before it can spend `amountPaise`. */
+export function getShortfallPaise(wallet: Wallet, amountPaise: number): number {
+  return Math.max(
+    0,
+    amountPaise + wallet.held_paise + wallet.debt_paise - wallet.balance_paise,
+  );
+}
+
+/** `debt` lends what a debit lacks, and `recovery` repays that from a later credit. */
 export type LedgerReason =
   | 'txn'
   | 'commission'
@@ -23,9 +46,11 @@ export type LedgerReason =
   | 'coupon'
   | 'payout'
   | 'downline'
-  | 'adjustment';
+  | 'adjustment'
+  | 'debt'
+  | 'recovery';
 
-/** `ledger/{id}`: append-only. */
+/** `ledger/{id}`: one leg of a journal entry, as its wallet's statement shows it. Append-only. */
 export interface LedgerEntry {
   id: string;
   user_id: string;
@@ -35,7 +60,7 @@ export interface LedgerEntry {
   amount_paise: number;
   reason: LedgerReason;
   /** The kind of document that `ref_id` identifies. */
-  ref_type: 'transaction' | 'topup' | 'coupon' | 'payout' | 'adjustment';
+  ref_type: JournalCause;
   ref_id: string;
   /** Set when `ref_type` is `transaction`. */
   service: Service | null;

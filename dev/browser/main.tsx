@@ -5,7 +5,7 @@ import {browserLocalPersistence} from 'firebase/auth';
 import {disableNetwork, getFirestore} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
 
-import {initializeFirebase} from '@api/firebase';
+import {type FirebaseSettings, initializeFirebase} from '@api/firebase';
 import {navigationRef} from '@navigation/navigation-ref';
 import {endSession} from '@api/sign-out';
 import {startApp} from '@startup/start-app';
@@ -20,25 +20,32 @@ import {DevPanel} from './panel/DevPanel';
 import {switchAccount} from './switch-account';
 
 /** Defined by `vite.config.ts`. */
-declare const PORT_SETS: [Ports, ...Ports[]];
+declare const EMULATOR_PORTS: Ports;
 
-const ports =
-  PORT_SETS.find(({app}) => app === Number(location.port)) ?? PORT_SETS[0];
+declare global {
+  interface Window {
+    /** Set by a browser test, which has its own project and functions. */
+    khidkiTestSettings?: Partial<FirebaseSettings>;
+  }
+}
 
 // A phone has its fonts offline; a browser would fetch each at its first use.
 document.fonts.forEach(font => font.load());
 
 const devices = createBrowserDevices();
 const startup = startApp(devices, () => {
-  initializeFirebase(getEmulatorSettings(ports), browserLocalPersistence);
-  connectEmulators(ports);
+  initializeFirebase(
+    {...getEmulatorSettings(EMULATOR_PORTS), ...window.khidkiTestSettings},
+    browserLocalPersistence,
+  );
+  connectEmulators(EMULATOR_PORTS);
 });
 
 createRoot(document.getElementById('phone') as HTMLElement).render(
   <App devices={devices} startup={startup} />,
 );
 createRoot(document.getElementById('panel') as HTMLElement).render(
-  <DevPanel ports={ports} />,
+  <DevPanel ports={EMULATOR_PORTS} />,
 );
 
 // Browser tests and the benchmark run at phone size, where the panel is closed, and use these instead.

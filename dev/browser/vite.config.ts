@@ -21,14 +21,8 @@ const EXTENSIONS = [
 /** Several React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = {'.js': 'jsx'} as const;
 
-/**
- * The browser preview. It maps `react-native` to `react-native-web` and swaps nothing else.
- * Its build can be served at the app port of any of `portSets`.
- */
-export function createViteConfig(
-  ports: Ports,
-  portSets = [ports],
-): InlineConfig {
+/** The browser preview. It maps `react-native` to `react-native-web` and swaps nothing else. */
+export function createViteConfig(ports: Ports): InlineConfig {
   const address = {host: DEV_HOST, port: ports.app, strictPort: true};
   return {
     configFile: false,
@@ -39,7 +33,7 @@ export function createViteConfig(
       global: 'globalThis',
       __DEV__: 'false',
       'process.env': '{}',
-      PORT_SETS: JSON.stringify(portSets),
+      EMULATOR_PORTS: JSON.stringify(ports),
     },
     resolve: {
       tsconfigPaths: true,

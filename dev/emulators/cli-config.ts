@@ -45,10 +45,6 @@ export async function writeCliConfig(
 
   return {
     ...process.env,
-    // The optimising compiler costs more CPU than it saves in a run of minutes.
-    JAVA_TOOL_OPTIONS:
-      process.env.JAVA_TOOL_OPTIONS ??
-      '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
     XDG_CONFIG_HOME: configHome,
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',

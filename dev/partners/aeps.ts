@@ -95,6 +95,7 @@ const readNextAgentCheck = definePartnerSwitch('next_agent_fingerprint', [
 export function createStandInAeps({db, network}: StandInContext): AepsPartner {
   return {
     listBanks: async () => BANKS,
+    id: 'sample-bank',
     queryStatus: query => network.queryStatus(query),
     sendCustomerOtp: async () => ({
       otpReference: `SAMPLE${generateDigits(10)}`,

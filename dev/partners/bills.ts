@@ -30,6 +30,7 @@ export function createStandInBills({
   return {
     listBillers: async category => listSampleBillers(category),
     getBiller: async billerId => findSampleBiller(billerId),
+    id: 'sample-bills',
     queryStatus: query => network.queryStatus(query),
 
     async fetchBill({agent}) {

@@ -48,6 +48,7 @@ async function applyDecision(
 /** An acquiring bank whose record stays `pending` from authorisation until the decision. */
 export function createStandInCards({db, network}: StandInContext): CardPartner {
   return {
+    id: 'sample-bank',
     queryStatus: query => network.queryStatus(query),
 
     async authorize(request) {

@@ -11,6 +11,7 @@ import {generateCode} from '@server/core/crypto';
 import type {Clock} from '@server/core/dependencies';
 import {defineCollection} from '@server/db/collection';
 import type {
+  Deadline,
   MoneyPartner,
   MoneyRequest,
   PartnerOutcome,
@@ -49,9 +50,9 @@ export const partnerRecordsCollection =
   defineCollection<PartnerRecord>('devPartnerRecords');
 
 /** The payment network behind every stand-in partner. */
-export interface StandInNetwork extends MoneyPartner {
+export interface StandInNetwork extends Pick<MoneyPartner, 'queryStatus'> {
   submit(
-    request: MoneyRequest,
+    request: Omit<MoneyRequest, keyof Deadline> & Partial<Deadline>,
     scripted: ScriptedOutcome,
     payload: TransactionPayload,
   ): Promise<PartnerOutcome>;
@@ -97,10 +98,11 @@ export function createStandInNetwork(
   clock: Clock,
 ): StandInNetwork {
   return {
-    async submit({reference, agent, amountPaise}, scripted, payload) {
+    async submit({reference, agent, amountPaise, signal}, scripted, payload) {
       if (scripted === 'timeout_before')
         throw new Error('Stand-in timeout before acting');
       if (scripted === 'slow') await sleep(SLOW_RESPONSE_MS);
+      signal?.throwIfAborted();
 
       const failureReason =
         FAILURE_REASONS.find(reason => reason === scripted) ?? null;

@@ -34,6 +34,7 @@ export function createStandInPan({
   network,
 }: StandInContext): PanPartner {
   return {
+    id: 'sample-pan',
     queryStatus: query => network.queryStatus(query),
 
     async submit(request) {

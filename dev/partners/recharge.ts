@@ -35,6 +35,7 @@ export function createStandInRecharge({
 }: StandInContext): RechargePartner {
   return {
     getCatalogue: async () => SAMPLE_CATALOGUE,
+    id: 'sample-recharge',
     queryStatus: query => network.queryStatus(query),
 
     async detectOperator({agent, number}) {

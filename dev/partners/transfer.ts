@@ -25,6 +25,7 @@ export function createStandInTransfers({
   network,
 }: StandInContext): TransferPartner {
   return {
+    id: 'sample-bank',
     queryStatus: query => network.queryStatus(query),
     registerRemitter: async ({agent}) => ({
       isAccepted: (await readNextRegistration(db, agent.id)) === 'accepted',

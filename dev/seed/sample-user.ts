@@ -5,6 +5,7 @@ import {
   type CallInput,
   type CallName,
   type CallResult,
+  COMPANY_ACCOUNTS,
   type KycStatus,
   type Role,
   SECOND_MS,
@@ -17,7 +18,8 @@ import type {ServerDependencies} from '@server/core/dependencies';
 import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {invokeCall} from '@server/invoke-call';
-import {postLedgerEntry} from '@server/money/ledger';
+import {createLeg} from '@server/money/journal/legs';
+import {postJournal} from '@server/money/journal/post-journal';
 
 import {DEV_HOST} from '../environment';
 
@@ -84,13 +86,17 @@ export async function createSampleUser(
       }),
   });
   await commitAtomically(dependencies, commit =>
-    postLedgerEntry(commit, {
-      user_id: id,
-      type: 'credit',
-      amount_paise: balancePaise,
-      reason: 'adjustment',
-      ref_type: 'adjustment',
-      ref_id: 'opening-balance',
+    postJournal(commit, {
+      refType: 'opening',
+      refId: id,
+      legs: [
+        createLeg(
+          COMPANY_ACCOUNTS.opening,
+          `wallet:${id}`,
+          balancePaise,
+          'adjustment',
+        ),
+      ],
     }),
   );
 

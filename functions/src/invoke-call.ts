@@ -12,8 +12,8 @@ import type {ServerDependencies} from './core/dependencies';
 import {parseInput} from './core/parse-input';
 import {Refusal} from './core/refusal';
 import {commitAtomically} from './db/commit-atomically';
-import {findRepeatedDeletion} from './features/deletion/delete-account';
 import {HANDLERS} from './handlers';
+import {addServiceModules} from './services';
 
 export interface CallRequest {
   /** `undefined` for a caller who is not signed in. */
@@ -25,6 +25,7 @@ export interface CallRequest {
 type UntypedStage = (...parameters: unknown[]) => Promise<unknown>;
 
 interface UntypedStages {
+  findRepeat?: UntypedStage;
   prefetch?: UntypedStage;
   handle: UntypedStage;
 }
@@ -44,14 +45,13 @@ export async function invokeCall<Name extends CallName>(
   name: Name,
   {claims, ipAddress, data}: CallRequest,
 ): Promise<CallResult<Name>> {
-  if (name === 'deleteAccount' && claims) {
-    const firstResult = await findRepeatedDeletion(
-      dependencies.db,
-      claims.uid,
-      data,
-    );
-    if (firstResult) return firstResult as CallResult<Name>;
-  }
+  // TypeScript cannot correlate `name` with its handler's parameter types.
+  const handler = HANDLERS[name] as UntypedStage | UntypedStages;
+  const {findRepeat, prefetch, handle}: UntypedStages =
+    typeof handler === 'function' ? {handle: handler} : handler;
+  const firstResult =
+    claims && (await findRepeat?.(dependencies, claims.uid, data));
+  if (firstResult) return firstResult as CallResult<Name>;
 
   const definition = getCallDefinition(name);
   const {access, hourlyLimit, requiresPin} = definition;
@@ -71,11 +71,7 @@ export async function invokeCall<Name extends CallName>(
       consumeRateLimit(commit, dependencies.secrets, limit),
     );
   }
-  // TypeScript cannot correlate `name` with its handler's parameter types.
-  const handler = HANDLERS[name] as UntypedStage | UntypedStages;
-  const {prefetch, handle}: UntypedStages =
-    typeof handler === 'function' ? {handle: handler} : handler;
-  const context = {...dependencies, ipAddress, caller};
+  const context = {...addServiceModules(dependencies), ipAddress, caller};
 
   const [prefetched] = await Promise.all([
     prefetch?.(context, input),

@@ -1,24 +1,39 @@
 import type {ServerDependencies} from './core/dependencies';
 import {logError, logEvent} from './core/logging';
-import {runBooksCheck} from './features/books/run-books-check';
+import {
+  resumeBooksChecks,
+  SCHEDULED_BUDGET_MS,
+  startBooksCheck,
+} from './features/books/run-books-check';
 import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
 import {refreshDuePanApplications} from './features/pan/track-applications';
 import {finishDeletions} from './features/deletion/finish-deletions';
-import {requeryDueTransactions} from './money/requery';
+import {sumJournal} from './money/journal/totals';
+import {requeryDueTransactions} from './money/payments/requery';
+import {addServiceModules} from './services';
 
 /** Runs overlap when one outlasts its interval. Each gets an instance of its own. */
 const JOB_LIMITS = {memory: '512MiB', concurrency: 1} as const;
+
+/** A wallet's first books check holds its whole history in memory. */
+const BOOKS_CHECK_LIMITS = {memory: '2GiB'} as const;
 
 /** Every scheduled function. `schedule` is a cron expression, in IST. */
 export const SCHEDULES = {
   everyMinute: {...JOB_LIMITS, schedule: '* * * * *', timeoutSeconds: 540},
   everyQuarterHour: {
     ...JOB_LIMITS,
+    ...BOOKS_CHECK_LIMITS,
     schedule: '*/15 * * * *',
     timeoutSeconds: 840,
   },
-  nightly: {...JOB_LIMITS, schedule: '30 2 * * *', timeoutSeconds: 1800},
+  nightly: {
+    ...JOB_LIMITS,
+    ...BOOKS_CHECK_LIMITS,
+    schedule: '30 2 * * *',
+    timeoutSeconds: 1800,
+  },
 };
 export type ScheduleName = keyof typeof SCHEDULES;
 
@@ -29,7 +44,12 @@ interface ScheduledJob {
 }
 
 export const SCHEDULED_JOBS = {
-  requeryTransactions: {schedule: 'everyMinute', run: requeryDueTransactions},
+  requeryTransactions: {
+    schedule: 'everyMinute',
+    run: dependencies =>
+      requeryDueTransactions(addServiceModules(dependencies)),
+  },
+  sumJournal: {schedule: 'everyMinute', run: sumJournal},
   checkQrTopups: {schedule: 'everyMinute', run: checkDueQrTopups},
   finishDeletions: {schedule: 'everyMinute', run: finishDeletions},
   expireCoupons: {schedule: 'everyQuarterHour', run: expireCoupons},
@@ -37,9 +57,11 @@ export const SCHEDULED_JOBS = {
     schedule: 'everyQuarterHour',
     run: refreshDuePanApplications,
   },
+  resumeBooksChecks: {schedule: 'everyQuarterHour', run: resumeBooksChecks},
   checkBooksNightly: {
     schedule: 'nightly',
-    run: dependencies => runBooksCheck(dependencies, 'changes'),
+    run: dependencies =>
+      startBooksCheck(dependencies, 'changes', SCHEDULED_BUDGET_MS),
   },
 } satisfies Record<string, ScheduledJob>;
 

@@ -5,20 +5,25 @@ import {approvalsScreens, kycScreens} from '@features/approvals';
 import {billsScreens} from '@features/bills';
 import {booksScreens} from '@features/books';
 import {certificateScreens} from '@features/certificate';
+import {couponsAdminScreens} from '@features/coupons';
 import {dashboardScreens} from '@features/dashboard';
 import {devicesScreens} from '@features/devices';
 import {downlineScreens} from '@features/downline';
 import {microAtmScreens} from '@features/micro-atm';
 import {panScreens} from '@features/pan';
+import {payoutsAdminScreens, payoutsScreens} from '@features/payouts';
 import {profileScreens} from '@features/profile';
 import {rateCardScreens} from '@features/rate-card';
 import {rechargeScreens} from '@features/recharge';
 import {reportsScreens} from '@features/reports';
 import {supportAdminScreens, supportScreens} from '@features/support';
+import {topupsScreens} from '@features/topups';
 import {transactionsScreens} from '@features/transactions';
 import {transferScreens} from '@features/transfer';
-import {walletAdminScreens, walletScreens} from '@features/wallet';
+import {walletAdminScreens} from '@features/wallet';
 import type {ScreenMap} from '@shared/routes';
+
+import {WalletRoute} from './WalletRoute';
 
 const COMMON_SCREENS: ScreenMap = {
   ...dashboardScreens,
@@ -35,7 +40,9 @@ const AGENT_SCREENS: ScreenMap = {
   ...rechargeScreens,
   ...billsScreens,
   ...panScreens,
-  ...walletScreens,
+  Wallet: WalletRoute,
+  ...topupsScreens,
+  ...payoutsScreens,
   ...rateCardScreens,
   ...certificateScreens,
   ...devicesScreens,
@@ -52,6 +59,8 @@ export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
     ...approvalsScreens,
     ...adminScreens,
     ...walletAdminScreens,
+    ...payoutsAdminScreens,
+    ...couponsAdminScreens,
     ...supportAdminScreens,
     ...booksScreens,
   },

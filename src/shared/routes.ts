@@ -40,6 +40,8 @@ export interface RouteParams {
   };
   Wallet: undefined;
   Topup: {amountPaise: number} | undefined;
+  TopupDetails: {topupId: string};
+  PayoutDetails: {payoutId: string};
   Payout: {amountPaise: number} | undefined;
   /** With `userId`, the report of one of the distributor's retailers. */
   Reports: {userId: string} | undefined;
@@ -67,6 +69,7 @@ export interface RouteParams {
   AdminServices: undefined;
   AdminSettings: undefined;
   AdminPayouts: undefined;
+  AdminPayout: {payoutId: string};
   AdminCoupons: undefined;
   AdminTickets: undefined;
   AdminBooks: undefined;

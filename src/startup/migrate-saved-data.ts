@@ -31,12 +31,28 @@ function extractHistory({clientState}: PersistedClient): SavedHistory {
   };
 }
 
+/** A format 1 wallet has no debt and no held amount. */
+function addWalletFields({clientState}: PersistedClient): void {
+  for (const {state} of clientState.queries) {
+    if ('balance_paise' in Object(state.data))
+      state.data = {
+        held_paise: 0,
+        debt_paise: 0,
+        debt_transaction_ids: [],
+        ...Object(state.data),
+      };
+  }
+}
+
 /** Takes the phone's saved data to the current format. It can be interrupted and repeated. */
 export async function migrateSavedData(): Promise<void> {
   if ((await appStorage.getItem(FORMAT_KEY)) === CURRENT_FORMAT) return;
   const savedQueries = await appStorage.getItem('user.queries');
   if (savedQueries) {
-    const state = extractHistory(JSON.parse(savedQueries));
+    const client: PersistedClient = JSON.parse(savedQueries);
+    addWalletFields(client);
+    await appStorage.setItem('user.queries', JSON.stringify(client));
+    const state = extractHistory(client);
     await appStorage.setItem(
       'user.history',
       JSON.stringify({state, version: 1}),

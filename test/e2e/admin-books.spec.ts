@@ -7,33 +7,27 @@ test.beforeEach(async ({app, server}) => {
   await app.signIn(await createAdmin(server));
 });
 
-// A real check also covers the wallets of other tests, so it may not be clean.
 test('a nightly check without differences is listed', async ({app, server}) => {
-  const checkRef = server.db.collection('booksChecks').doc();
-  await checkRef.set({
-    id: checkRef.id,
-    scope: 'changes',
-    started_at: Date.now(),
-    wallet_count: 4321,
-    violation_count: 0,
-    violations: [],
-  });
+  await server.runJob('checkBooksNightly');
   await openConsoleEntry(app, 'Books check');
-  await app.expectText(/The books balance.*Changed wallets: 4321/);
+  await app.expectText(/The books balance.*Changed wallets: 1/);
   await app.auditScreen('admin-books');
 });
 
-test('Check now names a wallet that differs from its ledger', async ({
+test('Check now names the agent whose wallet differs, with both amounts and a link', async ({
   app,
   server,
 }) => {
-  const agent = await server.createUser();
+  const agent = await server.createUser({balancePaise: 50_000});
   const walletRef = server.db.doc(`wallets/${agent.id}`);
-  await walletRef.update({balance_paise: 100});
+  await walletRef.update({balance_paise: 90_000});
   await openConsoleEntry(app, 'Books check');
   await app.tap('Check now');
-  await app.expectText('A wallet differs from its ledger');
+  await app.expectText(
+    /Sample Agent.*A wallet differs from its ledger.*₹500.*₹900/,
+  );
   await app.expectText(walletRef.path);
   await app.auditScreen('admin-books-difference');
-  await walletRef.update({balance_paise: 0});
+  await app.tap('Open ledger');
+  await app.expectText('Bal. ₹500');
 });

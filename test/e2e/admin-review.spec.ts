@@ -52,9 +52,9 @@ test("a contradiction found by the partner's reference is closed with a correcti
   await openByReference(app, provider_ref);
   await app.expectText('Failed after success');
   await app.auditScreen('admin-contradiction');
-  await app.tap(/^Correct the wallet and close.*−₹1,004/);
+  await app.tap(/^Mark as failed.*−₹1,004/);
   await submitReason(app, 'The bank refunded the customer');
-  await confirmWithPin(app, admin, 'Correct the wallet and close');
+  await confirmWithPin(app, admin, 'Mark as failed');
   await app.expectText('The review is closed');
   expect(await server.readBalance(agent)).toBe(0);
 });

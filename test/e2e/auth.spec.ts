@@ -2,6 +2,7 @@ import {randomInt} from 'node:crypto';
 
 import {formatIst, MINUTE_MS} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {runDevCommand} from '@dev/server/control';
 import {expect, test} from '@test/support/browser-test';
 
 import {fillRegistration} from './flows/registration';
@@ -133,6 +134,13 @@ test('the dev panel shows an SMS code in a phone-sized window', async ({
 }) => {
   const {mobile} = await server.createUser();
   await server.callAs(undefined, 'sendPasswordOtp', {mobile});
+  await app.page.route(/devControl$/, async route => {
+    const result = await runDevCommand(
+      server.dependencies,
+      route.request().postDataJSON().data,
+    );
+    await route.fulfill({json: {result}});
+  });
   await app.launch();
   await app.page.getByText('Dev panel').click();
   await expect(

@@ -187,3 +187,15 @@ test('a reused UTR is an error at its field', async ({app}) => {
   await app.expectText('This UTR is already used');
   await expect(app.getField('UTR')).toBeFocused();
 });
+
+test('a pasted line shows the UTR in it, and asks which of two', async ({
+  app,
+}) => {
+  await fillManualTopup(app, {...deposit, utr: 'UPI/CR/412345678901/Payment'});
+  await app.expectText('The UTR in this is 412345678901');
+  await app.fill('UTR', '412345678901 refund of 498765432109');
+  await app.expectText('Choose the UTR of this payment');
+  await app.auditScreen('topup-two-references');
+  await app.tap('498765432109', 'radio');
+  await expect(app.getField('UTR')).toHaveValue('498765432109');
+});

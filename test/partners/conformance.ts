@@ -2,15 +2,14 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {inspect} from 'node:util';
 
 import * as logger from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 
-import {MINUTE_MS, PARTNER_CALL_TIMEOUT_SECONDS, SECOND_MS} from '@contract';
-import {awaitWithTimeout} from '@server/core/async';
+import {MINUTE_MS, SECOND_MS} from '@contract';
 import {generateCode} from '@server/core/crypto';
+import {STATUS_TIMEOUT_MS, SUBMIT_TIMEOUT_MS} from '@server/partners/deadline';
 
 import {sandbox} from './sandbox';
 
-/** The callable's timeout, less 40 s for its own checks and commits. */
-const SUBMIT_TIMEOUT_MS = (PARTNER_CALL_TIMEOUT_SECONDS - 40) * SECOND_MS;
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const POLL_TIMEOUT_MS = 2 * MINUTE_MS;
 const LOG_METHODS = ['debug', 'log', 'info', 'warn', 'error'];
@@ -57,10 +56,22 @@ export function setUpConformanceTests(extraSecrets = []) {
 export const describeIfConnected = partner =>
   partner ? describe : describe.skip;
 
+function buildDeadline(timeoutMs) {
+  return {
+    signal: AbortSignal.timeout(timeoutMs),
+    deadlineAt: Date.now() + timeoutMs,
+  };
+}
+
 /** A `MoneyRequest` with a new reference of the maximum length. */
 export function buildMoneyRequest() {
   const {agent, amountPaise} = sandbox;
-  return {reference: `KH${generateCode(18)}`, agent, amountPaise};
+  return {
+    ...buildDeadline(SUBMIT_TIMEOUT_MS),
+    reference: `KH${generateCode(18)}`,
+    agent,
+    amountPaise,
+  };
 }
 
 export function buildStatusQuery(
@@ -69,6 +80,7 @@ export function buildStatusQuery(
   providerRef = null,
 ) {
   return {
+    ...buildDeadline(STATUS_TIMEOUT_MS),
     reference,
     providerRef,
     service,
@@ -80,9 +92,9 @@ export function buildStatusQuery(
 
 /** Awaits a money request as the engine does: a thrown error is `pending`. Rejects after `SUBMIT_TIMEOUT_MS`. */
 export function awaitOutcome(partnerCall) {
-  return awaitWithTimeout(
+  return pTimeout(
     partnerCall.catch(() => ({status: 'pending'})),
-    SUBMIT_TIMEOUT_MS,
+    {milliseconds: SUBMIT_TIMEOUT_MS},
   );
 }
 

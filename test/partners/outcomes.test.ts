@@ -1,5 +1,5 @@
 import {FAILURE_REASONS} from '@contract';
-import {findMoneyPartner} from '@server/partners/partners';
+import {SERVICE_MODULES} from '@server/services';
 
 import {
   awaitOutcome,
@@ -70,7 +70,7 @@ describe.each([
 ])(
   '$service',
   ({service, partnerName, receiptField, declineReason, prepareRequest}) => {
-    const partner = findMoneyPartner(sandbox.partners, service);
+    const partner = SERVICE_MODULES[service].selectPartner(sandbox.partners);
 
     describeIfConnected(partner)('outcomes', () => {
       let request;

@@ -32,6 +32,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'remitters',
   'slabLocks',
   'utrs',
+  'walletChecks',
 ];
 
 function allowRead(callerNames) {
@@ -48,6 +49,8 @@ const READABLE_COLLECTIONS = {
   certificates: {get: OWNER_AND_ADMIN, getId: userId => userId},
   coupons: {...allowRead(OWNER_AND_ADMIN), ownerField: 'assigned_to'},
   dailyTotals: allowRead(OWNER_AND_MANAGERS),
+  journal: allowRead(['admin']),
+  journalTotals: allowRead(['admin']),
   ledger: allowRead(OWNER_AND_ADMIN),
   messages: {
     ...allowRead(OWNER_AND_ADMIN),

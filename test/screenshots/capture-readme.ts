@@ -9,7 +9,7 @@ import {fillWithdrawal} from '@test/e2e/flows/withdrawal';
 import {createAppDriver} from '@test/support/app-driver';
 import {getChromiumLaunchOptions} from '@test/support/chromium';
 import {TEST_PORTS} from '@test/support/ports';
-import {servePreviewBuild} from '@test/support/serve-preview-build';
+import {serveDevProjectPreview} from '@test/support/serve-preview-build';
 
 const LAYOUT_DELAY_MS = 1000;
 
@@ -47,7 +47,7 @@ async function captureScreens(app) {
 }
 
 runWithEmulators({ports: TEST_PORTS, functions: 'sequential'}, async () => {
-  await Promise.all([servePreviewBuild(), seedDevData()]);
+  await Promise.all([serveDevProjectPreview(), seedDevData()]);
   const browser = await chromium.launch(getChromiumLaunchOptions());
   const page = await browser.newPage({
     baseURL: `http://${DEV_HOST}:${TEST_PORTS.app}`,

@@ -5,6 +5,15 @@ import {
   buildTransferInput,
   verifySampleRemitter,
 } from '@dev/seed/transfer.seed';
+import {
+  addPayoutAccount,
+  buildConfirmation,
+  buildDepositInput,
+  requestSamplePayout,
+} from '@dev/seed/wallet.seed';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {startBooksCheck} from '@server/features/books/run-books-check';
+import {createWallet} from '@server/money/journal/wallet';
 import {setUpTestServer} from '@test/support/test-server';
 
 const server = setUpTestServer();
@@ -33,9 +42,23 @@ const runNightlyCheckAfter = durationMs => {
 
 test.each([
   ['wallet_balance', () => `wallets/${agent.id}`, {balance_paise: 1}],
+  ['wallet_debt', () => `wallets/${agent.id}`, {debt_paise: 1}],
+  [
+    'journal',
+    () => `journal/transaction_${transaction.id}_1`,
+    {
+      legs: [
+        {
+          debit_account: 'company:bank',
+          credit_account: 'income:charges',
+          amount_paise: 1,
+        },
+      ],
+    },
+  ],
   [
     'ledger_chain',
-    () => `ledger/${agent.id}_${transaction.id}_txn_credit`,
+    () => `ledger/${agent.id}_transaction_${transaction.id}_1_0`,
     {seq: 0},
   ],
   [
@@ -52,7 +75,9 @@ test.each([
   const {violations} = await runWithCorruption(getPath(), changes, () =>
     admin.call('checkBooks', {scope: 'all'}),
   );
-  expect(violations).toContainEqual({kind, path: getPath()});
+  expect(violations).toContainEqual(
+    expect.objectContaining({kind, path: getPath(), user_id: agent.id}),
+  );
 });
 
 test('reports allowance', async () => {
@@ -71,7 +96,9 @@ test('reports allowance', async () => {
   const {violations} = await runWithCorruption(path, {used_by_month: {}}, () =>
     admin.call('checkBooks', {scope: 'all'}),
   );
-  expect(violations).toEqual([{kind: 'allowance', path}]);
+  expect(violations).toMatchObject([
+    {kind: 'allowance', path, expected_paise: 100_000, actual_paise: 0},
+  ]);
 });
 
 test('the nightly check skips wallets that did not change', async () => {
@@ -96,7 +123,9 @@ test('the nightly check covers an old transaction that settled late', async () =
     {commission_paise: 1},
     () => runNightlyCheckAfter(DAY_MS),
   );
-  expect(violations).toContainEqual({kind: 'transaction_entries', path});
+  expect(violations).toContainEqual(
+    expect.objectContaining({kind: 'transaction_entries', path}),
+  );
 });
 
 test('a violation is reported again until it is repaired', async () => {
@@ -109,4 +138,103 @@ test('a violation is reported again until it is repaired', async () => {
     },
   );
   expect(secondCheck.violation_count).toBe(1);
+});
+
+test("an idle wallet's violation stays after Check everything has found it", async () => {
+  await runNightlyCheckAfter(DAY_MS);
+  const {violations} = await runWithCorruption(
+    `wallets/${agent.id}`,
+    {balance_paise: 1},
+    async () => {
+      await admin.call('checkBooks', {scope: 'all'});
+      return admin.call('checkBooks', {scope: 'changes'});
+    },
+  );
+  expect(violations).toMatchObject([
+    {user_id: agent.id, expected_paise: 100_400, actual_paise: 1},
+  ]);
+});
+
+test('an idle wallet is checked within a week', async () => {
+  await runNightlyCheckAfter(DAY_MS);
+  const check = await runWithCorruption(
+    `wallets/${agent.id}`,
+    {balance_paise: 1},
+    () => runNightlyCheckAfter(7 * DAY_MS),
+  );
+  expect(check.violation_count).toBe(1);
+});
+
+const RECORD_CREATORS = {
+  async topup() {
+    const {id} = await agent.call('requestTopup', buildDepositInput());
+    await admin.call('approveTopup', {
+      ...buildConfirmation(admin),
+      topup_id: id,
+      decision: 'approved',
+    });
+    return id;
+  },
+  async payout() {
+    await addPayoutAccount(server.db, agent);
+    return (await requestSamplePayout(agent, 10_000)).id;
+  },
+  async coupon() {
+    const {id, code} = await admin.call('issueCoupon', {
+      ...buildConfirmation(admin),
+      user_id: agent.id,
+      value_paise: 10_000,
+      valid_day_count: 30,
+    });
+    await agent.call('redeemCoupon', {...buildConfirmation(agent), code});
+    return id;
+  },
+  async adjustment() {
+    const confirmation = buildConfirmation(admin);
+    await admin.call('adjustWallet', {
+      ...confirmation,
+      user_id: agent.id,
+      type: 'credit',
+      amount_paise: 10_000,
+      reason: 'Sample reason',
+    });
+    return `${admin.id}_${confirmation.client_ref}`;
+  },
+};
+
+test.each(Object.entries(RECORD_CREATORS))(
+  'the nightly check matches each %s to its entries',
+  async (type, createRecord) => {
+    await runNightlyCheckAfter(DAY_MS);
+    const path = `${type}s/${await createRecord()}`;
+    const {violations} = await runWithCorruption(
+      path,
+      {amount_paise: 1, value_paise: 1},
+      () => runNightlyCheckAfter(DAY_MS),
+    );
+    expect(violations).toMatchObject([{kind: `${type}_entries`, path}]);
+  },
+);
+
+test('a check that runs out of time is finished by the schedule', async () => {
+  await commitAtomically(server.dependencies, async commit => {
+    for (let index = 0; index < 40; index++)
+      createWallet(commit, `sample${index}`);
+  });
+  const {id, is_finished} = await startBooksCheck(
+    server.dependencies,
+    'changes',
+    0,
+  );
+  expect(is_finished).toBe(false);
+
+  await Promise.all([
+    server.runJob('resumeBooksChecks'),
+    server.runJob('resumeBooksChecks'),
+  ]);
+
+  expect(await server.readDocument(`booksChecks/${id}`)).toMatchObject({
+    is_finished: true,
+    wallet_count: 42,
+  });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {SERVICES, sumDailyTotals, WALLET_EFFECT} from '@contract';
+import {SERVICES, sumDailyTotals, getWalletEffect} from '@contract';
 import {createEngineAt} from '@test/support/dated-transactions';
 import {setUpTestServer} from '@test/support/test-server';
 
@@ -33,7 +33,7 @@ async function runSteps(steps) {
   );
   const lateOutcomes = [];
   for (const {istTime, lateStatuses, ...order} of orderedSteps) {
-    const effect = WALLET_EFFECT[order.service];
+    const effect = getWalletEffect(order.service);
     const transaction = await createEngineAt(server, istTime).execute(agent, {
       ...order,
       amountPaise: effect === 'none' ? 0 : order.amountPaise,

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@contract';
-import {executeTransaction} from '@server/money/execute';
+import {executeTransaction} from '@server/money/payments/execute';
 import {
   callSimultaneously,
   getRefusal,
@@ -20,7 +20,7 @@ beforeEach(async () => {
   agent = await server.createUser({balancePaise: OPENING_PAISE});
   submit = jest.fn().mockResolvedValue(SUCCESS);
   queryStatus = jest.fn().mockResolvedValue(PENDING);
-  server.partners.banking.transfers = {queryStatus};
+  server.partners.banking.transfers.queryStatus = queryStatus;
 });
 
 /** Debits ₹1,000 plus a ₹10 charge; the sample slab pays ₹3. */

@@ -2,7 +2,7 @@ import {DAY_MS, MINUTE_MS} from '@contract';
 import {SAMPLE_CARD, SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
-import {CARD_ANSWER_TIMEOUT_MS} from '@server/money/card-decision';
+import {CARD_ANSWER_TIMEOUT_MS} from '@server/features/micro-atm/card-decision';
 import {createAdmin} from '@test/support/admin';
 import {
   callSimultaneously,
@@ -249,7 +249,8 @@ describe('re-query', () => {
       .mockRejectedValueOnce(new Error('Partner timeout'));
     await authorizeWithdrawal();
     await runScheduleAfter(10 * MINUTE_MS);
-    await cards.authorize(...authorizeSpy.mock.lastCall);
+    const [request] = authorizeSpy.mock.lastCall;
+    await cards.authorize({...request, signal: new AbortController().signal});
     await runScheduleAfter(DAY_MS);
     expect(await readState()).toEqual(REVERSED);
   });

@@ -1,4 +1,4 @@
-import {isOpenStatus, WALLET_EFFECT} from '@contract';
+import {isOpenStatus, getWalletEffect} from '@contract';
 import {fetchAll} from '@server/db/collection';
 import {checkBooks} from '@server/money/books/check-books';
 
@@ -41,7 +41,7 @@ function computeExpectedBalances(
     const transaction = transactionsByReference.get(reference);
     // A record without a transaction is a paid QR top-up.
     const isDebit =
-      transaction && WALLET_EFFECT[transaction.service] === 'debit';
+      transaction && getWalletEffect(transaction.service) === 'debit';
     addAmount(
       agent_id,
       (isDebit ? -amount_paise - transaction.charge_paise : amount_paise) +

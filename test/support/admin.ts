@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {fetchAll} from '@server/db/collection';
-import {requeryTransaction} from '@server/money/requery';
+import {requeryTransaction} from '@server/money/payments/requery';
 
 /** An admin whose `callWithPin` adds their PIN, and whose `listAudit` returns their own audit records. */
 export async function createAdmin(server) {
@@ -31,4 +31,15 @@ export async function createContradictedWithdrawal(server, agent) {
   const {transaction} = await agent.call('aepsTxn', buildWithdrawalInput());
   await server.setPartnerStatus(transaction, 'reversed');
   return requeryTransaction(server.dependencies, transaction);
+}
+
+/** Ends the review of `transaction`, whatever its status is by now. */
+export async function resolveReviewAs(server, admin, {id}, resolution) {
+  const {status} = await server.readDocument(`transactions/${id}`);
+  await admin.callWithPin('resolveReview', {
+    transaction_id: id,
+    expected_status: status,
+    resolution,
+    reason: 'Sample reason',
+  });
 }

@@ -3,7 +3,7 @@ import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 
 import {getFunctionName, isDedicatedFunction} from '@contract';
-import {getFunctionUrl} from '@dev/send-dev-command';
+import {getFunctionsUrl} from '@dev/send-dev-command';
 
 import {TEST_PORTS} from './ports';
 import {auditScreen} from './screen-audit';
@@ -29,13 +29,16 @@ async function dumpBrowserStorage() {
 
 function isCallRequest(request, name) {
   return (
-    request.url() === getFunctionUrl(TEST_PORTS, getFunctionName(name)) &&
+    request.url().endsWith(`/${getFunctionName(name)}`) &&
     (isDedicatedFunction(name) || request.postDataJSON()?.data.name === name)
   );
 }
 
 /** Drives the app as a user does. A string name must match exactly; use a RegExp for a part. */
-export function createAppDriver(page) {
+export function createAppDriver(
+  page,
+  functionsUrl = getFunctionsUrl(TEST_PORTS),
+) {
   const phone = page.locator('#phone');
   // A sheet or the lock is rendered after the screen that it covers.
   const getTopmost = locator => locator.filter({visible: true}).last();
@@ -92,15 +95,12 @@ export function createAppDriver(page) {
     /** Passes the next request to callable `name` to a Playwright route handler. */
     interceptNextCall(name, handleRoute) {
       let isIntercepted = false;
-      return page.route(
-        getFunctionUrl(TEST_PORTS, getFunctionName(name)),
-        route => {
-          if (isIntercepted || !isCallRequest(route.request(), name))
-            return route.fallback();
-          isIntercepted = true;
-          return handleRoute(route);
-        },
-      );
+      return page.route(`${functionsUrl}/${getFunctionName(name)}`, route => {
+        if (isIntercepted || !isCallRequest(route.request(), name))
+          return route.fallback();
+        isIntercepted = true;
+        return handleRoute(route);
+      });
     },
     waitForCallResponse: name =>
       page.waitForResponse(response => isCallRequest(response.request(), name)),

@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
+import {COMPANY_ACCOUNTS} from '@contract';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {executeTransaction} from '@server/money/execute';
-import {postLedgerEntry} from '@server/money/ledger';
-import {callPartnerAndSettle} from '@server/money/settle';
+import {createLeg} from '@server/money/journal/legs';
+import {postJournal} from '@server/money/journal/post-journal';
+import {executeTransaction} from '@server/money/payments/execute';
+import {callPartnerAndSettle} from '@server/money/payments/settle';
 
 import {createServerHelpers} from './server-helpers';
 
@@ -44,13 +46,17 @@ export function createEngineAt(server, istTime) {
       ),
     creditTopup: (agent, amountPaise) =>
       commitAtomically(dependencies, commit =>
-        postLedgerEntry(commit, {
-          user_id: agent.id,
-          type: 'credit',
-          amount_paise: amountPaise,
-          reason: 'topup',
-          ref_type: 'topup',
-          ref_id: randomUUID(),
+        postJournal(commit, {
+          refType: 'opening',
+          refId: randomUUID(),
+          legs: [
+            createLeg(
+              COMPANY_ACCOUNTS.bank,
+              `wallet:${agent.id}`,
+              amountPaise,
+              'topup',
+            ),
+          ],
         }),
       ),
   };

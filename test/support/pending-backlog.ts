@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {reserveTransaction} from '@server/money/reserve';
+import {reserveTransaction} from '@server/money/payments/reserve';
 
 export const BACKLOG_AMOUNT_PAISE = 10_000;
 
@@ -17,7 +17,14 @@ export async function createAgentWithBacklog(
     const {transaction} = await reserveTransaction(
       {...server.dependencies, caller: agent},
       {userId: agent.id, clientRef: randomUUID(), service, requestDigest: ''},
-      {amountPaise: BACKLOG_AMOUNT_PAISE, customerNumber: '6789', payload: {}},
+      {
+        partnerId: server.dependencies.services[service].selectPartner(
+          server.partners,
+        ).id,
+        amountPaise: BACKLOG_AMOUNT_PAISE,
+        customerNumber: '6789',
+        payload: {},
+      },
       [],
     );
     await server.db

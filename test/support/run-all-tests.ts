@@ -1,31 +1,20 @@
-/** Runs the stages of `npm test` side by side, each on emulators of its own. */
+/** Runs the stages of `npm test` side by side. They share the emulators, in which each test has its own project. */
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {availableParallelism} from 'node:os';
 import {createInterface} from 'node:readline';
 
-import pMap from 'p-map';
+import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 
-import {getTestPorts} from './ports';
-import {buildPreview} from './serve-preview-build';
+import {TEST_PORTS} from './ports';
+import {servePreviewBuild} from './serve-preview-build';
 
-/** Longest first. The browser tests are split, because one Firestore emulator slows down over a long run. */
-const STAGES = [
-  {name: 'browser 1', npmArguments: ['test:e2e', '--', '--shard=1/2']},
-  {name: 'browser 2', npmArguments: ['test:e2e', '--', '--shard=2/2']},
-  {name: 'server', npmArguments: ['test:server']},
-  {name: 'unit', npmArguments: ['test:unit', '--', '--runInBand']},
-].map((stage, index) => ({...stage, ports: getTestPorts(index)}));
-
-async function runStage({name, npmArguments, ports}, previewDirectory) {
+async function runStage(name, command, commandArguments) {
   const startTime = Date.now();
-  const child = spawn('npm', ['run', '--silent', ...npmArguments], {
-    env: {
-      ...process.env,
-      KHIDKI_TEST_PORT: String(ports.app),
-      KHIDKI_PREVIEW_BUILD: previewDirectory,
-    },
+  // Vite's build sets NODE_ENV to `production` in this process.
+  const child = spawn(command, commandArguments, {
+    env: {...process.env, NODE_ENV: 'test'},
   });
+  process.once('exit', () => child.kill());
   for (const input of [child.stdout, child.stderr])
     createInterface({input}).on('line', line =>
       console.log(`[${name}] ${line}`),
@@ -38,15 +27,24 @@ async function runStage({name, npmArguments, ports}, previewDirectory) {
   };
 }
 
-async function runAllTests() {
-  const previewDirectory = await buildPreview(STAGES.map(({ports}) => ports));
-  const results = await pMap(
-    STAGES,
-    stage => runStage(stage, previewDirectory),
-    {concurrency: availableParallelism()},
-  );
-  console.table(results);
-  process.exitCode = results.every(({hasPassed}) => hasPassed) ? 0 : 1;
-}
+const unitStage = runStage('unit', 'jest', [
+  '--selectProjects',
+  'unit',
+  'native',
+  '--runInBand',
+]);
+const preview = servePreviewBuild();
 
-void runAllTests();
+runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
+  const results = await Promise.all([
+    unitStage,
+    runStage('server', 'jest', [
+      '--selectProjects',
+      'server',
+      '--maxWorkers=50%',
+    ]),
+    preview.then(() => runStage('browser', 'playwright', ['test'])),
+  ]);
+  console.table(results);
+  return results.every(({hasPassed}) => hasPassed) ? 0 : 1;
+});

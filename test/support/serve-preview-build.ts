@@ -5,24 +5,20 @@ import {createDevDependencies} from '@dev/server/dependencies';
 
 import {TEST_PORTS} from './ports';
 
-// A static import would make tsx recompile Vite, which breaks the helpers that Vite inlines.
-const importVite = () => import('vite');
-
-/** Builds the browser preview for `portSets`, and returns its directory. */
-export async function buildPreview(portSets) {
-  const config = createViteConfig(TEST_PORTS, portSets);
-  await (await importVite()).build(config);
-  return config.build.outDir;
+/** Builds and serves the browser preview. */
+export async function servePreviewBuild() {
+  // A static import would make tsx recompile Vite, which breaks the helpers that Vite inlines.
+  const {build, preview} = await import('vite');
+  const config = createViteConfig(TEST_PORTS);
+  await build(config);
+  await preview(config);
 }
 
-/** Serves the preview in `KHIDKI_PREVIEW_BUILD`, or a new build. Also seeds the slabs and starts the functions worker. */
-export async function servePreviewBuild() {
-  const [outDir] = await Promise.all([
-    process.env.KHIDKI_PREVIEW_BUILD ?? buildPreview([TEST_PORTS]),
+/** Serves the preview on the dev project: it also seeds the slabs and starts the functions worker. */
+export async function serveDevProjectPreview() {
+  await Promise.all([
+    servePreviewBuild(),
     seedSlabs(createDevDependencies().db),
     sendDevCommand(TEST_PORTS, {action: 'getState'}),
   ]);
-  await (
-    await importVite()
-  ).preview({...createViteConfig(TEST_PORTS), build: {outDir}});
 }

@@ -1,3 +1,5 @@
+import pMap from 'p-map';
+
 import {DEV_HOST} from '@dev/environment';
 import {
   partnerRecordsCollection,
@@ -10,6 +12,7 @@ import {seedSlabs} from '@dev/seed/slabs';
 import {fetchAll} from '@server/db/collection';
 import {invokeCall} from '@server/invoke-call';
 import {SCHEDULED_JOBS} from '@server/jobs';
+import {checkWallet} from '@server/money/books/check-wallet';
 
 /** A snapshot of every document in the project. */
 export async function fetchAllDocuments(db) {
@@ -65,6 +68,13 @@ export function createServerHelpers(dependencies) {
           .where('user_id', '==', user.id)
           .orderBy('created_at', 'desc'),
       ),
+    /** Checks every wallet's whole history. */
+    async listBooksViolations() {
+      const {docs} = await db.collection('wallets').select().get();
+      return (
+        await pMap(docs, ({id}) => checkWallet(db, id, 0), {concurrency: 8})
+      ).flat();
+    },
     dumpFirestore: () => dumpFirestore(db),
   };
 }

@@ -8,10 +8,12 @@ import {REFERENCE_PAYLOAD_FIELDS} from '@contract';
 export const SINGLE_FIELD_QUERIES = {
   audit: [['at'], ['user_id'], ['actor_id']],
   beneficiaries: [['remitter_id']],
-  booksChecks: [['started_at']],
+  booksChecks: [['started_at'], ['is_finished']],
   coupons: [['created_at'], ['assigned_to', 'code']],
   deletions: [['stage']],
   fetchedBills: [['user_id']],
+  journal: [['is_counted']],
+  ledger: [['user_id', 'reason']],
   messages: [['seq']],
   panApplications: [['next_check_at'], ['user_id', 'payment_status']],
   payouts: [['status'], ['user_id', 'status']],
@@ -22,6 +24,8 @@ export const SINGLE_FIELD_QUERIES = {
   topups: [['user_id'], ['next_check_at'], ['approver_id', 'status']],
   transactions: [
     ['allowance.remitter_id', 'allowance.month'],
+    ['user_id'],
+    ['user_id', 'status'],
     ['user_id', 'in_review'],
     ['user_id', 'reference'],
     ['user_id', 'provider_ref'],

@@ -10,7 +10,7 @@ import {Refusal} from '@server/core/refusal';
 import {mobilesCollection, usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {createWallet} from '@server/money/wallet';
+import {createWallet} from '@server/money/journal/wallet';
 
 import {saveAuthUser} from './auth-user';
 

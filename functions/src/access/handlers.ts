@@ -1,7 +1,8 @@
 import type {CallName, CallResult, CALLS, ParsedInput, User} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import type {EngineDependencies} from '@server/money/payments/service-module';
 
-export interface PublicContext extends ServerDependencies {
+export interface PublicContext extends EngineDependencies {
   ipAddress: string;
 }
 
@@ -32,6 +33,18 @@ export interface PrefetchingHandler<Name extends CallName, Data = unknown> {
   ): Promise<CallResult<Name>>;
 }
 
+/** A handler whose call ends the caller's access, so that a repeat cannot pass the checks. */
+export interface SessionEndingHandler<Name extends CallName> {
+  /** Runs before every check. Returns the first call's result for a repeat, and otherwise `null`. */
+  findRepeat(
+    dependencies: ServerDependencies,
+    userId: string,
+    data: unknown,
+  ): Promise<CallResult<Name> | null>;
+  handle: Handler<Name>;
+}
+
 export type Handlers<Table> = {
-  [Name in keyof Table & CallName]: Handler<Name> | PrefetchingHandler<Name>;
+  [Name in keyof Table & CallName]:
+    Handler<Name> | PrefetchingHandler<Name> | SessionEndingHandler<Name>;
 };

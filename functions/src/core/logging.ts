@@ -16,13 +16,16 @@ export function logError(
   error: unknown,
   fields: LogFields,
 ): void {
-  const {name, code, stack} = Object(error) as Partial<NodeJS.ErrnoException>;
+  const {name, code, stack, cause} = Object(
+    error,
+  ) as Partial<NodeJS.ErrnoException>;
   logger.write({
     severity: 'ERROR',
     message: event,
     ...fields,
     error_name: name,
     error_code: code,
+    cause_code: (Object(cause) as {code?: unknown}).code,
     error_frames: stack
       ?.match(/^ {4}at .+:\d+:\d+\)?$/gm)
       ?.map(frame => frame.trim()),

@@ -9,7 +9,7 @@ export interface WalletAdjustment {
   user_id: string;
   type: LedgerEntry['type'];
   amount_paise: number;
-  /** The transaction that it corrects, if it closed a review. */
+  /** Set only in a migrated correction, whose ledger entry belongs to this transaction. */
   transaction_id: string | null;
   at: number;
 }

@@ -15,9 +15,10 @@ export interface StoredBill extends FetchedBill, Expiring {
   transaction_id: string | null;
 }
 
-/** `billClaims/{id}`: server-only. The latest payment of a bill, across fetches and agents. */
+/** `billClaims/{id}`: server-only. Every attempt to pay a bill, across fetches and agents. */
 export interface BillClaim extends Expiring {
-  transaction_id: string;
+  /** A failed attempt stays, because it can be corrected to a success. */
+  transaction_ids: string[];
   expires_at: number;
 }
 

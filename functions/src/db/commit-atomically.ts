@@ -29,6 +29,10 @@ const commitMarkersCollection = defineCollection<
   Expiring & {attempt_index: number}
 >('commitMarkers');
 
+function getErrorCode(error: unknown): unknown {
+  return (error as {code?: unknown}).code;
+}
+
 /**
  * Runs `build` and applies its writes in one batch with preconditions, retrying
  * with jitter on conflict. `build` may run several times, so it must have no
@@ -43,6 +47,7 @@ export async function commitAtomically<Result>(
 ): Promise<Result> {
   const markerRef = commitMarkersCollection(db).doc();
   const results: Result[] = [];
+  let lastError: unknown;
 
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const commit = new Commit(db, clock.now());
@@ -50,6 +55,7 @@ export async function commitAtomically<Result>(
     try {
       result = await build(commit);
     } catch (error) {
+      lastError = error;
       // A refusal that rests on an inconsistent set of reads may be false.
       if (error instanceof Refusal && (await commit.hasStaleReads())) continue;
       throw error;
@@ -66,7 +72,8 @@ export async function commitAtomically<Result>(
       await batch.commit();
       return result;
     } catch (error) {
-      if (!RETRYABLE_CODES.has((error as {code?: unknown}).code)) throw error;
+      if (!RETRYABLE_CODES.has(getErrorCode(error))) throw error;
+      lastError = error;
     }
 
     await sleep(
@@ -75,8 +82,18 @@ export async function commitAtomically<Result>(
     );
     const marker = (await markerRef.get()).data();
     if (marker) return results[marker.attempt_index] as Result;
+
+    const isDuplicate =
+      getErrorCode(lastError) === GrpcStatus.ALREADY_EXISTS &&
+      !(await commit.hasStaleReads());
+    if (isDuplicate)
+      throw new Error('Commit creates a document that already exists', {
+        cause: lastError,
+      });
   }
-  throw new Error(`Commit was not applied in ${MAX_ATTEMPT_COUNT} attempts`);
+  throw new Error(`Commit was not applied in ${MAX_ATTEMPT_COUNT} attempts`, {
+    cause: lastError,
+  });
 }
 
 /**

@@ -28,6 +28,7 @@ interface TrackedDocument {
  */
 export class Commit {
   private readonly documents = new Map<string, TrackedDocument>();
+  private readonly creations = new Map<string, DocumentData>();
   private readonly merges: [DocumentReference, DocumentData][] = [];
 
   constructor(
@@ -84,6 +85,16 @@ export class Commit {
     });
   }
 
+  /** Adds an append-only document. Its id must be new: a duplicate is an error, not a conflict to retry. */
+  create<Data extends object>(
+    ref: DocumentReference<Data>,
+    data: NoInfer<Data>,
+  ): void {
+    if (this.creations.has(ref.path))
+      throw new Error(`Document ${ref.path} is created twice in one commit`);
+    this.creations.set(ref.path, data);
+  }
+
   /** Sets top-level fields of an existing document that this commit has read. */
   update<Data>(
     ref: DocumentReference<Data>,
@@ -114,8 +125,7 @@ export class Commit {
   /** Whether a document changed since this commit read it. */
   async hasStaleReads(): Promise<boolean> {
     const tracked = [...this.documents.values()];
-    // A single document is always consistent with itself.
-    if (tracked.length < 2) return false;
+    if (tracked.length === 0) return false;
     const snapshots = await this.db.getAll(...tracked.map(({ref}) => ref));
     return snapshots.some(
       (snapshot, index) =>
@@ -126,7 +136,8 @@ export class Commit {
   /** The buffered writes as one batch; `null` if there are none. */
   toBatch(commitId: string): WriteBatch | null {
     const written = [...this.documents.values()].filter(({changes}) => changes);
-    if (written.length + this.merges.length === 0) return null;
+    if (written.length + this.creations.size + this.merges.length === 0)
+      return null;
     const batch = this.db.batch();
     for (const {ref, version, data, changes} of written) {
       if (version && data) {
@@ -142,6 +153,8 @@ export class Commit {
         batch.create(ref, data);
       }
     }
+    for (const [path, data] of this.creations)
+      batch.create(this.db.doc(path), data);
     for (const [ref, data] of this.merges) batch.set(ref, data, {merge: true});
     return batch;
   }

@@ -1,12 +1,17 @@
+import {getUtrIdentity} from '@contract';
 import {Refusal} from '@server/core/refusal';
 import type {Commit} from '@server/db/commit';
 import {type UtrClaim, utrsCollection} from '@server/db/wallet.collections';
 
-/** A typed label and leading zeros do not make a different reference. */
-const NON_IDENTIFYING_PREFIX = /^(UTR|RRN|UPI|IMPS|NEFT|RTGS|REF|NO)*0*(?=.)/;
-
 function getClaimRef(commit: Commit, utr: string) {
-  return utrsCollection(commit.db).doc(utr.replace(NON_IDENTIFYING_PREFIX, ''));
+  return utrsCollection(commit.db).doc(getUtrIdentity(utr));
+}
+
+function isSameClaim(
+  stored: UtrClaim | undefined,
+  {ref_type, ref_id}: UtrClaim,
+): boolean {
+  return stored?.ref_type === ref_type && stored.ref_id === ref_id;
 }
 
 export function readUtrClaim(
@@ -23,16 +28,17 @@ export async function claimUtr(
   claim: UtrClaim,
 ): Promise<void> {
   const existing = await readUtrClaim(commit, utr);
-  if (
-    existing &&
-    (existing.ref_type !== claim.ref_type || existing.ref_id !== claim.ref_id)
-  )
+  if (existing && !isSameClaim(existing, claim))
     throw new Refusal('utr_used', {field: 'utr'});
   commit.set(getClaimRef(commit, utr), claim);
 }
 
-export async function releaseUtr(commit: Commit, utr: string): Promise<void> {
-  const ref = getClaimRef(commit, utr);
-  await commit.preload(ref);
-  commit.delete(ref);
+/** Makes `utr` available again, if it belongs to `claim`. */
+export async function releaseUtr(
+  commit: Commit,
+  utr: string,
+  claim: UtrClaim,
+): Promise<void> {
+  if (isSameClaim(await readUtrClaim(commit, utr), claim))
+    commit.delete(getClaimRef(commit, utr));
 }

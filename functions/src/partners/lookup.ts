@@ -1,5 +1,6 @@
+import pTimeout from 'p-timeout';
+
 import {HOUR_MS, SECOND_MS} from '@contract';
-import {awaitWithTimeout} from '@server/core/async';
 import type {Clock} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {Refusal} from '@server/core/refusal';
@@ -22,7 +23,7 @@ export async function runLookup<Result>(
   callPartner: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await awaitWithTimeout(callPartner(), LOOKUP_TIMEOUT_MS);
+    return await pTimeout(callPartner(), {milliseconds: LOOKUP_TIMEOUT_MS});
   } catch (error) {
     logError('partner_lookup_failed', error, {operation});
     throw new Refusal('partner_unreachable');

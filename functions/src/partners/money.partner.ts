@@ -25,8 +25,17 @@ export function toPartnerAgent({
   return {id, name, shop_name, mobile, pan, state};
 }
 
+/**
+ * Cloud Run keeps a function running after its timeout, when the engine may already have
+ * refunded. An adapter must pass `signal` to its HTTP client, and send nothing after `deadlineAt`.
+ */
+export interface Deadline {
+  signal: AbortSignal;
+  deadlineAt: number;
+}
+
 /** The part of a money request that the engine supplies. */
-export interface MoneyRequest {
+export interface MoneyRequest extends Deadline {
   /** At most 20 letters and digits. The engine submits each reference once. */
   reference: string;
   agent: PartnerAgent;
@@ -58,7 +67,7 @@ export type PartnerOutcome =
     }
   | {status: 'unknown_reference'};
 
-export interface StatusQuery {
+export interface StatusQuery extends Deadline {
   reference: string;
   providerRef: string | null;
   service: Service;
@@ -67,8 +76,12 @@ export interface StatusQuery {
   createdAt: number;
 }
 
-export function toStatusQuery(transaction: Transaction): StatusQuery {
+export function toStatusQuery(
+  transaction: Transaction,
+  deadline: Deadline,
+): StatusQuery {
   return {
+    ...deadline,
     reference: transaction.reference,
     providerRef: transaction.provider_ref,
     service: transaction.service,
@@ -80,6 +93,8 @@ export function toStatusQuery(transaction: Transaction): StatusQuery {
 
 /** What every partner that moves money provides. */
 export interface MoneyPartner {
+  /** Names the partner on its transactions and its journal account. It must never change. */
+  readonly id: string;
   /** The current status of a submitted reference. It must have no side effect. */
   queryStatus(query: StatusQuery): Promise<PartnerOutcome>;
 }

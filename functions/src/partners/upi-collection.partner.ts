@@ -1,6 +1,9 @@
-import type {MoneyRequest} from './money.partner';
+import type {Deadline, MoneyRequest} from './money.partner';
 
-export interface UpiCollectionRequest extends MoneyRequest {
+export interface UpiCollectionRequest extends Omit<
+  MoneyRequest,
+  keyof Deadline
+> {
   /** The company's UPI address. `reference` is the QR's `tr` value. */
   upiAddress: string;
   /** Epoch milliseconds after which the partner should decline a payment. */

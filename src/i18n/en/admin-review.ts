@@ -9,6 +9,9 @@ export const adminReview = {
     'A transaction comes here after 30 minutes without an answer, or when the partner changes its answer.',
   requery: 'Ask the partner again',
   stillOpen: 'The partner still has no final answer.',
+  asked: 'The partner agrees with this status.',
+  debtNote:
+    'Whatever the wallet lacks becomes a debt, which later credits repay.',
   resolve: 'Decide it yourself',
   walletChange: "Agent's wallet: {{change}}",
   closed: 'The review is closed.',
@@ -17,6 +20,16 @@ export const adminReview = {
       title: 'No answer',
       message:
         'The partner gave no final answer in 30 minutes. The money may or may not have moved. Khidki asks again every 4 hours.',
+    },
+    partner_missing: {
+      title: 'Partner not connected',
+      message:
+        'The partner that took this is no longer connected, so Khidki cannot ask. Get the outcome from its statement or support.',
+    },
+    unknown_reference: {
+      title: 'Partner has no record',
+      message:
+        'The partner now says that it does not know this transaction. The money may still have moved.',
     },
     reversed_after_success: {
       title: 'Failed after success',
@@ -32,6 +45,7 @@ export const adminReview = {
   resolutions: {
     mark_success: 'Mark as successful',
     mark_failed: 'Mark as failed',
+    // Migrated audit records name these two.
     correct_wallet: 'Correct the wallet and close',
     keep_wallet: 'Close without a change',
   },
@@ -40,9 +54,5 @@ export const adminReview = {
       "Do this only if the partner's statement or support confirms that the money moved.",
     mark_failed:
       "Do this only if the partner's statement or support confirms that no money moved.",
-    correct_wallet:
-      "The wallet changes to match the partner's new answer. Tell the agent, who may have to settle cash with the customer.",
-    keep_wallet:
-      'Do this if the first answer was right, or the money was settled another way.',
   },
 };

@@ -1,7 +1,7 @@
 export const books = {
   title: 'Books check',
   explanation:
-    'Every night, each wallet that changed is checked against its ledger, transactions, daily totals and sender limits.',
+    'Each wallet is checked against its ledger and records on the night after it changes, and at least once a week.',
   checkChanges: 'Check now',
   checkAll: 'Check everything',
   balanced: 'The books balance',
@@ -9,12 +9,23 @@ export const books = {
   unbalancedAdvice:
     'Give these records to your engineer before you adjust any wallet.',
   summary: '{{scope}}: {{total}}\n{{time}}',
+  running: 'Still checking',
+  progress: 'Wallets so far: {{total}}. It continues by itself.\n{{time}}',
+  expected: 'Should be',
+  actual: 'Found',
+  openLedger: 'Open ledger',
   scopes: {changes: 'Changed wallets', all: 'All wallets'},
   emptyTitle: 'No check has run yet',
   kinds: {
     wallet_balance: 'A wallet differs from its ledger',
     ledger_chain: 'A ledger has a gap or a wrong running balance',
     transaction_entries: 'A transaction has the wrong ledger entries',
+    topup_entries: 'A top-up has the wrong ledger entries',
+    payout_entries: 'A payout has the wrong ledger entries',
+    coupon_entries: 'A coupon has the wrong ledger entries',
+    adjustment_entries: 'An adjustment has the wrong ledger entries',
+    wallet_debt: 'A debt differs from its ledger',
+    journal: 'The journal differs from a ledger',
     daily_totals: "A day's totals differ from its transactions",
     allowance: "A sender's used limit differs from their transfers",
   },

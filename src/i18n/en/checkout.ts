@@ -29,6 +29,10 @@ export const checkout = {
   cancelIt: 'Cancel this transaction',
   refusals: {
     low_balance: 'Your wallet is {{shortfall_paise}} short.',
+    amount_held:
+      '{{held_paise}} of your wallet is on hold while a transaction is checked.',
+    migration_required:
+      'Khidki is being upgraded. Nothing was done. Try again in a few minutes.',
     service_unavailable: 'This service is not available.',
     service_paused: 'This service is paused for now. Try again later.',
     location_required:

@@ -52,6 +52,7 @@ export const profile = {
   refusals: {
     mobile_unknown: 'No account has this number.',
     password_proof_required: 'Enter your password again.',
+    debt_outstanding: 'You owe the company money. Add money to repay it first.',
     wallet_not_empty: 'Your wallet still holds money.',
     items_pending:
       'A transaction or top-up is still pending. Wait for it to finish.',

@@ -8,8 +8,6 @@ export const receipt = {
   markReturned: 'Mark as returned',
   markSeen: 'Got it',
   bankCode: 'Code {{code}}',
-  corrected:
-    'The provider later changed the result shown below. Your wallet has been corrected.',
   inReview: 'Our back office is following this up with the provider.',
   instructions: {
     give_cash: {

@@ -5,10 +5,22 @@ export const wallet = {
   history: 'Ledger and top-ups',
   status: 'Status',
   utr: 'UTR',
+  utrUnderstood: 'The UTR in this is {{utr}}',
+  utrChoices: 'References found',
   requestedOn: 'Requested on',
   decidedOn: 'Closed on',
   bank: 'Bank',
   holderName: 'Name at the bank',
+  debt: {
+    title: 'You owe the company {{amount}}',
+    message:
+      'A result was corrected, and your wallet did not cover it. Money that comes in repays this first. Until then you cannot move money out.',
+  },
+  held: {
+    title: '{{amount}} is on hold',
+    message:
+      'The bank changed its answer about a transaction, and the company is checking it. You cannot use this amount until then.',
+  },
   tabs: {
     ledger: 'Ledger',
     topups: 'Top-ups',
@@ -30,6 +42,8 @@ export const wallet = {
       coupon: 'Coupon',
       payout: 'Moved to bank',
       downline: 'Given to retailer',
+      debt: 'Added to what you owe',
+      recovery: 'Repaid what you owe',
       adjustment: 'Adjustment',
     },
   },
@@ -198,6 +212,8 @@ export const wallet = {
       'The bank has this account in another name. Use your own or your shop’s account.',
     payout_account_unverifiable:
       'This bank did not confirm the name. Try later, or use an account at another bank.',
+    payout_blocked:
+      'Do not pay this. The agent owes the company, or a review may take money back. Reject it, or put it back unpaid.',
     payout_claimed:
       'Another admin is paying this. You can take over from {{exclusive_until}}.',
     payout_not_claimed: 'You do not hold this request. Claim it first.',
@@ -213,6 +229,8 @@ export const wallet = {
   },
   invalid: {
     payout_over_balance: 'This is more than your wallet holds.',
+    utr_ambiguous:
+      'This has more than one reference. Choose the UTR of this payment.',
     utr_format: 'A UTR has 6 to 22 letters and digits.',
     upi_amount_range:
       'UPI allows ₹1 to ₹1,00,000. For more, use a bank deposit.',

@@ -29,6 +29,9 @@ export const checkout: typeof english = {
   cancelIt: 'यह लेन-देन रद्द करें',
   refusals: {
     low_balance: 'आपके वॉलेट में {{shortfall_paise}} कम हैं।',
+    amount_held: 'एक लेन-देन की जाँच होने तक आपके वॉलेट के {{held_paise}} रोके गए हैं।',
+    migration_required:
+      'खिड़की अपग्रेड हो रही है। कुछ नहीं किया गया। कुछ मिनट बाद फिर कोशिश करें।',
     service_unavailable: 'यह सेवा उपलब्ध नहीं है।',
     service_paused: 'यह सेवा अभी रुकी हुई है। बाद में कोशिश करें।',
     location_required:

@@ -53,6 +53,7 @@ export const profile: typeof english = {
   refusals: {
     mobile_unknown: 'इस नंबर से कोई खाता नहीं है।',
     password_proof_required: 'अपना पासवर्ड फिर से डालें।',
+    debt_outstanding: 'आप पर कंपनी का बकाया है। पहले पैसे जोड़कर उसे चुकाएँ।',
     wallet_not_empty: 'आपके वॉलेट में अभी पैसे हैं।',
     items_pending: 'कोई लेन-देन या टॉप-अप अभी लंबित है। उसके पूरा होने तक रुकें।',
     downline_not_empty:

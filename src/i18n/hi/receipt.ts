@@ -10,8 +10,6 @@ export const receipt: typeof english = {
   markReturned: 'नकद लौटा दिया',
   markSeen: 'ठीक है',
   bankCode: 'कोड {{code}}',
-  corrected:
-    'सेवा प्रदाता ने नीचे दिखाया नतीजा बाद में बदल दिया। आपका वॉलेट ठीक कर दिया गया है।',
   inReview: 'हमारा ऑफ़िस सेवा प्रदाता से इसकी जानकारी ले रहा है।',
   instructions: {
     give_cash: {

@@ -7,7 +7,7 @@ import {
   formatRupees,
   getDisplayStatus,
   type Transaction,
-  WALLET_EFFECT,
+  getWalletEffect,
 } from '@contract';
 import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
@@ -36,7 +36,7 @@ export function ActivitySummaryRow({
   const isNarrowWindow = useIsNarrowWindow();
   const {service, amount_paise} = transaction;
   const status = getDisplayStatus(transaction.status);
-  const effect = status === 'success' ? WALLET_EFFECT[service] : 'none';
+  const effect = status === 'success' ? getWalletEffect(service) : 'none';
   const time = formatIst(
     transaction.created_at,
     'shortDateTime',

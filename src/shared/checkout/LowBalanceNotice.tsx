@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner, Button} from '@components/ui';
 import {describeRefusal} from '@i18n/messages';
+import {WalletNotices} from '@shared/business/WalletNotices';
 import {useAppNavigation} from '@shared/routes';
 
 /** Shows the shortfall and leads to a top-up. `onLeave` closes the surrounding sheet. */
@@ -27,6 +28,7 @@ export function LowBalanceNotice({
           shortfall_paise: shortfallPaise,
         })}
       />
+      <WalletNotices />
       <Button title={t('checkout.addMoney')} onPress={openTopup} />
     </>
   );

@@ -3,13 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {PinPad} from '@components/form';
-import {
-  Button,
-  type ButtonProps,
-  DetailRows,
-  Sheet,
-  Text,
-} from '@components/ui';
+import {Button, type ButtonProps, DetailRows, Text} from '@components/ui';
 import {PIN_DIGIT_COUNT, type ReceiptRow} from '@contract';
 import {describeError} from '@shared/errors/describeError';
 
@@ -65,18 +59,5 @@ export function PinConfirmation({
         }}
       />
     </>
-  );
-}
-
-/** Confirms any PIN-protected call that is not a service transaction. */
-export function PinSheet({
-  title,
-  onClose,
-  ...props
-}: PinConfirmationProps & {title: string; onClose(): void}) {
-  return (
-    <Sheet title={title} onClose={onClose} isDismissible={!props.isPending}>
-      <PinConfirmation {...props} />
-    </Sheet>
   );
 }

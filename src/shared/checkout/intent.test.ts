@@ -62,11 +62,21 @@ test('the last result takes a newer status from the live list', () => {
 });
 
 test('the shortfall includes the charge', () => {
-  const wallet = {balance_paise: 100_000, updated_at: TRANSACTION.settled_at};
+  const wallet = {
+    held_paise: 0,
+    debt_paise: 0,
+    balance_paise: 100_000,
+    updated_at: TRANSACTION.settled_at,
+  };
   expect(computeShortfallPaise(INTENT, wallet, TRANSACTION)).toBe(1000);
 });
 
 test('a wallet that predates the last result reports no shortfall', () => {
-  const wallet = {balance_paise: 0, updated_at: TRANSACTION.settled_at - 1};
+  const wallet = {
+    held_paise: 0,
+    debt_paise: 0,
+    balance_paise: 0,
+    updated_at: TRANSACTION.settled_at - 1,
+  };
   expect(computeShortfallPaise(INTENT, wallet, TRANSACTION)).toBe(0);
 });

@@ -1,5 +1,6 @@
 import {DUPLICATE_WINDOW_MS} from '@config/app.config';
 import {
+  getShortfallPaise,
   isOpenStatus,
   type ReceiptRow,
   type Service,
@@ -19,7 +20,7 @@ export interface CheckoutIntent {
   customerNumber?: string;
   /** Read back on the PIN sheet, above the amount. */
   rows?: ReceiptRow[];
-  /** Calls the service's callable. `pin` is empty for services that do not debit the wallet. */
+  /** Calls the service's callable. `pin` is empty for services that require none. */
   send(credentials: {
     client_ref: string;
     pin: string;
@@ -87,5 +88,5 @@ export function computeShortfallPaise(
   lastResult: Transaction | null,
 ): number {
   if (wallet.updated_at < (lastResult?.settled_at ?? 0)) return 0;
-  return Math.max(0, getIntentTotalPaise(intent) - wallet.balance_paise);
+  return getShortfallPaise(wallet, getIntentTotalPaise(intent));
 }

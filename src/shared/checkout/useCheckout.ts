@@ -3,8 +3,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {getRefusalDetails} from '@api/errors';
 import {
   type RefusalDetails,
+  SERVICE_DESCRIPTORS,
   type TransactionResult,
-  WALLET_EFFECT,
 } from '@contract';
 import {addToSavedHistory} from '@shared/activity/saved-history.store';
 import {useRecentTransactions} from '@shared/activity/useActivity';
@@ -47,7 +47,8 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   const lastResult = useLastResultStore(state => state.transaction);
   const references = useSavedReferences();
   const wallet = useWallet();
-  const effect = WALLET_EFFECT[intent.service];
+  const {walletEffect: effect, requiresPin} =
+    SERVICE_DESCRIPTORS[intent.service];
 
   // Evaluated once: this checkout's own transaction changes its inputs.
   const [duplicateKind, setDuplicateKind] = useState(() =>
@@ -90,7 +91,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
     refusal?.shortfall_paise ?? localShortfallPaise,
   );
 
-  let step = getSubmissionStep(submission.status, refusal, effect === 'debit');
+  let step = getSubmissionStep(submission.status, refusal, requiresPin);
   if (duplicateKind === 'open') step = 'open_duplicate';
   else if (duplicateKind === 'recent') step = 'duplicate';
   else if (shortfallPaise > 0) step = 'low_balance';

@@ -4,10 +4,11 @@ import {RequestError} from '@api/errors';
 import {SLOW_CALL_MS} from '@config/app.config';
 import {
   getTransactionId,
+  getWalletEffect,
   isOpenStatus,
+  SERVICE_DESCRIPTORS,
   type Transaction,
   type TransactionResult,
-  WALLET_EFFECT,
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useLiveTransaction} from '@shared/activity/useActivity';
@@ -24,9 +25,11 @@ import {
 export type SubmissionStatus =
   'idle' | 'sending' | 'slow' | 'refused' | 'unknown' | 'not_received';
 
-/** Micro ATM's second call runs while its record is already `pending`. */
+/** A service's second call runs while its record is already `pending`. */
 function mayHaveCallInFlight({service, status}: Transaction): boolean {
-  return service === 'matm' ? isOpenStatus(status) : status === 'initiated';
+  return SERVICE_DESCRIPTORS[service].hasSecondCall
+    ? isOpenStatus(status)
+    : status === 'initiated';
 }
 
 /** Leaves the reference for the Dashboard to resolve. */
@@ -46,7 +49,7 @@ export function useSubmission(
   const clientRef = useClientRef();
   const userId = useProfile().id;
   const transactionId = getTransactionId(userId, clientRef);
-  const movesMoney = WALLET_EFFECT[intent.service] !== 'none';
+  const movesMoney = getWalletEffect(intent.service) !== 'none';
   const [status, setStatus] = useState<SubmissionStatus>('idle');
   const [error, setError] = useState<unknown>(null);
   /** When the latest reply was lost; `null` if none was. */

@@ -1,4 +1,4 @@
-import {isOpenStatus, type Transaction, WALLET_EFFECT} from '@contract';
+import {isOpenStatus, type Transaction, getWalletEffect} from '@contract';
 
 const INSTRUCTIONS = {
   credit: {
@@ -25,16 +25,15 @@ const OUTCOME_TONES = {
 } as const;
 
 /** A closed transaction is in review when the partner has contradicted its `status`. */
-function getOutcome({status, in_review, is_corrected}: Transaction) {
+function getOutcome({status, in_review}: Transaction) {
   if (isOpenStatus(status) || in_review) return 'open';
-  if (is_corrected) return status === 'success' ? 'failure' : 'success';
   return status === 'success' ? 'success' : 'failure';
 }
 
 /** What the agent must do with the cash, given the transaction's current status. */
 export function getCashInstruction(transaction: Transaction) {
   const outcome = getOutcome(transaction);
-  const kind = INSTRUCTIONS[WALLET_EFFECT[transaction.service]][outcome];
+  const kind = INSTRUCTIONS[getWalletEffect(transaction.service)][outcome];
   // Green always means that cash changes hands, so a finished enquiry is blue.
   const tone = kind === 'enquiry_done' ? 'primary' : OUTCOME_TONES[outcome];
   return {kind, tone} as const;

@@ -16,7 +16,7 @@ import {
   requestSamplePayout,
 } from '@dev/seed/wallet.seed';
 import {Refusal} from '@server/core/refusal';
-import {requeryTransaction} from '@server/money/requery';
+import {requeryTransaction} from '@server/money/payments/requery';
 import {createTestDependencies} from '@test/support/test-dependencies';
 
 import {ensureCompanyUpiAddress} from '../company-upi';

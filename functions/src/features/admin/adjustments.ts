@@ -1,7 +1,8 @@
-import type {Wallet} from '@contract';
+import {COMPANY_ACCOUNTS} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
 import {
   adjustmentsCollection,
   type WalletAdjustment,
@@ -9,41 +10,44 @@ import {
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {postLedgerEntry} from '@server/money/ledger';
-import {readWallet} from '@server/money/wallet';
+import {createLeg} from '@server/money/journal/legs';
+import {postJournal} from '@server/money/journal/post-journal';
+import {readWallet} from '@server/money/journal/wallet';
 
-/** Refuses once account deletion has begun, because deletion relies on a final balance. */
-export async function readAdjustableWallet(
+async function postAdjustment(
   commit: Commit,
-  userId: string,
-): Promise<Wallet> {
-  const wallet = await readWallet(commit, userId);
-  if (wallet.closure !== null) throw new Refusal('wallet_closed');
-  return wallet;
-}
-
-/** Creates `adjustment` and its ledger entry. */
-export async function postAdjustment(
-  commit: Commit,
-  adjustment: Omit<WalletAdjustment, 'at'>,
+  adjustment: WalletAdjustment,
 ): Promise<void> {
   const {id, user_id, type, amount_paise} = adjustment;
-  const {balance_paise} = await readAdjustableWallet(commit, user_id);
+  const {balance_paise, closure} = await readWallet(commit, user_id);
+  // Deletion relies on a final balance.
+  if (closure !== null) throw new Refusal('wallet_closed');
   if (type === 'debit' && amount_paise > balance_paise)
     throw new Refusal('adjustment_overdraws', {balance_paise});
 
-  await postLedgerEntry(commit, {
-    user_id,
-    type,
-    amount_paise,
-    reason: 'adjustment',
-    ref_type: 'adjustment',
-    ref_id: id,
+  const wallet = `wallet:${user_id}` as const;
+  const leg =
+    type === 'credit'
+      ? createLeg(
+          COMPANY_ACCOUNTS.adjustments,
+          wallet,
+          amount_paise,
+          'adjustment',
+        )
+      : createLeg(
+          wallet,
+          COMPANY_ACCOUNTS.adjustments,
+          amount_paise,
+          'adjustment',
+        );
+  // Mandatory, because an admin may also debit an amount that a review holds.
+  await postJournal(commit, {
+    refType: 'adjustment',
+    refId: id,
+    legs: [leg],
+    isMandatory: true,
   });
-  commit.set(adjustmentsCollection(commit.db).doc(id), {
-    ...adjustment,
-    at: commit.now,
-  });
+  commit.set(adjustmentsCollection(commit.db).doc(id), adjustment);
 }
 
 export const adjustWallet: Handler<'adjustWallet'> = (
@@ -55,11 +59,7 @@ export const adjustWallet: Handler<'adjustWallet'> = (
     const id = `${caller.id}_${client_ref}`;
     const existing = await commit.get(adjustmentsCollection(db).doc(id));
     if (existing) {
-      const isRepeat =
-        existing.user_id === user_id &&
-        existing.type === type &&
-        existing.amount_paise === amount_paise;
-      if (!isRepeat) throw new Refusal('reference_reused');
+      confirmRepeat(existing, {user_id, type, amount_paise});
       return;
     }
 
@@ -71,6 +71,7 @@ export const adjustWallet: Handler<'adjustWallet'> = (
       type,
       amount_paise,
       transaction_id: null,
+      at: commit.now,
     });
     recordAudit(commit, {
       actor_id: caller.id,

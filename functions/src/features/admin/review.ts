@@ -3,77 +3,25 @@ import {
   isOpenStatus,
   listReviewResolutions,
   type ReviewResolution,
-  type Transaction,
-  WALLET_EFFECT,
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
-import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {requeryTransaction} from '@server/money/requery';
-import {settleTransaction} from '@server/money/settle';
+import {queryPartner} from '@server/money/payments/requery';
+import {
+  callPartnerAndSettle,
+  settleTransaction,
+} from '@server/money/payments/settle';
+import type {PartnerOutcome} from '@server/partners/money.partner';
 
-import {postAdjustment, readAdjustableWallet} from './adjustments';
-
-async function settleAsAdmin(
-  commit: Commit,
-  transaction: Transaction,
-  status: 'success' | 'failed',
-): Promise<void> {
-  await settleTransaction(commit, transaction, {
-    outcome:
-      status === 'success'
-        ? {status, providerRef: transaction.provider_ref ?? ''}
-        : {status, reason: 'declined'},
-    source: 'admin',
-    requestedAt: commit.now,
-  });
-}
-
-async function correctWallet(
-  commit: Commit,
-  transaction: Transaction,
-): Promise<void> {
-  const {id, user_id, service, status} = transaction;
-  await readAdjustableWallet(commit, user_id);
-  // The engine reverses a successful debit itself. Refunding it by an adjustment
-  // would let a later answer from the partner refund it a second time.
-  if (status === 'success' && WALLET_EFFECT[service] === 'debit')
-    return settleAsAdmin(commit, transaction, 'failed');
-
-  const changePaise = getResolutionChangePaise(transaction, 'correct_wallet');
-  await postAdjustment(commit, {
-    id: `review_${id}`,
-    user_id,
-    type: changePaise > 0 ? 'credit' : 'debit',
-    amount_paise: Math.abs(changePaise),
-    transaction_id: id,
-  });
-  commit.update(transactionsCollection(commit.db).doc(id), {
-    is_corrected: true,
-    needs_follow_up: WALLET_EFFECT[service] !== 'none',
-  });
-}
-
-async function applyResolution(
-  commit: Commit,
-  transaction: Transaction,
-  resolution: ReviewResolution,
-): Promise<void> {
-  switch (resolution) {
-    case 'mark_success':
-      return settleAsAdmin(commit, transaction, 'success');
-    case 'mark_failed':
-      return settleAsAdmin(commit, transaction, 'failed');
-    case 'correct_wallet':
-      return correctWallet(commit, transaction);
-    case 'keep_wallet':
-      return;
-  }
-}
+const DECIDED_OUTCOMES: Record<ReviewResolution, PartnerOutcome> = {
+  // The record keeps the `provider_ref` that it has.
+  mark_success: {status: 'success', providerRef: ''},
+  mark_failed: {status: 'failed', reason: 'declined'},
+};
 
 export const resolveReview: Handler<'resolveReview'> = (context, input) =>
   commitAtomically(context, async commit => {
@@ -87,8 +35,12 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
       throw new Refusal('transaction_changed');
     }
 
-    await applyResolution(commit, transaction, resolution);
-    commit.update(ref, {in_review: false, updated_at: commit.now});
+    await settleTransaction(context, commit, transaction, {
+      outcome: DECIDED_OUTCOMES[resolution],
+      source: 'admin',
+      requestedAt: commit.now,
+      transitionCount: transaction.transition_count,
+    });
     recordAudit(commit, {
       actor_id: context.caller.id,
       action: 'resolveReview',
@@ -109,8 +61,6 @@ export const requeryAsAdmin: Handler<'requeryTransaction'> = async (
 ) => {
   const ref = transactionsCollection(context.db).doc(transaction_id);
   const transaction = await fetchExisting(ref);
-  if (!isOpenStatus(transaction.status)) return {transaction};
-
   await commitAtomically(context, async commit =>
     recordAudit(commit, {
       actor_id: context.caller.id,
@@ -120,5 +70,20 @@ export const requeryAsAdmin: Handler<'requeryTransaction'> = async (
       details: {reference: transaction.reference},
     }),
   );
-  return {transaction: await requeryTransaction(context, transaction)};
+  let isAnswered = false;
+  const current = await callPartnerAndSettle(
+    context,
+    transaction,
+    'requery',
+    async deadline => {
+      const outcome = await queryPartner(context, transaction, deadline);
+      isAnswered =
+        outcome.status !== 'pending' && outcome.status !== 'partner_missing';
+      return outcome;
+    },
+  );
+  return {
+    transaction: current,
+    is_answered: isAnswered && !isOpenStatus(current.status),
+  };
 };

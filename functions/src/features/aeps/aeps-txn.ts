@@ -5,7 +5,7 @@ import {
 } from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
-import {executeTransaction} from '@server/money/execute';
+import {executeTransaction} from '@server/money/payments/execute';
 import {requirePartner} from '@server/partners/lookup';
 
 import {needsAgentFingerprint} from './agent-fingerprint';

@@ -7,6 +7,7 @@ import {
 } from '@server/db/bills.collections';
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
+import {readWallet} from '@server/money/journal/wallet';
 
 /** A biller may keep reporting a paid bill as due for some days. */
 const CLAIM_LIFETIME_MS = 7 * DAY_MS;
@@ -25,20 +26,29 @@ async function readPaidPaise(
   return transaction.status === 'success' ? transaction.amount_paise : 0;
 }
 
+async function listClaimedIds(
+  commit: Commit,
+  bill: StoredBill,
+): Promise<string[]> {
+  const claim = await commit.get(
+    billClaimsCollection(commit.db).doc(bill.claim_id),
+  );
+  return claim && commit.now < claim.expires_at ? claim.transaction_ids : [];
+}
+
 /** Refuses if this fetch was paid, or if any fetch of the bill is pending or was paid in full. */
 export async function assertBillUnpaid(
   commit: Commit,
   bill: StoredBill,
 ): Promise<void> {
+  // It refuses until the stored claims have been migrated.
+  await readWallet(commit, bill.user_id);
   if (bill.transaction_id) {
     const paidPaise = await readPaidPaise(commit, bill.transaction_id);
     if (paidPaise > 0) throw new Refusal('bill_already_paid');
   }
-  const claim = await commit.get(
-    billClaimsCollection(commit.db).doc(bill.claim_id),
-  );
-  if (claim && commit.now < claim.expires_at) {
-    const paidPaise = await readPaidPaise(commit, claim.transaction_id);
+  for (const transactionId of await listClaimedIds(commit, bill)) {
+    const paidPaise = await readPaidPaise(commit, transactionId);
     if (paidPaise >= bill.due_paise) throw new Refusal('bill_already_paid');
   }
 }
@@ -56,7 +66,7 @@ export async function claimBill(
   const expiresAt = commit.now + CLAIM_LIFETIME_MS;
   commit.update(billRef, {transaction_id: transaction.id});
   commit.set(billClaimsCollection(commit.db).doc(bill.claim_id), {
-    transaction_id: transaction.id,
+    transaction_ids: [...(await listClaimedIds(commit, bill)), transaction.id],
     expires_at: expiresAt,
     delete_at: new Date(expiresAt),
   });

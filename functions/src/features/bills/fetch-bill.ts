@@ -9,7 +9,7 @@ import {
   type StoredBill,
 } from '@server/db/bills.collections';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {sanitizePartnerText} from '@server/money/payload';
+import {sanitizePartnerText} from '@server/money/payments/payload';
 import type {PartnerBill} from '@server/partners/bills.partner';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 

@@ -8,7 +8,10 @@ import {
   fetchedBillsCollection,
   type StoredBill,
 } from '@server/db/bills.collections';
-import {executeTransaction, type SubmittableOrder} from '@server/money/execute';
+import {
+  executeTransaction,
+  type SubmittableOrder,
+} from '@server/money/payments/execute';
 import {requirePartner} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';

@@ -1,8 +1,12 @@
-import type {booksCalls} from '@contract';
+import {type booksCalls, MINUTE_MS} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
-import {runBooksCheck} from './run-books-check';
+import {startBooksCheck} from './run-books-check';
+
+/** The schedule continues a check that takes longer. */
+const CALL_BUDGET_MS = MINUTE_MS;
 
 export const booksHandlers: Handlers<typeof booksCalls> = {
-  checkBooks: (context, {scope}) => runBooksCheck(context, scope),
+  checkBooks: (context, {scope}) =>
+    startBooksCheck(context, scope, CALL_BUDGET_MS),
 };

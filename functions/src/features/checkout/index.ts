@@ -3,16 +3,15 @@ import {
   getTransactionId,
   isOpenStatus,
   SERVICES,
-  WALLET_EFFECT,
+  getWalletEffect,
 } from '@contract';
 import type {CallContext, Handlers} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {requeryTransaction} from '@server/money/requery';
-import {getWalletPath, readWallet, updateWallet} from '@server/money/wallet';
-import {findMoneyPartner} from '@server/partners/partners';
+import {requeryTransaction} from '@server/money/payments/requery';
+import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
 import {findTransactions} from './find-transactions';
 
@@ -30,10 +29,12 @@ function getOwnTransactionRef(
 export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
   findTransactions,
 
-  async getCapabilities({partners, caller}) {
+  async getCapabilities({partners, services, caller}) {
     const steps = await partners.banking?.getRequiredSteps(caller.id);
     return {
-      services: SERVICES.filter(service => findMoneyPartner(partners, service)),
+      services: SERVICES.filter(service =>
+        services[service].selectPartner(partners),
+      ),
       requires_location: steps?.agent_location ?? false,
     };
   },
@@ -46,19 +47,18 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
     return commitAtomically(context, async commit => {
       // The wallet is read first: every reserve writes it, so its precondition
       // fails if the transaction is created after the read below.
-      await commit.preload(getWalletPath(db, caller.id));
+      const wallet = await readWallet(commit, caller.id);
       const transaction = await commit.get(ref);
       if (transaction) {
         // A repeat of this call must not ask for cash that was already handed over.
         if (
-          WALLET_EFFECT[transaction.service] !== 'none' &&
+          getWalletEffect(transaction.service) !== 'none' &&
           transaction.acknowledged_at === null
         ) {
           commit.update(ref, {needs_follow_up: true, updated_at: commit.now});
         }
         return {transaction: await commit.getExisting(ref)};
       }
-      const wallet = await readWallet(commit, caller.id);
       const cancelledRefs = [
         ...new Set([...wallet.cancelled_refs, client_ref]),
       ];

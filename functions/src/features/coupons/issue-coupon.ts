@@ -4,6 +4,7 @@ import {assertManages} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';
 import {generateCode} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
 import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {couponsCollection} from '@server/db/wallet.collections';
@@ -23,13 +24,11 @@ export const issueCoupon: Handler<'issueCoupon'> = (
     const ref = couponsCollection(db).doc(`${caller.id}_${client_ref}`);
     const existing = await commit.get(ref);
     if (existing) {
-      const isRepeat =
-        existing.assigned_to === user_id &&
-        existing.value_paise === value_paise &&
-        existing.expires_at ===
-          getExpiryTime(existing.created_at, valid_day_count);
-      if (!isRepeat) throw new Refusal('reference_reused');
-      return existing;
+      return confirmRepeat(existing, {
+        assigned_to: user_id,
+        value_paise,
+        expires_at: getExpiryTime(existing.created_at, valid_day_count),
+      });
     }
 
     const assignee = await commit.getExisting(usersCollection(db).doc(user_id));

@@ -1,11 +1,12 @@
-import {getCouponStatus} from '@contract';
+import {COMPANY_ACCOUNTS, getCouponStatus} from '@contract';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {fetchAll} from '@server/db/collection';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {couponsCollection} from '@server/db/wallet.collections';
-import {postLedgerEntry} from '@server/money/ledger';
-import {readWallet} from '@server/money/wallet';
+import {createLeg} from '@server/money/journal/legs';
+import {postJournal} from '@server/money/journal/post-journal';
+import {readWallet} from '@server/money/journal/wallet';
 
 export const redeemCoupon: Handler<'redeemCoupon'> = async (
   context,
@@ -30,13 +31,17 @@ export const redeemCoupon: Handler<'redeemCoupon'> = async (
     const wallet = await readWallet(commit, caller.id);
     if (wallet.closure !== null) throw new Refusal('account_closing');
 
-    await postLedgerEntry(commit, {
-      user_id: caller.id,
-      type: 'credit',
-      amount_paise: coupon.value_paise,
-      reason: 'coupon',
-      ref_type: 'coupon',
-      ref_id: coupon.id,
+    await postJournal(commit, {
+      refType: 'coupon',
+      refId: coupon.id,
+      legs: [
+        createLeg(
+          COMPANY_ACCOUNTS.coupons,
+          `wallet:${caller.id}`,
+          coupon.value_paise,
+          'coupon',
+        ),
+      ],
     });
     commit.update(ref, {
       status: 'redeemed',

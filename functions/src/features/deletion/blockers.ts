@@ -1,12 +1,12 @@
 import {DELETION_REFUSALS, type DeletionBlocker, type User} from '@contract';
 import {countDocuments} from '@server/db/collection';
-import {transactionsCollection, usersCollection} from '@server/db/collections';
+import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {
   payoutsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
-import {readWallet} from '@server/money/wallet';
+import {readWallet} from '@server/money/journal/wallet';
 
 /** The wallet is read before the queries, so its precondition detects an item that opens or settles meanwhile. */
 export async function listBlockers(
@@ -15,40 +15,30 @@ export async function listBlockers(
 ): Promise<DeletionBlocker[]> {
   const {db} = commit;
   const wallet = await readWallet(commit, user.id);
-  const [
-    openPayoutCount,
-    reviewCount,
-    undecidedTopupCount,
-    retailerCount,
-    adminCount,
-  ] = await Promise.all([
-    countDocuments(
-      payoutsCollection(db)
-        .where('user_id', '==', user.id)
-        .where('status', 'in', ['pending', 'claimed']),
-    ),
-    countDocuments(
-      transactionsCollection(db)
-        .where('user_id', '==', user.id)
-        .where('in_review', '==', true),
-    ),
-    countDocuments(
-      topupsCollection(db)
-        .where('approver_id', '==', user.id)
-        .where('status', '==', 'pending'),
-    ),
-    countDocuments(usersCollection(db).where('parent_id', '==', user.id)),
-    countDocuments(
-      usersCollection(db)
-        .where('role', '==', 'admin')
-        .where('status', '==', 'active'),
-    ),
-  ]);
+  const [openPayoutCount, undecidedTopupCount, retailerCount, adminCount] =
+    await Promise.all([
+      countDocuments(
+        payoutsCollection(db)
+          .where('user_id', '==', user.id)
+          .where('status', 'in', ['pending', 'claimed']),
+      ),
+      countDocuments(
+        topupsCollection(db)
+          .where('approver_id', '==', user.id)
+          .where('status', '==', 'pending'),
+      ),
+      countDocuments(usersCollection(db).where('parent_id', '==', user.id)),
+      countDocuments(
+        usersCollection(db)
+          .where('role', '==', 'admin')
+          .where('status', '==', 'active'),
+      ),
+    ]);
   const isBlockedBy: Record<DeletionBlocker, boolean> = {
+    debt_outstanding: wallet.debt_paise > 0,
     wallet_not_empty: wallet.balance_paise > 0,
     items_pending:
-      wallet.open_item_count > openPayoutCount ||
-      reviewCount + undecidedTopupCount > 0,
+      wallet.open_item_count > openPayoutCount || undecidedTopupCount > 0,
     downline_not_empty: retailerCount > 0,
     last_admin: user.role === 'admin' && adminCount <= 1,
   };

@@ -1,10 +1,9 @@
-import type {Firestore} from 'firebase-admin/firestore';
-
 import {CALLS, type DeletionResult} from '@contract';
 import type {Handler} from '@server/access/handlers';
+import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {readWallet, updateWallet} from '@server/money/wallet';
+import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
 import {listBlockers} from './blockers';
 import {closeAccountIfSettled} from './close-account';
@@ -42,7 +41,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async (
 
 /** The result for a repeat of the call that deleted the account, which can no longer be authorised. */
 export async function findRepeatedDeletion(
-  db: Firestore,
+  {db}: ServerDependencies,
   userId: string,
   data: unknown,
 ): Promise<DeletionResult | null> {

@@ -1,5 +1,6 @@
+import pMap from 'p-map';
+
 import {MINUTE_MS} from '@contract';
-import {processConcurrently} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {fetchPages} from '@server/db/collection';
@@ -42,10 +43,13 @@ export async function finishDeletions(
     ['closing', 'erasing'],
   );
   for await (const deletions of fetchPages(unfinishedQuery, PAGE_SIZE)) {
-    await processConcurrently(deletions, CONCURRENCY, deletion =>
-      advanceDeletion(dependencies, deletion).catch(error =>
-        logError('deletion_failed', error, {user_id: deletion.user_id}),
-      ),
+    await pMap(
+      deletions,
+      deletion =>
+        advanceDeletion(dependencies, deletion).catch(error =>
+          logError('deletion_failed', error, {user_id: deletion.user_id}),
+        ),
+      {concurrency: CONCURRENCY},
     );
   }
 }

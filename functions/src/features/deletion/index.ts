@@ -3,10 +3,10 @@ import type {Handlers} from '@server/access/handlers';
 import {commitAtomically} from '@server/db/commit-atomically';
 
 import {listBlockers} from './blockers';
-import {deleteAccount} from './delete-account';
+import {deleteAccount, findRepeatedDeletion} from './delete-account';
 
 export const deletionHandlers: Handlers<typeof deletionCalls> = {
-  deleteAccount,
+  deleteAccount: {findRepeat: findRepeatedDeletion, handle: deleteAccount},
   listDeletionBlockers: async context => ({
     blockers: await commitAtomically(context, commit =>
       listBlockers(commit, context.caller),

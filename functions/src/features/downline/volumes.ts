@@ -1,7 +1,7 @@
 import {getIstMonth, sumDailyTotals} from '@contract';
 import type {Handler} from '@server/access/handlers';
 import {usersCollection} from '@server/db/collections';
-import {fetchDailyTotals} from '@server/money/daily-totals';
+import {fetchDailyTotals} from '@server/money/payments/daily-totals';
 
 /** Sums on the server, so the phone receives one number per retailer instead of up to 31 documents. */
 export const getDownlineVolumes: Handler<'getDownlineVolumes'> = async (

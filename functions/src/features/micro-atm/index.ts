@@ -1,8 +1,8 @@
 import {getTransactionId, type microAtmCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
-import {finishCardWithdrawal} from '@server/money/card-decision';
 
 import {matmTxn} from './matm-txn';
+import {finishCardWithdrawal} from './micro-atm.service';
 
 export const microAtmHandlers: Handlers<typeof microAtmCalls> = {
   matmTxn,

@@ -1,8 +1,9 @@
 import type {Handler} from '@server/access/handlers';
-import {isAwaitingCardAnswer} from '@server/money/card-decision';
-import {executeTransaction} from '@server/money/execute';
+import {executeTransaction} from '@server/money/payments/execute';
 import {requirePartner} from '@server/partners/lookup';
 import {resolveRequestOrigin} from '@server/partners/request-origin';
+
+import {isAwaitingCardAnswer} from './card-decision';
 
 export const matmTxn: Handler<'matmTxn'> = async (context, input) => {
   const {card, amount_paise: amountPaise} = input;

@@ -2,7 +2,7 @@ import {isPanApplicationOpen, type PanApplication} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {panApplicationsCollection} from '@server/db/pan.collections';
-import {requeryTransaction} from '@server/money/requery';
+import {requeryTransaction} from '@server/money/payments/requery';
 
 import {fetchFeeTransaction, refreshApplication} from './track-applications';
 

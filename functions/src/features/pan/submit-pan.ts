@@ -10,7 +10,7 @@ import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {panApplicationsCollection} from '@server/db/pan.collections';
 import {fetchBusinessSettings} from '@server/db/settings';
-import {executeTransaction} from '@server/money/execute';
+import {executeTransaction} from '@server/money/payments/execute';
 import {requirePartner} from '@server/partners/lookup';
 
 function buildApplication(

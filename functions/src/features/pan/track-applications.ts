@@ -7,21 +7,23 @@ import {
   normalizeLine,
   type PanApplication,
 } from '@contract';
-import {processConcurrently} from '@server/core/async';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
-import {fetchAll, fetchExisting} from '@server/db/collection';
+import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {panApplicationsCollection} from '@server/db/pan.collections';
-import {sanitizePartnerText} from '@server/money/payload';
+import {pollDueRecords} from '@server/db/poll-due-records';
+import {sanitizePartnerText} from '@server/money/payments/payload';
+import {findTransactionPartner} from '@server/money/payments/service-module';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import type {PanProgress} from '@server/partners/pan.partner';
+
+import {panService} from './pan.service';
 
 const CHECK_INTERVAL_MS = 6 * HOUR_MS;
 /** Older applications are checked on demand only. */
 const TRACKING_WINDOW_MS = 90 * DAY_MS;
-const MAX_CHECKS_PER_RUN = 2000;
 const RUN_BUDGET_MS = 4 * MINUTE_MS;
 const CONCURRENCY = 10;
 const MAX_REASON_LENGTH = 300;
@@ -80,11 +82,13 @@ export async function refreshApplication(
   dependencies: ServerDependencies,
   application: PanApplication,
 ): Promise<PanApplication> {
-  const agency = requirePartner(dependencies.partners.pan);
-  const {reference} = await fetchFeeTransaction(dependencies, application);
+  const transaction = await fetchFeeTransaction(dependencies, application);
+  const agency = requirePartner(
+    findTransactionPartner(dependencies.partners, panService, transaction),
+  );
   const progress = await runLookup('pan_query_application', () =>
     agency.queryApplication({
-      reference,
+      reference: transaction.reference,
       ackNo: application.ack_no,
       agentId: application.user_id,
     }),
@@ -92,27 +96,19 @@ export async function refreshApplication(
   return recordCheck(dependencies, application.id, progress);
 }
 
-/**
- * Refreshes due applications, longest overdue first, within a count and a time
- * budget. A failed check is rescheduled too, so it cannot block the queue.
- */
-export async function refreshDuePanApplications(
+/** Refreshes due applications. A failed check is rescheduled too, so it cannot block the queue. */
+export function refreshDuePanApplications(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const {db, clock} = dependencies;
-  const startedAt = clock.now();
-  const dueApplications = await fetchAll(
-    panApplicationsCollection(db)
-      .where('next_check_at', '<=', startedAt)
-      .orderBy('next_check_at')
-      .limit(MAX_CHECKS_PER_RUN),
-  );
-  await processConcurrently(dueApplications, CONCURRENCY, async application => {
-    if (clock.now() > startedAt + RUN_BUDGET_MS) return;
-    await refreshApplication(dependencies, application)
-      .catch(() => recordCheck(dependencies, application.id, null))
-      .catch(error =>
-        logError('pan_check_failed', error, {application_id: application.id}),
-      );
+  return pollDueRecords(dependencies.clock, {
+    queries: [panApplicationsCollection(dependencies.db)],
+    budgetMs: RUN_BUDGET_MS,
+    concurrency: CONCURRENCY,
+    checkRecord: application =>
+      refreshApplication(dependencies, application).catch(() =>
+        recordCheck(dependencies, application.id, null),
+      ),
+    onError: (error, {id}) =>
+      logError('pan_check_failed', error, {application_id: id}),
   });
 }

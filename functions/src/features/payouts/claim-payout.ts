@@ -1,4 +1,4 @@
-import {HOUR_MS, type Payout, type User} from '@contract';
+import {getShortfallPaise, HOUR_MS, type Payout, type User} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
@@ -9,6 +9,7 @@ import {
   payoutDestinationsCollection,
   payoutsCollection,
 } from '@server/db/wallet.collections';
+import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
 import {matchHolderName} from './compare-names';
 
@@ -47,6 +48,11 @@ export const claimPayout: Handler<'claimPayout'> = (
       if (isExclusive || !is_takeover)
         throw new Refusal('payout_claimed', {exclusive_until: exclusiveUntil});
       commit.update(ref, {was_taken_over: true});
+    } else {
+      // Decided only here: once an admin has seen the account, they may have paid and must be able to record it.
+      const wallet = await readWallet(commit, user_id);
+      updateWallet(commit, wallet, {});
+      commit.update(ref, {is_blocked: getShortfallPaise(wallet, 0) > 0});
     }
     commit.update(ref, {
       status: 'claimed',
@@ -86,6 +92,7 @@ export const getPayoutDestination: Handler<'getPayoutDestination'> = (
       payoutsCollection(db).doc(payout_id),
     );
     assertClaimer(caller, payout);
+    if (payout.is_blocked) throw new Refusal('payout_blocked');
     const {account_no, holder_name} = await commit.getExisting(
       payoutDestinationsCollection(db).doc(payout_id),
     );

@@ -1,16 +1,17 @@
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {
   payoutDestinationsCollection,
   payoutsCollection,
 } from '@server/db/wallet.collections';
-import {postLedgerEntry} from '@server/money/ledger';
 import {claimUtr} from '@server/money/utr';
-import {closeWalletItem} from '@server/money/wallet';
+import {closeWalletItem} from '@server/money/journal/wallet';
 
 import {assertClaimer} from './claim-payout';
+import {postPayoutChange} from './payout-legs';
 
 export const finishPayout: Handler<'finishPayout'> = (context, input) => {
   const {db, caller} = context;
@@ -23,26 +24,17 @@ export const finishPayout: Handler<'finishPayout'> = (context, input) => {
   return commitAtomically(context, async commit => {
     await commit.preload(ref, destinationRef);
     const payout = await commit.getExisting(ref);
-    if (payout.decision_ref === client_ref) {
-      if (payout.status !== decision || payout.utr !== utr)
-        throw new Refusal('reference_reused');
-      return payout;
-    }
+    if (payout.decision_ref === client_ref)
+      return confirmRepeat(payout, {status: decision, utr});
     assertClaimer(caller, payout);
+    if (decision === 'paid' && payout.is_blocked)
+      throw new Refusal('payout_blocked');
 
     const {user_id, amount_paise} = payout;
-    const source = {ref_type: 'payout', ref_id: payout_id} as const;
     // The claim also stops the agent from quoting this UTR as a deposit.
-    if (utr) await claimUtr(commit, utr, source);
-    if (decision === 'rejected') {
-      await postLedgerEntry(commit, {
-        ...source,
-        user_id,
-        amount_paise,
-        type: 'credit',
-        reason: 'reversal',
-      });
-    }
+    if (utr)
+      await claimUtr(commit, utr, {ref_type: 'payout', ref_id: payout_id});
+    await postPayoutChange(commit, payout, {...payout, status: decision});
     await closeWalletItem(commit, user_id);
     commit.delete(destinationRef);
     commit.update(ref, {

@@ -8,7 +8,7 @@ import {
   type PayoutAccount,
   payoutAccountsCollection,
 } from '@server/db/wallet.collections';
-import {readWallet, updateWallet} from '@server/money/wallet';
+import {readWallet, updateWallet} from '@server/money/journal/wallet';
 import {
   checkAccountName,
   requireBankName,

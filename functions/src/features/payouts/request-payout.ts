@@ -1,16 +1,21 @@
 import type {Payout} from '@contract';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {
   payoutAccountsCollection,
   payoutDestinationsCollection,
   payoutsCollection,
 } from '@server/db/wallet.collections';
-import {postLedgerEntry} from '@server/money/ledger';
-import {getWalletPath, openWalletItem} from '@server/money/wallet';
+import {
+  assertNoDebt,
+  getWalletPath,
+  openWalletItem,
+} from '@server/money/journal/wallet';
 
 import {maskAccount} from './payout-account';
+import {postPayoutChange} from './payout-legs';
 
 export const requestPayout: Handler<'requestPayout'> = (
   context,
@@ -18,28 +23,16 @@ export const requestPayout: Handler<'requestPayout'> = (
 ) =>
   commitAtomically(context, async commit => {
     const {db, caller} = context;
-    // The infix keeps the id of a reversal entry distinct from that of a transaction with the same `client_ref`.
     const ref = payoutsCollection(db).doc(`${caller.id}_payout_${client_ref}`);
     const accountRef = payoutAccountsCollection(db).doc(caller.id);
     await commit.preload(ref, accountRef, getWalletPath(db, caller.id));
     const existing = await commit.get(ref);
-    if (existing) {
-      if (existing.amount_paise !== amount_paise)
-        throw new Refusal('reference_reused');
-      return existing;
-    }
+    if (existing) return confirmRepeat(existing, {amount_paise});
+    await assertNoDebt(commit, caller.id);
     const account = await commit.get(accountRef);
     if (!account) throw new Refusal('payout_account_required');
 
     await openWalletItem(commit, caller.id);
-    await postLedgerEntry(commit, {
-      user_id: caller.id,
-      type: 'debit',
-      amount_paise,
-      reason: 'payout',
-      ref_type: 'payout',
-      ref_id: ref.id,
-    });
     const payout: Payout = {
       ...maskAccount(account),
       id: ref.id,
@@ -49,12 +42,14 @@ export const requestPayout: Handler<'requestPayout'> = (
       claimed_by: null,
       claimed_at: null,
       was_taken_over: false,
+      is_blocked: false,
       utr: null,
       reason: null,
       decision_ref: null,
       created_at: commit.now,
       decided_at: null,
     };
+    await postPayoutChange(commit, null, payout);
     commit.set(ref, payout);
     commit.set(payoutDestinationsCollection(db).doc(ref.id), account);
     return payout;

@@ -1,6 +1,6 @@
 import {rechargeAmountSchema, type rechargeCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
-import {executeTransaction} from '@server/money/execute';
+import {executeTransaction} from '@server/money/payments/execute';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 

@@ -10,7 +10,7 @@ import {
   type PendingCash,
   type Transaction,
   TRANSACTION_STATUSES,
-  WALLET_EFFECT,
+  getWalletEffect,
   type WalletMovement,
 } from '@contract';
 import type {Handler} from '@server/access/handlers';
@@ -19,7 +19,7 @@ import {transactionsCollection} from '@server/db/collections';
 import {
   fetchBalanceBefore,
   fetchEntriesBetween,
-} from '@server/money/ledger-history';
+} from '@server/money/journal/ledger-history';
 
 function fetchOpenTransactions(
   db: Firestore,
@@ -47,7 +47,9 @@ function fetchFollowUps(db: Firestore, userId: string): Promise<Transaction[]> {
 /** An approved withdrawal or a refunded payment, unless the partner has since contradicted it. */
 function isOwedToCustomer({service, status, in_review}: Transaction): boolean {
   if (isOpenStatus(status) || in_review) return false;
-  return WALLET_EFFECT[service] === (status === 'success' ? 'credit' : 'debit');
+  return (
+    getWalletEffect(service) === (status === 'success' ? 'credit' : 'debit')
+  );
 }
 
 function sumOwedCash(followUps: Transaction[], endTime: number): number {
@@ -67,6 +69,8 @@ function sumMovements(
     entries.filter(({reason}) => reason === 'txn').map(({ref_id}) => ref_id),
   );
   const getMovement = ({reason, type, ref_id}: LedgerEntry): WalletMovement => {
+    if (reason === 'debt' || reason === 'recovery') return 'adjustment';
+    if (reason === 'reversal' && type === 'debit') return 'adjustment';
     if (reason === 'reversal')
       return sameDayIds.has(ref_id) ? 'payment' : 'late_refund';
     if (reason !== 'txn') return reason;
@@ -89,7 +93,7 @@ function sumPendingCash(
   walletEffect: 'debit' | 'credit',
 ): PendingCash {
   const amounts = openTransactions
-    .filter(({service}) => WALLET_EFFECT[service] === walletEffect)
+    .filter(({service}) => getWalletEffect(service) === walletEffect)
     .map(getTotalPaise);
   return {
     count: amounts.length,

@@ -3,7 +3,7 @@ import {recordAudit} from '@server/access/audit';
 import type {Commit} from '@server/db/commit';
 import {topupsCollection} from '@server/db/wallet.collections';
 import {readUtrClaim} from '@server/money/utr';
-import {openWalletItem, readWallet} from '@server/money/wallet';
+import {openWalletItem, readWallet} from '@server/money/journal/wallet';
 import type {UpiPayment} from '@server/partners/upi-collection.partner';
 
 import {

@@ -2,6 +2,7 @@ import {isTopupApprover} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {topupsCollection} from '@server/db/wallet.collections';
 
@@ -15,10 +16,8 @@ export const approveTopup: Handler<'approveTopup'> = (context, input) =>
       topupsCollection(db).doc(input.topup_id),
     );
     if (!isTopupApprover(caller, topup)) throw new Refusal('forbidden');
-    if (topup.decision_ref === client_ref) {
-      if (topup.status !== decision) throw new Refusal('reference_reused');
-      return topup;
-    }
+    if (topup.decision_ref === client_ref)
+      return confirmRepeat(topup, {status: decision});
     if (topup.status !== 'pending') throw new Refusal('already_decided');
 
     recordAudit(commit, {

@@ -1,9 +1,8 @@
-import {MINUTE_MS, type TopupRequest} from '@contract';
-import {processConcurrently} from '@server/core/async';
+import {MINUTE_MS, SECOND_MS, type TopupRequest} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
-import {fetchAll} from '@server/db/collection';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {pollDueRecords} from '@server/db/poll-due-records';
 import {topupsCollection} from '@server/db/wallet.collections';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import type {UpiPayment} from '@server/partners/upi-collection.partner';
@@ -12,7 +11,7 @@ import {applyPayment} from './apply-payment';
 import {getNextCheckTime} from './qr-schedule';
 import {rejectTopup, updateTopup} from './settle-topup';
 
-const BATCH_SIZE = 500;
+const RUN_BUDGET_MS = 50 * SECOND_MS;
 const CONCURRENCY = 25;
 
 function fetchPayment(
@@ -73,22 +72,19 @@ function postponeCheck(
 }
 
 /** Checks due QR requests, longest overdue first. One that fails stays as it is and moves to the back of the queue. */
-export async function checkDueQrTopups(
+export function checkDueQrTopups(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const {db, clock} = dependencies;
-  const dueTopups = await fetchAll(
-    topupsCollection(db)
-      .where('next_check_at', '<=', clock.now())
-      .orderBy('next_check_at')
-      .limit(BATCH_SIZE),
-  );
-  await processConcurrently(dueTopups, CONCURRENCY, async topup => {
-    try {
-      await checkQrTopup(dependencies, topup);
-    } catch (error) {
-      logError('qr_check_failed', error, {topup_id: topup.id});
-      await postponeCheck(dependencies, topup.id);
-    }
+  return pollDueRecords(dependencies.clock, {
+    queries: [topupsCollection(dependencies.db)],
+    budgetMs: RUN_BUDGET_MS,
+    concurrency: CONCURRENCY,
+    checkRecord: topup =>
+      checkQrTopup(dependencies, topup).catch(async error => {
+        await postponeCheck(dependencies, topup.id);
+        throw error;
+      }),
+    onError: (error, {id}) =>
+      logError('qr_check_failed', error, {topup_id: id}),
   });
 }

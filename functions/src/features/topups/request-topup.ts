@@ -3,10 +3,11 @@ import type {CallContext, Handler} from '@server/access/handlers';
 import {attachPhoto} from '@server/access/photos';
 import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {topupsCollection} from '@server/db/wallet.collections';
 import {claimUtr} from '@server/money/utr';
-import {openWalletItem} from '@server/money/wallet';
+import {openWalletItem} from '@server/money/journal/wallet';
 
 import {createQr} from './create-qr';
 import {findActiveDistributor} from './distributor';
@@ -93,7 +94,5 @@ export const requestTopup: Handler<'requestTopup'> = async (context, input) => {
   const existing = (await topupsCollection(db).doc(id).get()).data();
   const topup =
     existing ?? (await createTopup(context, id, input, requestDigest));
-  if (topup.request_digest !== requestDigest)
-    throw new Refusal('reference_reused');
-  return topup;
+  return confirmRepeat(topup, {request_digest: requestDigest});
 };

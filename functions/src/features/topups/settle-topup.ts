@@ -1,13 +1,18 @@
-import type {TopupRequest} from '@contract';
+import {type Account, COMPANY_ACCOUNTS, type TopupRequest} from '@contract';
 import type {Commit} from '@server/db/commit';
-import {topupsCollection} from '@server/db/wallet.collections';
-import {postLedgerEntry} from '@server/money/ledger';
+import {topupsCollection, type UtrClaim} from '@server/db/wallet.collections';
+import {createLeg} from '@server/money/journal/legs';
+import {postJournal} from '@server/money/journal/post-journal';
 import {claimUtr, releaseUtr} from '@server/money/utr';
-import {closeWalletItem} from '@server/money/wallet';
+import {assertNoDebt, closeWalletItem} from '@server/money/journal/wallet';
 
 type DecisionFields = Partial<
   Pick<TopupRequest, 'decided_by' | 'decision_ref' | 'reason' | 'closed_as'>
 >;
+
+function getUtrClaim({id}: TopupRequest): UtrClaim {
+  return {ref_type: 'topup', ref_id: id};
+}
 
 /** Writes `changes` to a request that `commit` has read, and returns the result. */
 export function updateTopup(
@@ -25,8 +30,8 @@ export async function replaceTopupUtr(
   topup: TopupRequest,
   utr: string,
 ): Promise<TopupRequest> {
-  if (topup.utr) await releaseUtr(commit, topup.utr);
-  await claimUtr(commit, utr, {ref_type: 'topup', ref_id: topup.id});
+  if (topup.utr) await releaseUtr(commit, topup.utr, getUtrClaim(topup));
+  await claimUtr(commit, utr, getUtrClaim(topup));
   return updateTopup(commit, topup, {utr});
 }
 
@@ -36,24 +41,17 @@ export async function creditTopup(
   topup: TopupRequest,
   decision: DecisionFields = {},
 ): Promise<TopupRequest> {
-  const posting = {
-    amount_paise: topup.amount_paise,
-    ref_type: 'topup',
-    ref_id: topup.id,
-  } as const;
-  if (topup.approver_id) {
-    await postLedgerEntry(commit, {
-      ...posting,
-      user_id: topup.approver_id,
-      type: 'debit',
-      reason: 'downline',
-    });
-  }
-  await postLedgerEntry(commit, {
-    ...posting,
-    user_id: topup.user_id,
-    type: 'credit',
-    reason: 'topup',
+  const {id, user_id, approver_id, amount_paise, utr} = topup;
+  // A migrated request may quote another spelling of a reference that belongs to another record.
+  if (utr) await claimUtr(commit, utr, getUtrClaim(topup));
+  if (approver_id) await assertNoDebt(commit, approver_id);
+  const payer: Account = approver_id
+    ? `wallet:${approver_id}`
+    : COMPANY_ACCOUNTS.bank;
+  await postJournal(commit, {
+    refType: 'topup',
+    refId: id,
+    legs: [createLeg(payer, `wallet:${user_id}`, amount_paise, 'topup')],
   });
   await closeWalletItem(commit, topup.user_id);
   return updateTopup(commit, topup, {
@@ -69,7 +67,7 @@ export async function rejectTopup(
   topup: TopupRequest,
   decision: DecisionFields,
 ): Promise<TopupRequest> {
-  if (topup.utr) await releaseUtr(commit, topup.utr);
+  if (topup.utr) await releaseUtr(commit, topup.utr, getUtrClaim(topup));
   await closeWalletItem(commit, topup.user_id);
   return updateTopup(commit, topup, {
     ...decision,

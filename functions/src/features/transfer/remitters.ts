@@ -10,7 +10,7 @@ import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
 import {type Remitter, remittersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {getRemainingAllowance} from '@server/money/allowance';
+import {getRemainingAllowance} from '@server/money/payments/allowance';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 

@@ -1,10 +1,10 @@
 import {computeTransferCharge} from '@contract';
 import type {PrefetchingHandler} from '@server/access/handlers';
-import {executeTransaction} from '@server/money/execute';
+import {executeTransaction} from '@server/money/payments/execute';
 import {
   fetchServiceTerms,
   type ServiceTerms,
-} from '@server/money/service-terms';
+} from '@server/money/payments/service-terms';
 import {requirePartner} from '@server/partners/lookup';
 import {resolveRequestOrigin} from '@server/partners/request-origin';
 

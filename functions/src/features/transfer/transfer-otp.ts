@@ -7,7 +7,7 @@ import {
   assertOtpValid,
 } from '@server/access/otp';
 import {Refusal} from '@server/core/refusal';
-import type {Order} from '@server/money/reserve';
+import type {Order} from '@server/money/payments/reserve';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 import type {TransferRequest} from '@server/partners/transfer.partner';

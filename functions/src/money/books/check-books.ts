@@ -1,88 +1,94 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import {FieldPath} from 'firebase-admin/firestore';
+import pMap from 'p-map';
 
-import type {BooksViolation, Transaction} from '@contract';
-import {processConcurrently} from '@server/core/async';
-import {fetchPages} from '@server/db/collection';
 import {
-  remittersCollection,
-  transactionsCollection,
-} from '@server/db/collections';
+  type BooksCheckScope,
+  type BooksViolation,
+  DAY_MS,
+  MINUTE_MS,
+  type Wallet,
+} from '@contract';
+import type {ServerDependencies} from '@server/core/dependencies';
+import {defineCollection, fetchAll} from '@server/db/collection';
 import {walletsCollection} from '@server/db/money.collections';
 
 import {checkWallet} from './check-wallet';
-import {readAtSnapshot, type Snapshot} from './snapshot';
 
-const WALLET_PAGE_SIZE = 500;
-const CONCURRENCY = 16;
+const WALLET_PAGE_SIZE = 32;
 
-type Allowance = NonNullable<Transaction['allowance']>;
+/** A wallet's whole history is in memory during a full check. */
+const CONCURRENCY: Record<BooksCheckScope, number> = {changes: 8, all: 2};
 
-async function checkAllowance(
-  snapshot: Snapshot,
-  {remitter_id, month}: Allowance,
-): Promise<BooksViolation[]> {
-  const transfersQuery = transactionsCollection(snapshot.db)
-    .where('allowance.remitter_id', '==', remitter_id)
-    .where('allowance.month', '==', month);
-  let usedPaise = 0;
-  for await (const {status, amount_paise} of snapshot.iterate(transfersQuery)) {
-    if (status !== 'failed' && status !== 'reversed') usedPaise += amount_paise;
-  }
-  const remitterRef = remittersCollection(snapshot.db).doc(remitter_id);
-  const remitter = await snapshot.get(remitterRef);
-  const isCorrect =
-    remitter?.used_by_month[month] === usedPaise &&
-    usedPaise <= remitter.monthly_limit_paise;
-  return isCorrect ? [] : [{kind: 'allowance', path: remitterRef.path}];
+/** Covers commits that were timestamped before the previous check but applied after it. */
+const OVERLAP_MS = 10 * MINUTE_MS;
+
+/** The first nightly check after this comes within a week. */
+const MAX_UNCHECKED_MS = 6 * DAY_MS;
+
+/** `walletChecks/{uid}`: where the wallet's next check starts. */
+interface WalletCheck {
+  /** It does not advance past a violation, which is therefore found until it is repaired. */
+  unchecked_since: number;
+  has_violation: boolean;
 }
 
-/**
- * Checks every wallet that changed from `changedSince` (0 for all), with its
- * ledger, transactions, daily totals and the allowances that it used. It writes nothing.
- */
-export async function checkBooks(
-  db: Firestore,
-  changedSince: number,
-): Promise<{walletCount: number; violations: BooksViolation[]}> {
-  const results: BooksViolation[][] = [];
-  const allowances = new Map<string, Allowance>();
-  const collectAllowance = ({allowance}: Transaction) => {
-    if (allowance)
-      allowances.set(`${allowance.remitter_id}/${allowance.month}`, allowance);
-  };
+const NEVER_CHECKED: WalletCheck = {unchecked_since: 0, has_violation: false};
 
-  // Filtered here, because an index on `updated_at` would cap wallet writes at 500 a second.
-  for await (const wallets of fetchPages(
-    walletsCollection(db),
-    WALLET_PAGE_SIZE,
-  )) {
-    const changedWallets = wallets.filter(
-      wallet => wallet.updated_at >= changedSince,
-    );
-    await processConcurrently(
-      changedWallets,
-      CONCURRENCY,
-      async ({user_id}) => {
-        results.push(
-          await readAtSnapshot(db, snapshot =>
-            checkWallet(snapshot, user_id, changedSince, collectAllowance),
-          ),
-        );
-      },
-    );
-  }
-  const walletCount = results.length;
+const walletChecksCollection = defineCollection<WalletCheck>('walletChecks');
 
-  await processConcurrently(
-    [...allowances.values()],
-    CONCURRENCY,
-    async allowance => {
-      results.push(
-        await readAtSnapshot(db, snapshot =>
-          checkAllowance(snapshot, allowance),
-        ),
-      );
-    },
+/** Returns `null` for a wallet that `scope` does not cover. */
+async function checkWalletIfDue(
+  {db, clock}: ServerDependencies,
+  wallet: Wallet,
+  scope: BooksCheckScope,
+): Promise<BooksViolation[] | null> {
+  const startedAt = clock.now();
+  const ref = walletChecksCollection(db).doc(wallet.user_id);
+  const lastCheck = scope === 'all' ? undefined : (await ref.get()).data();
+  const {unchecked_since, has_violation} = lastCheck ?? NEVER_CHECKED;
+  const isDue =
+    has_violation ||
+    wallet.updated_at >= unchecked_since ||
+    startedAt >= unchecked_since + MAX_UNCHECKED_MS;
+  if (!isDue) return null;
+
+  const violations = await checkWallet(db, wallet.user_id, unchecked_since);
+  await ref.set(
+    violations.length > 0
+      ? {unchecked_since, has_violation: true}
+      : {unchecked_since: startedAt - OVERLAP_MS, has_violation: false},
   );
-  return {walletCount, violations: results.flat()};
+  return violations;
+}
+
+export interface WalletPageResult {
+  walletCount: number;
+  violations: BooksViolation[];
+  /** `null` after the last page. */
+  lastUserId: string | null;
+}
+
+/** Checks the page of wallets that follows `afterUserId`. */
+export async function checkWalletPage(
+  dependencies: ServerDependencies,
+  scope: BooksCheckScope,
+  afterUserId: string | null,
+): Promise<WalletPageResult> {
+  const query = walletsCollection(dependencies.db)
+    .orderBy(FieldPath.documentId())
+    .limit(WALLET_PAGE_SIZE);
+  const wallets = await fetchAll(
+    afterUserId ? query.startAfter(afterUserId) : query,
+  );
+  const results = await pMap(
+    wallets,
+    wallet => checkWalletIfDue(dependencies, wallet, scope),
+    {concurrency: CONCURRENCY[scope]},
+  );
+  const checkedResults = results.filter(violations => violations !== null);
+  return {
+    walletCount: checkedResults.length,
+    violations: checkedResults.flat(),
+    lastUserId: wallets[WALLET_PAGE_SIZE - 1]?.user_id ?? null,
+  };
 }

@@ -1,55 +1,63 @@
-import type {BooksViolation, LedgerEntry} from '@contract';
-import {
-  ledgerCollection,
-  walletsCollection,
-} from '@server/db/money.collections';
+import type {LedgerEntry} from '@contract';
+import {ledgerCollection} from '@server/db/money.collections';
 
-import type {Snapshot} from './snapshot';
+import {getSignedPaise, type WalletAudit} from './wallet-audit';
 
-/** Checks `seq`, the running balance and the wallet over the entries from `startAt`, passing each to `onEntry`. */
-export async function checkLedger(
-  snapshot: Snapshot,
-  userId: string,
-  startAt: number,
-  onEntry: (entry: LedgerEntry) => void,
-): Promise<BooksViolation[]> {
-  const userEntries = ledgerCollection(snapshot.db).where(
+/** Checks `seq`, the running balance, and the wallet's balance and debt. Returns the rows from `startAt`. */
+export async function checkLedger({
+  snapshot,
+  wallet,
+  startAt,
+  report,
+}: WalletAudit): Promise<LedgerEntry[]> {
+  const ownRows = ledgerCollection(snapshot.db).where(
     'user_id',
     '==',
-    userId,
+    wallet.user_id,
   );
-  const violations: BooksViolation[] = [];
-  let previous = (await snapshot.getFirst(
-    userEntries
-      .where('at', '<', startAt)
-      .orderBy('at', 'desc')
-      .orderBy('seq', 'desc'),
-  )) ?? {seq: 0, balance_after_paise: 0};
+  const [rowBefore, rows, debtRows] = await Promise.all([
+    snapshot.getFirst(
+      ownRows
+        .where('at', '<', startAt)
+        .orderBy('at', 'desc')
+        .orderBy('seq', 'desc'),
+    ),
+    snapshot.getAll(
+      ownRows.where('at', '>=', startAt).orderBy('at').orderBy('seq'),
+    ),
+    snapshot.getAll(ownRows.where('reason', 'in', ['debt', 'recovery'])),
+  ]);
 
-  for await (const entry of snapshot.iterate(
-    userEntries.where('at', '>=', startAt).orderBy('at').orderBy('seq'),
-  )) {
-    const expectedPaise =
-      previous.balance_after_paise +
-      (entry.type === 'credit' ? entry.amount_paise : -entry.amount_paise);
+  let previous = rowBefore ?? {seq: 0, balance_after_paise: 0};
+  for (const row of rows) {
+    const expectedPaise = previous.balance_after_paise + getSignedPaise(row);
     if (
-      entry.seq !== previous.seq + 1 ||
-      entry.balance_after_paise !== expectedPaise ||
+      row.seq !== previous.seq + 1 ||
+      row.balance_after_paise !== expectedPaise ||
       expectedPaise < 0
-    ) {
-      violations.push({kind: 'ledger_chain', path: `ledger/${entry.id}`});
-    }
-    onEntry(entry);
-    previous = entry;
+    )
+      report(
+        'ledger_chain',
+        `ledger/${row.id}`,
+        expectedPaise,
+        row.balance_after_paise,
+      );
+    previous = row;
   }
 
-  const walletRef = walletsCollection(snapshot.db).doc(userId);
-  const wallet = await snapshot.get(walletRef);
+  const walletPath = `wallets/${wallet.user_id}`;
   if (
-    wallet?.last_seq !== previous.seq ||
+    wallet.last_seq !== previous.seq ||
     wallet.balance_paise !== previous.balance_after_paise
-  ) {
-    violations.push({kind: 'wallet_balance', path: walletRef.path});
-  }
-  return violations;
+  )
+    report(
+      'wallet_balance',
+      walletPath,
+      previous.balance_after_paise,
+      wallet.balance_paise,
+    );
+  const debtPaise = debtRows.reduce((sum, row) => sum + getSignedPaise(row), 0);
+  if (wallet.debt_paise !== debtPaise)
+    report('wallet_debt', walletPath, debtPaise, wallet.debt_paise);
+  return rows;
 }

@@ -1,106 +1,92 @@
-import {
-  type BooksViolation,
-  getDailyTotalsId,
-  getIstDayStart,
-  istDay,
-  type Transaction,
-} from '@contract';
+import type {Firestore} from 'firebase-admin/firestore';
+
+import {type BooksViolation, getIstDayStart, istDay} from '@contract';
 import {transactionsCollection} from '@server/db/collections';
-import {dailyTotalsCollection} from '@server/db/money.collections';
+import {walletsCollection} from '@server/db/money.collections';
+import {payoutsCollection} from '@server/db/wallet.collections';
 
+import {assertMigrated} from '../journal/wallet';
+import {checkAllowances} from './check-allowances';
+import {checkDailyTotals} from './check-daily-totals';
+import {checkJournal} from './check-journal';
 import {checkLedger} from './check-ledger';
-import {type EntrySummary, hasExpectedEntries} from './expected-entries';
-import {
-  addStoredTotals,
-  countTransaction,
-  listDifferingDays,
-  type TotalsByKey,
-} from './recount';
-import type {Snapshot} from './snapshot';
+import {checkRecords} from './check-records';
+import {readAtSnapshot, type Snapshot} from './snapshot';
+import type {WalletAudit} from './wallet-audit';
 
-/** The first IST day with a transaction that was created or settled from `changedSince`. */
-async function findFirstChangedDay(
+/** The start of the first IST day with a transaction or payout that was created or settled from `changedSince`. */
+async function findAuditStart(
   snapshot: Snapshot,
   userId: string,
   changedSince: number,
-): Promise<string> {
-  let earliestAt = changedSince;
-  if (changedSince > 0) {
-    const settledQuery = transactionsCollection(snapshot.db)
-      .where('user_id', '==', userId)
-      .where('settled_at', '>=', changedSince)
-      .orderBy('settled_at');
-    for await (const {created_at} of snapshot.iterate(settledQuery))
-      earliestAt = Math.min(earliestAt, created_at);
-  }
-  return istDay(earliestAt);
+): Promise<number> {
+  if (changedSince === 0) return 0;
+  const {db} = snapshot;
+  const settledRecords = await Promise.all([
+    snapshot.getAll(
+      transactionsCollection(db)
+        .where('user_id', '==', userId)
+        .where('settled_at', '>=', changedSince)
+        .orderBy('settled_at'),
+    ),
+    snapshot.getAll(
+      payoutsCollection(db)
+        .where('user_id', '==', userId)
+        .where('decided_at', '>=', changedSince)
+        .orderBy('decided_at'),
+    ),
+  ]);
+  const earliestAt = settledRecords
+    .flat()
+    .reduce(
+      (earliest, {created_at}) => Math.min(earliest, created_at),
+      changedSince,
+    );
+  return getIstDayStart(istDay(earliestAt));
 }
 
-/** Checks one user's ledger, transactions and daily totals, passing each checked transaction to `onTransaction`. */
-export async function checkWallet(
-  snapshot: Snapshot,
+/** Checks what changed in one user's books from `changedSince` (0 for everything). It writes nothing. */
+export function checkWallet(
+  db: Firestore,
   userId: string,
   changedSince: number,
-  onTransaction: (transaction: Transaction) => void,
 ): Promise<BooksViolation[]> {
-  const {db} = snapshot;
-  const firstDay = await findFirstChangedDay(snapshot, userId, changedSince);
-  const startAt = getIstDayStart(firstDay);
+  return readAtSnapshot(db, async snapshot => {
+    const wallet = await snapshot.get(walletsCollection(db).doc(userId));
+    if (!wallet) throw new Error(`Wallet ${userId} does not exist`);
+    assertMigrated(wallet);
 
-  const entriesByTransaction = new Map<string, EntrySummary[]>();
-  const violations = await checkLedger(
-    snapshot,
-    userId,
-    startAt,
-    ({ref_type, ref_id, reason, type, amount_paise, at}) => {
-      if (ref_type !== 'transaction') return;
-      entriesByTransaction.set(ref_id, [
-        ...(entriesByTransaction.get(ref_id) ?? []),
-        {reason, type, amount_paise, at},
-      ]);
-    },
-  );
-  const reportEntries = (transactionId: string) =>
-    violations.push({
-      kind: 'transaction_entries',
-      path: `transactions/${transactionId}`,
-    });
-
-  const recounted: TotalsByKey = new Map();
-  const transactionsQuery = transactionsCollection(db)
-    .where('user_id', '==', userId)
-    .where('created_at', '>=', startAt)
-    .orderBy('created_at', 'desc');
-  for await (const transaction of snapshot.iterate(transactionsQuery)) {
-    if (
-      !hasExpectedEntries(
-        transaction,
-        entriesByTransaction.get(transaction.id) ?? [],
-      )
-    )
-      reportEntries(transaction.id);
-    entriesByTransaction.delete(transaction.id);
-    countTransaction(recounted, transaction);
-    onTransaction(transaction);
-  }
-  // A new entry that is left over has no transaction that was created or settled with it.
-  for (const [transactionId, entries] of entriesByTransaction) {
-    if (entries.some(({at}) => at >= changedSince))
-      reportEntries(transactionId);
-  }
-
-  const stored: TotalsByKey = new Map();
-  const totalsQuery = dailyTotalsCollection(db)
-    .where('user_id', '==', userId)
-    .where('day', '>=', firstDay)
-    .orderBy('day');
-  for await (const dailyTotals of snapshot.iterate(totalsQuery))
-    addStoredTotals(stored, dailyTotals);
-  for (const day of listDifferingDays(stored, recounted)) {
-    violations.push({
-      kind: 'daily_totals',
-      path: `dailyTotals/${getDailyTotalsId(userId, day)}`,
-    });
-  }
-  return violations;
+    const violations: BooksViolation[] = [];
+    const startAt = await findAuditStart(snapshot, userId, changedSince);
+    const audit: WalletAudit = {
+      snapshot,
+      wallet,
+      changedSince,
+      startAt,
+      report: (kind, path, expected_paise, actual_paise) =>
+        violations.push({
+          kind,
+          user_id: userId,
+          path,
+          expected_paise,
+          actual_paise,
+        }),
+    };
+    const [rows, transactions] = await Promise.all([
+      checkLedger(audit),
+      snapshot.getAll(
+        transactionsCollection(db)
+          .where('user_id', '==', userId)
+          .where('created_at', '>=', startAt)
+          .orderBy('created_at', 'desc'),
+      ),
+    ]);
+    await Promise.all([
+      checkJournal(audit, rows),
+      checkRecords(audit, rows, transactions),
+      checkDailyTotals(audit, transactions),
+      checkAllowances(audit, transactions),
+    ]);
+    return violations;
+  });
 }

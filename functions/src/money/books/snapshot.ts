@@ -13,7 +13,7 @@ export interface Snapshot {
   db: Firestore;
   get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined>;
   getFirst<Data>(query: Query<Data>): Promise<Data | undefined>;
-  iterate<Data>(query: Query<Data>): AsyncGenerator<Data>;
+  getAll<Data>(query: Query<Data>): Promise<Data[]>;
 }
 
 export function readAtSnapshot<Result>(
@@ -27,11 +27,13 @@ export function readAtSnapshot<Result>(
         get: async ref => (await transaction.get(ref)).data(),
         getFirst: async query =>
           (await transaction.get(query.limit(1))).docs[0]?.data(),
-        async *iterate(query) {
+        async getAll(query) {
+          const records = [];
           for await (const page of fetchPages(query, PAGE_SIZE, pageQuery =>
             transaction.get(pageQuery),
           ))
-            yield* page;
+            records.push(...page);
+          return records;
         },
       }),
     {readOnly: true},

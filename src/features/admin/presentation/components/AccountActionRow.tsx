@@ -3,10 +3,11 @@ import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {ListRow} from '@components/ui';
 import type {UserProfile} from '@contract';
 
-import {ReasonPinCallSheet} from './PinCallSheet';
+import {ReasonPinSheet} from './ReasonPinSheet';
 
 const ICONS = {promoteToDistributor: Users, resetCredentials: KeyRound};
 
@@ -35,12 +36,13 @@ export function AccountActionRow({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ReasonPinCallSheet
-          callName={callName}
+        <ReasonPinSheet
           title={title}
           message={t(`admin.user.${callName}.message`)}
           rows={[{label: user.name, value: user.mobile}]}
-          buildInput={confirmation => ({...confirmation, user_id: user.id})}
+          action={confirmation =>
+            callFunction(callName, {...confirmation, user_id: user.id})
+          }
           onSuccess={() => onSuccess(callName)}
           onClose={() => setIsOpen(false)}
         />

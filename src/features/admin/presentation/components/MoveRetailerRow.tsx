@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {callFunction} from '@api/call';
 import {TextField} from '@components/form';
 import {Button, ListRow, Sheet, Text} from '@components/ui';
 import {reasonSchema, referralCodeSchema, type UserProfile} from '@contract';
+import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
-
-import {PinCallSheet} from './PinCallSheet';
 
 const moveFormSchema = z.object({
   referral_code: referralCodeSchema,
@@ -60,8 +60,7 @@ export function MoveRetailerRow({user, onSuccess}: MoveRetailerRowProps) {
         </Sheet>
       )}
       {step.name === 'pin' && (
-        <PinCallSheet
-          callName="moveRetailer"
+        <PinActionSheet
           title={title}
           rows={[
             {label: user.name, value: user.mobile},
@@ -72,7 +71,13 @@ export function MoveRetailerRow({user, onSuccess}: MoveRetailerRowProps) {
                 t('admin.user.moveRetailer.company'),
             },
           ]}
-          buildInput={pin => ({...step.details, pin, user_id: user.id})}
+          action={pin =>
+            callFunction('moveRetailer', {
+              ...step.details,
+              pin,
+              user_id: user.id,
+            })
+          }
           onSuccess={() => {
             form.reset();
             onSuccess();

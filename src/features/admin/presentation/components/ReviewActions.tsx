@@ -2,11 +2,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {useCall} from '@api/useCall';
-import {Banner, Button, ListRow, Section} from '@components/ui';
+import {Banner, Button, ListRow, Section, Text} from '@components/ui';
 import {
+  getHeldPaise,
   getResolutionChangePaise,
-  isOpenStatus,
   listReviewResolutions,
   type ReviewResolution,
   type Transaction,
@@ -14,7 +15,7 @@ import {
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 
 import {describeDetails, formatWalletChange} from '../describe-audit';
-import {ReasonPinCallSheet} from './PinCallSheet';
+import {ReasonPinSheet} from './ReasonPinSheet';
 
 interface Choice {
   /** As it was when the admin chose, so that the server can refuse if it has changed. */
@@ -34,8 +35,11 @@ function RequeryButton({transactionId}: {transactionId: string}) {
         onPress={() => requery.mutate({transaction_id: transactionId})}
       />
       <ErrorBanner error={requery.error} />
-      {requery.data && isOpenStatus(requery.data.transaction.status) && (
+      {requery.data?.is_answered === false && (
         <Banner tone="primary" message={t('admin.review.stillOpen')} />
+      )}
+      {requery.data?.is_answered && !requery.data.transaction.in_review && (
+        <Banner tone="primary" message={t('admin.review.asked')} />
       )}
     </>
   );
@@ -48,34 +52,33 @@ function ResolutionSheet({
 }: Choice & {onClose(): void}) {
   const {t} = useTranslation();
   return (
-    <ReasonPinCallSheet
-      callName="resolveReview"
+    <ReasonPinSheet
       title={t(`admin.review.resolutions.${resolution}`)}
       message={t(`admin.review.warnings.${resolution}`)}
       rows={describeDetails({
         reference: transaction.reference,
         wallet_change_paise: getResolutionChangePaise(transaction, resolution),
       })}
-      buildInput={confirmation => ({
-        ...confirmation,
-        transaction_id: transaction.id,
-        expected_status: transaction.status,
-        resolution,
-      })}
+      action={confirmation =>
+        callFunction('resolveReview', {
+          ...confirmation,
+          transaction_id: transaction.id,
+          expected_status: transaction.status,
+          resolution,
+        })
+      }
       onClose={onClose}
     />
   );
 }
 
-/** What an admin can do about `transaction`; nothing for one that is settled and not in review. */
+/** What an admin can do about `transaction`. */
 export function ReviewActions({transaction}: {transaction: Transaction}) {
   const {t} = useTranslation();
   const [choice, setChoice] = useState<Choice | null>(null);
   return (
     <>
-      {isOpenStatus(transaction.status) && (
-        <RequeryButton transactionId={transaction.id} />
-      )}
+      <RequeryButton transactionId={transaction.id} />
       {transaction.in_review && (
         <Section title={t('admin.review.resolve')}>
           {listReviewResolutions(transaction).map(resolution => (
@@ -90,6 +93,9 @@ export function ReviewActions({transaction}: {transaction: Transaction}) {
               onPress={() => setChoice({transaction, resolution})}
             />
           ))}
+          {getHeldPaise(transaction) > 0 && (
+            <Text variant="small">{t('admin.review.debtNote')}</Text>
+          )}
         </Section>
       )}
       {choice && (

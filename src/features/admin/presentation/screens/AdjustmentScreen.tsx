@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {callFunction} from '@api/call';
 import {Tabs} from '@components/filters';
 import {TextField} from '@components/form';
 import {Button} from '@components/ui';
@@ -12,13 +13,13 @@ import {
   rupeesSchema,
 } from '@contract';
 import {useClientRef} from '@shared/checkout/client-ref';
+import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 import {useUser} from '@shared/users/useUser';
 
-import {PinCallSheet} from '../components/PinCallSheet';
 import {UserWalletCard} from '../components/UserWalletCard';
 
 const ADJUSTMENT_TYPES = ['credit', 'debit'] as const;
@@ -81,20 +82,21 @@ export function AdjustmentScreen({
       />
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
       {draft && user && (
-        <PinCallSheet
-          callName="adjustWallet"
+        <PinActionSheet
           title={t('admin.adjustment.title')}
           rows={ownerRows}
           confirmTitle={t(`admin.adjustment.confirm.${draft.type}`, {
             amount: formatRupees(draft.amount_paise),
           })}
           confirmVariant={draft.type === 'debit' ? 'danger' : 'primary'}
-          buildInput={pin => ({
-            ...draft,
-            pin,
-            client_ref: clientRef,
-            user_id: userId,
-          })}
+          action={pin =>
+            callFunction('adjustWallet', {
+              ...draft,
+              pin,
+              client_ref: clientRef,
+              user_id: userId,
+            })
+          }
           onSuccess={() => navigation.popTo('AdminUser', {userId})}
           onClose={() => setDraft(null)}
         />

@@ -1,9 +1,11 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {Banner, Button} from '@components/ui';
 import {type CompanySettings, flattenSettings} from '@contract';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
+import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
@@ -14,7 +16,6 @@ import {
   settingsFormSchema,
   toSettingsFormValues,
 } from '../../domain/settings-form';
-import {PinCallSheet} from '../components/PinCallSheet';
 import {SettingsFields} from '../components/SettingsFields';
 import {describeDetails} from '../describe-audit';
 
@@ -62,11 +63,10 @@ function SettingsEditor({settings}: {settings: CompanySettings}) {
       <SettingsFields form={form} />
       <DiscardGuard hasUnsavedText={hasEdits} />
       {changes && (
-        <PinCallSheet
-          callName="updateSettings"
+        <PinActionSheet
           title={t('admin.settings.save')}
           rows={describeDetails(flattenSettings(changes))}
-          buildInput={pin => ({pin, changes})}
+          action={pin => callFunction('updateSettings', {pin, changes})}
           onSuccess={() => showSaved(changes)}
           onClose={() => setChanges(null)}
         />

@@ -2,17 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Switch, View} from 'react-native';
 
+import {callFunction} from '@api/call';
 import {useIsOnline} from '@api/online';
 import {ListRow, Text} from '@components/ui';
 import {type Service, SERVICES} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
+import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import {colors} from '@theme/tokens';
 
-import {PinCallSheet} from '../components/PinCallSheet';
 import {describeDetails} from '../describe-audit';
 
 const TRACK_COLORS = {true: colors.success.DEFAULT, false: colors.muted};
@@ -68,12 +69,11 @@ export function ServiceSwitchesScreen() {
         )}
       </QueryView>
       {change && (
-        <PinCallSheet
-          callName="setServicePaused"
+        <PinActionSheet
           title={t(`admin.switches.${change.is_paused ? 'pause' : 'resume'}`)}
           rows={describeDetails({service: change.service})}
           confirmVariant={change.is_paused ? 'danger' : 'primary'}
-          buildInput={pin => ({...change, pin})}
+          action={pin => callFunction('setServicePaused', {...change, pin})}
           onClose={() => setChange(null)}
         />
       )}

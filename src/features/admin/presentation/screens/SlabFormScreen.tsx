@@ -2,9 +2,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {Banner, Button, IconButton} from '@components/ui';
 import {type CommissionSlab, findOverlappingSlab} from '@contract';
 import {describeRefusal} from '@i18n/messages';
+import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
@@ -12,7 +14,6 @@ import type {RouteProps} from '@shared/routes';
 import {useSlabs} from '@shared/slabs/useSlabs';
 
 import {getSlabFormDefaults, slabFormSchema} from '../../domain/slab-form';
-import {PinCallSheet} from '../components/PinCallSheet';
 import {SlabFields} from '../components/SlabFields';
 import {describeSlabRows} from '../describe-audit';
 
@@ -74,26 +75,32 @@ export function SlabFormScreen({
       <SlabFields form={form} />
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
       {draft && (
-        <PinCallSheet
-          callName="saveSlab"
+        <PinActionSheet
           title={t('admin.slabs.save')}
           rows={describeSlabRows(draft)}
-          buildInput={pin => ({
-            pin,
-            slab: draft,
-            replaces_min_paise: original?.min_paise,
-          })}
+          action={pin =>
+            callFunction('saveSlab', {
+              pin,
+              slab: draft,
+              replaces_min_paise: original?.min_paise,
+            })
+          }
           onSuccess={returnToSlabs}
           onClose={() => setDraft(null)}
         />
       )}
       {isDeleting && original && (
-        <PinCallSheet
-          callName="deleteSlab"
+        <PinActionSheet
           title={t('admin.slabs.delete')}
           rows={describeSlabRows(original)}
           confirmVariant="danger"
-          buildInput={pin => ({pin, service, min_paise: original.min_paise})}
+          action={pin =>
+            callFunction('deleteSlab', {
+              pin,
+              service,
+              min_paise: original.min_paise,
+            })
+          }
           onSuccess={returnToSlabs}
           onClose={() => setIsDeleting(false)}
         />

@@ -94,7 +94,7 @@ export function AepsForm({initialService, banks, steps}: AepsFormProps) {
       </ServiceScreen>
       {aeps.otpPrompt && (
         <CustomerOtpSheet
-          scannerFailure={proof.scannerProblem}
+          scannerFailure={proof.scannerFailure}
           {...aeps.otpPrompt}
         />
       )}

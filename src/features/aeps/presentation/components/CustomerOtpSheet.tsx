@@ -2,20 +2,21 @@ import {useTranslation} from 'react-i18next';
 
 import {TextField} from '@components/form';
 import {Banner, Button, Sheet} from '@components/ui';
-import type {ScannerProblem} from '@services/fingerprint/scanner-problems';
+import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {otpFormSchema} from '@shared/forms/OtpField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
 
 interface CustomerOtpSheetProps {
-  scannerProblem: ScannerProblem | null;
+  scannerFailure: ScannerFailure | null;
   onScan(otp: string): Promise<void>;
   onClose(): void;
 }
 
 /** Takes the customer's OTP before the scan, because the scanner encrypts the two together. */
 export function CustomerOtpSheet({
-  scannerProblem,
+  scannerFailure,
   onScan,
   onClose,
 }: CustomerOtpSheetProps) {
@@ -31,10 +32,10 @@ export function CustomerOtpSheet({
         label={t('common.otp.label')}
         hint={t('aeps.otpHint')}
       />
-      {scannerProblem && (
+      {scannerFailure && (
         <Banner
           tone="danger"
-          message={t(`scanner.problems.${scannerProblem}`)}
+          message={describeScannerFailure(scannerFailure)}
         />
       )}
       <Button

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import {TextField} from '@components/form';
 import {Button, Sheet} from '@components/ui';
 import {utrSchema} from '@contract';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
+import {UtrField} from '@shared/requests/UtrField';
 
 const utrFormSchema = z.object({utr: utrSchema});
 
@@ -22,10 +22,9 @@ export function StatementUtrSheet({
   const form = useSchemaForm(utrFormSchema, {utr: ''});
   return (
     <Sheet title={t('approvals.topups.utrTitle')} size="full" onClose={onClose}>
-      <TextField
+      <UtrField
         form={form}
         name="utr"
-        kind="code"
         label={t('approvals.topups.utr')}
         hint={t('approvals.topups.utrHint')}
       />

@@ -1,13 +1,18 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getRefusalDetails} from '@api/errors';
-import {useCall} from '@api/useCall';
+import {callFunction} from '@api/call';
 import {Sheet} from '@components/ui';
-import {type CallInput, formatRupees, type TopupRequest} from '@contract';
+import {
+  type CallInput,
+  formatRupees,
+  getShortfallPaise,
+  type TopupRequest,
+} from '@contract';
 import {useWallet} from '@shared/business/useWallet';
 import {useClientRef} from '@shared/checkout/client-ref';
 import {LowBalanceNotice} from '@shared/checkout/LowBalanceNotice';
-import {PinSheet} from '@shared/checkout/PinConfirmation';
+import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {useUser} from '@shared/users/useUser';
 
 export type TopupDecisionInput = Pick<
@@ -29,7 +34,7 @@ export function TopupPinSheet({
 }: TopupPinSheetProps) {
   const {t} = useTranslation();
   const clientRef = useClientRef();
-  const approveTopup = useCall('approveTopup');
+  const [isSent, setIsSent] = useState(false);
   const requester = useUser(topup.user_id).data;
   const wallet = useWallet().data;
   const {decision, reason, utr} = decisionInput;
@@ -38,9 +43,9 @@ export function TopupPinSheet({
 
   // Once the call has started, the live balance may already include its debit.
   const shortfallPaise =
-    isDebit && wallet && approveTopup.isIdle
-      ? topup.amount_paise - wallet.balance_paise
-      : Number(getRefusalDetails(approveTopup.error)?.shortfall_paise ?? 0);
+    isDebit && wallet && !isSent
+      ? getShortfallPaise(wallet, topup.amount_paise)
+      : 0;
   if (shortfallPaise > 0)
     return (
       <Sheet title={t('checkout.lowBalanceTitle')} onClose={onClose}>
@@ -55,19 +60,20 @@ export function TopupPinSheet({
     {label: t('common.reason'), value: reason ?? ''},
   ];
   return (
-    <PinSheet
+    <PinActionSheet
       title={t(`approvals.topups.confirmTitle.${decision}`)}
       rows={rows.filter(row => row.value)}
       confirmTitle={t(`approvals.topups.confirm.${decision}`, {amount})}
       confirmVariant={decision === 'approved' ? 'primary' : 'danger'}
-      error={approveTopup.error}
-      isPending={approveTopup.isPending}
-      onConfirm={pin =>
-        approveTopup.mutate(
-          {...decisionInput, client_ref: clientRef, topup_id: topup.id, pin},
-          {onSuccess: onClose},
-        )
-      }
+      action={pin => {
+        setIsSent(true);
+        return callFunction('approveTopup', {
+          ...decisionInput,
+          client_ref: clientRef,
+          topup_id: topup.id,
+          pin,
+        });
+      }}
       onClose={onClose}
     />
   );

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {useLiveList} from '@api/useLive';
 import {Banner} from '@components/ui';
-import {formatRupees, SECOND_MS, WALLET_EFFECT} from '@contract';
+import {formatRupees, SECOND_MS, getWalletEffect} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {
   changeReferenceStatus,
@@ -70,7 +70,7 @@ function UnresolvedBanner({
       tone="danger"
       title={t('dashboard.followUp.notSent', values)}
       message={t(
-        WALLET_EFFECT[service] === 'debit'
+        getWalletEffect(service) === 'debit'
           ? 'dashboard.followUp.notSentDebit'
           : 'dashboard.followUp.notSentCredit',
         values,

@@ -11,6 +11,7 @@ import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
+import {DebtSection} from '../components/DebtSection';
 import {FollowUpBanners} from '../components/FollowUpBanners';
 import {InterruptedFormBanners} from '../components/InterruptedFormBanners';
 import {KycBanner} from '../components/KycBanner';
@@ -62,6 +63,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <KycBanner />
           <UnresolvedBanners />
           <FollowUpBanners />
+          <DebtSection />
           <WalletCard />
           <Section title={t('dashboard.services')}>
             <TileGrid tiles={SERVICE_TILES} />

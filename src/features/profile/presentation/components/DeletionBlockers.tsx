@@ -15,6 +15,9 @@ export function DeletionBlockers({
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const actionsByBlocker: Record<DeletionBlocker, ButtonProps[]> = {
+    debt_outstanding: [
+      {title: t('wallet.topup.title'), onPress: () => navigate('Topup')},
+    ],
     wallet_not_empty: [
       {
         title: t('profile.deletion.moveToBank', {

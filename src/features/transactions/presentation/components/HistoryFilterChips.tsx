@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ChipGroup} from '@components/filters';
-import {type DisplayStatus, SERVICES, WALLET_EFFECT} from '@contract';
+import {type DisplayStatus, SERVICES, getWalletEffect} from '@contract';
 
 import type {HistoryFilter} from '../../domain/history-filter';
 
@@ -10,8 +10,8 @@ const STATUSES: DisplayStatus[] = ['pending', 'success', 'failed', 'reversed'];
 
 /** Enquiries come last, because they are rarely looked up. */
 const ORDERED_SERVICES = [
-  ...SERVICES.filter(service => WALLET_EFFECT[service] !== 'none'),
-  ...SERVICES.filter(service => WALLET_EFFECT[service] === 'none'),
+  ...SERVICES.filter(service => getWalletEffect(service) !== 'none'),
+  ...SERVICES.filter(service => getWalletEffect(service) === 'none'),
 ];
 
 interface HistoryFilterChipsProps {

@@ -48,10 +48,7 @@ export function ReceiptDetails({
   return (
     <>
       {needsAction && <OutcomeCard transaction={transaction} />}
-      {transaction.is_corrected && (
-        <Banner tone="primary" message={t('receipt.corrected')} />
-      )}
-      {failure && !transaction.is_corrected && (
+      {failure && (
         <Banner
           tone="danger"
           message={

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button, Skeleton} from '@components/ui';
-import {type Transaction, WALLET_EFFECT} from '@contract';
+import {type Transaction, getWalletEffect} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useLiveTransaction} from '@shared/activity/useActivity';
 import {useResultDelivery} from '@shared/checkout/useResultDelivery';
@@ -16,7 +16,7 @@ import {ReceiptDetails} from '../components/ReceiptDetails';
 function getReturnTitleKey({service, status}: Transaction) {
   if (status === 'failed')
     return service.startsWith('aeps_') ? 'receipt.scanAgain' : 'common.retry';
-  return WALLET_EFFECT[service] === 'none' ? 'receipt.sameCustomer' : null;
+  return getWalletEffect(service) === 'none' ? 'receipt.sameCustomer' : null;
 }
 
 export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Button, Skeleton} from '@components/ui';
 import {formatRupees} from '@contract';
 import {useWallet} from '@shared/business/useWallet';
+import {WalletNotices} from '@shared/business/WalletNotices';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
 import {useAppNavigation} from '@shared/routes';
@@ -25,6 +26,7 @@ export function BalanceHeader() {
           )
         }
       </QueryView>
+      <WalletNotices />
       <View className="flex-row gap-2">
         <Button
           className="flex-auto"

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner, Sheet} from '@components/ui';
 import type {LedgerEntry} from '@contract';
+import {CouponRow} from '@shared/requests/CouponRow';
+import {RecordView} from '@shared/requests/RecordView';
+import {getCouponSource} from '@shared/requests/requests.sources';
 import {useAppNavigation} from '@shared/routes';
 
-import {getCouponSource} from '../../data/wallet.sources';
-import {CouponRow} from './CouponRow';
 import {LedgerRow} from './LedgerRow';
-import {RecordView} from './RecordView';
 
 /** The cause of a coupon or adjustment entry, which has no screen of its own. */
 export function EntryCauseSheet({

@@ -5,10 +5,10 @@ import {usePagedList} from '@api/usePagedList';
 import type {LedgerEntry} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {PagedList} from '@shared/layout/PagedList';
+import {REASON_ICONS} from '@shared/requests/appearance';
 import {useAppNavigation} from '@shared/routes';
 
 import {getLedgerSource} from '../../data/wallet.sources';
-import {REASON_ICONS} from '../appearance';
 import {EntryCauseSheet} from './EntryCauseSheet';
 import {LedgerRow} from './LedgerRow';
 

@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type LedgerEntry} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {REASON_ICONS} from '@shared/requests/appearance';
 import {useLanguage} from '@store/preferences.store';
 import {useIsNarrowWindow} from '@utils/useIsNarrowWindow';
-
-import {REASON_ICONS} from '../appearance';
 
 /** One ledger entry, with the balance after it. */
 export function LedgerRow({

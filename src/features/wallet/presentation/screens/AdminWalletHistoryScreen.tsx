@@ -6,13 +6,14 @@ import {Tabs} from '@components/filters';
 import type {LedgerEntry} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
+import {REASON_ICONS} from '@shared/requests/appearance';
+import {getOwnTopupsSource} from '@shared/requests/requests.sources';
+import {TopupRow} from '@shared/requests/TopupRow';
 import {type RouteProps, useAppNavigation} from '@shared/routes';
 import {useUserName} from '@shared/users/useUser';
 
-import {getLedgerSource, getOwnTopupsSource} from '../../data/wallet.sources';
-import {REASON_ICONS} from '../appearance';
+import {getLedgerSource} from '../../data/wallet.sources';
 import {LedgerRow} from '../components/LedgerRow';
-import {TopupRow} from '../components/TopupRow';
 
 const TABS = ['ledger', 'topups'] as const;
 

@@ -1,29 +1,28 @@
-import {useState} from 'react';
+import {type ComponentType, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Tabs} from '@components/filters';
 import {AppScreen} from '@shared/layout/AppScreen';
 
 import {BalanceHeader} from '../components/BalanceHeader';
-import {CouponList} from '../components/CouponList';
 import {LedgerList} from '../components/LedgerList';
-import {PayoutList} from '../components/PayoutList';
-import {TopupList} from '../components/TopupList';
 import {useRefreshOnWalletChange} from '../hooks/useRefreshOnWalletChange';
 
-const LISTS_BY_TAB = {
-  ledger: LedgerList,
-  topups: TopupList,
-  payouts: PayoutList,
-  coupons: CouponList,
-};
-type WalletTab = keyof typeof LISTS_BY_TAB;
-const TABS = Object.keys(LISTS_BY_TAB) as WalletTab[];
+const TABS = ['ledger', 'topups', 'payouts', 'coupons'] as const;
+type WalletTab = (typeof TABS)[number];
 
-export function WalletScreen() {
+interface WalletScreenProps {
+  /** The tabs that other features supply. */
+  lists: Record<
+    Exclude<WalletTab, 'ledger'>,
+    ComponentType<{header: ReactNode}>
+  >;
+}
+
+export function WalletScreen({lists}: WalletScreenProps) {
   const {t} = useTranslation();
   const [tab, setTab] = useState<WalletTab>('ledger');
-  const List = LISTS_BY_TAB[tab];
+  const List = tab === 'ledger' ? LedgerList : lists[tab];
   useRefreshOnWalletChange();
 
   const header = (

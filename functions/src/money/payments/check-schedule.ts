@@ -1,0 +1,67 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SERVICE_DESCRIPTORS,
+  type Transaction,
+} from '@contract';
+
+export const REQUERY_INTERVAL_MS = MINUTE_MS;
+const REQUERY_WINDOW_MS = 30 * MINUTE_MS;
+const SLOW_REQUERY_INTERVAL_MS = 4 * HOUR_MS;
+
+/** After this, an unanswered recheck repeats daily. */
+const FREQUENT_RECHECK_WINDOW_MS = 7 * DAY_MS;
+
+export function isRequeryWindowOver(
+  {created_at}: Transaction,
+  now: number,
+): boolean {
+  return now >= created_at + REQUERY_WINDOW_MS;
+}
+
+/** When an open transaction is next asked about. */
+export function getNextRequeryTime(
+  transaction: Transaction,
+  now: number,
+): number {
+  if (isRequeryWindowOver(transaction, now))
+    return now + SLOW_REQUERY_INTERVAL_MS;
+  // Whole intervals from creation, so that a run every 60 s always finds the record due.
+  const ageMs = Math.max(0, now - transaction.created_at);
+  const intervalCount = Math.floor(ageMs / REQUERY_INTERVAL_MS) + 1;
+  return transaction.created_at + intervalCount * REQUERY_INTERVAL_MS;
+}
+
+/** The first recheck after `time` of a status that was set at `settledAt`; `null` if none is left. */
+export function getNextRecheckTime(
+  transaction: Transaction,
+  settledAt: number,
+  time: number,
+): number | null {
+  const delaysMs =
+    SERVICE_DESCRIPTORS[transaction.service].listRecheckDelaysMs(transaction);
+  return (
+    delaysMs
+      .map(delayMs => settledAt + delayMs)
+      .find(recheckAt => recheckAt > time) ?? null
+  );
+}
+
+export function isRecentlySettled(
+  {settled_at}: Transaction,
+  now: number,
+): boolean {
+  return now < (settled_at ?? now) + FREQUENT_RECHECK_WINDOW_MS;
+}
+
+/** When a recheck that got no final answer is repeated. */
+export function getRecheckRetryTime(
+  transaction: Transaction,
+  now: number,
+): number {
+  return (
+    now +
+    (isRecentlySettled(transaction, now) ? SLOW_REQUERY_INTERVAL_MS : DAY_MS)
+  );
+}

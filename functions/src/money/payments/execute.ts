@@ -1,0 +1,98 @@
+import {getTransactionId, type Service, type Transaction} from '@contract';
+import type {CallContext} from '@server/access/handlers';
+import {computeKeyedHash} from '@server/core/crypto';
+import {Refusal} from '@server/core/refusal';
+import {confirmRepeat} from '@server/core/repeated-request';
+import {transactionsCollection} from '@server/db/collections';
+import {requirePartner} from '@server/partners/lookup';
+import {
+  type MoneyRequest,
+  type PartnerOutcome,
+  toPartnerAgent,
+} from '@server/partners/money.partner';
+
+import {type Order, reserveTransaction, type TransactionKey} from './reserve';
+import {fetchServiceTerms, type ServiceTerms} from './service-terms';
+import {callPartnerAndSettle} from './settle';
+
+export interface SubmittableOrder extends Omit<Order, 'partnerId'> {
+  /** The partner call. The engine runs it at most once, after the reserve commit. */
+  submit(request: MoneyRequest): Promise<PartnerOutcome>;
+}
+
+export interface ServiceRequest {
+  service: Service;
+  clientRef: string;
+  /** The values that define the intent. Never a PIN, full Aadhaar number, fingerprint or card data. */
+  businessFields: unknown[];
+  /** Set if this call has already read them. */
+  terms?: ServiceTerms;
+  /** Validates and prices the order. Its refusals do not apply to a repeat. */
+  prepareOrder(): Promise<SubmittableOrder>;
+}
+
+/** Reserves the transaction. `order` is `null` for a repeat, which overrides every refusal. */
+async function reserveOrFindExisting(
+  context: CallContext,
+  key: TransactionKey,
+  request: ServiceRequest,
+): Promise<{transaction: Transaction; order: SubmittableOrder | null}> {
+  const {db, partners, services} = context;
+  try {
+    const [order, {isPaused, slabs}] = await Promise.all([
+      request.prepareOrder(),
+      request.terms ?? fetchServiceTerms(db, key.service),
+    ]);
+    if (isPaused) throw new Refusal('service_paused');
+    const partner = requirePartner(
+      services[key.service].selectPartner(partners),
+    );
+    const {transaction, isNew} = await reserveTransaction(
+      context,
+      key,
+      {...order, partnerId: partner.id},
+      slabs,
+    );
+    return {transaction, order: isNew ? order : null};
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const id = getTransactionId(key.userId, key.clientRef);
+    const transaction = (await transactionsCollection(db).doc(id).get()).data();
+    if (!transaction) throw error;
+    return {transaction, order: null};
+  }
+}
+
+/** The money flow of every service: reserve, call the partner once, settle. */
+export async function executeTransaction(
+  context: CallContext,
+  request: ServiceRequest,
+): Promise<Transaction> {
+  const {caller, clock, secrets} = context;
+  const {service, clientRef, businessFields} = request;
+  const requestDigest = computeKeyedHash(secrets, 'request', [
+    clientRef,
+    service,
+    businessFields,
+  ]);
+  const key = {userId: caller.id, clientRef, service, requestDigest};
+
+  const {transaction, order} = await reserveOrFindExisting(
+    context,
+    key,
+    request,
+  );
+  if (!order)
+    return confirmRepeat(transaction, {request_digest: requestDigest});
+
+  return callPartnerAndSettle(context, transaction, 'call', async deadline => {
+    if (clock.now() > transaction.send_by)
+      return {status: 'failed', reason: 'not_received'};
+    return order.submit({
+      ...deadline,
+      reference: transaction.reference,
+      agent: toPartnerAgent(caller),
+      amountPaise: transaction.amount_paise,
+    });
+  });
+}

@@ -1,0 +1,122 @@
+import {
+  getDisplayStatus,
+  getHeldPaise,
+  isOpenStatus,
+  type Transaction,
+  type Wallet,
+} from '@contract';
+import {logError} from '@server/core/logging';
+import {transactionsCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
+import {commitQueued} from '@server/db/commit-atomically';
+import {
+  runWithDeadline,
+  STATUS_TIMEOUT_MS,
+  SUBMIT_TIMEOUT_MS,
+} from '@server/partners/deadline';
+import type {Deadline} from '@server/partners/money.partner';
+
+import {getWalletPath, readWallet, updateWallet} from '../journal/wallet';
+import {updateAllowance} from './allowance';
+import {updateDailyTotals} from './daily-totals';
+import {
+  type EngineDependencies,
+  findTransactionPartner,
+} from './service-module';
+import {postTransactionChange} from './transaction-legs';
+import {getTransitionChanges, type PartnerResponse} from './transition';
+
+/** Whether `transaction` counts toward its wallet's `open_item_count`. */
+export function isUnsettled({status, in_review}: Transaction): boolean {
+  return isOpenStatus(status) || in_review;
+}
+
+function updateWalletCounters(
+  commit: Commit,
+  wallet: Wallet,
+  previous: Transaction,
+  next: Transaction,
+): void {
+  const itemCountChange =
+    Number(isUnsettled(next)) - Number(isUnsettled(previous));
+  const heldChangePaise = getHeldPaise(next) - getHeldPaise(previous);
+  if (itemCountChange === 0 && heldChangePaise === 0) return;
+  updateWallet(commit, wallet, {
+    open_item_count: wallet.open_item_count + itemCountChange,
+    held_paise: wallet.held_paise + heldChangePaise,
+  });
+}
+
+/**
+ * Applies `response` to a transaction, with its journal entry, allowance, totals and the
+ * service's own records. The call, the schedule and the admin all settle through this.
+ */
+export async function settleTransaction(
+  {partners, services}: EngineDependencies,
+  commit: Commit,
+  {id, user_id}: Pick<Transaction, 'id' | 'user_id'>,
+  response: PartnerResponse,
+): Promise<Transaction> {
+  const ref = transactionsCollection(commit.db).doc(id);
+  await commit.preload(ref, getWalletPath(commit.db, user_id));
+  const wallet = await readWallet(commit, user_id);
+  const stored = await commit.getExisting(ref);
+  const service = services[stored.service];
+  const partner_id =
+    stored.partner_id ??
+    findTransactionPartner(partners, service, stored)?.id ??
+    null;
+  const previous = {...stored, partner_id};
+
+  const changes = getTransitionChanges(previous, response, {
+    now: commit.now,
+    isWalletClosed: wallet.closure === 'closed',
+  });
+  if (Object.keys(changes).length === 0 && partner_id === stored.partner_id)
+    return stored;
+
+  // Phones keep the copy with the later `updated_at`, so it never decreases.
+  commit.update(ref, {
+    ...changes,
+    partner_id,
+    updated_at: Math.max(commit.now, stored.updated_at),
+  });
+  const next = await commit.getExisting(ref);
+  updateWalletCounters(commit, wallet, previous, next);
+  if (getDisplayStatus(next.status) !== getDisplayStatus(previous.status)) {
+    await postTransactionChange(commit, previous, next);
+    await updateAllowance(commit, previous, next);
+    updateDailyTotals(commit, previous, next);
+    await service.onSettled?.(commit, next);
+  }
+  return next;
+}
+
+/** Runs `callPartner` under a deadline, and settles with its outcome. An error or a timeout counts as `pending`. */
+export async function callPartnerAndSettle(
+  dependencies: EngineDependencies,
+  transaction: Transaction,
+  source: 'call' | 'requery',
+  callPartner: (deadline: Deadline) => Promise<PartnerResponse['outcome']>,
+): Promise<Transaction> {
+  const {db, clock} = dependencies;
+  const {reference, service, user_id, transition_count} = transaction;
+  const requestedAt = clock.now();
+  const timeoutMs = source === 'call' ? SUBMIT_TIMEOUT_MS : STATUS_TIMEOUT_MS;
+  const outcome = await runWithDeadline(clock, timeoutMs, callPartner).catch(
+    error => {
+      logError('partner_call_failed', error, {reference, service, source});
+      return {status: 'pending'} as const;
+    },
+  );
+
+  const response = {
+    outcome,
+    source,
+    requestedAt,
+    transitionCount: transition_count,
+  };
+  return commitQueued(dependencies, getWalletPath(db, user_id), commit =>
+    settleTransaction(dependencies, commit, transaction, response),
+  );
+}

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCall, useCallQuery} from '@api/useCall';
+import {Banner, Button, Card, DetailRows, Skeleton, Text} from '@components/ui';
+import type {Payout} from '@contract';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {QueryView} from '@shared/layout/QueryView';
+
+import {FinishPayoutForm} from './FinishPayoutForm';
+
+/** What only the claimer sees: the full account, and the ways to finish or release the payout. */
+export function ClaimedPayout({payout}: {payout: Payout}) {
+  const {t} = useTranslation();
+  const destination = useCallQuery(
+    'getPayoutDestination',
+    payout.is_blocked ? null : {payout_id: payout.id},
+  );
+  const release = useCall('releasePayout');
+  return (
+    <>
+      {payout.was_taken_over && (
+        <Banner
+          tone="danger"
+          message={t('wallet.adminPayouts.takeOverWarning')}
+        />
+      )}
+      {payout.is_blocked ? (
+        <Banner tone="danger" message={t('refusals.payout_blocked')} />
+      ) : (
+        <QueryView
+          query={destination}
+          skeleton={<Skeleton rowCount={1} rowHeight={168} />}>
+          {({account_no, holder_name, is_same_name}) => (
+            <Card>
+              <Text variant="strong">{t('wallet.adminPayouts.payInto')}</Text>
+              <DetailRows
+                rows={[
+                  {label: t('wallet.holderName'), value: holder_name},
+                  {label: t('common.fields.accountNumber'), value: account_no},
+                  {label: t('common.fields.ifsc'), value: payout.ifsc},
+                  {label: t('wallet.bank'), value: payout.bank_name},
+                ]}
+              />
+              {!is_same_name && (
+                <Banner
+                  tone="pending"
+                  message={t('wallet.adminPayouts.nameWarning')}
+                />
+              )}
+            </Card>
+          )}
+        </QueryView>
+      )}
+      <FinishPayoutForm payout={payout} />
+      <Button
+        variant="link"
+        title={t('wallet.adminPayouts.release')}
+        loading={release.isPending}
+        onPress={() => release.mutate({payout_id: payout.id})}
+      />
+      <ErrorBanner error={release.error} />
+    </>
+  );
+}

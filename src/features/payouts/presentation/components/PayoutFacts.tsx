@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Payout} from '@contract';
+import {RequestFacts} from '@shared/requests/RequestFacts';
+
+import {formatMaskedAccount} from '../../domain/payout';
+
+export function PayoutFacts({payout}: {payout: Payout}) {
+  const {t} = useTranslation();
+  return (
+    <RequestFacts
+      request={payout}
+      rows={[
+        {label: t('wallet.bank'), value: payout.bank_name},
+        {
+          label: t('common.fields.accountNumber'),
+          value: formatMaskedAccount(payout),
+        },
+        {label: t('common.fields.ifsc'), value: payout.ifsc},
+      ]}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+
+import {formatRupees, type Payout} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {HeroCard} from '@shared/layout/HeroCard';
+import {STATE_TONES} from '@shared/requests/appearance';
+import {RecordView} from '@shared/requests/RecordView';
+import {StatusBanner} from '@shared/requests/StatusBanner';
+import type {RouteProps} from '@shared/routes';
+import {UserRow} from '@shared/users/UserRow';
+import {useUser} from '@shared/users/useUser';
+
+import {getPayoutSource} from '../../data/payouts.sources';
+import {ClaimedPayout} from '../components/ClaimedPayout';
+import {ClaimPrompt, TakeoverPrompt} from '../components/ClaimPrompt';
+import {PayoutFacts} from '../components/PayoutFacts';
+
+/** The outcome of a payout that this admin does not hold, or the way to claim it. */
+function PayoutProgress({payout}: {payout: Payout}) {
+  const {t} = useTranslation();
+  const {status, reason, decided_at, claimed_at} = payout;
+  if (decided_at !== null) {
+    return (
+      <StatusBanner
+        tone={STATE_TONES[status]}
+        title={t(`wallet.payout.states.${status}`)}
+        reason={reason}
+      />
+    );
+  }
+  if (claimed_at === null) return <ClaimPrompt payout={payout} />;
+  return <TakeoverPrompt payout={payout} claimedAt={claimed_at} />;
+}
+
+function AdminPayout({payout}: {payout: Payout}) {
+  const {t} = useTranslation();
+  const agent = useUser(payout.user_id).data;
+  const isClaimer = useProfile().id === payout.claimed_by;
+  return (
+    <>
+      <HeroCard
+        label={t('common.amount')}
+        figure={formatRupees(payout.amount_paise)}
+      />
+      {agent && <UserRow user={agent} />}
+      {isClaimer && payout.status === 'claimed' ? (
+        <ClaimedPayout payout={payout} />
+      ) : (
+        <>
+          <PayoutProgress payout={payout} />
+          <PayoutFacts payout={payout} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function AdminPayoutScreen({route}: RouteProps<'AdminPayout'>) {
+  const {t} = useTranslation();
+  return (
+    <AppScreen requiresNetwork title={t('wallet.payout.detailsTitle')}>
+      <RecordView source={getPayoutSource(route.params.payoutId)}>
+        {payout => <AdminPayout payout={payout} />}
+      </RecordView>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usePagedList} from '@api/usePagedList';
+import {Tabs} from '@components/filters';
+import type {Payout} from '@contract';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {PagedList} from '@shared/layout/PagedList';
+import {REASON_ICONS} from '@shared/requests/appearance';
+import {useAppNavigation} from '@shared/routes';
+import {useUserName} from '@shared/users/useUser';
+
+import {
+  getPayoutQueueSource,
+  PAYOUT_QUEUES,
+  type PayoutQueue,
+} from '../../data/payouts.sources';
+import {PayoutRow} from '../components/PayoutRow';
+
+function QueueRow({payout}: {payout: Payout}) {
+  const navigation = useAppNavigation();
+  const agentName = useUserName(payout.user_id);
+  return (
+    <PayoutRow
+      payout={payout}
+      title={agentName}
+      onPress={() => navigation.navigate('AdminPayout', {payoutId: payout.id})}
+    />
+  );
+}
+
+export function AdminPayoutsScreen() {
+  const {t} = useTranslation();
+  const [queue, setQueue] = useState<PayoutQueue>('open');
+  const list = usePagedList(getPayoutQueueSource(queue));
+  const tabs = (
+    <Tabs
+      label={t('wallet.status')}
+      options={PAYOUT_QUEUES.map(value => ({
+        value,
+        label: t(`wallet.adminPayouts.tabs.${value}`),
+      }))}
+      value={queue}
+      onChange={setQueue}
+    />
+  );
+  return (
+    <AppScreen title={t('wallet.adminPayouts.title')} layout="list">
+      <PagedList
+        list={list}
+        header={tabs}
+        renderItem={payout => <QueueRow payout={payout} />}
+        empty={{
+          icon: REASON_ICONS.payout,
+          title: t('wallet.adminPayouts.emptyTitle'),
+          message: t('wallet.adminPayouts.emptyMessage'),
+        }}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,146 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {useCall} from '@api/useCall';
+import {Tabs} from '@components/filters';
+import {Banner, Button} from '@components/ui';
+import {type BusinessSettings, TOPUP_MODES, type TopupMode} from '@contract';
+import {useClientRef} from '@shared/checkout/client-ref';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {AmountField} from '@shared/forms/AmountField';
+import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {PhotoField} from '@shared/forms/PhotoField';
+import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {uploadOptionalPhoto} from '@shared/photos/upload-photo';
+import {UtrField} from '@shared/requests/UtrField';
+import {useAppNavigation} from '@shared/routes';
+import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
+
+import {createTopupFormSchema} from '../../domain/topup';
+import {useDepositPayee} from '../hooks/useDepositPayee';
+import {PayeeSection} from './PayeeSection';
+
+const PRESETS_PAISE = [100_000, 200_000, 500_000, 1_000_000, 2_500_000];
+
+interface TopupFormProps {
+  settings: BusinessSettings;
+  initialAmountText: string;
+}
+
+export function TopupForm({settings, initialAmountText}: TopupFormProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const hasUpiAddress = settings.company_upi_address !== null;
+  const resumedFields = useResumedFields();
+  const [mode, setMode] = useState<TopupMode>(
+    hasUpiAddress && !resumedFields ? 'online' : 'manual',
+  );
+  const depositPayee = useDepositPayee();
+  const clientRef = useClientRef();
+  const requestTopup = useCall('requestTopup');
+  const form = useSchemaForm(createTopupFormSchema(mode), {
+    amount_paise: initialAmountText,
+    utr: '',
+    slip: '',
+    ...resumedFields,
+  });
+  const slipField = useController({control: form.control, name: 'slip'}).field;
+  const [amountText, utrText] = form.watch(['amount_paise', 'utr']);
+  useSavedForm(
+    'topup',
+    mode === 'manual'
+      ? {
+          text: {amount_paise: amountText, utr: utrText},
+          photos: {slip: slipField.value},
+        }
+      : null,
+  );
+
+  const {submit, error, isSubmitting} = useFormSubmit(
+    form,
+    async ({amount_paise, utr, slip}) => {
+      const payment =
+        mode === 'online'
+          ? {mode}
+          : {
+              mode,
+              utr,
+              payee: depositPayee.payee,
+              slip_url: await uploadOptionalPhoto('slip', slip),
+            };
+      const {id} = await requestTopup.mutateAsync({
+        client_ref: clientRef,
+        amount_paise,
+        ...payment,
+      });
+      navigation.replace('TopupDetails', {topupId: id});
+    },
+  );
+
+  const changeMode = (nextMode: TopupMode) => {
+    form.clearErrors();
+    setMode(nextMode);
+  };
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button
+        title={t(
+          mode === 'online' ? 'wallet.topup.showQr' : 'wallet.topup.send',
+        )}
+        disabled={mode === 'online' && !hasUpiAddress}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <AppScreen requiresNetwork title={t('wallet.topup.title')} footer={footer}>
+      <Tabs
+        label={t('wallet.topup.mode')}
+        options={TOPUP_MODES.map(value => ({
+          value,
+          label: t(`wallet.topup.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={changeMode}
+      />
+      <AmountField
+        form={form}
+        name="amount_paise"
+        presetsPaise={PRESETS_PAISE}
+      />
+      {mode === 'online' ? (
+        <Banner
+          tone={hasUpiAddress ? 'neutral' : 'pending'}
+          message={
+            hasUpiAddress
+              ? t('wallet.topup.qrHint', {company: settings.company_name})
+              : t('refusals.upi_not_configured')
+          }
+        />
+      ) : (
+        <>
+          <PayeeSection {...depositPayee} settings={settings} />
+          <UtrField
+            form={form}
+            name="utr"
+            label={t('wallet.utr')}
+            hint={t('wallet.topup.utrHint')}
+          />
+          <PhotoField
+            label={t('wallet.topup.slip')}
+            hint={t('wallet.topup.slipHint')}
+            value={slipField.value}
+            onChange={slipField.onChange}
+          />
+        </>
+      )}
+      <DiscardGuard hasUnsavedText={Boolean(utrText || slipField.value)} />
+    </AppScreen>
+  );
+}

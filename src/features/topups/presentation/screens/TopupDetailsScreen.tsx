@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+
+import {formatRupees, type TopupRequest} from '@contract';
+import {useProfile} from '@providers/profile.context';
+import {getTopupSource} from '@shared/approvals/approvals.sources';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {HeroCard} from '@shared/layout/HeroCard';
+import {StoredPhoto} from '@shared/photos/StoredPhoto';
+import {STATE_TONES} from '@shared/requests/appearance';
+import {RecordView} from '@shared/requests/RecordView';
+import {StatusBanner} from '@shared/requests/StatusBanner';
+import type {RouteProps} from '@shared/routes';
+
+import {getTopupState} from '@shared/requests/topup-state';
+
+import {QrCard} from '../components/QrCard';
+import {
+  CancelTopupButton,
+  CheckPaymentButton,
+} from '../components/TopupActions';
+import {OwnTopupFacts, RetailerTopupFacts} from '../components/TopupFacts';
+
+function TopupDetails({topup}: {topup: TopupRequest}) {
+  const {t} = useTranslation();
+  const {qr, status, slip_url} = topup;
+  const state = getTopupState(topup);
+  const isOwn = useProfile().id === topup.user_id;
+  const canCheckPayment =
+    qr?.is_tracked && !qr.is_paid && status !== 'approved';
+  return (
+    <>
+      {qr && status === 'pending' ? (
+        <QrCard topup={topup} qr={qr} />
+      ) : (
+        <HeroCard
+          label={t(`wallet.topup.modes.${topup.mode}`)}
+          figure={formatRupees(topup.amount_paise)}
+        />
+      )}
+      <StatusBanner
+        tone={STATE_TONES[state]}
+        title={t(`wallet.topup.states.${state}`)}
+        reason={topup.reason}
+        message={t(
+          isOwn
+            ? `wallet.topup.explanations.${state}`
+            : 'wallet.topup.movedToRetailer',
+        )}
+      />
+      {canCheckPayment && <CheckPaymentButton topup={topup} />}
+      {isOwn ? (
+        <OwnTopupFacts topup={topup} />
+      ) : (
+        <RetailerTopupFacts topup={topup} />
+      )}
+      {slip_url ? (
+        <StoredPhoto photoId={slip_url} label={t('wallet.topup.slip')} />
+      ) : null}
+      {isOwn && status === 'pending' && <CancelTopupButton topup={topup} />}
+    </>
+  );
+}
+
+export function TopupDetailsScreen({route}: RouteProps<'TopupDetails'>) {
+  const {t} = useTranslation();
+  return (
+    <AppScreen title={t('wallet.topup.detailsTitle')}>
+      <RecordView source={getTopupSource(route.params.topupId)}>
+        {topup => <TopupDetails topup={topup} />}
+      </RecordView>
+    </AppScreen>
+  );
+}

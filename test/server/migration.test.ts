@@ -1,0 +1,222 @@
+import {execFile} from 'node:child_process';
+import {isDeepStrictEqual, promisify} from 'node:util';
+
+import {DAY_MS} from '@contract';
+import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
+import {PIN_HASH_COST} from '@server/access/pin';
+import {sumAccountChange} from '@server/money/journal/legs';
+import {createServerHelpers} from '@test/support/server-helpers';
+import {getRefusal, setUpTestServer} from '@test/support/test-server';
+
+import {migrateDatabase} from '../../scripts/migration/migrate-database';
+// The lasting documents that the handlers of commit cac199e wrote for the records named in `ids`.
+import {billAccount, documents, ids} from './fixtures/format-1.json';
+
+const server = setUpTestServer();
+const AGENT_PATH = `wallets/${ids.agent}`;
+
+function callAs(role, name, input = {}) {
+  const claims = {
+    uid: ids[role],
+    auth_time: 0,
+    pin_epoch: 0,
+    admin: role === 'admin',
+  };
+  const productionCostServer = createServerHelpers({
+    ...server.dependencies,
+    pinHashCost: PIN_HASH_COST,
+  });
+  return productionCostServer.callAs(claims, name, {
+    ...buildConfirmation({pin: '2580'}),
+    ...input,
+  });
+}
+
+const readTransaction = name =>
+  server.readDocument(`transactions/${ids[name]}`);
+
+async function runMigration(options = {}) {
+  const lines = [];
+  await migrateDatabase({
+    ...server,
+    isDryRun: false,
+    log: line => lines.push(line),
+    ...options,
+  });
+  return lines;
+}
+
+beforeEach(async () => {
+  const batch = server.db.batch();
+  for (const [path, data] of Object.entries(documents))
+    batch.set(server.db.doc(path), data);
+  await batch.commit();
+  server.clock.set('2027-03-10T13:00:00+05:30');
+});
+
+test('money calls are refused until `npm run migrate` has run', async () => {
+  const withdraw = () => callAs('agent', 'aepsTxn', buildWithdrawalInput());
+  expect(await getRefusal(withdraw())).toEqual({reason: 'migration_required'});
+
+  await promisify(execFile)('npm', [
+    'run',
+    'migrate',
+    '--',
+    '--project',
+    server.projectId,
+  ]);
+
+  expect((await withdraw()).transaction.status).toBe('success');
+});
+
+test('a dry run and a second run both write nothing', async () => {
+  const original = await server.dumpFirestore();
+  await runMigration({isDryRun: true});
+  expect(await server.dumpFirestore()).toBe(original);
+
+  await runMigration();
+  const migrated = await server.dumpFirestore();
+  await runMigration();
+  expect(await server.dumpFirestore()).toBe(migrated);
+});
+
+test('runs that are interrupted at each commit in turn end with balanced books', async () => {
+  let isFinished = false;
+  for (let allowedCommitCount = 1; !isFinished; allowedCommitCount++) {
+    let commitCount = 0;
+    const now = () => {
+      if (++commitCount > allowedCommitCount) throw new Error('Interrupted');
+      return server.clock.now();
+    };
+    isFinished = await runMigration({clock: {now}}).then(
+      () => true,
+      () => allowedCommitCount > 50,
+    );
+  }
+  expect(await server.listBooksViolations()).toEqual([]);
+});
+
+describe('after the migration', () => {
+  let logLines;
+
+  beforeEach(async () => {
+    logLines = await runMigration();
+  });
+
+  test('every document keeps every field, except those that it converts', async () => {
+    const changedFields = new Set();
+    for (const [path, data] of Object.entries(documents)) {
+      const migrated = (await server.readDocument(path)) ?? {};
+      for (const [field, value] of Object.entries(data)) {
+        if (
+          !isDeepStrictEqual(
+            structuredClone(migrated[field]),
+            structuredClone(value),
+          )
+        )
+          changedFields.add(`${path.split('/')[0]}.${field}`);
+      }
+    }
+    expect([...changedFields].sort()).toEqual([
+      'billClaims.transaction_id',
+      'dailyTotals.services',
+      'ledger.ref_id',
+      'ledger.ref_type',
+      'ledger.service',
+      'panApplications.next_check_at',
+      'panApplications.payment_failure',
+      'panApplications.payment_status',
+      'panApplications.status',
+      'remitters.used_by_month',
+      'remitters.used_paise',
+      'transactions.failure',
+      'transactions.is_corrected',
+      'transactions.next_check_at',
+      'transactions.status',
+      'transactions.updated_at',
+      'utrs.ref_id',
+      'utrs.ref_type',
+      'wallets.open_item_count',
+    ]);
+  });
+
+  test('corrected records have their true status', async () => {
+    const transactions = await Promise.all(
+      ['correctedTransfer', 'correctedPan', 'correctedWithdrawal'].map(
+        readTransaction,
+      ),
+    );
+    expect(transactions.map(({status}) => status)).toEqual([
+      'success',
+      'success',
+      'reversed',
+    ]);
+  });
+
+  test('a contradicted withdrawal is held until its review ends', async () => {
+    expect((await server.readDocument(AGENT_PATH)).held_paise).toBe(100_400);
+    await callAs('admin', 'resolveReview', {
+      transaction_id: ids.contradictedWithdrawal,
+      expected_status: 'success',
+      resolution: 'mark_failed',
+      reason: 'Sample reason',
+    });
+    expect(await server.readDocument(AGENT_PATH)).toMatchObject({
+      held_paise: 0,
+      balance_paise: documents[AGENT_PATH].balance_paise - 100_400,
+    });
+  });
+
+  test('the open items settle, which leaves nothing in transit', async () => {
+    const answers = {
+      pendingTransfer: 'success',
+      pendingRecharge: 'failed',
+      pendingWithdrawal: 'success',
+    };
+    for (const [name, status] of Object.entries(answers))
+      await server.setPartnerStatus(await readTransaction(name), status);
+    server.clock.advance(DAY_MS);
+    await server.runJob('requeryTransactions');
+    await callAs('admin', 'finishPayout', {
+      payout_id: ids.claimedPayout,
+      decision: 'paid',
+      utr: '498765432109',
+    });
+
+    const legs = (await server.db.collection('journal').get()).docs.flatMap(
+      entry => entry.get('legs'),
+    );
+    expect(sumAccountChange(legs, 'company:in_transit')).toBe(0);
+    expect(await readTransaction('pendingTransfer')).toMatchObject({
+      status: 'success',
+      partner_id: 'sample-bank',
+    });
+    expect(await server.readBalance({id: ids.agent})).toBe(
+      documents[AGENT_PATH].balance_paise + 300 + 29_900 + 100_400,
+    );
+  });
+
+  test('a reference stored with its label cannot be claimed again', async () => {
+    const request = callAs('agent', 'requestTopup', {
+      ...buildDepositInput(),
+      utr: '412345678901',
+    });
+    expect((await getRefusal(request)).reason).toBe('utr_used');
+  });
+
+  test('a waiting request for another spelling is reported and cannot be approved', async () => {
+    const approval = callAs('admin', 'approveTopup', {
+      topup_id: ids.duplicateTopup,
+      decision: 'approved',
+    });
+    expect((await getRefusal(approval)).reason).toBe('utr_used');
+    expect(logLines.join()).toContain(ids.duplicateTopup);
+  });
+
+  test('a paid bill stays paid', async () => {
+    expect(
+      (await getRefusal(callAs('agent', 'fetchBill', billAccount))).reason,
+    ).toBe('bill_already_paid');
+  });
+});
