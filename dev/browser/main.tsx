@@ -2,12 +2,10 @@ import './fonts.css';
 import './preview.css';
 
 import {browserLocalPersistence} from 'firebase/auth';
-import {disableNetwork, getFirestore} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
 
 import {type FirebaseSettings, initializeFirebase} from '@api/firebase';
 import {navigationRef} from '@navigation/navigation-ref';
-import {endSession} from '@api/sign-out';
 import {startApp} from '@startup/start-app';
 import {setLanguage} from '@store/preferences.store';
 
@@ -55,7 +53,5 @@ Object.assign(window, {
     setLanguage,
     switchAccount,
     navigationRef,
-    endSession,
-    disconnectFirestore: () => disableNetwork(getFirestore()),
   },
 });

@@ -49,9 +49,12 @@ describe('signed out', () => {
 });
 
 describe('a scan that fails shows how to fix it', () => {
-  const {FingerprintService} = NativeModules;
+  const {FingerprintService, PermissionsAndroid} = NativeModules;
 
   async function submitWithdrawal() {
+    PermissionsAndroid.requestMultiplePermissions.mockImplementation(
+      async names => Object.fromEntries(names.map(name => [name, 'granted'])),
+    );
     await signIn('retailer');
     await openScreen('Aeps');
     await fillField('Aadhaar number', '2341 2341 2346');

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
 import {MENUS} from '@test/support/menu-screens';
 
@@ -39,6 +39,12 @@ const STATES = {
   },
 };
 
+/** A link in the header is an icon, which has a label and no text. */
+function pressLink(name) {
+  const icon = screen.queryByLabelText(name);
+  return icon ? fireEventAsync.press(icon) : pressText(name);
+}
+
 async function openMenu({role, link}) {
   await launchApp();
   // This retailer has no transactions, so History has no saved rows to show while it loads.
@@ -62,7 +68,7 @@ describe.each(MENUS)('a screen of the $name', menu => {
       afterAll(closeApp);
 
       it.each(screens)('$link', async ({link}) => {
-        await pressText(link);
+        await pressLink(link);
         await state.expectState();
       });
     },

@@ -1,5 +1,3 @@
-import {serverLogLines} from './capture-server-log';
-
 import {randomUUID} from 'node:crypto';
 
 import {expect, test as baseTest} from '@playwright/test';
@@ -7,7 +5,9 @@ import {expect, test as baseTest} from '@playwright/test';
 import {requeryTransaction} from '@server/money/payments/requery';
 
 import {createAppDriver} from './app-driver';
+import {captureServerLog} from './capture-server-log';
 import {assertIndexesDeclared} from './index-usage';
+import {serveFunctions} from './serve-functions';
 import {createServerHelpers} from './server-helpers';
 import {createTestDependencies} from './test-dependencies';
 
@@ -32,7 +32,6 @@ function createBrowserTestServer() {
       await server.setPartnerStatus(transaction, status);
       return requeryTransaction(server.dependencies, transaction);
     },
-    readLogs: () => serverLogLines.join('\n'),
   };
 }
 
@@ -48,7 +47,9 @@ export const test = baseTest.extend({
       serveFunctions(server.dependencies),
       server.seedSlabs(),
     ]);
-    await provide({...server, functionsUrl});
+    const {readLogs, stopCapture} = captureServerLog();
+    await provide({...server, functionsUrl, readLogs});
+    stopCapture();
     close();
     await assertIndexesDeclared(server.projectId);
   },

@@ -1,5 +1,19 @@
-/** Collects what the functions log in this process. Import it before them: their logger keeps the first console methods that it sees. */
-export const serverLogLines = [];
+const STREAMS = [process.stdout, process.stderr];
 
-for (const level of ['debug', 'info', 'warn', 'error'])
-  console[level] = line => serverLogLines.push(line);
+/** Collects this process's output, which is the functions' log, until `stopCapture` is called. */
+export function captureServerLog() {
+  const chunks = [];
+  const originalWrites = STREAMS.map(stream => stream.write);
+  for (const stream of STREAMS)
+    stream.write = chunk => chunks.push(String(chunk)) > 0;
+  return {
+    readLogs() {
+      if (chunks.length === 0) throw new Error('The server logged nothing');
+      return chunks.join('');
+    },
+    stopCapture: () =>
+      STREAMS.forEach(
+        (stream, index) => (stream.write = originalWrites[index]),
+      ),
+  };
+}

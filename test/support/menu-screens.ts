@@ -1,6 +1,6 @@
 /**
  * `link`: the start of the name of the button that opens the screen.
- * `text`: shown once loaded. Admin lists hold other tests' rows, so theirs is a fixed label.
+ * `text`: shown once loaded.
  * `isPreloaded`: the screen needs no data beyond what the Dashboard has loaded.
  */
 const SCREENS_BY_ROLE = {
