@@ -6,6 +6,7 @@ import {aepsCalls} from './features/aeps';
 import {authCalls} from './features/auth';
 import {billsCalls} from './features/bills';
 import {booksCalls} from './features/books';
+import {cashCalls} from './features/cash';
 import {certificateCalls} from './features/certificate';
 import {checkoutCalls} from './features/checkout';
 import {couponsCalls} from './features/coupons';
@@ -30,6 +31,7 @@ export const CALLS = {
   ...authCalls,
   ...billsCalls,
   ...booksCalls,
+  ...cashCalls,
   ...certificateCalls,
   ...checkoutCalls,
   ...couponsCalls,

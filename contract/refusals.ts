@@ -2,6 +2,7 @@ import {ADMIN_REFUSALS} from './features/admin';
 import {AEPS_REFUSALS} from './features/aeps';
 import {AUTH_REFUSALS} from './features/auth';
 import {BILLS_REFUSALS} from './features/bills';
+import {CASH_REFUSALS} from './features/cash';
 import {CHECKOUT_REFUSALS} from './features/checkout';
 import {COUPONS_REFUSALS} from './features/coupons';
 import {DELETION_REFUSALS} from './features/deletion';
@@ -37,6 +38,7 @@ export const REFUSAL_REASONS = [
   ...AEPS_REFUSALS,
   ...AUTH_REFUSALS,
   ...BILLS_REFUSALS,
+  ...CASH_REFUSALS,
   ...CHECKOUT_REFUSALS,
   ...COUPONS_REFUSALS,
   ...DELETION_REFUSALS,

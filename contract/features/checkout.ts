@@ -45,14 +45,6 @@ export const checkoutCalls = {
     input: transactionIdInput,
     result: declareResult<TransactionResult>(),
   },
-  /** Clears `needs_follow_up`, if the status is still the one that the agent saw. */
-  acknowledgeTransaction: {
-    access: 'user',
-    input: transactionIdInput.extend({
-      status: z.enum(['success', 'failed', 'reversed']),
-    }),
-    result: declareResult(),
-  },
   /** The caller's transactions with this reference or these last four characters, newest first. */
   findTransactions: {
     access: 'user',

@@ -4,8 +4,8 @@ import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
 import {formatIst, type Language, LANGUAGES} from '../format';
 import {daySchema, documentIdSchema} from '../input/identifiers';
+import type {WalletMovements} from '../records/totals';
 import {SERVICES} from '../services';
-import type {LedgerReason} from '../records/wallet';
 import {getIstDayStart} from '../time';
 
 /** The most transactions that one statement holds, by format. */
@@ -68,38 +68,29 @@ export interface StatementChunk {
   next_cursor: StatementCursor | null;
 }
 
-/**
- * Why the wallet moved.
- * - `withdrawal`: cash paid out to a customer.
- * - `payment`: cash taken in, net of refunds on the same day.
- * - `held`: a payment that is still pending.
- * - `late_refund`: the refund of an earlier day's payment.
- */
-export type WalletMovement =
-  | 'withdrawal'
-  | 'payment'
-  | 'held'
-  | 'late_refund'
-  | Exclude<LedgerReason, 'txn' | 'reversal' | 'debt' | 'recovery'>;
-
 export interface PendingCash {
   count: number;
   /** Amounts plus charges. */
   total_paise: number;
 }
 
-/** One IST day of a wallet, by the day on which the money moved. */
+/** One IST day of a drawer and a wallet, by the day on which the cash or the money moved. */
 export interface DayClose {
   day: string;
   generated_at: number;
+  cash_in_paise: number;
+  cash_out_paise: number;
+  drawer_change_paise: number;
   opening_paise: number;
-  /** Signed: credits are positive. They sum to `closing_paise - opening_paise`. */
-  movements: Partial<Record<WalletMovement, number>>;
+  /** They sum to `closing_paise - opening_paise`. */
+  movements: WalletMovements;
   closing_paise: number;
-  /** Transactions of this day or earlier that have no result yet. */
+  /** This and the next three are the unfinished transactions. They are zero for a past day, which never changes. */
   pending: {payments: PendingCash; withdrawals: PendingCash};
-  /** Cash that late results up to this day made due to customers, and that is not marked as handed over. */
+  /** Owed to customers. */
   owed_paise: number;
+  owed_by_customers_paise: number;
+  unknown_cash_paise: number;
 }
 
 export const REPORTS_REFUSALS = ['statement_too_long'] as const;
@@ -121,7 +112,7 @@ export const reportsCalls = {
   },
   getDayClose: {
     access: 'user',
-    hourlyLimit: 120,
+    hourlyLimit: 1200,
     input: z.object({day: daySchema}),
     result: declareResult<DayClose>(),
   },

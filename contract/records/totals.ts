@@ -1,5 +1,6 @@
 import {SERVICES, type Service} from '../services';
 import type {DisplayStatus} from './transaction';
+import type {LedgerReason} from './wallet';
 
 export interface Totals {
   count: number;
@@ -9,6 +10,16 @@ export interface Totals {
   commission_paise: number;
 }
 
+/** Why a wallet moved. `refund` is that of a payment, on whichever day it came. */
+export type WalletMovement =
+  | 'withdrawal'
+  | 'payment'
+  | 'refund'
+  | Exclude<LedgerReason, 'txn' | 'reversal' | 'debt' | 'recovery'>;
+
+/** Signed: credits are positive. */
+export type WalletMovements = Partial<Record<WalletMovement, number>>;
+
 /**
  * `dailyTotals/{uid}_{day}`: one user's transactions by the IST day on which
  * they were created and by their current status.
@@ -17,6 +28,8 @@ export interface DailyTotals {
   user_id: string;
   day: string;
   services: Partial<Record<Service, Partial<Record<DisplayStatus, Totals>>>>;
+  /** What transactions of any day moved in the wallet on this day. */
+  movements?: WalletMovements;
 }
 
 export const ZERO_TOTALS: Totals = {

@@ -64,8 +64,18 @@ export type ReviewReason =
   | 'reversed_after_success'
   | 'success_after_failure';
 
+/** The cash that has crossed the counter for one transaction. */
+export interface CashRecord {
+  /** Net, into the drawer: cash that was given is negative. `null` while it is unknown. */
+  cash_paise: number | null;
+  /** When `cash_paise` was last set. */
+  cash_at: number | null;
+  /** When the agent last answered for the cash; `null` if it is only the phone's report. */
+  acknowledged_at: number | null;
+}
+
 /** `transactions/{uid}_{client_ref}`. */
-export interface Transaction {
+export interface Transaction extends CashRecord {
   id: string;
   user_id: string;
   service: Service;
@@ -101,10 +111,10 @@ export interface Transaction {
   in_review: boolean;
   /** The latest review reason. It stays set after an admin resolves the review. */
   review_reason: ReviewReason | null;
-  /** The result came after the agent stopped waiting and is not yet acknowledged. */
+  /** It is pending, or its cash is unknown or due. Stored for the query of unfinished transactions. */
   needs_follow_up: boolean;
-  /** When the agent last marked a late result as handled. */
-  acknowledged_at: number | null;
+  /** The record before the agent's last answer, which Undo restores. */
+  previous_cash: CashRecord | null;
   created_at: number;
   settled_at: number | null;
   updated_at: number;

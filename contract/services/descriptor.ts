@@ -21,8 +21,6 @@ export interface ServiceDescriptor {
   receiptFields: readonly PayloadField[];
   /** How long after a final status the partner is asked again, in ascending order. */
   listRecheckDelaysMs(transaction: Transaction): number[];
-  /** The app makes a second call while the transaction is already `pending`. */
-  hasSecondCall?: boolean;
   /** Whether an admin may mark an open transaction as successful. The default is yes. */
   canSucceed?(transaction: Transaction): boolean;
 }

@@ -15,7 +15,6 @@ export const MICRO_ATM_SERVICE = {
     ...PARTNER_RECEIPT_FIELDS,
   ],
   listRecheckDelaysMs: listNextDayRecheck,
-  hasSecondCall: true,
   // A withdrawal that the card did not approve is being reversed.
   canSucceed: ({card_decision}) => card_decision === 'confirm',
 } as const satisfies ServiceDescriptor;

@@ -6,6 +6,7 @@ import {createDevDependencies} from '../server/dependencies';
 import {adminSeed} from './admin.seed';
 import {aepsSeed} from './aeps.seed';
 import {billsSeed} from './bills.seed';
+import {cashSeed} from './cash.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
 import {rechargeSeed} from './recharge.seed';
@@ -31,6 +32,7 @@ const FEATURE_SEEDS = [
   transferSeed,
   aepsSeed,
   supportSeed,
+  cashSeed,
 ];
 
 async function seedAccounts(

@@ -6,6 +6,7 @@ import {aepsHandlers} from './features/aeps';
 import {authHandlers} from './features/auth';
 import {billsHandlers} from './features/bills';
 import {booksHandlers} from './features/books';
+import {cashHandlers} from './features/cash';
 import {certificateHandlers} from './features/certificate';
 import {checkoutHandlers} from './features/checkout';
 import {couponsHandlers} from './features/coupons';
@@ -30,6 +31,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...authHandlers,
   ...billsHandlers,
   ...booksHandlers,
+  ...cashHandlers,
   ...certificateHandlers,
   ...checkoutHandlers,
   ...couponsHandlers,

@@ -9,6 +9,8 @@ import {getNextRecheckTime} from '@server/money/payments/check-schedule';
 import {updateDailyTotals} from '@server/money/payments/daily-totals';
 import {SERVICE_MODULES} from '@server/services';
 
+import {migrateCash} from './migrate-cash';
+
 /**
  * Format 1 corrected a wallet by an adjustment, and left the false status. The record takes
  * its true status and that ledger row, and nothing is posted.
@@ -66,4 +68,5 @@ export async function migrateTransaction(
       : next_check_at,
   });
   if (stored.is_corrected) await applyCorrection(commit, ref);
+  await migrateCash(commit, ref);
 }

@@ -18,6 +18,7 @@ import {payoutsCollection} from '@server/db/wallet.collections';
 import {getJournalEntryId} from '@server/money/journal/post-journal';
 import {FORMAT_VERSION} from '@server/money/journal/wallet';
 
+import {migrateDayMovements} from './migrate-day-movements';
 import {migratePages} from './migrate-pages';
 import {migrateTransaction} from './migrate-transaction';
 import type {MigrationContext} from './migration.types';
@@ -133,5 +134,6 @@ export async function migrateWallet(
         commit.update(ref, {ref_type: 'opening'});
     },
   );
+  await migrateDayMovements(context, userId);
   await runCommit(commit => openWalletInJournal(commit, userId));
 }

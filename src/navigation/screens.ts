@@ -4,6 +4,7 @@ import {aepsScreens} from '@features/aeps';
 import {approvalsScreens, kycScreens} from '@features/approvals';
 import {billsScreens} from '@features/bills';
 import {booksScreens} from '@features/books';
+import {cashScreens} from '@features/cash';
 import {certificateScreens} from '@features/certificate';
 import {couponsAdminScreens} from '@features/coupons';
 import {dashboardScreens} from '@features/dashboard';
@@ -40,6 +41,7 @@ const AGENT_SCREENS: ScreenMap = {
   ...rechargeScreens,
   ...billsScreens,
   ...panScreens,
+  ...cashScreens,
   Wallet: WalletRoute,
   ...topupsScreens,
   ...payoutsScreens,

@@ -46,6 +46,7 @@ export interface RouteParams {
   /** With `userId`, the report of one of the distributor's retailers. */
   Reports: {userId: string} | undefined;
   DayClose: undefined;
+  Unfinished: undefined;
   RateCard: undefined;
   Certificate: undefined;
   Devices: undefined;

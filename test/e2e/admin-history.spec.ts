@@ -53,12 +53,10 @@ test("a distributor's downline lists only their retailers", async ({app}) => {
 
 test("a ticket opens its agent's account", async ({app, server}) => {
   const subject = `Top-up missing for ${retailer.mobile}`;
-  const {id} = await retailer.call('createTicket', {
+  await retailer.call('createTicket', {
     ...buildTicketInput(),
     subject,
   });
-  // The queue also holds the tickets of other tests, and only its first rows are rendered.
-  await server.db.doc(`tickets/${id}`).update({updated_at: 0});
   await app.tap(/^Tickets/);
   await app.tap(new RegExp(subject));
   await app.tap(/^Sample Retailer/);

@@ -55,7 +55,7 @@ test('a slow call that the agent leaves is reported on the Dashboard', async ({
   await app.tap('Tell me on the home screen');
   await app.expectText('Checking ₹1,010');
   await route.continue();
-  await app.expectText('₹1,010 went through');
+  await app.expectText('Do you hold ₹1,010?');
 });
 
 test('Check now settles a pending transfer', async ({app, server}) => {
@@ -116,7 +116,7 @@ test('after the app is killed, a request that arrived is reported as sent', asyn
   await agent.call('sendTransfer', input);
   await app.page.goto('/');
   await app.enterPin(agent.pin);
-  await app.expectText('₹1,010 went through');
+  await app.expectText('Do you hold ₹1,010?');
   expect(await server.listPartnerRecords(agent)).toHaveLength(1);
 });
 

@@ -13,18 +13,15 @@ test("a chosen day's drawer and wallet figures add up", async ({
   await expect(app.getByTestId('receipt')).toContainText(
     [
       'Cash taken in₹0',
-      'Cash paid out-₹2,500',
-      'Cash to hand back-₹1,010',
+      'Cash paid out-₹3,510',
       'Change in drawer-₹3,510',
       'Opening wallet₹2,692.98',
       'Withdrawals+₹2,500',
-      'Payments and charges₹0',
+      'Payments and charges-₹299',
       'Commission earned+₹7',
-      'Held for pending payments-₹299',
-      'Late refunds+₹1,010',
+      'Refunds+₹1,010',
       'Top-ups+₹2,000',
       'Closing wallet₹7,910.98',
-      'Pending payments (1)₹299',
     ].join(''),
   );
   await app.expectText('Drawer should be down by');

@@ -2,8 +2,7 @@ import {randomInt} from 'node:crypto';
 
 import {PAGE_SIZE} from '@config/app.config';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
-import {createAppDriver} from '@test/support/app-driver';
-import {expect, test} from '@test/support/browser-test';
+import {connectApp, expect, test} from '@test/support/browser-test';
 import {createNetwork} from '@test/support/network';
 
 import {fillAgentDetails} from './flows/registration';
@@ -106,9 +105,10 @@ test('search finds a retailer beyond the first page by words or a pasted mobile'
 test('disabling signs a retailer out and blocks sign-in until they are enabled', async ({
   app,
   browser,
+  server,
 }) => {
   const retailerPage = await browser.newPage();
-  const retailerApp = createAppDriver(retailerPage);
+  const retailerApp = await connectApp(retailerPage, server);
   await retailerApp.signIn(retailer);
 
   await app.tap('Downline');

@@ -85,8 +85,6 @@ test('an admin approves an agent who has no distributor', async ({
 }) => {
   const admin = await server.createUser({role: 'admin'});
   const agent = await server.createUser({kycStatus: 'pending'});
-  // The queue also holds the agents of other tests, and only its first rows are rendered.
-  await server.db.doc(`users/${agent.id}`).update({kyc_submitted_at: 0});
   await openKycQueue(app, admin);
   await app.tap(new RegExp(agent.mobile));
   await app.tap('Approve');

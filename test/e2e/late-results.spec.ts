@@ -1,9 +1,10 @@
+import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {expect, test} from '@test/support/browser-test';
 
 import {fillWithdrawal, submitWithdrawal} from './flows/withdrawal';
 
 const LISTENER_URL = /Firestore\/Listen/;
-const OWED_TEXT = 'You owe this customer ₹1,000';
+const QUESTION_TEXT = 'Did you give ₹1,000?';
 let agent;
 
 test.beforeEach(async ({app, server}) => {
@@ -36,7 +37,7 @@ test('a result that arrives in the background is reported after a kill', async (
 }) => {
   await withdrawInBackground(app);
   await app.restartAndUnlock(agent);
-  await app.expectText(OWED_TEXT);
+  await app.expectText(QUESTION_TEXT);
 });
 
 test('a receipt that the agent has seen leaves no saved reference', async ({
@@ -54,9 +55,9 @@ test('a receipt that the agent closes at once raises no follow-up', async ({
   await withdrawInBackground(app);
   await app.tap('Done');
   await expect.poll(app.dumpStorage).not.toContain('clientRef');
-  expect(await server.listTransactions(agent)).toMatchObject([
-    {needs_follow_up: false},
-  ]);
+  await expect
+    .poll(() => server.listTransactions(agent))
+    .toMatchObject([{needs_follow_up: false, cash_paise: -100_000}]);
 });
 
 test('an unseen result waits for its own user across a sign-out', async ({
@@ -67,7 +68,7 @@ test('an unseen result waits for its own user across a sign-out', async ({
   await app.signIn(await server.createUser({name: 'Sample Colleague'}));
   await app.expectNoText('₹1,000');
   await app.signIn(agent);
-  await app.expectText(OWED_TEXT);
+  await app.expectText(QUESTION_TEXT);
 });
 
 test('an unseen result stays on the Dashboard while listeners are down', async ({
@@ -94,9 +95,16 @@ test('Check now shows its answer while listeners are down', async ({
   await app.expectText('Give ₹1,000');
 });
 
-test('repeating a pending withdrawal asks first', async ({app, server}) => {
+test('repeating a pending withdrawal asks first, after five other transactions too @cash', async ({
+  app,
+  server,
+}) => {
   await submitPendingWithdrawal(app, server);
   await app.tap('Done');
+  for (let index = 0; index < 5; index++)
+    await agent.call('aepsTxn', buildWithdrawalInput(20_000));
+  await app.signIn(agent);
+  await app.expectText('Unfinished (6)');
   await submitWithdrawal(app);
   await app.expectText('An earlier one is pending');
   await app.auditScreen('checkout-open-duplicate');

@@ -2,19 +2,19 @@ import {setTimeout as delay} from 'node:timers/promises';
 
 import {expect, test} from '@test/support/browser-test';
 import {MENUS} from '@test/support/menu-screens';
-import {TEST_PORTS} from '@test/support/ports';
 
 import {stallServers} from './flows/stall-servers';
 import {createTransferShop, submitTransfer} from './flows/transfer';
 
 const ADDED_LATENCY_MS = 1500;
 
-const isServerUrl = url => Number(url.port) !== TEST_PORTS.app;
+const routeServerRequests = ({page}, handleRoute) =>
+  page.route(url => url.origin !== new URL(page.url()).origin, handleRoute);
 const getSkeleton = app => app.getByRole('progressbar', 'Loading');
 const tapLink = (app, link) => app.tap(new RegExp(`^${link}`));
 
 async function abortServerRequests(app) {
-  await app.page.route(isServerUrl, route => route.abort());
+  await routeServerRequests(app, route => route.abort());
   // A route does not affect Firestore's open long poll; going offline closes it.
   await app.setOffline(true);
   await app.expectText('No internet');
@@ -130,7 +130,7 @@ test('a transfer is sent once with 1.5 s added to each request', async ({
 }) => {
   const shop = await createTransferShop(server);
   await app.signIn(shop.agent);
-  await app.page.route(isServerUrl, async route => {
+  await routeServerRequests(app, async route => {
     await delay(ADDED_LATENCY_MS);
     await route.continue();
   });

@@ -37,7 +37,7 @@ const QUERIES = [
   ['getBooksChecksSource', ADMIN],
   ['getCouponSource', OWNER_AND_ADMIN, 'owner_1'],
   ['getDayTotalsSource', OWNER_AND_MANAGERS, 'owner', DAY],
-  ['getFollowUpsSource', OWNER_AND_MANAGERS, 'owner'],
+  ['getUnfinishedSource', OWNER_AND_MANAGERS, 'owner'],
   [
     'getHistorySource',
     OWNER_AND_MANAGERS,

@@ -17,6 +17,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'billClaims',
   'certificateCounters',
   'commitMarkers',
+  'dayBooks',
   'deletions',
   'fetchedBills',
   'mobiles',

@@ -132,6 +132,7 @@ describe('after the migration', () => {
       'remitters.used_paise',
       'transactions.failure',
       'transactions.is_corrected',
+      'transactions.needs_follow_up',
       'transactions.next_check_at',
       'transactions.status',
       'transactions.updated_at',
@@ -152,6 +153,32 @@ describe('after the migration', () => {
       'success',
       'reversed',
     ]);
+  });
+
+  test("an open payment's cash counts as collected", async () => {
+    const {amount_paise, charge_paise, cash_paise} =
+      await readTransaction('pendingTransfer');
+    expect(cash_paise).toBe(amount_paise + charge_paise);
+  });
+
+  test('the agent is asked about the cash of an unacknowledged correction', async () => {
+    expect(await readTransaction('correctedWithdrawal')).toMatchObject({
+      cash_paise: null,
+      needs_follow_up: true,
+    });
+  });
+
+  test("the day close ends at the wallet's balance and the recorded cash", async () => {
+    const transactions = await server.listTransactions({id: ids.agent});
+    expect(
+      await callAs('agent', 'getDayClose', {day: '2027-03-10'}),
+    ).toMatchObject({
+      closing_paise: documents[AGENT_PATH].balance_paise,
+      drawer_change_paise: transactions.reduce(
+        (sum, {cash_paise}) => sum + cash_paise,
+        0,
+      ),
+    });
   });
 
   test('a contradicted withdrawal is held until its review ends', async () => {

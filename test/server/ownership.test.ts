@@ -8,6 +8,8 @@ const NON_MANAGERS = ['otherRetailer', 'otherDistributor'];
 /** Each callable, its refusal, the users who send another user's valid input, and changes to that input. */
 const REFUSED_CALLS = [
   ['acknowledgeTransaction', 'not_found', OTHER_USERS],
+  ['reportCash', 'not_found', OTHER_USERS],
+  ['undoCashAnswer', 'not_found', OTHER_USERS],
   ['checkTransaction', 'not_found', OTHER_USERS],
   ['getReceiptPdf', 'not_found', OTHER_USERS],
   ['checkPanApplication', 'not_found', OTHER_USERS],

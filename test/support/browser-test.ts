@@ -35,6 +35,17 @@ function createBrowserTestServer() {
   };
 }
 
+/** Points the app in `page` at the test's own project and functions, and returns its driver. */
+export async function connectApp(page, {projectId, functionsUrl}) {
+  await page.addInitScript(settings => (window.khidkiTestSettings = settings), {
+    projectId,
+    functionsUrl,
+  });
+  // The headless shell does not fire its change event, so NetInfo must use `online` and `offline`.
+  await page.addInitScript(() => delete Navigator.prototype.connection);
+  return createAppDriver(page, functionsUrl);
+}
+
 /**
  * Each test has an empty project, because the emulator keeps a closed page's listeners and
  * re-evaluates them on every write to their project. A console error fails the test.
@@ -53,20 +64,14 @@ export const test = baseTest.extend({
     close();
     await assertIndexesDeclared(server.projectId);
   },
-  async app({page, server: {projectId, functionsUrl}}, provide) {
-    await page.addInitScript(
-      settings => (window.khidkiTestSettings = settings),
-      {projectId, functionsUrl},
-    );
-    // The headless shell does not fire its change event, so NetInfo must use `online` and `offline`.
-    await page.addInitScript(() => delete Navigator.prototype.connection);
+  async app({page, server}, provide) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
       if (message.type() === 'error' && !NETWORK_ERROR.test(message.text()))
         errors.push(message.text());
     });
-    await provide(createAppDriver(page, functionsUrl));
+    await provide(await connectApp(page, server));
     // The next test reuses this context.
     await page.context().setOffline(false);
     expect(errors).toEqual([]);

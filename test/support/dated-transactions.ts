@@ -20,8 +20,16 @@ const OUTCOMES = {
 export function createEngineAt(server, istTime) {
   const clock = {now: () => Date.parse(`${istTime}+05:30`)};
   const dependencies = {...server.dependencies, clock};
+  const {createUser, callAs} = createServerHelpers(dependencies);
   return {
-    createUser: createServerHelpers(dependencies).createUser,
+    createUser,
+    reportCash: (agent, {id, status}) =>
+      callAs(agent.claims, 'reportCash', {transaction_id: id, status}),
+    acknowledge: (agent, {id, status}) =>
+      callAs(agent.claims, 'acknowledgeTransaction', {
+        transaction_id: id,
+        status,
+      }),
     execute: (agent, {service, status = 'success', ...order}) =>
       executeTransaction(
         {...dependencies, caller: agent},

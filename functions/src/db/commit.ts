@@ -2,12 +2,13 @@ import type {
   DocumentData,
   DocumentReference,
   Firestore,
-  PartialWithFieldValue,
   Timestamp,
   WriteBatch,
 } from 'firebase-admin/firestore';
 
 import {Refusal} from '@server/core/refusal';
+
+import {addIncrements, type Increments, toFieldValues} from './increments';
 
 interface TrackedDocument {
   ref: DocumentReference;
@@ -29,7 +30,7 @@ interface TrackedDocument {
 export class Commit {
   private readonly documents = new Map<string, TrackedDocument>();
   private readonly creations = new Map<string, DocumentData>();
-  private readonly merges: [DocumentReference, DocumentData][] = [];
+  private readonly increments = new Map<string, Increments>();
 
   constructor(
     readonly db: Firestore,
@@ -114,12 +115,12 @@ export class Commit {
     tracked.changes = {};
   }
 
-  /** Merges without reading or a precondition; for `FieldValue.increment`. */
-  merge<Data>(
-    ref: DocumentReference<Data>,
-    data: PartialWithFieldValue<NoInfer<Data>>,
-  ): void {
-    this.merges.push([this.db.doc(ref.path), data as DocumentData]);
+  /** Adds to a document's numbers, without a read or a precondition. All increments of a document are one write. */
+  increment({path}: {path: string}, increments: Increments): void {
+    this.increments.set(
+      path,
+      addIncrements(this.increments.get(path) ?? {}, increments),
+    );
   }
 
   /** Whether a document changed since this commit read it. */
@@ -136,7 +137,7 @@ export class Commit {
   /** The buffered writes as one batch; `null` if there are none. */
   toBatch(commitId: string): WriteBatch | null {
     const written = [...this.documents.values()].filter(({changes}) => changes);
-    if (written.length + this.creations.size + this.merges.length === 0)
+    if (written.length + this.creations.size + this.increments.size === 0)
       return null;
     const batch = this.db.batch();
     for (const {ref, version, data, changes} of written) {
@@ -155,7 +156,8 @@ export class Commit {
     }
     for (const [path, data] of this.creations)
       batch.create(this.db.doc(path), data);
-    for (const [ref, data] of this.merges) batch.set(ref, data, {merge: true});
+    for (const [path, increments] of this.increments)
+      batch.set(this.db.doc(path), toFieldValues(increments), {merge: true});
     return batch;
   }
 

@@ -4,6 +4,7 @@ import type {
   JournalTotals,
   LedgerEntry,
   Wallet,
+  WalletMovements,
 } from '@contract';
 
 import {defineCollection} from './collection';
@@ -15,3 +16,12 @@ export const dailyTotalsCollection =
 export const journalCollection = defineCollection<JournalEntry>('journal');
 export const journalTotalsCollection =
   defineCollection<JournalTotals>('journalTotals');
+
+/** `dayBooks/{uid}_{day}`: the part of an agent's IST day that `dailyTotals`, which their distributor reads, does not hold. */
+export interface DayBook {
+  cash_in_paise?: number;
+  cash_out_paise?: number;
+  movements?: WalletMovements;
+}
+
+export const dayBooksCollection = defineCollection<DayBook>('dayBooks');

@@ -25,16 +25,16 @@ function renderFile(overrides = {}, language = 'en') {
   });
 }
 
-function renderRow(overrides) {
-  return parseStatement(renderFile(overrides)).rows[0];
+async function renderRow(overrides) {
+  return parseStatement(await renderFile(overrides)).rows[0];
 }
 
-test('starts with a byte order mark, so that Excel reads Hindi', () => {
-  expect(renderFile({}, 'hi')).toMatch(/^\ufeffतारीख,/);
+test('starts with a byte order mark, so that Excel reads Hindi', async () => {
+  expect(await renderFile({}, 'hi')).toMatch(/^\ufeffतारीख,/);
 });
 
-test('a statement without transactions has the header and the totals row', () => {
-  const csv = renderStatementCsv([], {
+test('a statement without transactions has the header and the totals row', async () => {
+  const csv = await renderStatementCsv([], {
     language: 'en',
     isFirstChunk: true,
     finalSums: sumTransactions([]),
@@ -45,23 +45,23 @@ test('a statement without transactions has the header and the totals row', () =>
   });
 });
 
-test('writes the date and time in IST', () => {
-  expect(renderRow()).toMatchObject({
+test('writes the date and time in IST', async () => {
+  expect(await renderRow()).toMatchObject({
     Date: '2027-03-10',
     'Time (IST)': '12:05 AM',
   });
 });
 
-test('writes amounts as plain decimal numbers', () => {
-  expect(renderRow()).toMatchObject({
+test('writes amounts as plain decimal numbers', async () => {
+  expect(await renderRow()).toMatchObject({
     Amount: '123456.05',
     Charge: '10.00',
     Commission: '3.15',
   });
 });
 
-test('keeps digit-only references as text', () => {
-  expect(renderRow()).toMatchObject({
+test('keeps digit-only references as text', async () => {
+  expect(await renderRow()).toMatchObject({
     Customer: 'XXXX 0042',
     'Provider reference': '#001234567890123456789',
   });
@@ -69,8 +69,8 @@ test('keeps digit-only references as text', () => {
 
 test.each(['initiated', 'pending', 'failed', 'reversed'])(
   'keeps a transaction with status %s out of the summed columns',
-  status => {
-    expect(renderRow({status})).toMatchObject({
+  async status => {
+    expect(await renderRow({status})).toMatchObject({
       Amount: '0.00',
       Charge: '0.00',
       Commission: '0.00',
@@ -79,11 +79,16 @@ test.each(['initiated', 'pending', 'failed', 'reversed'])(
   },
 );
 
-test.each(['=SUM(A1)', '+A1', '-A1', '@A1'])('escapes the formula %s', name => {
-  expect(renderRow({payload: {beneficiary_name: name}}).Name).toBe(`'${name}`);
-});
+test.each(['=SUM(A1)', '+A1', '-A1', '@A1'])(
+  'escapes the formula %s',
+  async name => {
+    expect(await renderRow({payload: {beneficiary_name: name}}).Name).toBe(
+      `'${name}`,
+    );
+  },
+);
 
-test('preserves commas, quotes and Hindi in a name', () => {
+test('preserves commas, quotes and Hindi in a name', async () => {
   const name = 'नमूना, "Sample"';
-  expect(renderRow({payload: {beneficiary_name: name}}).Name).toBe(name);
+  expect(await renderRow({payload: {beneficiary_name: name}}).Name).toBe(name);
 });

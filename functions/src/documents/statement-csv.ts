@@ -1,5 +1,3 @@
-import {stringify} from 'csv-stringify/sync';
-
 import {
   formatIst,
   formatMaskedNumber,
@@ -94,10 +92,12 @@ interface CsvChunkOptions {
 }
 
 /** Renders one chunk of a statement, as CSV that Excel opens without altering a value. */
-export function renderStatementCsv(
+export async function renderStatementCsv(
   transactions: readonly Transaction[],
   {language, isFirstChunk, finalSums}: CsvChunkOptions,
-): string {
+): Promise<string> {
+  // Loaded here, so that only the `files` function loads it.
+  const {stringify} = await import('csv-stringify/sync');
   const records = transactions.map(transaction =>
     buildRecord(transaction, language),
   );

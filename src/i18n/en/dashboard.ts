@@ -62,11 +62,6 @@ export const dashboard = {
       'The store did not open. Open it yourself and search for Khidki.',
   },
   followUp: {
-    give_cash: 'You owe this customer {{amount}}',
-    return_cash: 'Return {{amount}} to the customer',
-    collect_cash: '{{amount}} went through',
-    withhold_cash: '{{amount}} failed. Do not give cash',
-    waiting: '{{amount}} is still pending',
     checking: 'Checking {{amount}}',
     checkingMessage:
       '{{service}}: the reply was lost. Do not repeat it. The result appears here.',

@@ -4,6 +4,7 @@ export * from './approvals';
 export * from './auth';
 export * from './bills';
 export * from './books';
+export * from './cash';
 export * from './certificate';
 export * from './checkout';
 export * from './common';

@@ -4,46 +4,13 @@ export const receipt = {
   stillPending: 'No answer yet. We keep asking.',
   scanAgain: 'Scan again',
   sameCustomer: 'Same customer',
-  markPaid: 'Mark as paid',
-  markReturned: 'Mark as returned',
-  markSeen: 'Got it',
   bankCode: 'Code {{code}}',
   inReview: 'Our back office is following this up with the provider.',
-  instructions: {
-    give_cash: {
-      title: 'Give {{amount}}',
-      message: 'The bank approved it. Hand the cash to the customer.',
-    },
-    withhold_cash: {
-      title: 'Do not give cash',
-      message: 'The withdrawal failed.',
-    },
-    wait_to_give: {
-      title: 'Wait',
-      message:
-        'The bank has not answered. Keep the cash for now; this screen updates by itself.',
-    },
-    collect_cash: {
-      title: 'Collect {{amount}}',
-      message: 'The payment went through.',
-    },
-    return_cash: {
-      title: 'Return {{amount}}',
-      message: 'It is back in your wallet. Return the cash if you took it.',
-    },
-    wait_for_result: {
-      title: 'Wait',
-      message:
-        'There is no answer yet. Do not repeat it or return any cash; this screen updates by itself.',
-    },
-    enquiry_done: {
-      title: 'Enquiry done',
-      message: 'No money moved.',
-    },
-    enquiry_failed: {
-      title: 'Enquiry failed',
-      message: 'No money moved.',
-    },
+  enquiry: {
+    balance: "The customer's bank balance",
+    done: {title: 'Enquiry done', message: 'The bank sent no balance.'},
+    failed: {title: 'Enquiry failed', message: 'The balance was not checked.'},
+    missing: {title: 'The balance did not arrive', message: 'Scan again.'},
   },
   failures: {
     fingerprint_mismatch:

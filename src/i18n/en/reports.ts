@@ -52,15 +52,13 @@ export const reports = {
     earnings: 'Earnings',
     cashIn: 'Cash taken in',
     cashOut: 'Cash paid out',
-    cashReturned: 'Cash to hand back',
     opening: 'Opening wallet',
     closing: 'Closing wallet',
     movements: {
       withdrawal: 'Withdrawals',
       payment: 'Payments and charges',
       commission: 'Commission earned',
-      held: 'Held for pending payments',
-      late_refund: 'Late refunds',
+      refund: 'Refunds',
       topup: 'Top-ups',
       coupon: 'Coupons',
       payout: 'Moved to bank',
@@ -73,10 +71,12 @@ export const reports = {
       payments: 'Pending payments ({{total}})',
       withdrawals: 'Pending withdrawals ({{total}})',
     },
-    heldNote:
-      'If you took the cash for pending payments, the drawer has {{amount}} more.',
-    owedNote:
-      'You still owe customers {{amount}} from late results. Until you hand it over, the drawer has that much more.',
+    notes: {
+      owed_paise: 'You still owe customers {{amount}}.',
+      owed_by_customers_paise: 'Get {{amount}} back from customers.',
+      unknown_cash_paise:
+        '{{amount}} is not counted yet. Open Unfinished and say whether it changed hands.',
+    },
     footer: 'For your own records',
   },
   refusals: {

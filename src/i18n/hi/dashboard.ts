@@ -62,11 +62,6 @@ export const dashboard: typeof english = {
     storeFailed: 'स्टोर नहीं खुला। उसे ख़ुद खोलकर Khidki खोजें।',
   },
   followUp: {
-    give_cash: 'इस ग्राहक को {{amount}} देने हैं',
-    return_cash: 'ग्राहक को {{amount}} लौटाएँ',
-    collect_cash: '{{amount}} का भुगतान हो गया',
-    withhold_cash: '{{amount}} की निकासी नहीं हुई। नकद न दें',
-    waiting: '{{amount}} अभी लंबित है',
     checking: '{{amount}} की जाँच हो रही है',
     checkingMessage:
       '{{service}}: जवाब नहीं मिला। दोबारा न करें। नतीजा यहीं दिखेगा।',

@@ -6,45 +6,13 @@ export const receipt: typeof english = {
   stillPending: 'अभी जवाब नहीं आया। हम पूछते रहेंगे।',
   scanAgain: 'फिर स्कैन करें',
   sameCustomer: 'वही ग्राहक',
-  markPaid: 'नकद दे दिया',
-  markReturned: 'नकद लौटा दिया',
-  markSeen: 'ठीक है',
   bankCode: 'कोड {{code}}',
   inReview: 'हमारा ऑफ़िस सेवा प्रदाता से इसकी जानकारी ले रहा है।',
-  instructions: {
-    give_cash: {
-      title: '{{amount}} दें',
-      message: 'बैंक ने मंज़ूरी दे दी। ग्राहक को नकद दें।',
-    },
-    withhold_cash: {
-      title: 'नकद न दें',
-      message: 'निकासी नहीं हुई।',
-    },
-    wait_to_give: {
-      title: 'रुकें',
-      message: 'बैंक का जवाब नहीं आया। अभी नकद अपने पास रखें; यह स्क्रीन अपने आप बदलेगी।',
-    },
-    collect_cash: {
-      title: '{{amount}} लें',
-      message: 'भुगतान हो गया।',
-    },
-    return_cash: {
-      title: '{{amount}} लौटाएँ',
-      message: 'पैसे आपके वॉलेट में वापस आ गए। नकद लिया हो तो लौटा दें।',
-    },
-    wait_for_result: {
-      title: 'रुकें',
-      message:
-        'अभी जवाब नहीं आया। दोबारा न करें और नकद न लौटाएँ; यह स्क्रीन अपने आप बदलेगी।',
-    },
-    enquiry_done: {
-      title: 'जाँच हो गई',
-      message: 'कोई पैसा नहीं निकला।',
-    },
-    enquiry_failed: {
-      title: 'जाँच नहीं हुई',
-      message: 'कोई पैसा नहीं निकला।',
-    },
+  enquiry: {
+    balance: 'ग्राहक का बैंक बैलेंस',
+    done: {title: 'जाँच हो गई', message: 'बैंक ने बैलेंस नहीं भेजा।'},
+    failed: {title: 'जाँच नहीं हुई', message: 'बैलेंस पता नहीं चला।'},
+    missing: {title: 'बैलेंस नहीं आया', message: 'फिर स्कैन करें।'},
   },
   failures: {
     fingerprint_mismatch:

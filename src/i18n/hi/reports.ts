@@ -54,15 +54,13 @@ export const reports: typeof english = {
     earnings: 'कमाई',
     cashIn: 'नकद लिया',
     cashOut: 'नकद दिया',
-    cashReturned: 'नकद जो लौटाना है',
     opening: 'शुरू में वॉलेट',
     closing: 'आखिर में वॉलेट',
     movements: {
       withdrawal: 'निकासी',
       payment: 'भुगतान और शुल्क',
       commission: 'कमीशन की कमाई',
-      held: 'लंबित भुगतान में रुका',
-      late_refund: 'देर से आए रिफ़ंड',
+      refund: 'रिफ़ंड',
       topup: 'टॉप-अप',
       coupon: 'कूपन',
       payout: 'बैंक में भेजा',
@@ -75,10 +73,12 @@ export const reports: typeof english = {
       payments: 'लंबित भुगतान ({{total}})',
       withdrawals: 'लंबित निकासी ({{total}})',
     },
-    heldNote:
-      'अगर आपने लंबित भुगतान का नकद ले लिया है, तो गल्ले में {{amount}} ज़्यादा होंगे।',
-    owedNote:
-      'देर से आए नतीजों के {{amount}} ग्राहकों को देने बाकी हैं। जब तक आप नहीं देते, गल्ले में उतने रुपये ज़्यादा होंगे।',
+    notes: {
+      owed_paise: 'ग्राहकों को {{amount}} देने बाकी हैं।',
+      owed_by_customers_paise: 'ग्राहकों से {{amount}} वापस लें।',
+      unknown_cash_paise:
+        '{{amount}} अभी गिने नहीं गए। अधूरे लेन-देन खोलकर बताएँ कि नकद लिया-दिया या नहीं।',
+    },
     footer: 'आपके अपने रिकॉर्ड के लिए',
   },
   refusals: {

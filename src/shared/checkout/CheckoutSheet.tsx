@@ -15,17 +15,20 @@ import {useCheckout} from './useCheckout';
 const TITLE_KEYS = {
   duplicate: 'checkout.duplicateTitle',
   open_duplicate: 'checkout.openDuplicateTitle',
+  unfinished_duplicate: 'cash.duplicateTitle',
   low_balance: 'checkout.lowBalanceTitle',
   sending: 'checkout.sendingTitle',
   slow: 'checkout.slowTitle',
   refused: 'checkout.refusedTitle',
   unknown: 'checkout.unknownTitle',
   not_received: 'checkout.notReceivedTitle',
+  enquiry_lost: 'receipt.enquiry.missing.title',
 } as const;
 
 const DUPLICATE_MESSAGE_KEYS = {
   duplicate: 'checkout.duplicateMessage',
   open_duplicate: 'checkout.openDuplicateMessage',
+  unfinished_duplicate: 'cash.duplicateMessage',
 } as const;
 
 function listSummaryRows(intent: CheckoutIntent, t: TFunction): ReceiptRow[] {
@@ -69,7 +72,9 @@ export function CheckoutSheet({
       }
       isDismissible={!isSending}
       onClose={close}>
-      {(step === 'duplicate' || step === 'open_duplicate') && (
+      {(step === 'duplicate' ||
+        step === 'open_duplicate' ||
+        step === 'unfinished_duplicate') && (
         <>
           <Banner
             tone="pending"
@@ -130,6 +135,15 @@ export function CheckoutSheet({
             title={t('checkout.cancelIt')}
             onPress={close}
           />
+        </>
+      )}
+      {step === 'enquiry_lost' && (
+        <>
+          <Banner
+            tone="pending"
+            message={t('receipt.enquiry.missing.message')}
+          />
+          <Button title={t('receipt.scanAgain')} onPress={close} />
         </>
       )}
       {step === 'refused' && (

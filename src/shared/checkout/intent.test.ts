@@ -17,6 +17,8 @@ const TRANSACTION = {
   id: 'first',
   service: 'dmt',
   amount_paise: 100_000,
+  charge_paise: 1000,
+  cash_paise: 101_000,
   customer_ref: '6789',
   status: 'success',
   created_at: NOW - MINUTE_MS,
@@ -32,6 +34,11 @@ test('the same recipient and amount within two minutes is a duplicate', () => {
 test('a pending transaction is a duplicate after two minutes too', () => {
   const pending = {...TRANSACTION, status: 'pending', created_at: 0};
   expect(findDuplicateKind(INTENT, [pending], [], NOW)).toBe('open');
+});
+
+test('an old success whose cash is unknown is a duplicate', () => {
+  const unfinished = {...TRANSACTION, cash_paise: null, created_at: 0};
+  expect(findDuplicateKind(INTENT, [unfinished], [], NOW)).toBe('unfinished');
 });
 
 test.each([

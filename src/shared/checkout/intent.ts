@@ -1,7 +1,8 @@
 import {DUPLICATE_WINDOW_MS} from '@config/app.config';
 import {
+  getCashState,
   getShortfallPaise,
-  isOpenStatus,
+  isUnfinished,
   type ReceiptRow,
   type Service,
   type Transaction,
@@ -44,27 +45,37 @@ export function includeLastResult(
       id === lastResult.id && updated_at > lastResult.updated_at,
   );
   return [
-    {...lastResult, status: (newerCopy ?? lastResult).status},
+    {...(newerCopy ?? lastResult), created_at: lastResult.created_at},
     ...recent.filter(({id}) => id !== lastResult.id),
   ];
 }
 
-/** `open`: the earlier request has no result yet. `recent`: it succeeded a moment ago. */
-export type DuplicateKind = 'open' | 'recent';
+/** `open`: the earlier request has no result yet. `unfinished`: it succeeded, and its cash is not settled. `recent`: it succeeded a moment ago. */
+export type DuplicateKind = 'open' | 'unfinished' | 'recent';
+
+/** A card's number is unknown until it is read, so any unfinished withdrawal may be the same customer's. */
+function mayBeSameCustomer(
+  {customerNumber}: CheckoutIntent,
+  transaction: Transaction,
+): boolean {
+  return customerNumber === undefined
+    ? isUnfinished(transaction)
+    : transaction.customer_ref === customerNumber.slice(-4);
+}
 
 /** How `intent` repeats an earlier request, or `null` if it does not. */
 export function findDuplicateKind(
   intent: CheckoutIntent,
-  recent: Transaction[],
+  known: Transaction[],
   references: SavedReference[],
   now: number,
 ): DuplicateKind | null {
   if (intent.amountPaise === 0) return null;
-  const matches = recent.filter(
+  const matches = known.filter(
     transaction =>
       transaction.service === intent.service &&
       transaction.amount_paise === intent.amountPaise &&
-      transaction.customer_ref === intent.customerNumber?.slice(-4),
+      mayBeSameCustomer(intent, transaction),
   );
   const hasMatchingReference = references.some(
     saved =>
@@ -72,8 +83,13 @@ export function findDuplicateKind(
       saved.service === intent.service &&
       saved.totalPaise === getIntentTotalPaise(intent),
   );
-  if (hasMatchingReference || matches.some(({status}) => isOpenStatus(status)))
+  if (
+    hasMatchingReference ||
+    matches.some(match => getCashState(match) === 'pending')
+  )
     return 'open';
+  if (matches.some(match => match.status === 'success' && isUnfinished(match)))
+    return 'unfinished';
   const hasRecentSuccess = matches.some(
     ({status, created_at}) =>
       status === 'success' && now - created_at < DUPLICATE_WINDOW_MS,

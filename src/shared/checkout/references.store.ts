@@ -72,7 +72,6 @@ export function removeReference(clientRef: string): void {
   useReferencesStore.setState({references: listOtherReferences(clientRef)});
 }
 
-export function removeDeliveredReference(clientRef: string): void {
-  if (findReference(clientRef)?.status === 'delivered')
-    removeReference(clientRef);
+export function isReferenceDelivered(clientRef: string): boolean {
+  return findReference(clientRef)?.status === 'delivered';
 }

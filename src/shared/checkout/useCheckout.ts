@@ -9,6 +9,8 @@ import {
 import {addToSavedHistory} from '@shared/activity/saved-history.store';
 import {useRecentTransactions} from '@shared/activity/useActivity';
 import {useWallet} from '@shared/business/useWallet';
+import {useCashReports} from '@shared/cash/cash-reports.store';
+import {useUnfinished} from '@shared/cash/useUnfinished';
 import {useAppNavigation} from '@shared/routes';
 
 import {
@@ -24,9 +26,13 @@ import {type SubmissionStatus, useSubmission} from './useSubmission';
 export type CheckoutStep =
   | 'duplicate'
   | 'open_duplicate'
+  | 'unfinished_duplicate'
   | 'low_balance'
   | 'pin'
+  | 'enquiry_lost'
   | Exclude<SubmissionStatus, 'idle'>;
+
+const UNANSWERED_STEPS: CheckoutStep[] = ['slow', 'unknown', 'not_received'];
 
 function getSubmissionStep(
   status: SubmissionStatus,
@@ -44,6 +50,8 @@ function getSubmissionStep(
 export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   const navigation = useAppNavigation();
   const recentTransactions = useRecentTransactions().data ?? [];
+  const unfinished = useUnfinished().data ?? [];
+  const applyOwnReport = useCashReports();
   const lastResult = useLastResultStore(state => state.transaction);
   const references = useSavedReferences();
   const wallet = useWallet();
@@ -54,7 +62,9 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   const [duplicateKind, setDuplicateKind] = useState(() =>
     findDuplicateKind(
       intent,
-      includeLastResult(recentTransactions, lastResult),
+      includeLastResult([...recentTransactions, ...unfinished], lastResult).map(
+        applyOwnReport,
+      ),
       references,
       Date.now(),
     ),
@@ -93,8 +103,11 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
 
   let step = getSubmissionStep(submission.status, refusal, requiresPin);
   if (duplicateKind === 'open') step = 'open_duplicate';
+  else if (duplicateKind === 'unfinished') step = 'unfinished_duplicate';
   else if (duplicateKind === 'recent') step = 'duplicate';
   else if (shortfallPaise > 0) step = 'low_balance';
+  else if (effect === 'none' && UNANSWERED_STEPS.includes(step))
+    step = 'enquiry_lost';
 
   const isReadyWithoutPin = step === 'sending' && submission.status === 'idle';
   const submitWithoutPin = useEffectEvent(() => submission.submit(''));
@@ -110,7 +123,8 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
     /** With an outcome still unknown, this leaves the form for the Dashboard, which reports it. */
     close() {
       onClose();
-      if (submission.hasLostReply || step === 'slow') navigation.popToTop();
+      const isUnknown = submission.hasLostReply || step === 'slow';
+      if (isUnknown && effect !== 'none') navigation.popToTop();
     },
   };
 }

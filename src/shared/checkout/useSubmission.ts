@@ -6,8 +6,6 @@ import {
   getTransactionId,
   getWalletEffect,
   isOpenStatus,
-  SERVICE_DESCRIPTORS,
-  type Transaction,
   type TransactionResult,
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
@@ -24,13 +22,6 @@ import {
 /** `unknown`: the reply was lost. `not_received`: after that, the server has no record so far. */
 export type SubmissionStatus =
   'idle' | 'sending' | 'slow' | 'refused' | 'unknown' | 'not_received';
-
-/** A service's second call runs while its record is already `pending`. */
-function mayHaveCallInFlight({service, status}: Transaction): boolean {
-  return SERVICE_DESCRIPTORS[service].hasSecondCall
-    ? isOpenStatus(status)
-    : status === 'initiated';
-}
 
 /** Leaves the reference for the Dashboard to resolve. */
 function releaseReference(clientRef: string): void {
@@ -74,10 +65,7 @@ export function useSubmission(
   }, [attempt, clientRef]);
 
   const deliverResult = (result: TransactionResult) => {
-    // If a call that nobody is waiting for may settle the record, its reference
-    // stays saved and the Dashboard follows it up.
-    if (!mayHaveCallInFlight(result.transaction))
-      changeReferenceStatus(clientRef, {from: 'active', to: 'delivered'});
+    changeReferenceStatus(clientRef, {from: 'active', to: 'delivered'});
     onResult(result);
   };
 

@@ -27,8 +27,12 @@ export async function createAgentWithHistory(server, options = {}) {
     agent,
     TRANSFER,
   );
-  await midMonth.settle(reversed, 'reversed');
-  await midMonth.execute(agent, WITHDRAWAL);
+  await getEngine(`${MONTH}-14T18:00`).reportCash(agent, reversed);
+  await midMonth.acknowledge(
+    agent,
+    await midMonth.settle(reversed, 'reversed'),
+  );
+  await midMonth.reportCash(agent, await midMonth.execute(agent, WITHDRAWAL));
   await midMonth.execute(agent, {...WITHDRAWAL, status: 'failed'});
   await midMonth.execute(agent, {...RECHARGE, status: 'pending'});
   await midMonth.creditTopup(agent, 200_000);

@@ -82,7 +82,11 @@ export const transaction = {
   next_check_at: null,
   in_review: true,
   review_reason: 'reversed_after_success',
-  needs_follow_up: false,
+  needs_follow_up: true,
+  cash_paise: 101_000,
+  cash_at: createdAt,
+  acknowledged_at: null,
+  previous_cash: null,
   settled_at: createdAt,
   updated_at: createdAt,
 };

@@ -108,9 +108,13 @@ export const CALL_RESULTS = {
     number: 'KSAMPLE0003',
     issued_at: createdAt,
   },
+  reportCash: {},
   getDayClose: {
     day: today,
     generated_at: createdAt,
+    cash_in_paise: 101_000,
+    cash_out_paise: 0,
+    drawer_change_paise: 101_000,
     opening_paise: 866_000,
     movements: {payment: -101_000, commission: 400},
     closing_paise: 765_400,

@@ -46,6 +46,7 @@ export const SCREEN_CASES = {
   ChangePin: ['PIN'],
   DeleteAccount: ['Delete'],
 
+  Unfinished: ['is still pending'],
   Aeps: ['Aadhaar number'],
   Transfer: ['mobile'],
   AddBeneficiary: ['IFSC', {sender}],

@@ -48,6 +48,16 @@ export const SERVICE_CALLS = [
     ({transaction}) => ({transaction_id: transaction.id}),
   ],
   [
+    'reportCash',
+    'verified',
+    ({transaction}) => ({transaction_id: transaction.id, status: 'pending'}),
+  ],
+  [
+    'undoCashAnswer',
+    'verified',
+    ({transaction}) => ({transaction_id: transaction.id, acknowledged_at: 1}),
+  ],
+  [
     'acknowledgeTransaction',
     'verified',
     ({panApplicationId}) => ({

@@ -3,10 +3,9 @@ import {
   getTransactionId,
   isOpenStatus,
   SERVICES,
-  getWalletEffect,
 } from '@contract';
-import type {CallContext, Handlers} from '@server/access/handlers';
-import {Refusal} from '@server/core/refusal';
+import type {Handlers} from '@server/access/handlers';
+import {getOwnTransactionRef} from '@server/access/own-transaction';
 import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -16,15 +15,6 @@ import {readWallet, updateWallet} from '@server/money/journal/wallet';
 import {findTransactions} from './find-transactions';
 
 const MAX_CANCELLED_REF_COUNT = 50;
-
-function getOwnTransactionRef(
-  {db, caller}: CallContext,
-  transactionId: string,
-) {
-  if (!transactionId.startsWith(getTransactionId(caller.id, '')))
-    throw new Refusal('not_found');
-  return transactionsCollection(db).doc(transactionId);
-}
 
 export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
   findTransactions,
@@ -49,16 +39,7 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
       // fails if the transaction is created after the read below.
       const wallet = await readWallet(commit, caller.id);
       const transaction = await commit.get(ref);
-      if (transaction) {
-        // A repeat of this call must not ask for cash that was already handed over.
-        if (
-          getWalletEffect(transaction.service) !== 'none' &&
-          transaction.acknowledged_at === null
-        ) {
-          commit.update(ref, {needs_follow_up: true, updated_at: commit.now});
-        }
-        return {transaction: await commit.getExisting(ref)};
-      }
+      if (transaction) return {transaction};
       const cancelledRefs = [
         ...new Set([...wallet.cancelled_refs, client_ref]),
       ];
@@ -75,18 +56,5 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
     );
     if (!isOpenStatus(transaction.status)) return {transaction};
     return {transaction: await requeryTransaction(context, transaction)};
-  },
-
-  async acknowledgeTransaction(context, {transaction_id, status}) {
-    const ref = getOwnTransactionRef(context, transaction_id);
-    await commitAtomically(context, async commit => {
-      const transaction = await commit.getExisting(ref);
-      if (transaction.status !== status) return;
-      commit.update(ref, {
-        needs_follow_up: false,
-        acknowledged_at: commit.now,
-        updated_at: commit.now,
-      });
-    });
   },
 };

@@ -1,41 +1,33 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
 import {
-  DAY_MS,
-  type DayClose,
+  type CashState,
+  getCashState,
+  getDailyTotalsId,
   getIstDayStart,
-  getTotalPaise,
-  isOpenStatus,
-  type LedgerEntry,
-  type PendingCash,
-  type Transaction,
-  TRANSACTION_STATUSES,
   getWalletEffect,
-  type WalletMovement,
+  istDay,
+  type PendingCash,
+  sumTotalPaise,
+  type Transaction,
+  type WalletMovements,
 } from '@contract';
 import type {Handler} from '@server/access/handlers';
-import {fetchAll} from '@server/db/collection';
+import {fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
+import {addIncrements} from '@server/db/increments';
 import {
-  fetchBalanceBefore,
-  fetchEntriesBetween,
-} from '@server/money/journal/ledger-history';
+  dailyTotalsCollection,
+  dayBooksCollection,
+  walletsCollection,
+} from '@server/db/money.collections';
+import {fetchBalanceBefore} from '@server/money/journal/ledger-history';
+import {assertMigrated} from '@server/money/journal/wallet';
 
-function fetchOpenTransactions(
+function fetchUnfinished(
   db: Firestore,
   userId: string,
-  endTime: number,
 ): Promise<Transaction[]> {
-  return fetchAll(
-    transactionsCollection(db)
-      .where('user_id', '==', userId)
-      .where('status', 'in', TRANSACTION_STATUSES.filter(isOpenStatus))
-      .where('created_at', '<', endTime)
-      .orderBy('created_at', 'desc'),
-  );
-}
-
-function fetchFollowUps(db: Firestore, userId: string): Promise<Transaction[]> {
   return fetchAll(
     transactionsCollection(db)
       .where('user_id', '==', userId)
@@ -44,90 +36,56 @@ function fetchFollowUps(db: Firestore, userId: string): Promise<Transaction[]> {
   );
 }
 
-/** An approved withdrawal or a refunded payment, unless the partner has since contradicted it. */
-function isOwedToCustomer({service, status, in_review}: Transaction): boolean {
-  if (isOpenStatus(status) || in_review) return false;
-  return (
-    getWalletEffect(service) === (status === 'success' ? 'credit' : 'debit')
-  );
-}
-
-function sumOwedCash(followUps: Transaction[], endTime: number): number {
-  return followUps
-    .filter(isOwedToCustomer)
-    .filter(({settled_at}) => settled_at !== null && settled_at < endTime)
-    .reduce((sum, transaction) => sum + getTotalPaise(transaction), 0);
-}
-
-/** Assigns each of one day's `entries` to exactly one movement, so the movements always add up. */
-function sumMovements(
-  entries: LedgerEntry[],
-  openTransactions: Transaction[],
-): DayClose['movements'] {
-  const openIds = new Set(openTransactions.map(({id}) => id));
-  const sameDayIds = new Set(
-    entries.filter(({reason}) => reason === 'txn').map(({ref_id}) => ref_id),
-  );
-  const getMovement = ({reason, type, ref_id}: LedgerEntry): WalletMovement => {
-    if (reason === 'debt' || reason === 'recovery') return 'adjustment';
-    if (reason === 'reversal' && type === 'debit') return 'adjustment';
-    if (reason === 'reversal')
-      return sameDayIds.has(ref_id) ? 'payment' : 'late_refund';
-    if (reason !== 'txn') return reason;
-    if (type === 'credit') return 'withdrawal';
-    return openIds.has(ref_id) ? 'held' : 'payment';
+function summarizeUnfinished(unfinished: Transaction[]) {
+  const filterByState = (state: CashState) =>
+    unfinished.filter(transaction => getCashState(transaction) === state);
+  const sumPending = (walletEffect: 'debit' | 'credit'): PendingCash => {
+    const pending = filterByState('pending').filter(
+      ({service}) => getWalletEffect(service) === walletEffect,
+    );
+    return {count: pending.length, total_paise: sumTotalPaise(pending)};
   };
-
-  const movements: DayClose['movements'] = {};
-  for (const entry of entries) {
-    const movement = getMovement(entry);
-    const signedPaise =
-      entry.type === 'credit' ? entry.amount_paise : -entry.amount_paise;
-    movements[movement] = (movements[movement] ?? 0) + signedPaise;
-  }
-  return movements;
-}
-
-function sumPendingCash(
-  openTransactions: Transaction[],
-  walletEffect: 'debit' | 'credit',
-): PendingCash {
-  const amounts = openTransactions
-    .filter(({service}) => getWalletEffect(service) === walletEffect)
-    .map(getTotalPaise);
   return {
-    count: amounts.length,
-    total_paise: amounts.reduce((sum, amountPaise) => sum + amountPaise, 0),
+    pending: {payments: sumPending('debit'), withdrawals: sumPending('credit')},
+    owed_paise: sumTotalPaise(filterByState('owed_to_customer')),
+    owed_by_customers_paise: sumTotalPaise(filterByState('owed_by_customer')),
+    unknown_cash_paise: sumTotalPaise(filterByState('unknown')),
   };
 }
 
-/**
- * Reads the ledger and not the daily totals: a late result changes the totals of
- * the transaction's own day, but its cash crosses the counter on the day it arrives.
- */
+/** Reads four documents and the unfinished transactions, however busy the day was. */
 export const getDayClose: Handler<'getDayClose'> = async (
   {db, clock, caller},
   {day},
 ) => {
-  const startTime = getIstDayStart(day);
-  const endTime = startTime + DAY_MS;
-  const [openingPaise, entries, openTransactions, followUps] =
+  const id = getDailyTotalsId(caller.id, day);
+  const [wallet, openingPaise, dayBook, dailyTotals, unfinished] =
     await Promise.all([
-      fetchBalanceBefore(db, caller.id, startTime),
-      fetchEntriesBetween(db, caller.id, startTime, endTime),
-      fetchOpenTransactions(db, caller.id, endTime),
-      fetchFollowUps(db, caller.id),
+      fetchExisting(walletsCollection(db).doc(caller.id)),
+      fetchBalanceBefore(db, caller.id, getIstDayStart(day)),
+      dayBooksCollection(db).doc(id).get(),
+      dailyTotalsCollection(db).doc(id).get(),
+      day >= istDay(clock.now()) ? fetchUnfinished(db, caller.id) : [],
     ]);
+  assertMigrated(wallet);
+
+  const {cash_in_paise = 0, cash_out_paise = 0} = dayBook.data() ?? {};
+  const movements = addIncrements(
+    dayBook.data()?.movements ?? {},
+    dailyTotals.data()?.movements ?? {},
+  ) as WalletMovements;
   return {
     day,
     generated_at: clock.now(),
+    cash_in_paise,
+    cash_out_paise,
+    drawer_change_paise: cash_in_paise - cash_out_paise,
     opening_paise: openingPaise,
-    movements: sumMovements(entries, openTransactions),
-    closing_paise: entries[0]?.balance_after_paise ?? openingPaise,
-    pending: {
-      payments: sumPendingCash(openTransactions, 'debit'),
-      withdrawals: sumPendingCash(openTransactions, 'credit'),
-    },
-    owed_paise: sumOwedCash(followUps, endTime),
+    movements,
+    closing_paise: Object.values(movements).reduce(
+      (sum, changePaise) => sum + changePaise,
+      openingPaise,
+    ),
+    ...summarizeUnfinished(unfinished),
   };
 };

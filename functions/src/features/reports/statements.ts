@@ -13,6 +13,7 @@ import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {countDocuments, fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection, usersCollection} from '@server/db/collections';
+import {renderStatementCsv} from '@server/documents/statement-csv';
 import {renderStatementPdf} from '@server/documents/statement-pdf';
 import {sumTransactions} from '@server/documents/statement-sums';
 
@@ -81,9 +82,7 @@ export const getStatementCsvChunk: Handler<'getStatementCsvChunk'> = async (
   );
   const sums = sumTransactions(transactions, cursor?.sums);
   const lastOfFullChunk = transactions[CSV_CHUNK_ROW_COUNT - 1];
-  // Loaded here, so that only the `files` function loads the CSV library.
-  const {renderStatementCsv} = await import('@server/documents/statement-csv');
-  const csv = renderStatementCsv(transactions, {
+  const csv = await renderStatementCsv(transactions, {
     language: request.language,
     isFirstChunk: !cursor,
     finalSums: lastOfFullChunk ? null : sums,

@@ -1,9 +1,10 @@
 import type {LedgerEntry} from '@contract';
 import {journalCollection} from '@server/db/money.collections';
 
+import {getSignedPaise} from '../journal/day-movements';
 import {sumAccountChange} from '../journal/legs';
 import {getLedgerEntryId} from '../journal/wallet-ledger';
-import {getSignedPaise, type WalletAudit} from './wallet-audit';
+import type {WalletAudit} from './wallet-audit';
 
 /** Checks that each of the wallet's legs has its ledger row and, over the whole history, that they sum to its balance. */
 export async function checkJournal(

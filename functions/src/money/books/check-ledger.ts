@@ -1,7 +1,8 @@
 import type {LedgerEntry} from '@contract';
 import {ledgerCollection} from '@server/db/money.collections';
 
-import {getSignedPaise, type WalletAudit} from './wallet-audit';
+import {getSignedPaise} from '../journal/day-movements';
+import type {WalletAudit} from './wallet-audit';
 
 /** Checks `seq`, the running balance, and the wallet's balance and debt. Returns the rows from `startAt`. */
 export async function checkLedger({

@@ -8,7 +8,8 @@ import {
   topupsCollection,
 } from '@server/db/wallet.collections';
 
-import {getSignedPaise, type WalletAudit} from './wallet-audit';
+import {getSignedPaise} from '../journal/day-movements';
+import type {WalletAudit} from './wallet-audit';
 
 type RecordType = 'transaction' | 'topup' | 'payout' | 'coupon' | 'adjustment';
 

@@ -1,4 +1,4 @@
-import type {BooksViolation, LedgerEntry, Wallet} from '@contract';
+import type {BooksViolation, Wallet} from '@contract';
 
 import type {Snapshot} from './snapshot';
 
@@ -16,11 +16,4 @@ export interface WalletAudit {
     expectedPaise: number,
     actualPaise: number,
   ): void;
-}
-
-export function getSignedPaise({
-  type,
-  amount_paise,
-}: Pick<LedgerEntry, 'type' | 'amount_paise'>): number {
-  return type === 'credit' ? amount_paise : -amount_paise;
 }

@@ -1,10 +1,11 @@
-import type {JournalEntry, Wallet} from '@contract';
+import type {JournalEntry, LedgerEntry, Wallet} from '@contract';
 import type {Commit} from '@server/db/commit';
 import {
   ledgerCollection,
   walletsCollection,
 } from '@server/db/money.collections';
 
+import {addDayMovement} from './day-movements';
 import {getWalletOwnerId, type PlannedLeg, sumAccountChange} from './legs';
 
 const MAX_DEBT_TRANSACTION_COUNT = 3;
@@ -62,7 +63,7 @@ export function applyToWallet(
     const id = getLedgerEntryId(userId, entry.id, legIndex);
     const paysAnotherWallet =
       changePaise < 0 && getWalletOwnerId(leg.credit_account) !== null;
-    commit.create(ledgerCollection(commit.db).doc(id), {
+    const row: LedgerEntry = {
       id,
       user_id: userId,
       seq,
@@ -74,7 +75,9 @@ export function applyToWallet(
       service: entry.service,
       balance_after_paise: balancePaise,
       at,
-    });
+    };
+    commit.create(ledgerCollection(commit.db).doc(id), row);
+    addDayMovement(commit, row);
   }
   commit.update(walletsCollection(commit.db).doc(userId), {
     ...getDebtFields(wallet, entry),

@@ -1,4 +1,4 @@
-import {FieldValue, type Firestore} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 
 import {
   type DailyTotals,
@@ -23,16 +23,9 @@ export function getTransactionTotals(transaction: Transaction): Totals {
   };
 }
 
-function buildIncrements(
-  transaction: Transaction,
-  operation: 'add' | 'subtract',
-) {
+function buildIncrements(transaction: Transaction, sign: 1 | -1) {
   const fields = Object.entries(getTransactionTotals(transaction)).map(
-    ([field, value]) => [
-      field,
-      // `0 - value` avoids -0, which Firestore would store as a double.
-      FieldValue.increment(operation === 'add' ? value : 0 - value),
-    ],
+    ([field, value]) => [field, sign * value],
   );
   return {[getDisplayStatus(transaction.status)]: Object.fromEntries(fields)};
 }
@@ -44,15 +37,15 @@ export function updateDailyTotals(
   next: Transaction,
 ): void {
   const day = istDay(next.created_at);
-  commit.merge(
+  commit.increment(
     dailyTotalsCollection(commit.db).doc(getDailyTotalsId(next.user_id, day)),
     {
       user_id: next.user_id,
       day,
       services: {
         [next.service]: {
-          ...(previous && buildIncrements(previous, 'subtract')),
-          ...buildIncrements(next, 'add'),
+          ...(previous && buildIncrements(previous, -1)),
+          ...buildIncrements(next, 1),
         },
       },
     },

@@ -72,6 +72,7 @@ function buildTransaction(
   slabs: CommissionSlab[],
   now: number,
 ): Transaction {
+  const movesCash = getWalletEffect(key.service) !== 'none';
   return {
     id: getTransactionId(key.userId, key.clientRef),
     user_id: key.userId,
@@ -97,7 +98,10 @@ function buildTransaction(
     next_check_at: now + REQUERY_INTERVAL_MS,
     in_review: false,
     review_reason: null,
-    needs_follow_up: false,
+    needs_follow_up: movesCash,
+    cash_paise: movesCash ? null : 0,
+    cash_at: null,
+    previous_cash: null,
     acknowledged_at: null,
     created_at: now,
     settled_at: null,

@@ -2,6 +2,7 @@ import {
   getDisplayStatus,
   getHeldPaise,
   isOpenStatus,
+  isUnfinished,
   type Transaction,
   type Wallet,
 } from '@contract';
@@ -29,6 +30,14 @@ import {getTransitionChanges, type PartnerResponse} from './transition';
 /** Whether `transaction` counts toward its wallet's `open_item_count`. */
 export function isUnsettled({status, in_review}: Transaction): boolean {
   return isOpenStatus(status) || in_review;
+}
+
+/** Phones keep the copy with the later `updated_at`, so each change raises it. */
+export function getNextUpdateTime(
+  commit: Commit,
+  {updated_at}: Transaction,
+): number {
+  return Math.max(commit.now, updated_at + 1);
 }
 
 function updateWalletCounters(
@@ -75,11 +84,11 @@ export async function settleTransaction(
   if (Object.keys(changes).length === 0 && partner_id === stored.partner_id)
     return stored;
 
-  // Phones keep the copy with the later `updated_at`, so it never decreases.
   commit.update(ref, {
     ...changes,
     partner_id,
-    updated_at: Math.max(commit.now, stored.updated_at),
+    needs_follow_up: isUnfinished({...stored, ...changes}),
+    updated_at: getNextUpdateTime(commit, stored),
   });
   const next = await commit.getExisting(ref);
   updateWalletCounters(commit, wallet, previous, next);

@@ -24,7 +24,6 @@ function applyOutcome(
     provider_ref: null,
     payload: {},
     in_review: false,
-    needs_follow_up: false,
     created_at: 0,
     send_by: 0,
     settled_at: null,

@@ -105,7 +105,6 @@ function getFinalChanges(
   now: number,
 ): Changes {
   const isSuccess = response.outcome.status === 'success';
-  const isLate = response.source !== 'call' || transaction.needs_follow_up;
   return {
     ...getPartnerFields(transaction, response),
     status: isSuccess ? 'success' : getFailedStatus(transaction, response),
@@ -113,7 +112,6 @@ function getFinalChanges(
     failure: isSuccess ? null : getFailure(response),
     settled_at: now,
     in_review: false,
-    needs_follow_up: isLate && getWalletEffect(transaction.service) !== 'none',
     next_check_at: getNextRecheckTime(transaction, now, now),
   };
 }

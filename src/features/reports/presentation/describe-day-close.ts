@@ -5,6 +5,7 @@ import {
   formatIst,
   formatRupees,
   getIstDayStart,
+  istDay,
   type Language,
   type ReceiptDescription,
   type ReceiptRow,
@@ -12,16 +13,13 @@ import {
 } from '@contract';
 import {i18n} from '@i18n/i18n';
 
-import {getDrawerChanges} from '../domain/drawer';
-
 const ALWAYS_SHOWN_MOVEMENTS: WalletMovement[] = [
   'withdrawal',
   'payment',
   'commission',
 ];
 const OCCASIONAL_MOVEMENTS: WalletMovement[] = [
-  'held',
-  'late_refund',
+  'refund',
   'topup',
   'coupon',
   'payout',
@@ -29,22 +27,26 @@ const OCCASIONAL_MOVEMENTS: WalletMovement[] = [
   'adjustment',
 ];
 
+const NOTE_FIELDS = [
+  'owed_paise',
+  'owed_by_customers_paise',
+  'unknown_cash_paise',
+] as const;
+
 function buildChangeRow(label: string, changePaise = 0): ReceiptRow {
   const sign = changePaise > 0 ? '+' : '';
   return {label, value: sign + formatRupees(changePaise)};
 }
 
 function listDrawerRows(dayClose: DayClose, t: TFunction): ReceiptRow[] {
-  const {cashInPaise, cashOutPaise, cashReturnedPaise, netPaise} =
-    getDrawerChanges(dayClose);
   return [
-    buildChangeRow(t('reports.dayClose.cashIn'), cashInPaise),
-    buildChangeRow(t('reports.dayClose.cashOut'), cashOutPaise),
-    ...(cashReturnedPaise
-      ? [buildChangeRow(t('reports.dayClose.cashReturned'), cashReturnedPaise)]
-      : []),
+    buildChangeRow(t('reports.dayClose.cashIn'), dayClose.cash_in_paise),
+    buildChangeRow(t('reports.dayClose.cashOut'), 0 - dayClose.cash_out_paise),
     {
-      ...buildChangeRow(t('reports.dayClose.drawerChange'), netPaise),
+      ...buildChangeRow(
+        t('reports.dayClose.drawerChange'),
+        dayClose.drawer_change_paise,
+      ),
       isTotal: true,
     },
   ];
@@ -72,7 +74,11 @@ function listWalletRows(dayClose: DayClose, t: TFunction): ReceiptRow[] {
   ];
 }
 
-function listPendingRows({pending}: DayClose, t: TFunction): ReceiptRow[] {
+function listPendingRows(
+  {day, generated_at, pending}: DayClose,
+  t: TFunction,
+): ReceiptRow[] {
+  if (day < istDay(generated_at)) return [];
   const rows = (['payments', 'withdrawals'] as const)
     .filter(kind => pending[kind].count > 0)
     .map(kind => ({
@@ -88,19 +94,13 @@ function listPendingRows({pending}: DayClose, t: TFunction): ReceiptRow[] {
   return rows.length > 0 ? rows : [emptyRow];
 }
 
-/** Explains the cash that may be in the drawer without being counted. */
-function listNotes(
-  {movements: {held}, owed_paise}: DayClose,
-  t: TFunction,
-): string[] {
-  const notes: string[] = [];
-  if (held)
-    notes.push(t('reports.dayClose.heldNote', {amount: formatRupees(-held)}));
-  if (owed_paise)
-    notes.push(
-      t('reports.dayClose.owedNote', {amount: formatRupees(owed_paise)}),
-    );
-  return notes;
+/** The cash that the drawer's figure does not count. */
+function listNotes(dayClose: DayClose, t: TFunction): string[] {
+  return NOTE_FIELDS.filter(field => dayClose[field] > 0).map(field =>
+    t(`reports.dayClose.notes.${field}`, {
+      amount: formatRupees(dayClose[field]),
+    }),
+  );
 }
 
 /** Describes a day close for the screen, the shared image and the printer. */

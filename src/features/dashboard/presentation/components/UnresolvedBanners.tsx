@@ -3,10 +3,9 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {useLiveList} from '@api/useLive';
 import {Banner} from '@components/ui';
 import {formatRupees, SECOND_MS, getWalletEffect} from '@contract';
-import {useProfile} from '@providers/profile.context';
+import {useUnfinished} from '@shared/cash/useUnfinished';
 import {
   changeReferenceStatus,
   removeReference,
@@ -14,11 +13,8 @@ import {
   useSavedReferences,
 } from '@shared/checkout/references.store';
 
-import {getFollowUpsSource} from '../../data/dashboard.sources';
-
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
-/** If the transaction exists, the server flags it for `FollowUpBanners`. */
 async function resolveReference(clientRef: string): Promise<null> {
   const {transaction} = await callFunction('resolveReference', {
     client_ref: clientRef,
@@ -43,14 +39,14 @@ function UnresolvedBanner({
     refetchInterval: RETRY_INTERVAL_MS,
   });
 
-  // The listener can lag behind the call, so this banner stays until its follow-up is shown.
-  const followUps = useLiveList(getFollowUpsSource(useProfile().id)).data;
-  const hasFollowUp = followUps?.some(
+  // The listener can lag behind the call, so this banner stays until Unfinished lists it.
+  const isListed = useUnfinished().data?.some(
     ({client_ref}) => client_ref === clientRef,
   );
   useEffect(() => {
-    if (hasFollowUp) removeReference(clientRef);
-  }, [hasFollowUp, clientRef]);
+    if (isListed && status === 'unresolved') removeReference(clientRef);
+  }, [isListed, status, clientRef]);
+  if (isListed) return null;
 
   const values = {
     amount: formatRupees(totalPaise),
@@ -77,7 +73,7 @@ function UnresolvedBanner({
       )}
       actions={[
         {
-          title: t('receipt.markSeen'),
+          title: t('cash.answers.seen'),
           onPress: () => removeReference(clientRef),
         },
       ]}

@@ -12,12 +12,12 @@ import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {DebtSection} from '../components/DebtSection';
-import {FollowUpBanners} from '../components/FollowUpBanners';
 import {InterruptedFormBanners} from '../components/InterruptedFormBanners';
 import {KycBanner} from '../components/KycBanner';
 import {RecentSection} from '../components/RecentSection';
 import {SettingsBanners} from '../components/SettingsBanners';
 import {TileGrid} from '../components/TileGrid';
+import {UnfinishedEntry} from '../components/UnfinishedEntry';
 import {UnresolvedBanners} from '../components/UnresolvedBanners';
 import {WalletCard} from '../components/WalletCard';
 import {WorkQueues} from '../components/WorkQueues';
@@ -62,7 +62,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
         <>
           <KycBanner />
           <UnresolvedBanners />
-          <FollowUpBanners />
+          <UnfinishedEntry />
           <DebtSection />
           <WalletCard />
           <Section title={t('dashboard.services')}>

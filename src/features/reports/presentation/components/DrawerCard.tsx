@@ -3,8 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {type DayClose, formatRupees} from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 
-import {getDrawerChanges} from '../../domain/drawer';
-
 function getLabelKey(netPaise: number) {
   if (netPaise === 0) return 'drawerChange';
   return netPaise > 0 ? 'drawerUp' : 'drawerDown';
@@ -13,7 +11,7 @@ function getLabelKey(netPaise: number) {
 /** The figure that the agent compares with the counted cash. */
 export function DrawerCard({dayClose}: {dayClose: DayClose}) {
   const {t} = useTranslation();
-  const {netPaise} = getDrawerChanges(dayClose);
+  const netPaise = dayClose.drawer_change_paise;
   return (
     <HeroCard
       label={t(`reports.dayClose.${getLabelKey(netPaise)}`)}

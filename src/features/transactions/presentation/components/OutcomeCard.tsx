@@ -1,84 +1,58 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import {useTranslation} from 'react-i18next';
+import Info from 'lucide-react-native/icons/info';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useCall} from '@api/useCall';
-import {Button, Text, TONES} from '@components/ui';
-import {
-  formatRupees,
-  getTotalPaise,
-  isOpenStatus,
-  type Transaction,
-} from '@contract';
-import {updateLiveTransaction} from '@shared/activity/useActivity';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
-import {getCashInstruction} from '@shared/receipt/cash-instruction';
-import {useAcknowledgement} from '@shared/receipt/useAcknowledgement';
+import {Text, TONES} from '@components/ui';
 import {colors} from '@theme/tokens';
 
 const ICONS = {
-  primary: CircleCheck,
+  primary: Info,
   success: CircleCheck,
   danger: CircleX,
   pending: Clock,
 };
 
-/** Tells the agent what to do with the cash, in a colour and size that read across a counter. */
-export function OutcomeCard({transaction}: {transaction: Transaction}) {
-  const {t} = useTranslation();
-  const check = useCall('checkTransaction');
-  const acknowledgement = useAcknowledgement(transaction);
-  const {kind, tone} = getCashInstruction(transaction);
-  const isOpen = isOpenStatus(transaction.status);
-  const Icon = ICONS[tone];
+/** A longer title takes three lines of a 320-point screen at the hero size. */
+const MAX_HERO_LENGTH = 18;
 
+interface OutcomeCardProps {
+  tone: keyof typeof ICONS;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+/** A result, in a colour and size that read across a counter. */
+export function OutcomeCard({
+  tone,
+  title,
+  message,
+  children,
+}: OutcomeCardProps) {
+  const Icon = ICONS[tone];
   return (
-    <>
-      <View
-        testID="outcome"
-        aria-live="assertive"
-        className="gap-3 rounded-3xl p-5"
-        style={{backgroundColor: TONES[tone].color}}>
-        <View className="items-center gap-1">
-          <Icon size={36} color={colors.surface} />
-          <Text
-            role="heading"
-            variant="hero"
-            tone="white"
-            className="text-center">
-            {t(`receipt.instructions.${kind}.title`, {
-              amount: formatRupees(getTotalPaise(transaction)),
-            })}
-          </Text>
-          <Text tone="white" className="text-center">
-            {t(`receipt.instructions.${kind}.message`)}
-          </Text>
-        </View>
-        {isOpen && (
-          <Button
-            variant="secondary"
-            title={t('receipt.checkNow')}
-            loading={check.isPending}
-            onPress={() =>
-              check.mutate(
-                {transaction_id: transaction.id},
-                {onSuccess: updateLiveTransaction},
-              )
-            }
-          />
-        )}
-        {isOpen && check.isSuccess && (
-          <Text variant="small" tone="white" className="text-center">
-            {t('receipt.stillPending')}
-          </Text>
-        )}
-        {acknowledgement.action && (
-          <Button variant="secondary" {...acknowledgement.action} />
-        )}
+    <View
+      testID="outcome"
+      aria-live="assertive"
+      className="gap-3 rounded-3xl p-5"
+      style={{backgroundColor: TONES[tone].color}}>
+      <View className="items-center gap-1">
+        <Icon size={36} color={colors.surface} />
+        <Text
+          role="heading"
+          variant={title.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
+          tone="white"
+          className="text-center">
+          {title}
+        </Text>
+        <Text tone="white" className="text-center">
+          {message}
+        </Text>
       </View>
-      <ErrorBanner error={(isOpen && check.error) || acknowledgement.error} />
-    </>
+      {children}
+    </View>
   );
 }

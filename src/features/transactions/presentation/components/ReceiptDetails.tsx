@@ -5,7 +5,6 @@ import {Banner} from '@components/ui';
 import {
   type CustomerAccountData,
   describeReceipt,
-  isOpenStatus,
   type Transaction,
   type UserProfile,
 } from '@contract';
@@ -13,19 +12,12 @@ import {useProfile} from '@providers/profile.context';
 import {ReceiptPdfButtons} from '@shared/documents/ReceiptPdfButtons';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
 
-import {OutcomeCard} from './OutcomeCard';
-
 interface ReceiptDetailsProps {
   transaction: Transaction;
   account?: CustomerAccountData | null;
-  isFresh: boolean;
 }
 
-export function ReceiptDetails({
-  transaction,
-  account,
-  isFresh,
-}: ReceiptDetailsProps) {
+export function ReceiptDetails({transaction, account}: ReceiptDetailsProps) {
   const {t} = useTranslation();
   const profile = useProfile();
   const isOwn = transaction.user_id === profile.id;
@@ -35,19 +27,11 @@ export function ReceiptDetails({
   const shopName = isOwn ? profile.shop_name : (otherOwner?.shop_name ?? '');
   const {failure} = transaction;
 
-  // On an old receipt, "Give ₹1,000" could make the agent pay twice.
-  const needsAction =
-    isOwn &&
-    (isFresh ||
-      transaction.needs_follow_up ||
-      isOpenStatus(transaction.status));
-
   // The server stores no account data, so its PDF would omit an enquiry's answer.
   const offersPdf = isOwn && !(account && transaction.amount_paise === 0);
 
   return (
     <>
-      {needsAction && <OutcomeCard transaction={transaction} />}
       {failure && (
         <Banner
           tone="danger"

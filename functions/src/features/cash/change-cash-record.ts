@@ -1,0 +1,61 @@
+import {
+  type CashRecord,
+  getDailyTotalsId,
+  istDay,
+  isUnfinished,
+  type Transaction,
+  type TransactionResult,
+} from '@contract';
+import type {CallContext} from '@server/access/handlers';
+import {getOwnTransactionRef} from '@server/access/own-transaction';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {dayBooksCollection} from '@server/db/money.collections';
+import {getWalletPath, readWallet} from '@server/money/journal/wallet';
+import {getNextUpdateTime} from '@server/money/payments/settle';
+
+type CashFields = CashRecord & Pick<Transaction, 'previous_cash'>;
+type CashOperation = 'record' | 'undo';
+
+/** An undo lowers the sum that its answer raised. */
+function getDayBookIncrements(changePaise: number, operation: CashOperation) {
+  const isCashIn = operation === 'undo' ? changePaise < 0 : changePaise > 0;
+  return isCashIn
+    ? {cash_in_paise: changePaise}
+    : {cash_out_paise: -changePaise};
+}
+
+/**
+ * The only way that a cash record changes. The difference counts on today's drawer, so a past
+ * day never changes. `getFields` returns `null` to leave the record as it is.
+ */
+export function changeCashRecord(
+  context: CallContext,
+  transactionId: string,
+  operation: CashOperation,
+  getFields: (transaction: Transaction, now: number) => CashFields | null,
+): Promise<TransactionResult> {
+  const {db, caller} = context;
+  const ref = getOwnTransactionRef(context, transactionId);
+  return commitAtomically(context, async commit => {
+    await commit.preload(ref, getWalletPath(db, caller.id));
+    await readWallet(commit, caller.id);
+    const previous = await commit.getExisting(ref);
+    const fields = getFields(previous, commit.now);
+    if (!fields) return {transaction: previous};
+
+    commit.update(ref, {
+      ...fields,
+      needs_follow_up: isUnfinished({...previous, ...fields}),
+      updated_at: getNextUpdateTime(commit, previous),
+    });
+    const changePaise = (fields.cash_paise ?? 0) - (previous.cash_paise ?? 0);
+    if (changePaise !== 0)
+      commit.increment(
+        dayBooksCollection(db).doc(
+          getDailyTotalsId(caller.id, istDay(commit.now)),
+        ),
+        getDayBookIncrements(changePaise, operation),
+      );
+    return {transaction: await commit.getExisting(ref)};
+  });
+}

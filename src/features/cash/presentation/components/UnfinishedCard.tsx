@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button, Card, Text} from '@components/ui';
+import type {Transaction} from '@contract';
+import {ActivityRow} from '@shared/activity/ActivityRow';
+import {getCashInstruction} from '@shared/cash/cash-instruction';
+import {describeCash} from '@shared/cash/describe-cash';
+import {useCashActions} from '@shared/cash/useCashActions';
+import {useCurrentTransaction} from '@shared/cash/useCurrentTransaction';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {useLanguage} from '@store/preferences.store';
+
+/** It never shrinks, so an answer does not move the cards below it. */
+export function UnfinishedCard({knownCopy}: {knownCopy: Transaction}) {
+  const {t} = useTranslation();
+  const [minHeight, setMinHeight] = useState(0);
+  const transaction =
+    useCurrentTransaction(knownCopy.id, knownCopy).data ?? knownCopy;
+  const {answers, undo, error} = useCashActions(transaction);
+  const buttons = undo ? [undo] : answers;
+  return (
+    <Card
+      testID="unfinished-card"
+      style={{minHeight}}
+      onLayout={event =>
+        setMinHeight(Math.floor(event.nativeEvent.layout.height))
+      }>
+      <Text
+        aria-live="polite"
+        variant="strong"
+        tone={getCashInstruction(transaction)?.tone ?? 'neutral'}>
+        {describeCash(transaction, t, useLanguage())}
+      </Text>
+      <ActivityRow transaction={transaction} />
+      {buttons.length > 0 && (
+        <View className="mt-auto flex-row gap-2">
+          {buttons.map(button => (
+            <Button
+              key={button.title}
+              className="flex-1"
+              variant={answers.length === 1 ? 'primary' : 'secondary'}
+              {...button}
+            />
+          ))}
+        </View>
+      )}
+      <ErrorBanner error={error} />
+    </Card>
+  );
+}

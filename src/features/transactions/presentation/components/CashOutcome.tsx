@@ -1,0 +1,86 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCall} from '@api/useCall';
+import {Banner, Button, Text} from '@components/ui';
+import {
+  formatRupees,
+  getTotalPaise,
+  isOpenStatus,
+  type Transaction,
+} from '@contract';
+import {updateLiveTransaction} from '@shared/activity/useActivity';
+import {
+  getCashInstruction,
+  getCounterInstruction,
+} from '@shared/cash/cash-instruction';
+import {describeCash} from '@shared/cash/describe-cash';
+import type {CashActions} from '@shared/cash/useCashActions';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {useLanguage} from '@store/preferences.store';
+
+import {OutcomeCard} from './OutcomeCard';
+
+interface CashOutcomeProps {
+  transaction: Transaction;
+  isFresh: boolean;
+  cashActions: CashActions;
+}
+
+/** What to do with the cash, or else what was done with it. */
+export function CashOutcome({
+  transaction,
+  isFresh,
+  cashActions: {undo, error},
+}: CashOutcomeProps) {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const check = useCall('checkTransaction');
+  const {id, status, acknowledged_at, transition_count} = transaction;
+  const isOpen = isOpenStatus(status);
+
+  // At any other time, "Give ₹1,000" over settled cash could make the agent pay twice.
+  const isFirstResult =
+    isFresh && acknowledged_at === null && transition_count <= 1;
+  const instruction =
+    getCashInstruction(transaction) ??
+    (isFirstResult ? getCounterInstruction(transaction) : null);
+
+  return (
+    <>
+      {instruction ? (
+        <OutcomeCard
+          tone={instruction.tone}
+          title={t(`cash.instructions.${instruction.kind}.title`, {
+            amount: formatRupees(getTotalPaise(transaction)),
+          })}
+          message={t(`cash.instructions.${instruction.kind}.message`)}>
+          {isOpen && (
+            <Button
+              variant="secondary"
+              title={t('receipt.checkNow')}
+              loading={check.isPending}
+              onPress={() =>
+                check.mutate(
+                  {transaction_id: id},
+                  {onSuccess: updateLiveTransaction},
+                )
+              }
+            />
+          )}
+          {isOpen && check.isSuccess && (
+            <Text variant="small" tone="white" className="text-center">
+              {t('receipt.stillPending')}
+            </Text>
+          )}
+        </OutcomeCard>
+      ) : (
+        <Banner
+          tone="neutral"
+          title={describeCash(transaction, t, language)}
+          actions={undo ? [undo] : []}
+        />
+      )}
+      <ErrorBanner error={(isOpen && check.error) || error} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/ui';
+import {
+  getWalletEffect,
+  type Transaction,
+  type TransactionResult,
+} from '@contract';
+import {useCashActions} from '@shared/cash/useCashActions';
+import {AppScreen} from '@shared/layout/AppScreen';
+import {useAppNavigation} from '@shared/routes';
+
+import {CashOutcome} from './CashOutcome';
+import {EnquiryOutcome} from './EnquiryOutcome';
+import {ReceiptDetails} from './ReceiptDetails';
+import {AnswerFooter, CheckoutFooter} from './ReceiptFooter';
+
+interface OwnReceiptProps {
+  transaction: Transaction;
+  /** The result with which checkout opened this receipt; `null` for any other receipt. */
+  checkoutResult: TransactionResult | null;
+}
+
+/** The receipt as its agent sees it, with the cash and the buttons that record it. */
+export function OwnReceipt({transaction, checkoutResult}: OwnReceiptProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const cashActions = useCashActions(transaction);
+  const isEnquiry = getWalletEffect(transaction.service) === 'none';
+  const isFresh = checkoutResult !== null;
+  const account = checkoutResult?.account;
+
+  const helpButton = (
+    <Button
+      variant="link"
+      title={t('support.getHelp')}
+      onPress={() =>
+        navigation.navigate('NewTicket', {transactionId: transaction.id})
+      }
+    />
+  );
+  const footer =
+    cashActions.answers.length > 0 ? (
+      <AnswerFooter
+        answers={cashActions.answers}
+        onCustomerLeft={isFresh ? navigation.popToTop : undefined}
+      />
+    ) : (
+      checkoutResult && <CheckoutFooter result={checkoutResult} />
+    );
+
+  return (
+    <AppScreen
+      title={t('receipt.title')}
+      headerAction={helpButton}
+      footer={footer}>
+      {isEnquiry && isFresh && (
+        <EnquiryOutcome transaction={transaction} account={account} />
+      )}
+      {!isEnquiry && (
+        <CashOutcome
+          transaction={transaction}
+          isFresh={isFresh}
+          cashActions={cashActions}
+        />
+      )}
+      <ReceiptDetails transaction={transaction} account={account} />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,115 @@
+import type {Tone} from '@components/ui';
+import {
+  getCashState,
+  getWalletEffect,
+  isOpenStatus,
+  type Transaction,
+  type TransactionStatus,
+} from '@contract';
+
+/** Each answer says that the cash stands as this status calls for. */
+export const ANSWER_STATUSES = {
+  yes: 'success',
+  no: 'failed',
+  gave: 'success',
+  returned: 'failed',
+  collected: 'success',
+  recovered: 'reversed',
+  seen: 'failed',
+} satisfies Record<string, TransactionStatus>;
+export type CashAnswer = keyof typeof ANSWER_STATUSES;
+
+const INSTRUCTION_TONES = {
+  give_cash: 'success',
+  collect_cash: 'success',
+  withhold_cash: 'danger',
+  return_cash: 'danger',
+  recover_cash: 'danger',
+  wait_to_give: 'pending',
+  wait_for_result: 'pending',
+  ask_given: 'primary',
+  ask_held: 'primary',
+} satisfies Record<string, Tone>;
+type InstructionKind = keyof typeof INSTRUCTION_TONES;
+
+export interface CashInstruction {
+  kind: InstructionKind;
+  tone: (typeof INSTRUCTION_TONES)[InstructionKind];
+  /** What the agent can record. */
+  answers: CashAnswer[];
+}
+
+function buildInstruction(
+  kind: InstructionKind,
+  ...answers: CashAnswer[]
+): CashInstruction {
+  return {kind, tone: INSTRUCTION_TONES[kind], answers};
+}
+
+function getWithdrawalInstruction(
+  transaction: Transaction,
+): CashInstruction | null {
+  const {status, cash_paise} = transaction;
+  const state = getCashState(transaction);
+  // A `failed` withdrawal was never successful, so no phone has said to give its cash.
+  if (state === 'unknown' && status === 'failed')
+    return buildInstruction('withhold_cash', 'seen');
+  if (cash_paise === null && !isOpenStatus(status))
+    return buildInstruction('ask_given', 'yes', 'no');
+  if (state === 'pending') return buildInstruction('wait_to_give');
+  if (state === 'owed_to_customer')
+    return buildInstruction('give_cash', 'gave');
+  if (state === 'owed_by_customer')
+    return buildInstruction('recover_cash', 'recovered');
+  return null;
+}
+
+function getPaymentInstruction(
+  transaction: Transaction,
+): CashInstruction | null {
+  const state = getCashState(transaction);
+  if (transaction.cash_paise === null)
+    return buildInstruction('ask_held', 'yes', 'no');
+  if (state === 'pending') return buildInstruction('wait_for_result');
+  if (state === 'owed_to_customer')
+    return buildInstruction('return_cash', 'returned');
+  if (state !== 'owed_by_customer') return null;
+  const wasCorrected = transaction.transition_count > 1;
+  return buildInstruction(
+    wasCorrected ? 'recover_cash' : 'collect_cash',
+    'collected',
+  );
+}
+
+/** What the agent must still do about the cash; `null` if nothing. */
+export function getCashInstruction(
+  transaction: Transaction,
+): CashInstruction | null {
+  return getWalletEffect(transaction.service) === 'credit'
+    ? getWithdrawalInstruction(transaction)
+    : getPaymentInstruction(transaction);
+}
+
+/** The instruction for a result that arrives while the customer waits. Its cash is recorded without a tap. */
+export function getCounterInstruction({
+  service,
+  status,
+}: Transaction): CashInstruction {
+  const isSuccess = status === 'success';
+  if (getWalletEffect(service) === 'credit')
+    return buildInstruction(isSuccess ? 'give_cash' : 'withhold_cash');
+  return buildInstruction(isSuccess ? 'collect_cash' : 'return_cash');
+}
+
+/** What the last change of the cash record was. */
+export function getRecordedKind({
+  service,
+  cash_paise,
+  previous_cash,
+}: Transaction) {
+  const changePaise = (cash_paise ?? 0) - (previous_cash?.cash_paise ?? 0);
+  if (changePaise === 0) return 'none';
+  if (getWalletEffect(service) === 'credit')
+    return changePaise < 0 ? 'given' : 'recovered';
+  return changePaise > 0 ? 'collected' : 'returned';
+}
