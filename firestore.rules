@@ -75,6 +75,7 @@ service cloud.firestore {
 
     match /wallets/{userId} {
       allow get: if isOwnerOrAdmin(userId) || isDistributorOf(userId);
+      allow list: if isAdmin();
     }
 
     match /ledger/{entryId} {

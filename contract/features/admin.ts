@@ -88,6 +88,8 @@ export const adminCalls = {
     user_id: documentIdSchema,
     type: z.enum(['credit', 'debit']),
     amount_paise: adjustmentAmountSchema,
+    /** The admin has confirmed that what the wallet lacks becomes a debt. */
+    allows_debt: z.boolean().default(false),
     reason: reasonSchema,
   }),
   /** Ends a review, if the status is still the one that the admin saw. */

@@ -7,6 +7,8 @@ export interface BooksViolation {
   kind:
     | 'wallet_balance'
     | 'wallet_debt'
+    | 'wallet_hold'
+    | 'unchecked'
     | 'ledger_chain'
     | 'journal'
     | `${Exclude<JournalCause, 'opening' | 'migration'>}_entries`

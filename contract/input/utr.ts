@@ -5,23 +5,26 @@ const MAX_UTR_LENGTH = 22;
 
 /** People group a reference's characters with these. */
 const GAP = '[ ./-]?';
-const LETTER = `(?:[A-Z]${GAP})`;
+const BANK_CODE = `(?<![A-Z])[A-Z]{4}${GAP}`;
 const DIGIT = `(?:\\d${GAP})`;
 
 /** The shapes that the payment systems give a reference, longest first. */
 const SYSTEM_REFERENCE = new RegExp(
   [
-    // RTGS: a bank code, R, and 17 characters. The word NUMBER before 12 digits is not one.
-    `${LETTER}{4}R(?!${GAP}\\d{12}\\b)${GAP}[A-Z\\d]${GAP}${DIGIT}{15}\\d(?!\\d)`,
+    // RTGS: a bank code, R, and 17 characters.
+    `${BANK_CODE}R${GAP}[A-Z\\d]${GAP}${DIGIT}{15}\\d(?!\\d)`,
     // NEFT: a bank code, a letter and 11 digits; or N and 15 digits.
-    `${LETTER}{5}${DIGIT}{10}\\d(?!\\d)`,
-    'N\\d{15}(?!\\d)',
+    `${BANK_CODE}[A-Z]${GAP}${DIGIT}{10}\\d(?!\\d)`,
+    `(?<![A-Z])N${GAP}${DIGIT}{14}\\d(?!\\d)`,
     // IMPS and UPI: 12 digits, which statements pad with zeros.
     '(?<!\\d)0*\\d{12}(?!\\d)',
     `(?<!\\d${GAP})${DIGIT}{11}\\d(?!${GAP}\\d)`,
   ].join('|'),
   'g',
 );
+
+const DATE_OR_AMOUNT =
+  /\b\d\d?([./-])\d\d?\1(?:20)?\d\d\b|\b20\d\d-\d\d-\d\d\b|(?:\bRS|\bINR|₹)\.? ?[\d,.]+/g;
 
 function removeSeparators(text: string): string {
   return text.replace(/[\s./-]/g, '');
@@ -33,12 +36,18 @@ function hasUtrLength(text: string): boolean {
 
 /** The different parts of `text` that could be its bank reference, found by their shape. */
 export function listUtrCandidates(text: string): string[] {
-  const line = normalizeTyped(text).toUpperCase().replace(/\s+/g, ' ');
+  const line = normalizeTyped(text)
+    .toUpperCase()
+    .replace(/\s+/g, ' ')
+    .replace(DATE_OR_AMOUNT, ',');
   if (/^[A-Z\d]+$/.test(line) && hasUtrLength(line)) return [line];
 
   const systemReferences = line.match(SYSTEM_REFERENCE) ?? [];
   // A bank's own slip number has no fixed shape: it is a word with a digit, or all that follows a label.
-  const words = line.split(/[\s:#,]/).filter(word => /\d/.test(word));
+  const words = line
+    .replace(/(?<=\d) (?=\d)/g, '')
+    .split(/[\s:#,]/)
+    .filter(word => /\d/.test(word));
   const afterLabel = [line.replace(/^.*[:#]/, '')];
 
   for (const parts of [systemReferences, words, afterLabel]) {
@@ -60,11 +69,3 @@ export const utrSchema = rawTextSchema.transform((text, context) => {
     });
   return utr ?? '';
 });
-
-/** The part of a parsed `utr` that identifies it. Letters joined to its ends, and leading zeros, do not. */
-export function getUtrIdentity(utr: string): string {
-  const number = utr.match(/\d.*\d/)?.[0] ?? '';
-  const identity =
-    utr.match(SYSTEM_REFERENCE)?.[0] ?? (hasUtrLength(number) ? number : utr);
-  return identity.replace(/^0+(?=.)/, '');
-}

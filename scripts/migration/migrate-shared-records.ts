@@ -1,52 +1,12 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
-import {type BooksViolation, getUtrIdentity} from '@contract';
-import type {Commit} from '@server/db/commit';
-import {
-  payoutsCollection,
-  topupsCollection,
-  type UtrClaim,
-  utrsCollection,
-} from '@server/db/wallet.collections';
+import type {BooksViolation} from '@contract';
+import {fetchAll} from '@server/db/collection';
+import {auditCollection} from '@server/db/collections';
 
 import {migratePages} from './migrate-pages';
+import {migrateUtrClaims} from './migrate-utr-claims';
 import type {MigrationContext} from './migration.types';
-
-function readClaimingRecord(
-  commit: Commit,
-  {ref_type, ref_id}: UtrClaim,
-): Promise<{utr: string | null; status: string}> {
-  return ref_type === 'topup'
-    ? commit.getExisting(topupsCollection(commit.db).doc(ref_id))
-    : commit.getExisting(payoutsCollection(commit.db).doc(ref_id));
-}
-
-/** Keys each claim by its reference's shape. Of two spellings, one that has moved money keeps the claim. */
-function migrateUtrClaims(context: MigrationContext): Promise<void> {
-  const {db, log} = context;
-  return migratePages(
-    context,
-    utrsCollection(db),
-    async (commit, ref, claim) => {
-      const record = await readClaimingRecord(commit, claim);
-      const identityRef = utrsCollection(db).doc(
-        getUtrIdentity(record.utr ?? ref.id),
-      );
-      if (identityRef.id === ref.id) return;
-
-      commit.delete(ref);
-      const otherClaim = await commit.get(identityRef);
-      if (otherClaim)
-        log(
-          `Check reference ${identityRef.id}: ${claim.ref_type}s/${claim.ref_id} and ${otherClaim.ref_type}s/${otherClaim.ref_id} both quote it.`,
-        );
-      const isOtherPending =
-        otherClaim &&
-        (await readClaimingRecord(commit, otherClaim)).status === 'pending';
-      if (!otherClaim || isOtherPending) commit.set(identityRef, claim);
-    },
-  );
-}
 
 function migrateBillClaims(context: MigrationContext): Promise<void> {
   return migratePages(
@@ -82,6 +42,19 @@ function migrateBooksChecks(context: MigrationContext): Promise<void> {
   );
 }
 
+/** `keep_wallet` could mean that the admin settled the difference by hand, which only they know. */
+async function reportKeptWallets({db, log}: MigrationContext): Promise<void> {
+  const decisions = await fetchAll(
+    auditCollection(db).where('action', '==', 'resolveReview'),
+  );
+  for (const {target_id, details} of decisions) {
+    if (details.resolution === 'keep_wallet')
+      log(
+        `Check transactions/${target_id}: an admin kept its status against the partner's. If the wallet was adjusted by hand, do not correct it again.`,
+      );
+  }
+}
+
 /** Takes the records that belong to no one wallet from format 1 to the current format. */
 export async function migrateSharedRecords(
   context: MigrationContext,
@@ -89,4 +62,5 @@ export async function migrateSharedRecords(
   await migrateUtrClaims(context);
   await migrateBillClaims(context);
   await migrateBooksChecks(context);
+  await reportKeptWallets(context);
 }

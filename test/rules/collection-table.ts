@@ -75,7 +75,11 @@ const READABLE_COLLECTIONS = {
     getId: userId => userId,
     ownerField: 'id',
   },
-  wallets: {get: OWNER_AND_MANAGERS, getId: userId => userId},
+  wallets: {
+    ...allowRead(['admin']),
+    get: OWNER_AND_MANAGERS,
+    getId: userId => userId,
+  },
 };
 
 /** Every collection that the server defines. */

@@ -42,6 +42,7 @@ const runNightlyCheckAfter = durationMs => {
 
 test.each([
   ['wallet_balance', () => `wallets/${agent.id}`, {balance_paise: 1}],
+  ['wallet_hold', () => `wallets/${agent.id}`, {held_paise: 1}],
   ['wallet_debt', () => `wallets/${agent.id}`, {debt_paise: 1}],
   [
     'journal',
@@ -237,4 +238,24 @@ test('a check that runs out of time is finished by the schedule', async () => {
     is_finished: true,
     wallet_count: 42,
   });
+});
+
+test('a new ledger row without its journal entry is found', async () => {
+  await runNightlyCheckAfter(HOUR_MS);
+  const {id} = (await agent.call('aepsTxn', buildWithdrawalInput()))
+    .transaction;
+  await server.db.doc(`journal/transaction_${id}_1`).update({user_ids: []});
+  const {violations} = await admin.call('checkBooks', {scope: 'changes'});
+  await server.db
+    .doc(`journal/transaction_${id}_1`)
+    .update({user_ids: [agent.id]});
+  expect(violations[0].kind).toBe('journal');
+});
+
+test('a wallet that cannot be checked is reported, and the check finishes', async () => {
+  expect(
+    await runWithCorruption(`wallets/${agent.id}`, {format_version: 1}, () =>
+      admin.call('checkBooks', {scope: 'all'}),
+    ),
+  ).toMatchObject({is_finished: true, violations: [{kind: 'unchecked'}]});
 });

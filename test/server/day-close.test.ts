@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 function fetchDayClose(day = '2027-03-10') {
-  return agent.call('getDayClose', {day});
+  return server.callAs(agent.claims, 'getDayClose', {day});
 }
 
 test('a day without entries opens and closes at the last balance', async () => {

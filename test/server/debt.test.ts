@@ -127,13 +127,43 @@ describe('a correction that exceeds the wallet', () => {
   });
 });
 
-test('a correction after the account was deleted is recorded as its debt', async () => {
-  await finishPayout(await requestSamplePayout(agent, 100_400), 'paid');
-  await deleteAccount();
-  await correctWithdrawal();
+function adjustWallet(type, amount_paise, options = {}) {
+  return admin.call('adjustWallet', {
+    ...buildConfirmation(admin),
+    user_id: agent.id,
+    type,
+    amount_paise,
+    reason: 'Sample reason',
+    ...options,
+  });
+}
+
+test('a confirmed debit adjustment above the balance becomes a debt', async () => {
+  await adjustWallet('debit', 150_400, {allows_debt: true});
   expect(await readWallet()).toMatchObject({
-    closure: 'closed',
     balance_paise: 0,
-    debt_paise: 100_400,
+    debt_paise: 50_000,
+    debt_transaction_ids: [],
+  });
+});
+
+describe('a correction after the account was deleted', () => {
+  beforeEach(async () => {
+    await finishPayout(await requestSamplePayout(agent, 100_400), 'paid');
+    await deleteAccount();
+    await correctWithdrawal();
+  });
+
+  test('is recorded as its debt', async () => {
+    expect(await readWallet()).toMatchObject({
+      closure: 'closed',
+      balance_paise: 0,
+      debt_paise: 100_400,
+    });
+  });
+
+  test('is settled by an adjustment', async () => {
+    await adjustWallet('credit', 100_400);
+    expect(await readWallet()).toMatchObject({balance_paise: 0, debt_paise: 0});
   });
 });

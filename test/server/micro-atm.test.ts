@@ -3,7 +3,7 @@ import {SAMPLE_CARD, SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {CARD_ANSWER_TIMEOUT_MS} from '@server/features/micro-atm/card-decision';
-import {createAdmin} from '@test/support/admin';
+import {createAdmin, resolveReviewAs} from '@test/support/admin';
 import {
   callSimultaneously,
   getRefusal,
@@ -285,4 +285,25 @@ describe('a withdrawal in review', () => {
       reason: 'transaction_changed',
     });
   });
+});
+
+test('an interrupted withdrawal that is corrected to success is not reversed at its recheck', async () => {
+  const {transaction} = await authorizeWithdrawal();
+  await sendCardAnswer('interrupted');
+  const reverseSpy = jest
+    .spyOn(server.partners.banking.cards, 'reverse')
+    .mockResolvedValue({status: 'pending'});
+  await server.setPartnerStatus(transaction, 'success');
+  await runScheduleAfter(DAY_MS);
+  await resolveReviewAs(
+    server,
+    await createAdmin(server),
+    transaction,
+    'mark_success',
+  );
+  reverseSpy.mockClear();
+
+  await runScheduleAfter(DAY_MS);
+
+  expect(reverseSpy).not.toHaveBeenCalled();
 });

@@ -6,7 +6,7 @@ import {REFERENCE_PAYLOAD_FIELDS} from '@contract';
  * reports none of the first kind, and asks for a needless composite index for the second.
  */
 export const SINGLE_FIELD_QUERIES = {
-  audit: [['at'], ['user_id'], ['actor_id']],
+  audit: [['at'], ['user_id'], ['actor_id'], ['action']],
   beneficiaries: [['remitter_id']],
   booksChecks: [['started_at'], ['is_finished']],
   coupons: [['created_at'], ['assigned_to', 'code']],
@@ -38,4 +38,5 @@ export const SINGLE_FIELD_QUERIES = {
     ['referral_code'],
     ['role', 'status'],
   ],
+  wallets: [['debt_paise']],
 };

@@ -2,10 +2,15 @@ import type {Coupon, Payout, TopupRequest} from '@contract';
 
 import {defineCollection} from './collection';
 
-/** `utrs/{canonical UTR}`: the one record that a bank reference belongs to. */
+/** The record that a bank reference belongs to. */
 export interface UtrClaim {
   ref_type: 'topup' | 'payout';
   ref_id: string;
+}
+
+/** `utrs/{key id}`: the claims on one number, which differ by their key's `variant`. */
+export interface UtrClaims {
+  claims?: (UtrClaim & {variant: string | null})[];
 }
 
 /** An agent's own bank account, with its full number. Server-only. */
@@ -19,7 +24,7 @@ export interface PayoutAccount {
 }
 
 export const topupsCollection = defineCollection<TopupRequest>('topups');
-export const utrsCollection = defineCollection<UtrClaim>('utrs');
+export const utrsCollection = defineCollection<UtrClaims>('utrs');
 export const couponsCollection = defineCollection<Coupon>('coupons');
 export const payoutsCollection = defineCollection<Payout>('payouts');
 

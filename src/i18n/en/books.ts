@@ -25,6 +25,8 @@ export const books = {
     coupon_entries: 'A coupon has the wrong ledger entries',
     adjustment_entries: 'An adjustment has the wrong ledger entries',
     wallet_debt: 'A debt differs from its ledger',
+    wallet_hold: 'A held amount differs from its reviews',
+    unchecked: 'This wallet could not be checked',
     journal: 'The journal differs from a ledger',
     daily_totals: "A day's totals differ from its transactions",
     allowance: "A sender's used limit differs from their transfers",

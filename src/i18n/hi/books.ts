@@ -26,6 +26,8 @@ export const books: typeof english = {
     coupon_entries: 'कूपन की एंट्री गलत हैं',
     adjustment_entries: 'सुधार की एंट्री गलत हैं',
     wallet_debt: 'बकाया अपनी बही से नहीं मिलता',
+    wallet_hold: 'रोकी गई राशि अपनी जाँचों से नहीं मिलती',
+    unchecked: 'इस वॉलेट की जाँच नहीं हो सकी',
     journal: 'जर्नल बही से नहीं मिलता',
     daily_totals: 'दिन का जोड़ लेन-देन से नहीं मिलता',
     allowance: 'भेजने वाले की इस्तेमाल हुई सीमा ट्रांसफ़र से नहीं मिलती',

@@ -1,4 +1,4 @@
-import {COMPANY_ACCOUNTS} from '@contract';
+import {COMPANY_ACCOUNTS, type Wallet} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
@@ -14,17 +14,26 @@ import {createLeg} from '@server/money/journal/legs';
 import {postJournal} from '@server/money/journal/post-journal';
 import {readWallet} from '@server/money/journal/wallet';
 
+function assertAdjustable(
+  {balance_paise, debt_paise, closure}: Wallet,
+  changePaise: number,
+  allowsDebt: boolean,
+): void {
+  // A deleted account takes only the settlement of what it owes or is owed.
+  const isSettlement =
+    Math.sign(changePaise) === Math.sign(debt_paise) &&
+    Math.abs(changePaise) <= Math.abs(debt_paise);
+  if (closure === 'closed' && isSettlement) return;
+  if (closure !== null) throw new Refusal('wallet_closed');
+  if (balance_paise + changePaise < 0 && !allowsDebt)
+    throw new Refusal('adjustment_overdraws', {balance_paise});
+}
+
 async function postAdjustment(
   commit: Commit,
   adjustment: WalletAdjustment,
 ): Promise<void> {
   const {id, user_id, type, amount_paise} = adjustment;
-  const {balance_paise, closure} = await readWallet(commit, user_id);
-  // Deletion relies on a final balance.
-  if (closure !== null) throw new Refusal('wallet_closed');
-  if (type === 'debit' && amount_paise > balance_paise)
-    throw new Refusal('adjustment_overdraws', {balance_paise});
-
   const wallet = `wallet:${user_id}` as const;
   const leg =
     type === 'credit'
@@ -52,7 +61,7 @@ async function postAdjustment(
 
 export const adjustWallet: Handler<'adjustWallet'> = (
   context,
-  {client_ref, user_id, type, amount_paise, reason},
+  {client_ref, user_id, type, amount_paise, allows_debt, reason},
 ) =>
   commitAtomically(context, async commit => {
     const {caller, db} = context;
@@ -65,6 +74,12 @@ export const adjustWallet: Handler<'adjustWallet'> = (
 
     const user = await commit.getExisting(usersCollection(db).doc(user_id));
     if (user.role === 'admin') throw new Refusal('forbidden');
+    const changePaise = type === 'credit' ? amount_paise : -amount_paise;
+    assertAdjustable(
+      await readWallet(commit, user_id),
+      changePaise,
+      allows_debt,
+    );
     await postAdjustment(commit, {
       id,
       user_id,
@@ -79,8 +94,6 @@ export const adjustWallet: Handler<'adjustWallet'> = (
       user_id,
       target_id: id,
       reason,
-      details: {
-        wallet_change_paise: type === 'credit' ? amount_paise : -amount_paise,
-      },
+      details: {wallet_change_paise: changePaise},
     });
   });

@@ -36,13 +36,14 @@ async function sendCardDecision(
   return isFailedStatus(outcome.status) ? outcome : {status: 'pending'};
 }
 
-/** A reversal is repeated after the record closes, until the partner has released the customer's money. */
+/** A reversal is repeated after the record fails, until the partner has released the customer's money. */
 async function recheckClosedWithdrawal(
   cards: CardPartner,
   transaction: Transaction,
   deadline: Deadline,
 ): Promise<PartnerOutcome> {
-  if (transaction.card_decision === 'reverse') {
+  const {card_decision, status, in_review} = transaction;
+  if (card_decision === 'reverse' && isFailedStatus(status) && !in_review) {
     // A partner may reject the reversal because it has paid, which only the status query shows.
     const outcome = await sendCardDecision(cards, transaction, deadline).catch(
       () => null,

@@ -2,7 +2,7 @@ import {type TopupRequest, utrSchema} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Commit} from '@server/db/commit';
 import {topupsCollection} from '@server/db/wallet.collections';
-import {readUtrClaim} from '@server/money/utr';
+import {listConflictingClaims} from '@server/money/utr';
 import {openWalletItem, readWallet} from '@server/money/journal/wallet';
 import type {UpiPayment} from '@server/partners/upi-collection.partner';
 
@@ -22,17 +22,20 @@ async function resolveUtrConflict(
   topup: TopupRequest,
   utr: string,
 ): Promise<boolean> {
-  const claim = await readUtrClaim(commit, utr);
-  if (!claim) return true;
-  if (claim.ref_type !== 'topup') return false;
-  if (claim.ref_id === topup.id) return true;
-
-  const other = await commit.getExisting(
-    topupsCollection(commit.db).doc(claim.ref_id),
-  );
-  if (other.status === 'pending')
-    await rejectTopup(commit, other, {closed_as: 'duplicate'});
-  return other.status !== 'approved';
+  const claims = await listConflictingClaims(commit, utr, {
+    ref_type: 'topup',
+    ref_id: topup.id,
+  });
+  for (const claim of claims) {
+    if (claim.ref_type !== 'topup') return false;
+    const other = await commit.getExisting(
+      topupsCollection(commit.db).doc(claim.ref_id),
+    );
+    if (other.status === 'approved') return false;
+    if (other.status === 'pending')
+      await rejectTopup(commit, other, {closed_as: 'duplicate'});
+  }
+  return true;
 }
 
 /** Makes a rejected request pending again, because its QR was paid after all. */

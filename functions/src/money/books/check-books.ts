@@ -9,7 +9,9 @@ import {
   type Wallet,
 } from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import {logError} from '@server/core/logging';
 import {defineCollection, fetchAll} from '@server/db/collection';
+import {commitAtomically} from '@server/db/commit-atomically';
 import {walletsCollection} from '@server/db/money.collections';
 
 import {checkWallet} from './check-wallet';
@@ -36,6 +38,15 @@ const NEVER_CHECKED: WalletCheck = {unchecked_since: 0, has_violation: false};
 
 const walletChecksCollection = defineCollection<WalletCheck>('walletChecks');
 
+/** A wallet whose check throws must not stop the wallets after it. */
+function reportUnchecked({user_id}: Wallet, error: unknown): BooksViolation[] {
+  logError('books_check_failed', error, {user_id});
+  const path = `wallets/${user_id}`;
+  return [
+    {kind: 'unchecked', user_id, path, expected_paise: 0, actual_paise: 0},
+  ];
+}
+
 /** Returns `null` for a wallet that `scope` does not cover. */
 async function checkWalletIfDue(
   {db, clock}: ServerDependencies,
@@ -52,12 +63,23 @@ async function checkWalletIfDue(
     startedAt >= unchecked_since + MAX_UNCHECKED_MS;
   if (!isDue) return null;
 
-  const violations = await checkWallet(db, wallet.user_id, unchecked_since);
-  await ref.set(
-    violations.length > 0
-      ? {unchecked_since, has_violation: true}
-      : {unchecked_since: startedAt - OVERLAP_MS, has_violation: false},
-  );
+  const violations = await checkWallet(
+    db,
+    wallet.user_id,
+    unchecked_since,
+  ).catch(error => reportUnchecked(wallet, error));
+  await commitAtomically({db, clock}, async commit => {
+    const stored = await commit.get(ref);
+    // A concurrent check of a longer period may have found a violation that this one did not cover.
+    if (stored?.has_violation && stored.unchecked_since < unchecked_since)
+      return;
+    commit.set(
+      ref,
+      violations.length > 0
+        ? {unchecked_since, has_violation: true}
+        : {unchecked_since: startedAt - OVERLAP_MS, has_violation: false},
+    );
+  });
   return violations;
 }
 

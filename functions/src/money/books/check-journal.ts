@@ -6,7 +6,7 @@ import {sumAccountChange} from '../journal/legs';
 import {getLedgerEntryId} from '../journal/wallet-ledger';
 import type {WalletAudit} from './wallet-audit';
 
-/** Checks that each of the wallet's legs has its ledger row and, over the whole history, that they sum to its balance. */
+/** Checks that the wallet's legs and ledger rows match and, over the whole history, that they sum to its balance. */
 export async function checkJournal(
   {snapshot, wallet, changedSince, startAt, report}: WalletAudit,
   rows: LedgerEntry[],
@@ -28,14 +28,24 @@ export async function checkJournal(
   )) {
     legs.forEach((leg, legIndex) => {
       const legPaise = sumAccountChange([leg], `wallet:${userId}`);
-      const rowPaise =
-        changesByRowId.get(getLedgerEntryId(userId, id, legIndex)) ?? 0;
+      const rowId = getLedgerEntryId(userId, id, legIndex);
+      const rowPaise = changesByRowId.get(rowId) ?? 0;
+      changesByRowId.delete(rowId);
       if (legPaise !== rowPaise)
         report('journal', `journal/${id}`, rowPaise, legPaise);
     });
   }
 
-  if (changedSince > 0) return;
+  if (changedSince > 0) {
+    // The id of a row from before the journal ends in no leg index.
+    const unmatchedRows = rows.filter(
+      ({id, at}) =>
+        at >= changedSince && changesByRowId.has(id) && /_\d+$/.test(id),
+    );
+    for (const row of unmatchedRows)
+      report('journal', `ledger/${row.id}`, getSignedPaise(row), 0);
+    return;
+  }
   const journalPaise = sumAccountChange(
     entries.flatMap(entry => entry.legs),
     `wallet:${userId}`,

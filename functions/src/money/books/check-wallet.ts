@@ -1,6 +1,11 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
-import {type BooksViolation, getIstDayStart, istDay} from '@contract';
+import {
+  type BooksViolation,
+  getHeldPaise,
+  getIstDayStart,
+  istDay,
+} from '@contract';
 import {transactionsCollection} from '@server/db/collections';
 import {walletsCollection} from '@server/db/money.collections';
 import {payoutsCollection} from '@server/db/wallet.collections';
@@ -45,6 +50,29 @@ async function findAuditStart(
   return getIstDayStart(istDay(earliestAt));
 }
 
+async function checkHold({
+  snapshot,
+  wallet,
+  report,
+}: WalletAudit): Promise<void> {
+  const reviews = await snapshot.getAll(
+    transactionsCollection(snapshot.db)
+      .where('user_id', '==', wallet.user_id)
+      .where('in_review', '==', true),
+  );
+  const heldPaise = reviews.reduce(
+    (sum, review) => sum + getHeldPaise(review),
+    0,
+  );
+  if (wallet.held_paise !== heldPaise)
+    report(
+      'wallet_hold',
+      `wallets/${wallet.user_id}`,
+      heldPaise,
+      wallet.held_paise,
+    );
+}
+
 /** Checks what changed in one user's books from `changedSince` (0 for everything). It writes nothing. */
 export function checkWallet(
   db: Firestore,
@@ -82,6 +110,7 @@ export function checkWallet(
       ),
     ]);
     await Promise.all([
+      checkHold(audit),
       checkJournal(audit, rows),
       checkRecords(audit, rows, transactions),
       checkDailyTotals(audit, transactions),

@@ -28,7 +28,10 @@ function getDebtFields(
   const transactionIds = new Set(
     debtPaise > 0 ? wallet.debt_transaction_ids : [],
   );
-  if (debtPaise > Math.max(0, wallet.debt_paise))
+  if (
+    entry.ref_type === 'transaction' &&
+    debtPaise > Math.max(0, wallet.debt_paise)
+  )
     transactionIds.add(entry.ref_id);
   return {
     debt_paise: debtPaise,

@@ -40,7 +40,10 @@ export async function queryPartner(
     service,
     transaction,
   );
-  if (!partner) return {status: 'partner_missing'};
+  if (!partner) {
+    logError('partner_missing', null, {reference: transaction.reference});
+    return {status: 'partner_missing'};
+  }
   if (service.query)
     return service.query(dependencies, partner, transaction, deadline);
   return partner.queryStatus(toStatusQuery(transaction, deadline));

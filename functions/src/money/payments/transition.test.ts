@@ -158,3 +158,46 @@ test('an early query does not replace the recheck', () => {
     applyOutcome(settled, 'success', {now: NOW + HOUR_MS}).next_check_at,
   ).toBe(NOW + DAY_MS);
 });
+
+describe('a NEFT that an admin confirms after "unknown reference"', () => {
+  const confirmed = applyOutcome(
+    {
+      status: 'success',
+      payload: {transfer_mode: 'NEFT'},
+      provider_ref: 'P1',
+      settled_at: 0,
+      in_review: true,
+      review_reason: 'unknown_reference',
+    },
+    'success',
+    {source: 'admin', now: DAY_MS},
+  );
+
+  test('keeps its third-day recheck', () => {
+    expect(confirmed.next_check_at).toBe(3 * DAY_MS);
+  });
+
+  test.each([
+    ['unknown_reference', 'success'],
+    ['reversed', 'reversed'],
+  ])(
+    'takes %s at that recheck as %s, without a review',
+    (outcomeName, status) => {
+      expect(
+        applyOutcome(confirmed, outcomeName, {now: 3 * DAY_MS}),
+      ).toMatchObject({status, in_review: false});
+    },
+  );
+});
+
+test('a review ends when the partner withdraws its contradiction', () => {
+  const contradicted = applyOutcome(
+    {service: 'aeps_cw', status: 'success'},
+    'reversed',
+  );
+  expect(applyOutcome(contradicted, 'success').in_review).toBe(false);
+});
+
+test("a confirming answer adds the partner's reference", () => {
+  expect(applyOutcome({status: 'success'}, 'success').provider_ref).toBe('P1');
+});

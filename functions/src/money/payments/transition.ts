@@ -161,16 +161,17 @@ function findContradiction(
     : null;
 }
 
+function isRecheckDue({next_check_at}: Transaction, time: number): boolean {
+  return next_check_at !== null && time >= next_check_at;
+}
+
 function getRecheckChanges(
   transaction: Transaction,
   verdict: Verdict,
   requestedAt: number,
   now: number,
 ): Changes {
-  const isDueRecheck =
-    transaction.next_check_at !== null &&
-    requestedAt >= transaction.next_check_at;
-  if (!isDueRecheck) return {};
+  if (!isRecheckDue(transaction, requestedAt)) return {};
   if (verdict === 'partner_missing' && !isRecentlySettled(transaction, now))
     return {next_check_at: null};
   if (verdict === 'partner_missing' || verdict === 'undecided')
@@ -184,6 +185,20 @@ function getRecheckChanges(
   };
 }
 
+/** A final answer that agrees with the status also withdraws any contradiction. */
+function getAgreementChanges(
+  transaction: Transaction,
+  response: PartnerResponse,
+  verdict: Verdict,
+): Changes {
+  const isFinal = verdict === 'success' || verdict === 'failure';
+  return {
+    ...(verdict === 'success' && getPartnerFields(transaction, response)),
+    ...(isFinal &&
+      transaction.in_review && {in_review: false, review_reason: null}),
+  };
+}
+
 function getChangesAfterClose(
   transaction: Transaction,
   response: PartnerResponse,
@@ -194,18 +209,29 @@ function getChangesAfterClose(
 
   if (response.source === 'admin') {
     if (contradiction) return getFinalChanges(transaction, response, now);
-    // The admin has overruled the partner, so asking it again would only reopen the review.
     return {
       in_review: false,
-      next_check_at: null,
+      next_check_at: getNextRecheckTime(
+        transaction,
+        transaction.settled_at ?? now,
+        now,
+      ),
       transition_count: transaction.transition_count + 1,
     };
   }
   const isOlderThanStatus =
     response.transitionCount !== transaction.transition_count;
   if (isOlderThanStatus) return contradiction ? {next_check_at: now} : {};
-  if (!contradiction)
-    return getRecheckChanges(transaction, verdict, response.requestedAt, now);
+  // The schedule does not reopen what an admin has overruled; an admin's own query does.
+  const isOverruled =
+    !transaction.in_review &&
+    transaction.review_reason === contradiction &&
+    isRecheckDue(transaction, response.requestedAt);
+  if (!contradiction || isOverruled)
+    return {
+      ...getAgreementChanges(transaction, response, verdict),
+      ...getRecheckChanges(transaction, verdict, response.requestedAt, now),
+    };
 
   const isRefund =
     verdict === 'failure' && getWalletEffect(transaction.service) === 'debit';
