@@ -57,6 +57,33 @@ export interface FetchedBill {
   amount_rule: BillAmountRule;
 }
 
+/** A successful payment to an account, at any shop. */
+export interface PastBillPayment {
+  amount_paise: number;
+  paid_at: number;
+}
+
+/** The payments that affect the next one to an account. Lists are oldest first. */
+export interface BillHistory {
+  /** Payments of the fetched bill. */
+  part_payments: PastBillPayment[];
+  /** What `part_payments` leave to pay; `null` if there are none. */
+  remaining_paise: number | null;
+  /** Payments that were for either this bill or an earlier one. */
+  unmatched_payments: PastBillPayment[];
+}
+
+export function sumBillPayments(payments: PastBillPayment[]): number {
+  return payments.reduce((sum, {amount_paise}) => sum + amount_paise, 0);
+}
+
+export function exceedsBillRemainder(
+  {remaining_paise}: BillHistory,
+  amountPaise: number,
+): boolean {
+  return remaining_paise !== null && amountPaise > remaining_paise;
+}
+
 /** A customer's account at a biller. The form and the server both validate with this. */
 export function createBillAccountSchema(fields: readonly BillerField[]) {
   // `z.tuple` is typed for a length that is known at compile time.
@@ -103,6 +130,8 @@ export const BILLS_REFUSALS = [
   'bill_expired',
   'bill_already_paid',
   'bill_payment_pending',
+  'bill_partly_paid',
+  'bill_recently_paid',
 ] as const;
 
 export const billsCalls = {
@@ -126,7 +155,16 @@ export const billsCalls = {
     access: 'agent',
     hourlyLimit: 300,
     input: accountInput,
-    result: declareResult<{bill: FetchedBill | null}>(),
+    result: declareResult<
+      {bill: FetchedBill; history: BillHistory} | {bill: null}
+    >(),
+  },
+  /** For a payment without a fetch. */
+  getBillHistory: {
+    access: 'agent',
+    hourlyLimit: 300,
+    input: accountInput,
+    result: declareResult<BillHistory>(),
   },
   /** `bill_id` may be absent only if the biller's fetch is not mandatory. */
   payBill: {
@@ -136,6 +174,8 @@ export const billsCalls = {
       ...getCredentialFields(BILL_SERVICE),
       bill_id: documentIdSchema.nullish(),
       amount_paise: cashAmountSchema,
+      /** The total of `unmatched_payments`, after the agent has confirmed that the amount is due despite them. */
+      confirmed_paid_paise: paiseSchema.nullish(),
     }),
     result: declareResult<TransactionResult>(),
   },

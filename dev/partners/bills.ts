@@ -1,11 +1,12 @@
 import {addDays, getIstMonth, istDay} from '@contract';
-import type {BillsPartner} from '@server/partners/bills.partner';
+import type {BillsPartner, PartnerBill} from '@server/partners/bills.partner';
 
 import {findSampleBiller, listSampleBillers} from './bills-catalogue';
 import {COMMON_OUTCOMES, generateDigits, type StandInContext} from './network';
 import {definePartnerSwitch} from './switches';
 
 export const SAMPLE_DUE_PAISE = 84_250;
+const LATE_FEE_PAISE = 5000;
 const OVER_CASH_LIMIT_PAISE = 6_200_000;
 
 const readNextOutcome = definePartnerSwitch('next_bill_outcome', [
@@ -16,11 +17,36 @@ const readNextOutcome = definePartnerSwitch('next_bill_outcome', [
 const readNextFetch = definePartnerSwitch('next_bill_fetch', [
   'due',
   'overdue',
+  'late_fee',
+  'renumbered',
   'over_cash_limit',
   'nothing_due',
   'unknown_account',
   'unreachable',
 ]);
+
+/** This month's bill, as the `next_bill_fetch` option `scripted` restates it. */
+function buildSampleBill(scripted: string, now: number): PartnerBill {
+  const billNumber = `SAMPLE-${getIstMonth(now)}`;
+  const pastDueDate = addDays(istDay(now), -3);
+  const changesByOption: Record<string, Partial<PartnerBill>> = {
+    overdue: {dueDate: pastDueDate},
+    late_fee: {
+      dueDate: pastDueDate,
+      duePaise: SAMPLE_DUE_PAISE + LATE_FEE_PAISE,
+    },
+    renumbered: {billNumber: `${billNumber}-R`},
+    over_cash_limit: {duePaise: OVER_CASH_LIMIT_PAISE},
+  };
+  return {
+    fetchReference: `SAMPLE${generateDigits(12)}`,
+    customerName: 'Sample Customer',
+    billNumber,
+    duePaise: SAMPLE_DUE_PAISE,
+    dueDate: addDays(istDay(now), 10),
+    ...changesByOption[scripted],
+  };
+}
 
 export function createStandInBills({
   db,
@@ -38,20 +64,7 @@ export function createStandInBills({
       if (scripted === 'unreachable') throw new Error('Stand-in fetch timeout');
       if (scripted === 'nothing_due' || scripted === 'unknown_account')
         return {status: scripted};
-      const now = clock.now();
-      return {
-        status: 'due',
-        bill: {
-          fetchReference: `SAMPLE${generateDigits(12)}`,
-          customerName: 'Sample Customer',
-          billNumber: `SAMPLE-${getIstMonth(now)}`,
-          duePaise:
-            scripted === 'over_cash_limit'
-              ? OVER_CASH_LIMIT_PAISE
-              : SAMPLE_DUE_PAISE,
-          dueDate: addDays(istDay(now), scripted === 'overdue' ? -3 : 10),
-        },
-      };
+      return {status: 'due', bill: buildSampleBill(scripted, clock.now())};
     },
 
     async submit(request) {

@@ -1,5 +1,3 @@
-import {FieldValue} from 'firebase-admin/firestore';
-
 import {type BooksViolation, getUtrIdentity} from '@contract';
 import type {Commit} from '@server/db/commit';
 import {
@@ -9,6 +7,7 @@ import {
   utrsCollection,
 } from '@server/db/wallet.collections';
 
+import {migrateBills} from './migrate-bills';
 import {migratePages} from './migrate-pages';
 import type {MigrationContext} from './migration.types';
 
@@ -48,20 +47,6 @@ function migrateUtrClaims(context: MigrationContext): Promise<void> {
   );
 }
 
-function migrateBillClaims(context: MigrationContext): Promise<void> {
-  return migratePages(
-    context,
-    context.db.collection('billClaims'),
-    (commit, ref, {transaction_id}) => {
-      if (transaction_id)
-        commit.update(ref, {
-          transaction_id: FieldValue.delete(),
-          transaction_ids: [transaction_id],
-        });
-    },
-  );
-}
-
 function migrateBooksChecks(context: MigrationContext): Promise<void> {
   return migratePages(
     context,
@@ -87,6 +72,6 @@ export async function migrateSharedRecords(
   context: MigrationContext,
 ): Promise<void> {
   await migrateUtrClaims(context);
-  await migrateBillClaims(context);
+  await migrateBills(context);
   await migrateBooksChecks(context);
 }

@@ -14,6 +14,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'adjustments',
   'agentVerifications',
   'beneficiaries',
+  'billAccounts',
   'billClaims',
   'certificateCounters',
   'commitMarkers',

@@ -25,6 +25,7 @@ const PEAK_HOURLY_CALLS = {
   listRechargePlans: 120,
   getBiller: 120,
   fetchBill: 120,
+  getBillHistory: 120,
   findTransactions: 300,
   checkTransaction: 240,
   requeryTransaction: 240,

@@ -7,7 +7,7 @@ export interface StoredBill extends FetchedBill, Expiring {
   user_id: string;
   /** Keyed digest of the biller and the customer's field values. */
   account_digest: string;
-  /** The id of the `BillClaim` that every fetch of this bill shares. */
+  /** Keyed digest of `account_digest` and the statement; the id of any `BillClaim` for it. */
   claim_id: string;
   fetch_reference: string;
   expires_at: number;
@@ -15,13 +15,34 @@ export interface StoredBill extends FetchedBill, Expiring {
   transaction_id: string | null;
 }
 
-/** `billClaims/{id}`: server-only. Every attempt to pay a bill, across fetches and agents. */
-export interface BillClaim extends Expiring {
+/** How a biller stated a bill at one fetch. */
+export type BillStatement = Pick<
+  FetchedBill,
+  'bill_number' | 'due_date' | 'due_paise'
+>;
+
+/** One payment to an account. Its status and amount are in its transaction only. */
+export interface BillAttempt {
+  transaction_id: string;
+  /** `null` for a payment without a fetch. */
+  statement: BillStatement | null;
+  expires_at: number;
+}
+
+/** `billAccounts/{id}`: server-only, and shared by all shops. The id is a keyed digest. */
+export interface StoredBillAccount extends Expiring {
   /** A failed attempt stays, because it can be corrected to a success. */
+  attempts: BillAttempt[];
+}
+
+/** `billClaims/{id}`: server-only. A migrated payment, for which format 1 stored no account. */
+export interface BillClaim extends Expiring {
   transaction_ids: string[];
   expires_at: number;
 }
 
 export const fetchedBillsCollection =
   defineCollection<StoredBill>('fetchedBills');
+export const billAccountsCollection =
+  defineCollection<StoredBillAccount>('billAccounts');
 export const billClaimsCollection = defineCollection<BillClaim>('billClaims');

@@ -160,6 +160,7 @@ export const SERVICE_CALLS = [
     ({billPayment}) => ({biller_id: billPayment.biller_id}),
   ],
   ['fetchBill', 'agents', buildBillAccount],
+  ['getBillHistory', 'agents', buildBillAccount],
   ['payBill', 'agents', ({billPayment}) => billPayment],
 
   ['submitPan', 'agents', ({owner}) => buildPanInput(owner.pin)],

@@ -2,6 +2,7 @@ import {
   type BillAccount,
   type Biller,
   createBillAccountSchema,
+  normalizeCode,
 } from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
@@ -14,8 +15,25 @@ import {toPartnerAgent} from '@server/partners/money.partner';
 export interface ResolvedAccount {
   biller: Biller;
   request: BillRequest;
-  /** Identifies the biller and the field values, which are never stored. */
+  /** Identifies the biller and the exact field values, which are never stored. */
   digest: string;
+  /** Identifies the account, however its fields were typed. */
+  accountId: string;
+}
+
+/**
+ * The required `values`, without case, spaces, dashes or leading zeros. A biller with
+ * no required field falls back to the optional values, and then to `customerMobile`.
+ */
+function listIdentifyingValues(
+  {fields}: Biller,
+  values: string[],
+  customerMobile: string,
+): string[] {
+  const required = values.filter((_, index) => !fields[index]?.is_optional);
+  const identifying = required.length > 0 ? required : values.filter(Boolean);
+  if (identifying.length === 0) return [customerMobile];
+  return identifying.map(value => normalizeCode(value).replace(/^0+/, ''));
 }
 
 export const getBiller: Handler<'getBiller'> = async (
@@ -53,6 +71,10 @@ export async function resolveAccount(
     digest: computeKeyedHash(context.secrets, 'bill-account', [
       biller.id,
       values,
+    ]),
+    accountId: computeKeyedHash(context.secrets, 'bill-account', [
+      biller.id,
+      listIdentifyingValues(biller, values, input.customer_mobile),
     ]),
   };
 }

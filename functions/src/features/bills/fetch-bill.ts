@@ -14,7 +14,7 @@ import type {PartnerBill} from '@server/partners/bills.partner';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';
-import {assertBillUnpaid} from './claim';
+import {readBillHistory} from './attempts';
 
 const FETCH_LIFETIME_MS = 15 * MINUTE_MS;
 
@@ -31,7 +31,10 @@ function toFetchedBill(bill: PartnerBill, biller: Biller): FetchedBill {
 
 export const fetchBill: Handler<'fetchBill'> = async (context, input) => {
   const partner = requirePartner(context.partners.bills);
-  const {biller, request, digest} = await resolveAccount(context, input);
+  const {biller, request, digest, accountId} = await resolveAccount(
+    context,
+    input,
+  );
   if (biller.fetch_mode === 'unsupported')
     throw new Refusal('bill_fetch_unsupported');
 
@@ -60,9 +63,13 @@ export const fetchBill: Handler<'fetchBill'> = async (context, input) => {
     expires_at: expiresAt,
     delete_at: new Date(expiresAt),
   };
-  await commitAtomically(context, async commit => {
-    await assertBillUnpaid(commit, stored);
+  return commitAtomically(context, async commit => {
+    const history = await readBillHistory(commit, {
+      userId: context.caller.id,
+      accountId,
+      bill: stored,
+    });
     commit.set(fetchedBillsCollection(commit.db).doc(bill.id), stored);
+    return {bill, history};
   });
-  return {bill};
 };

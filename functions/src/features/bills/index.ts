@@ -3,6 +3,7 @@ import type {Handlers} from '@server/access/handlers';
 
 import {getBiller} from './account';
 import {fetchBill} from './fetch-bill';
+import {getBillHistory} from './get-bill-history';
 import {payBill} from './pay-bill';
 import {searchBillers} from './search-billers';
 
@@ -10,5 +11,6 @@ export const billsHandlers: Handlers<typeof billsCalls> = {
   searchBillers,
   getBiller,
   fetchBill,
+  getBillHistory,
   payBill,
 };

@@ -15,7 +15,7 @@ import {
 import {requirePartner} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';
-import {claimBill} from './claim';
+import {reserveBillPayment} from './attempts';
 
 /** The caller's own unexpired fetch of the account with `accountDigest`. */
 async function readFetchedBill(
@@ -37,7 +37,10 @@ async function prepareBillOrder(
   input: ParsedInput<'payBill'>,
 ): Promise<SubmittableOrder> {
   const partner = requirePartner(context.partners.bills);
-  const {biller, request, digest} = await resolveAccount(context, input);
+  const {biller, request, digest, accountId} = await resolveAccount(
+    context,
+    input,
+  );
   const bill = input.bill_id
     ? await readFetchedBill(context, input.bill_id, digest)
     : null;
@@ -56,9 +59,12 @@ async function prepareBillOrder(
       customer_name: bill?.customer_name ?? undefined,
       bill_number: bill?.bill_number ?? undefined,
     },
-    async onReserve(commit, transaction) {
-      if (bill) await claimBill(commit, bill.id, transaction);
-    },
+    onReserve: (commit, transaction) =>
+      reserveBillPayment(commit, transaction, {
+        accountId,
+        billId: bill?.id ?? null,
+        confirmedPaidPaise: input.confirmed_paid_paise ?? 0,
+      }),
     submit: moneyRequest =>
       partner.submit({
         ...request,
