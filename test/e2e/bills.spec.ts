@@ -1,4 +1,5 @@
 import {generateDigits} from '@dev/partners/network';
+import {buildBillAccount, prepareBillPayment} from '@dev/seed/bills.seed';
 import {expect, test} from '@test/support/browser-test';
 
 import {payWithPin} from './flows/pin-payment';
@@ -17,6 +18,13 @@ async function fetchElectricityBill(app) {
     'Consumer No.': generateDigits(12),
   });
   await app.tap('Fetch bill');
+}
+
+async function payGasBill(agent, amount_paise) {
+  const account = {...buildBillAccount(), biller_id: 'gas-1'};
+  const payment = await prepareBillPayment(agent, account);
+  await agent.call('payBill', {...payment, amount_paise});
+  return account;
 }
 
 test.describe('bills', {tag: '@bills'}, () => {
@@ -103,6 +111,50 @@ test.describe('bills', {tag: '@bills'}, () => {
     await payWithPin(app, agent, '₹842.50');
     await app.expectText('Collect ₹842.50');
   });
+
+  test(
+    'a partly paid bill offers the remainder, and is refused once that is paid',
+    {tag: '@cash'},
+    async ({app}) => {
+      const account = await payGasBill(agent, 30_000);
+      const fields = {'Customer ID': account.values[0]};
+      await fillBillAccount(app, 'Gas', fields);
+      await app.tap('Fetch bill');
+      await expect(app.getByTestId('hero-figure')).toHaveText('₹542.50');
+      await expect(app.getByTestId('earlier-payments')).toContainText('₹300');
+      await app.auditScreen('bill-partly-paid');
+      await app.tap('Pay bill');
+      await payWithPin(app, agent, '₹542.50');
+      await app.tap('Done');
+
+      await fillBillAccount(app, 'Gas', fields);
+      await app.tap('Fetch bill');
+      await app.expectText('This bill is already paid');
+      await app.expectText('₹542.50 was paid on');
+      await app.auditScreen('bill-already-paid');
+      await app.fill('Customer ID', '1');
+      await app.expectNoText('This bill is already paid');
+    },
+  );
+
+  test(
+    'paying without a fetch names the last payment and asks first',
+    {tag: '@cash'},
+    async ({app}) => {
+      const account = await payGasBill(agent, 84_250);
+      await fillBillAccount(app, 'Gas', {'Customer ID': account.values[0]});
+      await app.tap('Pay without fetching');
+      await app.expectText('₹842.50 was paid on');
+      await app.fill('Amount', '900');
+      await app.auditScreen('bill-recently-paid');
+      await app.tap('Pay bill');
+      await app.expectText('Is this a new bill?');
+      await app.auditScreen('bill-confirmation');
+      await app.tap('Yes, ₹900 is still due');
+      await payWithPin(app, agent, '₹900');
+      await app.expectText('Collect ₹900');
+    },
+  );
 
   test('an optional fetch can be skipped', async ({app}) => {
     await fillBillAccount(app, 'Gas', {'Customer ID': '00123456'});

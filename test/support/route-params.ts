@@ -6,7 +6,7 @@ export async function buildRouteParams(fixture) {
   const {server, owner, remitter, beneficiary} = fixture;
   const account = buildBillAccount();
   const biller = await owner.call('getBiller', {biller_id: account.biller_id});
-  const {bill} = await owner.call('fetchBill', account);
+  const {bill, history} = await owner.call('fetchBill', account);
   const application = await server.readDocument(
     `panApplications/${fixture.panApplicationId}`,
   );
@@ -30,7 +30,7 @@ export async function buildRouteParams(fixture) {
     AdminUser: {userId},
     AdminWalletHistory: {userId},
     BillAccount: {biller},
-    BillPayment: {biller, account, bill},
+    BillPayment: {biller, account, bill, history},
     Billers: {category: 'electricity'},
     KycReview: {userId: fixture.pendingRetailer.id},
     Messaging: {url: 'https://example.com/chat'},

@@ -39,6 +39,20 @@ export const bills = {
     at_most: 'Pay the amount due, or a part of it.',
     any: 'Any amount up to ₹49,999.',
   },
+  remainder: 'Left to pay',
+  billerAmount: 'Biller shows',
+  paidAmount: 'Already paid',
+  remainderHint: 'Pay what is left, or a part of it.',
+  remainderNotAccepted:
+    'Part of this bill is paid, but the biller now takes only the whole amount. Fetch it again in a few days.',
+  earlierPayments: 'Earlier payments',
+  paidOn: '{{amount}} was paid on {{date}}',
+  mayBeSameBill: 'It may have been for this same bill. Ask the customer.',
+  fillRemainder: 'Same bill? Enter the rest, {{amount}}',
+  newBillTitle: 'Is this a new bill?',
+  newBillMessage:
+    '{{amount}} was paid for this account on {{date}}. Go on only for a new bill, or a part that is still unpaid.',
+  newBillConfirm: 'Yes, {{amount}} is still due',
   pay: 'Pay bill',
   refusals: {
     biller_unavailable: 'This biller is not taking payments now.',
@@ -53,6 +67,10 @@ export const bills = {
       'This bill is already paid. The biller may take a few days to show it.',
     bill_payment_pending:
       'A payment of this bill is still pending. Wait for its result.',
+    bill_partly_paid:
+      'Part of this bill is already paid. Only {{remaining_paise}} is left to pay.',
+    bill_recently_paid:
+      '{{last_paid_paise}} was recently paid for this account. Go back and open the bill again to see its payments.',
   },
   invalid: {
     field_digits: 'Use digits only.',
@@ -62,5 +80,6 @@ export const bills = {
     bill_amount_exact: 'Pay exactly the amount due.',
     bill_amount_low: 'This biller does not take less than the amount due.',
     bill_amount_high: 'This biller does not take more than the amount due.',
+    bill_amount_above_remainder: 'This is more than what is left to pay.',
   },
 };

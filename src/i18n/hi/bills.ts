@@ -40,6 +40,20 @@ export const bills: typeof english = {
     at_most: 'पूरी बकाया राशि या उसका कुछ हिस्सा भरें।',
     any: '₹49,999 तक कोई भी राशि।',
   },
+  remainder: 'भरना बाकी',
+  billerAmount: 'बिलर के अनुसार',
+  paidAmount: 'भरा जा चुका',
+  remainderHint: 'बाकी राशि या उसका कुछ हिस्सा भरें।',
+  remainderNotAccepted:
+    'इस बिल का कुछ हिस्सा भरा जा चुका है, पर बिलर अब पूरी राशि ही लेता है। कुछ दिन बाद बिल फिर से देखें।',
+  earlierPayments: 'पिछले भुगतान',
+  paidOn: '{{date}} को {{amount}} भरे गए थे',
+  mayBeSameBill: 'हो सकता है वह भुगतान इसी बिल का हो। ग्राहक से पूछें।',
+  fillRemainder: 'वही बिल है? बाकी {{amount}} लिखें',
+  newBillTitle: 'क्या यह नया बिल है?',
+  newBillMessage:
+    'इस खाते में {{date}} को {{amount}} भरे गए थे। आगे तभी बढ़ें जब बिल नया हो या उसका कुछ हिस्सा बाकी हो।',
+  newBillConfirm: 'हाँ, {{amount}} अभी बकाया हैं',
   pay: 'बिल भरें',
   refusals: {
     biller_unavailable: 'यह बिलर अभी भुगतान नहीं ले रहा है।',
@@ -52,6 +66,10 @@ export const bills: typeof english = {
       'यह बिल भरा जा चुका है। बिलर के यहाँ दिखने में कुछ दिन लग सकते हैं।',
     bill_payment_pending:
       'इस बिल का एक भुगतान अभी लंबित है। उसके नतीजे का इंतज़ार करें।',
+    bill_partly_paid:
+      'इस बिल का कुछ हिस्सा भरा जा चुका है। अब केवल {{remaining_paise}} बाकी हैं।',
+    bill_recently_paid:
+      'इस खाते में हाल ही में {{last_paid_paise}} भरे गए हैं। भुगतान देखने के लिए पीछे जाकर बिल फिर से खोलें।',
   },
   invalid: {
     field_digits: 'केवल अंक लिखें।',
@@ -61,5 +79,6 @@ export const bills: typeof english = {
     bill_amount_exact: 'ठीक बकाया राशि ही भरें।',
     bill_amount_low: 'यह बिलर बकाया से कम राशि नहीं लेता।',
     bill_amount_high: 'यह बिलर बकाया से ज़्यादा राशि नहीं लेता।',
+    bill_amount_above_remainder: 'यह बाकी राशि से ज़्यादा है।',
   },
 };

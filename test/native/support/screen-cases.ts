@@ -20,6 +20,11 @@ const bill = {
   due_date: '2027-01-31',
   amount_rule: 'exact',
 };
+const billHistory = {
+  part_payments: [],
+  remaining_paise: null,
+  unmatched_payments: [],
+};
 const account = {
   biller_id: records.biller.id,
   values: ['1234567890'],
@@ -56,7 +61,10 @@ export const SCREEN_CASES = {
   Bills: ['Electricity'],
   Billers: ['Sample Power', {category: 'electricity'}],
   BillAccount: ['Consumer number', {biller: records.biller}],
-  BillPayment: ['₹840', {biller: records.biller, account, bill}],
+  BillPayment: [
+    '₹840',
+    {biller: records.biller, account, bill, history: billHistory},
+  ],
   Pan: ['Sample Customer'],
   PanForm: ['name', {kind: 'new'}],
   PanApplication: ['Sample Customer', {application: records.panApplication}],

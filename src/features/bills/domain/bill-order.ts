@@ -2,9 +2,14 @@ import {
   type BillAccount,
   type Biller,
   type BillerField,
+  type BillHistory,
+  createBillAmountSchema,
+  exceedsBillRemainder,
   type FetchedBill,
   MAX_CASH_PAYMENT_PAISE,
   type ReceiptRow,
+  rupeesSchema,
+  sumBillPayments,
 } from '@contract';
 
 /** Everything that a payment needs except its amount. */
@@ -13,6 +18,7 @@ export interface BillOrder {
   account: BillAccount;
   /** `null` for a payment without a fetch. */
   bill: FetchedBill | null;
+  history: BillHistory;
 }
 
 /** The account form's initial values. `mobile` also fills each field that asks for a mobile number. */
@@ -30,14 +36,47 @@ export function listAccountRows({biller, account}: BillOrder): ReceiptRow[] {
     .filter(({value}) => value !== '');
 }
 
-/** Whether some amount satisfies both the bill's amount rule and the cash limit. */
-export function isPayableInCash({
-  due_paise,
-  amount_rule,
-}: FetchedBill): boolean {
-  return (
-    due_paise <= MAX_CASH_PAYMENT_PAISE ||
-    amount_rule === 'at_most' ||
-    amount_rule === 'any'
+function acceptsPartPayment({amount_rule}: FetchedBill): boolean {
+  return amount_rule === 'at_most' || amount_rule === 'any';
+}
+
+/** The due amount, less the part payments that the biller has not deducted. */
+export function getPayablePaise(
+  bill: FetchedBill,
+  history: BillHistory,
+): number {
+  return history.remaining_paise ?? bill.due_paise;
+}
+
+/** Typed rupees to the paise that may be paid for `order`. */
+export function createOrderAmountSchema({bill, history}: BillOrder) {
+  return rupeesSchema.pipe(
+    createBillAmountSchema(bill).refine(
+      paise => !exceedsBillRemainder(history, paise),
+      {error: 'bill_amount_above_remainder'},
+    ),
   );
+}
+
+/** Why no amount satisfies the bill's amount rule, or `null` if one does. */
+export function findPaymentBlocker({
+  bill,
+  history,
+}: BillOrder): 'overCashLimit' | 'remainderNotAccepted' | null {
+  if (!bill || acceptsPartPayment(bill)) return null;
+  if (bill.due_paise > MAX_CASH_PAYMENT_PAISE) return 'overCashLimit';
+  return exceedsBillRemainder(history, bill.due_paise)
+    ? 'remainderNotAccepted'
+    : null;
+}
+
+/** The paise left if the unmatched payments were for this bill; `null` if there is no such amount to offer. */
+export function computeUnmatchedRemainder({
+  bill,
+  history,
+}: BillOrder): number | null {
+  const paidPaise = sumBillPayments(history.unmatched_payments);
+  if (!bill || !acceptsPartPayment(bill) || paidPaise === 0) return null;
+  const remainderPaise = getPayablePaise(bill, history) - paidPaise;
+  return remainderPaise > 0 ? remainderPaise : null;
 }

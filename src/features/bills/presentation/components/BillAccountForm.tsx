@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {TextField} from '@components/form';
 import {Banner, Button} from '@components/ui';
 import type {Biller} from '@contract';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {RuleField} from '@shared/forms/RuleField';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
 
 import {useBillAccountForm} from '../hooks/useBillAccountForm';
+import {BillErrorBanner} from './BillErrorBanner';
 
 export function BillAccountForm({
   biller,
@@ -17,32 +17,36 @@ export function BillAccountForm({
   mobile?: string;
 }) {
   const {t} = useTranslation();
-  const {form, fetching, isNothingDue, skipFetch} = useBillAccountForm(
-    biller,
-    mobile,
-  );
+  const {form, fetchBill, skipFetch, runningLookup, error, isNothingDue} =
+    useBillAccountForm(biller, mobile);
   const lastIndex = biller.fields.length - 1;
 
-  const footer =
-    biller.fetch_mode === 'unsupported' ? (
-      <Button title={t('common.continue')} onPress={skipFetch} />
-    ) : (
-      <>
-        <ErrorBanner error={fetching.error} />
-        {isNothingDue && (
-          <Banner
-            tone="success"
-            title={t('bills.nothingDue')}
-            message={t('bills.nothingDueHint')}
-          />
-        )}
+  const footer = (
+    <>
+      <BillErrorBanner error={error} />
+      {isNothingDue && (
+        <Banner
+          tone="success"
+          title={t('bills.nothingDue')}
+          message={t('bills.nothingDueHint')}
+        />
+      )}
+      {biller.fetch_mode === 'unsupported' ? (
+        <Button
+          title={t('common.continue')}
+          loading={runningLookup === 'skip'}
+          onPress={skipFetch}
+        />
+      ) : (
         <Button
           title={t('bills.fetch')}
-          loading={fetching.isSubmitting}
-          onPress={fetching.submit}
+          loading={runningLookup === 'fetch'}
+          disabled={runningLookup === 'skip'}
+          onPress={fetchBill}
         />
-      </>
-    );
+      )}
+    </>
+  );
 
   return (
     <ServiceScreen service="bill" title={biller.name} footer={footer}>
@@ -70,7 +74,8 @@ export function BillAccountForm({
         <Button
           variant="link"
           title={t('bills.skipFetch')}
-          disabled={fetching.isSubmitting}
+          loading={runningLookup === 'skip'}
+          disabled={runningLookup === 'fetch'}
           onPress={skipFetch}
         />
       )}

@@ -2,19 +2,29 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@components/ui';
 import {
+  type BillHistory,
   type FetchedBill,
   formatIst,
   formatRupees,
   getIstDayStart,
   istDay,
   MINUTE_MS,
+  sumBillPayments,
 } from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {useLanguage} from '@store/preferences.store';
 import {useNow} from '@utils/useNow';
 
-/** A fetched bill: the due amount, with whichever of name, date and number the biller sent. */
-export function DueCard({bill}: {bill: FetchedBill}) {
+import {getPayablePaise} from '../../domain/bill-order';
+
+/** A fetched bill: the payable amount, with whichever of name, date and number the biller sent. */
+export function DueCard({
+  bill,
+  history,
+}: {
+  bill: FetchedBill;
+  history: BillHistory;
+}) {
   const {t} = useTranslation();
   const language = useLanguage();
   const today = istDay(useNow(MINUTE_MS));
@@ -25,12 +35,21 @@ export function DueCard({bill}: {bill: FetchedBill}) {
     {label: t('bills.dueDate'), value: dueDate},
     {label: t('bills.billNumber'), value: bill.bill_number},
   ].flatMap(({label, value}) => (value ? [{label, value}] : []));
+  const isPartlyPaid = history.part_payments.length > 0;
+  const partPaymentTiles = [
+    {label: t('bills.billerAmount'), value: formatRupees(bill.due_paise)},
+    {
+      label: t('bills.paidAmount'),
+      value: formatRupees(sumBillPayments(history.part_payments)),
+    },
+  ];
 
   return (
     <>
       <HeroCard
-        label={t('bills.dueAmount')}
-        figure={formatRupees(bill.due_paise)}
+        label={t(isPartlyPaid ? 'bills.remainder' : 'bills.dueAmount')}
+        figure={formatRupees(getPayablePaise(bill, history))}
+        tiles={isPartlyPaid ? partPaymentTiles : undefined}
         rows={rows}
       />
       {bill.due_date !== null && bill.due_date < today && (

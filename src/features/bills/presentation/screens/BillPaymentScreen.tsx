@@ -1,56 +1,55 @@
 import {useTranslation} from 'react-i18next';
 
-import {TextField} from '@components/form';
-import {Banner, Button, Card, DetailRows, Text} from '@components/ui';
+import {Banner, Button, Card, ConfirmSheet, DetailRows} from '@components/ui';
+import {formatRupees} from '@contract';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
+import {useLanguage} from '@store/preferences.store';
 
-import {isPayableInCash, listAccountRows} from '../../domain/bill-order';
+import {findPaymentBlocker, listAccountRows} from '../../domain/bill-order';
+import {BillAmountField} from '../components/BillAmountField';
 import {DueCard} from '../components/DueCard';
+import {EarlierPaymentsCard} from '../components/EarlierPaymentsCard';
+import {describePayment} from '../describe-payment';
 import {useBillPayment} from '../hooks/useBillPayment';
 
 export function BillPaymentScreen({route}: RouteProps<'BillPayment'>) {
   const {t} = useTranslation();
+  const language = useLanguage();
   const order = route.params;
-  const {biller, bill} = order;
-  const {form, submit, intent, closeCheckout} = useBillPayment(order);
-  const isPayable = !bill || isPayableInCash(bill);
-  const amountRule = bill?.amount_rule ?? 'any';
-  const ruleText = t(`bills.amountRules.${amountRule}`);
-
-  const amountEntry =
-    amountRule === 'exact' ? (
-      <Text variant="small">{ruleText}</Text>
-    ) : (
-      <TextField
-        autoFocus={!bill}
-        form={form}
-        name="amount_paise"
-        kind="amount"
-        label={t('common.amount')}
-        hint={ruleText}
-      />
-    );
+  const {biller, bill, history} = order;
+  const {form, submit, intent, isConfirmed, confirmStillDue, closeCheckout} =
+    useBillPayment(order);
+  const blocker = findPaymentBlocker(order);
+  const [lastUnmatched] = history.unmatched_payments.slice(-1);
+  const lastPayment = lastUnmatched && describePayment(lastUnmatched, language);
+  const needsConfirmation = lastPayment !== undefined && !isConfirmed;
 
   return (
     <>
       <ServiceScreen
         service="bill"
         title={t(`bills.categories.${biller.category}`)}
-        footer={
-          isPayable && <Button title={t('bills.pay')} onPress={submit} />
-        }>
+        footer={!blocker && <Button title={t('bills.pay')} onPress={submit} />}>
+        {lastPayment && (
+          <Banner
+            tone="pending"
+            title={t('bills.paidOn', lastPayment)}
+            message={t('bills.mayBeSameBill')}
+          />
+        )}
         {bill ? (
-          <DueCard bill={bill} />
+          <DueCard bill={bill} history={history} />
         ) : (
           <Banner tone="pending" message={t('bills.notFetched')} />
         )}
-        {isPayable ? (
-          amountEntry
+        {blocker ? (
+          <Banner tone="danger" message={t(`bills.${blocker}`)} />
         ) : (
-          <Banner tone="danger" message={t('bills.overCashLimit')} />
+          <BillAmountField order={order} form={form} />
         )}
+        <EarlierPaymentsCard history={history} />
         <Card>
           <DetailRows
             rows={[
@@ -60,7 +59,22 @@ export function BillPaymentScreen({route}: RouteProps<'BillPayment'>) {
           />
         </Card>
       </ServiceScreen>
-      {intent && <CheckoutSheet intent={intent} onClose={closeCheckout} />}
+      {intent && needsConfirmation && (
+        <ConfirmSheet
+          title={t('bills.newBillTitle')}
+          message={t('bills.newBillMessage', lastPayment)}
+          confirm={{
+            title: t('bills.newBillConfirm', {
+              amount: formatRupees(intent.amountPaise),
+            }),
+            onPress: confirmStillDue,
+          }}
+          onClose={closeCheckout}
+        />
+      )}
+      {intent && !needsConfirmation && (
+        <CheckoutSheet intent={intent} onClose={closeCheckout} />
+      )}
     </>
   );
 }
