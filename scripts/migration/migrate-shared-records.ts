@@ -1,26 +1,11 @@
-import {FieldValue} from 'firebase-admin/firestore';
-
 import type {BooksViolation} from '@contract';
 import {fetchAll} from '@server/db/collection';
 import {auditCollection} from '@server/db/collections';
 
+import {migrateBills} from './migrate-bills';
 import {migratePages} from './migrate-pages';
 import {migrateUtrClaims} from './migrate-utr-claims';
 import type {MigrationContext} from './migration.types';
-
-function migrateBillClaims(context: MigrationContext): Promise<void> {
-  return migratePages(
-    context,
-    context.db.collection('billClaims'),
-    (commit, ref, {transaction_id}) => {
-      if (transaction_id)
-        commit.update(ref, {
-          transaction_id: FieldValue.delete(),
-          transaction_ids: [transaction_id],
-        });
-    },
-  );
-}
 
 function migrateBooksChecks(context: MigrationContext): Promise<void> {
   return migratePages(
@@ -60,7 +45,7 @@ export async function migrateSharedRecords(
   context: MigrationContext,
 ): Promise<void> {
   await migrateUtrClaims(context);
-  await migrateBillClaims(context);
+  await migrateBills(context);
   await migrateBooksChecks(context);
   await reportKeptWallets(context);
 }
