@@ -4,7 +4,7 @@ import {type CallTable, declareResult} from '../call-definition';
 import {clientRefSchema, documentIdSchema} from '../input/identifiers';
 import type {Service} from '../services';
 import type {Transaction, TransactionResult} from '../records/transaction';
-import {transactionSearchSchema} from '../transaction-search';
+import {type SearchPage, searchRequestSchema} from '../transaction-search';
 
 export const CHECKOUT_REFUSALS = [
   'low_balance',
@@ -53,11 +53,11 @@ export const checkoutCalls = {
     }),
     result: declareResult(),
   },
-  /** The caller's transactions with this reference or these last four characters, newest first. */
+  /** A page of the caller's transactions with this reference, remitter's mobile or last four characters, newest first. */
   findTransactions: {
     access: 'user',
     hourlyLimit: 1200,
-    input: z.object({text: transactionSearchSchema}),
-    result: declareResult<{transactions: Transaction[]}>(),
+    input: searchRequestSchema,
+    result: declareResult<SearchPage>(),
   },
 } satisfies CallTable;

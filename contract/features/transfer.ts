@@ -136,6 +136,13 @@ export const transferCalls = {
     }),
     result: declareResult(),
   },
+  /** For the agent who made the transfer only. Their distributor can read the transaction, so it omits the mobile. */
+  getRemitterMobile: {
+    access: 'user',
+    hourlyLimit: 120,
+    input: z.object({transaction_id: documentIdSchema}),
+    result: declareResult<{mobile: string}>(),
+  },
   lookUpIfsc: {
     access: 'agent',
     input: z.object({ifsc: ifscSchema}),

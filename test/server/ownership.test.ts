@@ -16,6 +16,7 @@ const REFUSED_CALLS = [
   ['getStatementCsvChunk', 'forbidden', NON_MANAGERS],
   ['getStatementPdf', 'forbidden', NON_MANAGERS],
 
+  ['getRemitterMobile', 'not_found', OTHER_USERS],
   ['verifyRemitter', 'otp_expired', OTHER_AGENTS],
   ['checkBeneficiaryName', 'remitter_otp_required', OTHER_AGENTS],
   ['addBeneficiary', 'remitter_otp_required', OTHER_AGENTS],
@@ -56,7 +57,7 @@ const FILTERED_CALLS = [
   {
     name: 'findTransactions',
     callerName: 'otherRetailer',
-    expected: {transactions: []},
+    expected: {transactions: [], next_cursor: null},
   },
   {
     name: 'resolveReference',

@@ -114,6 +114,11 @@ export const SERVICE_CALLS = [
     }),
   ],
   [
+    'getRemitterMobile',
+    'verified',
+    ({transaction}) => ({transaction_id: transaction.id}),
+  ],
+  [
     'deleteBeneficiary',
     'agents',
     ({beneficiary}) => ({beneficiary_id: beneficiary.id}),

@@ -7,6 +7,7 @@ import {
   checkBeneficiaryName,
   deleteBeneficiary,
 } from './beneficiaries';
+import {getRemitterMobile} from './remitter-mobile';
 import {lookUpRemitter, sendRemitterOtp, verifyRemitter} from './remitters';
 import {sendTransfer} from './send-transfer';
 import {sendTransferOtp} from './transfer-otp';
@@ -15,6 +16,7 @@ export const transferHandlers: Handlers<typeof transferCalls> = {
   lookUpRemitter,
   sendRemitterOtp,
   verifyRemitter,
+  getRemitterMobile,
   lookUpIfsc: async (_context, {ifsc}) => ({bank_name: findBankName(ifsc)}),
   checkBeneficiaryName,
   addBeneficiary,
