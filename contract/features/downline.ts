@@ -15,7 +15,7 @@ export function canOverrule(role: Role, decidedByRole: Role | null): boolean {
 const kycDetailsSchema = agentDetailsSchema.omit({mobile: true});
 
 /** Firestore's limit on the values of an `in` filter. */
-const MAX_VOLUME_USER_COUNT = 30;
+export const MAX_VOLUME_USER_COUNT = 30;
 
 const REASON_REQUIRED = {error: 'required', path: ['reason']};
 

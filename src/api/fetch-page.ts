@@ -1,9 +1,4 @@
-import {
-  getDocsFromServer,
-  type OrderByDirection,
-  query,
-  startAfter,
-} from 'firebase/firestore';
+import {getDocsFromServer, type OrderByDirection} from 'firebase/firestore';
 
 import {PAGE_SIZE} from '@config/app.config';
 
@@ -11,6 +6,7 @@ import {waitForReconnection} from './firestore-connection';
 import {assertOnline} from './online';
 import {
   buildQuery,
+  type Cursor,
   type ListSource,
   readSnapshot,
   rethrowReadError,
@@ -22,21 +18,44 @@ export interface PagedSource<Data> extends ListSource<Data> {
   containsAll?: [field: keyof Data & string, values: string[]];
 }
 
-export type Cursor = [orderValue: unknown, documentId: string] | null;
-
-interface Page<Data> {
+export interface Page<Data> {
   items: Data[];
   nextCursor: Cursor;
+  /** The value of `containsAll` that the fewest documents near this page have. */
+  rarestValue?: string;
+}
+
+/** `source`, limited to the documents whose `containsAll` field has `value`. */
+export function narrowToValue<Data>(
+  source: PagedSource<Data>,
+  value: string | undefined,
+): PagedSource<Data> {
+  if (!source.containsAll || value === undefined) return source;
+  const [field] = source.containsAll;
+  return {
+    ...source,
+    where: [...(source.where ?? []), [field, 'array-contains', value]],
+  };
+}
+
+export function hasAllValues<Data>(
+  source: PagedSource<Data>,
+  item: Data,
+): boolean {
+  if (!source.containsAll) return true;
+  const [field, values] = source.containsAll;
+  return values.every(value => (item[field] as string[]).includes(value));
 }
 
 async function fetchBatch<Data>(
   source: PagedSource<Data>,
   cursor: Cursor,
 ): Promise<Page<Data>> {
-  const firstBatchQuery = buildQuery({...source, limit: PAGE_SIZE});
-  const batchQuery = cursor
-    ? query(firstBatchQuery, startAfter(...cursor))
-    : firstBatchQuery;
+  const batchQuery = buildQuery({
+    ...source,
+    startAfter: cursor,
+    limit: PAGE_SIZE,
+  });
   const {docs} = await getDocsFromServer(batchQuery).catch(rethrowReadError);
   const lastOfFullBatch = docs[PAGE_SIZE - 1];
   return {
@@ -72,25 +91,20 @@ export async function fetchPage<Data>(
 ): Promise<Page<Data>> {
   assertOnline();
   await waitForReconnection();
-  const [field, values = []] = source.containsAll ?? [];
-  if (!field || values.length === 0) return fetchBatch(source, cursor);
-
-  const sourcesByValue = values.map((value): PagedSource<Data> => ({
-    ...source,
-    where: [...(source.where ?? []), [field, 'array-contains', value]],
-  }));
-  const hasAllValues = (item: Data) =>
-    values.every(value => (item[field] as string[]).includes(value));
+  const values = source.containsAll?.[1] ?? [];
+  if (values.length === 0) return fetchBatch(source, cursor);
 
   const page: Page<Data> = {items: [], nextCursor: cursor};
   do {
     const batches = await Promise.all(
-      sourcesByValue.map(valueSource =>
-        fetchBatch(valueSource, page.nextCursor),
-      ),
+      values.map(async value => ({
+        ...(await fetchBatch(narrowToValue(source, value), page.nextCursor)),
+        rarestValue: value,
+      })),
     );
     const batch = findFurthestBatch(batches, source.orderBy[1]);
-    page.items.push(...batch.items.filter(hasAllValues));
+    page.items.push(...batch.items.filter(item => hasAllValues(source, item)));
+    page.rarestValue = batch.rarestValue;
     page.nextCursor = batch.nextCursor;
   } while (page.nextCursor && page.items.length < PAGE_SIZE);
   return page;

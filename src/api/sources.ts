@@ -2,6 +2,7 @@ import {
   collection,
   documentId,
   type DocumentSnapshot,
+  endAt,
   type FirestoreError,
   getFirestore,
   limit,
@@ -9,6 +10,7 @@ import {
   type OrderByDirection,
   query,
   type Query,
+  startAfter,
   where,
   type WhereFilterOp,
 } from 'firebase/firestore';
@@ -27,6 +29,9 @@ interface Source<Data> {
 /** Describes one Firestore document. It is plain data, so it is also its cache key. */
 export type DocumentSource<Data> = Source<Data>;
 
+/** A position in an ordered list; `null` is its start or its end. */
+export type Cursor = [orderValue: unknown, documentId: string] | null;
+
 /** Describes a Firestore query. It is plain data, so it is also its cache key. */
 export interface ListSource<Data> extends Source<Data> {
   where?: [
@@ -35,6 +40,8 @@ export interface ListSource<Data> extends Source<Data> {
     value: unknown,
   ][];
   orderBy?: [field: keyof Data & string, direction: OrderByDirection];
+  startAfter?: Cursor;
+  endAt?: Cursor;
   limit?: number;
 }
 
@@ -45,6 +52,8 @@ export function buildQuery<Data>(source: ListSource<Data>): Query {
     ...(source.orderBy
       ? [orderBy(...source.orderBy), orderBy(documentId(), source.orderBy[1])]
       : []),
+    ...(source.startAfter ? [startAfter(...source.startAfter)] : []),
+    ...(source.endAt ? [endAt(...source.endAt)] : []),
     ...(source.limit ? [limit(source.limit)] : []),
   );
 }

@@ -1,14 +1,21 @@
-import {skipToken, useMutation, useQuery} from '@tanstack/react-query';
+import {
+  hashKey,
+  notifyManager,
+  type Query,
+  skipToken,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import {useSyncExternalStore} from 'react';
 
-import type {CallInput, CallName} from '@contract';
+import type {CallInput, CallName, CallResult} from '@contract';
 
 import {callFunction} from './call';
 import {getQueryScope, queryClient} from './query-client';
-import {refreshPagedLists} from './usePagedList';
 
 /**
- * A callable as a mutation. Mounted paged lists reload after it. `onSuccess` runs
- * even if a listener saw the change first and unmounted the component.
+ * A callable as a mutation. `onSuccess` runs even if a listener saw the change
+ * first and unmounted the component.
  */
 export function useCall<Name extends CallName>(
   name: Name,
@@ -17,32 +24,63 @@ export function useCall<Name extends CallName>(
   return useMutation({
     mutationFn: (input: CallInput<Name>) => callFunction(name, input),
     onSuccess,
-    onSettled: refreshPagedLists,
   });
 }
 
-interface CallQueryOptions {
+interface CallQueryOptions<Name extends CallName> {
   /** Saves the input and the result on the phone. */
   isSaved?: boolean;
   staleTime?: number;
+  /**
+   * Live data that changes whenever the result may have. Each new value repeats the
+   * call, and the previous result shows meanwhile. Do not combine it with `isSaved`.
+   */
+  revision?: unknown;
+  /** Replaces the direct call, for example to batch it with others. */
+  sendCall?(): Promise<CallResult<Name>>;
 }
 
 /** A read-only callable as a query. A `null` input disables it. */
 export function useCallQuery<Name extends CallName>(
   name: Name,
   input: CallInput<Name> | null,
-  {isSaved, staleTime = 0}: CallQueryOptions = {},
+  {isSaved, staleTime = 0, revision, sendCall}: CallQueryOptions<Name> = {},
 ) {
-  return useQuery({
-    queryKey: [getQueryScope(isSaved), name, input],
-    queryFn: input === null ? skipToken : () => callFunction(name, input),
+  const callKey = [getQueryScope(isSaved), name, input];
+  const isSameCall = (queryKey: readonly unknown[] = []) =>
+    hashKey(queryKey.slice(0, callKey.length)) === hashKey(callKey);
+  return useQuery<CallResult<Name>>({
+    queryKey: revision === undefined ? callKey : [...callKey, revision],
+    queryFn:
+      input === null
+        ? skipToken
+        : (sendCall ?? (() => callFunction(name, input))),
+    placeholderData: (previousData, previousQuery) =>
+      isSameCall(previousQuery?.queryKey) ? previousData : undefined,
     staleTime,
   });
 }
 
-/** Reloads every `useCallQuery` of callable `name`. */
+function getCallFilter(name: CallName) {
+  return {predicate: ({queryKey}: Query) => queryKey[1] === name};
+}
+
+/** Reloads every query of callable `name`. */
 export function refreshCallQuery(name: CallName): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({queryKey}) => queryKey[1] === name,
-  });
+  return queryClient.invalidateQueries(getCallFilter(name));
+}
+
+const subscribeToQueries = (onChange: () => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+/** The error of any mounted query of callable `name`, for a list whose rows each have one. */
+export function useCallQueryError(name: CallName): unknown {
+  return useSyncExternalStore(
+    subscribeToQueries,
+    () =>
+      queryClient
+        .getQueryCache()
+        .findAll({...getCallFilter(name), type: 'active'})
+        .find(({state}) => state.error)?.state.error,
+  );
 }

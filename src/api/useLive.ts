@@ -1,33 +1,17 @@
 import {hashKey, skipToken, useQuery} from '@tanstack/react-query';
-import {
-  doc,
-  getFirestore,
-  onSnapshot,
-  type Unsubscribe,
-} from 'firebase/firestore';
+import type {Unsubscribe} from 'firebase/firestore';
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useSessionStore} from '@store/session.store';
 
 import {RequestError} from './errors';
 import {reconnectFirestore} from './firestore-connection';
+import {listenToDocument, listenToList, type Observer} from './listeners';
 import {useIsOnline} from './online';
 import {getQueryScope, type Loadable, queryClient} from './query-client';
-import {
-  buildQuery,
-  type DocumentSource,
-  type ListSource,
-  readSnapshot,
-  toReadError,
-} from './sources';
+import type {DocumentSource, ListSource} from './sources';
 
-/** Metadata changes report when a cached snapshot is confirmed by the server. */
-const LISTEN_OPTIONS = {includeMetadataChanges: true};
-
-type Subscribe<Data> = (
-  onData: (data: Data) => void,
-  onError: (error: RequestError) => void,
-) => Unsubscribe;
+type Subscribe<Data> = (observer: Observer<Data>) => Unsubscribe;
 
 export interface LiveResult<Data> extends Loadable<Data> {
   /** When the server last confirmed `data`. */
@@ -60,10 +44,13 @@ function useSubscription<Data>(
   const isOnline = useIsOnline();
 
   const startListening = useEffectEvent(() =>
-    subscribe?.(nextData => {
-      setError(null);
-      queryClient.setQueryData(queryKey, nextData);
-    }, setError),
+    subscribe?.({
+      onData(nextData) {
+        setError(null);
+        queryClient.setQueryData(queryKey, nextData);
+      },
+      onError: setError,
+    }),
   );
   const keyHash = hashKey(queryKey);
   useEffect(() => {
@@ -82,44 +69,22 @@ function useSubscription<Data>(
   };
 }
 
-/**
- * Follows one document; `data` is `null` if it does not exist. Snapshots from
- * Firestore's memory cache are ignored, so going offline never replaces saved data.
- */
+/** Follows one document; `data` is `null` if it does not exist. */
 export function useLiveDocument<Data>(
   source: DocumentSource<Data> | null,
 ): LiveResult<Data | null> {
   return useSubscription<Data | null>(
     source,
-    source &&
-      ((onData, onError) =>
-        onSnapshot(doc(getFirestore(), source.path), LISTEN_OPTIONS, {
-          next(snapshot) {
-            if (!snapshot.metadata.fromCache)
-              onData(snapshot.exists() ? readSnapshot<Data>(snapshot) : null);
-            else if (!snapshot.exists())
-              onError(new RequestError('unreachable'));
-          },
-          error: error => onError(toReadError(error)),
-        })),
+    source && (observer => listenToDocument(source, observer)),
   );
 }
 
-/** Follows a short list, with the same cache rule as `useLiveDocument`. */
+/** Follows a short list. */
 export function useLiveList<Data>(
   source: ListSource<Data> | null,
 ): LiveResult<Data[]> {
   return useSubscription<Data[]>(
     source,
-    source &&
-      ((onData, onError) =>
-        onSnapshot(buildQuery(source), LISTEN_OPTIONS, {
-          next(snapshot) {
-            if (!snapshot.metadata.fromCache)
-              onData(snapshot.docs.map(readSnapshot<Data>));
-            else if (snapshot.empty) onError(new RequestError('unreachable'));
-          },
-          error: error => onError(toReadError(error)),
-        })),
+    source && (observer => listenToList(source, observer)),
   );
 }

@@ -56,10 +56,13 @@ test('a retry after a lost reply reports the retailer as added', async ({
   await app.expectText('Retailer added');
 });
 
-test('a retailer shows their volume, activity and report', async ({app}) => {
+test('a retailer shows their live volume, activity and report', async ({
+  app,
+}) => {
   await retailer.call('aepsTxn', buildWithdrawalInput(100_000));
-  await retailer.call('aepsTxn', buildWithdrawalInput(250_000));
   await app.tap('Downline');
+  await expect(app.getButton(/Sample Retailer.*₹1,000/)).toBeVisible();
+  await retailer.call('aepsTxn', buildWithdrawalInput(250_000));
   await app.tap(/Sample Retailer.*₹3,500/);
   await expect(app.getByTestId('hero-figure')).toHaveText('₹3,500');
   await app.expectText('+₹2,500');

@@ -1,4 +1,9 @@
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {
+  addPayoutAccount,
+  buildConfirmation,
+  requestSamplePayout,
+} from '@dev/seed/wallet.seed';
 import {expect, test} from '@test/support/browser-test';
 
 test('a ledger entry opens its receipt', async ({app, server}) => {
@@ -59,4 +64,31 @@ test('an admin issues a coupon and its agent redeems it', async ({
   await app.tap(/^Coupon/);
   await app.expectText('Redeemed');
   await app.auditScreen('wallet-coupon-entry');
+});
+
+test("@cash open Coupons and Payouts lists show an admin's changes", async ({
+  app,
+  server,
+}) => {
+  const admin = await server.createUser({role: 'admin'});
+  const agent = await server.createUser({balancePaise: 100_000});
+  await addPayoutAccount(server.db, agent);
+  const payout = await requestSamplePayout(agent, 40_000);
+  await app.signIn(agent);
+  await app.tap('Wallet');
+
+  await app.tap('Coupons', 'tab');
+  await app.expectText('No coupons');
+  const {code} = await admin.call('issueCoupon', {
+    ...buildConfirmation(admin),
+    user_id: agent.id,
+    value_paise: 10_000,
+    valid_day_count: 30,
+  });
+  await app.expectText(code);
+
+  await app.tap('To bank', 'tab');
+  await expect(app.getButton(/₹400/)).toContainText('Waiting');
+  await admin.call('claimPayout', {payout_id: payout.id});
+  await expect(app.getButton(/₹400/)).toContainText('Being paid');
 });

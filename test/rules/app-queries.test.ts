@@ -7,6 +7,7 @@ import {
 
 import {fetchPage} from '@api/fetch-page';
 import {buildQuery} from '@api/sources';
+import {SEARCH_PAGE_SIZE} from '@contract';
 
 import {CALLERS} from './callers';
 import {isAllowed, setUpRulesProject} from './rules-project';
@@ -24,6 +25,10 @@ const OWNER_AND_MANAGERS = ['owner', ...MANAGERS];
 const EVERY_ROLE = ['owner', 'otherRetailer', 'otherDistributor', ...MANAGERS];
 
 const DAY = '2027-03-10';
+const SEARCH_PAGE_IDS = Array.from(
+  {length: SEARCH_PAGE_SIZE},
+  (_, index) => `owner_${index}`,
+);
 
 /** The name of each exported source, the callers that it must admit, and its arguments. */
 const QUERIES = [
@@ -62,6 +67,12 @@ const QUERIES = [
     'owner',
     {service: 'dmt', status: 'pending'},
   ],
+  [
+    'getHistorySource',
+    OWNER_AND_MANAGERS,
+    'owner',
+    {service: 'dmt', status: 'pending', range: {from_day: DAY, to_day: DAY}},
+  ],
   ['getHistorySyncSource', OWNER_AND_MANAGERS, 'owner', null],
   ['getHistorySyncSource', OWNER_AND_MANAGERS, 'owner', 0],
   ['getLedgerSource', OWNER_AND_ADMIN, 'owner'],
@@ -77,7 +88,6 @@ const QUERIES = [
   ['getPayoutQueueSource', ADMIN, 'open'],
   ['getPayoutQueueSource', ADMIN, 'finished'],
   ['getPayoutSource', OWNER_AND_ADMIN, 'owner_1'],
-  ['getPendingApplicationsSource', OWNER_AND_ADMIN, 'owner'],
   ['getPendingKycSource', ADMIN, CALLERS.admin.user],
   ['getPendingKycSource', MANAGERS, CALLERS.ownDistributor.user],
   ['getPendingTopupsSource', ADMIN, CALLERS.admin.user],
@@ -96,6 +106,7 @@ const QUERIES = [
   ['getTicketsByStatusSource', ADMIN, 'open'],
   ['getTicketsByStatusSource', ADMIN, 'closed'],
   ['getTopupSource', OWNER_AND_MANAGERS, 'owner_1'],
+  ['getTransactionsByIdSource', OWNER_AND_MANAGERS, 'owner', SEARCH_PAGE_IDS],
   ['getUserByMobileSource', ADMIN, CALLERS.owner.user.mobile],
   ['getUserSearchSource', ADMIN, {searchText: ''}],
   ['getUserSearchSource', ADMIN, {searchText: 'sample seva'}],

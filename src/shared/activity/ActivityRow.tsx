@@ -37,11 +37,7 @@ export function ActivitySummaryRow({
   const {service, amount_paise} = transaction;
   const status = getDisplayStatus(transaction.status);
   const effect = status === 'success' ? getWalletEffect(service) : 'none';
-  const time = formatIst(
-    transaction.created_at,
-    'shortDateTime',
-    useLanguage(),
-  );
+  const time = formatIst(transaction.created_at, 'dateTime', useLanguage());
   return (
     <ListRow
       icon={isNarrowWindow ? undefined : SERVICE_ICONS[service]}

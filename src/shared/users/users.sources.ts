@@ -5,6 +5,7 @@ import {
   normalizeCode,
   splitSearchWords,
   type UserProfile,
+  type Wallet,
 } from '@contract';
 
 /** Each word costs one query, so further words are ignored. */
@@ -43,4 +44,8 @@ export function getUserSearchSource({
 
 export function getUserSource(userId: string): DocumentSource<UserProfile> {
   return {path: `users/${userId}`};
+}
+
+export function getUserWalletSource(userId: string): DocumentSource<Wallet> {
+  return {path: `wallets/${userId}`};
 }

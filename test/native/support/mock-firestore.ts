@@ -4,6 +4,7 @@ import {COLLECTIONS} from './sample-server';
 
 const OPERATORS = {
   '==': (actual, expected) => actual === expected,
+  '<': (actual, expected) => actual < expected,
   '<=': (actual, expected) => actual <= expected,
   '>=': (actual, expected) => actual >= expected,
   in: (actual, expected) => expected.includes(actual),
@@ -43,6 +44,8 @@ export const orderBy = jest.fn();
 export const disableNetwork = async () => {};
 export const enableNetwork = jest.fn(async () => {});
 export const limit = jest.fn();
+export const startAfter = jest.fn();
+export const endAt = jest.fn();
 
 export function doc(_firestore, documentPath) {
   const [path, id] = documentPath.split('/');

@@ -132,6 +132,7 @@ export const CALL_RESULTS = {
     ],
     circles: [{id: 'maharashtra', name: 'Maharashtra'}],
   },
+  getRemitterMobile: {mobile: '8123456789'},
   getTopupDistributor: {
     distributor: {
       name: 'Sample Distributor',

@@ -1,11 +1,10 @@
-import type {DocumentSource, ListSource} from '@api/sources';
+import type {ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import {
   type AuditRecord,
   normalizeCode,
   normalizeTyped,
   type Transaction,
-  type Wallet,
 } from '@contract';
 
 /** Different partners may issue the same reference. */
@@ -29,10 +28,6 @@ export function getReferenceMatchesSource(
     ],
     limit: MAX_REFERENCE_MATCH_COUNT,
   };
-}
-
-export function getUserWalletSource(userId: string): DocumentSource<Wallet> {
-  return {path: `wallets/${userId}`};
 }
 
 /** The audit log, newest first. With `userId`, only the actions that affected that user. */

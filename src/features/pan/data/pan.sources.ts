@@ -1,4 +1,4 @@
-import type {DocumentSource, ListSource} from '@api/sources';
+import type {DocumentSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import type {PanApplication} from '@contract';
 
@@ -17,16 +17,4 @@ export function getPanApplicationSource(
   applicationId: string,
 ): DocumentSource<PanApplication> {
   return {path: `panApplications/${applicationId}`};
-}
-
-export function getPendingApplicationsSource(
-  userId: string,
-): ListSource<PanApplication> {
-  return {
-    path: 'panApplications',
-    where: [
-      ['user_id', '==', userId],
-      ['payment_status', '==', 'pending'],
-    ],
-  };
 }

@@ -8,8 +8,11 @@ import {
   sumDailyTotals,
   type Totals,
 } from '@contract';
-
-import {countDays, getMonthStartDay, listDays} from './day-ranges';
+import {
+  countDays,
+  getMonthStartDay,
+  listDays,
+} from '@shared/periods/day-ranges';
 
 export const GROUPINGS = ['day', 'month'] as const;
 export type Grouping = (typeof GROUPINGS)[number];

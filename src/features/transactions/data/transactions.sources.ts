@@ -1,6 +1,9 @@
+import type {ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import {
+  DAY_MS,
   getDisplayStatus,
+  getIstDayStart,
   type Transaction,
   TRANSACTION_STATUSES,
 } from '@contract';
@@ -19,9 +22,29 @@ export function getHistorySource(
     );
     where.push(['status', 'in', statuses]);
   }
+  if (filter.range) {
+    where.push(
+      ['created_at', '>=', getIstDayStart(filter.range.from_day)],
+      ['created_at', '<', getIstDayStart(filter.range.to_day) + DAY_MS],
+    );
+  }
   return {
     path: 'transactions',
     where,
     orderBy: ['created_at', 'desc'],
+  };
+}
+
+/** At most 30 of the user's transactions, in no useful order. */
+export function getTransactionsByIdSource(
+  userId: string,
+  ids: string[],
+): ListSource<Transaction> {
+  return {
+    path: 'transactions',
+    where: [
+      ['user_id', '==', userId],
+      ['id', 'in', ids],
+    ],
   };
 }

@@ -5,8 +5,7 @@ import {Skeleton} from '@components/ui';
 import {formatRupees, type ReceiptRow} from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
-
-import {getUserWalletSource} from '../../data/admin.sources';
+import {getUserWalletSource} from '@shared/users/users.sources';
 
 interface UserWalletCardProps {
   userId: string;

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 
-import {useLivePagedList} from '@api/useLivePagedList';
+import {usePagedList} from '@api/usePagedList';
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type Transaction} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
@@ -37,7 +37,7 @@ function ReviewRow({transaction}: {transaction: Transaction}) {
 
 export function ReviewQueueScreen() {
   const {t} = useTranslation();
-  const queue = useLivePagedList(REVIEW_QUEUE_SOURCE);
+  const queue = usePagedList(REVIEW_QUEUE_SOURCE);
   return (
     <AppScreen title={t('admin.review.title')} layout="list">
       <PagedList

@@ -1,7 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import {useTranslation} from 'react-i18next';
 
-import {useLivePagedList} from '@api/useLivePagedList';
+import {usePagedList} from '@api/usePagedList';
 import {formatIst} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getPendingKycSource} from '@shared/approvals/approvals.sources';
@@ -14,7 +14,7 @@ export function KycQueue() {
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const users = useLivePagedList(getPendingKycSource(useProfile()));
+  const users = usePagedList(getPendingKycSource(useProfile()));
   return (
     <PagedList
       list={users}

@@ -3,7 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import {useTranslation} from 'react-i18next';
 
-import {useLivePagedList} from '@api/useLivePagedList';
+import {usePagedList} from '@api/usePagedList';
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
@@ -31,7 +31,7 @@ function PendingTopupRow({topup}: {topup: TopupRequest}) {
 
 export function TopupQueue() {
   const {t} = useTranslation();
-  const topups = useLivePagedList(getPendingTopupsSource(useProfile()));
+  const topups = usePagedList(getPendingTopupsSource(useProfile()));
   return (
     <PagedList
       list={topups}

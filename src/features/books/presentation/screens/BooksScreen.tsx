@@ -2,7 +2,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import {useTranslation} from 'react-i18next';
 
 import {useCall} from '@api/useCall';
-import {useLivePagedList} from '@api/useLivePagedList';
+import {usePagedList} from '@api/usePagedList';
 import {Button, Text} from '@components/ui';
 import type {BooksCheckScope} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
@@ -14,7 +14,7 @@ import {BooksCheckRow} from '../components/BooksCheckRow';
 
 export function BooksScreen() {
   const {t} = useTranslation();
-  const checks = useLivePagedList(getBooksChecksSource());
+  const checks = usePagedList(getBooksChecksSource());
   const {mutate, isPending, variables, error} = useCall('checkBooks');
   const getButtonState = (scope: BooksCheckScope) => ({
     disabled: isPending,

@@ -4,23 +4,20 @@ import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {refreshCallQuery} from '@api/useCall';
+import {refreshCallQuery, useCallQueryError} from '@api/useCall';
 import {usePagedList} from '@api/usePagedList';
 import {Input} from '@components/form';
 import {Button} from '@components/ui';
-import {formatRupees, type UserProfile} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
 import type {RouteProps} from '@shared/routes';
-import {getUserPill} from '@shared/users/appearance';
-import {UserRow} from '@shared/users/UserRow';
 import {getUserSearchSource} from '@shared/users/users.sources';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
 
 import {ReferralCard} from '../components/ReferralCard';
-import {useMonthVolumes} from '../hooks/useMonthVolumes';
+import {RetailerRow} from '../components/RetailerRow';
 
 const refreshVolumes = () => refreshCallQuery('getDownlineVolumes');
 
@@ -30,26 +27,11 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
   const retailers = usePagedList(getUserSearchSource({parentId, searchText}));
-  const volumes = useMonthVolumes(retailers.data?.map(({id}) => id) ?? []);
+  const volumeError = useCallQueryError('getDownlineVolumes');
 
   const refetchWithVolumes = () => {
     void refreshVolumes();
     return retailers.refetch();
-  };
-
-  const renderRetailer = (user: UserProfile) => {
-    const volumePaise = volumes.paiseByUserId.get(user.id);
-    return (
-      <UserRow
-        user={user}
-        icon={undefined}
-        {...(volumePaise !== undefined && {
-          value: formatRupees(volumePaise),
-          valueCaption: getUserPill(user) ? undefined : t('downline.thisMonth'),
-        })}
-        onPress={() => navigation.navigate('Retailer', {userId: user.id})}
-      />
-    );
   };
 
   return (
@@ -67,7 +49,7 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
       }>
       <PagedList
         list={{...retailers, refetch: refetchWithVolumes}}
-        renderItem={renderRetailer}
+        renderItem={user => <RetailerRow user={user} />}
         header={
           <>
             <Input
@@ -80,7 +62,7 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
             {referral_code && !typedText ? (
               <ReferralCard code={referral_code} />
             ) : null}
-            <ErrorBanner error={volumes.error} onRetry={refreshVolumes} />
+            <ErrorBanner error={volumeError} onRetry={refreshVolumes} />
           </>
         }
         empty={

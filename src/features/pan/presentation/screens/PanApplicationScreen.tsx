@@ -1,9 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCall} from '@api/useCall';
 import {useLiveDocument} from '@api/useLive';
-import {refreshPagedLists} from '@api/usePagedList';
 import {Button, Text} from '@components/ui';
 import {isPanApplicationOpen} from '@contract';
 import {ReceiptPdfButtons} from '@shared/documents/ReceiptPdfButtons';
@@ -26,17 +25,12 @@ export function PanApplicationScreen({
     route.params.application;
   const check = useCall('checkPanApplication');
   const stage = getPanStage(application);
-  const listedStage = getPanStage(route.params.application);
   const [stageBeforeCheck, setStageBeforeCheck] = useState<PanStage>();
 
   const checkStatus = () => {
     setStageBeforeCheck(stage);
     check.mutate({application_id: id});
   };
-
-  useEffect(() => {
-    if (stage !== listedStage) refreshPagedLists();
-  }, [stage, listedStage]);
 
   const footer = isPanApplicationOpen(application) && (
     <>

@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCallQuery} from '@api/useCall';
@@ -14,13 +14,12 @@ import {DeletionBlockers} from '../components/DeletionBlockers';
 export function DeleteAccountScreen() {
   const {t} = useTranslation();
   const wallet = useWallet().data;
-  const blockersQuery = useCallQuery('listDeletionBlockers', {});
+  const blockersQuery = useCallQuery(
+    'listDeletionBlockers',
+    {},
+    {revision: wallet},
+  );
   const [isConfirming, setIsConfirming] = useState(false);
-
-  const {refetch} = blockersQuery;
-  useEffect(() => {
-    void refetch();
-  }, [refetch, wallet?.updated_at]);
 
   if (wallet?.closure === 'closing') {
     return (

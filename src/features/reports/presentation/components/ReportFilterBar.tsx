@@ -4,16 +4,16 @@ import {View} from 'react-native';
 import {ChipGroup} from '@components/filters';
 import {Text} from '@components/ui';
 import {SERVICES} from '@contract';
-
 import {
   countDays,
   MAX_RANGE_DAY_COUNT,
   moveRangeEnd,
   moveRangeStart,
   RANGE_PRESETS,
-} from '../../domain/day-ranges';
+} from '@shared/periods/day-ranges';
+import {DayButton} from '@shared/periods/DayButton';
+
 import type {ReportFilter} from '../hooks/useReportFilter';
-import {DayButton} from './DayButton';
 
 /** Presets, the two ends of the range, and the service. Changing an end makes the range custom. */
 export function ReportFilterBar({filter}: {filter: ReportFilter}) {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
 import {type DayRange, type Service, SERVICES} from '@contract';
+import {getPresetRange, type RangePreset} from '@shared/periods/day-ranges';
 
-import {getPresetRange, type RangePreset} from '../../domain/day-ranges';
 import {getDefaultGrouping, type Grouping} from '../../domain/periods';
 import {useToday} from './useToday';
 

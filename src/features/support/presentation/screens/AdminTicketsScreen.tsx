@@ -2,7 +2,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useLivePagedList} from '@api/useLivePagedList';
+import {usePagedList} from '@api/usePagedList';
 import {Tabs} from '@components/filters';
 import {TICKET_STATUSES, type TicketStatus} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
@@ -14,7 +14,7 @@ import {TicketRow} from '../components/TicketRow';
 export function AdminTicketsScreen() {
   const {t} = useTranslation();
   const [status, setStatus] = useState<TicketStatus>('open');
-  const tickets = useLivePagedList(getTicketsByStatusSource(status));
+  const tickets = usePagedList(getTicketsByStatusSource(status));
   return (
     <AppScreen title={t('support.adminTitle')} layout="list">
       <PagedList

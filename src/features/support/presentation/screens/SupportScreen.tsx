@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
-import {useLivePagedList} from '@api/useLivePagedList';
+import {usePagedList} from '@api/usePagedList';
 import {Button, ListRow} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
@@ -16,7 +16,7 @@ import {TicketRow} from '../components/TicketRow';
 
 export function SupportScreen({navigation}: RouteProps<'Support'>) {
   const {t} = useTranslation();
-  const tickets = useLivePagedList(getOwnTicketsSource(useProfile().id));
+  const tickets = usePagedList(getOwnTicketsSource(useProfile().id));
   const url = useBusinessSettings().data?.messaging_url;
   return (
     <AppScreen

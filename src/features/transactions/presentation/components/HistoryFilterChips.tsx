@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {ChipGroup} from '@components/filters';
 import {type DisplayStatus, SERVICES, getWalletEffect} from '@contract';
 
 import type {HistoryFilter} from '../../domain/history-filter';
+import type {HistoryFilterControls} from '../hooks/useHistoryFilter';
 
 const STATUSES: DisplayStatus[] = ['pending', 'success', 'failed', 'reversed'];
 
@@ -14,18 +14,14 @@ const ORDERED_SERVICES = [
   ...SERVICES.filter(service => getWalletEffect(service) === 'none'),
 ];
 
-interface HistoryFilterChipsProps {
-  filter: HistoryFilter;
-  onChange(filter: HistoryFilter): void;
-}
-
 export function HistoryFilterChips({
-  filter,
-  onChange,
-}: HistoryFilterChipsProps) {
+  controls: {filter, setService, setStatus},
+}: {
+  controls: HistoryFilterControls;
+}) {
   const {t} = useTranslation();
   return (
-    <View className="gap-2">
+    <>
       <ChipGroup<HistoryFilter['service']>
         label={t('transactions.service')}
         options={[
@@ -36,7 +32,7 @@ export function HistoryFilterChips({
           })),
         ]}
         value={filter.service}
-        onChange={service => onChange({...filter, service})}
+        onChange={setService}
       />
       <ChipGroup<HistoryFilter['status']>
         label={t('transactions.status')}
@@ -45,8 +41,8 @@ export function HistoryFilterChips({
           ...STATUSES.map(value => ({value, label: t(`statuses.${value}`)})),
         ]}
         value={filter.status}
-        onChange={status => onChange({...filter, status})}
+        onChange={setStatus}
       />
-    </View>
+    </>
   );
 }

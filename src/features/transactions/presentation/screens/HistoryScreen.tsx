@@ -1,6 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Input} from '@components/form';
 import {transactionSearchSchema} from '@contract';
@@ -8,20 +9,23 @@ import {ActivityRow} from '@shared/activity/ActivityRow';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
 
-import {EMPTY_FILTER, isFilterEmpty} from '../../domain/history-filter';
+import {isFilterEmpty} from '../../domain/history-filter';
+import {HistoryDateFilter} from '../components/HistoryDateFilter';
 import {HistoryFilterChips} from '../components/HistoryFilterChips';
 import {useHistory} from '../hooks/useHistory';
+import {useHistoryFilter} from '../hooks/useHistoryFilter';
 
 export function HistoryScreen() {
   const {t} = useTranslation();
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const controls = useHistoryFilter();
+  const {filter} = controls;
   const [typedText, setTypedText] = useState('');
   const searchText = transactionSearchSchema.safeParse(typedText).data ?? null;
   const {list, isFromStorage} = useHistory(filter, searchText);
 
   const getEmptyCause = () => {
     if (isFromStorage) return 'not_saved';
-    if (searchText !== null) return 'search';
+    if (searchText !== null) return filter.range ? 'search_in_range' : 'search';
     return isFilterEmpty(filter) ? 'no_transactions' : 'filter';
   };
 
@@ -34,9 +38,10 @@ export function HistoryScreen() {
         value={typedText}
         onChangeText={setTypedText}
       />
-      {searchText === null && (
-        <HistoryFilterChips filter={filter} onChange={setFilter} />
-      )}
+      <View className="gap-2">
+        <HistoryDateFilter controls={controls} />
+        {searchText === null && <HistoryFilterChips controls={controls} />}
+      </View>
     </>
   );
 

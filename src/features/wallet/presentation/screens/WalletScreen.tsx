@@ -6,7 +6,6 @@ import {AppScreen} from '@shared/layout/AppScreen';
 
 import {BalanceHeader} from '../components/BalanceHeader';
 import {LedgerList} from '../components/LedgerList';
-import {useRefreshOnWalletChange} from '../hooks/useRefreshOnWalletChange';
 
 const TABS = ['ledger', 'topups', 'payouts', 'coupons'] as const;
 type WalletTab = (typeof TABS)[number];
@@ -23,7 +22,6 @@ export function WalletScreen({lists}: WalletScreenProps) {
   const {t} = useTranslation();
   const [tab, setTab] = useState<WalletTab>('ledger');
   const List = tab === 'ledger' ? LedgerList : lists[tab];
-  useRefreshOnWalletChange();
 
   const header = (
     <>

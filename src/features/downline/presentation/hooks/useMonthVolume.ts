@@ -1,0 +1,24 @@
+import {useCallQuery} from '@api/useCall';
+import {useLiveDocument} from '@api/useLive';
+import {getIstMonth, MINUTE_MS} from '@contract';
+import {getUserWalletSource} from '@shared/users/users.sources';
+import {useNow} from '@utils/useNow';
+
+import {fetchVolumeInBatch} from '../../data/fetch-volumes';
+
+/** A retailer's volume this month, in paise. Every result that changes it also updates their wallet. */
+export function useMonthVolume(userId: string): number | undefined {
+  const month = getIstMonth(useNow(MINUTE_MS));
+  const wallet = useLiveDocument(getUserWalletSource(userId));
+  const isWalletLoading = wallet.data === undefined && !wallet.error;
+  const volumes = useCallQuery(
+    'getDownlineVolumes',
+    isWalletLoading ? null : {user_ids: [userId]},
+    {
+      revision: [month, wallet.data],
+      staleTime: Infinity,
+      sendCall: () => fetchVolumeInBatch(userId),
+    },
+  );
+  return volumes.data?.[userId];
+}

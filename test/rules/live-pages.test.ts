@@ -1,0 +1,146 @@
+import {InfiniteQueryObserver} from '@tanstack/react-query';
+
+import {followPages} from '@api/follow-pages';
+import {queryClient} from '@api/query-client';
+import {createSourceLoader} from '@api/source-loader';
+import {PAGE_SIZE} from '@config/app.config';
+
+import {setUpRulesProject} from './rules-project';
+
+jest.mock('firebase/firestore', () => ({
+  ...jest.requireActual('firebase/firestore'),
+  getFirestore: jest.fn(),
+}));
+
+const {
+  signInAs,
+  dependencies: {db},
+} = setUpRulesProject();
+
+const IDS = Array.from({length: PAGE_SIZE * 3}, (_, index) => `row${index}`);
+const LOADED_IDS = IDS.slice(0, PAGE_SIZE * 2);
+const SECOND_PAGE_ID = IDS[PAGE_SIZE + 1];
+const SOURCE = {
+  path: 'coupons',
+  where: [['assigned_to', '==', 'pagedAgent']],
+  orderBy: ['created_at', 'desc'],
+};
+const TEST_TIMEOUT_MS = 30_000;
+jest.setTimeout(TEST_TIMEOUT_MS);
+
+let loader, observer, stopFollowing;
+
+const listItems = () =>
+  queryClient.getQueryData(loader.queryKey).pages.flatMap(page => page.items);
+const listIds = () => listItems().map(({id}) => id);
+const listRedeemedIds = () =>
+  listItems()
+    .filter(({status}) => status === 'redeemed')
+    .map(({id}) => id);
+const buildCoupon = (id, created_at) => ({
+  id,
+  created_at,
+  assigned_to: 'pagedAgent',
+  status: 'active',
+});
+const redeemCoupon = id => db.doc(`coupons/${id}`).update({status: 'redeemed'});
+
+function waitUntil(condition) {
+  return new Promise(resolve => {
+    const checkCondition = () => {
+      if (!condition()) return;
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = queryClient.getQueryCache().subscribe(checkCondition);
+    checkCondition();
+  });
+}
+
+beforeEach(async () => {
+  const batch = db.batch().delete(db.doc('coupons/newest'));
+  for (const [index, id] of IDS.entries())
+    batch.set(db.doc(`coupons/${id}`), buildCoupon(id, IDS.length - index));
+  await batch.commit();
+
+  signInAs('admin');
+  loader = createSourceLoader(SOURCE);
+  observer = new InfiniteQueryObserver(queryClient, {
+    queryKey: loader.queryKey,
+    queryFn: ({pageParam}) => loader.fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+  });
+  await observer.refetch();
+  jest.spyOn(loader, 'selectItems');
+  stopFollowing = followPages(loader, jest.fn());
+  await observer.fetchNextPage();
+  jest.spyOn(loader, 'fetchPage');
+});
+
+afterEach(() => {
+  stopFollowing();
+  queryClient.clear();
+});
+
+test('a change on a later page arrives without a page being fetched', async () => {
+  await redeemCoupon(SECOND_PAGE_ID);
+  await waitUntil(() => listRedeemedIds().length > 0);
+
+  expect(listRedeemedIds()).toEqual([SECOND_PAGE_ID]);
+  expect(loader.fetchPage).not.toHaveBeenCalled();
+});
+
+test('a new first item displaces no loaded item', async () => {
+  await db.doc('coupons/newest').set(buildCoupon('newest', IDS.length + 1));
+  await waitUntil(() => listIds().includes('newest'));
+
+  expect(listIds()).toEqual(['newest', ...LOADED_IDS]);
+});
+
+test('paging continues without a gap after the item at the cursor is deleted', async () => {
+  const deletedId = LOADED_IDS.at(-1);
+  await db.doc(`coupons/${deletedId}`).delete();
+  await waitUntil(() => !listIds().includes(deletedId));
+
+  await observer.fetchNextPage();
+
+  expect(listIds()).toEqual(IDS.filter(id => id !== deletedId));
+});
+
+test('a change that arrives while the next page loads is kept', async () => {
+  const changeReceived = new Promise(resolve =>
+    loader.selectItems.mockImplementation(coupons => {
+      if (coupons.some(({status}) => status === 'redeemed')) resolve();
+      return coupons;
+    }),
+  );
+  loader.fetchPage.mockImplementationOnce(async () => {
+    await redeemCoupon(SECOND_PAGE_ID);
+    await changeReceived;
+    return {items: [], nextCursor: null};
+  });
+
+  await observer.fetchNextPage();
+
+  expect(listRedeemedIds()).toEqual([SECOND_PAGE_ID]);
+});
+
+test('a listener that the rules deny reports its error', async () => {
+  stopFollowing();
+  signInAs('otherRetailer');
+
+  const error = await new Promise(resolve => {
+    stopFollowing = followPages(loader, resolve);
+  });
+
+  expect(error.refusal).toEqual({reason: 'forbidden'});
+});
+
+test('a later page of the ledger has no listener', () => {
+  const {getPageSource} = createSourceLoader({
+    path: 'ledger',
+    orderBy: ['seq', 'desc'],
+  });
+  expect(getPageSource({items: [], nextCursor: null}, [1, 'id'])).toBeNull();
+});
