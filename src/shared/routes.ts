@@ -65,6 +65,7 @@ export interface RouteParams {
   AdminWalletHistory: {userId: string};
   /** With `userId`, only the actions that affected that user. */
   AdminAudit: {userId: string} | undefined;
+  AdminDebts: undefined;
   AdminReviews: undefined;
   AdminReferenceSearch: undefined;
   AdminServices: undefined;

@@ -1,6 +1,7 @@
 import {generateRemitterMobile} from '@dev/seed/transfer.seed';
 import {expect, test} from '@test/support/browser-test';
 
+import {getDeviceEvent} from './flows/card-withdrawal';
 import {
   confirmTransfer,
   createTransferShop,
@@ -71,7 +72,10 @@ test(
 
     await server.settleLatest(shop.agent, 'failed');
     await expect(app.getByTestId('outcome')).toContainText('Return ₹1,010');
-    await app.tap('Done');
+    await app.tap('Call the sender');
+    await expect(getDeviceEvent(app)).toContainText(`tel:+91${shop.mobile}`);
+    await app.auditScreen('receipt-late-failure');
+    await app.tap('Customer has left');
     await app.expectText('Return ₹1,010 to the customer');
     await expect(app.getByTestId('hero-figure')).toHaveText('₹2,000');
     expect((await server.listLedger(shop.agent)).at(-1)).toMatchObject({

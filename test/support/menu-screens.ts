@@ -42,6 +42,7 @@ const SCREENS_BY_ROLE = {
 const CONSOLE_SCREENS = [
   {link: 'Commission slabs', text: '₹100 to ₹1,000'},
   {link: 'Books check', text: 'Check everything'},
+  {link: 'Debts', text: 'Nobody owes'},
   {link: 'Audit log', text: 'Audit log'},
   {link: 'Pause services', text: 'Money transfer', isPreloaded: true},
   {link: 'Company settings', text: 'Company name', isPreloaded: true},

@@ -5,6 +5,7 @@ import {AdjustmentScreen} from './presentation/screens/AdjustmentScreen';
 import {AuditLogScreen} from './presentation/screens/AuditLogScreen';
 import {CompanySettingsScreen} from './presentation/screens/CompanySettingsScreen';
 import {ConsoleScreen} from './presentation/screens/ConsoleScreen';
+import {DebtsScreen} from './presentation/screens/DebtsScreen';
 import {ReferenceSearchScreen} from './presentation/screens/ReferenceSearchScreen';
 import {ReviewQueueScreen} from './presentation/screens/ReviewQueueScreen';
 import {ServiceSwitchesScreen} from './presentation/screens/ServiceSwitchesScreen';
@@ -29,6 +30,7 @@ export const adminScreens: ScreenMap = {
   AdminUsers: UserSearchScreen,
   AdminUser: UserScreen,
   AdminAdjustment: AdjustmentScreen,
+  AdminDebts: DebtsScreen,
   AdminReviews: ReviewQueueScreen,
   AdminReferenceSearch: ReferenceSearchScreen,
   AdminTransaction: TransactionReviewScreen,

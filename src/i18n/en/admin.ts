@@ -123,6 +123,15 @@ export const admin = {
     },
     reasonHint: 'Kept in the audit log.',
   },
+  debts: {
+    title: 'Debts',
+    summary: 'Who owes the company',
+    emptyTitle: 'Nobody owes anything',
+    owes: 'Owes the company',
+    isOwed: 'The company owes',
+    held: 'On hold',
+    becomesDebt: 'Becomes a debt',
+  },
   review: adminReview,
   search: {
     title: 'Find a transaction',

@@ -186,6 +186,8 @@ export const wallet = {
     claimedBy: '{{name}} claimed this on {{time}}. Do not pay it.',
     takeOver: 'Take over',
     takeOverConfirm: 'Yes, take over',
+    debtWarning:
+      'The agent now owes the company, or a review may take money back. If you have not paid yet, reject it.',
     takeOverWarning:
       'Another admin may have paid this already. Check the company’s bank statement before you pay or reject.',
     nameWarning:

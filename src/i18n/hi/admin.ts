@@ -121,6 +121,15 @@ export const admin: typeof english = {
     },
     reasonHint: 'यह ऑडिट लॉग में दर्ज होगा।',
   },
+  debts: {
+    title: 'बकाया',
+    summary: 'किस पर कंपनी का बकाया है',
+    emptyTitle: 'किसी पर बकाया नहीं है',
+    owes: 'कंपनी को देना है',
+    isOwed: 'कंपनी से लेना है',
+    held: 'रोकी गई राशि',
+    becomesDebt: 'इतना बकाया बनेगा',
+  },
   review: adminReview,
   search: {
     title: 'लेन-देन खोजें',

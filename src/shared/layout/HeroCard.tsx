@@ -56,7 +56,7 @@ export function HeroCard({label, figure, tiles, rows}: HeroCardProps) {
           ))}
         </View>
       )}
-      {rows && (
+      {rows && rows.length > 0 && (
         <View className="px-1">
           <DetailRows rows={rows} background="dark" />
         </View>

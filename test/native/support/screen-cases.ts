@@ -96,6 +96,7 @@ export const SCREEN_CASES = {
   AdminUser: ['₹7,654', userParams],
   AdminAdjustment: ['₹7,654', userParams],
   AdminWalletHistory: ['₹1,010', userParams],
+  AdminDebts: ['Nobody owes'],
   AdminReviews: ['₹1,000'],
   AdminReferenceSearch: ['reference'],
   AdminTransaction: ['KSAMPLE0001', transactionParams],

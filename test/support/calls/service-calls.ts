@@ -124,6 +124,11 @@ export const SERVICE_CALLS = [
     }),
   ],
   [
+    'getRemitterMobile',
+    'verified',
+    ({transaction}) => ({transaction_id: transaction.id}),
+  ],
+  [
     'deleteBeneficiary',
     'agents',
     ({beneficiary}) => ({beneficiary_id: beneficiary.id}),

@@ -1,4 +1,4 @@
-import type {DocumentSource, ListSource} from '@api/sources';
+import type {ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import {
   type AuditRecord,
@@ -31,10 +31,6 @@ export function getReferenceMatchesSource(
   };
 }
 
-export function getUserWalletSource(userId: string): DocumentSource<Wallet> {
-  return {path: `wallets/${userId}`};
-}
-
 /** The audit log, newest first. With `userId`, only the actions that affected that user. */
 export function getAuditSource(userId?: string): PagedSource<AuditRecord> {
   return {
@@ -43,3 +39,9 @@ export function getAuditSource(userId?: string): PagedSource<AuditRecord> {
     orderBy: ['at', 'desc'],
   };
 }
+
+export const DEBTS_SOURCE: ListSource<Wallet> = {
+  path: 'wallets',
+  where: [['debt_paise', '!=', 0]],
+  orderBy: ['debt_paise', 'desc'],
+};

@@ -5,15 +5,16 @@ import {Skeleton} from '@components/ui';
 import {formatRupees, type ReceiptRow} from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
+import {getUserWalletSource} from '@shared/users/users.sources';
 
-import {getUserWalletSource} from '../../data/admin.sources';
+import {listDebtRows} from '../describe-debt';
 
 interface UserWalletCardProps {
   userId: string;
   rows?: ReceiptRow[];
 }
 
-export function UserWalletCard({userId, rows}: UserWalletCardProps) {
+export function UserWalletCard({userId, rows = []}: UserWalletCardProps) {
   const {t} = useTranslation();
   return (
     <QueryView
@@ -24,7 +25,7 @@ export function UserWalletCard({userId, rows}: UserWalletCardProps) {
           <HeroCard
             label={t('dashboard.balance')}
             figure={formatRupees(wallet.balance_paise)}
-            rows={rows}
+            rows={[...rows, ...listDebtRows(wallet, t)]}
           />
         )
       }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {callFunction} from '@api/call';
+import {useLiveDocument} from '@api/useLive';
 import {Tabs} from '@components/filters';
 import {TextField} from '@components/form';
 import {Button} from '@components/ui';
@@ -18,6 +19,7 @@ import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
+import {getUserWalletSource} from '@shared/users/users.sources';
 import {useUser} from '@shared/users/useUser';
 
 import {UserWalletCard} from '../components/UserWalletCard';
@@ -46,6 +48,16 @@ export function AdjustmentScreen({
     amount_paise: '',
     reason: '',
   });
+  const wallet = useLiveDocument(getUserWalletSource(userId)).data;
+  const debtPaise =
+    draft?.type === 'debit' && wallet?.closure === null
+      ? draft.amount_paise - wallet.balance_paise
+      : 0;
+  const debtRow = {
+    label: t('admin.debts.becomesDebt'),
+    value: formatRupees(debtPaise),
+    isTotal: true,
+  };
 
   return (
     <AppScreen
@@ -84,7 +96,7 @@ export function AdjustmentScreen({
       {draft && user && (
         <PinActionSheet
           title={t('admin.adjustment.title')}
-          rows={ownerRows}
+          rows={debtPaise > 0 ? [...ownerRows, debtRow] : ownerRows}
           confirmTitle={t(`admin.adjustment.confirm.${draft.type}`, {
             amount: formatRupees(draft.amount_paise),
           })}
@@ -95,6 +107,7 @@ export function AdjustmentScreen({
               pin,
               client_ref: clientRef,
               user_id: userId,
+              allows_debt: debtPaise > 0,
             })
           }
           onSuccess={() => navigation.popTo('AdminUser', {userId})}

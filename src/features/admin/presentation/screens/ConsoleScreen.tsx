@@ -1,6 +1,7 @@
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Headset from 'lucide-react-native/icons/headset';
 import Percent from 'lucide-react-native/icons/percent';
 import Scale from 'lucide-react-native/icons/scale';
@@ -22,6 +23,7 @@ const ENTRIES = [
   {name: 'switches', icon: CirclePause, route: 'AdminServices'},
   {name: 'settings', icon: Building2, route: 'AdminSettings'},
   {name: 'books', icon: Scale, route: 'AdminBooks'},
+  {name: 'debts', icon: HandCoins, route: 'AdminDebts'},
   {name: 'audit', icon: ScrollText, route: 'AdminAudit'},
   {name: 'users', icon: Users, route: 'AdminUsers'},
   {name: 'search', icon: Search, route: 'AdminReferenceSearch'},

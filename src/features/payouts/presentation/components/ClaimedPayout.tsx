@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
 import {useCall, useCallQuery} from '@api/useCall';
+import {useLiveDocument} from '@api/useLive';
 import {Banner, Button, Card, DetailRows, Skeleton, Text} from '@components/ui';
-import type {Payout} from '@contract';
+import {getShortfallPaise, type Payout} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {QueryView} from '@shared/layout/QueryView';
+import {getUserWalletSource} from '@shared/users/users.sources';
 
 import {FinishPayoutForm} from './FinishPayoutForm';
 
@@ -16,8 +18,12 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
     payout.is_blocked ? null : {payout_id: payout.id},
   );
   const release = useCall('releasePayout');
+  const wallet = useLiveDocument(getUserWalletSource(payout.user_id)).data;
   return (
     <>
+      {!payout.is_blocked && wallet && getShortfallPaise(wallet, 0) > 0 && (
+        <Banner tone="danger" message={t('wallet.adminPayouts.debtWarning')} />
+      )}
       {payout.was_taken_over && (
         <Banner
           tone="danger"

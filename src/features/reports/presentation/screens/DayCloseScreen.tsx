@@ -4,18 +4,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useCallQuery} from '@api/useCall';
 import {IconButton, Skeleton} from '@components/ui';
 import {addDays} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import {StaleDataBanner} from '@shared/layout/StaleDataBanner';
+import {DayButton} from '@shared/periods/DayButton';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
 
-import {DayButton} from '../components/DayButton';
 import {DrawerCard} from '../components/DrawerCard';
 import {describeDayClose} from '../describe-day-close';
+import {useDayClose} from '../hooks/useDayClose';
 import {useToday} from '../hooks/useToday';
 
 export function DayCloseScreen() {
@@ -23,11 +23,7 @@ export function DayCloseScreen() {
   const {shop_name} = useProfile();
   const today = useToday();
   const [day, setDay] = useState(today);
-  const {data, error, isFetching, refetch} = useCallQuery(
-    'getDayClose',
-    {day},
-    {isSaved: day === today},
-  );
+  const query = useDayClose(day, day === today);
 
   return (
     <AppScreen title={t('reports.dayClose.title')}>
@@ -50,20 +46,15 @@ export function DayCloseScreen() {
           onPress={() => setDay(addDays(day, 1))}
         />
       </View>
-      {/* Saved figures are hidden during a refresh, so they never appear to be current. */}
       <QueryView
-        query={
-          isFetching
-            ? {data: undefined, error: null, refetch}
-            : {data, error, refetch}
-        }
+        query={query}
         skeleton={<Skeleton rowCount={2} rowHeight={160} />}>
         {dayClose => (
           <>
-            {error && (
+            {query.error && (
               <StaleDataBanner
                 savedAt={dayClose.generated_at}
-                onRetry={refetch}
+                onRetry={query.refetch}
               />
             )}
             <DrawerCard dayClose={dayClose} />

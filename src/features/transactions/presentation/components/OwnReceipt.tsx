@@ -8,6 +8,7 @@ import {
 } from '@contract';
 import {useCashActions} from '@shared/cash/useCashActions';
 import {AppScreen} from '@shared/layout/AppScreen';
+import {CallSenderButton} from '@shared/receipt/CallSenderButton';
 import {useAppNavigation} from '@shared/routes';
 
 import {CashOutcome} from './CashOutcome';
@@ -63,6 +64,9 @@ export function OwnReceipt({transaction, checkoutResult}: OwnReceiptProps) {
           isFresh={isFresh}
           cashActions={cashActions}
         />
+      )}
+      {(!isFresh || cashActions.answers.length > 0) && (
+        <CallSenderButton transaction={transaction} />
       )}
       <ReceiptDetails transaction={transaction} account={account} />
     </AppScreen>
