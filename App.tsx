@@ -15,11 +15,11 @@ import {StartupGate} from '@startup/StartupGate';
 interface AppProps {
   devices: Devices;
   /** The result of `startApp`. */
-  startup: Promise<void>;
+  waitForStartup(): Promise<void>;
 }
 
 /** The whole app. The entry file chooses the devices and the Firebase project. */
-export function App({devices, startup}: AppProps) {
+export function App({devices, waitForStartup}: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -27,7 +27,7 @@ export function App({devices, startup}: AppProps) {
         <DevicesContext value={devices}>
           <QueryClientProvider client={queryClient}>
             <ErrorBoundary>
-              <StartupGate startup={startup}>
+              <StartupGate waitForStartup={waitForStartup}>
                 <RootNavigator />
               </StartupGate>
             </ErrorBoundary>

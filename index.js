@@ -13,12 +13,12 @@ import {name as appName} from './app.json';
 
 const devices = createPhoneDevices();
 const firebaseSettings = readFirebaseSettings();
-const startup = startApp(devices, () =>
+const waitForStartup = startApp(devices, () =>
   initializePhoneFirebase(firebaseSettings),
 );
 
 function Root() {
-  return <App devices={devices} startup={startup} />;
+  return <App devices={devices} waitForStartup={waitForStartup} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

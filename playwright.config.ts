@@ -4,6 +4,11 @@ import {DEV_HOST} from './dev/environment';
 import {getChromiumLaunchOptions} from './test/support/chromium';
 import {TEST_PORTS} from './test/support/ports';
 
+// As in the Functions emulator. Against the Auth emulator, the Admin SDK would
+// reject a revoked token, which a deployed callable passes to its handler.
+process.env.FIREBASE_DEBUG_MODE = 'true';
+process.env.FIREBASE_DEBUG_FEATURES = '{"skipTokenVerification":true}';
+
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'build/test-results',

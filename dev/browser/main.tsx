@@ -31,7 +31,7 @@ declare global {
 document.fonts.forEach(font => font.load());
 
 const devices = createBrowserDevices();
-const startup = startApp(devices, () => {
+const waitForStartup = startApp(devices, () => {
   initializeFirebase(
     {...getEmulatorSettings(EMULATOR_PORTS), ...window.khidkiTestSettings},
     browserLocalPersistence,
@@ -40,7 +40,7 @@ const startup = startApp(devices, () => {
 });
 
 createRoot(document.getElementById('phone') as HTMLElement).render(
-  <App devices={devices} startup={startup} />,
+  <App devices={devices} waitForStartup={waitForStartup} />,
 );
 createRoot(document.getElementById('panel') as HTMLElement).render(
   <DevPanel ports={EMULATOR_PORTS} />,

@@ -11,6 +11,8 @@ export const browserPhotoCache: PhotoCache = {
     const response = await (await openCache()).match(`/${name}`);
     return response?.text() ?? '';
   },
+  // A browser's file picker writes no files.
+  async deletePickerFiles() {},
   async deletePhotos(namePrefix) {
     const cache = await openCache();
     for (const request of await cache.keys()) {

@@ -24,13 +24,13 @@ const devices = {
   bluetooth: addPeripherals(phoneDevices.bluetooth, [standInReader]),
   cardReaderDriver: standInReaderDriver,
 };
-const startup = startApp(devices, async () => {
+const waitForStartup = startApp(devices, async () => {
   await initializePhoneFirebase(getEmulatorSettings(DEV_PORTS));
   connectEmulators(DEV_PORTS);
 });
 
 function DevRoot() {
-  return <App devices={devices} startup={startup} />;
+  return <App devices={devices} waitForStartup={waitForStartup} />;
 }
 
 AppRegistry.registerComponent(appName, () => DevRoot);

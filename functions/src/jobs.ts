@@ -2,7 +2,7 @@ import type {ServerDependencies} from './core/dependencies';
 import {logError, logEvent} from './core/logging';
 import {
   resumeBooksChecks,
-  SCHEDULED_BUDGET_MS,
+  SCHEDULED_BUDGET,
   startBooksCheck,
 } from './features/books/run-books-check';
 import {expireCoupons} from './features/coupons/expire-coupons';
@@ -61,7 +61,7 @@ export const SCHEDULED_JOBS = {
   checkBooksNightly: {
     schedule: 'nightly',
     run: dependencies =>
-      startBooksCheck(dependencies, 'changes', SCHEDULED_BUDGET_MS),
+      startBooksCheck(dependencies, 'changes', SCHEDULED_BUDGET),
   },
 } satisfies Record<string, ScheduledJob>;
 

@@ -17,8 +17,8 @@ export async function endSession(
 }
 
 /** Mirrors Firebase Auth into the session store, and wipes the user's data on any sign-out. */
-export function watchAuthState({files, photoCache}: Devices): () => void {
-  return onAuthStateChanged(getAuth(), async user => {
+export function watchAuthState({files, photoCache}: Devices): void {
+  onAuthStateChanged(getAuth(), async user => {
     if (user) {
       useSessionStore.setState({userId: user.uid, signOutReason: null});
       return;
@@ -31,6 +31,10 @@ export function watchAuthState({files, photoCache}: Devices): () => void {
     });
     await clearUserStorage();
     queryClient.clear();
-    await Promise.all([files.deleteSharedFiles(), photoCache.deletePhotos('')]);
+    await Promise.all([
+      files.deleteSharedFiles(),
+      photoCache.deletePhotos(''),
+      photoCache.deletePickerFiles(),
+    ]);
   });
 }

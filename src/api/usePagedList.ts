@@ -1,9 +1,4 @@
-import {
-  hashKey,
-  type Query,
-  skipToken,
-  useInfiniteQuery,
-} from '@tanstack/react-query';
+import {hashKey, skipToken, useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
 
 import {useSessionStore} from '@store/session.store';
@@ -19,8 +14,6 @@ import type {Cursor} from './sources';
 
 export type {PagedSource};
 
-const isPagedQuery = ({queryKey}: Query) => queryKey[1] === 'paged';
-
 /** A refetch reloads every cached page, so lists that are no longer shown keep only their first pages. */
 function trimInactiveLists(): void {
   for (const {queryKey, state} of queryClient
@@ -32,11 +25,6 @@ function trimInactiveLists(): void {
         updatedAt: state.dataUpdatedAt,
       });
   }
-}
-
-/** Reloads the paged lists that are mounted. */
-export function refreshPagedLists(): void {
-  void queryClient.invalidateQueries({predicate: isPagedQuery});
 }
 
 /** An item that moves between two pages is in both until the second listener reports. */

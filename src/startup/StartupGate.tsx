@@ -2,19 +2,19 @@ import {type ReactNode, useEffect, useState} from 'react';
 
 import {Splash} from '@components/ui';
 
-/** Renders `children` once `startup` has resolved, and throws its error to the error boundary. */
+/** Renders `children` once `waitForStartup` has resolved, and throws its error to the error boundary. */
 export function StartupGate({
-  startup,
+  waitForStartup,
   children,
 }: {
-  startup: Promise<void>;
+  waitForStartup(): Promise<void>;
   children: ReactNode;
 }) {
   const [isStarted, setIsStarted] = useState(false);
   const [error, setError] = useState<unknown>(null);
   useEffect(() => {
-    startup.then(() => setIsStarted(true), setError);
-  }, [startup]);
+    waitForStartup().then(() => setIsStarted(true), setError);
+  }, [waitForStartup]);
 
   if (error) throw error;
   return isStarted ? children : <Splash />;

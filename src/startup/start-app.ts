@@ -9,21 +9,34 @@ import {applySavedLanguage} from '@store/preferences.store';
 
 import {migrateSavedData} from './migrate-saved-data';
 
-/**
- * The whole start-up sequence. The entry file calls it once, and `App` shows no screen
- * until it has finished. No step waits for the network.
- */
-export async function startApp(
+async function restoreAndWatch(
   devices: Devices,
-  connectFirebase: () => void | Promise<void>,
+  connection: void | Promise<void>,
 ): Promise<void> {
-  // First, so that a failure of a later step can be put into words.
-  initializeTranslations();
-  await Promise.all([migrateSavedData(), connectFirebase()]);
+  await Promise.all([migrateSavedData(), connection]);
   await Promise.all([restoreSavedStores(), restoreSavedQueries()]);
   applySavedLanguage();
   discardExpiredForms(devices.photoCache);
+  void devices.photoCache.deletePickerFiles();
   watchNetwork();
   // Last, so that a sign-out also wipes what was restored.
   watchAuthState(devices);
+}
+
+/**
+ * The whole start-up sequence, of which no step waits for the network. The entry file calls it
+ * once. The returned function waits for the sequence, and runs it again if it has failed.
+ */
+export function startApp(
+  devices: Devices,
+  connectFirebase: () => void | Promise<void>,
+): () => Promise<void> {
+  // First, so that the error screen has its translations.
+  initializeTranslations();
+  const connection = connectFirebase();
+  let attempt = restoreAndWatch(devices, connection);
+  return () => {
+    attempt = attempt.catch(() => restoreAndWatch(devices, connection));
+    return attempt;
+  };
 }

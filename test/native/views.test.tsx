@@ -61,6 +61,17 @@ describe('the web page', () => {
     ).toHaveBeenCalledWith(true, 1);
   });
 
+  it('keeps the chat when Android fails to load a upi link itself', () => {
+    followLink('upi://pay');
+    fireEvent(screen.UNSAFE_getByType('RNCWebView'), 'loadingError', {
+      nativeEvent: {url: 'upi://pay'},
+      persist() {},
+      preventDefault() {},
+      isDefaultPrevented: () => true,
+    });
+    expect(onError).not.toHaveBeenCalled();
+  });
+
   it('passes a WhatsApp link to its app', () => {
     Linking.openURL.mockResolvedValue(true);
     followLink('whatsapp://send');

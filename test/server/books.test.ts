@@ -259,3 +259,15 @@ test('a wallet that cannot be checked is reported, and the check finishes', asyn
     ),
   ).toMatchObject({is_finished: true, violations: [{kind: 'unchecked'}]});
 });
+
+test('a ledger above the budget is left to the schedule', async () => {
+  const {id, is_finished} = await startBooksCheck(server.dependencies, 'all', {
+    durationMs: HOUR_MS,
+    maxRowCount: 1,
+  });
+  expect(is_finished).toBe(false);
+  await server.runJob('resumeBooksChecks');
+  expect((await server.readDocument(`booksChecks/${id}`)).is_finished).toBe(
+    true,
+  );
+});

@@ -19,6 +19,9 @@ export const auth = {
     'Your PIN is checked online. These are the transactions saved on this phone.',
   noAnswer:
     'Khidki is not answering. You can still try your PIN. Saved transactions are below.',
+  signOutWarning:
+    'Signing out erases the saved transactions, and signing in again needs internet.',
+  signOutAnyway: 'Sign out anyway',
   savedTitle: 'Saved transactions',
   showOlder: 'Show older',
   savedAt: 'Saved on {{time}}',

@@ -19,6 +19,9 @@ export const auth: typeof english = {
   offlineLockTitle: 'खोलने के लिए इंटरनेट चालू करें',
   offlineLockMessage: 'PIN की जाँच ऑनलाइन होती है। ये इस फ़ोन में सेव लेन-देन हैं।',
   noAnswer: 'खिड़की से जवाब नहीं आ रहा। PIN फिर भी डाल सकते हैं। सेव लेन-देन नीचे हैं।',
+  signOutWarning:
+    'साइन आउट करने से सेव किए लेन-देन मिट जाएँगे, और फिर साइन इन करने के लिए इंटरनेट चाहिए।',
+  signOutAnyway: 'फिर भी साइन आउट करें',
   savedTitle: 'सेव लेन-देन',
   showOlder: 'और पुराने दिखाएँ',
   savedAt: '{{time}} को सेव किया गया',

@@ -194,6 +194,18 @@ describe('with several vendor apps and a last working one', () => {
     ]);
   }
 
+  it("reports the attached scanner's problem, not the unplugged one's", async () => {
+    const module = createModule({
+      mantra: {info: {DNR: ''}},
+      morpho: {capture: {DNC: ''}},
+    });
+    expect(
+      await captureFingerprint(module, {lastPackageName: 'morpho'}),
+    ).toEqual(
+      await captureFingerprint(createModule({mantra: {capture: {DNR: ''}}})),
+    );
+  });
+
   it('opens only that one', async () => {
     expect(await listOpenedApps(goodCapture)).toEqual([[CAPTURE, 'morpho']]);
   });

@@ -159,8 +159,9 @@ export async function captureFingerprint(
       module,
       services.filter(service => service !== preferred),
     );
-    return other.ok
-      ? await captureWithService(module, other, otp)
+    if (other.ok) return await captureWithService(module, other, otp);
+    return ATTACHED_SCANNER_PROBLEMS.includes(other.problem)
+      ? other
       : (firstResult ?? other);
   } catch {
     return createFailure('device_error');

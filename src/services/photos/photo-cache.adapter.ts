@@ -6,6 +6,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 
 import {deleteMatchingFiles} from '../files/delete-files';
+import {deleteAndroidPickerFiles} from './photos.adapter';
 import type {PhotoCache} from './photos.types';
 
 const PHOTO_DIRECTORY = `${CachesDirectoryPath}/form-photos`;
@@ -20,6 +21,7 @@ export const phonePhotoCache: PhotoCache = {
   savePhoto: (name, base64) => writePhoto(name, base64).catch(() => undefined),
   readPhoto: name =>
     readFile(`${PHOTO_DIRECTORY}/${name}`, 'base64').catch(() => ''),
+  deletePickerFiles: deleteAndroidPickerFiles,
   deletePhotos: namePrefix =>
     deleteMatchingFiles(PHOTO_DIRECTORY, ({name}) =>
       name.startsWith(namePrefix),

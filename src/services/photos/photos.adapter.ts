@@ -26,13 +26,15 @@ async function takePhoto(): Promise<ImagePickerResponse> {
   return launchCamera(PHOTO_OPTIONS);
 }
 
+/** On Android, the library caches a full-size copy that its response does not name. */
+export function deleteAndroidPickerFiles(): Promise<void> {
+  return deleteMatchingFiles(CachesDirectoryPath, ({name}) =>
+    name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX),
+  );
+}
+
 function deleteTemporaryFiles(response: ImagePickerResponse): Promise<void> {
-  if (Platform.OS === 'android') {
-    // The library also caches a full-size copy that its response does not name.
-    return deleteMatchingFiles(CachesDirectoryPath, ({name}) =>
-      name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX),
-    );
-  }
+  if (Platform.OS === 'android') return deleteAndroidPickerFiles();
   const fileName = response.assets?.[0]?.fileName;
   return deleteMatchingFiles(
     TemporaryDirectoryPath,

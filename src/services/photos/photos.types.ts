@@ -20,4 +20,6 @@ export interface PhotoCache {
   /** Resolves with empty text if the photo was not saved, or the system has cleared the cache. */
   readPhoto(name: string): Promise<string>;
   deletePhotos(namePrefix: string): Promise<void>;
+  /** Deletes what the camera wrote for a picker that was killed before it could. */
+  deletePickerFiles(): Promise<void>;
 }

@@ -7,19 +7,39 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
+const RETRY_DELAYS_MS = [100, 400, 1500];
+
+/** A busy Keystore fails in the same way as one that has lost its key. */
+async function retryKeystoreCall<Result>(
+  call: () => Promise<Result>,
+): Promise<Result> {
+  for (const delayMs of RETRY_DELAYS_MS) {
+    try {
+      return await call();
+    } catch {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }
+  }
+  return call();
+}
+
 /** Values encrypted by the Android Keystore or the iOS Keychain. They never leave this phone. */
 export const secureStorage = {
   /** A value whose key the Keystore has lost counts as absent, so the user can sign in again. */
   async getItem(key: string): Promise<string | null> {
-    const entry = await getGenericPassword({service: key}).catch(() => null);
+    const entry = await retryKeystoreCall(() =>
+      getGenericPassword({service: key}),
+    ).catch(() => null);
     return entry ? entry.password : null;
   },
   async setItem(key: string, value: string): Promise<void> {
-    await setGenericPassword(key, value, {
-      service: key,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
+    await retryKeystoreCall(() =>
+      setGenericPassword(key, value, {
+        service: key,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      }),
+    );
   },
   async removeItem(key: string): Promise<void> {
     await resetGenericPassword({service: key});
@@ -31,7 +51,8 @@ export async function migrateSavedSignIn(): Promise<void> {
   const plainStorage = createAsyncStorage('khidki-auth');
   for (const key of await plainStorage.getAllKeys()) {
     const value = await plainStorage.getItem(key);
-    if (value) await secureStorage.setItem(key, value);
+    // If the Keystore does not work, the user signs in again.
+    if (value) await secureStorage.setItem(key, value).catch(() => undefined);
     await plainStorage.removeItem(key);
   }
 }

@@ -1,7 +1,10 @@
+import {useRef} from 'react';
 import {Linking} from 'react-native';
-import {WebView} from 'react-native-webview';
+import {WebView, type WebViewProps} from 'react-native-webview';
 
 import type {WebPageProps} from './views.types';
+
+type WebViewErrorEvent = Parameters<NonNullable<WebViewProps['onError']>>[0];
 
 const IN_PAGE_URL_PATTERN = /^(https|about):/i;
 const APP_URL_PATTERN = /^(tel|mailto|whatsapp):/i;
@@ -11,6 +14,8 @@ const ALL_ORIGINS = ['*'];
 
 /** Shows an https page, and passes `tel:`, `mailto:` and `whatsapp:` links to their apps. It ignores any other scheme. */
 export function WebPage({url, onError, onAppMissing}: WebPageProps) {
+  const webViewRef = useRef<WebView>(null);
+
   function routeRequest(request: {url: string}): boolean {
     if (IN_PAGE_URL_PATTERN.test(request.url)) return true;
     if (APP_URL_PATTERN.test(request.url))
@@ -18,12 +23,22 @@ export function WebPage({url, onError, onAppMissing}: WebPageProps) {
     return false;
   }
 
+  // Android loads a URL without asking if JavaScript takes over 250 ms to answer.
+  function handleLoadError(event: WebViewErrorEvent): void {
+    if (routeRequest(event.nativeEvent)) return onError();
+    event.preventDefault();
+    webViewRef.current?.goBack();
+  }
+
   return (
     <WebView
+      ref={webViewRef}
+      // A second window would pass its URL to any app.
+      setSupportMultipleWindows={false}
       source={{uri: url}}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={routeRequest}
-      onError={() => onError()}
+      onError={handleLoadError}
       onHttpError={() => onError()}
       startInLoadingState
       incognito

@@ -20,7 +20,8 @@ export const useSavedHistoryStore = createUserStore<SavedHistory>('history', {
 
 /** Saves a callable's result, which the sync may not receive before the signal drops. */
 export function addToSavedHistory(transaction: Transaction): void {
-  useSavedHistoryStore.setState(({transactions}) => ({
+  useSavedHistoryStore.setState(({transactions, savedAt}) => ({
+    savedAt: savedAt || Date.now(),
     transactions: mergeTransactions(transactions, [transaction]),
   }));
 }

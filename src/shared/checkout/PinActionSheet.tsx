@@ -1,6 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
 
-import {refreshPagedLists} from '@api/usePagedList';
 import {type ButtonProps, Sheet} from '@components/ui';
 import type {ReceiptRow} from '@contract';
 
@@ -34,7 +33,6 @@ export function PinActionSheet({
       onClose();
       onSuccess?.();
     },
-    onSettled: refreshPagedLists,
   });
   return (
     <Sheet title={title} onClose={onClose} isDismissible={!isPending}>

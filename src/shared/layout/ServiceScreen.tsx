@@ -7,7 +7,7 @@ import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 
 import {AppScreen, type AppScreenOptions} from './AppScreen';
 
-/** A screen of `service`: disabled offline, and replaced by the reason while the service is blocked. */
+/** A screen of `service`. It cannot submit offline, and is replaced by the reason while the service is blocked. */
 export function ServiceScreen({
   service,
   ...props

@@ -3,10 +3,10 @@ import type {Handlers} from '@server/access/handlers';
 
 import {startBooksCheck} from './run-books-check';
 
-/** The schedule continues a check that takes longer. */
-const CALL_BUDGET_MS = MINUTE_MS;
+/** The call shares its instance's memory with agents' calls. The schedule continues a larger check. */
+const CALL_BUDGET = {durationMs: MINUTE_MS, maxRowCount: 10_000};
 
 export const booksHandlers: Handlers<typeof booksCalls> = {
   checkBooks: (context, {scope}) =>
-    startBooksCheck(context, scope, CALL_BUDGET_MS),
+    startBooksCheck(context, scope, CALL_BUDGET),
 };

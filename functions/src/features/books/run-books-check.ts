@@ -3,12 +3,24 @@ import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {defineCollection, fetchAll} from '@server/db/collection';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {checkWalletPage} from '@server/money/books/check-books';
+import {
+  checkWalletPage,
+  type WalletPageResult,
+} from '@server/money/books/check-books';
 
 const MAX_STORED_VIOLATION_COUNT = 50;
 
-/** How long one scheduled run works before it leaves the rest to the next. */
-export const SCHEDULED_BUDGET_MS = 10 * MINUTE_MS;
+/** What one run may use before it leaves the rest to the next scheduled one. */
+export interface BooksCheckBudget {
+  durationMs: number;
+  /** The longest ledger that it may hold in memory. */
+  maxRowCount: number;
+}
+
+export const SCHEDULED_BUDGET: BooksCheckBudget = {
+  durationMs: 10 * MINUTE_MS,
+  maxRowCount: Infinity,
+};
 
 const booksChecksCollection = defineCollection<BooksCheck>('booksChecks');
 
@@ -16,16 +28,12 @@ function listUnfinishedChecks({db}: ServerDependencies): Promise<BooksCheck[]> {
   return fetchAll(booksChecksCollection(db).where('is_finished', '==', false));
 }
 
-/** Checks the next page of wallets, and saves the progress unless another run has done so first. */
-async function advanceCheck(
+/** Saves the result of a page, unless another run has done so first. */
+async function savePageResult(
   dependencies: ServerDependencies,
-  {id, scope, last_user_id}: BooksCheck,
+  {id, last_user_id}: BooksCheck,
+  {walletCount, violations, lastUserId}: WalletPageResult,
 ): Promise<BooksCheck> {
-  const {walletCount, violations, lastUserId} = await checkWalletPage(
-    dependencies,
-    scope,
-    last_user_id,
-  );
   if (violations.length > 0)
     logError('books_check_failed', null, {
       check_id: id,
@@ -54,20 +62,28 @@ async function advanceCheck(
 async function continueCheck(
   dependencies: ServerDependencies,
   check: BooksCheck,
-  deadline: number,
+  {durationMs, maxRowCount}: BooksCheckBudget,
 ): Promise<BooksCheck> {
+  const deadline = dependencies.clock.now() + durationMs;
   let current = check;
   do {
-    current = await advanceCheck(dependencies, current);
+    const page = await checkWalletPage(
+      dependencies,
+      current.scope,
+      current.last_user_id,
+      maxRowCount,
+    );
+    if (!page) break;
+    current = await savePageResult(dependencies, current, page);
   } while (!current.is_finished && dependencies.clock.now() < deadline);
   return current;
 }
 
-/** Starts a check, or joins an unfinished one of the same `scope`, and works on it for about `budgetMs`. */
+/** Starts a check, or joins an unfinished one of the same `scope`, and works on it within `budget`. */
 export async function startBooksCheck(
   dependencies: ServerDependencies,
   scope: BooksCheckScope,
-  budgetMs: number,
+  budget: BooksCheckBudget,
 ): Promise<BooksCheck> {
   const startedAt = dependencies.clock.now();
   let check = (await listUnfinishedChecks(dependencies)).find(
@@ -87,15 +103,14 @@ export async function startBooksCheck(
     };
     await ref.create(check);
   }
-  return continueCheck(dependencies, check, startedAt + budgetMs);
+  return continueCheck(dependencies, check, budget);
 }
 
 export async function resumeBooksChecks(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const deadline = dependencies.clock.now() + SCHEDULED_BUDGET_MS;
   const checks = await listUnfinishedChecks(dependencies);
   await Promise.all(
-    checks.map(check => continueCheck(dependencies, check, deadline)),
+    checks.map(check => continueCheck(dependencies, check, SCHEDULED_BUDGET)),
   );
 }

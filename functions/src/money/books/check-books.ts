@@ -47,12 +47,13 @@ function reportUnchecked({user_id}: Wallet, error: unknown): BooksViolation[] {
   ];
 }
 
-/** Returns `null` for a wallet that `scope` does not cover. */
+/** Returns `null` for a wallet that `scope` does not cover, and `too_large` for a whole history above `maxRowCount`. */
 async function checkWalletIfDue(
   {db, clock}: ServerDependencies,
   wallet: Wallet,
   scope: BooksCheckScope,
-): Promise<BooksViolation[] | null> {
+  maxRowCount: number,
+): Promise<BooksViolation[] | 'too_large' | null> {
   const startedAt = clock.now();
   const ref = walletChecksCollection(db).doc(wallet.user_id);
   const lastCheck = scope === 'all' ? undefined : (await ref.get()).data();
@@ -62,6 +63,8 @@ async function checkWalletIfDue(
     wallet.updated_at >= unchecked_since ||
     startedAt >= unchecked_since + MAX_UNCHECKED_MS;
   if (!isDue) return null;
+  if (unchecked_since === 0 && wallet.last_seq > maxRowCount)
+    return 'too_large';
 
   const violations = await checkWallet(
     db,
@@ -90,12 +93,13 @@ export interface WalletPageResult {
   lastUserId: string | null;
 }
 
-/** Checks the page of wallets that follows `afterUserId`. */
+/** Checks the page of wallets that follows `afterUserId`. Returns `null` if one of them is above `maxRowCount`. */
 export async function checkWalletPage(
   dependencies: ServerDependencies,
   scope: BooksCheckScope,
   afterUserId: string | null,
-): Promise<WalletPageResult> {
+  maxRowCount: number,
+): Promise<WalletPageResult | null> {
   const query = walletsCollection(dependencies.db)
     .orderBy(FieldPath.documentId())
     .limit(WALLET_PAGE_SIZE);
@@ -104,10 +108,11 @@ export async function checkWalletPage(
   );
   const results = await pMap(
     wallets,
-    wallet => checkWalletIfDue(dependencies, wallet, scope),
+    wallet => checkWalletIfDue(dependencies, wallet, scope, maxRowCount),
     {concurrency: CONCURRENCY[scope]},
   );
-  const checkedResults = results.filter(violations => violations !== null);
+  if (results.includes('too_large')) return null;
+  const checkedResults = results.filter(result => Array.isArray(result));
   return {
     walletCount: checkedResults.length,
     violations: checkedResults.flat(),

@@ -16,7 +16,7 @@ import {BrandedScreen} from './BrandedScreen';
 interface PinFrameProps {
   /** False for an account that has no PIN yet. */
   canResetPin?: boolean;
-  /** Shown under the links. */
+  /** Saved data, shown under the links. Signing out would erase it, so it then asks first. */
   below?: ReactNode;
   children: ReactNode;
 }
@@ -27,6 +27,7 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
   const lockedUntil = useSessionStore(state => state.lockedUntil);
   const now = useNow(SECOND_MS);
   const [isResetting, setIsResetting] = useState(false);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const isAccountLocked = lockedUntil !== null && now < lockedUntil;
 
   if (isResetting)
@@ -46,9 +47,22 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
             <Button
               variant="link"
               title={t('auth.signOut')}
-              onPress={endSession}
+              onPress={below ? () => setIsConfirmingSignOut(true) : endSession}
             />
           </View>
+          {isConfirmingSignOut && (
+            <Banner
+              tone="danger"
+              message={t('auth.signOutWarning')}
+              actions={[
+                {
+                  title: t('common.cancel'),
+                  onPress: () => setIsConfirmingSignOut(false),
+                },
+                {title: t('auth.signOutAnyway'), onPress: endSession},
+              ]}
+            />
+          )}
           {below}
         </>
       }>

@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useRef} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getRefusalDetails} from '@api/errors';
@@ -26,15 +26,9 @@ export function ProfileLoader({
   const hasLostAccess = Boolean(
     getRefusalDetails(query.error) || (profile && profile.status !== 'active'),
   );
-  // A listener can deliver the change that ends its access without reporting a denial.
-  const pinEpoch = profile?.pin_epoch;
-  const lastPinEpoch = useRef(pinEpoch);
   useEffect(() => {
-    const hasNewEpoch =
-      pinEpoch !== undefined && pinEpoch > (lastPinEpoch.current ?? pinEpoch);
-    lastPinEpoch.current = pinEpoch;
-    if (hasLostAccess || hasNewEpoch) checkSession({});
-  }, [hasLostAccess, pinEpoch, checkSession]);
+    if (hasLostAccess) checkSession({});
+  }, [hasLostAccess, checkSession]);
 
   if (!profile) {
     return (

@@ -9,6 +9,9 @@ import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {useAppNavigation} from '@shared/routes';
 
+import {UnfinishedEntry} from '../components/UnfinishedEntry';
+import {UnresolvedBanners} from '../components/UnresolvedBanners';
+
 /** Replaces only the Dashboard, so a transaction that is under way still reaches its receipt. */
 export function UpdateScreen({minimumVersion}: {minimumVersion: string}) {
   const {t} = useTranslation();
@@ -18,6 +21,8 @@ export function UpdateScreen({minimumVersion}: {minimumVersion: string}) {
   const storeOpening = useMutation({mutationFn: () => openStore()});
   return (
     <AppScreen>
+      {!isAdmin && <UnresolvedBanners />}
+      {!isAdmin && <UnfinishedEntry />}
       <View className="grow justify-center gap-3">
         <MessageCard
           icon={Download}
@@ -44,6 +49,11 @@ export function UpdateScreen({minimumVersion}: {minimumVersion: string}) {
           onPress={() =>
             navigation.navigate(isAdmin ? 'AdminSettings' : 'Transactions')
           }
+        />
+        <Button
+          variant="link"
+          title={t('dashboard.tiles.profile')}
+          onPress={() => navigation.navigate('Profile')}
         />
       </View>
     </AppScreen>

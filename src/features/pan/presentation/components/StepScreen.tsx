@@ -22,7 +22,11 @@ export function StepScreen({kind, step, footer, children}: StepScreenProps) {
   const steps = listSteps(kind);
   const stepIndex = steps.indexOf(step);
   return (
-    <ServiceScreen service="pan" title={t(`pan.kinds.${kind}`)} footer={footer}>
+    <ServiceScreen
+      service="pan"
+      requiresNetwork={step === 'review'}
+      title={t(`pan.kinds.${kind}`)}
+      footer={footer}>
       <View className="gap-1">
         <View aria-hidden className="flex-row gap-1 pb-2">
           {steps.map((name, index) => (

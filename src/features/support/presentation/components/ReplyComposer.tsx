@@ -15,7 +15,7 @@ import {PhotoField} from '@shared/forms/PhotoField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
-import {useMessageSender} from '../hooks/useMessageSender';
+import {sendDraft} from '../../data/send-draft';
 
 const replyFormSchema = z.object({body: ticketBodySchema, photo: z.string()});
 const EMPTY_REPLY = {body: '', photo: ''};
@@ -23,7 +23,6 @@ const EMPTY_REPLY = {body: '', photo: ''};
 export function ReplyComposer({ticketId}: {ticketId: string}) {
   const {t} = useTranslation();
   const reply = useCall('replyToTicket');
-  const sendDraft = useMessageSender();
   const [isAttaching, setIsAttaching] = useState(false);
   const form = useSchemaForm(replyFormSchema, {
     ...EMPTY_REPLY,

@@ -16,8 +16,8 @@ import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import type {RouteProps} from '@shared/routes';
 import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
+import {sendDraft} from '../../data/send-draft';
 import {LinkedTransaction} from '../components/LinkedTransaction';
-import {useMessageSender} from '../hooks/useMessageSender';
 
 const ticketFormSchema = ticketDetailsSchema.extend({photo: z.string()});
 
@@ -25,7 +25,6 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
   const {t} = useTranslation();
   const transactionId = route.params?.transactionId;
   const createTicket = useCall('createTicket');
-  const sendDraft = useMessageSender();
   const resumedFields = useResumedFields();
   const form = useSchemaForm(ticketFormSchema, {
     subject: transactionId ? t('support.transactionSubject') : '',
