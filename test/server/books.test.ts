@@ -225,7 +225,7 @@ test('a check that runs out of time is finished by the schedule', async () => {
   const {id, is_finished} = await startBooksCheck(
     server.dependencies,
     'changes',
-    0,
+    {durationMs: 0, maxRowCount: Infinity},
   );
   expect(is_finished).toBe(false);
 
