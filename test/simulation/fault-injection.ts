@@ -2,12 +2,25 @@ import {AsyncLocalStorage} from 'node:async_hooks';
 
 import {GrpcStatus} from 'firebase-admin/firestore';
 
+import {Refusal} from '@server/core/refusal';
 import {Commit} from '@server/db/commit';
+import {SUBMIT_TIMEOUT_MS} from '@server/partners/deadline';
 
-/** The fault of the invocation that is running: `{kind, random, commitIndex, record}`. */
+/**
+ * The fault of the invocation that is running: `{kind, random, commitIndex, isDeclined, interfere, record}`.
+ * `record` is called when the fault takes effect.
+ */
 const faultStorage = new AsyncLocalStorage();
 
-export class SimulatedCrash extends Error {}
+class SimulatedCrash extends Error {}
+
+/** Resolves with `undefined` for a refusal or a simulated crash. Any other error is a defect. */
+export function ignoreExpectedFailure(promise) {
+  return promise.catch(error => {
+    if (!(error instanceof Refusal || error instanceof SimulatedCrash))
+      throw error;
+  });
+}
 
 export function runWithFault(fault, invoke) {
   return faultStorage.run(
@@ -48,23 +61,40 @@ const COMMIT_FAULTS = {
 };
 export const COMMIT_FAULT_KINDS = Object.keys(COMMIT_FAULTS);
 
-/** Routes every batch of `commitAtomically` through the active fault. Returns the function that undoes it. */
-export function installCommitFaults() {
+async function commitWithFault(commitBatch) {
+  const fault = getActiveFault();
+  const isTarget = fault && fault.commitCount++ === fault.commitIndex;
+  if (!isTarget) return commitBatch();
+  if (fault.kind in COMMIT_FAULTS)
+    return COMMIT_FAULTS[fault.kind](fault, commitBatch);
+  if (fault.interfere) await faultStorage.run(undefined, fault.interfere);
+  return commitBatch();
+}
+
+/**
+ * Routes every batch of `commitAtomically` through the active fault, and makes the deadline
+ * timer of a stalled adapter expire at once. Returns the function that undoes both.
+ */
+export function installFaults() {
   const {toBatch} = Commit.prototype;
   Commit.prototype.toBatch = function (commitId) {
     const batch = toBatch.call(this, commitId);
     if (!batch) return null;
     const commitBatch = batch.commit.bind(batch);
-    batch.commit = async () => {
-      const fault = getActiveFault();
-      const isTarget =
-        fault?.kind in COMMIT_FAULTS &&
-        fault.commitCount++ === fault.commitIndex;
-      return isTarget
-        ? COMMIT_FAULTS[fault.kind](fault, commitBatch)
-        : commitBatch();
-    };
+    batch.commit = () => commitWithFault(commitBatch);
     return batch;
   };
-  return () => (Commit.prototype.toBatch = toBatch);
+
+  const {setTimeout} = globalThis;
+  globalThis.setTimeout = (callback, delayMs, ...parameters) => {
+    const isStalledDeadline =
+      delayMs === SUBMIT_TIMEOUT_MS &&
+      faultStorage.getStore()?.kind === 'adapter_stalls_past_deadline';
+    return setTimeout(callback, isStalledDeadline ? 0 : delayMs, ...parameters);
+  };
+
+  return () => {
+    Commit.prototype.toBatch = toBatch;
+    globalThis.setTimeout = setTimeout;
+  };
 }

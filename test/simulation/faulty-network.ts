@@ -1,83 +1,95 @@
 import {MINUTE_MS} from '@contract';
-import {createStandInNetwork, setPartnerStatus} from '@dev/partners/network';
 
 import {getActiveFault} from './fault-injection';
+import {SUBMIT_FAULTS} from './partner-faults';
 
-export const PARTNER_FAULT_KINDS = [
-  'partner_timeout_before_acting',
-  'partner_timeout_after_acting',
-  'partner_late_answer',
-  'partner_success_after_unknown',
-];
+/** The partners' own records, in memory, with the active fault applied to each request. */
+export class FaultyNetwork {
+  /** By reference: `{partnerId, agentId, amountPaise, status, wasChanged, wasSentAfterDeadline}`. */
+  records = new Map();
+  /** The payment of each paid QR, by reference. */
+  qrPayments = new Map();
+  submitCounts = new Map();
+  /** The reference of each status query, in order. */
+  queriedReferences = [];
+  #answerDelays = new Map();
+  #events = [];
+  #clock;
 
-const DECLINE_PROBABILITY = 0.1;
+  constructor(clock) {
+    this.#clock = clock;
+  }
 
-/** The stand-in network, with the active fault applied to each request. */
-export function createFaultyNetwork(db, clock) {
-  const network = createStandInNetwork(db, clock);
-  const submitCounts = new Map();
-  let delayedEvents = [];
-  const scheduleEvent = (delayMs, run) =>
-    delayedEvents.push({dueAt: clock.now() + delayMs, run});
+  /** `acceptedStatus` is the status of a request that meets no fault and is not declined. */
+  async submit(partnerId, request, acceptedStatus) {
+    const {reference, agent, amountPaise} = request;
+    const fault = getActiveFault();
+    this.submitCounts.set(
+      reference,
+      (this.submitCounts.get(reference) ?? 0) + 1,
+    );
+    const defaultStatus = fault?.isDeclined ? 'failed' : acceptedStatus;
+    const deliver = (fields = {}) => {
+      this.records.set(reference, {
+        partnerId,
+        agentId: agent.id,
+        amountPaise,
+        status: defaultStatus,
+        ...fields,
+      });
+      return this.getOutcome(partnerId, reference);
+    };
+    const applyFault = SUBMIT_FAULTS[fault?.kind];
+    return applyFault
+      ? applyFault({network: this, fault, request, deliver})
+      : deliver();
+  }
 
-  const submitByFault = {
-    partner_timeout_before_acting: submit => submit('timeout_before'),
-    partner_timeout_after_acting: submit => submit('timeout_after'),
-    partner_late_answer(submit, reference, random) {
-      const status = random.pickItem(['success', 'failed']);
-      scheduleEvent(random.getInteger(1, 45) * MINUTE_MS, () =>
-        setPartnerStatus(db, reference, status),
-      );
-      return submit('pending');
-    },
-    partner_success_after_unknown(submit) {
-      scheduleEvent(15 * MINUTE_MS, () => submit('success'));
-      return submit('timeout_before');
-    },
-    partner_reversal_after_success(submit, reference) {
-      scheduleEvent(0, () => setPartnerStatus(db, reference, 'reversed'));
-      return submit('success');
-    },
-  };
+  /** A partner knows only the references that it took. */
+  getOutcome(partnerId, reference) {
+    const record = this.records.get(reference);
+    if (record?.partnerId !== partnerId) return {status: 'unknown_reference'};
+    const outcome = {status: record.status, providerRef: `P${reference}`};
+    return ['failed', 'reversed'].includes(record.status)
+      ? {...outcome, reason: 'declined'}
+      : outcome;
+  }
 
-  return {
-    submitCounts,
-
-    async submit(request, scripted, payload) {
-      const fault = getActiveFault();
-      const submit = outcome => network.submit(request, outcome, payload);
-      submitCounts.set(
-        request.reference,
-        (submitCounts.get(request.reference) ?? 0) + 1,
-      );
-      if (fault?.kind in submitByFault) {
-        fault.record();
-        return submitByFault[fault.kind](
-          submit,
-          request.reference,
-          fault.random,
-        );
-      }
-      return submit(
-        scripted === 'success' && fault?.random.getBoolean(DECLINE_PROBABILITY)
-          ? 'declined'
-          : scripted,
-      );
-    },
-
-    async queryStatus(query) {
-      const fault = getActiveFault();
-      if (fault?.kind !== 'status_query_timeout')
-        return network.queryStatus(query);
+  async queryStatus(partnerId, reference) {
+    const fault = getActiveFault();
+    if (fault?.kind === 'status_query_timeout') {
       fault.record();
       throw new Error('Simulated status query timeout');
-    },
+    }
+    this.queriedReferences.push(reference);
+    const outcome = this.getOutcome(partnerId, reference);
+    const runDuringDelay = this.#answerDelays.get(reference);
+    this.#answerDelays.delete(reference);
+    await runDuringDelay?.();
+    return outcome;
+  }
 
-    /** Applies the partner-side changes whose time has come. */
-    async runDueEvents() {
-      const dueEvents = delayedEvents.filter(({dueAt}) => dueAt <= clock.now());
-      delayedEvents = delayedEvents.filter(event => !dueEvents.includes(event));
-      await Promise.all(dueEvents.map(({run}) => run()));
-    },
-  };
+  /** The next answer about `reference` is determined, then held until `runDuringDelay` has finished. */
+  delayNextAnswer(reference, runDuringDelay) {
+    this.#answerDelays.set(reference, runDuringDelay);
+  }
+
+  setStatus(reference, status) {
+    Object.assign(this.records.get(reference), {status, wasChanged: true});
+  }
+
+  scheduleEvent(delayMinutes, run) {
+    this.#events.push({
+      dueAt: this.#clock.now() + delayMinutes * MINUTE_MS,
+      run,
+    });
+  }
+
+  /** Applies the partner-side changes that are due. */
+  runDueEvents() {
+    const now = this.#clock.now();
+    const dueEvents = this.#events.filter(({dueAt}) => dueAt <= now);
+    this.#events = this.#events.filter(({dueAt}) => dueAt > now);
+    for (const {run} of dueEvents) run();
+  }
 }

@@ -1,46 +1,16 @@
 import {readFile} from 'node:fs/promises';
+import {availableParallelism} from 'node:os';
+
+import pMap from 'p-map';
 
 import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 import {TEST_PORTS} from '@test/support/ports';
 
+import {MUTATIONS} from './mutations';
 import {buildWorker, runWorker} from './run-worker';
 
 const SEED = 1;
-const OPERATION_COUNT = 200;
-
-/** Deliberate defects. Each is applied to a bundle, never to the source files. */
-const MUTATIONS = [
-  {
-    name: 'repeat-calls-partner-again',
-    file: 'money/execute.ts',
-    original: 'isNew ? order : null',
-    replacement: 'order',
-  },
-  {
-    name: 'timeout-counts-as-failure',
-    file: 'money/settle.ts',
-    original: "outcome: {status: 'pending'}",
-    replacement: "outcome: {status: 'failed', reason: 'declined'}",
-  },
-  {
-    name: 'refund-omits-charge',
-    file: 'money/postings.ts',
-    original: "'reversal', debitPaise",
-    replacement: "'reversal', debitPaise - transaction.charge_paise",
-  },
-  {
-    name: 'allowance-not-restored',
-    file: 'money/settle.ts',
-    original: 'await restoreAllowance(commit, next)',
-    replacement: '',
-  },
-  {
-    name: 'write-without-precondition',
-    file: 'db/commit.ts',
-    original: '{lastUpdateTime: version}',
-    replacement: '{exists: true}',
-  },
-];
+const OPERATION_COUNT = 100;
 
 function createMutationPlugin({name, file, original, replacement}) {
   return {
@@ -62,21 +32,49 @@ function createMutationPlugin({name, file, original, replacement}) {
   };
 }
 
+/** The mutations named on the command line, or all. */
+function selectMutations(names) {
+  if (names.length === 0) return MUTATIONS;
+  return names.map(name => {
+    const mutation = MUTATIONS.find(candidate => candidate.name === name);
+    if (!mutation) throw new Error(`Unknown mutation "${name}"`);
+    return mutation;
+  });
+}
+
+async function listViolatedInvariants(bundleName, plugins) {
+  const invariants = new Set();
+  const bundlePath = await buildWorker(bundleName, plugins);
+  await runWorker(bundlePath, [SEED], OPERATION_COUNT, ({violations}) => {
+    for (const violation of violations) invariants.add(violation.split(':')[0]);
+  });
+  return [...invariants];
+}
+
+/** Returns whether the simulation detected `mutation`. */
+async function runMutation(mutation) {
+  const invariants = await listViolatedInvariants(mutation.name, [
+    createMutationPlugin(mutation),
+  ]);
+  const isDetected = invariants.length > 0;
+  console.log(
+    `${mutation.name}: ${isDetected ? `detected (${invariants.join('; ')})` : 'NOT DETECTED'}`,
+  );
+  return isDetected;
+}
+
+const mutations = selectMutations(process.argv.slice(2));
+
 runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
-  let missedCount = 0;
-  for (const mutation of MUTATIONS) {
-    const {violations} = await runWorker(
-      await buildWorker(mutation.name, [createMutationPlugin(mutation)]),
-      SEED,
-      OPERATION_COUNT,
+  const baselineInvariants = await listViolatedInvariants('baseline', []);
+  if (baselineInvariants.length > 0)
+    throw new Error(
+      `The unchanged engine violates: ${baselineInvariants.join('; ')}`,
     );
-    const invariantNames = [
-      ...new Set(violations.map(violation => violation.split(':')[0])),
-    ];
-    if (violations.length === 0) missedCount++;
-    console.log(
-      `${mutation.name}: ${violations.length === 0 ? 'NOT DETECTED' : `detected (${invariantNames.join('; ')})`}`,
-    );
-  }
-  return missedCount === 0 ? 0 : 1;
+  console.log('baseline: no violations');
+
+  const detections = await pMap(mutations, runMutation, {
+    concurrency: availableParallelism(),
+  });
+  return detections.includes(false) ? 1 : 0;
 });

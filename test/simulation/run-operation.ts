@@ -1,9 +1,14 @@
-import {COMMIT_FAULT_KINDS, runWithFault} from './fault-injection';
-import {ignoreExpectedFailure, SCENARIOS} from './scenarios';
-import {SERVICE_OPERATIONS} from './service-operations';
-import {WALLET_OPERATIONS} from './wallet-operations';
+import {
+  COMMIT_FAULT_KINDS,
+  ignoreExpectedFailure,
+  runWithFault,
+} from './fault-injection';
+import {CLIENT_FAULTS, INTERFERENCES} from './scenarios';
+import {ENQUIRY_OPERATIONS, SERVICE_OPERATIONS} from './service-operations';
+import {preparePayout, WALLET_OPERATIONS} from './wallet-operations';
 
-const FAULT_PROBABILITY = 0.45;
+const FAULT_PROBABILITY = 0.5;
+const DECLINE_PROBABILITY = 0.1;
 const COMMON_FAULT_KINDS = [
   ...COMMIT_FAULT_KINDS,
   'repeated_call',
@@ -11,19 +16,41 @@ const COMMON_FAULT_KINDS = [
   'disabling_during_call',
 ];
 
-/** A service makes up to four commits (rate limit, PIN, reserve, settle), and a two-step operation up to six. */
-const MAX_COMMIT_INDEX = {oneStep: 3, twoSteps: 5};
+const CONTRADICTION_FAULT_KINDS = [
+  'partner_reversal_after_success',
+  'partner_success_after_failure',
+];
+const MAX_SMALL_BALANCE_PAISE = 1_000_000;
 
-/** Services are twice as frequent as wallet operations, and transfers more so. */
+/** Services that move money are twice as frequent as the other operations, and transfers more so. */
 const OPERATIONS = [
   ...Object.values(SERVICE_OPERATIONS),
   ...Object.values(SERVICE_OPERATIONS),
+  ...Object.values(ENQUIRY_OPERATIONS),
   ...Object.values(WALLET_OPERATIONS),
-  ...Array(3).fill(SERVICE_OPERATIONS.transfer),
+  ...Array(3).fill(SERVICE_OPERATIONS.dmt),
 ];
 
-/** Runs one random operation. Returns the kind of fault that it met, or `null`. */
-export async function runOperation(world, random) {
+/** Makes every step of a prepared request. */
+export function sendRequest({invoke, invokeSecondStep}) {
+  return invoke().then(invokeSecondStep);
+}
+
+/** Returns whether every step was accepted. */
+async function trySendRequest(request) {
+  const acceptance = sendRequest(request).then(() => true);
+  return (await ignoreExpectedFailure(acceptance)) ?? false;
+}
+
+/** Empties a small wallet, so that a later correction becomes a debt. */
+async function payOutSmallBalance(context) {
+  const balancePaise = await context.world.readBalance(context.agent);
+  if (balancePaise <= MAX_SMALL_BALANCE_PAISE)
+    await trySendRequest(preparePayout(context, balancePaise, 'paid'));
+}
+
+/** Runs one random operation. Calls `countFault` once if its fault takes effect, which may be after it has returned. */
+export async function runOperation(world, random, countFault) {
   const operation = random.pickItem(OPERATIONS);
   const kind = random.getBoolean(FAULT_PROBABILITY)
     ? random.pickItem([...COMMON_FAULT_KINDS, ...operation.faultKinds])
@@ -36,24 +63,37 @@ export async function runOperation(world, random) {
   const request = await ignoreExpectedFailure(
     operation.prepare({world, agent, random}),
   );
-  if (!request) return null;
-  const {invoke, invokeSecondStep, clientRef} = request;
+  if (!request) return;
+  const context = {world, agent, random, order: request.order};
 
-  let wasFaulted = kind in SCENARIOS;
-  const commitIndex = random.getInteger(
-    0,
-    invokeSecondStep ? MAX_COMMIT_INDEX.twoSteps : MAX_COMMIT_INDEX.oneStep,
-  );
-  const fault = {kind, random, commitIndex, record: () => (wasFaulted = true)};
-  const sendWithoutFault = () =>
-    ignoreExpectedFailure(invoke().then(invokeSecondStep));
+  let hasTakenEffect = false;
+  function record() {
+    if (!hasTakenEffect) countFault(kind);
+    hasTakenEffect = true;
+  }
+  const fault = {
+    kind,
+    random,
+    record,
+    commitIndex: random.getInteger(0, operation.commitCount - 1),
+    isDeclined: random.getBoolean(DECLINE_PROBABILITY),
+    async interfere() {
+      if (await INTERFERENCES[kind]?.(context)) record();
+    },
+  };
+  const sendWithoutFault = () => trySendRequest(request);
   const send = () => runWithFault(fault, sendWithoutFault);
 
-  if (kind in SCENARIOS) {
-    await SCENARIOS[kind](send, {world, agent, random, clientRef});
-  } else {
-    await send();
-    if (wasFaulted && random.getBoolean(0.5)) await sendWithoutFault();
+  if (kind in CLIENT_FAULTS) {
+    if (await CLIENT_FAULTS[kind](send, context)) record();
+    return;
   }
-  return wasFaulted ? kind : null;
+  const wasAccepted = await send();
+  if (wasAccepted && CONTRADICTION_FAULT_KINDS.includes(kind))
+    await payOutSmallBalance(context);
+  if (!hasTakenEffect) return;
+  // No partner has a record of a wallet operation, so the model needs a reply to it.
+  if (!request.order && !wasAccepted)
+    world.pendingRepeats.push(sendWithoutFault);
+  else if (random.getBoolean(0.5)) await sendWithoutFault();
 }

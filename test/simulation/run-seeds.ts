@@ -1,15 +1,13 @@
+import {availableParallelism} from 'node:os';
 import {parseArgs} from 'node:util';
 
 import {z} from 'zod';
 
 import {runWithEmulators} from '@dev/emulators/run-with-emulators';
-import {processConcurrently} from '@server/core/async';
 import {TEST_PORTS} from '@test/support/ports';
 
 import {buildWorker, runWorker} from './run-worker';
 import {addStatusCount} from './status-counts';
-
-const WORKER_COUNT = 2;
 
 function parseOptions() {
   const {values} = parseArgs({
@@ -29,6 +27,14 @@ function parseOptions() {
     .safeParse(values);
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
   return parsed.data;
+}
+
+/** One list of seeds for each core. A worker runs several, because its start costs seconds. */
+function partitionSeeds(seeds) {
+  const workerCount = Math.min(availableParallelism(), seeds.length);
+  return Array.from({length: workerCount}, (_, workerIndex) =>
+    seeds.filter((_seed, index) => index % workerCount === workerIndex),
+  );
 }
 
 function printTable(title, rowsByName) {
@@ -52,9 +58,9 @@ runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
   let faultedCount = 0;
   let violationCount = 0;
 
-  await processConcurrently(seeds, WORKER_COUNT, async seed => {
-    const {faultedOperationCount, faultCounts, statusCounts, violations} =
-      await runWorker(bundlePath, seed, options.operations);
+  function addReport(report) {
+    const {seed, faultedOperationCount, faultCounts, statusCounts, violations} =
+      report;
     console.log(
       `Seed ${seed}: ${options.operations} operations, ${faultedOperationCount} faulted, ${violations.length} violations`,
     );
@@ -67,7 +73,13 @@ runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
     }
     faultedCount += faultedOperationCount;
     violationCount += violations.length;
-  });
+  }
+
+  await Promise.all(
+    partitionSeeds(seeds).map(workerSeeds =>
+      runWorker(bundlePath, workerSeeds, options.operations, addReport),
+    ),
+  );
 
   printTable('Faults by kind', faultTotals);
   printTable('Records by final status', statusTotals);

@@ -18,21 +18,26 @@ export async function buildWorker(name, plugins = []) {
   return outfile;
 }
 
-/** Runs one seed in its own process, with the server's log in a file, and returns its report. */
-export async function runWorker(bundlePath, seed, operationCount) {
-  const logPath = `${bundlePath}.${seed}.log`;
+/** Runs `seeds` in turn in one process, with the server's log in a file. Passes each seed's report to `onReport`. */
+export async function runWorker(bundlePath, seeds, operationCount, onReport) {
+  const logPath = `${bundlePath}.${seeds[0]}.log`;
   const logDescriptor = openSync(logPath, 'w');
-  const worker = fork(bundlePath, [seed, operationCount], {
-    execArgv: [],
+  const worker = fork(bundlePath, [operationCount, ...seeds], {
+    // A larger young generation, because nearly every object is short-lived.
+    execArgv: ['--min-semi-space-size=64', '--max-semi-space-size=64'],
     stdio: ['ignore', logDescriptor, logDescriptor, 'ipc'],
   });
   const stopWorker = () => worker.kill();
   process.once('exit', stopWorker);
-  let report;
-  worker.once('message', message => (report = message));
+  let reportCount = 0;
+  worker.on('message', report => {
+    reportCount++;
+    onReport(report);
+  });
   await once(worker, 'close');
   process.off('exit', stopWorker);
-  if (!report)
-    throw new Error(`Seed ${seed} ended without a report. See ${logPath}`);
-  return report;
+  if (reportCount < seeds.length)
+    throw new Error(
+      `Seed ${seeds[reportCount]} ended without a report. See ${logPath}`,
+    );
 }

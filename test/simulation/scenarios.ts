@@ -1,92 +1,76 @@
-import {setTimeout as sleep} from 'node:timers/promises';
-
-import {getTransactionId} from '@contract';
 import {buildConfirmation} from '@dev/seed/wallet.seed';
-import {Refusal} from '@server/core/refusal';
-import {fetchAll} from '@server/db/collection';
-import {slabsCollection} from '@server/db/collections';
 
-import {SimulatedCrash} from './fault-injection';
+import {saveSlab} from './back-office';
+import {ignoreExpectedFailure} from './fault-injection';
 
-const MAX_START_OFFSET_MS = 150;
-
-/** Resolves with `undefined` for a refusal or a simulated crash. Any other error is a defect. */
-export function ignoreExpectedFailure(promise) {
-  return promise.catch(error => {
-    if (!(error instanceof Refusal || error instanceof SimulatedCrash))
-      throw error;
-  });
-}
-
-/** Runs `tasks` concurrently, each after its own random delay. */
-function runOverlapping(random, ...tasks) {
-  return Promise.all(
-    tasks.map(task =>
-      ignoreExpectedFailure(
-        sleep(random.getInteger(0, MAX_START_OFFSET_MS)).then(task),
-      ),
-    ),
+/** Returns `undefined` if the call was refused. */
+async function resolveReference({agent, order}) {
+  const result = await ignoreExpectedFailure(
+    agent.call('resolveReference', {client_ref: order.clientRef}),
   );
+  if (result?.transaction === null) order.wasReportedUnsent = true;
+  return result;
 }
 
-async function resolveReference({world, agent, clientRef}) {
-  const {transaction} = await agent.call('resolveReference', {
-    client_ref: clientRef,
-  });
-  if (!transaction)
-    world.deniedTransactionIds.add(getTransactionId(agent.id, clientRef));
-}
-
-async function editSlab({world, random}) {
-  const admin = random.pickItem(world.admins);
-  const slab = random.pickItem(await fetchAll(slabsCollection(world.db)));
-  const value =
-    slab.type === 'flat'
-      ? random.getInteger(1, 100)
-      : random.getInteger(1, 300) / 100;
-  await admin.call('saveSlab', {
-    pin: admin.pin,
-    slab: {...slab, value},
-    replaces_min_paise: slab.min_paise,
-  });
-}
-
-async function disableAndEnable({world, agent}) {
-  for (const status of ['disabled', 'active'])
-    await world.admins[0].call('setUserStatus', {
-      user_id: agent.id,
-      status,
-      reason: 'Simulated',
-    });
-}
-
-/** Faults in how a request is made. `send` makes the request once. */
-export const SCENARIOS = {
+/**
+ * Faults in how the app makes a request. `send` makes it once, and returns whether
+ * it was accepted. Each returns whether it took effect.
+ */
+export const CLIENT_FAULTS = {
   async repeated_call(send) {
+    const wasAccepted = await send();
     await send();
-    await send();
+    return wasAccepted;
   },
-  simultaneous_calls: send => Promise.all([send(), send(), send()]),
+
+  async simultaneous_calls(send) {
+    return (await Promise.all([send(), send(), send()])).includes(true);
+  },
+
   async lost_reply(send, context) {
     await send();
-    await ignoreExpectedFailure(resolveReference(context));
+    return Boolean((await resolveReference(context))?.transaction);
   },
-  cancellation_during_call: (send, context) =>
-    runOverlapping(context.random, send, () => resolveReference(context)),
-  slab_edit_during_call: (send, context) =>
-    runOverlapping(context.random, send, () => editSlab(context)),
-  disabling_during_call: (send, context) =>
-    runOverlapping(context.random, send, () => disableAndEnable(context)),
-  deletion_during_call: (send, {agent, random}) =>
-    runOverlapping(random, send, () =>
+};
+
+/** Other calls that run between the reads and the write of one of a request's commits. Each returns whether it took effect. */
+export const INTERFERENCES = {
+  async cancellation_during_call(context) {
+    await resolveReference(context);
+    return context.order.wasReportedUnsent;
+  },
+
+  slab_edit_during_call: ({world, order, random}) =>
+    world.slabEditQueue.runTask(order.service, async () => {
+      const slab = world.model.findSlab(order);
+      if (!slab) return false;
+      await world.model.replaceSlab(
+        slab,
+        {...slab, rate: random.getInteger(1, 300)},
+        next => saveSlab(random.pickItem(world.admins), next),
+      );
+      return order.commissions.size > 1;
+    }),
+
+  async disabling_during_call({world, agent}) {
+    for (const status of ['disabled', 'active'])
+      await world.admins[0].call('setUserStatus', {
+        user_id: agent.id,
+        status,
+        reason: 'Simulated',
+      });
+    // Disabling ended the agent's session, so later calls need a new one.
+    const {pin_epoch} = await world.readDocument(`users/${agent.id}`);
+    agent.claims.pin_epoch = Math.max(agent.claims.pin_epoch, pin_epoch);
+    return true;
+  },
+
+  async deletion_during_call({world, agent}) {
+    const result = await ignoreExpectedFailure(
       agent.call('deleteAccount', buildConfirmation(agent)),
-    ),
-  async card_partner_timeout(send, {world, agent, random}) {
-    await world.setPartnerSwitch(
-      agent,
-      random.pickItem(['next_card_outcome', 'next_card_decision']),
-      random.pickItem(['timeout_before', 'timeout_after']),
     );
-    await send();
+    if (result?.status !== 'deleted') return false;
+    world.model.deletedUserIds.add(agent.id);
+    return true;
   },
 };

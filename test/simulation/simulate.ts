@@ -1,109 +1,109 @@
-import {
-  DAY_MS,
-  getIstDayStart,
-  getIstMonth,
-  HOUR_MS,
-  SECOND_MS,
-} from '@contract';
+import {HOUR_MS, SECOND_MS} from '@contract';
 
-import {
-  COMMIT_FAULT_KINDS,
-  installCommitFaults,
-  runWithFault,
-} from './fault-injection';
-import {listViolations} from './invariants';
+import {correctContradictions} from './back-office';
+import {listViolations, readCollections} from './checks';
+import {installFaults} from './fault-injection';
+import {INCIDENTS} from './incidents';
 import {createRandom} from './random';
 import {runOperation} from './run-operation';
-import {ignoreExpectedFailure} from './scenarios';
-import {MINUTE_JOBS, settleWorld} from './settle-world';
+import {runSchedules} from './run-schedules';
+import {settleWorld} from './settle-world';
 import {countStatuses} from './status-counts';
-import {createWorld} from './world';
+import {createWorld, MONTH_END_AT} from './world';
 
 /** Operations that run concurrently. */
 const ROUND_SIZE = 10;
-const ROUNDS_PER_MONTH = 40;
-const MONTH_END_ROUND_INDEX = 5;
+const LONG_GAP_PROBABILITY = 0.1;
 
-function getMsUntilMonthEnd(now) {
-  const monthStart = getIstDayStart(`${getIstMonth(now)}-01`);
-  return getIstDayStart(`${getIstMonth(monthStart + 32 * DAY_MS)}-01`) - now;
+/** After a short gap. The emulator scans a collection for each of a run's queries. */
+const SCHEDULE_PROBABILITY = 0.4;
+
+function countFault({faultCounts}, kind) {
+  faultCounts[kind] = (faultCounts[kind] ?? 0) + 1;
 }
 
-/** Runs the every-minute jobs beside a round, sometimes twice at once and sometimes with a fault. */
-function runSchedules(world, random, countFault) {
-  const runCount = random.pickItem([1, 1, 2]);
-  if (runCount > 1) countFault('overlapping_schedules');
-  const kind = random.getBoolean(0.3)
-    ? random.pickItem([...COMMIT_FAULT_KINDS, 'status_query_timeout'])
-    : null;
-  const fault = {
-    kind,
-    random,
-    commitIndex: random.getInteger(0, 1),
-    record: () => countFault(`schedule_${kind}`),
-  };
-  const jobNames = Array(runCount).fill(MINUTE_JOBS).flat();
-  return Promise.all(
-    jobNames.map(jobName =>
-      runWithFault(fault, () => ignoreExpectedFailure(world.runJob(jobName))),
-    ),
-  );
-}
-
-/** Disabling an agent ends their session; this gives each a current one. */
-async function renewSessions({db, agents}) {
-  const snapshots = await db.getAll(
-    ...agents.map(({id}) => db.doc(`users/${id}`)),
-  );
-  snapshots.forEach(
-    (snapshot, index) =>
-      (agents[index].claims.pin_epoch = snapshot.get('pin_epoch')),
-  );
-}
-
-async function runRound(world, report, firstIndex) {
-  const {seed, operationCount, faultCounts} = report;
-  const random = createRandom(`${seed}/round/${firstIndex}`);
-  const countFault = kind => (faultCounts[kind] = (faultCounts[kind] ?? 0) + 1);
-
-  const isMonthEnd =
-    (firstIndex / ROUND_SIZE) % ROUNDS_PER_MONTH === MONTH_END_ROUND_INDEX;
-  const ordinaryGapMs = random.getBoolean(0.05)
+function pickGapMs(random) {
+  return random.getBoolean(LONG_GAP_PROBABILITY)
     ? random.getInteger(1, 30) * HOUR_MS
     : random.getInteger(20, 180) * SECOND_MS;
-  if (isMonthEnd) countFault('month_end');
-  // The clock moves a second per finished operation, so a month ends while others are in flight.
-  world.clock.advance(
-    isMonthEnd
-      ? getMsUntilMonthEnd(world.clock.now()) - 2 * SECOND_MS
-      : ordinaryGapMs,
-  );
-  await Promise.all([world.network.runDueEvents(), renewSessions(world)]);
+}
 
-  const operations = Array.from(
+async function reportErrors(report, promises) {
+  for (const {status, reason} of await Promise.allSettled(promises)) {
+    if (status === 'rejected')
+      report.violations.push(`internal error: ${reason.stack}`);
+  }
+}
+
+async function runRound(world, report, roundIndex, isMonthEnd) {
+  const {seed, operationCount} = report;
+  const random = createRandom(`${seed}/round/${roundIndex}`);
+  // The clock moves a second per finished operation, so the month ends while others are in flight.
+  const gapMs = isMonthEnd
+    ? Math.max(0, MONTH_END_AT - world.clock.now() - SECOND_MS)
+    : pickGapMs(random);
+  world.advanceTime(gapMs);
+
+  const firstIndex = roundIndex * ROUND_SIZE;
+  const tasks = Array.from(
     {length: Math.min(ROUND_SIZE, operationCount - firstIndex)},
     async (_, offset) => {
-      const faultKind = await runOperation(
-        world,
-        createRandom(`${seed}/operation/${firstIndex + offset}`),
-      );
+      const name = `${seed}/operation/${firstIndex + offset}`;
+      await runOperation(world, createRandom(name), kind => {
+        report.faultedOperationCount++;
+        countFault(report, kind);
+      });
       world.clock.advance(SECOND_MS);
-      if (faultKind === null) return;
-      report.faultedOperationCount++;
-      countFault(faultKind);
     },
   );
-  const outcomes = await Promise.allSettled([
-    ...operations,
-    runSchedules(world, random, countFault),
-  ]);
-  for (const {reason} of outcomes.filter(({status}) => status === 'rejected'))
-    report.violations.push(`internal error: ${reason.stack}`);
+  if (gapMs >= HOUR_MS || random.getBoolean(SCHEDULE_PROBABILITY)) {
+    const schedules = runSchedules(world, random, kind =>
+      countFault(report, kind),
+    );
+    tasks.push(schedules.then(() => correctContradictions(world)));
+  }
+  await reportErrors(report, tasks);
+  await reportErrors(
+    report,
+    world.pendingRepeats.splice(0).map(repeat => repeat()),
+  );
+}
+
+async function runIncident(world, report, kind) {
+  const random = createRandom(`${report.seed}/incident/${kind}`);
+  try {
+    await INCIDENTS[kind]({world, agent: world.incidentAgent, random});
+    countFault(report, kind);
+  } catch (error) {
+    report.violations.push(`${kind}: ${error.stack}`);
+  }
+}
+
+/** The month end, and each incident, falls on one random round. */
+async function runRounds(world, report) {
+  const random = createRandom(`${report.seed}/plan`);
+  const roundCount = Math.ceil(report.operationCount / ROUND_SIZE);
+  const monthEndRoundIndex = random.getInteger(0, roundCount - 1);
+  const incidentsByRound = Array.from({length: roundCount}, () => []);
+  for (const kind of Object.keys(INCIDENTS))
+    random.pickItem(incidentsByRound).push(kind);
+
+  for (const [roundIndex, kinds] of incidentsByRound.entries()) {
+    await runRound(
+      world,
+      report,
+      roundIndex,
+      roundIndex === monthEndRoundIndex,
+    );
+    for (const kind of kinds) await runIncident(world, report, kind);
+  }
+  if ([...world.model.orders.values()].some(({months}) => months.size > 1))
+    countFault(report, 'month_end_during_call');
 }
 
 /**
- * Runs `operationCount` money operations through the real handlers, then settles
- * and checks the invariants. The seed fixes the operations and their faults; the
+ * Runs `operationCount` money operations through the real handlers, then settles and
+ * compares the result with the model. The seed fixes the operations and their faults; the
  * interleaving of concurrent ones is left to the emulator.
  */
 export async function runSimulation(seed, operationCount) {
@@ -115,18 +115,12 @@ export async function runSimulation(seed, operationCount) {
     violations: [],
   };
   const world = await createWorld();
-  const removeCommitFaults = installCommitFaults();
-  for (
-    let firstIndex = 0;
-    firstIndex < operationCount;
-    firstIndex += ROUND_SIZE
-  )
-    await runRound(world, report, firstIndex);
-  removeCommitFaults();
+  const removeFaults = installFaults();
+  await runRounds(world, report).finally(removeFaults);
 
-  await settleWorld(world);
-  report.violations.push(...(await listViolations(world)));
-  const statusCounts = await countStatuses(world.db);
+  await reportErrors(report, [settleWorld(world)]);
+  const stored = await readCollections(world.db);
+  report.violations.push(...(await listViolations(world, stored)));
   await world.db.terminate();
-  return {...report, statusCounts};
+  return {...report, statusCounts: countStatuses(stored)};
 }

@@ -1,5 +1,3 @@
-import {fetchAll} from '@server/db/collection';
-
 const COLLECTION_NAMES = ['transactions', 'topups', 'coupons', 'payouts'];
 
 export function addStatusCount(statusCounts, kind, status, count) {
@@ -7,15 +5,21 @@ export function addStatusCount(statusCounts, kind, status, count) {
   statusCounts[kind][status] = (statusCounts[kind][status] ?? 0) + count;
 }
 
-/** Record counts as `{[kind]: {[status]: count}}`. `kind` is a collection, or a service within `transactions`. */
-export async function countStatuses(db) {
+/** Record counts as `{[kind]: {[status]: count}}`. `kind` is a collection, a service within `transactions`, or `debts`. */
+export function countStatuses(stored) {
   const statusCounts = {};
   for (const name of COLLECTION_NAMES) {
-    for (const {service, status} of await fetchAll(db.collection(name))) {
+    for (const {service, status} of stored[name]) {
       addStatusCount(statusCounts, name, status, 1);
       if (service)
         addStatusCount(statusCounts, `${name}/${service}`, status, 1);
     }
+  }
+  for (const leg of stored.journal.flatMap(({legs}) => legs)) {
+    if (leg.debit_account.startsWith('receivable:'))
+      addStatusCount(statusCounts, 'debts', 'incurred', 1);
+    if (leg.credit_account.startsWith('receivable:'))
+      addStatusCount(statusCounts, 'debts', 'recovered', 1);
   }
   return statusCounts;
 }

@@ -3,94 +3,168 @@ import {randomUUID} from 'node:crypto';
 import {generateDigits} from '@dev/partners/network';
 import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
 
+const COUPON_VALUE_PAISE = 10_000;
+
 const pickAmountPaise = random => random.getInteger(100, 4000) * 100;
 
-/** `invokeSecondStep` receives the result of `invoke`. Both repeat the same request each time. */
+/** A manual top-up with `input`, and its approver's `decision`. */
+export function prepareDeposit({world, agent, random}, input, decision) {
+  const isCompanyPaid = input.payee === 'company';
+  const approver = isCompanyPaid
+    ? random.pickItem(world.admins)
+    : world.distributor;
+  const approval = {
+    ...buildConfirmation(approver),
+    decision,
+    reason: 'Simulated',
+  };
+  return {
+    invoke: () => agent.call('requestTopup', input),
+    async invokeSecondStep({id}) {
+      await approver.call('approveTopup', {...approval, topup_id: id});
+      if (decision !== 'approved') return;
+      world.model.recordMovement(input.client_ref, {
+        cause: 'topup',
+        from: isCompanyPaid ? 'company:bank' : `agent:${approver.id}`,
+        to: `agent:${agent.id}`,
+        amountPaise: input.amount_paise,
+      });
+    },
+  };
+}
+
+/** A payout of `amountPaise`, and an admin's `decision`. */
+export function preparePayout({world, agent, random}, amountPaise, decision) {
+  const admin = random.pickItem(world.admins);
+  const input = {...buildConfirmation(agent), amount_paise: amountPaise};
+  const completion = {
+    ...buildConfirmation(admin),
+    decision,
+    utr: generateDigits(16),
+    reason: 'Simulated',
+  };
+  let isClaimed = false;
+  return {
+    invoke: () => agent.call('requestPayout', input),
+    async invokeSecondStep({id}) {
+      if (!isClaimed) await admin.call('claimPayout', {payout_id: id});
+      isClaimed = true;
+      await admin.call('finishPayout', {...completion, payout_id: id});
+      if (decision !== 'paid') return;
+      world.model.recordMovement(input.client_ref, {
+        cause: 'payout',
+        from: `agent:${agent.id}`,
+        to: 'company:bank',
+        amountPaise,
+      });
+    },
+  };
+}
+
+/**
+ * `invokeSecondStep` receives the result of `invoke`. Both repeat the same request each time.
+ * The model records a movement once the call that decides it has replied.
+ */
 export const WALLET_OPERATIONS = {
   manual_topup: {
     faultKinds: ['deletion_during_call'],
-    async prepare({world, agent, random}) {
-      const payee = random.pickItem(['distributor', 'company']);
-      const approver =
-        payee === 'company' ? random.pickItem(world.admins) : world.distributor;
-      const request = {...buildDepositInput(pickAmountPaise(random)), payee};
-      const decision = {
-        ...buildConfirmation(approver),
-        decision: random.pickItem(['approved', 'approved', 'rejected']),
-        reason: 'Simulated',
+    commitCount: 4,
+    async prepare(context) {
+      const {random} = context;
+      const input = {
+        ...buildDepositInput(pickAmountPaise(random)),
+        payee: random.pickItem(['distributor', 'company']),
       };
-      return {
-        invoke: () => agent.call('requestTopup', request),
-        invokeSecondStep: ({id}) =>
-          approver.call('approveTopup', {...decision, topup_id: id}),
-      };
+      const decision = random.pickItem(['approved', 'approved', 'rejected']);
+      return prepareDeposit(context, input, decision);
     },
   },
 
   qr_topup: {
     faultKinds: [],
+    commitCount: 2,
     async prepare({world, agent, random}) {
+      const amountPaise = pickAmountPaise(random);
       const {id, qr} = await agent.call('requestTopup', {
         client_ref: randomUUID(),
         mode: 'online',
-        amount_paise: pickAmountPaise(random),
+        amount_paise: amountPaise,
       });
-      if (random.getBoolean(0.8)) await world.setPartnerStatus(qr, 'success');
+      if (random.getBoolean(0.8)) {
+        const utr = generateDigits(12);
+        world.network.qrPayments.set(qr.reference, {utr, amountPaise});
+        world.model.recordMovement(utr, {
+          cause: 'topup',
+          from: 'company:bank',
+          to: `agent:${agent.id}`,
+          amountPaise,
+        });
+      }
       return {invoke: () => agent.call('checkTopup', {topup_id: id})};
     },
   },
 
   coupon: {
     faultKinds: ['deletion_during_call'],
+    commitCount: 1,
     async prepare({world, agent, random}) {
       const admin = random.pickItem(world.admins);
       const {code} = await admin.call('issueCoupon', {
         ...buildConfirmation(admin),
         user_id: agent.id,
-        value_paise: 10_000,
+        value_paise: COUPON_VALUE_PAISE,
         valid_day_count: 1,
       });
       const redemption = {client_ref: randomUUID(), code};
-      return {invoke: () => agent.call('redeemCoupon', redemption)};
-    },
-  },
-
-  payout: {
-    faultKinds: [],
-    async prepare({world, agent, random}) {
-      const admin = random.pickItem(world.admins);
-      const request = {
-        ...buildConfirmation(agent),
-        amount_paise: pickAmountPaise(random),
-      };
-      const decision = {
-        ...buildConfirmation(admin),
-        decision: random.pickItem(['paid', 'rejected']),
-        utr: generateDigits(16),
-        reason: 'Simulated',
-      };
       return {
-        invoke: () => agent.call('requestPayout', request),
-        async invokeSecondStep({id}) {
-          await admin.call('claimPayout', {payout_id: id});
-          await admin.call('finishPayout', {...decision, payout_id: id});
+        async invoke() {
+          await agent.call('redeemCoupon', redemption);
+          world.model.recordMovement(code, {
+            cause: 'coupon',
+            from: 'expense:coupons',
+            to: `agent:${agent.id}`,
+            amountPaise: COUPON_VALUE_PAISE,
+          });
         },
       };
     },
   },
 
+  payout: {
+    faultKinds: [],
+    commitCount: 6,
+    async prepare(context) {
+      const {random} = context;
+      const decision = random.pickItem(['paid', 'paid', 'rejected']);
+      return preparePayout(context, pickAmountPaise(random), decision);
+    },
+  },
+
   adjustment: {
     faultKinds: ['deletion_during_call'],
+    commitCount: 2,
     async prepare({world, agent, random}) {
       const admin = random.pickItem(world.admins);
+      const isCredit = random.getBoolean(0.5);
+      const amountPaise = pickAmountPaise(random);
       const input = {
         ...buildConfirmation(admin),
         user_id: agent.id,
-        type: random.pickItem(['credit', 'debit']),
-        amount_paise: pickAmountPaise(random),
+        type: isCredit ? 'credit' : 'debit',
+        amount_paise: amountPaise,
         reason: 'Simulated',
       };
-      return {invoke: () => admin.call('adjustWallet', input)};
+      return {
+        async invoke() {
+          await admin.call('adjustWallet', input);
+          world.model.recordMovement(input.client_ref, {
+            cause: 'adjustment',
+            from: 'expense:adjustments',
+            to: `agent:${agent.id}`,
+            amountPaise: isCredit ? amountPaise : -amountPaise,
+          });
+        },
+      };
     },
   },
 };

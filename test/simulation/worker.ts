@@ -1,7 +1,12 @@
 import {runSimulation} from './simulate';
 
-const [seed, operationCount] = process.argv.slice(2).map(Number);
+const [operationCount, ...seeds] = process.argv.slice(2).map(Number);
 
-void runSimulation(seed, operationCount).then(report =>
-  process.send(report, () => process.exit(0)),
-);
+async function runSeeds() {
+  for (const seed of seeds) {
+    const report = await runSimulation(seed, operationCount);
+    await new Promise(resolve => process.send(report, resolve));
+  }
+}
+
+void runSeeds().then(() => process.exit(0));

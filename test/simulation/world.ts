@@ -1,90 +1,129 @@
 import {randomUUID} from 'node:crypto';
 
-import {createStandInPartners} from '@dev/partners';
 import {SAMPLE_COMPANY_SETTINGS} from '@dev/seed/admin.seed';
 import {
   addSampleBeneficiary,
+  generateRemitterMobile,
   verifySampleRemitter,
 } from '@dev/seed/transfer.seed';
 import {addPayoutAccount} from '@dev/seed/wallet.seed';
+import {KeyedQueue} from '@server/core/keyed-queue';
 import {createManualClock} from '@test/support/manual-clock';
 import {createServerHelpers} from '@test/support/server-helpers';
 import {createTestDependencies} from '@test/support/test-dependencies';
 
-import {createFaultyNetwork} from './faulty-network';
+import {saveSlab} from './back-office';
+import {batchConcurrentReads} from './batch-reads';
+import {FaultyNetwork} from './faulty-network';
+import {Model} from './model/model';
+import {INITIAL_SLABS} from './model/prices';
+import {createSimulatedPartners} from './simulated-partners';
 
-/** From empty to ample, so that some operations meet a low balance. */
-const OPENING_BALANCES_PAISE = [0, 200_000, 2_000_000, 20_000_000];
-const AGENT_COUNT = 12;
+const START_TIME = '2027-01-28T20:00:00+05:30';
+export const MONTH_END_AT = Date.parse('2027-02-01T00:00:00+05:30');
 
-/** Fewer than the agents, so that agents compete for one allowance. */
-const REMITTER_COUNT = 4;
+/** The agents of one row share a remitter, and so compete for one allowance. Low balances lead to refusals and debts. */
+const OPENING_BALANCES_PAISE = [
+  [0, 20_000_000],
+  [200_000, 2_000_000],
+  [0, 2_000_000],
+  [200_000, 20_000_000],
+];
 
-/** A new project with two admins, a distributor and agents who are ready for every operation. */
-export async function createWorld() {
-  const clock = createManualClock('2027-01-31T20:00:00+05:30');
+function createEmptyWorld() {
+  const clock = createManualClock(START_TIME);
   const dependencies = createTestDependencies({
     projectId: `demo-${randomUUID().slice(0, 13)}`,
     clock,
   });
-  const network = createFaultyNetwork(dependencies.db, clock);
-  dependencies.partners = createStandInPartners(
-    dependencies.db,
-    clock,
-    network,
-  );
+  batchConcurrentReads(dependencies.db);
+  const network = new FaultyNetwork(clock);
+  const model = new Model(clock);
+  const standIns = dependencies.partners;
+  let generation = 0;
+  const createPartners = () =>
+    createSimulatedPartners(standIns, network, ++generation);
+  dependencies.partners = createPartners();
   const server = createServerHelpers(dependencies);
-
-  const openingBalances = new Map();
-  const createUser = async (options = {}) => {
-    const user = await server.createUser(options);
-    openingBalances.set(user.id, options.balancePaise ?? 0);
-    return user;
-  };
-
-  await server.seedSlabs();
-  const admins = [
-    await createUser({role: 'admin'}),
-    await createUser({role: 'admin'}),
-  ];
-  await admins[0].call('updateSettings', {
-    pin: admins[0].pin,
-    changes: SAMPLE_COMPANY_SETTINGS,
-  });
-  const distributor = await createUser({
-    role: 'distributor',
-    balancePaise: 10_000_000,
-  });
-
-  const agents = [];
-  for (let index = 0; index < AGENT_COUNT; index++) {
-    const agent = await createUser({
-      parentId: distributor.id,
-      balancePaise:
-        OPENING_BALANCES_PAISE[index % OPENING_BALANCES_PAISE.length],
-    });
-    await addPayoutAccount(server.db, agent);
-    const remitterMobile = `812345670${Math.floor((index * REMITTER_COUNT) / AGENT_COUNT)}`;
-    const remitter = await verifySampleRemitter(
-      server.db,
-      agent,
-      remitterMobile,
-    );
-    agents.push({
-      ...agent,
-      beneficiaryId: (await addSampleBeneficiary(agent, remitter.id)).id,
-    });
-  }
 
   return {
     ...server,
     network,
+    model,
+    createPartners,
+    slabEditQueue: new KeyedQueue(),
+    /** Repeats of the wallet operations whose reply a crash has lost. */
+    pendingRepeats: [],
+    advanceTime(durationMs) {
+      clock.advance(durationMs);
+      network.runDueEvents();
+    },
+    async createUser(options = {}) {
+      const user = await server.createUser(options);
+      model.recordMovement(user.id, {
+        cause: 'opening',
+        from: 'company:opening',
+        to: `agent:${user.id}`,
+        amountPaise: options.balancePaise ?? 0,
+      });
+      return user;
+    },
+  };
+}
+
+async function setUpCompany(admin) {
+  await admin.call('updateSettings', {
+    pin: admin.pin,
+    changes: SAMPLE_COMPANY_SETTINGS,
+  });
+  for (const slab of INITIAL_SLABS) await saveSlab(admin, slab);
+}
+
+/** Creates an agent for each of `balancesPaise`, all with access to one new remitter. */
+async function createAgents(world, parentId, balancesPaise) {
+  const remitterMobile = generateRemitterMobile();
+  const agents = [];
+  for (const balancePaise of balancesPaise) {
+    const agent = await world.createUser({parentId, balancePaise});
+    await addPayoutAccount(world.db, agent);
+    const remitter = await verifySampleRemitter(
+      world.db,
+      agent,
+      remitterMobile,
+    );
+    const beneficiary = await addSampleBeneficiary(agent, remitter.id);
+    agents.push({
+      ...agent,
+      remitterId: remitter.id,
+      beneficiaryId: beneficiary.id,
+    });
+  }
+  return agents;
+}
+
+/**
+ * A new project with two admins, a distributor and agents who are ready for every operation.
+ * No random operation uses `incidentAgent`, so its balance and allowance always suffice.
+ */
+export async function createWorld() {
+  const world = createEmptyWorld();
+  const [distributor, ...admins] = await Promise.all([
+    world.createUser({role: 'distributor', balancePaise: 10_000_000}),
+    world.createUser({role: 'admin'}),
+    world.createUser({role: 'admin'}),
+  ]);
+  const [, [incidentAgent], ...agentGroups] = await Promise.all([
+    setUpCompany(admins[0]),
+    createAgents(world, distributor.id, [20_000_000]),
+    ...OPENING_BALANCES_PAISE.map(balancesPaise =>
+      createAgents(world, distributor.id, balancesPaise),
+    ),
+  ]);
+  return {
+    ...world,
     admins,
     distributor,
-    agents,
-    openingBalances,
-    createUser,
-    /** Ids of the transactions that a client was told do not exist. */
-    deniedTransactionIds: new Set(),
+    incidentAgent,
+    agents: agentGroups.flat(),
   };
 }

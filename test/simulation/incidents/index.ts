@@ -1,0 +1,27 @@
+import {
+  closePendingWrongly,
+  commitStaleFailure,
+  removeAdapter,
+  retireAdapter,
+} from './partner-incidents';
+import {
+  claimDepositAgain,
+  correctBeyondWallet,
+  editIdleWallet,
+  postTwiceInOneCommit,
+} from './wallet-incidents';
+
+/**
+ * Faults of several steps, which run between rounds because they move the clock or change the configuration.
+ * Each takes `{world, agent, random}`, and asserts the intermediate states that a later correction would hide.
+ */
+export const INCIDENTS = {
+  admin_closes_pending_wrongly: closePendingWrongly,
+  adapter_retired: retireAdapter,
+  adapter_removed: removeAdapter,
+  stale_failure_after_success: commitStaleFailure,
+  correction_exceeds_wallet: correctBeyondWallet,
+  deposit_claimed_again: claimDepositAgain,
+  posting_repeated_in_commit: postTwiceInOneCommit,
+  idle_wallet_edited: editIdleWallet,
+};

@@ -1,0 +1,79 @@
+import {formatMonth} from './calendar';
+import {computeCommission, coversOrder, INITIAL_SLABS} from './prices';
+
+/**
+ * What the simulation requested and decided. Nothing in this directory may import
+ * from the product, so that a defect in the engine cannot cancel out.
+ */
+export class Model {
+  /** Service requests, by transaction id. */
+  orders = new Map();
+  /** Money that moved outside transactions, by a key that a repeated request shares. */
+  movements = new Map();
+  deletedUserIds = new Set();
+  /** Holds both versions of a slab while it is being saved. */
+  #slabs = new Set(INITIAL_SLABS);
+  #runningCalls = new Set();
+  #clock;
+
+  constructor(clock) {
+    this.#clock = clock;
+  }
+
+  addOrder({userId, clientRef, service, amountPaise, remitterId}) {
+    const order = {
+      id: `${userId}_${clientRef}`,
+      userId,
+      clientRef,
+      service,
+      amountPaise,
+      remitterId,
+      /** The commissions and months that were in effect at some time during its calls. */
+      commissions: new Set(),
+      months: new Set(),
+      wasAccepted: false,
+      wasReportedUnsent: false,
+    };
+    this.orders.set(order.id, order);
+    return order;
+  }
+
+  /** Runs `call`, which may create the transaction of `order`. */
+  async trackCall(order, call) {
+    const runningCall = {order};
+    this.#runningCalls.add(runningCall);
+    order.months.add(formatMonth(this.#clock.now()));
+    if (!this.findSlab(order)) order.commissions.add(0);
+    for (const slab of this.#slabs) this.#allowSlab(order, slab);
+    try {
+      const result = await call();
+      order.wasAccepted = true;
+      return result;
+    } finally {
+      order.months.add(formatMonth(this.#clock.now()));
+      this.#runningCalls.delete(runningCall);
+    }
+  }
+
+  findSlab(order) {
+    return [...this.#slabs].find(slab => coversOrder(slab, order));
+  }
+
+  /** Runs `saveSlab(next)`. Edits of one slab must not overlap. */
+  async replaceSlab(previous, next, saveSlab) {
+    this.#slabs.add(next);
+    for (const {order} of this.#runningCalls) this.#allowSlab(order, next);
+    await saveSlab(next);
+    this.#slabs.delete(previous);
+  }
+
+  /** `from` and `to` are journal accounts, except that `agent:{uid}` is a wallet less its debt. */
+  recordMovement(key, {cause, from, to, amountPaise}) {
+    this.movements.set(`${cause}/${key}`, {cause, from, to, amountPaise});
+  }
+
+  #allowSlab(order, slab) {
+    if (coversOrder(slab, order))
+      order.commissions.add(computeCommission(order, slab));
+  }
+}
