@@ -90,8 +90,8 @@ export const MUTATIONS = [
   {
     name: 'utr-compared-by-spelling',
     file: 'money/utr.ts',
-    original: 'getUtrIdentity(utr)',
-    replacement: 'utr',
+    original: 'listUtrKeys(utr)',
+    replacement: '[{id: utr, variant: null}]',
   },
   {
     name: 'repeated-posting-accepted',
@@ -103,6 +103,12 @@ export const MUTATIONS = [
     name: 'books-violation-forgotten',
     file: 'money/books/check-books.ts',
     original: 'violations.length > 0',
+    replacement: 'false',
+  },
+  {
+    name: 'report-overrides-answer',
+    file: 'features/cash/index.ts',
+    original: 'transaction.cash_paise !== null',
     replacement: 'false',
   },
 ];

@@ -5,6 +5,7 @@ import {listViolations, readCollections} from './checks';
 import {installFaults} from './fault-injection';
 import {INCIDENTS} from './incidents';
 import {createRandom} from './random';
+import {runCashCalls} from './run-cash-calls';
 import {runOperation} from './run-operation';
 import {runSchedules} from './run-schedules';
 import {settleWorld} from './settle-world';
@@ -56,6 +57,7 @@ async function runRound(world, report, roundIndex, isMonthEnd) {
       world.clock.advance(SECOND_MS);
     },
   );
+  tasks.push(runCashCalls(world, createRandom(`${seed}/cash/${roundIndex}`)));
   if (gapMs >= HOUR_MS || random.getBoolean(SCHEDULE_PROBABILITY)) {
     const schedules = runSchedules(world, random, kind =>
       countFault(report, kind),

@@ -12,6 +12,7 @@ import {
   checkTotalsByPeriod,
   checkWallets,
 } from './check-amounts';
+import {checkCashRecords, listDrawerViolations} from './check-cash';
 import {
   checkOrders,
   checkPanApplications,
@@ -44,6 +45,7 @@ const CHECKS = [
   checkTotalsByCause,
   checkTotalsByPeriod,
   checkAllowances,
+  checkCashRecords,
 ];
 
 /** The stored documents, by collection name. */
@@ -71,6 +73,7 @@ export async function listViolations(world, stored) {
   const state = {model, network, stored, paidOrders, movements, balances};
   return [
     ...CHECKS.flatMap(check => [...check(state)]),
+    ...(await listDrawerViolations(world)),
     ...(await world.listBooksViolations()).map(
       ({kind, path}) => `books check: ${kind} at ${path}`,
     ),

@@ -1,4 +1,5 @@
 import {formatMonth} from './calendar';
+import {Drawers} from './drawers';
 import {computeCommission, coversOrder, INITIAL_SLABS} from './prices';
 
 /**
@@ -11,6 +12,7 @@ export class Model {
   /** Money that moved outside transactions, by a key that a repeated request shares. */
   movements = new Map();
   deletedUserIds = new Set();
+  drawers = new Drawers();
   /** Holds both versions of a slab while it is being saved. */
   #slabs = new Set(INITIAL_SLABS);
   #runningCalls = new Set();

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {endSession} from '@api/sign-out';
-import {Button, IconDisc, Text} from '@components/ui';
+import {Banner, Button, IconDisc, Text} from '@components/ui';
 import {SECOND_MS} from '@contract';
 import {describeRefusal} from '@i18n/messages';
 import {useSessionStore} from '@store/session.store';
