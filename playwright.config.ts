@@ -28,6 +28,9 @@ export default defineConfig({
     reuseContext: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(),
+    // A test's page is too short-lived to repay V8's optimising compilers.
+    launchOptions: getChromiumLaunchOptions([
+      '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=64 --max-semi-space-size=64',
+    ]),
   },
 });

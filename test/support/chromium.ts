@@ -9,7 +9,7 @@ const EXECUTABLE_NAMES = [
 ];
 
 /** Launch options for the Chromium in `CHROMIUM_PATH`, or else the one on PATH. */
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(extraArguments = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
@@ -19,5 +19,8 @@ export function getChromiumLaunchOptions() {
     throw new Error(
       'Chromium was not found on PATH. Set CHROMIUM_PATH to its executable.',
     );
-  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+  };
 }
