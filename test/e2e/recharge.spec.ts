@@ -69,14 +69,22 @@ test.describe('recharge', {tag: '@bills'}, () => {
     await expect(app.getByTestId('receipt')).toContainText(/BSNL.*Bihar/);
   });
 
-  test("a late detection keeps the agent's own choice", async ({app}) => {
-    const releaseDetection = await delayNextDetection(app);
-    await startRecharge(app);
-    await app.select('Operator', 'Vi');
-    await releaseDetection();
-    await app.expectText('seems to be on Jio');
-    await expect(app.getButton('Operator: Vi')).toBeVisible();
-  });
+  test(
+    "a late detection keeps the agent's own choice, until the number changes",
+    {tag: '@cash'},
+    async ({app}) => {
+      const releaseDetection = await delayNextDetection(app);
+      await startRecharge(app);
+      await app.select('Operator', 'Vi');
+      await releaseDetection();
+      await app.expectText('seems to be on Jio');
+      await expect(app.getButton('Operator: Vi')).toBeVisible();
+      await app.select('Circle', 'Bihar and Jharkhand');
+      await app.fill('Mobile number', '9123456789');
+      await expect(app.getButton('Operator: Airtel')).toBeVisible();
+      await expect(app.getButton(/^Circle: Maharashtra/)).toBeVisible();
+    },
+  );
 
   test('a late detection does not apply to another number', async ({app}) => {
     const releaseDetection = await delayNextDetection(app);

@@ -14,6 +14,15 @@ export function useOperatorSelection(
 ) {
   const [chosenOperatorId, chooseOperator] = useState<string>();
   const [chosenCircleId, chooseCircle] = useState<string>();
+  const [previousMobile, setPreviousMobile] = useState(mobile);
+  if (mobile !== previousMobile) {
+    setPreviousMobile(mobile);
+    // A choice made before the number was complete is meant for this number, so it stays.
+    if (previousMobile) {
+      chooseOperator(undefined);
+      chooseCircle(undefined);
+    }
+  }
   const query = useCallQuery(
     'detectOperator',
     mobile ? {number: mobile} : null,
