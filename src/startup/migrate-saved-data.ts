@@ -44,6 +44,19 @@ function addWalletFields({clientState}: PersistedClient): void {
   }
 }
 
+/** Format 1 kept at most one PAN draft, without an id. */
+async function migratePanDraft(): Promise<void> {
+  const savedStore = await appStorage.getItem('user.pan-draft');
+  if (!savedStore) return;
+  const {draft}: {draft: object | null} = JSON.parse(savedStore).state;
+  const drafts = draft ? [{...draft, id: 'format-1'}] : [];
+  await appStorage.setItem(
+    'user.pan-drafts',
+    JSON.stringify({state: {drafts}, version: 1}),
+  );
+  await appStorage.removeItem('user.pan-draft');
+}
+
 /** Takes the phone's saved data to the current format. It can be interrupted and repeated. */
 export async function migrateSavedData(): Promise<void> {
   if ((await appStorage.getItem(FORMAT_KEY)) === CURRENT_FORMAT) return;
@@ -58,5 +71,6 @@ export async function migrateSavedData(): Promise<void> {
       JSON.stringify({state, version: 1}),
     );
   }
+  await migratePanDraft();
   await appStorage.setItem(FORMAT_KEY, CURRENT_FORMAT);
 }

@@ -133,20 +133,29 @@ test.describe('PAN form', {tag: '@pan'}, () => {
     await app.expectText('Collect ₹107');
   });
 
-  test('the draft of a pending submission is offered only after it fails', async ({
-    app,
-    server,
-  }) => {
-    await server.setPartnerSwitch(agent, 'next_pan_outcome', 'pending');
-    await submitNewPan(app, agent);
-    await app.tap('Done');
-    await app.tap('PAN card');
-    await app.expectText('Waiting');
-    await app.expectNoText('Continue draft');
-    await server.settleLatest(agent, 'failed');
-    await app.expectText('Continue draft');
-    await app.expectText('Refunded');
-  });
+  test(
+    "the draft of a pending submission outlasts the next customer's, and is offered after it fails",
+    {tag: '@cash'},
+    async ({app, server}) => {
+      await server.setPartnerSwitch(agent, 'next_pan_outcome', 'pending');
+      await submitNewPan(app, agent);
+      await app.tap('Done');
+      await app.tap('PAN card');
+      await app.expectText('Waiting');
+      await app.expectNoText('Continue draft');
+      await app.tap(/^New PAN/);
+      await app.fill('First name', 'Second');
+      await app.tap('Back');
+      await server.settleLatest(agent, 'failed');
+      await app.expectText('Refunded');
+      await expect(
+        app.page.getByRole('button', {name: 'Continue draft'}),
+      ).toHaveCount(2);
+      await app.auditScreen('pan-drafts');
+      await app.tap('Continue draft');
+      await app.expectText('Step 4 of 5');
+    },
+  );
 
   test('a success leaves no draft, Aadhaar number or document anywhere', async ({
     app,

@@ -35,7 +35,7 @@ export async function buildRouteParams(fixture) {
     KycReview: {userId: fixture.pendingRetailer.id},
     Messaging: {url: 'https://example.com/chat'},
     PanApplication: {application},
-    PanForm: {kind: 'new'},
+    PanForm: {kind: 'new', draftId: 'sample-draft'},
     PayoutDetails: {payoutId},
     Receipt: {transactionId},
     ResetPassword: {mobile: owner.mobile, isFirstSignIn: false},

@@ -7,7 +7,8 @@ import {PanScreen} from './presentation/screens/PanScreen';
 
 declare module '@shared/routes' {
   interface RouteParams {
-    PanForm: {kind: PanKind; resumesDraft?: boolean};
+    /** A `draftId` that is not saved yet starts a new application. */
+    PanForm: {kind: PanKind; draftId: string};
     /** `application` is shown until the live document arrives, and when offline. */
     PanApplication: {application: PanApplication};
   }

@@ -13,8 +13,7 @@ export const pan = {
     title: 'Draft: {{kind}}',
     resume: 'Continue draft',
     discardTitle: 'Discard this draft?',
-    discardMessage:
-      'What you typed is removed from this phone. You can then start another application.',
+    discardMessage: 'What you typed is removed from this phone.',
     leaveTitle: 'Leave this application?',
     leaveMessage:
       'The details stay as a draft. The photos and the Aadhaar number do not.',

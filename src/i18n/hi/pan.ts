@@ -15,8 +15,7 @@ export const pan: typeof english = {
     title: 'अधूरा आवेदन: {{kind}}',
     resume: 'आगे भरें',
     discardTitle: 'अधूरा आवेदन हटाएँ?',
-    discardMessage:
-      'भरी हुई जानकारी इस फ़ोन से हट जाएगी। फिर आप दूसरा आवेदन शुरू कर सकते हैं।',
+    discardMessage: 'भरी हुई जानकारी इस फ़ोन से हट जाएगी।',
     leaveTitle: 'आवेदन से बाहर जाएँ?',
     leaveMessage: 'भरी हुई जानकारी सेव रहेगी। फ़ोटो और आधार नंबर सेव नहीं रहेंगे।',
     leave: 'बाहर जाएँ',

@@ -58,7 +58,7 @@ export const SCREEN_CASES = {
   BillAccount: ['Consumer number', {biller: records.biller}],
   BillPayment: ['₹840', {biller: records.biller, account, bill}],
   Pan: ['Sample Customer'],
-  PanForm: ['name', {kind: 'new'}],
+  PanForm: ['name', {kind: 'new', draftId: 'sample-draft'}],
   PanApplication: ['Sample Customer', {application: records.panApplication}],
   Wallet: ['₹1,010'],
   Topup: ['Amount'],

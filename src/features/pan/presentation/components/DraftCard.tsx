@@ -12,17 +12,24 @@ import {
 } from '@shared/saved-forms/saved-forms.store';
 import {useFormResumption} from '@shared/saved-forms/useFormResumption';
 
-import {clearPanDraft, type PanDraft} from '../../data/pan-draft.store';
+import {deletePanDraft, type PanDraft} from '../../data/pan-drafts.store';
+import {useIsDraftResumable} from '../hooks/useIsDraftResumable';
 
-export function DraftCard({draft: {kind, values}}: {draft: PanDraft}) {
+/** Renders nothing while the draft's submission has no result. */
+export function DraftCard({draft}: {draft: PanDraft}) {
+  const {id: draftId, kind, values} = draft;
+  const isResumable = useIsDraftResumable(draft);
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {photoCache} = useDevices();
   const interruptedForm = useInterruptedForms().find(
-    form => form.kind === 'pan',
+    ({route: {params = {}}}) =>
+      'draftId' in params && params.draftId === draftId,
   );
   const resumeForm = useFormResumption();
   const [isConfirming, setIsConfirming] = useState(false);
+  if (!isResumable) return null;
+
   const {first_name = '', middle_name = '', last_name = ''} = values;
   const applicantName = formatApplicantName({
     first_name,
@@ -50,7 +57,7 @@ export function DraftCard({draft: {kind, values}}: {draft: PanDraft}) {
           onPress={() =>
             interruptedForm
               ? resumeForm(interruptedForm)
-              : navigation.navigate('PanForm', {kind, resumesDraft: true})
+              : navigation.navigate('PanForm', {kind, draftId})
           }
         />
       </View>
@@ -62,8 +69,8 @@ export function DraftCard({draft: {kind, values}}: {draft: PanDraft}) {
             title: t('common.discard'),
             variant: 'danger',
             onPress() {
-              clearPanDraft();
-              discardSavedForm(photoCache, 'pan');
+              deletePanDraft(draftId);
+              if (interruptedForm) discardSavedForm(photoCache, 'pan');
             },
           }}
           onClose={() => setIsConfirming(false)}

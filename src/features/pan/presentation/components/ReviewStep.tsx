@@ -20,18 +20,22 @@ import type {CheckoutIntent} from '@shared/checkout/intent';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {useLanguage} from '@store/preferences.store';
 
-import {clearPanDraft, markPanDraftSubmitted} from '../../data/pan-draft.store';
+import {
+  deletePanDraft,
+  markPanDraftSubmitted,
+} from '../../data/pan-drafts.store';
 import type {InputStep, ParsedPanForm} from '../../domain/pan-form';
 import {type PanPrice, usePanPrice} from '../hooks/usePanPrice';
 import {listReviewSections} from '../review-sections';
 import {StepScreen} from './StepScreen';
 
 interface ReviewStepProps {
+  draftId: string;
   application: ParsedPanForm;
   onEdit(step: InputStep): void;
 }
 
-export function ReviewStep({application, onEdit}: ReviewStepProps) {
+export function ReviewStep({draftId, application, onEdit}: ReviewStepProps) {
   const {t} = useTranslation();
   const language = useLanguage();
   const userId = useProfile().id;
@@ -53,7 +57,10 @@ export function ReviewStep({application, onEdit}: ReviewStepProps) {
         {label: t('pan.margin'), value: formatRupees(marginPaise)},
       ],
       send(credentials) {
-        markPanDraftSubmitted(getTransactionId(userId, credentials.client_ref));
+        markPanDraftSubmitted(
+          draftId,
+          getTransactionId(userId, credentials.client_ref),
+        );
         return callFunction('submitPan', {
           ...application,
           ...credentials,
@@ -62,7 +69,7 @@ export function ReviewStep({application, onEdit}: ReviewStepProps) {
         });
       },
       onResult({status}) {
-        if (status === 'success') clearPanDraft();
+        if (status === 'success') deletePanDraft(draftId);
       },
     });
 

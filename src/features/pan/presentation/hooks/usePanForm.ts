@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {listPanDocumentKinds, type PanKind} from '@contract';
 import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
-import {savePanDraft, usePanDraftStore} from '../../data/pan-draft.store';
+import {savePanDraft, usePanDraft} from '../../data/pan-drafts.store';
 import {
   EMPTY_PAN_FORM,
   findIncompleteStep,
@@ -11,20 +11,20 @@ import {
   type PanFormValues,
 } from '../../domain/pan-form';
 
-/** The values and the current step of one application. Each change is saved to the draft. */
-export function usePanForm(kind: PanKind, resumesDraft: boolean) {
+/** The values and the current step of one application. Each change is saved to its draft. */
+export function usePanForm(kind: PanKind, draftId: string) {
+  const draft = usePanDraft(draftId);
   const resumedPhotos = useResumedFields();
   const [values, setValues] = useState<PanFormValues>(() => ({
     ...EMPTY_PAN_FORM,
-    ...((resumesDraft || resumedPhotos) &&
-      usePanDraftStore.getState().draft?.values),
+    ...draft?.values,
     ...resumedPhotos,
   }));
   const [step, setStep] = useState(() => findIncompleteStep(kind, values));
   const steps = listSteps(kind);
 
   // A submitted draft is not offered on the Dashboard, where sending it again could charge twice.
-  const isUnsent = usePanDraftStore(({draft}) => draft?.transactionId === null);
+  const isUnsent = draft?.transactionId === null;
   const photos = Object.fromEntries(
     listPanDocumentKinds(kind).map(name => [name, values[name] ?? '']),
   );
@@ -39,7 +39,7 @@ export function usePanForm(kind: PanKind, resumesDraft: boolean) {
     openNextStep: () => setStep(findIncompleteStep(kind, values)),
     updateValues(nextValues: PanFormValues) {
       setValues({...nextValues});
-      savePanDraft(kind, nextValues);
+      savePanDraft(draftId, kind, nextValues);
     },
   };
 }

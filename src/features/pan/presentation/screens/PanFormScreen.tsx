@@ -13,9 +13,9 @@ import {usePanForm} from '../hooks/usePanForm';
 
 export function PanFormScreen({navigation, route}: RouteProps<'PanForm'>) {
   const {t} = useTranslation();
-  const {kind, resumesDraft = false} = route.params;
+  const {kind, draftId} = route.params;
   const {values, step, previousStep, openStep, openNextStep, updateValues} =
-    usePanForm(kind, resumesDraft);
+    usePanForm(kind, draftId);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
 
   // The header button, Android's back button and the iOS gesture all go back one step.
@@ -30,7 +30,11 @@ export function PanFormScreen({navigation, route}: RouteProps<'PanForm'>) {
 
   if (step === 'review')
     return (
-      <ReviewStep application={parsePanForm(kind, values)} onEdit={openStep} />
+      <ReviewStep
+        draftId={draftId}
+        application={parsePanForm(kind, values)}
+        onEdit={openStep}
+      />
     );
   return (
     <>

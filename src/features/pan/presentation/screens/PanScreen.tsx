@@ -1,6 +1,7 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
 
 import {ListRow, Section} from '@components/ui';
 import {formatIst, type PanApplication} from '@contract';
@@ -10,10 +11,10 @@ import {PagedList} from '@shared/layout/PagedList';
 import type {RouteProps} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
+import {usePanDraftsStore} from '../../data/pan-drafts.store';
 import {getPanStage} from '../../domain/pan-stage';
 import {DraftCard} from '../components/DraftCard';
 import {usePanApplications} from '../hooks/usePanApplications';
-import {useResumableDraft} from '../hooks/useResumableDraft';
 import {STAGE_TONES} from '../stage-tones';
 
 const START_OPTIONS = [
@@ -25,7 +26,7 @@ export function PanScreen({navigation}: RouteProps<'Pan'>) {
   const {t} = useTranslation();
   const language = useLanguage();
   const applications = usePanApplications();
-  const draft = useResumableDraft();
+  const drafts = usePanDraftsStore(state => state.drafts);
 
   const renderApplication = (application: PanApplication) => {
     const {kind, ack_no, created_at} = application;
@@ -48,7 +49,9 @@ export function PanScreen({navigation}: RouteProps<'Pan'>) {
       icon={icon}
       title={t(`pan.kinds.${kind}`)}
       subtitle={t(`pan.kindHints.${kind}`)}
-      onPress={() => navigation.navigate('PanForm', {kind})}
+      onPress={() =>
+        navigation.navigate('PanForm', {kind, draftId: generateUuid()})
+      }
     />
   ));
 
@@ -59,7 +62,10 @@ export function PanScreen({navigation}: RouteProps<'Pan'>) {
         renderItem={renderApplication}
         header={
           <>
-            {draft ? <DraftCard draft={draft} /> : startRows}
+            {startRows}
+            {drafts.map(draft => (
+              <DraftCard key={draft.id} draft={draft} />
+            ))}
             <Section title={t('pan.applications')} />
           </>
         }
