@@ -23,11 +23,12 @@ export function describeInvalidInput(
 
 export function describeFieldError(
   error: {type: string; message?: string} | undefined,
+  values?: Record<string, string>,
 ): string | undefined {
   if (!error) return undefined;
   return error.type === TRANSLATED_ERROR_TYPE
     ? error.message
-    : describeInvalidInput(error.message);
+    : describeInvalidInput(error.message, values);
 }
 
 function formatRefusalValue(key: string, value: unknown): unknown {

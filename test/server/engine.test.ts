@@ -56,9 +56,10 @@ describe('reserve', () => {
     expect(await server.readBalance(agent)).toBe(99_300);
   });
 
-  test('a low balance is refused with the shortfall', async () => {
+  test('a low balance is refused with the balance and the shortfall', async () => {
     expect(await getRefusal(executeDebit({amountPaise: 200_000}))).toEqual({
       reason: 'low_balance',
+      balance_paise: 200_000,
       shortfall_paise: 1000,
     });
     expect(submit).not.toHaveBeenCalled();

@@ -127,7 +127,7 @@ describe('requestPayout', () => {
       requestSamplePayout(agent, 300_000),
     );
     expect(refusals).toEqual([
-      {reason: 'low_balance', shortfall_paise: 100_000},
+      {reason: 'low_balance', balance_paise: 200_000, shortfall_paise: 100_000},
     ]);
   });
 

@@ -162,6 +162,7 @@ describe('approveTopup', () => {
     const topup = await requestDeposit({amount_paise: 900_000});
     expect(await getRefusal(decideTopup(distributor, topup))).toEqual({
       reason: 'low_balance',
+      balance_paise: 800_000,
       shortfall_paise: 100_000,
     });
     expect(await readBalances()).toEqual([800_000, 0]);

@@ -109,7 +109,11 @@ describe('sendTransfer', () => {
         Array(10).fill('success'),
       );
       expect(refusals).toEqual(
-        Array(40).fill({reason: 'low_balance', shortfall_paise: 101_000}),
+        Array(40).fill({
+          reason: 'low_balance',
+          balance_paise: 0,
+          shortfall_paise: 101_000,
+        }),
       );
       expect(await server.listPartnerRecords(agent)).toHaveLength(10);
       expect(await server.readBalance(agent)).toBe(0);

@@ -18,6 +18,8 @@ export interface FormBinding<Values extends FieldValues, Output> {
 interface TextFieldProps<Values extends FieldValues, Output>
   extends FormBinding<Values, Output>, InputProps {
   hint?: string;
+  /** Fills the placeholders of the field's error messages. */
+  errorValues?: Record<string, string>;
   /** The field that the keyboard's Next key focuses. */
   nextName?: FieldPath<Values>;
   /** Validates while typing, without waiting for blur, once this returns true. */
@@ -29,6 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
   form,
   name,
   hint,
+  errorValues,
   nextName,
   isComplete,
   onChangeText,
@@ -39,7 +42,7 @@ export function TextField<Values extends FieldValues, Output>({
     <Field
       label={props.label}
       hint={hint}
-      error={describeFieldError(fieldState.error)}>
+      error={describeFieldError(fieldState.error, errorValues)}>
       <Input
         ref={field.ref}
         value={field.value ?? ''}

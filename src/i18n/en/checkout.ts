@@ -28,7 +28,8 @@ export const checkout = {
   sendAgain: 'Send again',
   cancelIt: 'Cancel this transaction',
   refusals: {
-    low_balance: 'Your wallet is {{shortfall_paise}} short.',
+    low_balance:
+      'Your wallet has {{balance_paise}} and is {{shortfall_paise}} short.',
     amount_held:
       '{{held_paise}} of your wallet is on hold while a transaction is checked.',
     migration_required:

@@ -68,10 +68,10 @@ export const transfer = {
     transfer_amount_range: 'Send between ₹100 and ₹5,000.',
     transfer_whole_rupees: 'Send whole rupees, without paise.',
     transfer_over_allowance:
-      'This is more than the sender has left this month.',
+      'This sender has only {{remaining}} left this month.',
     transfer_otp_required: "The bank needs the sender's OTP for this transfer.",
     id_document_required:
-      "The bank needs the sender's ID. Enter the mobile number again.",
+      "The bank now also needs the sender's ID. Fill it in, then register again.",
     id_number_format: 'Enter the number as printed on the ID.',
     ifsc_unknown: 'No bank has this IFSC. Check the first 4 letters.',
     account_not_found:

@@ -28,7 +28,7 @@ export const checkout: typeof english = {
   sendAgain: 'फिर भेजें',
   cancelIt: 'यह लेन-देन रद्द करें',
   refusals: {
-    low_balance: 'आपके वॉलेट में {{shortfall_paise}} कम हैं।',
+    low_balance: 'आपके वॉलेट में {{balance_paise}} हैं। {{shortfall_paise}} कम हैं।',
     amount_held: 'एक लेन-देन की जाँच होने तक आपके वॉलेट के {{held_paise}} रोके गए हैं।',
     migration_required:
       'खिड़की अपग्रेड हो रही है। कुछ नहीं किया गया। कुछ मिनट बाद फिर कोशिश करें।',

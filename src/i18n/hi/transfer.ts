@@ -66,10 +66,11 @@ export const transfer: typeof english = {
   invalid: {
     transfer_amount_range: '₹100 से ₹5,000 के बीच भेजें।',
     transfer_whole_rupees: 'पूरे रुपये भेजें, बिना पैसे के।',
-    transfer_over_allowance: 'यह ग्राहक की इस महीने की बची सीमा से ज़्यादा है।',
+    transfer_over_allowance:
+      'इस महीने भेजने वाले की सीमा में केवल {{remaining}} बचे हैं।',
     transfer_otp_required: 'इस ट्रांसफ़र के लिए बैंक को भेजने वाले का OTP चाहिए।',
     id_document_required:
-      'बैंक को भेजने वाले का पहचान पत्र चाहिए। मोबाइल नंबर फिर से डालें।',
+      'बैंक को अब भेजने वाले का पहचान पत्र भी चाहिए। इसे भरकर फिर रजिस्टर करें।',
     id_number_format: 'नंबर वैसे ही लिखें जैसे पहचान पत्र पर छपा है।',
     ifsc_unknown: 'यह IFSC किसी बैंक का नहीं है। पहले 4 अक्षर जाँचें।',
     account_not_found: 'बैंक में ऐसा कोई खाता नहीं है। नंबर और IFSC जाँचें।',

@@ -12,6 +12,7 @@ interface AmountFieldProps<
 > extends FormBinding<Values, Output> {
   presetsPaise: readonly number[];
   hint?: string;
+  errorValues?: Record<string, string>;
   isComplete?(text: string): boolean;
 }
 

@@ -45,8 +45,9 @@ function assertChangeAllowed(wallet: Wallet, changePaise: number): void {
   const shortfall_paise =
     changePaise < 0 ? getShortfallPaise(wallet, -changePaise) : 0;
   if (shortfall_paise === 0) return;
-  if (wallet.balance_paise + changePaise < 0)
-    throw new Refusal('low_balance', {shortfall_paise});
+  const {balance_paise} = wallet;
+  if (balance_paise + changePaise < 0)
+    throw new Refusal('low_balance', {balance_paise, shortfall_paise});
   throw new Refusal('amount_held', {
     held_paise: wallet.held_paise,
     shortfall_paise,

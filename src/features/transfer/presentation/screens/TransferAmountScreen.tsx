@@ -37,6 +37,7 @@ export function TransferAmountScreen({route}: RouteProps<'TransferAmount'>) {
   const {t} = useTranslation();
   const {sender, beneficiary} = route.params;
   const transfer = useTransferForm(sender, beneficiary);
+  const remaining = formatRupees(sender.remainingPaise);
 
   const footer = (
     <>
@@ -68,9 +69,8 @@ export function TransferAmountScreen({route}: RouteProps<'TransferAmount'>) {
           presetsPaise={PRESETS_PAISE.filter(
             paise => paise <= sender.remainingPaise,
           )}
-          hint={t('transfer.amountHint', {
-            remaining: formatRupees(sender.remainingPaise),
-          })}
+          hint={t('transfer.amountHint', {remaining})}
+          errorValues={{remaining}}
           isComplete={hasMinimumAmount}
         />
         <Field label={t('transfer.mode')}>
