@@ -101,7 +101,9 @@ service cloud.firestore {
       allow get: if isVerified();
     }
 
+    // After a lost reply, the owner listens for a top-up or payout that may not exist.
     match /topups/{topupId} {
+      allow get: if isUser(topupId.split('_')[0]);
       allow read: if isAdmin() || isUser(resource.data.user_id) || isUser(resource.data.approver_id);
     }
 
@@ -110,6 +112,7 @@ service cloud.firestore {
     }
 
     match /payouts/{payoutId} {
+      allow get: if isUser(payoutId.split('_')[0]);
       allow read: if isAdmin() || isUser(resource.data.user_id);
     }
 

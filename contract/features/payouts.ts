@@ -54,6 +54,10 @@ const finishInput = payoutIdInput.extend({
   pin: pinSchema,
 });
 
+export function getPayoutId(userId: string, clientRef: string): string {
+  return `${userId}_payout_${clientRef}`;
+}
+
 export const PAYOUTS_REFUSALS = [
   'payout_account_required',
   'payout_account_not_own',

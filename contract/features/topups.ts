@@ -61,6 +61,10 @@ export interface TopupRequest {
   decided_at: number | null;
 }
 
+export function getTopupId(userId: string, clientRef: string): string {
+  return `${userId}_${clientRef}`;
+}
+
 /** Only the side that was paid decides, and nobody decides their own request. */
 export function isTopupApprover(
   {id, role}: Pick<UserProfile, 'id' | 'role'>,

@@ -69,20 +69,25 @@ test.describe('move to bank', {tag: '@payout'}, () => {
     expect(await app.dumpStorage()).not.toContain(accountNumber);
   });
 
-  test('a retry after a lost reply debits once', async ({app, server}) => {
-    await addPayoutAccount(server.db, agent);
-    await app.signIn(agent);
-    await app.tap('Move to bank');
-    await app.fill('Amount', '2000');
-    await app.tap('Continue');
-    await app.dropNextReply('requestPayout');
-    for (const expectedText of ['Could not reach', 'has left your wallet']) {
+  test(
+    'a request whose reply is lost opens by itself',
+    {tag: '@cash'},
+    async ({app, server}) => {
+      await addPayoutAccount(server.db, agent);
+      await app.signIn(agent);
+      await app.tap('Move to bank');
+      await app.fill('Amount', '20000');
+      await app.tap('Continue');
+      await app.expectText('only ₹12,500 to move');
+      await app.fill('Amount', '2000');
+      await app.tap('Continue');
+      await app.dropNextReply('requestPayout');
       await app.enterPin(agent.pin);
       await app.tap('Move ₹2,000');
-      await app.expectText(expectedText);
-    }
-    expect(await server.readBalance(agent)).toBe(1_050_000);
-  });
+      await app.expectText('has left your wallet');
+      expect(await server.readBalance(agent)).toBe(1_050_000);
+    },
+  );
 
   test('the admin who claims it records the UTR, which the agent sees', async ({
     app,

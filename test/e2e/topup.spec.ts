@@ -199,3 +199,20 @@ test('a pasted line shows the UTR in it, and asks which of two', async ({
   await app.tap('498765432109', 'radio');
   await expect(app.getField('UTR')).toHaveValue('498765432109');
 });
+
+test(
+  'a lost request can be changed and resent, and opens although its reply is lost',
+  {tag: '@cash'},
+  async ({app, server}) => {
+    await fillManualTopup(app, deposit);
+    await app.dropNextRequest('requestTopup');
+    await app.tap('Send request');
+    await app.expectText('It has not reached us');
+    await app.auditScreen('topup-not-received');
+    await app.fill('Amount', '6000');
+    await app.dropNextReply('requestTopup');
+    await app.tap('Send request');
+    await app.expectText('Request sent');
+    expect(await listTopups(server)).toMatchObject([{amount_paise: 600_000}]);
+  },
+);

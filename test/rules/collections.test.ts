@@ -150,3 +150,13 @@ test.each(['transactions', 'dailyTotals'])(
     expect(callers).toEqual(['owner', 'ownDistributor', 'admin']);
   },
 );
+
+test.each(['topups', 'payouts'])(
+  'a request in %s can be watched by its owner before it exists',
+  async path => {
+    const callers = await listAllowedCallers(firestore =>
+      getDocFromServer(doc(firestore, path, 'owner_missing')),
+    );
+    expect(callers).toEqual(['owner', 'admin']);
+  },
+);

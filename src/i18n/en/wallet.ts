@@ -11,6 +11,12 @@ export const wallet = {
   decidedOn: 'Closed on',
   bank: 'Bank',
   holderName: 'Name at the bank',
+  lostReply: {
+    unknown:
+      'The reply was lost. If the request reached us, it opens here when the signal returns, and is listed in your Wallet.',
+    not_received:
+      'Sending it again from this form is safe: it can never go through twice.',
+  },
   debt: {
     title: 'You owe the company {{amount}}',
     message:
@@ -228,7 +234,7 @@ export const wallet = {
     coupon_expired: 'This coupon has expired.',
   },
   invalid: {
-    payout_over_balance: 'This is more than your wallet holds.',
+    payout_over_balance: 'Your wallet has only {{balance}} to move.',
     utr_ambiguous:
       'This has more than one reference. Choose the UTR of this payment.',
     utr_format: 'A UTR has 6 to 22 letters and digits.',

@@ -13,6 +13,11 @@ export const wallet: typeof english = {
   decidedOn: 'निपटाने का समय',
   bank: 'बैंक',
   holderName: 'बैंक में दर्ज नाम',
+  lostReply: {
+    unknown:
+      'जवाब नहीं मिला। अनुरोध पहुँचा होगा तो सिग्नल आते ही यहीं खुलेगा और वॉलेट में दिखेगा।',
+    not_received: 'इसी फ़ॉर्म से दोबारा भेजना सुरक्षित है: यह दो बार कभी नहीं होगा।',
+  },
   debt: {
     title: 'आप पर कंपनी के {{amount}} बाकी हैं',
     message:
@@ -222,7 +227,7 @@ export const wallet: typeof english = {
     coupon_expired: 'इस कूपन की तारीख निकल चुकी है।',
   },
   invalid: {
-    payout_over_balance: 'वॉलेट में इतने पैसे नहीं हैं।',
+    payout_over_balance: 'वॉलेट में भेजने के लिए केवल {{balance}} हैं।',
     utr_ambiguous: 'इसमें एक से ज़्यादा रेफ़रेंस हैं। इस भुगतान का UTR चुनें।',
     utr_format: 'UTR में 6 से 22 अक्षर और अंक होते हैं।',
     upi_amount_range:

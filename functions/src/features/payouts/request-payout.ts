@@ -1,4 +1,4 @@
-import type {Payout} from '@contract';
+import {getPayoutId, type Payout} from '@contract';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {confirmRepeat} from '@server/core/repeated-request';
@@ -23,7 +23,7 @@ export const requestPayout: Handler<'requestPayout'> = (
 ) =>
   commitAtomically(context, async commit => {
     const {db, caller} = context;
-    const ref = payoutsCollection(db).doc(`${caller.id}_payout_${client_ref}`);
+    const ref = payoutsCollection(db).doc(getPayoutId(caller.id, client_ref));
     const accountRef = payoutAccountsCollection(db).doc(caller.id);
     await commit.preload(ref, accountRef, getWalletPath(db, caller.id));
     const existing = await commit.get(ref);

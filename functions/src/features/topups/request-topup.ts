@@ -1,4 +1,4 @@
-import type {ParsedInput, TopupRequest} from '@contract';
+import {getTopupId, type ParsedInput, type TopupRequest} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {attachPhoto} from '@server/access/photos';
 import {computeKeyedHash} from '@server/core/crypto';
@@ -84,7 +84,7 @@ async function createTopup(
 
 export const requestTopup: Handler<'requestTopup'> = async (context, input) => {
   const {db, secrets, caller} = context;
-  const id = `${caller.id}_${input.client_ref}`;
+  const id = getTopupId(caller.id, input.client_ref);
   const requestDigest = computeKeyedHash(secrets, 'topup-request', [
     input.mode,
     input.amount_paise,

@@ -6,17 +6,21 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {useLiveList} from '@api/useLive';
 import {Button, IconButton, ListRow, Section} from '@components/ui';
-import {formatRupees, type MaskedAccount} from '@contract';
+import {formatRupees, getPayoutId, type MaskedAccount} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {WalletNotices} from '@shared/business/WalletNotices';
-import {useClientRef} from '@shared/checkout/client-ref';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {AmountField} from '@shared/forms/AmountField';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
+import {LostReplyBanner} from '@shared/requests/LostReplyBanner';
+import {useRequestSubmission} from '@shared/requests/useRequestSubmission';
 import {useAppNavigation} from '@shared/routes';
 
-import {getOwnOpenPayoutsSource} from '../../data/payouts.sources';
+import {
+  getOwnOpenPayoutsSource,
+  getPayoutSource,
+} from '../../data/payouts.sources';
 import {
   createPayoutFormSchema,
   formatMaskedAccount,
@@ -51,7 +55,11 @@ export function PayoutForm({
 }: PayoutFormProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const clientRef = useClientRef();
+  const request = useRequestSubmission({
+    getSource: (userId, clientRef) =>
+      getPayoutSource(getPayoutId(userId, clientRef)),
+    onCreated: payoutId => navigation.replace('PayoutDetails', {payoutId}),
+  });
   const [amountPaise, setAmountPaise] = useState<number | null>(null);
   const form = useSchemaForm(createPayoutFormSchema(balancePaise), {
     amount_paise: initialAmountText,
@@ -65,7 +73,10 @@ export function PayoutForm({
       requiresNetwork
       title={t('wallet.payout.title')}
       footer={
-        <Button title={t('common.continue')} onPress={openConfirmation} />
+        <>
+          <LostReplyBanner status={request.lostReplyStatus} />
+          <Button title={t('common.continue')} onPress={openConfirmation} />
+        </>
       }>
       <WalletNotices />
       <ListRow
@@ -87,6 +98,7 @@ export function PayoutForm({
         hint={t('wallet.payout.available', {
           amount: formatRupees(balancePaise),
         })}
+        errorValues={{balance: formatRupees(balancePaise)}}
         presetsPaise={listPayoutPresets(balancePaise)}
       />
       <OpenPayoutsSection />
@@ -100,14 +112,15 @@ export function PayoutForm({
           confirmTitle={t('wallet.payout.confirm', {
             amount: formatRupees(amountPaise),
           })}
-          action={async pin => {
-            const {id} = await callFunction('requestPayout', {
-              client_ref: clientRef,
-              pin,
-              amount_paise: amountPaise,
-            });
-            navigation.replace('PayoutDetails', {payoutId: id});
-          }}
+          action={pin =>
+            request.send(client_ref =>
+              callFunction('requestPayout', {
+                client_ref,
+                pin,
+                amount_paise: amountPaise,
+              }),
+            )
+          }
           onClose={() => setAmountPaise(null)}
         />
       )}

@@ -5,8 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {useCall} from '@api/useCall';
 import {Tabs} from '@components/filters';
 import {Banner, Button} from '@components/ui';
-import {type BusinessSettings, TOPUP_MODES, type TopupMode} from '@contract';
-import {useClientRef} from '@shared/checkout/client-ref';
+import {
+  type BusinessSettings,
+  getTopupId,
+  TOPUP_MODES,
+  type TopupMode,
+} from '@contract';
+import {getTopupSource} from '@shared/approvals/approvals.sources';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AmountField} from '@shared/forms/AmountField';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
@@ -14,6 +19,8 @@ import {PhotoField} from '@shared/forms/PhotoField';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {uploadOptionalPhoto} from '@shared/photos/upload-photo';
+import {LostReplyBanner} from '@shared/requests/LostReplyBanner';
+import {useRequestSubmission} from '@shared/requests/useRequestSubmission';
 import {UtrField} from '@shared/requests/UtrField';
 import {useAppNavigation} from '@shared/routes';
 import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
@@ -38,7 +45,11 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
     hasUpiAddress && !resumedFields ? 'online' : 'manual',
   );
   const depositPayee = useDepositPayee();
-  const clientRef = useClientRef();
+  const request = useRequestSubmission({
+    getSource: (userId, clientRef) =>
+      getTopupSource(getTopupId(userId, clientRef)),
+    onCreated: topupId => navigation.replace('TopupDetails', {topupId}),
+  });
   const requestTopup = useCall('requestTopup');
   const form = useSchemaForm(createTopupFormSchema(mode), {
     amount_paise: initialAmountText,
@@ -70,12 +81,9 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
               payee: depositPayee.payee,
               slip_url: await uploadOptionalPhoto('slip', slip),
             };
-      const {id} = await requestTopup.mutateAsync({
-        client_ref: clientRef,
-        amount_paise,
-        ...payment,
-      });
-      navigation.replace('TopupDetails', {topupId: id});
+      await request.send(client_ref =>
+        requestTopup.mutateAsync({client_ref, amount_paise, ...payment}),
+      );
     },
   );
 
@@ -86,6 +94,7 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
 
   const footer = (
     <>
+      <LostReplyBanner status={request.lostReplyStatus} />
       <ErrorBanner error={error} />
       <Button
         title={t(
