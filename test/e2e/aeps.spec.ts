@@ -57,7 +57,22 @@ test(
     await app.fill('Aadhaar number', '234123412345');
     await app.expectText('not a valid Aadhaar number');
     await expect(app.getButton(/Scan finger/)).toBeDisabled();
+    await app.expectText('To scan, enter a valid Aadhaar');
     await app.auditScreen('aeps-invalid');
+  },
+);
+
+test(
+  'another Aadhaar number clears the consent',
+  {tag: '@cash'},
+  async ({app}) => {
+    await fillWithdrawal(app);
+    await app.fill('Aadhaar number', '999941057058');
+    await expect(
+      app.getByRole('checkbox', /customer agrees/),
+    ).not.toBeChecked();
+    await app.expectText('To scan, tick the consent box');
+    await app.auditScreen('aeps-no-consent');
   },
 );
 
@@ -164,28 +179,57 @@ test('offline, the form is disabled under a banner', async ({app}) => {
   await app.setOffline(true);
   await app.expectText('This service is off');
   await expect(app.getButton(/Scan finger/)).toBeDisabled();
+  await app.expectText('To scan, connect to the internet');
   await app.auditScreen('aeps-offline');
 });
 
-test("declared steps add the agent's fingerprint, the customer's mobile and an OTP", async ({
-  app,
-  server,
-}) => {
-  await server.setPartnerSwitch(agent, 'partner_steps', 'all');
-  await app.tap('Aadhaar cash');
-  await app.fill('Aadhaar number', '234123412346');
-  await app.tap('State Bank of India', 'radio');
-  await app.auditScreen('aeps-agent-verification');
-  await app.tap('Scan my finger');
+test(
+  'steps declared while the form is open appear in place, before the scan',
+  {tag: '@cash'},
+  async ({app, server}) => {
+    await app.page.clock.install();
+    await fillWithdrawal(app);
+    await app.fill('Amount', '6000');
+    await server.setPartnerSwitch(agent, 'partner_steps', 'all');
+    const firstRequest = app.waitForCallResponse('aepsTxn');
+    await app.tap('Scan finger for ₹6,000');
+    await app.expectText("The customer's details are kept");
+    await app.fill('Aadhaar number', '999941057058');
+    await app.tap('State Bank of India', 'radio');
+    await app.auditScreen('aeps-agent-verification');
+    await app.tap('Scan my finger');
 
-  await app.fill("Customer's mobile", '8123456789');
-  await app.fill('Aadhaar number', '234123412346');
-  await app.tap('State Bank of India', 'radio');
-  await app.fill('Amount', '6000');
-  await app.tap(/customer agrees/, 'checkbox');
-  await app.tap('Scan finger for ₹6,000');
-  await app.fill('OTP', '123456');
-  await app.auditScreen('aeps-customer-otp');
-  await app.tap('Scan finger');
-  await app.expectText('Give ₹6,000');
-});
+    await app.fill("Customer's mobile", '8123456789');
+    await app.tap('Scan finger for ₹6,000');
+    await app.expectText('New OTP in');
+    await app.page.clock.fastForward('00:31');
+    await app.tap('Send a new OTP');
+    await app.expectText('New OTP in');
+    await app.fill('OTP', '123456');
+    await app.auditScreen('aeps-customer-otp');
+    await app.tap('Scan finger');
+    await app.expectText('Give ₹6,000');
+    await expect(app.getByTestId('receipt')).toContainText('2346');
+    expect((await firstRequest).ok()).toBe(true);
+  },
+);
+
+test(
+  'a step that only the refusal reveals opens in place',
+  {tag: '@cash'},
+  async ({app, server}) => {
+    await fillWithdrawal(app);
+    await server.setPartnerSwitch(
+      agent,
+      'partner_steps',
+      'aeps_customer_mobile',
+    );
+    await app.dropNextRequest('getAepsSetup');
+    await app.tap('Scan finger for ₹1,000');
+    await app.expectText('The bank now needs this number too');
+    await app.auditScreen('aeps-new-step');
+    await app.fill("Customer's mobile", '8123456789');
+    await app.tap('Scan finger for ₹1,000');
+    await app.expectText('Give ₹1,000');
+  },
+);

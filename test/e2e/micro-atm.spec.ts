@@ -32,6 +32,20 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
     await expect(app.getByTestId('hero-figure')).toHaveText('₹1,003.20');
   });
 
+  test(
+    'a newly declared location is added without a second card entry',
+    {tag: '@cash'},
+    async ({app, server}) => {
+      await app.interceptNextCall('matmTxn', async route => {
+        await server.setPartnerSwitch(agent, 'partner_steps', 'agent_location');
+        await route.continue();
+      });
+      await startCardWithdrawal(app);
+      await app.expectText('Give ₹1,000');
+      expect(await server.listTransactions(agent)).toHaveLength(1);
+    },
+  );
+
   test('Firestore, the logs and the app hold no card data', async ({
     app,
     server,

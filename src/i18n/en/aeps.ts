@@ -14,6 +14,14 @@ export const aeps = {
     'The customer agrees to use their Aadhaar and fingerprint for this transaction.',
   scan: 'Scan finger',
   scanForAmount: 'Scan finger for {{amount}}',
+  scanBlockers: {
+    offline: 'To scan, connect to the internet.',
+    aadhaar: 'To scan, enter a valid Aadhaar.',
+    bank_id: 'To scan, choose the bank.',
+    customer_mobile: 'To scan, enter the mobile number.',
+    amount_paise: 'To scan, enter a valid amount.',
+    consent: 'To scan, tick the consent box.',
+  },
   weakTitle: 'The print is faint',
   weakMessage: 'It may not match. Wipe the finger and press it flat.',
   useWeak: 'Use it anyway',
@@ -23,6 +31,7 @@ export const aeps = {
   agentTitle: 'Verify yourself first',
   agentMessage:
     "The bank needs your own fingerprint once a day. Enter your Aadhaar, not the customer's.",
+  customerKept: "The customer's details are kept for the next step.",
   agentScan: 'Scan my finger',
   locationTitle: 'Location is needed',
   location: {
@@ -40,6 +49,7 @@ export const aeps = {
     aeps_amount_range: 'Enter ₹100 to ₹10,000.',
     aeps_amount_multiple: 'The amount must be a multiple of ₹50.',
     consent_required: "The customer's consent is needed.",
+    customer_mobile_required: 'The bank now needs this number too.',
     capture_invalid: 'The scan was incomplete. Scan again.',
     customer_otp_required: "This amount needs the customer's OTP. Scan again.",
   },

@@ -15,6 +15,14 @@ export const aeps: typeof english = {
   consent: 'ग्राहक इस लेन-देन के लिए अपने आधार और फ़िंगरप्रिंट के इस्तेमाल पर सहमत है।',
   scan: 'उंगली स्कैन करें',
   scanForAmount: '{{amount}} के लिए स्कैन करें',
+  scanBlockers: {
+    offline: 'स्कैन के लिए इंटरनेट चालू करें।',
+    aadhaar: 'स्कैन के लिए सही आधार डालें।',
+    bank_id: 'स्कैन के लिए बैंक चुनें।',
+    customer_mobile: 'स्कैन के लिए मोबाइल नंबर डालें।',
+    amount_paise: 'स्कैन के लिए सही राशि डालें।',
+    consent: 'स्कैन के लिए सहमति पर टिक करें।',
+  },
   weakTitle: 'फ़िंगरप्रिंट हल्का आया',
   weakMessage: 'हो सकता है यह न मिले। उंगली पोंछकर सीधी दबाएँ।',
   useWeak: 'इसी से आगे बढ़ें',
@@ -23,6 +31,7 @@ export const aeps: typeof english = {
   agentTitle: 'पहले अपनी पहचान कराएँ',
   agentMessage:
     'बैंक को दिन में एक बार आपका फ़िंगरप्रिंट चाहिए। ग्राहक का नहीं, अपना आधार डालें।',
+  customerKept: 'ग्राहक की भरी हुई जानकारी अगले चरण के लिए रखी है।',
   agentScan: 'मेरी उंगली स्कैन करें',
   locationTitle: 'लोकेशन ज़रूरी है',
   location: {
@@ -40,6 +49,7 @@ export const aeps: typeof english = {
     aeps_amount_range: '₹100 से ₹10,000 तक की राशि डालें।',
     aeps_amount_multiple: 'राशि ₹50 के गुणज में होनी चाहिए।',
     consent_required: 'ग्राहक की सहमति ज़रूरी है।',
+    customer_mobile_required: 'बैंक को अब यह नंबर भी चाहिए।',
     capture_invalid: 'स्कैन अधूरा रहा। फिर स्कैन करें।',
     customer_otp_required: 'इस राशि के लिए ग्राहक का OTP चाहिए। फिर स्कैन करें।',
   },

@@ -11,6 +11,7 @@ import {type CheckoutIntent, getIntentTotalPaise} from './intent';
 import {LowBalanceNotice} from './LowBalanceNotice';
 import {PinConfirmation} from './PinConfirmation';
 import {useCheckout} from './useCheckout';
+import {useMissingStep} from './useMissingStep';
 
 const TITLE_KEYS = {
   duplicate: 'checkout.duplicateTitle',
@@ -60,6 +61,7 @@ export function CheckoutSheet({
   const {t} = useTranslation();
   const {step, shortfallPaise, submission, confirmDuplicate, close} =
     useCheckout(intent, onClose);
+  useMissingStep(intent, submission, onClose);
   const isSending = submission.status === 'sending' || step === 'sending';
 
   return (
@@ -86,7 +88,11 @@ export function CheckoutSheet({
         </>
       )}
       {step === 'low_balance' && (
-        <LowBalanceNotice shortfallPaise={shortfallPaise} onLeave={close} />
+        <LowBalanceNotice
+          shortfallPaise={shortfallPaise}
+          error={submission.error}
+          onLeave={close}
+        />
       )}
       {step === 'pin' && (
         <PinConfirmation

@@ -9,6 +9,7 @@ import {
   type Wallet,
 } from '@contract';
 
+import type {PartnerStep} from './missing-step';
 import type {SavedReference} from './references.store';
 
 /** What a service screen passes to checkout. */
@@ -27,6 +28,8 @@ export interface CheckoutIntent {
   }): Promise<TransactionResult>;
   /** Runs before the receipt opens, whatever the status. */
   onResult?(transaction: Transaction): void;
+  /** If the server refuses for lack of one of these steps, checkout closes and calls its opener. */
+  stepOpeners?: Partial<Record<PartnerStep, () => unknown>>;
 }
 
 export function getIntentTotalPaise(intent: CheckoutIntent): number {

@@ -1,13 +1,21 @@
 import {useQuery} from '@tanstack/react-query';
 
-import type {Coordinates} from '@contract';
+import {refreshCallQuery} from '@api/useCall';
+import type {Coordinates, DeviceDetails} from '@contract';
 import {useDevices} from '@providers/devices.context';
 
 import {useCapabilities} from '../business/useCapabilities';
+import {findMissingStep} from './missing-step';
+
+interface RequestOrigin {
+  location: Coordinates | null;
+  device: DeviceDetails;
+}
 
 /**
- * Returns the getter of the `location` and `device` of a transfer or card withdrawal.
+ * Returns the function that sends a transfer or card withdrawal with its `RequestOrigin`.
  * The location is requested only if the partner declares it, and is fetched in advance.
+ * A request refused because the step is newly declared is repeated once, with the location.
  */
 export function useRequestOrigin() {
   const devices = useDevices();
@@ -25,8 +33,18 @@ export function useRequestOrigin() {
     return data?.status === 'found' ? data.coordinates : null;
   };
 
-  return async () => ({
-    location: isLocationRequired ? await getCoordinates() : null,
-    device: await devices.getDeviceDetails(),
-  });
+  return async <Result>(send: (origin: RequestOrigin) => Promise<Result>) => {
+    const device = await devices.getDeviceDetails();
+    if (isLocationRequired)
+      return send({device, location: await getCoordinates()});
+    try {
+      return await send({device, location: null});
+    } catch (error) {
+      if (findMissingStep(error) !== 'agent_location') throw error;
+      const coordinates = await getCoordinates();
+      void refreshCallQuery('getCapabilities');
+      if (!coordinates) throw error;
+      return send({device, location: coordinates});
+    }
+  };
 }

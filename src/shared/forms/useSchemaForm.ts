@@ -36,12 +36,12 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   const [error, setError] = useState<unknown>(null);
   const isRunningRef = useRef(false);
 
-  const submit = async () => {
+  const submitWith = async (submitAction: typeof action) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setError(null);
     try {
-      await form.handleSubmit(values => action(values))();
+      await form.handleSubmit(values => submitAction(values))();
     } catch (submitError) {
       const field = getRefusalDetails(submitError)?.field as
         FieldPath<Input> | undefined;
@@ -58,5 +58,11 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       isRunningRef.current = false;
     }
   };
-  return {submit, error, isSubmitting: form.formState.isSubmitting};
+  return {
+    submit: () => submitWith(action),
+    /** Submits the form to another action. */
+    submitWith,
+    error,
+    isSubmitting: form.formState.isSubmitting,
+  };
 }

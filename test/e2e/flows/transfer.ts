@@ -35,3 +35,8 @@ export async function submitTransfer(app, {agent, mobile}) {
   await startTransfer(app, mobile);
   await confirmTransfer(app, agent.pin);
 }
+
+export async function fillSentOtp(app, server, mobile) {
+  await app.expectText(`Sent by SMS to ${mobile}`);
+  await app.fill('OTP', await server.readOtp(mobile));
+}

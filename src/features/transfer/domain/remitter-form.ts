@@ -10,7 +10,7 @@ export const remitterFormSchema = z.object({
 });
 export type RemitterFormValues = z.input<typeof remitterFormSchema>;
 
-const EMPTY_ID_DOCUMENT = {
+export const EMPTY_ID_DOCUMENT = {
   type: 'aadhaar',
   number: '',
   birth_date: '',

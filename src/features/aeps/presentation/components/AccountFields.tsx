@@ -20,6 +20,7 @@ interface AccountFieldsProps<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   banks: AepsBank[];
+  onAadhaarChange?(): void;
 }
 
 const toOption = ({id, name}: AepsBank) => ({
@@ -32,7 +33,7 @@ const toOption = ({id, name}: AepsBank) => ({
 export function AccountFields<
   Values extends {aadhaar: string; bank_id: string},
   Output,
->({form, banks}: AccountFieldsProps<Values, Output>) {
+>({form, banks, onAadhaarChange}: AccountFieldsProps<Values, Output>) {
   const {t} = useTranslation();
   const useCounts = useBankUsageStore(state => state.useCounts);
   const bankField = useController({
@@ -42,16 +43,17 @@ export function AccountFields<
   return (
     <>
       <TextField
-        autoFocus
+        autoFocus={!form.getValues().aadhaar}
         form={form}
         name={'aadhaar' as FieldPath<Values>}
         kind="aadhaar"
         label={t('aeps.aadhaar')}
         placeholder="0000 0000 0000"
         isComplete={isAadhaarComplete}
-        onChangeText={text =>
-          aadhaarSchema.safeParse(text).success && Keyboard.dismiss()
-        }
+        onChangeText={text => {
+          onAadhaarChange?.();
+          if (aadhaarSchema.safeParse(text).success) Keyboard.dismiss();
+        }}
       />
       <View className="gap-2">
         <SelectField

@@ -3,95 +3,104 @@ import {useTranslation} from 'react-i18next';
 
 import {Tabs} from '@components/filters';
 import {Checkbox, TextField} from '@components/form';
-import {Button} from '@components/ui';
-import {
-  AEPS_SERVICES,
-  type AepsBank,
-  type AepsService,
-  formatRupees,
-  type PartnerSteps,
-} from '@contract';
-import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {AEPS_SERVICES, type AepsService, formatRupees} from '@contract';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AmountField} from '@shared/forms/AmountField';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
 
 import {isAmountComplete} from '../../domain/aeps-form';
+import type {AepsSetup} from '../../domain/scan-requirements';
 import {useAepsForm} from '../hooks/useAepsForm';
+import type {ReloadSetup} from '../hooks/useAepsSetup';
 import {AccountFields} from './AccountFields';
+import {AgentVerificationForm} from './AgentVerificationForm';
 import {CustomerOtpSheet} from './CustomerOtpSheet';
-import {ProofNotices} from './ProofNotices';
+import {ScanFooter} from './ScanFooter';
 
 const PRESETS_PAISE = [50_000, 100_000, 200_000, 300_000, 500_000, 1_000_000];
 
 interface AepsFormProps {
   initialService: AepsService;
-  banks: AepsBank[];
-  steps: PartnerSteps;
+  setup: AepsSetup;
+  reloadSetup: ReloadSetup;
 }
 
-export function AepsForm({initialService, banks, steps}: AepsFormProps) {
+/** The customer's form. Its values stay while the agent's own verification replaces it. */
+export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
   const {t} = useTranslation();
   const getBlocker = useServiceBlocker();
   const [service, setService] = useState(initialService);
-  const aeps = useAepsForm(service, steps);
+  const aeps = useAepsForm(service, setup, reloadSetup);
   const {form, proof, amountPaise} = aeps;
+  const {banks, steps} = setup;
+  const hasCustomerDetails = form.getValues('aadhaar') !== '';
   const serviceOptions = AEPS_SERVICES.filter(value => !getBlocker(value)).map(
     value => ({value, label: t(`aeps.types.${value}`)}),
   );
 
   const footer = (
-    <>
-      <ProofNotices proof={proof} />
-      <ErrorBanner error={aeps.error} />
+    <ScanFooter
+      title={
+        amountPaise
+          ? t('aeps.scanForAmount', {amount: formatRupees(amountPaise)})
+          : t('aeps.scan')
+      }
+      proof={proof}
+      submission={aeps}
+      missingInput={aeps.missingInput}>
       <Checkbox
         label={t('aeps.consent')}
         isChecked={aeps.hasConsent}
         onChange={aeps.setHasConsent}
       />
-      <Button
-        icon={SERVICE_ICONS.aeps_cw}
-        title={
-          amountPaise
-            ? t('aeps.scanForAmount', {amount: formatRupees(amountPaise)})
-            : t('aeps.scan')
-        }
-        disabled={!aeps.canScan}
-        loading={aeps.isSubmitting}
-        onPress={aeps.submit}
+    </ScanFooter>
+  );
+
+  const customerScreen = (
+    <ServiceScreen service={service} title={t('aeps.title')} footer={footer}>
+      <Tabs
+        label={t('aeps.type')}
+        options={serviceOptions}
+        value={service}
+        onChange={setService}
       />
-    </>
+      <AccountFields
+        form={form}
+        banks={banks}
+        onAadhaarChange={() => aeps.setHasConsent(false)}
+      />
+      {steps.aeps_customer_mobile && (
+        <TextField
+          autoFocus={hasCustomerDetails && !form.getValues('customer_mobile')}
+          form={form}
+          name="customer_mobile"
+          kind="mobile"
+          label={t('aeps.customerMobile')}
+        />
+      )}
+      {service === 'aeps_cw' && (
+        <AmountField
+          form={form}
+          name="amount_paise"
+          presetsPaise={PRESETS_PAISE}
+          isComplete={isAmountComplete}
+        />
+      )}
+    </ServiceScreen>
   );
 
   return (
     <>
-      <ServiceScreen service={service} title={t('aeps.title')} footer={footer}>
-        <Tabs
-          label={t('aeps.type')}
-          options={serviceOptions}
-          value={service}
-          onChange={setService}
+      {setup.needs_agent_fingerprint ? (
+        <AgentVerificationForm
+          banks={banks}
+          service={service}
+          hasCustomerDetails={hasCustomerDetails}
         />
-        <AccountFields form={form} banks={banks} />
-        {steps.aeps_customer_mobile && (
-          <TextField
-            form={form}
-            name="customer_mobile"
-            kind="mobile"
-            label={t('aeps.customerMobile')}
-          />
-        )}
-        {service === 'aeps_cw' && (
-          <AmountField
-            form={form}
-            name="amount_paise"
-            presetsPaise={PRESETS_PAISE}
-            isComplete={isAmountComplete}
-          />
-        )}
-      </ServiceScreen>
+      ) : (
+        customerScreen
+      )}
       {aeps.otpPrompt && (
         <CustomerOtpSheet
           scannerFailure={proof.scannerFailure}

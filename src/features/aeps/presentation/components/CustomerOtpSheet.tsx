@@ -5,12 +5,14 @@ import {Banner, Button, Sheet} from '@components/ui';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {otpFormSchema} from '@shared/forms/OtpField';
+import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
 
 interface CustomerOtpSheetProps {
   scannerFailure: ScannerFailure | null;
   onScan(otp: string): Promise<void>;
+  onResend(): Promise<void>;
   onClose(): void;
 }
 
@@ -18,6 +20,7 @@ interface CustomerOtpSheetProps {
 export function CustomerOtpSheet({
   scannerFailure,
   onScan,
+  onResend,
   onClose,
 }: CustomerOtpSheetProps) {
   const {t} = useTranslation();
@@ -44,6 +47,7 @@ export function CustomerOtpSheet({
         loading={isSubmitting}
         onPress={submit}
       />
+      <ResendOtpButton onResend={() => onResend().then(() => form.reset())} />
     </Sheet>
   );
 }

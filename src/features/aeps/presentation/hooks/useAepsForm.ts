@@ -1,8 +1,7 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {callFunction} from '@api/call';
-import {refreshCallQuery} from '@api/useCall';
-import {type AepsService, type PartnerSteps, requiresAepsOtp} from '@contract';
+import type {AepsService} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -11,6 +10,13 @@ import {
   type AepsFormValues,
   createAepsFormSchema,
 } from '../../domain/aeps-form';
+import {
+  type AepsSetup,
+  type AepsStep,
+  findMissingInput,
+  findStepBeforeScan,
+} from '../../domain/scan-requirements';
+import type {ReloadSetup} from './useAepsSetup';
 import {useFingerprintProof} from './useFingerprintProof';
 
 const EMPTY_FORM = {
@@ -20,9 +26,13 @@ const EMPTY_FORM = {
   customer_mobile: '',
 };
 
-/** The AEPS flow up to checkout: form, consent, the customer's OTP if declared, and the scan. */
-export function useAepsForm(service: AepsService, steps: PartnerSteps) {
-  const schema = createAepsFormSchema(service, steps);
+/** The AEPS flow up to checkout: form, consent, the declared steps, and the scan. */
+export function useAepsForm(
+  service: AepsService,
+  setup: AepsSetup,
+  reloadSetup: ReloadSetup,
+) {
+  const schema = createAepsFormSchema(service, setup.steps);
   const form = useSchemaForm(schema, EMPTY_FORM);
   const proof = useFingerprintProof();
   const [hasConsent, setHasConsent] = useState(false);
@@ -32,7 +42,10 @@ export function useAepsForm(service: AepsService, steps: PartnerSteps) {
   } | null>(null);
   const [intent, setIntent] = useState<CheckoutIntent | null>(null);
 
-  const scanAndCheckOut = async (values: AepsFormValues, otp?: string) => {
+  const scanAndCheckOut = async (
+    values: AepsFormValues,
+    otp?: string,
+  ): Promise<void> => {
     const fingerprint = await proof.captureProof(otp);
     if (!fingerprint) return;
     const {amount_paise, ...customer} = values;
@@ -57,6 +70,11 @@ export function useAepsForm(service: AepsService, steps: PartnerSteps) {
             : {...request, client_ref, service},
         ),
       onResult: () => recordBankUse(values.bank_id),
+      stepOpeners: {
+        agent_daily_fingerprint: () => resumeAtStep('agent_daily_fingerprint'),
+        aeps_customer_mobile: () => resumeAtStep('aeps_customer_mobile'),
+        aeps_otp_above_paise: () => resumeAtStep('aeps_otp_above_paise'),
+      },
     });
   };
 
@@ -70,12 +88,38 @@ export function useAepsForm(service: AepsService, steps: PartnerSteps) {
     setOtpRequest({values, reference: otp_reference});
   };
 
-  const submission = useFormSubmit(form, values =>
-    requiresAepsOtp(steps, values.amount_paise)
-      ? requestOtp(values)
-      : scanAndCheckOut(values),
-  );
-  const validValues = schema.safeParse(form.watch()).data;
+  /** The agent's fingerprint needs no action here: the reloaded `setup` shows its form. */
+  const openStep = async (step: AepsStep, values: AepsFormValues) => {
+    if (step === 'aeps_otp_above_paise') await requestOtp(values);
+    if (step === 'aeps_customer_mobile')
+      form.setError('customer_mobile', {
+        type: 'required',
+        message: 'customer_mobile_required',
+      });
+  };
+
+  /** After a refusal the scan never reached the bank, so the consent still applies. */
+  const resumeAtStep = (step: AepsStep): Promise<void> => {
+    setHasConsent(true);
+    return submission.submitWith(async values => {
+      await reloadSetup();
+      await openStep(step, values);
+    });
+  };
+
+  const validation = schema.safeParse(form.watch());
+  const inputsKey = JSON.stringify([service, hasConsent, validation.data]);
+  /** Rises at each edit, and when the screen closes. */
+  const revisionRef = useRef(0);
+  useEffect(() => () => void (revisionRef.current += 1), [inputsKey]);
+
+  // The partner can add a step, and the agent's verification ends at IST midnight, while this form is open.
+  const submission = useFormSubmit(form, async values => {
+    const submittedRevision = revisionRef.current;
+    const step = findStepBeforeScan((await reloadSetup()) ?? setup, values);
+    if (revisionRef.current !== submittedRevision) return;
+    await (step ? openStep(step, values) : scanAndCheckOut(values));
+  });
 
   return {
     ...submission,
@@ -83,17 +127,14 @@ export function useAepsForm(service: AepsService, steps: PartnerSteps) {
     proof,
     hasConsent,
     setHasConsent,
-    amountPaise: validValues?.amount_paise,
-    canScan: validValues !== undefined && hasConsent && !proof.locationProblem,
+    amountPaise: validation.data?.amount_paise,
+    missingInput: findMissingInput(validation.error, hasConsent),
     otpPrompt: otpRequest && {
       onScan: (otp: string) => scanAndCheckOut(otpRequest.values, otp),
+      onResend: () => requestOtp(otpRequest.values),
       onClose: () => setOtpRequest(null),
     },
     intent,
-    closeCheckout() {
-      setIntent(null);
-      // The agent's verification ends at IST midnight, possibly while this screen is open.
-      if (steps.agent_daily_fingerprint) void refreshCallQuery('getAepsSetup');
-    },
+    closeCheckout: () => setIntent(null),
   };
 }

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCallQuery} from '@api/useCall';
 import {MessageCard} from '@components/ui';
 import {useDevices} from '@providers/devices.context';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
@@ -9,21 +8,19 @@ import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {AepsForm} from '../components/AepsForm';
-import {AgentVerificationForm} from '../components/AgentVerificationForm';
+import {useAepsSetup} from '../hooks/useAepsSetup';
 
 export function AepsScreen({route}: RouteProps<'Aeps'>) {
   const {t} = useTranslation();
   const hasScanner = useDevices().fingerprint !== null;
   const service = route.params?.service ?? 'aeps_cw';
-  const setup = useCallQuery('getAepsSetup', hasScanner ? {} : null, {
-    isSaved: true,
-  });
+  const {query, reloadSetup} = useAepsSetup(hasScanner);
 
-  if (!setup.data) {
+  if (!query.data) {
     return (
       <ServiceScreen service={service} title={t('aeps.title')}>
         {hasScanner ? (
-          <QueryView query={setup}>{() => null}</QueryView>
+          <QueryView query={query}>{() => null}</QueryView>
         ) : (
           <MessageCard
             icon={SERVICE_ICONS.aeps_cw}
@@ -33,10 +30,11 @@ export function AepsScreen({route}: RouteProps<'Aeps'>) {
       </ServiceScreen>
     );
   }
-  const {banks, steps, needs_agent_fingerprint} = setup.data;
-  return needs_agent_fingerprint ? (
-    <AgentVerificationForm banks={banks} service={service} />
-  ) : (
-    <AepsForm initialService={service} banks={banks} steps={steps} />
+  return (
+    <AepsForm
+      initialService={service}
+      setup={query.data}
+      reloadSetup={reloadSetup}
+    />
   );
 }

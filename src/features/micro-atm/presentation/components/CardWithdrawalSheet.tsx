@@ -26,7 +26,7 @@ export function CardWithdrawalSheet({
   ...options
 }: CardWithdrawalSheetProps) {
   const {t} = useTranslation();
-  const getRequestOrigin = useRequestOrigin();
+  const sendWithOrigin = useRequestOrigin();
   const entry = useCardEntry(options);
   const {amountPaise} = options;
 
@@ -36,13 +36,15 @@ export function CardWithdrawalSheet({
       service: 'matm',
       amountPaise,
       customerNumber: card.masked_number,
-      send: async ({client_ref}) =>
-        sendWithdrawal(session, {
-          client_ref,
-          amount_paise: amountPaise,
-          card,
-          ...(await getRequestOrigin()),
-        }),
+      send: ({client_ref}) =>
+        sendWithOrigin(origin =>
+          sendWithdrawal(session, {
+            ...origin,
+            client_ref,
+            amount_paise: amountPaise,
+            card,
+          }),
+        ),
     };
     return <CheckoutSheet intent={intent} onClose={onClose} />;
   }

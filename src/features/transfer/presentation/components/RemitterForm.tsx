@@ -1,9 +1,12 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
 import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
+import {Banner} from '@components/ui';
 import type {PartnerSteps} from '@contract';
+import {findMissingStep} from '@shared/checkout/missing-step';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {SubmitFooter} from '@shared/forms/FormScreen';
 import {OtpField} from '@shared/forms/OtpField';
@@ -11,6 +14,7 @@ import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
 import {
+  EMPTY_ID_DOCUMENT,
   getEmptyRemitterForm,
   remitterFormSchema,
 } from '../../domain/remitter-form';
@@ -25,17 +29,27 @@ export interface RemitterFormProps {
 /** Takes the remitter's OTP, and the details of a new remitter. */
 export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
   const {t} = useTranslation();
-  const needsIdDocument = isNew && steps.remitter_id_document;
   const form = useSchemaForm(
     remitterFormSchema,
-    getEmptyRemitterForm({needsName: isNew, needsIdDocument}),
+    getEmptyRemitterForm({
+      needsName: isNew,
+      needsIdDocument: isNew && steps.remitter_id_document,
+    }),
   );
-  // The look-up also reloads after an error, because a call whose reply was lost may have succeeded.
-  const submission = useFormSubmit(form, values =>
-    callFunction('verifyRemitter', {...values, mobile}).finally(() =>
-      refreshCallQuery('lookUpRemitter'),
-    ),
-  );
+  const needsIdDocument = form.watch('id_document') !== undefined;
+  const [isIdNewlyRequired, setIsIdNewlyRequired] = useState(false);
+  const submission = useFormSubmit(form, async values => {
+    try {
+      await callFunction('verifyRemitter', {...values, mobile});
+    } catch (error) {
+      if (findMissingStep(error) !== 'remitter_id_document') throw error;
+      form.setValue('id_document', EMPTY_ID_DOCUMENT);
+      setIsIdNewlyRequired(true);
+    } finally {
+      // Also after an error, because a call whose reply was lost may have succeeded.
+      await refreshCallQuery('lookUpRemitter');
+    }
+  });
 
   return (
     <>
@@ -48,6 +62,9 @@ export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
           label={t('transfer.senderName')}
           nextName={needsIdDocument ? 'id_document.number' : 'otp'}
         />
+      )}
+      {isIdNewlyRequired && (
+        <Banner tone="pending" message={t('invalid.id_document_required')} />
       )}
       {needsIdDocument && <IdDocumentFields form={form} />}
       <OtpField

@@ -30,15 +30,16 @@ export function useTransferForm(
   beneficiary: BeneficiarySummary,
 ) {
   const {t} = useTranslation();
-  const getRequestOrigin = useRequestOrigin();
+  const sendWithOrigin = useRequestOrigin();
   const schema = createTransferFormSchema(sender.remainingPaise);
   const form = useSchemaForm(schema, {amount_paise: ''});
   const [mode, setMode] = useState<TransferMode>('IMPS');
+  const [needsOtp, setNeedsOtp] = useState(sender.needsTransferOtp);
   const [sentOtp, setSentOtp] = useState<SentOtp | null>(null);
   const [isOtpPromptOpen, setIsOtpPromptOpen] = useState(false);
   const [intent, setIntent] = useState<CheckoutIntent | null>(null);
 
-  const startCheckout = (amountPaise: number, otp?: string) => {
+  const startCheckout = (amountPaise: number, otp?: string): void => {
     setIsOtpPromptOpen(false);
     setIntent({
       service: 'dmt',
@@ -52,16 +53,25 @@ export function useTransferForm(
           value: `${formatMaskedNumber(beneficiary.account_last4)} · ${mode}`,
         },
       ],
-      send: async credentials =>
-        callFunction('sendTransfer', {
-          ...credentials,
-          ...(await getRequestOrigin()),
-          beneficiary_id: beneficiary.id,
-          amount_paise: amountPaise,
-          mode,
-          otp,
-          otp_reference: sentOtp?.reference,
-        }),
+      send: credentials =>
+        sendWithOrigin(origin =>
+          callFunction('sendTransfer', {
+            ...credentials,
+            ...origin,
+            beneficiary_id: beneficiary.id,
+            amount_paise: amountPaise,
+            mode,
+            otp,
+            otp_reference: sentOtp?.reference,
+          }),
+        ),
+      stepOpeners: {
+        transfer_otp() {
+          setNeedsOtp(true);
+          void refreshCallQuery('lookUpRemitter');
+          void submission.submitWith(() => openOtpPrompt(amountPaise));
+        },
+      },
       onResult() {
         setSentOtp(null);
         void refreshCallQuery('lookUpRemitter');
@@ -77,11 +87,14 @@ export function useTransferForm(
     setSentOtp({amountPaise, reference: otp_reference});
   };
 
-  const submission = useFormSubmit(form, async ({amount_paise}) => {
-    if (!sender.needsTransferOtp) return startCheckout(amount_paise);
-    if (sentOtp?.amountPaise !== amount_paise) await sendOtp(amount_paise);
+  const openOtpPrompt = async (amountPaise: number) => {
+    if (sentOtp?.amountPaise !== amountPaise) await sendOtp(amountPaise);
     setIsOtpPromptOpen(true);
-  });
+  };
+
+  const submission = useFormSubmit(form, ({amount_paise}) =>
+    needsOtp ? openOtpPrompt(amount_paise) : startCheckout(amount_paise),
+  );
 
   return {
     ...submission,

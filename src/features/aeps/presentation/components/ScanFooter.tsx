@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useIsOnline} from '@api/online';
+import {Button, Text} from '@components/ui';
+import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
+
+import type {MissingInput} from '../../domain/scan-requirements';
+import type {FingerprintProofState} from '../hooks/useFingerprintProof';
+import {ProofNotices} from './ProofNotices';
+
+interface ScanFooterProps {
+  title: string;
+  proof: FingerprintProofState;
+  submission: {error: unknown; isSubmitting: boolean; submit(): unknown};
+  missingInput?: MissingInput | null;
+  /** Shown directly above the button. */
+  children?: ReactNode;
+}
+
+/** The scan button, and why it is disabled. The reason is above the controls, so they stay put when it goes. */
+export function ScanFooter({
+  title,
+  proof,
+  submission,
+  missingInput = null,
+  children,
+}: ScanFooterProps) {
+  const {t} = useTranslation();
+  const blocker = useIsOnline() ? missingInput : 'offline';
+  return (
+    <>
+      <ProofNotices proof={proof} />
+      <ErrorBanner error={submission.error} />
+      {blocker && !proof.locationProblem && (
+        <Text aria-live="polite" variant="label" tone="pending">
+          {t(`aeps.scanBlockers.${blocker}`)}
+        </Text>
+      )}
+      {children}
+      <Button
+        icon={SERVICE_ICONS.aeps_cw}
+        title={title}
+        disabled={blocker !== null || proof.locationProblem !== null}
+        loading={submission.isSubmitting}
+        onPress={submission.submit}
+      />
+    </>
+  );
+}
