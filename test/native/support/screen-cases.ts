@@ -67,7 +67,7 @@ export const SCREEN_CASES = {
     {biller: records.biller, account, bill, history: billHistory},
   ],
   Pan: ['Sample Customer'],
-  PanForm: ['name', {kind: 'new'}],
+  PanForm: ['name', {kind: 'new', draftId: 'sample-draft'}],
   PanApplication: ['Sample Customer', {application: records.panApplication}],
   Wallet: ['₹1,010'],
   Topup: ['Amount'],
