@@ -47,3 +47,42 @@ test('an interrupted migration can be repeated without losing the PAN draft', as
   await migrateSavedData();
   expect(readPanDrafts()).toMatchObject([FORMAT_1_DRAFT]);
 });
+
+async function migrateSavedQuery(path, data) {
+  const queries = [
+    {queryKey: ['saved', 'live', {path}], state: {data, dataUpdatedAt: 1}},
+  ];
+  mockValues.clear();
+  mockValues.set('user.queries', JSON.stringify({clientState: {queries}}));
+  await migrateSavedData();
+  return JSON.parse(mockValues.get('user.queries')).clientState.queries[0].state
+    .data;
+}
+
+test.each([
+  [true, 'owed_to_customer'],
+  [false, 'settled'],
+])(
+  'a saved withdrawal with needs_follow_up %s is %s',
+  async (needs_follow_up, expectedState) => {
+    const [withdrawal] = await migrateSavedQuery('transactions', [
+      {
+        service: 'aeps_cw',
+        status: 'success',
+        amount_paise: 1000,
+        charge_paise: 0,
+        is_corrected: false,
+        needs_follow_up,
+      },
+    ]);
+    expect(getCashState(withdrawal)).toBe(expectedState);
+  },
+);
+
+test('a saved day close keeps its drawer figure', async () => {
+  const dayClose = await migrateSavedQuery(undefined, {
+    opening_paise: 0,
+    movements: {payment: -1010, withdrawal: 2500},
+  });
+  expect(dayClose.drawer_change_paise).toBe(-1490);
+});

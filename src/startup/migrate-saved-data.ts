@@ -6,6 +6,8 @@ import {appStorage} from '@services/storage/storage';
 import {mergeTransactions} from '@shared/activity/merge-transactions';
 import type {SavedHistory} from '@shared/activity/saved-history.store';
 
+import {migrateSavedRecord} from './migrate-saved-record';
+
 /** Format 1 has no such key. */
 const FORMAT_KEY = 'format';
 const CURRENT_FORMAT = '2';
@@ -31,19 +33,6 @@ function extractHistory({clientState}: PersistedClient): SavedHistory {
   };
 }
 
-/** A format 1 wallet has no debt and no held amount. */
-function addWalletFields({clientState}: PersistedClient): void {
-  for (const {state} of clientState.queries) {
-    if ('balance_paise' in Object(state.data))
-      state.data = {
-        held_paise: 0,
-        debt_paise: 0,
-        debt_transaction_ids: [],
-        ...Object(state.data),
-      };
-  }
-}
-
 /** Format 1 kept at most one PAN draft, without an id. */
 async function migratePanDraft(): Promise<void> {
   const savedStore = await appStorage.getItem('user.pan-draft');
@@ -62,8 +51,10 @@ export async function migrateSavedData(): Promise<void> {
   if ((await appStorage.getItem(FORMAT_KEY)) === CURRENT_FORMAT) return;
   const savedQueries = await appStorage.getItem('user.queries');
   if (savedQueries) {
-    const client: PersistedClient = JSON.parse(savedQueries);
-    addWalletFields(client);
+    const client: PersistedClient = JSON.parse(
+      savedQueries,
+      migrateSavedRecord,
+    );
     await appStorage.setItem('user.queries', JSON.stringify(client));
     const state = extractHistory(client);
     await appStorage.setItem(
@@ -71,6 +62,12 @@ export async function migrateSavedData(): Promise<void> {
       JSON.stringify({state, version: 1}),
     );
   }
+  const lastResult = await appStorage.getItem('user.last-result');
+  if (lastResult)
+    await appStorage.setItem(
+      'user.last-result',
+      JSON.stringify(JSON.parse(lastResult, migrateSavedRecord)),
+    );
   await migratePanDraft();
   await appStorage.setItem(FORMAT_KEY, CURRENT_FORMAT);
 }

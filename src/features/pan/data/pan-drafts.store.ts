@@ -41,9 +41,9 @@ export function savePanDraft(
   usePanDraftsStore.setState({drafts: [draft, ...listOtherDrafts(draftId)]});
 }
 
-export function markPanDraftSubmitted(
+export function setPanDraftTransaction(
   draftId: string,
-  transactionId: string,
+  transactionId: string | null,
 ): void {
   usePanDraftsStore.setState(({drafts}) => ({
     drafts: drafts.map(draft =>

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -22,7 +22,7 @@ import {useLanguage} from '@store/preferences.store';
 
 import {
   deletePanDraft,
-  markPanDraftSubmitted,
+  setPanDraftTransaction,
 } from '../../data/pan-drafts.store';
 import type {InputStep, ParsedPanForm} from '../../domain/pan-form';
 import {type PanPrice, usePanPrice} from '../hooks/usePanPrice';
@@ -42,6 +42,7 @@ export function ReviewStep({draftId, application, onEdit}: ReviewStepProps) {
   const {data: price, error, refetch} = usePanPrice();
   const [hasConsent, setHasConsent] = useState(false);
   const [intent, setIntent] = useState<CheckoutIntent | null>(null);
+  const hasLostReply = useRef(false);
 
   const startCheckout = ({feePaise, marginPaise}: PanPrice) =>
     setIntent({
@@ -57,7 +58,7 @@ export function ReviewStep({draftId, application, onEdit}: ReviewStepProps) {
         {label: t('pan.margin'), value: formatRupees(marginPaise)},
       ],
       send(credentials) {
-        markPanDraftSubmitted(
+        setPanDraftTransaction(
           draftId,
           getTransactionId(userId, credentials.client_ref),
         );
@@ -66,6 +67,11 @@ export function ReviewStep({draftId, application, onEdit}: ReviewStepProps) {
           ...credentials,
           fee_paise: feePaise,
           consent: true,
+        }).catch(failure => {
+          if (failure.kind === 'unreachable') hasLostReply.current = true;
+          // Nothing was sent, so the draft and its photos can be resumed again.
+          if (!hasLostReply.current) setPanDraftTransaction(draftId, null);
+          throw failure;
         });
       },
       onResult({status}) {

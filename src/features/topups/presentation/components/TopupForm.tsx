@@ -44,7 +44,9 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
   const [mode, setMode] = useState<TopupMode>(
     hasUpiAddress && !resumedFields ? 'online' : 'manual',
   );
-  const depositPayee = useDepositPayee();
+  const depositPayee = useDepositPayee(
+    resumedFields?.payee === 'company' ? 'company' : 'distributor',
+  );
   const request = useRequestSubmission({
     getSource: (userId, clientRef) =>
       getTopupSource(getTopupId(userId, clientRef)),
@@ -59,11 +61,16 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
   });
   const slipField = useController({control: form.control, name: 'slip'}).field;
   const [amountText, utrText] = form.watch(['amount_paise', 'utr']);
+  const hasDepositDetails = Boolean(utrText || slipField.value);
   useSavedForm(
     'topup',
-    mode === 'manual'
+    mode === 'manual' && (hasDepositDetails || amountText !== initialAmountText)
       ? {
-          text: {amount_paise: amountText, utr: utrText},
+          text: {
+            amount_paise: amountText,
+            utr: utrText,
+            payee: depositPayee.payee,
+          },
           photos: {slip: slipField.value},
         }
       : null,
@@ -149,7 +156,7 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
           />
         </>
       )}
-      <DiscardGuard hasUnsavedText={Boolean(utrText || slipField.value)} />
+      <DiscardGuard hasUnsavedText={hasDepositDetails} />
     </AppScreen>
   );
 }
