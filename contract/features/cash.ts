@@ -15,10 +15,13 @@ const cashInput = z.object({
 
 /** Each call sets a total, so a repeat changes nothing. */
 export const cashCalls = {
-  /** The phone reports the result that it has shown. It never overrides cash that is recorded. */
+  /**
+   * The phone reports the result that it has shown, which never overrides recorded cash.
+   * A `null` status says that it showed none, which withdraws what the migration assumed.
+   */
   reportCash: {
     access: 'user',
-    input: cashInput,
+    input: cashInput.extend({status: cashInput.shape.status.nullable()}),
     result: declareResult<TransactionResult>(),
   },
   /** The agent's answer. */

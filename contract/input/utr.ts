@@ -23,8 +23,9 @@ const SYSTEM_REFERENCE = new RegExp(
   'g',
 );
 
-const DATE_OR_AMOUNT =
-  /\b\d\d?([./-])\d\d?\1(?:20)?\d\d\b|\b20\d\d-\d\d-\d\d\b|(?:\bRS|\bINR|₹)\.? ?[\d,.]+/g;
+const DATE =
+  /(?<![\d./-])(?:\d\d?([./-])\d\d?\1(?:20)?\d\d|20\d\d-\d\d-\d\d)(?![\d./-])/g;
+const AMOUNT = /(?:\bRS|\bINR|₹)\.? ?\d{1,6}(?:,\d{2,3})*(?:\.\d\d)?(?!\d)/g;
 
 function removeSeparators(text: string): string {
   return text.replace(/[\s./-]/g, '');
@@ -39,7 +40,8 @@ export function listUtrCandidates(text: string): string[] {
   const line = normalizeTyped(text)
     .toUpperCase()
     .replace(/\s+/g, ' ')
-    .replace(DATE_OR_AMOUNT, ',');
+    .replace(DATE, ',')
+    .replace(AMOUNT, ',');
   if (/^[A-Z\d]+$/.test(line) && hasUtrLength(line)) return [line];
 
   const systemReferences = line.match(SYSTEM_REFERENCE) ?? [];

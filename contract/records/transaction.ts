@@ -85,7 +85,7 @@ export interface Transaction extends CashRecord {
   commission_paise: number;
   /** The true outcome, as far as it is known. */
   status: TransactionStatus;
-  /** How often a final status has been set. */
+  /** How often a final status has been set, contradicted or confirmed. */
   transition_count: number;
   /** Last four characters of the Aadhaar, account, card or subscriber number. */
   customer_ref: string;
@@ -111,6 +111,8 @@ export interface Transaction extends CashRecord {
   in_review: boolean;
   /** The latest review reason. It stays set after an admin resolves the review. */
   review_reason: ReviewReason | null;
+  /** The partner's contradiction that an admin overruled for the current status. A recheck does not reopen it. */
+  overruled_reason?: ReviewReason | null;
   /** It is pending, or its cash is unknown or due. Stored for the query of unfinished transactions. */
   needs_follow_up: boolean;
   /** The record before the agent's last answer, which Undo restores. */

@@ -10,6 +10,7 @@ import type {
   BillCategory,
   CustomerAccountData,
   Transaction,
+  TransactionStatus,
 } from '@contract';
 
 /**
@@ -35,8 +36,8 @@ export interface RouteParams {
     /** Shown until the live document arrives, and when offline. */
     transaction?: Transaction;
     account?: CustomerAccountData | null;
-    /** Opened by checkout, with the customer at the counter. */
-    isFresh?: boolean;
+    /** Set by checkout: the status that the agent was shown while the customer was at the counter. */
+    counterStatus?: TransactionStatus;
   };
   Wallet: undefined;
   Topup: {amountPaise: number} | undefined;

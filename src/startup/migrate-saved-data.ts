@@ -46,22 +46,25 @@ async function migratePanDraft(): Promise<void> {
   await appStorage.removeItem('user.pan-draft');
 }
 
+async function migrateSavedQueries(): Promise<void> {
+  const savedQueries = await appStorage.getItem('user.queries');
+  if (!savedQueries) return;
+  const client: PersistedClient = JSON.parse(savedQueries, migrateSavedRecord);
+  await appStorage.setItem('user.queries', JSON.stringify(client));
+  const state = extractHistory(client);
+  await appStorage.setItem('user.history', JSON.stringify({state, version: 1}));
+}
+
+/** They are copies of server data, so corrupt JSON must not block every launch. */
+async function discardUnreadableQueries(error: unknown): Promise<void> {
+  if (!(error instanceof SyntaxError)) throw error;
+  await appStorage.removeItem('user.queries');
+}
+
 /** Takes the phone's saved data to the current format. It can be interrupted and repeated. */
 export async function migrateSavedData(): Promise<void> {
   if ((await appStorage.getItem(FORMAT_KEY)) === CURRENT_FORMAT) return;
-  const savedQueries = await appStorage.getItem('user.queries');
-  if (savedQueries) {
-    const client: PersistedClient = JSON.parse(
-      savedQueries,
-      migrateSavedRecord,
-    );
-    await appStorage.setItem('user.queries', JSON.stringify(client));
-    const state = extractHistory(client);
-    await appStorage.setItem(
-      'user.history',
-      JSON.stringify({state, version: 1}),
-    );
-  }
+  await migrateSavedQueries().catch(discardUnreadableQueries);
   const lastResult = await appStorage.getItem('user.last-result');
   if (lastResult)
     await appStorage.setItem(

@@ -11,7 +11,7 @@ import {migrateSavedData} from './migrate-saved-data';
 
 async function restoreAndWatch(
   devices: Devices,
-  connection: void | Promise<void>,
+  connection: Promise<void>,
 ): Promise<void> {
   await Promise.all([migrateSavedData(), connection]);
   await Promise.all([restoreSavedStores(), restoreSavedQueries()]);
@@ -33,10 +33,13 @@ export function startApp(
 ): () => Promise<void> {
   // First, so that the error screen has its translations.
   initializeTranslations();
-  const connection = connectFirebase();
+  let connection = Promise.resolve(connectFirebase());
   let attempt = restoreAndWatch(devices, connection);
   return () => {
-    attempt = attempt.catch(() => restoreAndWatch(devices, connection));
+    attempt = attempt.catch(() => {
+      connection = connection.catch(connectFirebase);
+      return restoreAndWatch(devices, connection);
+    });
     return attempt;
   };
 }

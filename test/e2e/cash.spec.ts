@@ -43,6 +43,15 @@ test.describe('a withdrawal that succeeds while its receipt is open @cash', () =
     await app.auditScreen('receipt-late-success');
   });
 
+  test('is asked about if its answer did not arrive', async ({app, server}) => {
+    await server.settleLatest(agent, 'success');
+    await app.dropNextRequest('acknowledgeTransaction');
+    await app.tap('I gave ₹1,000');
+    await app.expectText('Could not reach Khidki');
+    await app.tap('Back');
+    await app.expectText('Did you give ₹1,000?');
+  });
+
   test('stays on the Dashboard if the customer has left', async ({
     app,
     server,

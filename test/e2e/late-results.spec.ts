@@ -83,6 +83,23 @@ test('an unseen result stays on the Dashboard while listeners are down', async (
   await app.expectText('Checking ₹1,000');
 });
 
+test('a lost reply that is found after a minute waits for an answer @cash', async ({
+  app,
+}) => {
+  await fillWithdrawal(app);
+  await app.interceptNextCall('aepsTxn', async route => {
+    await app.page.evaluate(() => {
+      const {now} = Date;
+      Date.now = () => now() + 61_000;
+    });
+    await route.fetch();
+    await route.abort();
+  });
+  await app.tap(/Scan finger/);
+  await app.tap('Customer has left');
+  await app.expectText('You owe this customer ₹1,000');
+});
+
 test('Check now shows its answer while listeners are down', async ({
   app,
   server,

@@ -101,3 +101,12 @@ test('a correction after the cash was given makes the customer owe it', async ()
     owed_by_customers_paise: 100_000,
   });
 });
+
+test('a report that no result was shown makes assumed cash unknown', async () => {
+  await sendReport('success');
+  await sendReport(null);
+  expect(await fetchDayClose()).toMatchObject({
+    drawer_change_paise: 0,
+    unknown_cash_paise: 100_000,
+  });
+});

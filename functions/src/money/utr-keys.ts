@@ -40,14 +40,21 @@ function findBankCode(prefix: string): string | null {
 export function listUtrKeys(utr: string): UtrKey[] {
   const number = extractNumber(utr);
   const id = removeLeadingZeros(number);
-  // Two banks can give their NEFT payments the same number.
-  const keys = [{id, variant: findBankCode(utr.slice(0, utr.indexOf(number)))}];
+  // Two banks can use one NEFT or RTGS number, but an IMPS number is the same at every bank.
+  const bankCode =
+    number.length === IMPS_DIGIT_COUNT
+      ? null
+      : findBankCode(utr.slice(0, utr.indexOf(number)));
+  const keys = [{id, variant: bankCode}];
   if (id.length <= IMPS_DIGIT_COUNT) return keys;
 
   // A longer number may be an IMPS reference with an amount or a date joined to it.
   const ends = [id.slice(0, IMPS_DIGIT_COUNT), id.slice(-IMPS_DIGIT_COUNT)];
   return [
     ...keys,
-    ...ends.map(end => ({id: removeLeadingZeros(end), variant: id})),
+    ...ends.map(end => ({
+      id: removeLeadingZeros(end),
+      variant: (bankCode ?? '') + id,
+    })),
   ];
 }

@@ -42,6 +42,15 @@ export const cash = {
       message:
         'There is no answer yet. Take the cash and keep it. Do not repeat the payment; this screen updates by itself.',
     },
+    keep_cash: {
+      title: '{{amount}} went through',
+      message: 'Keep the cash that you took.',
+    },
+    wait_for_review: {
+      title: 'Wait',
+      message:
+        'The result is being checked. Do not give or take any cash for it until then.',
+    },
     ask_given: {
       title: 'Did you give {{amount}}?',
       message: 'We do not know whether the customer got this cash.',
@@ -59,6 +68,8 @@ export const cash = {
     return_cash: 'Return {{amount}} to the customer',
     recover_cash: 'Get {{amount}} back',
     wait_for_result: '{{amount}} is still pending',
+    keep_cash: '{{amount}} went through',
+    wait_for_review: '{{amount}} is being checked',
     ask_given: 'Did you give {{amount}}?',
     ask_held: 'Do you hold {{amount}}?',
   },

@@ -42,6 +42,14 @@ export const cash: typeof english = {
       message:
         'अभी जवाब नहीं आया। नकद लेकर अपने पास रखें। भुगतान दोबारा न करें; यह स्क्रीन अपने आप बदलेगी।',
     },
+    keep_cash: {
+      title: '{{amount}} का भुगतान हो गया',
+      message: 'लिया हुआ नकद अपने पास रखें।',
+    },
+    wait_for_review: {
+      title: 'रुकें',
+      message: 'नतीजे की जाँच हो रही है। तब तक इसके लिए कोई नकद न दें, न लें।',
+    },
     ask_given: {
       title: 'क्या आपने {{amount}} दिए?',
       message: 'हमें पता नहीं कि ग्राहक को यह नकद मिला या नहीं।',
@@ -59,6 +67,8 @@ export const cash: typeof english = {
     return_cash: 'ग्राहक को {{amount}} लौटाएँ',
     recover_cash: '{{amount}} वापस लें',
     wait_for_result: '{{amount}} अभी लंबित है',
+    keep_cash: '{{amount}} का भुगतान हो गया',
+    wait_for_review: '{{amount}} की जाँच हो रही है',
     ask_given: 'क्या आपने {{amount}} दिए?',
     ask_held: 'क्या {{amount}} आपके पास हैं?',
   },

@@ -9,7 +9,6 @@ function buildTransaction(service, status, cash_paise, fields = {}) {
     service,
     status,
     cash_paise,
-    transition_count: 1,
     ...fields,
   };
 }
@@ -50,8 +49,8 @@ test.each(DUE_CASES)(
 );
 
 test.each([
-  ['aeps_cw', 'success', 0, 'wait_to_give'],
-  ['dmt', 'reversed', 1000, 'wait_for_result'],
+  ['aeps_cw', 'success', 0, 'wait_for_review'],
+  ['dmt', 'failed', 0, 'wait_for_review'],
 ])(
   '%s in review as %s moves no cash',
   (service, status, cashPaise, expected) => {
@@ -64,7 +63,13 @@ test.each([
 
 test('a returned payment that is corrected to success must be recovered', () => {
   const transaction = buildTransaction('dmt', 'success', 0, {
-    transition_count: 2,
+    review_reason: 'success_after_failure',
   });
   expect(getCashInstruction(transaction).kind).toBe('recover_cash');
+});
+
+test("a pending payment's uncollected cash can be recorded", () => {
+  expect(
+    getCashInstruction(buildTransaction('dmt', 'pending', 0)).answers,
+  ).toEqual(['collected']);
 });

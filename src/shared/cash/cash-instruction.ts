@@ -22,11 +22,13 @@ export type CashAnswer = keyof typeof ANSWER_STATUSES;
 const INSTRUCTION_TONES = {
   give_cash: 'success',
   collect_cash: 'success',
+  keep_cash: 'success',
   withhold_cash: 'danger',
   return_cash: 'danger',
   recover_cash: 'danger',
   wait_to_give: 'pending',
   wait_for_result: 'pending',
+  wait_for_review: 'pending',
   ask_given: 'primary',
   ask_held: 'primary',
 } satisfies Record<string, Tone>;
@@ -70,11 +72,13 @@ function getPaymentInstruction(
   const state = getCashState(transaction);
   if (transaction.cash_paise === null)
     return buildInstruction('ask_held', 'yes', 'no');
+  if (state === 'pending' && transaction.cash_paise === 0)
+    return buildInstruction('wait_for_result', 'collected');
   if (state === 'pending') return buildInstruction('wait_for_result');
   if (state === 'owed_to_customer')
     return buildInstruction('return_cash', 'returned');
   if (state !== 'owed_by_customer') return null;
-  const wasCorrected = transaction.transition_count > 1;
+  const wasCorrected = transaction.review_reason === 'success_after_failure';
   return buildInstruction(
     wasCorrected ? 'recover_cash' : 'collect_cash',
     'collected',
@@ -85,20 +89,29 @@ function getPaymentInstruction(
 export function getCashInstruction(
   transaction: Transaction,
 ): CashInstruction | null {
+  if (
+    transaction.in_review &&
+    !isOpenStatus(transaction.status) &&
+    transaction.cash_paise !== null
+  )
+    return buildInstruction('wait_for_review');
   return getWalletEffect(transaction.service) === 'credit'
     ? getWithdrawalInstruction(transaction)
     : getPaymentInstruction(transaction);
 }
 
-/** The instruction for a result that arrives while the customer waits. Its cash is recorded without a tap. */
-export function getCounterInstruction({
-  service,
-  status,
-}: Transaction): CashInstruction {
+/** The instruction for a first result whose cash needs no answer. `counterStatus` is the one that checkout showed. */
+export function getCounterInstruction(
+  {service, status}: Transaction,
+  counterStatus: TransactionStatus,
+): CashInstruction {
   const isSuccess = status === 'success';
   if (getWalletEffect(service) === 'credit')
     return buildInstruction(isSuccess ? 'give_cash' : 'withhold_cash');
-  return buildInstruction(isSuccess ? 'collect_cash' : 'return_cash');
+  if (!isSuccess) return buildInstruction('return_cash');
+  return buildInstruction(
+    isOpenStatus(counterStatus) ? 'keep_cash' : 'collect_cash',
+  );
 }
 
 /** What the last change of the cash record was. */

@@ -53,15 +53,3 @@ export function applyCashReport(
     cash_at: report.seenAt,
   };
 }
-
-/** Returns the function that applies this phone's report to a transaction, if it has one. */
-export function useCashReports(): (transaction: Transaction) => Transaction {
-  const {queued, sent} = useCashReportsStore();
-  return transaction =>
-    applyCashReport(
-      transaction,
-      [...queued, ...sent].find(
-        ({transactionId}) => transactionId === transaction.id,
-      ),
-    );
-}

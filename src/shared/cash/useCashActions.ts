@@ -11,9 +11,9 @@ import {
   type Transaction,
   type TransactionResult,
 } from '@contract';
-import {updateLiveTransaction} from '@shared/activity/useActivity';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
 
+import {saveCashReply, saveFailedAnswer} from './cash-answers.store';
 import {ANSWER_STATUSES, getCashInstruction} from './cash-instruction';
 
 /** A button that has just replaced another is disabled for this long, so a second tap cannot land on it. */
@@ -21,25 +21,26 @@ const NEW_BUTTON_DELAY_MS = SECOND_MS;
 
 export interface CashActions {
   answers: ButtonProps[];
-  /** Set while the cash is settled by an answer of today. */
+  /** Set while the latest answer is of today. */
   undo: ButtonProps | null;
   error: unknown;
 }
 
-/** The buttons that change a transaction's cash record. Each reply goes to `useLiveTransaction`. */
+/** The buttons that change a transaction's cash record. */
 export function useCashActions(transaction: Transaction): CashActions {
   const {t} = useTranslation();
   const {id: transaction_id, acknowledged_at, previous_cash} = transaction;
   const instruction = getCashInstruction(transaction);
+  const buttonsKey = `${instruction?.kind}/${transaction.cash_paise}`;
   const hasNewButtons =
-    useDebouncedValue(instruction?.kind, NEW_BUTTON_DELAY_MS) !==
-    instruction?.kind;
+    useDebouncedValue(buttonsKey, NEW_BUTTON_DELAY_MS) !== buttonsKey;
   const {mutate, isPending, variables, error} = useMutation({
     mutationFn: (request: {
       title: string;
       send(): Promise<TransactionResult>;
     }) => request.send(),
-    onSuccess: updateLiveTransaction,
+    onSuccess: reply => saveCashReply(reply.transaction),
+    onError: () => saveFailedAnswer(transaction),
   });
   const buildButton = (
     title: string,
@@ -61,7 +62,7 @@ export function useCashActions(transaction: Transaction): CashActions {
     ),
   );
   const canUndo =
-    !instruction &&
+    transaction.cash_paise !== null &&
     previous_cash !== null &&
     acknowledged_at !== null &&
     istDay(acknowledged_at) === istDay(Date.now());

@@ -2,12 +2,12 @@ import {type LiveResult, useLiveList} from '@api/useLive';
 import {isUnfinished, type Transaction} from '@contract';
 import {useProfile} from '@providers/profile.context';
 
-import {useCashReports} from './cash-reports.store';
+import {useLocalCash} from './useLocalCash';
 import {getUnfinishedSource} from './unfinished.sources';
 
 /** Every transaction of the signed-in user that is pending, or whose cash is unknown or due. Newest first. */
 export function useUnfinished(): LiveResult<Transaction[]> {
   const list = useLiveList(getUnfinishedSource(useProfile().id));
-  const applyOwnReport = useCashReports();
-  return {...list, data: list.data?.map(applyOwnReport).filter(isUnfinished)};
+  const applyLocalCash = useLocalCash();
+  return {...list, data: list.data?.map(applyLocalCash).filter(isUnfinished)};
 }

@@ -9,7 +9,7 @@ import {
 import {addToSavedHistory} from '@shared/activity/saved-history.store';
 import {useRecentTransactions} from '@shared/activity/useActivity';
 import {useWallet} from '@shared/business/useWallet';
-import {useCashReports} from '@shared/cash/cash-reports.store';
+import {useLocalCash} from '@shared/cash/useLocalCash';
 import {useUnfinished} from '@shared/cash/useUnfinished';
 import {useAppNavigation} from '@shared/routes';
 
@@ -51,7 +51,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
   const navigation = useAppNavigation();
   const recentTransactions = useRecentTransactions().data ?? [];
   const unfinished = useUnfinished().data ?? [];
-  const applyOwnReport = useCashReports();
+  const applyLocalCash = useLocalCash();
   const lastResult = useLastResultStore(state => state.transaction);
   const references = useSavedReferences();
   const wallet = useWallet();
@@ -63,14 +63,17 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
     findDuplicateKind(
       intent,
       includeLastResult([...recentTransactions, ...unfinished], lastResult).map(
-        applyOwnReport,
+        applyLocalCash,
       ),
       references,
       Date.now(),
     ),
   );
 
-  const openReceipt = ({transaction, account}: TransactionResult) => {
+  const openReceipt = (
+    {transaction, account}: TransactionResult,
+    isLate: boolean,
+  ) => {
     recordLastResult(transaction);
     addToSavedHistory(transaction);
     intent.onResult?.(transaction);
@@ -82,7 +85,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
       transactionId: transaction.id,
       transaction,
       account,
-      isFresh: true,
+      counterStatus: isLate ? 'pending' : transaction.status,
     });
   };
   const submission = useSubmission(intent, openReceipt);

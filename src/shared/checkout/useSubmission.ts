@@ -6,6 +6,7 @@ import {
   getTransactionId,
   getWalletEffect,
   isOpenStatus,
+  MINUTE_MS,
   type TransactionResult,
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
@@ -23,6 +24,9 @@ import {
 export type SubmissionStatus =
   'idle' | 'sending' | 'slow' | 'refused' | 'unknown' | 'not_received';
 
+/** If the result of a lost reply is found later than this, the customer may have left. */
+const MAX_COUNTER_WAIT_MS = MINUTE_MS;
+
 /** Leaves the reference for the Dashboard to resolve. */
 function releaseReference(clientRef: string): void {
   changeReferenceStatus(clientRef, {from: 'active', to: 'unresolved'});
@@ -35,7 +39,7 @@ function releaseReference(clientRef: string): void {
  */
 export function useSubmission(
   intent: CheckoutIntent,
-  onResult: (result: TransactionResult) => void,
+  onResult: (result: TransactionResult, isLate: boolean) => void,
 ) {
   const clientRef = useClientRef();
   const userId = useProfile().id;
@@ -48,6 +52,7 @@ export function useSubmission(
   const attempt = useRef({
     isMounted: true,
     isInFlight: false,
+    sentAt: 0,
   }).current;
   const hasLostReply = lostAt !== null;
 
@@ -64,9 +69,9 @@ export function useSubmission(
     };
   }, [attempt, clientRef]);
 
-  const deliverResult = (result: TransactionResult) => {
+  const deliverResult = (result: TransactionResult, isLate = false) => {
     changeReferenceStatus(clientRef, {from: 'active', to: 'delivered'});
-    onResult(result);
+    onResult(result, isLate);
   };
 
   const handleFailure = (failure: unknown) => {
@@ -85,6 +90,7 @@ export function useSubmission(
   const submit = async (pin: string) => {
     if (attempt.isInFlight) return;
     attempt.isInFlight = true;
+    attempt.sentAt = Date.now();
     setStatus('sending');
     const slowTimer = setTimeout(() => setStatus('slow'), SLOW_CALL_MS);
     try {
@@ -115,8 +121,9 @@ export function useSubmission(
       (isSending && isOpenStatus(storedTransaction.status))
     )
       return;
-    deliverStoredResult({transaction: storedTransaction});
-  }, [storedTransaction, isSending]);
+    const isLate = Date.now() - attempt.sentAt > MAX_COUNTER_WAIT_MS;
+    deliverStoredResult({transaction: storedTransaction}, isLate);
+  }, [attempt, storedTransaction, isSending]);
 
   // A snapshot from before the loss proves nothing: the request may have arrived since.
   const isConfirmedAbsent =

@@ -74,7 +74,7 @@ export const requeryAsAdmin: Handler<'requeryTransaction'> = async (
   const current = await callPartnerAndSettle(
     context,
     transaction,
-    'requery',
+    'admin_query',
     async deadline => {
       const outcome = await queryPartner(context, transaction, deadline);
       isAnswered =

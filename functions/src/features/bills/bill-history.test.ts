@@ -21,7 +21,8 @@ describe('matching a payment to a bill', () => {
 
   test.each([
     ['an unchanged statement', 60, {}, {}, SAME],
-    ['a moved due date', 10, {}, {due_date: '2027-03-31'}, SAME],
+    ['a moved due date', 6, {}, {due_date: '2027-03-31'}, SAME],
+    ['a moved due date', 18, {}, {due_date: '2027-03-31'}, UNKNOWN],
     ['a respelled number', 1, {}, {bill_number: 'b 1'}, SAME],
     ['a reused number', 30, {}, NEXT_CYCLE, UNKNOWN],
     ['another number only', 30, {}, {bill_number: 'B-2'}, UNKNOWN],
@@ -35,6 +36,7 @@ describe('matching a payment to a bill', () => {
       {due_date: '2027-03-31'},
       UNKNOWN,
     ],
+    ['no number and the next date', 8, NO_NUMBER, NEXT_CYCLE, UNKNOWN],
     ['no number and the next date', 30, NO_NUMBER, NEXT_CYCLE, EARLIER],
     ['only an equal amount', 6, AMOUNT_ONLY, {}, SAME],
     ['only an equal amount', 7, AMOUNT_ONLY, {}, UNKNOWN],
@@ -63,6 +65,7 @@ describe('the remainder', () => {
     ['has not deducted the payment', 1000, 700],
     ['has deducted the payment', 700, 700],
     ['has added a late fee', 1050, 750],
+    ['has deducted it and added a fee', 750, 750],
     ['was also paid elsewhere', 200, 200],
   ])('after 300 of 1000, when the biller %s', (_name, due_paise, expected) => {
     expect(

@@ -49,8 +49,9 @@ function matchStatements(
   const intervalMs =
     getIstDayStart(current.due_date) - getIstDayStart(paid.due_date);
   const isLaterCycle = intervalMs >= MIN_DUE_DATE_INTERVAL_MS;
-  if (hasSameNumber) return isLaterCycle ? 'unknown' : 'same';
-  if (hasSameNumber === null && intervalMs === 0) return 'same';
+  if (hasSameNumber !== false && intervalMs === 0) return 'same';
+  if (hasSameNumber) return mayBeUnposted && !isLaterCycle ? 'same' : 'unknown';
+  if (hasSameNumber === null && isLaterCycle) return matchByAge(ageMs);
   // A later bill includes an unposted payment as arrears.
   return isLaterCycle && !mayBeUnposted ? 'earlier' : 'unknown';
 }
@@ -78,6 +79,8 @@ function computeRemainingPaise(
     paidPaise >= billedPaise ||
     payments.some(payment => payment.amount_paise >= getStatedPaise(payment));
   if (isPaidInFull) return 0;
+  // The biller has deducted the only payment, so any excess over the rest is a new fee.
+  if (payments.length === 1 && duePaise < billedPaise) return duePaise;
   return Math.min(duePaise, Math.max(billedPaise, duePaise) - paidPaise);
 }
 

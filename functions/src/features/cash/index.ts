@@ -1,18 +1,25 @@
 import {type cashCalls, getExpectedCashPaise, istDay} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {changeCashRecord} from '@server/money/cash/change-cash-record';
 
-import {changeCashRecord} from './change-cash-record';
+const UNKNOWN_CASH = {
+  cash_paise: null,
+  cash_at: null,
+  acknowledged_at: null,
+  previous_cash: null,
+};
 
 export const cashHandlers: Handlers<typeof cashCalls> = {
   reportCash: (context, {transaction_id, status}) =>
     changeCashRecord(context, transaction_id, 'record', (transaction, now) => {
+      if (status === null)
+        return transaction.acknowledged_at === null ? UNKNOWN_CASH : null;
       if (transaction.cash_paise !== null) return null;
       return {
+        ...UNKNOWN_CASH,
         cash_paise: getExpectedCashPaise(transaction, status),
         cash_at: now,
-        acknowledged_at: null,
-        previous_cash: null,
       };
     }),
 

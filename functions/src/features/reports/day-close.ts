@@ -3,26 +3,18 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {
   type CashState,
   getCashState,
-  getDailyTotalsId,
   getIstDayStart,
   getWalletEffect,
   istDay,
   type PendingCash,
   sumTotalPaise,
   type Transaction,
-  type WalletMovements,
 } from '@contract';
 import type {Handler} from '@server/access/handlers';
-import {fetchAll, fetchExisting} from '@server/db/collection';
+import {fetchAll} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
-import {addIncrements} from '@server/db/increments';
-import {
-  dailyTotalsCollection,
-  dayBooksCollection,
-  walletsCollection,
-} from '@server/db/money.collections';
+import {fetchDaySums} from '@server/money/cash/day-sums';
 import {fetchBalanceBefore} from '@server/money/journal/ledger-history';
-import {assertMigrated} from '@server/money/journal/wallet';
 
 function fetchUnfinished(
   db: Firestore,
@@ -58,22 +50,12 @@ export const getDayClose: Handler<'getDayClose'> = async (
   {db, clock, caller},
   {day},
 ) => {
-  const id = getDailyTotalsId(caller.id, day);
-  const [wallet, openingPaise, dayBook, dailyTotals, unfinished] =
+  const [openingPaise, {cash_in_paise, cash_out_paise, movements}, unfinished] =
     await Promise.all([
-      fetchExisting(walletsCollection(db).doc(caller.id)),
       fetchBalanceBefore(db, caller.id, getIstDayStart(day)),
-      dayBooksCollection(db).doc(id).get(),
-      dailyTotalsCollection(db).doc(id).get(),
+      fetchDaySums(db, caller.id, day),
       day >= istDay(clock.now()) ? fetchUnfinished(db, caller.id) : [],
     ]);
-  assertMigrated(wallet);
-
-  const {cash_in_paise = 0, cash_out_paise = 0} = dayBook.data() ?? {};
-  const movements = addIncrements(
-    dayBook.data()?.movements ?? {},
-    dailyTotals.data()?.movements ?? {},
-  ) as WalletMovements;
   return {
     day,
     generated_at: clock.now(),

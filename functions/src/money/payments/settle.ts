@@ -105,7 +105,7 @@ export async function settleTransaction(
 export async function callPartnerAndSettle(
   dependencies: EngineDependencies,
   transaction: Transaction,
-  source: 'call' | 'requery',
+  source: Exclude<PartnerResponse['source'], 'admin'>,
   callPartner: (deadline: Deadline) => Promise<PartnerResponse['outcome']>,
 ): Promise<Transaction> {
   const {db, clock} = dependencies;

@@ -69,9 +69,7 @@ test.each(QUERY_RESULTS)(
   (service, status, expected) => {
     const results = Object.keys(OUTCOMES).map(outcomeName => {
       const next = applyOutcome({service, status}, outcomeName);
-      return next.in_review && next.transition_count === 0
-        ? 'review'
-        : next.status;
+      return next.in_review ? 'review' : next.status;
     });
     expect(results.join(' ')).toBe(expected);
   },
@@ -200,4 +198,26 @@ test('a review ends when the partner withdraws its contradiction', () => {
 
 test("a confirming answer adds the partner's reference", () => {
   expect(applyOutcome({status: 'success'}, 'success').provider_ref).toBe('P1');
+});
+
+test('an agreement requested before the contradiction leaves the review open', () => {
+  const contradicted = applyOutcome(
+    {service: 'aeps_cw', status: 'success'},
+    'reversed',
+  );
+  expect(
+    applyOutcome(contradicted, 'success', {transitionCount: 0}).in_review,
+  ).toBe(true);
+});
+
+test('a recheck reopens an earlier review reason that no admin overruled', () => {
+  const lost = applyOutcome(
+    {status: 'pending', provider_ref: 'P1'},
+    'unknown_reference',
+  );
+  const settled = applyOutcome(lost, 'success');
+  expect(
+    applyOutcome(settled, 'unknown_reference', {now: settled.next_check_at})
+      .in_review,
+  ).toBe(true);
 });

@@ -25,8 +25,8 @@ const MAX_IN_FLIGHT_MS = PARTNER_CALL_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
 
 export interface PartnerResponse {
   outcome: PartnerOutcome | {status: 'partner_missing'};
-  /** `call`: the agent is waiting for this reply. `requery`: a later status query. `admin`: a decision that ends a review. */
-  source: 'call' | 'requery' | 'admin';
+  /** `call`: the agent is waiting for this reply. `requery`, `admin_query`: a later status query. `admin`: a decision that ends a review. */
+  source: 'call' | 'requery' | 'admin_query' | 'admin';
   /** The time, and the record's `transition_count`, just before the partner was asked. */
   requestedAt: number;
   transitionCount: number;
@@ -105,6 +105,10 @@ function getFinalChanges(
   now: number,
 ): Changes {
   const isSuccess = response.outcome.status === 'success';
+  const isOverruling =
+    isSuccess &&
+    response.source === 'admin' &&
+    transaction.review_reason === 'unknown_reference';
   return {
     ...getPartnerFields(transaction, response),
     status: isSuccess ? 'success' : getFailedStatus(transaction, response),
@@ -112,6 +116,7 @@ function getFinalChanges(
     failure: isSuccess ? null : getFailure(response),
     settled_at: now,
     in_review: false,
+    overruled_reason: isOverruling ? 'unknown_reference' : null,
     next_check_at: getNextRecheckTime(transaction, now, now),
   };
 }
@@ -211,6 +216,7 @@ function getChangesAfterClose(
     if (contradiction) return getFinalChanges(transaction, response, now);
     return {
       in_review: false,
+      overruled_reason: transaction.review_reason,
       next_check_at: getNextRecheckTime(
         transaction,
         transaction.settled_at ?? now,
@@ -222,11 +228,10 @@ function getChangesAfterClose(
   const isOlderThanStatus =
     response.transitionCount !== transaction.transition_count;
   if (isOlderThanStatus) return contradiction ? {next_check_at: now} : {};
-  // The schedule does not reopen what an admin has overruled; an admin's own query does.
   const isOverruled =
-    !transaction.in_review &&
-    transaction.review_reason === contradiction &&
-    isRecheckDue(transaction, response.requestedAt);
+    transaction.overruled_reason === contradiction &&
+    response.source !== 'admin_query' &&
+    !transaction.in_review;
   if (!contradiction || isOverruled)
     return {
       ...getAgreementChanges(transaction, response, verdict),
@@ -240,6 +245,8 @@ function getChangesAfterClose(
   return {
     ...(verdict === 'success' && getPartnerFields(transaction, response)),
     ...getReviewChanges(contradiction),
+    transition_count:
+      transaction.transition_count + (transaction.in_review ? 0 : 1),
     next_check_at: getRecheckRetryTime(transaction, now),
   };
 }

@@ -19,7 +19,7 @@ export function UnfinishedCard({knownCopy}: {knownCopy: Transaction}) {
   const transaction =
     useCurrentTransaction(knownCopy.id, knownCopy).data ?? knownCopy;
   const {answers, undo, error} = useCashActions(transaction);
-  const buttons = undo ? [undo] : answers;
+  const buttons = undo ? [undo, ...answers] : answers;
   return (
     <Card
       testID="unfinished-card"
@@ -40,7 +40,11 @@ export function UnfinishedCard({knownCopy}: {knownCopy: Transaction}) {
             <Button
               key={button.title}
               className="flex-1"
-              variant={answers.length === 1 ? 'primary' : 'secondary'}
+              variant={
+                answers.length === 1 && button !== undo
+                  ? 'primary'
+                  : 'secondary'
+              }
               {...button}
             />
           ))}

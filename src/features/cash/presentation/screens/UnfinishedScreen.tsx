@@ -6,6 +6,7 @@ import {MessageCard} from '@components/ui';
 import {useUnfinished} from '@shared/cash/useUnfinished';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
+import {StaleDataBanner} from '@shared/layout/StaleDataBanner';
 
 import {UnfinishedCard} from '../components/UnfinishedCard';
 import {useStableRows} from '../hooks/useStableRows';
@@ -28,6 +29,14 @@ export function UnfinishedScreen() {
         data={rows}
         renderItem={({item}) => <UnfinishedCard knownCopy={item} />}
         contentContainerStyle={CONTENT_STYLE}
+        ListFooterComponent={
+          unfinished.error && unfinished.data ? (
+            <StaleDataBanner
+              savedAt={unfinished.dataUpdatedAt}
+              onRetry={unfinished.refetch}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           <QueryView query={unfinished}>
             {() => (

@@ -21,7 +21,13 @@ async function resolveReference(clientRef: string): Promise<null> {
   });
   if (!transaction)
     changeReferenceStatus(clientRef, {from: 'unresolved', to: 'cancelled'});
-  else if (!transaction.needs_follow_up) removeReference(clientRef);
+  else if (transaction.acknowledged_at !== null) removeReference(clientRef);
+  // No phone has shown this result, so only the migration can have settled its cash.
+  else if (!transaction.needs_follow_up)
+    await callFunction('reportCash', {
+      transaction_id: transaction.id,
+      status: null,
+    });
   return null;
 }
 

@@ -7,13 +7,14 @@ import {
   getTotalPaise,
   isOpenStatus,
   type Transaction,
+  type TransactionStatus,
 } from '@contract';
 import {updateLiveTransaction} from '@shared/activity/useActivity';
 import {
   getCashInstruction,
   getCounterInstruction,
 } from '@shared/cash/cash-instruction';
-import {describeCash} from '@shared/cash/describe-cash';
+import {describeRecordedCash} from '@shared/cash/describe-cash';
 import type {CashActions} from '@shared/cash/useCashActions';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {useLanguage} from '@store/preferences.store';
@@ -22,14 +23,15 @@ import {OutcomeCard} from './OutcomeCard';
 
 interface CashOutcomeProps {
   transaction: Transaction;
-  isFresh: boolean;
+  /** The status with which checkout opened this receipt, if it did. */
+  counterStatus: TransactionStatus | undefined;
   cashActions: CashActions;
 }
 
 /** What to do with the cash, or else what was done with it. */
 export function CashOutcome({
   transaction,
-  isFresh,
+  counterStatus,
   cashActions: {undo, error},
 }: CashOutcomeProps) {
   const {t} = useTranslation();
@@ -40,14 +42,14 @@ export function CashOutcome({
 
   // At any other time, "Give ₹1,000" over settled cash could make the agent pay twice.
   const isFirstResult =
-    isFresh && acknowledged_at === null && transition_count <= 1;
+    counterStatus && acknowledged_at === null && transition_count <= 1;
   const instruction =
     getCashInstruction(transaction) ??
-    (isFirstResult ? getCounterInstruction(transaction) : null);
+    (isFirstResult ? getCounterInstruction(transaction, counterStatus) : null);
 
   return (
     <>
-      {instruction ? (
+      {instruction && (
         <OutcomeCard
           tone={instruction.tone}
           title={t(`cash.instructions.${instruction.kind}.title`, {
@@ -73,10 +75,11 @@ export function CashOutcome({
             </Text>
           )}
         </OutcomeCard>
-      ) : (
+      )}
+      {(!instruction || undo || instruction.kind === 'wait_for_review') && (
         <Banner
           tone="neutral"
-          title={describeCash(transaction, t, language)}
+          title={describeRecordedCash(transaction, t, language)}
           actions={undo ? [undo] : []}
         />
       )}

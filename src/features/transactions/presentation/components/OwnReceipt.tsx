@@ -61,7 +61,7 @@ export function OwnReceipt({transaction, checkoutResult}: OwnReceiptProps) {
       {!isEnquiry && (
         <CashOutcome
           transaction={transaction}
-          isFresh={isFresh}
+          counterStatus={checkoutResult?.transaction.status}
           cashActions={cashActions}
         />
       )}

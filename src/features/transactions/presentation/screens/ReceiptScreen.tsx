@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Skeleton} from '@components/ui';
@@ -14,8 +15,16 @@ import {ReceiptDetails} from '../components/ReceiptDetails';
 
 export function ReceiptScreen({route}: RouteProps<'Receipt'>) {
   const {t} = useTranslation();
-  const {transactionId, transaction: initial, account, isFresh} = route.params;
-  const callResult = isFresh ? initial : undefined;
+  const {
+    transactionId,
+    transaction: initial,
+    account,
+    counterStatus,
+  } = route.params;
+  const callResult = useMemo(
+    () => initial && counterStatus && {...initial, status: counterStatus},
+    [initial, counterStatus],
+  );
   useResultDelivery(callResult);
   const current = useCurrentTransaction(transactionId, initial);
 

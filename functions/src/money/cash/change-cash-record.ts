@@ -10,8 +10,9 @@ import type {CallContext} from '@server/access/handlers';
 import {getOwnTransactionRef} from '@server/access/own-transaction';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {dayBooksCollection} from '@server/db/money.collections';
-import {getWalletPath, readWallet} from '@server/money/journal/wallet';
-import {getNextUpdateTime} from '@server/money/payments/settle';
+
+import {getWalletPath, readWallet} from '../journal/wallet';
+import {getNextUpdateTime} from '../payments/settle';
 
 type CashFields = CashRecord & Pick<Transaction, 'previous_cash'>;
 type CashOperation = 'record' | 'undo';
