@@ -1,3 +1,5 @@
+import {getCashState} from '@contract';
+
 import {migrateSavedData} from './migrate-saved-data';
 
 const mockValues = new Map();

@@ -16,6 +16,7 @@ const POSTING_DELAY_MS = 7 * DAY_MS;
 const MIN_DUE_DATE_INTERVAL_MS = 25 * DAY_MS;
 /** Shorter than any month, so that a regular monthly payment needs no confirmation. */
 const CONFIRMATION_WINDOW_MS = 27 * DAY_MS;
+const MAX_LATE_FEE_RATIO = 0.1;
 
 export interface SuccessfulPayment extends PastBillPayment {
   /** `null` for a payment without a fetch. */
@@ -27,6 +28,11 @@ type BillMatch = 'same' | 'earlier' | 'unknown';
 
 function matchByAge(ageMs: number): BillMatch {
   return ageMs < CONFIRMATION_WINDOW_MS ? 'unknown' : 'earlier';
+}
+
+function differsByLateFee(paid: BillStatement, current: BillStatement): boolean {
+  const feePaise = current.due_paise - paid.due_paise;
+  return feePaise >= 0 && feePaise <= paid.due_paise * MAX_LATE_FEE_RATIO;
 }
 
 /** Billers omit numbers and dates, reuse one number for every bill, and renumber a restated bill. */
@@ -50,7 +56,8 @@ function matchStatements(
     getIstDayStart(current.due_date) - getIstDayStart(paid.due_date);
   const isLaterCycle = intervalMs >= MIN_DUE_DATE_INTERVAL_MS;
   if (hasSameNumber !== false && intervalMs === 0) return 'same';
-  if (hasSameNumber) return mayBeUnposted && !isLaterCycle ? 'same' : 'unknown';
+  const isRestated = mayBeUnposted || differsByLateFee(paid, current);
+  if (hasSameNumber) return isRestated && !isLaterCycle ? 'same' : 'unknown';
   if (hasSameNumber === null && isLaterCycle) return matchByAge(ageMs);
   // A later bill includes an unposted payment as arrears.
   return isLaterCycle && !mayBeUnposted ? 'earlier' : 'unknown';
