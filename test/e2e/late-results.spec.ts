@@ -74,9 +74,11 @@ test('an unseen result waits for its own user across a sign-out', async ({
 test('an unseen result stays on the Dashboard while listeners are down', async ({
   app,
 }) => {
-  await withdrawInBackground(app);
   await expect.poll(app.dumpStorage).toContain(agent.shop_name);
   await blockListeners(app);
+  // The restart also ends the listeners' open request.
+  await app.restartAndUnlock(agent);
+  await withdrawInBackground(app);
   const resolution = app.waitForCallResponse('resolveReference');
   await app.restartAndUnlock(agent);
   await resolution;

@@ -189,7 +189,7 @@ describe('the checkout', () => {
   beforeEach(async () => {
     await signIn('retailer');
     await openScreen('TransferAmount', SCREEN_CASES.TransferAmount[1]);
-    fireEvent.changeText(screen.getByPlaceholderText('0'), '1000');
+    fireEvent.changeText(screen.getByPlaceholderText('0'), '900');
     await pressButton('Continue');
     await enterPin();
   });
@@ -197,13 +197,13 @@ describe('the checkout', () => {
   it('has no text outside Text', expectNoRawText);
 
   it('sends once and replaces its sheet with the receipt', async () => {
-    await pressButton('Pay ₹1,010');
+    await pressButton('Pay ₹910');
     await waitFor(() => expect(getRouteName()).toBe('Receipt'));
     await waitFor(() =>
-      expect(screen.queryByText('Pay ₹1,010')).not.toBeOnTheScreen(),
+      expect(screen.queryByText('Pay ₹910')).not.toBeOnTheScreen(),
     );
     expect(listCallInputs('sendTransfer')).toMatchObject([
-      {amount_paise: 100_000, client_ref: expect.any(String)},
+      {amount_paise: 90_000, client_ref: expect.any(String)},
     ]);
   });
 });

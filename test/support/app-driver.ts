@@ -83,6 +83,8 @@ export function createAppDriver(
         pin,
       });
       await app.expectText(`Namaste, ${name}`);
+      // The emulator can miss a write that arrives while it is adding a listener.
+      await expect(phone.locator('[role=progressbar]')).toHaveCount(0);
     },
     async restartAndUnlock({pin}) {
       await page.reload();

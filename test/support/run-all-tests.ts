@@ -1,4 +1,4 @@
-/** Runs the stages of `npm test` side by side. They share the emulators, in which each test has its own project. */
+/** Runs the stages of `npm test`. They share the emulators, in which each test has its own project. */
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
@@ -36,15 +36,15 @@ const unitStage = runStage('unit', 'jest', [
 const preview = servePreviewBuild();
 
 runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
-  const results = await Promise.all([
-    unitStage,
-    runStage('server', 'jest', [
-      '--selectProjects',
-      'server',
-      '--maxWorkers=50%',
-    ]),
-    preview.then(() => runStage('browser', 'playwright', ['test'])),
+  const serverResult = await runStage('server', 'jest', [
+    '--selectProjects',
+    'server',
+    '--maxWorkers=50%',
   ]);
+  // The browsers fill every core, and would starve the server tests' many round trips.
+  await preview;
+  const browserResult = await runStage('browser', 'playwright', ['test']);
+  const results = [await unitStage, serverResult, browserResult];
   console.table(results);
   return results.every(({hasPassed}) => hasPassed) ? 0 : 1;
 });

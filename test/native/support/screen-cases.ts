@@ -51,7 +51,7 @@ export const SCREEN_CASES = {
   ChangePin: ['PIN'],
   DeleteAccount: ['Delete'],
 
-  Unfinished: ['is still pending'],
+  Unfinished: ['is being checked'],
   Aeps: ['Aadhaar number'],
   Transfer: ['mobile'],
   AddBeneficiary: ['IFSC', {sender}],

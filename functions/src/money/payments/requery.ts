@@ -12,12 +12,12 @@ import {transactionsCollection} from '@server/db/collections';
 import {pollDueRecords} from '@server/db/poll-due-records';
 import {type Deadline, toStatusQuery} from '@server/partners/money.partner';
 
+import type {PartnerResponse} from './partner-response';
 import {
   type EngineDependencies,
   findTransactionPartner,
 } from './service-module';
 import {callPartnerAndSettle} from './settle';
-import type {PartnerResponse} from './transition';
 
 const RUN_BUDGET_MS = 50 * SECOND_MS;
 const CONCURRENCY = 25;

@@ -20,12 +20,13 @@ import type {Deadline} from '@server/partners/money.partner';
 import {getWalletPath, readWallet, updateWallet} from '../journal/wallet';
 import {updateAllowance} from './allowance';
 import {updateDailyTotals} from './daily-totals';
+import type {PartnerResponse} from './partner-response';
 import {
   type EngineDependencies,
   findTransactionPartner,
 } from './service-module';
 import {postTransactionChange} from './transaction-legs';
-import {getTransitionChanges, type PartnerResponse} from './transition';
+import {getTransitionChanges} from './transition';
 
 /** Whether `transaction` counts toward its wallet's `open_item_count`. */
 export function isUnsettled({status, in_review}: Transaction): boolean {

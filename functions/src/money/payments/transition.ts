@@ -1,15 +1,10 @@
 import {
   getWalletEffect,
-  isFailedStatus,
   isOpenStatus,
-  MINUTE_MS,
-  PARTNER_CALL_TIMEOUT_SECONDS,
   type ReviewReason,
-  SECOND_MS,
   type Transaction,
   type TransactionStatus,
 } from '@contract';
-import type {PartnerOutcome} from '@server/partners/money.partner';
 
 import {
   getNextRecheckTime,
@@ -18,19 +13,13 @@ import {
   isRecentlySettled,
   isRequeryWindowOver,
 } from './check-schedule';
+import {
+  findContradiction,
+  getVerdict,
+  type PartnerResponse,
+  type Verdict,
+} from './partner-response';
 import {sanitizePartnerText, sanitizePayload} from './payload';
-
-/** After `send_by` plus this, no request can still be on its way to the partner. */
-const MAX_IN_FLIGHT_MS = PARTNER_CALL_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
-
-export interface PartnerResponse {
-  outcome: PartnerOutcome | {status: 'partner_missing'};
-  /** `call`: the agent is waiting for this reply. `requery`, `admin_query`: a later status query. `admin`: a decision that ends a review. */
-  source: 'call' | 'requery' | 'admin_query' | 'admin';
-  /** The time, and the record's `transition_count`, just before the partner was asked. */
-  requestedAt: number;
-  transitionCount: number;
-}
 
 export interface TransitionContext {
   now: number;
@@ -39,32 +28,6 @@ export interface TransitionContext {
 }
 
 type Changes = Partial<Transaction>;
-
-/**
- * What a response says about the money. `lost`: the partner denies a reference that it
- * had acknowledged. `unreceived`: it denies one that can no longer arrive.
- */
-type Verdict =
-  | 'success'
-  | 'failure'
-  | 'unreceived'
-  | 'lost'
-  | 'partner_missing'
-  | 'undecided';
-
-function getVerdict(
-  transaction: Transaction,
-  {outcome, requestedAt}: PartnerResponse,
-): Verdict {
-  if (outcome.status === 'success' || outcome.status === 'partner_missing')
-    return outcome.status;
-  if (isFailedStatus(outcome.status)) return 'failure';
-  if (outcome.status !== 'unknown_reference') return 'undecided';
-  if (transaction.provider_ref !== null) return 'lost';
-  return requestedAt > transaction.send_by + MAX_IN_FLIGHT_MS
-    ? 'unreceived'
-    : 'undecided';
-}
 
 function getPartnerFields(
   transaction: Transaction,
@@ -151,19 +114,6 @@ function getChangesWhileOpen(
   return isRequeryWindowOver(transaction, now)
     ? {...changes, ...getReviewChanges('no_answer')}
     : changes;
-}
-
-/** Why `verdict` contradicts the final `status`; `null` if it does not. */
-function findContradiction(
-  status: TransactionStatus,
-  verdict: Verdict,
-): ReviewReason | null {
-  if (status !== 'success')
-    return verdict === 'success' ? 'success_after_failure' : null;
-  if (verdict === 'failure') return 'reversed_after_success';
-  return verdict === 'lost' || verdict === 'unreceived'
-    ? 'unknown_reference'
-    : null;
 }
 
 function isRecheckDue({next_check_at}: Transaction, time: number): boolean {
