@@ -13,7 +13,7 @@ export function useRecentTransactions() {
   });
 }
 
-function getTransactionSource(id: string): DocumentSource<Transaction> {
+export function getTransactionSource(id: string): DocumentSource<Transaction> {
   return {path: `transactions/${id}`};
 }
 

@@ -10,7 +10,7 @@ import {
   type TransactionResult,
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {useLiveTransaction} from '@shared/activity/useActivity';
+import {getTransactionSource} from '@shared/activity/useActivity';
 
 import {useClientRef} from './client-ref';
 import {type CheckoutIntent, getIntentTotalPaise} from './intent';
@@ -19,10 +19,10 @@ import {
   removeReference,
   saveReference,
 } from './references.store';
+import {type LostReplyStatus, useLostReply} from './useLostReply';
 
-/** `unknown`: the reply was lost. `not_received`: after that, the server has no record so far. */
 export type SubmissionStatus =
-  'idle' | 'sending' | 'slow' | 'refused' | 'unknown' | 'not_received';
+  'idle' | 'sending' | 'slow' | 'refused' | LostReplyStatus;
 
 /** If the result of a lost reply is found later than this, the customer may have left. */
 const MAX_COUNTER_WAIT_MS = MINUTE_MS;
@@ -47,19 +47,19 @@ export function useSubmission(
   const movesMoney = getWalletEffect(intent.service) !== 'none';
   const [status, setStatus] = useState<SubmissionStatus>('idle');
   const [error, setError] = useState<unknown>(null);
-  /** When the latest reply was lost; `null` if none was. */
-  const [lostAt, setLostAt] = useState<number | null>(null);
   const attempt = useRef({
     isMounted: true,
     isInFlight: false,
     sentAt: 0,
   }).current;
-  const hasLostReply = lostAt !== null;
 
   // An enquiry's account data is only in its reply, so a slow enquiry waits for that.
-  const isWatching = hasLostReply || (status === 'slow' && movesMoney);
-  const stored = useLiveTransaction(isWatching ? transactionId : null);
-  const storedTransaction = stored.data;
+  const lostReply = useLostReply(
+    getTransactionSource(transactionId),
+    status === 'slow' && movesMoney,
+  );
+  const hasLostReply = lostReply.status !== null;
+  const storedTransaction = lostReply.record;
 
   useEffect(() => {
     attempt.isMounted = true;
@@ -78,8 +78,7 @@ export function useSubmission(
     const isDefinite =
       failure instanceof RequestError && failure.kind !== 'unreachable';
     if (!isDefinite) {
-      setLostAt(Date.now());
-      stored.refetch();
+      lostReply.recordLoss();
     } else if (!hasLostReply && attempt.isMounted) {
       removeReference(clientRef);
     }
@@ -125,15 +124,8 @@ export function useSubmission(
     deliverStoredResult({transaction: storedTransaction}, isLate);
   }, [attempt, storedTransaction, isSending]);
 
-  // A snapshot from before the loss proves nothing: the request may have arrived since.
-  const isConfirmedAbsent =
-    lostAt !== null &&
-    storedTransaction === null &&
-    stored.dataUpdatedAt >= lostAt &&
-    !stored.error;
-
   return {
-    status: status === 'unknown' && isConfirmedAbsent ? 'not_received' : status,
+    status: status === 'unknown' ? (lostReply.status ?? status) : status,
     error,
     /** An earlier attempt may still arrive, even if the latest one was refused. */
     hasLostReply,

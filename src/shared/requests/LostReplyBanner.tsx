@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@components/ui';
-
-import type {LostReplyStatus} from './useRequestSubmission';
+import type {LostReplyStatus} from '@shared/checkout/useLostReply';
 
 const TITLE_KEYS = {
   unknown: 'checkout.unknownTitle',

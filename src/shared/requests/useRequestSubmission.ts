@@ -3,12 +3,9 @@ import {useEffect, useEffectEvent, useState} from 'react';
 
 import {RequestError} from '@api/errors';
 import type {DocumentSource} from '@api/sources';
-import {useLiveDocument} from '@api/useLive';
 import {useProfile} from '@providers/profile.context';
 import {useClientRef} from '@shared/checkout/client-ref';
-
-/** `unknown`: the reply was lost. `not_received`: after that, the server has no record so far. */
-export type LostReplyStatus = 'unknown' | 'not_received';
+import {useLostReply} from '@shared/checkout/useLostReply';
 
 interface RequestSubmissionOptions {
   /** The document that a request with `clientRef` creates. */
@@ -37,34 +34,23 @@ export function useRequestSubmission({
   const userId = useProfile().id;
   const isFocused = useIsFocused();
   const [repliedId, setRepliedId] = useState<string>();
-  const [lostAt, setLostAt] = useState<number | null>(null);
-  const stored = useLiveDocument(
-    lostAt === null ? null : getSource(userId, clientRef),
-  );
+  const lostReply = useLostReply(getSource(userId, clientRef));
 
-  const requestId = repliedId ?? stored.data?.id;
+  const requestId = repliedId ?? lostReply.record?.id;
   const reportCreation = useEffectEvent(onCreated);
   useEffect(() => {
     if (requestId && isFocused) reportCreation(requestId);
   }, [requestId, isFocused]);
 
-  const getLostReplyStatus = (): LostReplyStatus | null => {
-    if (lostAt === null) return null;
-    // A snapshot from before the loss proves nothing: the request may have arrived since.
-    const isCurrent = stored.dataUpdatedAt >= lostAt && !stored.error;
-    return isCurrent && stored.data === null ? 'not_received' : 'unknown';
-  };
-
   return {
-    lostReplyStatus: getLostReplyStatus(),
+    lostReplyStatus: lostReply.status,
     /** Rejects only if this attempt certainly created nothing. */
     async send(createRequest: (clientRef: string) => Promise<{id: string}>) {
       try {
         setRepliedId((await createRequest(clientRef)).id);
       } catch (error) {
         if (!mayHaveCreatedRequest(error)) throw error;
-        setLostAt(Date.now());
-        stored.refetch();
+        lostReply.recordLoss();
       }
     },
   };
