@@ -40,7 +40,7 @@ export const cash = {
     wait_for_result: {
       title: 'Wait',
       message:
-        'There is no answer yet. Take the cash and keep it. Do not repeat the payment; this screen updates by itself.',
+        'There is no answer yet. Take {{amount}} and keep it. Do not repeat the payment; this screen updates by itself.',
     },
     keep_cash: {
       title: '{{amount}} went through',

@@ -38,6 +38,7 @@ export function CashOutcome({
   const language = useLanguage();
   const check = useCall('checkTransaction');
   const {id, status, acknowledged_at, transition_count} = transaction;
+  const amount = formatRupees(getTotalPaise(transaction));
   const isOpen = isOpenStatus(status);
 
   // At any other time, "Give ₹1,000" over settled cash could make the agent pay twice.
@@ -52,10 +53,10 @@ export function CashOutcome({
       {instruction && (
         <OutcomeCard
           tone={instruction.tone}
-          title={t(`cash.instructions.${instruction.kind}.title`, {
-            amount: formatRupees(getTotalPaise(transaction)),
-          })}
-          message={t(`cash.instructions.${instruction.kind}.message`)}>
+          title={t(`cash.instructions.${instruction.kind}.title`, {amount})}
+          message={t(`cash.instructions.${instruction.kind}.message`, {
+            amount,
+          })}>
           {isOpen && (
             <Button
               variant="secondary"
