@@ -22,7 +22,13 @@ describe('matching a payment to a bill', () => {
   test.each([
     ['an unchanged statement', 60, {}, {}, SAME],
     ['a moved due date', 10, {}, {due_date: '2027-03-31'}, SAME],
-    ['a moved date and another amount', 18, {}, {due_date: '2027-03-31', due_paise: 1400}, UNKNOWN],
+    [
+      'a moved date and another amount',
+      18,
+      {},
+      {due_date: '2027-03-31', due_paise: 1400},
+      UNKNOWN,
+    ],
     ['a respelled number', 1, {}, {bill_number: 'b 1'}, SAME],
     ['a reused number', 30, {}, NEXT_CYCLE, UNKNOWN],
     ['another number only', 30, {}, {bill_number: 'B-2'}, UNKNOWN],

@@ -30,7 +30,10 @@ function matchByAge(ageMs: number): BillMatch {
   return ageMs < CONFIRMATION_WINDOW_MS ? 'unknown' : 'earlier';
 }
 
-function differsByLateFee(paid: BillStatement, current: BillStatement): boolean {
+function differsByLateFee(
+  paid: BillStatement,
+  current: BillStatement,
+): boolean {
   const feePaise = current.due_paise - paid.due_paise;
   return feePaise >= 0 && feePaise <= paid.due_paise * MAX_LATE_FEE_RATIO;
 }
