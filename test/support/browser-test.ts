@@ -6,6 +6,7 @@ import {requeryTransaction} from '@server/money/payments/requery';
 
 import {createAppDriver} from './app-driver';
 import {captureServerLog} from './capture-server-log';
+import {removeConnectionApi} from './chromium';
 import {assertIndexesDeclared} from './index-usage';
 import {serveFunctions} from './serve-functions';
 import {createServerHelpers} from './server-helpers';
@@ -41,8 +42,7 @@ export async function connectApp(page, {projectId, functionsUrl}) {
     projectId,
     functionsUrl,
   });
-  // The headless shell does not fire its change event, so NetInfo must use `online` and `offline`.
-  await page.addInitScript(() => delete Navigator.prototype.connection);
+  await removeConnectionApi(page);
   return createAppDriver(page, functionsUrl);
 }
 

@@ -24,3 +24,8 @@ export function getChromiumLaunchOptions(extraArguments = []) {
     args: ['--disable-gpu', '--disable-quic', ...extraArguments],
   };
 }
+
+/** The headless shell does not fire its change event, so NetInfo must use `online` and `offline`. */
+export function removeConnectionApi(page) {
+  return page.addInitScript('delete Navigator.prototype.connection');
+}
