@@ -128,6 +128,8 @@ test('saved history and its receipts are readable after a restart without Firest
   app,
 }) => {
   await expect.poll(app.dumpStorage).toMatch(/syncedUntil\W+\d/);
+  // The profile is saved by a separate, throttled write.
+  await expect.poll(app.dumpStorage).toContain(agent.shop_name);
   await app.page.route(/google\.firestore/, route => route.abort());
   await app.restartAndUnlock(agent);
   await app.setOffline(true);

@@ -8,6 +8,7 @@ import {MessageCard, type MessageCardProps, Skeleton} from '@components/ui';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {GUTTER} from '@theme/tokens';
 
+import {ListCell} from './ListCell';
 import {QueryView} from './QueryView';
 import {StaleDataBanner} from './StaleDataBanner';
 
@@ -54,6 +55,7 @@ export function PagedList<Item extends {id: string}>({
       data={list.data ?? []}
       keyExtractor={item => item.id}
       renderItem={({item}) => <View className="pb-2">{renderItem(item)}</View>}
+      CellRendererComponent={ListCell}
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
