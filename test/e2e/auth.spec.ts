@@ -107,6 +107,7 @@ test('locked and offline, only a summary of saved transactions is shown', async 
   await agent.call('aepsTxn', buildWithdrawalInput());
   await app.signIn(agent);
   await expect.poll(app.dumpStorage).toContain('2346');
+  await expect.poll(app.dumpStorage).toContain(agent.shop_name);
   await app.page.route(/google\.firestore/, route => route.abort());
   await app.page.reload();
   await app.expectText('Enter your PIN');

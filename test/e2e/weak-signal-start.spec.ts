@@ -23,6 +23,7 @@ test('a PIN that is entered before any server answers unlocks once they do', asy
 }) => {
   const agent = await server.createUser();
   await app.signIn(agent);
+  await expect.poll(app.dumpStorage).toContain(agent.shop_name);
   const resumeServers = await stallServers(app);
   await app.page.reload();
 
@@ -40,6 +41,7 @@ test('while no server answers, the lock also shows the saved history', async ({
   await agent.call('aepsTxn', buildWithdrawalInput());
   await app.signIn(agent);
   await expect.poll(app.dumpStorage).toMatch(/syncedUntil\W+\d/);
+  await expect.poll(app.dumpStorage).toContain(agent.shop_name);
 
   await stallServers(app);
   await app.page.reload();
