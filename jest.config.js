@@ -69,6 +69,7 @@ const nativeProject = {
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironment: '<rootDir>/test/native/support/phone-environment.js',
   testMatch: ['<rootDir>/test/native/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
   moduleNameMapper: {
