@@ -57,6 +57,15 @@ function waitUntil(condition) {
   });
 }
 
+function waitForSnapshots(snapshotCount) {
+  return new Promise(resolve =>
+    jest.spyOn(loader, 'selectItems').mockImplementation(coupons => {
+      if (loader.selectItems.mock.calls.length === snapshotCount) resolve();
+      return coupons;
+    }),
+  );
+}
+
 beforeEach(async () => {
   const batch = db.batch().delete(db.doc('coupons/newest'));
   for (const [index, id] of IDS.entries())
@@ -72,9 +81,11 @@ beforeEach(async () => {
     getNextPageParam: page => page.nextCursor,
   });
   await observer.refetch();
-  jest.spyOn(loader, 'selectItems');
+  // The emulator can miss a write that arrives while it is adding a listener.
+  const listenersAdded = waitForSnapshots(2);
   stopFollowing = followPages(loader, jest.fn());
   await observer.fetchNextPage();
+  await listenersAdded;
   jest.spyOn(loader, 'fetchPage');
 });
 
