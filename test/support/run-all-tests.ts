@@ -8,6 +8,21 @@ import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 import {TEST_PORTS} from './ports';
 import {servePreviewBuild} from './serve-preview-build';
 
+const FAILURE_LINE_COUNT = 30;
+/** How Jest and Playwright start the report of a failure. */
+const FAILURE_HEADING = /^(FAIL | +1\) )/;
+
+/** Printed again at the end, because a CI log may keep only its last lines. */
+const failureLines = [];
+
+function selectFailureLines(outputLines) {
+  const lines = outputLines.filter(line => line.trim() !== '');
+  const startIndex = lines.findIndex(line => FAILURE_HEADING.test(line));
+  return startIndex === -1
+    ? lines.slice(-FAILURE_LINE_COUNT)
+    : lines.slice(startIndex, startIndex + FAILURE_LINE_COUNT);
+}
+
 async function runStage(name, command, commandArguments) {
   const startTime = Date.now();
   // Vite's build sets NODE_ENV to `production` in this process.
@@ -15,11 +30,14 @@ async function runStage(name, command, commandArguments) {
     env: {...process.env, NODE_ENV: 'test'},
   });
   process.once('exit', () => child.kill());
+  const outputLines = [];
   for (const input of [child.stdout, child.stderr])
-    createInterface({input}).on('line', line =>
-      console.log(`[${name}] ${line}`),
-    );
+    createInterface({input}).on('line', line => {
+      outputLines.push(line);
+      console.log(`[${name}] ${line}`);
+    });
   const [exitCode] = await once(child, 'close');
+  if (exitCode !== 0) failureLines.push(...selectFailureLines(outputLines));
   return {
     name,
     hasPassed: exitCode === 0,
@@ -45,6 +63,7 @@ runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
   await preview;
   const browserResult = await runStage('browser', 'playwright', ['test']);
   const results = [await unitStage, serverResult, browserResult];
+  for (const line of failureLines) console.log(line);
   console.table(results);
   return results.every(({hasPassed}) => hasPassed) ? 0 : 1;
 });
