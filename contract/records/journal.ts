@@ -6,8 +6,13 @@ export const COMPANY_ACCOUNTS = {
   inTransit: 'company:in_transit',
   /** The other side of balances from before the journal. */
   opening: 'company:opening',
+  /** Tax withheld from commission, until the company pays it to the government. */
+  taxWithheld: 'company:tax_withheld',
   charges: 'income:charges',
+  /** What partners pay the company for transactions, less what they charge it. */
+  partnerRates: 'income:partner_rates',
   commission: 'expense:commission',
+  distributorShares: 'expense:distributor_shares',
   coupons: 'expense:coupons',
   adjustments: 'expense:adjustments',
 } as const;
@@ -15,6 +20,7 @@ export const COMPANY_ACCOUNTS = {
 export type Account =
   | `wallet:${string}`
   | `receivable:${string}`
+  | `earnings:${string}`
   | `partner:${string}`
   | (typeof COMPANY_ACCOUNTS)[keyof typeof COMPANY_ACCOUNTS];
 

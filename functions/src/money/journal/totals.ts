@@ -18,7 +18,7 @@ const STEP_ENTRY_COUNT = 400;
 const RUN_BUDGET_MS = 50 * SECOND_MS;
 
 function getAccountGroup(account: Account): string {
-  return account.replace(/^(wallet|receivable):.*/, '$1');
+  return account.replace(/^(wallet|receivable|earnings):.*/, '$1');
 }
 
 function addEntry(totals: JournalTotals, entry: JournalEntry): JournalTotals {
