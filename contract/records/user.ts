@@ -50,6 +50,29 @@ export interface AuditRecord {
   /** The document that the action changed, if it is not the user's. */
   target_id: string | null;
   reason: string | null;
-  details: Record<string, string | number | boolean | null>;
+  /** A field that the action changed also has its earlier value, as `previous_{field}`. */
+  details: AuditDetails;
   at: number;
+}
+
+export type AuditDetails = Record<string, string | number | boolean | null>;
+
+/** `details`, with the earlier value of each of its fields that `previous` has. */
+export function addPreviousValues(
+  details: AuditDetails,
+  previous: AuditDetails,
+): AuditDetails {
+  const previousEntries = Object.entries(previous)
+    .filter(([field]) => field in details)
+    .map(([field, value]) => [`previous_${field}`, value]);
+  return {...details, ...Object.fromEntries(previousEntries)};
+}
+
+/** The earlier values in `details`, by their fields' own names. */
+export function getPreviousValues(details: AuditDetails): AuditDetails {
+  return Object.fromEntries(
+    Object.entries(details)
+      .filter(([field]) => field.startsWith('previous_'))
+      .map(([field, value]) => [field.replace('previous_', ''), value]),
+  );
 }

@@ -64,7 +64,10 @@ test('the audit record holds the new bank account', async () => {
     company_bank_account: {account_no: '0000 1111 2222', ifsc: 'smpl0000001'},
   });
   const [{details}] = await admin.listAudit();
-  expect(details).toEqual({company_bank_account: '000011112222 SMPL0000001'});
+  expect(details).toEqual({
+    company_bank_account: '000011112222 SMPL0000001',
+    previous_company_bank_account: null,
+  });
 });
 
 test.each([

@@ -75,11 +75,8 @@ export const adjustWallet: Handler<'adjustWallet'> = (
     const user = await commit.getExisting(usersCollection(db).doc(user_id));
     if (user.role === 'admin') throw new Refusal('forbidden');
     const changePaise = type === 'credit' ? amount_paise : -amount_paise;
-    assertAdjustable(
-      await readWallet(commit, user_id),
-      changePaise,
-      allows_debt,
-    );
+    const previousWallet = await readWallet(commit, user_id);
+    assertAdjustable(previousWallet, changePaise, allows_debt);
     await postAdjustment(commit, {
       id,
       user_id,
@@ -88,12 +85,14 @@ export const adjustWallet: Handler<'adjustWallet'> = (
       transaction_id: null,
       at: commit.now,
     });
+    const {balance_paise} = await readWallet(commit, user_id);
     recordAudit(commit, {
       actor_id: caller.id,
       action: 'adjustWallet',
       user_id,
       target_id: id,
       reason,
-      details: {wallet_change_paise: changePaise},
+      details: {wallet_change_paise: changePaise, balance_paise},
+      previous: {balance_paise: previousWallet.balance_paise},
     });
   });

@@ -1,4 +1,5 @@
 import {
+  getDisplayStatus,
   getResolutionChangePaise,
   isOpenStatus,
   listReviewResolutions,
@@ -35,7 +36,7 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
       throw new Refusal('transaction_changed');
     }
 
-    await settleTransaction(context, commit, transaction, {
+    const settled = await settleTransaction(context, commit, transaction, {
       outcome: DECIDED_OUTCOMES[resolution],
       source: 'admin',
       requestedAt: commit.now,
@@ -50,8 +51,10 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
       details: {
         reference: transaction.reference,
         resolution,
+        transaction_status: getDisplayStatus(settled.status),
         wallet_change_paise: getResolutionChangePaise(transaction, resolution),
       },
+      previous: {transaction_status: getDisplayStatus(transaction.status)},
     });
   });
 

@@ -10,13 +10,15 @@ import {settingsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 
+/** Returns the settings from before the change. */
 async function writeSettings(
   commit: Commit,
   buildChanges: (current: BusinessSettings) => Partial<BusinessSettings>,
-): Promise<void> {
+): Promise<BusinessSettings> {
   const ref = settingsCollection(commit.db).doc(BUSINESS_SETTINGS_ID);
-  const current = (await commit.get(ref)) ?? DEFAULT_BUSINESS_SETTINGS;
+  const current = {...DEFAULT_BUSINESS_SETTINGS, ...(await commit.get(ref))};
   commit.set(ref, {...current, ...buildChanges(current)});
+  return current;
 }
 
 export const updateSettings: Handler<'updateSettings'> = async (
@@ -25,12 +27,13 @@ export const updateSettings: Handler<'updateSettings'> = async (
 ) => {
   if (Object.keys(changes).length === 0) return;
   await commitAtomically(context, async commit => {
-    await writeSettings(commit, () => changes);
+    const previous = await writeSettings(commit, () => changes);
     recordAudit(commit, {
       actor_id: context.caller.id,
       action: 'updateSettings',
       target_id: BUSINESS_SETTINGS_ID,
       details: flattenSettings(changes),
+      previous: flattenSettings(previous),
     });
   });
 };
@@ -40,7 +43,7 @@ export const setServicePaused: Handler<'setServicePaused'> = (
   {service, is_paused},
 ) =>
   commitAtomically(context, async commit => {
-    await writeSettings(commit, ({paused_services}) => {
+    const previous = await writeSettings(commit, ({paused_services}) => {
       const others = paused_services.filter(paused => paused !== service);
       return {paused_services: is_paused ? [...others, service] : others};
     });
@@ -49,5 +52,6 @@ export const setServicePaused: Handler<'setServicePaused'> = (
       action: 'setServicePaused',
       target_id: BUSINESS_SETTINGS_ID,
       details: {service, is_paused},
+      previous: {is_paused: previous.paused_services.includes(service)},
     });
   });

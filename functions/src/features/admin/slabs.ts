@@ -64,6 +64,7 @@ export const saveSlab: Handler<'saveSlab'> = (
       action: 'saveSlab',
       target_id: getSlabId(slab),
       details: slab,
+      previous: {...replaced},
     });
   });
 

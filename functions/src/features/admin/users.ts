@@ -38,7 +38,8 @@ export const promoteToDistributor: Handler<'promoteToDistributor'> = (
       action: 'promoteToDistributor',
       user_id,
       reason,
-      details: {previous_parent_id: user.parent_id},
+      details: {role: 'distributor', parent_id: null},
+      previous: {role: user.role, parent_id: user.parent_id},
     });
   });
 
@@ -61,7 +62,8 @@ export const moveRetailer: Handler<'moveRetailer'> = (
       action: 'moveRetailer',
       user_id,
       reason,
-      details: {previous_parent_id: user.parent_id, parent_id: parentId},
+      details: {parent_id: parentId},
+      previous: {parent_id: user.parent_id},
     });
   });
 

@@ -35,6 +35,7 @@ export const decideKyc: Handler<'decideKyc'> = (
       user_id,
       reason,
       details: {decision},
+      previous: {decision: user.kyc_status},
     });
   });
 

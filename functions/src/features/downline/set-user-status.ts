@@ -20,6 +20,7 @@ function assertCanSetStatus(caller: User, user: User): void {
 function recordStatusAudit(
   commit: Commit,
   caller: User,
+  user: User,
   {user_id, status, reason}: StatusInput,
 ): void {
   recordAudit(commit, {
@@ -28,6 +29,7 @@ function recordStatusAudit(
     user_id,
     reason,
     details: {status},
+    previous: {status: user.status},
   });
 }
 
@@ -37,7 +39,7 @@ async function disableUser(
 ): Promise<void> {
   await updateUserAndEndSessions(context, input.user_id, (user, commit) => {
     assertCanSetStatus(context.caller, user);
-    recordStatusAudit(commit, context.caller, input);
+    recordStatusAudit(commit, context.caller, user, input);
     return {status: 'disabled', status_set_by_role: context.caller.role};
   });
   await context.auth.updateUser(input.user_id, {disabled: true});
@@ -64,7 +66,7 @@ async function enableUser(
       status: 'active',
       status_set_by_role: isOverruling ? caller.role : null,
     });
-    recordStatusAudit(commit, caller, input);
+    recordStatusAudit(commit, caller, user, input);
   });
 }
 

@@ -50,7 +50,7 @@ export const finishPayout: Handler<'finishPayout'> = (context, input) => {
       user_id,
       target_id: payout_id,
       reason,
-      details: {decision, amount_paise},
+      details: {decision, amount_paise, ...(utr && {utr})},
     });
     return commit.getExisting(ref);
   });

@@ -26,7 +26,11 @@ export const approveTopup: Handler<'approveTopup'> = (context, input) =>
       user_id: topup.user_id,
       target_id: topup.id,
       reason,
-      details: {decision, amount_paise: topup.amount_paise},
+      details: {
+        decision,
+        amount_paise: topup.amount_paise,
+        utr: topup.mode === 'online' && utr ? utr : topup.utr,
+      },
     });
     const fields = {decided_by: caller.id, decision_ref: client_ref, reason};
     if (decision === 'rejected') return rejectTopup(commit, topup, fields);

@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
+import {addPreviousValues} from '@contract';
 import {initializeTranslations} from '@i18n/i18n';
 
 import {describeAction, describeDetails} from './describe-audit';
@@ -49,4 +50,29 @@ test('free text is not translated', () => {
   expect(describeDetails({company_name: 'approved'})).toEqual([
     {label: 'Company name', value: 'approved'},
   ]);
+});
+
+test('a changed field shows both values', () => {
+  expect(
+    describeDetails({pan_fee_paise: 11_000, previous_pan_fee_paise: 10_700}),
+  ).toEqual([{label: 'PAN fee', value: '₹107 → ₹110'}]);
+});
+
+test('a field that had no value says so', () => {
+  expect(
+    describeDetails({min_app_version: '2.0.0', previous_min_app_version: null}),
+  ).toEqual([{label: 'Minimum app version', value: 'Not set → 2.0.0'}]);
+});
+
+test('an edited slab shows the rate that it replaced', () => {
+  const slab = {
+    service: 'dmt',
+    min_paise: 10_000,
+    max_paise: 100_000,
+    type: 'percent',
+    value: 0.35,
+  };
+  expect(
+    describeDetails(addPreviousValues(slab, {...slab, value: 0.3})),
+  ).toContainEqual({label: 'Before: ₹100 to ₹1,000', value: '0.3%'});
 });

@@ -1,16 +1,15 @@
 import {
-  type AuditRecord,
+  type AuditDetails,
   type CommissionSlab,
   formatIst,
   formatRupees,
+  getPreviousValues,
   type Language,
   type ReceiptRow,
   slabSchema,
 } from '@contract';
 import {i18n} from '@i18n/i18n';
 import {describeSlabRange, describeSlabRate} from '@shared/slabs/describe-slab';
-
-type Details = AuditRecord['details'];
 
 /** The catalogue section that words the values of each enumerated field. */
 const VALUE_SECTIONS: Record<string, string> = {
@@ -19,6 +18,8 @@ const VALUE_SECTIONS: Record<string, string> = {
   decision: 'admin.audit.values',
   status: 'admin.audit.values',
   is_paused: 'admin.audit.values',
+  role: 'admin.audit.values',
+  transaction_status: 'statuses',
 };
 
 export function formatWalletChange(changePaise: number): string {
@@ -36,7 +37,7 @@ export function describeSlabRows(slab: CommissionSlab): ReceiptRow[] {
   ];
 }
 
-function describeValue(field: string, value: Details[string]): string {
+function describeValue(field: string, value: AuditDetails[string]): string {
   if (value === null) return i18n.t('admin.notSet');
   if (typeof value === 'number') {
     if (field === 'wallet_change_paise') return formatWalletChange(value);
@@ -50,14 +51,44 @@ function describeValue(field: string, value: Details[string]): string {
     : String(value);
 }
 
-/** Rows for `details`. A field without a label, such as an internal id, is omitted. */
-export function describeDetails(details: Details): ReceiptRow[] {
+/** "From → to", or the one value if nothing changed. */
+export function describeChange(from: string, to: string): string {
+  return from === to ? to : `${from} → ${to}`;
+}
+
+/** The rows of `slab`, and then those of the slab that it replaced, where they differ. */
+function describeSlabChange(
+  slab: CommissionSlab,
+  previous: AuditDetails,
+): ReceiptRow[] {
+  const rows = describeSlabRows(slab);
+  const replaced = slabSchema.safeParse(previous).data;
+  if (!replaced) return rows;
+  const replacedRows = describeSlabRows(replaced)
+    .filter(
+      ({label, value}) =>
+        !rows.some(row => row.label === label && row.value === value),
+    )
+    .map(({label, value}) => ({
+      label: i18n.t('admin.audit.before', {label}),
+      value,
+    }));
+  return [...rows, ...replacedRows];
+}
+
+/** Rows for `details`. A field without a label in `admin.fields`, such as an internal id, is omitted. */
+export function describeDetails(details: AuditDetails): ReceiptRow[] {
+  const previous = getPreviousValues(details);
   const slab = slabSchema.safeParse(details).data;
-  if (slab) return describeSlabRows(slab);
+  if (slab) return describeSlabChange(slab, previous);
+  const earlier = {...details, ...previous};
   return Object.entries(details)
     .map(([field, value]) => ({
       label: i18n.t(`admin.fields.${field}`, {defaultValue: ''}),
-      value: describeValue(field, value),
+      value: describeChange(
+        describeValue(field, earlier[field] ?? null),
+        describeValue(field, value),
+      ),
     }))
     .filter(row => row.label !== '');
 }
