@@ -30,8 +30,17 @@ export interface CallDefinition {
   result: ResultType<unknown>;
   /** The server verifies `input.pin` against the lock counter before the handler runs. */
   requiresPin?: boolean;
-  /** Calls allowed per hour, per user (per IP address for `public` calls). */
+  /** Calls allowed per hour, per user (per IP address for `public` calls; see `consumeRateLimit`). */
   hourlyLimit?: number;
+  /** The largest request body. Only a call that takes a file needs more than `DEFAULT_MAX_REQUEST_BYTES`. */
+  maxRequestBytes?: number;
+}
+
+export const DEFAULT_MAX_REQUEST_BYTES = 256 * 1024;
+
+/** The `maxRequestBytes` of a call whose files total `base64Length` characters. */
+export function computeUploadLimit(base64Length: number): number {
+  return base64Length + DEFAULT_MAX_REQUEST_BYTES;
 }
 
 export type CallTable = Record<string, CallDefinition>;

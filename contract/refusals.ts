@@ -20,6 +20,7 @@ import {TRANSFER_REFUSALS} from './features/transfer';
 export const REFUSAL_REASONS = [
   'invalid_input',
   'unknown_call',
+  'request_too_large',
   'unauthenticated',
   'pin_required',
   'session_ended',

@@ -1,7 +1,12 @@
 import {z} from 'zod';
 
-import {type CallTable, declareResult} from '../call-definition';
+import {
+  type CallTable,
+  computeUploadLimit,
+  declareResult,
+} from '../call-definition';
 import {documentIdSchema} from '../input/identifiers';
+import {MAX_PHOTO_BASE64_LENGTH} from '../input/photo';
 import {paiseSchema} from '../input/rupees';
 import type {
   DisplayStatus,
@@ -11,6 +16,7 @@ import type {
 import {getCredentialFields} from '../services/inputs';
 import {PAN_SERVICE} from '../services/pan';
 import {
+  listPanDocumentKinds,
   PAN_DOCUMENT_SCHEMAS,
   panApplicantSchema,
   panCorrectionSchema,
@@ -74,6 +80,9 @@ export const panCalls = {
     access: 'agent',
     requiresPin: PAN_SERVICE.requiresPin,
     hourlyLimit: 60,
+    maxRequestBytes: computeUploadLimit(
+      listPanDocumentKinds('correction').length * MAX_PHOTO_BASE64_LENGTH,
+    ),
     input: z.discriminatedUnion('kind', [
       z.object({
         ...submissionFields,

@@ -1,8 +1,12 @@
 import {z} from 'zod';
 
-import {type CallTable, declareResult} from '../call-definition';
+import {
+  type CallTable,
+  computeUploadLimit,
+  declareResult,
+} from '../call-definition';
 import {documentIdSchema} from '../input/identifiers';
-import {photoSchema} from '../input/photo';
+import {MAX_PHOTO_BASE64_LENGTH, photoSchema} from '../input/photo';
 
 const PHOTO_PURPOSES = ['slip', 'ticket'] as const;
 export type PhotoPurpose = (typeof PHOTO_PURPOSES)[number];
@@ -14,6 +18,7 @@ export const photosCalls = {
   uploadPhoto: {
     access: 'user',
     hourlyLimit: 120,
+    maxRequestBytes: computeUploadLimit(MAX_PHOTO_BASE64_LENGTH),
     input: z.object({purpose: z.enum(PHOTO_PURPOSES), photo: photoSchema}),
     result: declareResult<{id: string}>(),
   },

@@ -8,16 +8,25 @@ import {
 
 import {Refusal} from './core/refusal';
 
-/** The call that `data` asks of function `functionName`. Refuses a name that the function does not serve. */
+/** The call that `data` asks of function `functionName`, if that function serves it. */
+export function findCallName(
+  functionName: FunctionName,
+  data: unknown,
+): CallName | undefined {
+  if (isDedicatedFunction(functionName)) return functionName;
+  const request: {name?: unknown} = data ?? {};
+  return CALL_NAMES.find(
+    name => name === request.name && getFunctionName(name) === functionName,
+  );
+}
+
+/** Splits `data` into a call and its input. Refuses a name that the function does not serve. */
 export function routeCall(
   functionName: FunctionName,
   data: unknown,
 ): {name: CallName; input: unknown} {
-  if (isDedicatedFunction(functionName))
-    return {name: functionName, input: data};
-  const request: {name?: unknown; input?: unknown} = data ?? {};
-  const name = CALL_NAMES.find(callName => callName === request.name);
-  if (!name || getFunctionName(name) !== functionName)
-    throw new Refusal('unknown_call');
-  return {name, input: request.input};
+  const name = findCallName(functionName, data);
+  if (!name) throw new Refusal('unknown_call');
+  if (isDedicatedFunction(functionName)) return {name, input: data};
+  return {name, input: (data as {input?: unknown}).input};
 }

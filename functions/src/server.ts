@@ -17,6 +17,7 @@ import {logError, logEvent} from './core/logging';
 import {Refusal} from './core/refusal';
 import {invokeCall} from './invoke-call';
 import {runScheduledJobs, type ScheduleName, SCHEDULES} from './jobs';
+import {assertRequestSize, discardOversizedBodies} from './request-size';
 import {routeCall} from './route-call';
 
 /** Per function. It bounds the cost of a request flood. */
@@ -47,6 +48,7 @@ function createCallable(
         user_id: request.auth?.uid ?? null,
       };
       try {
+        assertRequestSize(request.rawRequest);
         const {name, input} = routeCall(functionName, request.data);
         logFields.call = name;
         return await invokeCall(dependencies, name, {
@@ -88,7 +90,10 @@ export function createFunctions(
   const callableNames = Object.keys(CALLABLE_FUNCTIONS) as FunctionName[];
   const scheduleNames = Object.keys(SCHEDULES) as ScheduleName[];
   return Object.fromEntries([
-    ...callableNames.map(name => [name, createCallable(dependencies, name)]),
+    ...callableNames.map(name => [
+      name,
+      discardOversizedBodies(name, createCallable(dependencies, name)),
+    ]),
     ...scheduleNames.map(name => [
       name,
       createScheduledFunction(dependencies, name),

@@ -1,4 +1,5 @@
 import {CALLS, HOUR_MS} from '@contract';
+import {SHARED_ADDRESS_FACTOR} from '@server/access/rate-limit';
 import {invokeCall} from '@server/invoke-call';
 import {
   callSimultaneously,
@@ -115,22 +116,37 @@ describe('with a limit of three calls', () => {
     expect((await exhaustLimit()).refusals).toEqual([]);
   });
 
+  const exhaustAddress = (ipAddress, callCount = HOURLY_LIMIT) =>
+    callSimultaneously(callCount, () => requestUnknownMobileOtp(ipAddress));
+  const getRefusalReason = async ipAddress =>
+    (await getRefusal(requestUnknownMobileOtp(ipAddress))).reason;
+
   test('calls that the handler refuses are counted', async () => {
-    await callSimultaneously(HOURLY_LIMIT, () =>
-      requestUnknownMobileOtp('192.0.2.1'),
-    );
-    expect(
-      (await getRefusal(requestUnknownMobileOtp('192.0.2.1'))).reason,
-    ).toBe('rate_limited');
+    await exhaustAddress('2001:db8::1');
+    expect(await getRefusalReason('2001:db8::1')).toBe('rate_limited');
   });
 
-  test('each IP address has its own counter for a public call', async () => {
-    await callSimultaneously(HOURLY_LIMIT, () =>
-      requestUnknownMobileOtp('192.0.2.1'),
+  test('the addresses of one IPv6 /64 share a counter', async () => {
+    await exhaustAddress('2001:db8::1');
+    expect(await getRefusalReason('2001:0DB8:0:0:ffff::2')).toBe(
+      'rate_limited',
     );
-    expect(
-      (await getRefusal(requestUnknownMobileOtp('192.0.2.2'))).reason,
-    ).toBe('mobile_unknown');
+  });
+
+  test('each IPv6 /64 has its own counter', async () => {
+    await exhaustAddress('2001:db8::1');
+    expect(await getRefusalReason('2001:db8:0:1::1')).toBe('mobile_unknown');
+  });
+
+  test('an IPv4 address has room for several subscribers, in either notation', async () => {
+    await exhaustAddress('192.0.2.1', HOURLY_LIMIT * SHARED_ADDRESS_FACTOR - 1);
+    expect(await getRefusalReason('192.0.2.1')).toBe('mobile_unknown');
+    expect(await getRefusalReason('::ffff:192.0.2.1')).toBe('rate_limited');
+  });
+
+  test('each IPv4 address has its own counter', async () => {
+    await exhaustAddress('192.0.2.1', HOURLY_LIMIT * SHARED_ADDRESS_FACTOR);
+    expect(await getRefusalReason('192.0.2.2')).toBe('mobile_unknown');
   });
 
   test('the IP address is not stored', async () => {

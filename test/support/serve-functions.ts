@@ -14,7 +14,14 @@ export async function serveFunctions(dependencies) {
     initializeApp({projectId: DEV_PROJECT_ID});
 
   const functions = createFunctions(dependencies);
-  const app = express().use(express.json({limit: '32mb'}));
+  // Like the Functions Framework, which keeps each body as `rawBody`.
+  const app = express().use(
+    express.json({
+      limit: '32mb',
+      verify: (request, _response, rawBody) =>
+        Object.assign(request, {rawBody}),
+    }),
+  );
   for (const name of Object.keys(CALLABLE_FUNCTIONS))
     app.all(`/${name}`, functions[name]);
   const server = app.listen(0, DEV_HOST);

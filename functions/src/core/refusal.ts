@@ -4,6 +4,7 @@ import type {RefusalReason, RefusalValues} from '@contract';
 
 const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   invalid_input: 'invalid-argument',
+  request_too_large: 'invalid-argument',
   unauthenticated: 'unauthenticated',
   session_ended: 'unauthenticated',
   pin_required: 'permission-denied',

@@ -76,6 +76,8 @@ export const common = {
   },
   refusals: {
     invalid_input: 'Check what you entered.',
+    request_too_large:
+      'This is too large to send. Choose a smaller file or shorten the text.',
     unknown_call: 'This version of Khidki cannot do that. Update the app.',
     unauthenticated:
       'No Khidki account belongs to this sign-in. Sign out and register.',

@@ -76,6 +76,7 @@ export const common: typeof english = {
   },
   refusals: {
     invalid_input: 'भरी हुई जानकारी जाँचें।',
+    request_too_large: 'यह भेजने के लिए बहुत बड़ा है। छोटी फ़ाइल चुनें या कम लिखें।',
     unknown_call: 'खिड़की के इस वर्शन में यह नहीं हो सकता। ऐप अपडेट करें।',
     unauthenticated:
       'इस साइन इन से कोई खिड़की खाता नहीं जुड़ा है। साइन आउट करके रजिस्टर करें।',
