@@ -83,6 +83,12 @@ export const adminCalls = {
     user_id: documentIdSchema,
     reason: reasonSchema,
   }),
+  /** Sets or lifts an agent's hold. Only admins see `reason`. */
+  setAgentHold: definePinCall({
+    user_id: documentIdSchema,
+    is_on_hold: z.boolean(),
+    reason: reasonSchema,
+  }),
   adjustWallet: definePinCall({
     client_ref: clientRefSchema,
     user_id: documentIdSchema,

@@ -17,6 +17,7 @@ export const CHECKOUT_REFUSALS = [
   'reference_cancelled',
   'monthly_limit',
   'account_closing',
+  'account_on_hold',
 ] as const;
 
 const transactionIdInput = z.object({transaction_id: documentIdSchema});

@@ -17,6 +17,8 @@ export interface Wallet {
   last_seq: number;
   /** Unsettled top-ups and payouts, and transactions that are open or in review. */
   open_item_count: number;
+  /** Set by an admin. It stops new transactions, payouts and payments to other wallets; open items still settle. */
+  is_on_hold: boolean;
   /** Set by account deletion. A wallet with a closure opens no new item. */
   closure: 'closing' | 'closed' | null;
   /** Recent `client_ref`s that the app was told never arrived; a late arrival is refused. */

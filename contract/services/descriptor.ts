@@ -20,7 +20,7 @@ export interface ServiceDescriptor {
   /** The `payload` fields that its receipt shows, in order. */
   receiptFields: readonly PayloadField[];
   /** How long after a final status the partner is asked again, in ascending order. */
-  listRecheckDelaysMs(transaction: Transaction): number[];
+  listRecheckDelaysMs(transaction: Pick<Transaction, 'payload'>): number[];
   /** Whether an admin may mark an open transaction as successful. The default is yes. */
   canSucceed?(transaction: Transaction): boolean;
 }

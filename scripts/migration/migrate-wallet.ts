@@ -72,6 +72,7 @@ async function openWalletInJournal(
     held_paise: sumPaise(reviews.map(getHeldPaise)),
     debt_paise: 0,
     debt_transaction_ids: [],
+    is_on_hold: false,
     open_item_count:
       wallet.open_item_count +
       reviews.filter(({status}) => !isOpenStatus(status)).length,

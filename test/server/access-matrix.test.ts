@@ -71,6 +71,7 @@ const PIN_CALL_NAMES = [
   'resolveReview',
   'saveSlab',
   'sendTransfer',
+  'setAgentHold',
   'setPin',
   'setServicePaused',
   'submitPan',

@@ -70,14 +70,18 @@ export type PartnerOutcome =
 export interface StatusQuery extends Deadline {
   reference: string;
   providerRef: string | null;
-  service: Service;
+  service: Service | 'payout';
   agentId: string;
   amountPaise: number;
   createdAt: number;
 }
 
 export function toStatusQuery(
-  transaction: Transaction,
+  transaction: Pick<StatusQuery, 'service'> &
+    Pick<
+      Transaction,
+      'reference' | 'provider_ref' | 'user_id' | 'amount_paise' | 'created_at'
+    >,
   deadline: Deadline,
 ): StatusQuery {
   return {

@@ -24,6 +24,8 @@ export const admin = {
     decision: 'Decision',
     resolution: 'Decision',
     status: 'Status',
+    is_on_hold: 'Hold',
+    instant_payout_limit_paise: 'Instant payouts a day, per agent',
     is_paused: 'Status',
     min_app_version: 'Minimum app version',
     company_name: 'Company name',

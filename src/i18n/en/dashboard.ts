@@ -14,6 +14,7 @@ export const dashboard = {
   kycRejectedTitle: 'KYC was rejected',
   kycResubmit: 'Correct and resubmit',
   blockers: {
+    account_on_hold: 'On hold',
     kyc_required: 'Locked',
     service_paused: 'Paused',
     service_unavailable: 'Unavailable',

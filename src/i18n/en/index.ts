@@ -1,4 +1,5 @@
 export * from './admin';
+export * from './admin-hold';
 export * from './aeps';
 export * from './approvals';
 export * from './auth';
@@ -12,6 +13,7 @@ export * from './dashboard';
 export * from './devices';
 export * from './documents';
 export * from './downline';
+export * from './hold';
 export * from './micro-atm';
 export * from './pan';
 export * from './profile';

@@ -24,6 +24,8 @@ export const admin: typeof english = {
     decision: 'फ़ैसला',
     resolution: 'फ़ैसला',
     status: 'स्थिति',
+    is_on_hold: 'रोक',
+    instant_payout_limit_paise: 'हर एजेंट के तुरंत भुगतान की दैनिक सीमा',
     is_paused: 'स्थिति',
     min_app_version: 'ऐप का कम से कम वर्शन',
     company_name: 'कंपनी का नाम',

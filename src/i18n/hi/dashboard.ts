@@ -16,6 +16,7 @@ export const dashboard: typeof english = {
   kycRejectedTitle: 'KYC नामंज़ूर हुआ',
   kycResubmit: 'सुधारकर फिर भेजें',
   blockers: {
+    account_on_hold: 'रोक है',
     kyc_required: 'लॉक',
     service_paused: 'रुकी है',
     service_unavailable: 'उपलब्ध नहीं',

@@ -3,9 +3,10 @@ import {useProfile} from '@providers/profile.context';
 
 import {useBusinessSettings} from './useBusinessSettings';
 import {useCapabilities} from './useCapabilities';
+import {useWallet} from './useWallet';
 
 export type ServiceBlocker =
-  'kyc_required' | 'service_unavailable' | 'service_paused';
+  'kyc_required' | 'account_on_hold' | 'service_unavailable' | 'service_paused';
 
 /** Returns a function that tells why a service cannot be used. The server enforces the same. */
 export function useServiceBlocker(): (
@@ -14,8 +15,10 @@ export function useServiceBlocker(): (
   const {kyc_status} = useProfile();
   const capabilities = useCapabilities();
   const settings = useBusinessSettings().data;
+  const wallet = useWallet().data;
   return service => {
     if (kyc_status !== 'approved') return 'kyc_required';
+    if (wallet?.is_on_hold) return 'account_on_hold';
     if (capabilities && !capabilities.services.includes(service))
       return 'service_unavailable';
     return settings?.paused_services.includes(service)

@@ -1,5 +1,6 @@
 import {ACCOUNT_CALLS} from './account-calls';
 import {BACK_OFFICE_CALLS} from './back-office-calls';
+import {PAYOUT_CALLS} from './payout-calls';
 import {SERVICE_CALLS} from './service-calls';
 
 const DEFAULT_CALLER_NAMES = {
@@ -20,6 +21,7 @@ export const CALL_TABLE = [
   ...ACCOUNT_CALLS,
   ...SERVICE_CALLS,
   ...BACK_OFFICE_CALLS,
+  ...PAYOUT_CALLS,
 ].map(([name, audience, buildInput, callerName]) => ({
   name,
   audience,

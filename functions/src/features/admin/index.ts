@@ -2,6 +2,7 @@ import type {adminCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
 import {adjustWallet} from './adjustments';
+import {setAgentHold} from './hold';
 import {requeryAsAdmin, resolveReview} from './review';
 import {setServicePaused, updateSettings} from './settings';
 import {deleteSlab, saveSlab} from './slabs';
@@ -15,6 +16,7 @@ export const adminHandlers: Handlers<typeof adminCalls> = {
   promoteToDistributor,
   moveRetailer,
   resetCredentials,
+  setAgentHold,
   adjustWallet,
   resolveReview,
   requeryTransaction: requeryAsAdmin,

@@ -3,7 +3,6 @@ import {
   getResolutionChangePaise,
   isOpenStatus,
   listReviewResolutions,
-  type ReviewResolution,
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
@@ -11,18 +10,12 @@ import {Refusal} from '@server/core/refusal';
 import {fetchExisting} from '@server/db/collection';
 import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {buildDecisionResponse} from '@server/money/payments/partner-response';
 import {queryPartner} from '@server/money/payments/requery';
 import {
   callPartnerAndSettle,
   settleTransaction,
 } from '@server/money/payments/settle';
-import type {PartnerOutcome} from '@server/partners/money.partner';
-
-const DECIDED_OUTCOMES: Record<ReviewResolution, PartnerOutcome> = {
-  // The record keeps the `provider_ref` that it has.
-  mark_success: {status: 'success', providerRef: ''},
-  mark_failed: {status: 'failed', reason: 'declined'},
-};
 
 export const resolveReview: Handler<'resolveReview'> = (context, input) =>
   commitAtomically(context, async commit => {
@@ -36,12 +29,12 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
       throw new Refusal('transaction_changed');
     }
 
-    const settled = await settleTransaction(context, commit, transaction, {
-      outcome: DECIDED_OUTCOMES[resolution],
-      source: 'admin',
-      requestedAt: commit.now,
-      transitionCount: transaction.transition_count,
-    });
+    const settled = await settleTransaction(
+      context,
+      commit,
+      transaction,
+      buildDecisionResponse(transaction, resolution, commit.now),
+    );
     recordAudit(commit, {
       actor_id: context.caller.id,
       action: 'resolveReview',

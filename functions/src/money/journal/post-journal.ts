@@ -11,7 +11,7 @@ import {journalCollection} from '@server/db/money.collections';
 
 import {findDebtLeg} from './debt';
 import {getWalletOwnerId, type PlannedLeg, sumAccountChange} from './legs';
-import {getWalletPath, readWallet} from './wallet';
+import {assertNotOnHold, getWalletPath, readWallet} from './wallet';
 import {applyToWallet} from './wallet-ledger';
 
 export interface Posting {
@@ -38,6 +38,14 @@ function listWalletOwnerIds(legs: PlannedLeg[]): string[] {
   return [
     ...new Set(accounts.flatMap(account => getWalletOwnerId(account) ?? [])),
   ];
+}
+
+function paysAnotherWallet({user_id}: Wallet, legs: PlannedLeg[]): boolean {
+  return legs.some(
+    leg =>
+      getWalletOwnerId(leg.debit_account) === user_id &&
+      getWalletOwnerId(leg.credit_account) !== null,
+  );
 }
 
 function assertChangeAllowed(wallet: Wallet, changePaise: number): void {
@@ -74,7 +82,10 @@ export async function postJournal(
   );
   for (const wallet of wallets) {
     const changePaise = sumAccountChange(legs, `wallet:${wallet.user_id}`);
-    if (!posting.isMandatory) assertChangeAllowed(wallet, changePaise);
+    if (!posting.isMandatory) {
+      if (paysAnotherWallet(wallet, legs)) assertNotOnHold(wallet);
+      assertChangeAllowed(wallet, changePaise);
+    }
     const debtLeg = findDebtLeg(wallet, changePaise);
     if (debtLeg) legs.push(debtLeg);
   }

@@ -23,6 +23,7 @@ export function createWallet(commit: Commit, userId: string): void {
     debt_transaction_ids: [],
     last_seq: 0,
     open_item_count: 0,
+    is_on_hold: false,
     closure: null,
     cancelled_refs: [],
     updated_at: commit.now,
@@ -46,6 +47,10 @@ export async function readWallet(
   return wallet;
 }
 
+export function assertNotOnHold(wallet: Wallet): void {
+  if (wallet.is_on_hold) throw new Refusal('account_on_hold');
+}
+
 export async function assertNoDebt(
   commit: Commit,
   userId: string,
@@ -64,13 +69,38 @@ export function updateWallet(
   changes: Partial<
     Pick<
       Wallet,
-      'open_item_count' | 'held_paise' | 'closure' | 'cancelled_refs'
+      | 'open_item_count'
+      | 'held_paise'
+      | 'is_on_hold'
+      | 'closure'
+      | 'cancelled_refs'
     >
   >,
 ): void {
   commit.update(walletsCollection(commit.db).doc(wallet.user_id), {
     ...changes,
     updated_at: Math.max(commit.now, wallet.updated_at),
+  });
+}
+
+/** What one record adds to its wallet's `open_item_count` and `held_paise`. */
+export interface WalletItemShare {
+  isOpen: boolean;
+  heldPaise: number;
+}
+
+export function updateWalletCounters(
+  commit: Commit,
+  wallet: Wallet,
+  previous: WalletItemShare,
+  next: WalletItemShare,
+): void {
+  const itemCountChange = Number(next.isOpen) - Number(previous.isOpen);
+  const heldChangePaise = next.heldPaise - previous.heldPaise;
+  if (itemCountChange === 0 && heldChangePaise === 0) return;
+  updateWallet(commit, wallet, {
+    open_item_count: wallet.open_item_count + itemCountChange,
+    held_paise: wallet.held_paise + heldChangePaise,
   });
 }
 

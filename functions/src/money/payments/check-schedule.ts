@@ -1,10 +1,9 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  SERVICE_DESCRIPTORS,
-  type Transaction,
-} from '@contract';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '@contract';
+
+import {type EngineRecord, getSettlementRules} from './engine-record';
+
+/** The partner is called within this time of the reserve, or never. */
+export const SEND_WINDOW_MS = 30 * SECOND_MS;
 
 export const REQUERY_INTERVAL_MS = MINUTE_MS;
 const REQUERY_WINDOW_MS = 30 * MINUTE_MS;
@@ -14,7 +13,7 @@ const SLOW_REQUERY_INTERVAL_MS = 4 * HOUR_MS;
 const FREQUENT_RECHECK_WINDOW_MS = 7 * DAY_MS;
 
 export function isRequeryWindowOver(
-  {created_at}: Transaction,
+  {created_at}: EngineRecord,
   now: number,
 ): boolean {
   return now >= created_at + REQUERY_WINDOW_MS;
@@ -22,7 +21,7 @@ export function isRequeryWindowOver(
 
 /** When an open transaction is next asked about. */
 export function getNextRequeryTime(
-  transaction: Transaction,
+  transaction: EngineRecord,
   now: number,
 ): number {
   if (isRequeryWindowOver(transaction, now))
@@ -35,12 +34,12 @@ export function getNextRequeryTime(
 
 /** The first recheck after `time` of a status that was set at `settledAt`; `null` if none is left. */
 export function getNextRecheckTime(
-  transaction: Transaction,
+  transaction: EngineRecord,
   settledAt: number,
   time: number,
 ): number | null {
   const delaysMs =
-    SERVICE_DESCRIPTORS[transaction.service].listRecheckDelaysMs(transaction);
+    getSettlementRules(transaction).listRecheckDelaysMs(transaction);
   return (
     delaysMs
       .map(delayMs => settledAt + delayMs)
@@ -49,7 +48,7 @@ export function getNextRecheckTime(
 }
 
 export function isRecentlySettled(
-  {settled_at}: Transaction,
+  {settled_at}: EngineRecord,
   now: number,
 ): boolean {
   return now < (settled_at ?? now) + FREQUENT_RECHECK_WINDOW_MS;
@@ -57,7 +56,7 @@ export function isRecentlySettled(
 
 /** When a recheck that got no final answer is repeated. */
 export function getRecheckRetryTime(
-  transaction: Transaction,
+  transaction: EngineRecord,
   now: number,
 ): number {
   return (

@@ -1,6 +1,12 @@
-import {getTransactionId, type Service, type Transaction} from '@contract';
+import {
+  getTransactionId,
+  type Service,
+  type Transaction,
+  type User,
+} from '@contract';
 import type {CallContext} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
+import type {Clock} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {confirmRepeat} from '@server/core/repeated-request';
 import {transactionsCollection} from '@server/db/collections';
@@ -11,9 +17,10 @@ import {
   toPartnerAgent,
 } from '@server/partners/money.partner';
 
+import type {EngineRecord} from './engine-record';
 import {type Order, reserveTransaction, type TransactionKey} from './reserve';
 import {fetchServiceTerms, type ServiceTerms} from './service-terms';
-import {callPartnerAndSettle} from './settle';
+import {callPartnerAndSettle, type PartnerCall} from './settle';
 
 export interface SubmittableOrder extends Omit<Order, 'partnerId'> {
   /** The partner call. The engine runs it at most once, after the reserve commit. */
@@ -63,6 +70,25 @@ async function reserveOrFindExisting(
   }
 }
 
+/** The partner call of a newly reserved `record`. After `send_by`, it fails without running `submit`. */
+export function createSubmitCall(
+  clock: Clock,
+  record: EngineRecord,
+  agent: User,
+  submit: SubmittableOrder['submit'],
+): PartnerCall {
+  return async deadline => {
+    if (clock.now() > record.send_by)
+      return {status: 'failed', reason: 'not_received'};
+    return submit({
+      ...deadline,
+      reference: record.reference,
+      agent: toPartnerAgent(agent),
+      amountPaise: record.amount_paise,
+    });
+  };
+}
+
 /** The money flow of every service: reserve, call the partner once, settle. */
 export async function executeTransaction(
   context: CallContext,
@@ -85,14 +111,12 @@ export async function executeTransaction(
   if (!order)
     return confirmRepeat(transaction, {request_digest: requestDigest});
 
-  return callPartnerAndSettle(context, transaction, 'call', async deadline => {
-    if (clock.now() > transaction.send_by)
-      return {status: 'failed', reason: 'not_received'};
-    return order.submit({
-      ...deadline,
-      reference: transaction.reference,
-      agent: toPartnerAgent(caller),
-      amountPaise: transaction.amount_paise,
-    });
-  });
+  return callPartnerAndSettle(
+    context,
+    transaction,
+    'call',
+    createSubmitCall(clock, transaction, caller, moneyRequest =>
+      order.submit(moneyRequest),
+    ),
+  );
 }

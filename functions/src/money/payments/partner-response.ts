@@ -3,11 +3,13 @@ import {
   MINUTE_MS,
   PARTNER_CALL_TIMEOUT_SECONDS,
   type ReviewReason,
+  type ReviewResolution,
   SECOND_MS,
-  type Transaction,
   type TransactionStatus,
 } from '@contract';
 import type {PartnerOutcome} from '@server/partners/money.partner';
+
+import type {EngineRecord} from './engine-record';
 
 /** After `send_by` plus this, no request can still be on its way to the partner. */
 const MAX_IN_FLIGHT_MS = PARTNER_CALL_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
@@ -19,6 +21,26 @@ export interface PartnerResponse {
   /** The time, and the record's `transition_count`, just before the partner was asked. */
   requestedAt: number;
   transitionCount: number;
+}
+
+const DECIDED_OUTCOMES: Record<ReviewResolution, PartnerOutcome> = {
+  // The record keeps the `provider_ref` that it has.
+  mark_success: {status: 'success', providerRef: ''},
+  mark_failed: {status: 'failed', reason: 'declined'},
+};
+
+/** The response that stands for an admin's `resolution` of a review. */
+export function buildDecisionResponse(
+  {transition_count}: Pick<EngineRecord, 'transition_count'>,
+  resolution: ReviewResolution,
+  now: number,
+): PartnerResponse {
+  return {
+    outcome: DECIDED_OUTCOMES[resolution],
+    source: 'admin',
+    requestedAt: now,
+    transitionCount: transition_count,
+  };
 }
 
 /**
@@ -34,7 +56,7 @@ export type Verdict =
   | 'undecided';
 
 export function getVerdict(
-  transaction: Transaction,
+  transaction: EngineRecord,
   {outcome, requestedAt}: PartnerResponse,
 ): Verdict {
   if (outcome.status === 'success' || outcome.status === 'partner_missing')

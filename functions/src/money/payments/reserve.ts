@@ -4,7 +4,6 @@ import {
   findSlab,
   getIstMonth,
   getTransactionId,
-  SECOND_MS,
   type Service,
   type Transaction,
   type TransactionPayload,
@@ -20,14 +19,17 @@ import {
 import type {Commit} from '@server/db/commit';
 import {commitQueued} from '@server/db/commit-atomically';
 
-import {getWalletPath, openWalletItem, readWallet} from '../journal/wallet';
+import {
+  assertNotOnHold,
+  getWalletPath,
+  openWalletItem,
+  readWallet,
+} from '../journal/wallet';
 import {updateAllowance} from './allowance';
-import {REQUERY_INTERVAL_MS} from './check-schedule';
+import {REQUERY_INTERVAL_MS, SEND_WINDOW_MS} from './check-schedule';
 import {updateDailyTotals} from './daily-totals';
 import {sanitizePayload} from './payload';
 import {postTransactionChange} from './transaction-legs';
-
-const SEND_WINDOW_MS = 30 * SECOND_MS;
 
 /** Identifies one intent of one agent. */
 export interface TransactionKey {
@@ -66,6 +68,11 @@ function computeCommission(
     : commissionPaise;
 }
 
+/** A new reference to send to a partner. */
+export function generateReference(): string {
+  return `KH${generateCode(14)}`;
+}
+
 function buildTransaction(
   key: TransactionKey,
   order: Order,
@@ -86,7 +93,7 @@ function buildTransaction(
     partner_id: order.partnerId,
     provider_ref: null,
     client_ref: key.clientRef,
-    reference: `KH${generateCode(14)}`,
+    reference: generateReference(),
     request_digest: key.requestDigest,
     payload: sanitizePayload(order.payload),
     failure: null,
@@ -136,6 +143,7 @@ export function reserveTransaction(
     const wallet = await readWallet(commit, key.userId);
     if (wallet.cancelled_refs.includes(key.clientRef))
       throw new Refusal('reference_cancelled');
+    assertNotOnHold(wallet);
 
     const transaction = buildTransaction(key, order, slabs, commit.now);
     await openWalletItem(commit, key.userId);

@@ -30,7 +30,7 @@ export interface EngineDependencies extends ServerDependencies {
 export function findTransactionPartner<Partner extends MoneyPartner>(
   partners: Partners,
   service: ServiceModule<Partner>,
-  {partner_id}: Transaction,
+  {partner_id}: Pick<Transaction, 'partner_id'>,
 ): Partner | undefined {
   if (partner_id === null) return service.selectPartner(partners);
   return [partners, ...(partners.retired ?? [])]

@@ -4,8 +4,8 @@ import {
   isOpenStatus,
   isUnfinished,
   type Transaction,
-  type Wallet,
 } from '@contract';
+import type {Clock} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
@@ -17,9 +17,15 @@ import {
 } from '@server/partners/deadline';
 import type {Deadline} from '@server/partners/money.partner';
 
-import {getWalletPath, readWallet, updateWallet} from '../journal/wallet';
+import {
+  getWalletPath,
+  readWallet,
+  updateWalletCounters,
+  type WalletItemShare,
+} from '../journal/wallet';
 import {updateAllowance} from './allowance';
 import {updateDailyTotals} from './daily-totals';
+import type {EngineRecord} from './engine-record';
 import type {PartnerResponse} from './partner-response';
 import {
   type EngineDependencies,
@@ -41,20 +47,11 @@ export function getNextUpdateTime(
   return Math.max(commit.now, updated_at + 1);
 }
 
-function updateWalletCounters(
-  commit: Commit,
-  wallet: Wallet,
-  previous: Transaction,
-  next: Transaction,
-): void {
-  const itemCountChange =
-    Number(isUnsettled(next)) - Number(isUnsettled(previous));
-  const heldChangePaise = getHeldPaise(next) - getHeldPaise(previous);
-  if (itemCountChange === 0 && heldChangePaise === 0) return;
-  updateWallet(commit, wallet, {
-    open_item_count: wallet.open_item_count + itemCountChange,
-    held_paise: wallet.held_paise + heldChangePaise,
-  });
+function getItemShare(transaction: Transaction): WalletItemShare {
+  return {
+    isOpen: isUnsettled(transaction),
+    heldPaise: getHeldPaise(transaction),
+  };
 }
 
 /**
@@ -92,7 +89,12 @@ export async function settleTransaction(
     updated_at: getNextUpdateTime(commit, stored),
   });
   const next = await commit.getExisting(ref);
-  updateWalletCounters(commit, wallet, previous, next);
+  updateWalletCounters(
+    commit,
+    wallet,
+    getItemShare(previous),
+    getItemShare(next),
+  );
   if (getDisplayStatus(next.status) !== getDisplayStatus(previous.status)) {
     await postTransactionChange(commit, previous, next);
     await updateAllowance(commit, previous, next);
@@ -102,15 +104,18 @@ export async function settleTransaction(
   return next;
 }
 
-/** Runs `callPartner` under a deadline, and settles with its outcome. An error or a timeout counts as `pending`. */
-export async function callPartnerAndSettle(
-  dependencies: EngineDependencies,
-  transaction: Transaction,
-  source: Exclude<PartnerResponse['source'], 'admin'>,
-  callPartner: (deadline: Deadline) => Promise<PartnerResponse['outcome']>,
-): Promise<Transaction> {
-  const {db, clock} = dependencies;
-  const {reference, service, user_id, transition_count} = transaction;
+export type CallSource = Exclude<PartnerResponse['source'], 'admin'>;
+export type PartnerCall = (
+  deadline: Deadline,
+) => Promise<PartnerResponse['outcome']>;
+
+/** Runs `callPartner` under a deadline. An error or a timeout counts as `pending`. */
+export async function fetchPartnerResponse(
+  clock: Clock,
+  {reference, service, transition_count}: EngineRecord,
+  source: CallSource,
+  callPartner: PartnerCall,
+): Promise<PartnerResponse> {
   const requestedAt = clock.now();
   const timeoutMs = source === 'call' ? SUBMIT_TIMEOUT_MS : STATUS_TIMEOUT_MS;
   const outcome = await runWithDeadline(clock, timeoutMs, callPartner).catch(
@@ -119,14 +124,26 @@ export async function callPartnerAndSettle(
       return {status: 'pending'} as const;
     },
   );
+  return {outcome, source, requestedAt, transitionCount: transition_count};
+}
 
-  const response = {
-    outcome,
+/** Settles `transaction` with the outcome of `callPartner`. */
+export async function callPartnerAndSettle(
+  dependencies: EngineDependencies,
+  transaction: Transaction,
+  source: CallSource,
+  callPartner: PartnerCall,
+): Promise<Transaction> {
+  const {db, clock} = dependencies;
+  const response = await fetchPartnerResponse(
+    clock,
+    transaction,
     source,
-    requestedAt,
-    transitionCount: transition_count,
-  };
-  return commitQueued(dependencies, getWalletPath(db, user_id), commit =>
-    settleTransaction(dependencies, commit, transaction, response),
+    callPartner,
+  );
+  return commitQueued(
+    dependencies,
+    getWalletPath(db, transaction.user_id),
+    commit => settleTransaction(dependencies, commit, transaction, response),
   );
 }

@@ -1,5 +1,4 @@
 import {
-  getWalletEffect,
   isOpenStatus,
   type ReviewReason,
   type Transaction,
@@ -14,6 +13,11 @@ import {
   isRequeryWindowOver,
 } from './check-schedule';
 import {
+  type EngineFields,
+  type EngineRecord,
+  getSettlementRules,
+} from './engine-record';
+import {
   findContradiction,
   getVerdict,
   type PartnerResponse,
@@ -27,10 +31,10 @@ export interface TransitionContext {
   isWalletClosed: boolean;
 }
 
-type Changes = Partial<Transaction>;
+type Changes = Partial<EngineFields>;
 
 function getPartnerFields(
-  transaction: Transaction,
+  transaction: EngineRecord,
   {outcome}: PartnerResponse,
 ): Changes {
   const changes: Changes = {};
@@ -54,16 +58,19 @@ function getFailure({outcome}: PartnerResponse): Transaction['failure'] {
 
 /** `reversed` if the agent has seen the wallet move for it. */
 function getFailedStatus(
-  {service, status}: Transaction,
+  transaction: EngineRecord,
   {source}: PartnerResponse,
 ): TransactionStatus {
   const isLateRefund =
-    getWalletEffect(service) === 'debit' && source !== 'call';
-  return status === 'success' || isLateRefund ? 'reversed' : 'failed';
+    getSettlementRules(transaction).walletEffect === 'debit' &&
+    source !== 'call';
+  return transaction.status === 'success' || isLateRefund
+    ? 'reversed'
+    : 'failed';
 }
 
 function getFinalChanges(
-  transaction: Transaction,
+  transaction: EngineRecord,
   response: PartnerResponse,
   now: number,
 ): Changes {
@@ -90,7 +97,7 @@ function getReviewChanges(reason: ReviewReason): Changes {
 
 /** The clock never refunds: without a final answer, the record stays pending and enters review. */
 function getChangesWhileOpen(
-  transaction: Transaction,
+  transaction: EngineRecord,
   response: PartnerResponse,
   now: number,
 ): Changes {
@@ -116,12 +123,12 @@ function getChangesWhileOpen(
     : changes;
 }
 
-function isRecheckDue({next_check_at}: Transaction, time: number): boolean {
+function isRecheckDue({next_check_at}: EngineRecord, time: number): boolean {
   return next_check_at !== null && time >= next_check_at;
 }
 
 function getRecheckChanges(
-  transaction: Transaction,
+  transaction: EngineRecord,
   verdict: Verdict,
   requestedAt: number,
   now: number,
@@ -142,7 +149,7 @@ function getRecheckChanges(
 
 /** A final answer that agrees with the status also withdraws any contradiction. */
 function getAgreementChanges(
-  transaction: Transaction,
+  transaction: EngineRecord,
   response: PartnerResponse,
   verdict: Verdict,
 ): Changes {
@@ -155,7 +162,7 @@ function getAgreementChanges(
 }
 
 function getChangesAfterClose(
-  transaction: Transaction,
+  transaction: EngineRecord,
   response: PartnerResponse,
   {now, isWalletClosed}: TransitionContext,
 ): Changes {
@@ -189,7 +196,8 @@ function getChangesAfterClose(
     };
 
   const isRefund =
-    verdict === 'failure' && getWalletEffect(transaction.service) === 'debit';
+    verdict === 'failure' &&
+    getSettlementRules(transaction).walletEffect === 'debit';
   if (isRefund && !isWalletClosed)
     return getFinalChanges(transaction, response, now);
   return {
@@ -201,9 +209,9 @@ function getChangesAfterClose(
   };
 }
 
-/** The transaction state machine: the fields that `response` changes. It is pure. */
+/** The state machine of transactions and instant payouts: the fields that `response` changes. It is pure. */
 export function getTransitionChanges(
-  transaction: Transaction,
+  transaction: EngineRecord,
   response: PartnerResponse,
   context: TransitionContext,
 ): Changes {

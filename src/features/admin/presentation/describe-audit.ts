@@ -17,6 +17,7 @@ const VALUE_SECTIONS: Record<string, string> = {
   resolution: 'admin.review.resolutions',
   decision: 'admin.audit.values',
   status: 'admin.audit.values',
+  is_on_hold: 'adminHold.states',
   is_paused: 'admin.audit.values',
   role: 'admin.audit.values',
   transaction_status: 'statuses',

@@ -10,6 +10,7 @@ import {useAppNavigation} from '@shared/routes';
 import {UserStatusButton} from '@shared/users/UserStatusButton';
 
 import {type AccountAction, AccountActionRow} from './AccountActionRow';
+import {HoldRow} from './HoldRow';
 import {KycDecisionRow} from './KycDecisionRow';
 import {MoveRetailerRow} from './MoveRetailerRow';
 
@@ -70,6 +71,7 @@ export function UserActionsSection({user}: {user: UserProfile}) {
       {isAgent && kyc_status !== 'rejected' && (
         <KycDecisionRow userId={userId} decision="rejected" />
       )}
+      {isAgent && <HoldRow user={user} />}
       <UserStatusButton user={user} />
     </Section>
   );

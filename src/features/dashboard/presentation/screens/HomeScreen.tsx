@@ -7,6 +7,7 @@ import {IconButton, Section, Text} from '@components/ui';
 import {isOlderVersion} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {useProfile} from '@providers/profile.context';
+import {HoldBanner} from '@shared/business/HoldBanner';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
@@ -61,6 +62,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
       {isAgent && (
         <>
           <KycBanner />
+          <HoldBanner />
           <UnresolvedBanners />
           <UnfinishedEntry />
           <DebtSection />
