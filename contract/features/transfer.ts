@@ -89,9 +89,18 @@ export interface RemitterSummary {
 
 export interface RemitterLookup {
   is_registered: boolean;
+  /** Whether the caller's shop had access, and lost it after a year without a transfer. */
+  has_lapsed: boolean;
   /** `null` until the remitter has given an OTP at the caller's shop. */
   remitter: RemitterSummary | null;
   steps: PartnerSteps;
+}
+
+export interface IfscLookup {
+  /** For `merged`, the bank that took the code's bank over. `null` if no bank has the code. */
+  bank_name: string | null;
+  /** An `unlisted` code may be a new branch, so it is accepted after a successful name check. */
+  status: 'listed' | 'unlisted' | 'merged';
 }
 
 const mobileInput = z.object({mobile: mobileSchema});
@@ -132,6 +141,8 @@ export const transferCalls = {
     input: mobileInput.extend({
       otp: otpSchema,
       name: personNameSchema.nullish(),
+      /** Registers `name` in place of the mobile's previous holder, without their beneficiaries. */
+      is_new_holder: z.boolean().nullish(),
       id_document: idDocumentSchema.nullish(),
     }),
     result: declareResult(),
@@ -146,7 +157,7 @@ export const transferCalls = {
   lookUpIfsc: {
     access: 'agent',
     input: z.object({ifsc: ifscSchema}),
-    result: declareResult<{bank_name: string | null}>(),
+    result: declareResult<IfscLookup>(),
   },
   /** Asks the bank whose account this is. `account_name` is `null` if the bank gives no names. */
   checkBeneficiaryName: {

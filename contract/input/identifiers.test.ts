@@ -92,9 +92,24 @@ describe('ifscSchema', () => {
     expect(ifscSchema.parse(' sbin0001234 ')).toBe('SBIN0001234');
   });
 
-  test('rejects the letter O in place of the zero', () => {
-    expect(getErrorCode(ifscSchema, 'SBINO001234')).toBe('ifsc_format');
+  test.each([
+    ['SBINO001234', 'SBIN0001234'],
+    ['I0BA0001234', 'IOBA0001234'],
+    ['IDIB000O001', 'IDIB000O001'],
+    ['IFSC: SBIN0001234', 'SBIN0001234'],
+    ['IFS Code - sbin 000 1234', 'SBIN0001234'],
+    ['आईएफएससी कोड SBIN0001234', 'SBIN0001234'],
+    ['Corporation Road (SBIN0001234).', 'SBIN0001234'],
+  ])('parses %p to %s', (text, expected) => {
+    expect(ifscSchema.parse(text)).toBe(expected);
   });
+
+  test.each(['SBIN1001234', 'SBIN00012345', 'SBIN0001234 or HDFC0000001'])(
+    'rejects %p',
+    text => {
+      expect(getErrorCode(ifscSchema, text)).toBe('ifsc_format');
+    },
+  );
 });
 
 test('emailSchema trims and converts to lower case', () => {

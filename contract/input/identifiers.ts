@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {extractIfsc} from './ifsc';
 import {codeSchema, normalizeTyped, rawTextSchema} from './text';
 import {hasVerhoeffChecksum} from './verhoeff';
 
@@ -29,9 +30,12 @@ export const panSchema = codeSchema.regex(
   {error: 'pan_format'},
 );
 
-export const ifscSchema = codeSchema.regex(/^[A-Z]{4}0[A-Z0-9]{6}$/, {
-  error: 'ifsc_format',
-});
+export const ifscSchema = rawTextSchema
+  .overwrite(extractIfsc)
+  .min(1, {error: 'required', abort: true})
+  .regex(/^[A-Z]{4}0[A-Z0-9]{6}$/, {
+    error: 'ifsc_format',
+  });
 
 export const accountNumberSchema = codeSchema.regex(/^\d{9,18}$/, {
   error: 'account_number_format',

@@ -11,6 +11,8 @@ export interface Beneficiary {
   verified: boolean;
   /** The partner's own id for this beneficiary, if it keeps one. */
   partner_ref: string | null;
+  /** Set when a beneficiary with a transfer is deleted, because no other record has the full account number. */
+  is_hidden?: true;
   created_at: number;
 }
 

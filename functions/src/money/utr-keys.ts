@@ -1,4 +1,4 @@
-import {findBankName} from '@server/partners/bank-accounts';
+import {findBankName} from '@server/partners/ifsc-directory';
 
 const MIN_NUMBER_LENGTH = 6;
 const NEFT_DIGIT_COUNT = 11;

@@ -1,28 +1,32 @@
-import bankNamesByCode from 'ifsc/src/banknames.json';
-
 import {normalizeLine, personNameSchema, type User} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 
+import {lookUpIfsc} from './ifsc-directory';
 import {requirePartner, runLookup} from './lookup';
 import {toPartnerAgent} from './money.partner';
 import type {BankAccount} from './transfer.partner';
 
-const BANK_CODE_LENGTH = 4;
 const MAX_ACCOUNT_NAME_LENGTH = 80;
 
-/** The bank that the first four letters of `ifsc` identify. The branch is not checked. */
-export function findBankName(ifsc: string): string | null {
-  const bankNames: Record<string, string> = bankNamesByCode;
-  return bankNames[ifsc.slice(0, BANK_CODE_LENGTH)] ?? null;
+/** The bank of `ifsc`. Refuses on field `ifsc` if there is no such bank, or if it has merged. */
+export function requireBankName(ifsc: string): string {
+  const {bank_name, status} = lookUpIfsc(ifsc);
+  if (!bank_name)
+    throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unknown'});
+  if (status === 'merged')
+    throw new Refusal('invalid_input', {
+      field: 'ifsc',
+      code: 'ifsc_merged',
+      bank_name,
+    });
+  return bank_name;
 }
 
-/** Like `findBankName`, but refuses on field `ifsc` if there is no such bank. */
-export function requireBankName(ifsc: string): string {
-  const bankName = findBankName(ifsc);
-  if (!bankName)
-    throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unknown'});
-  return bankName;
+/** For an account without a successful name check. The list lags, so such a check overrides it. */
+export function assertListedBranch(ifsc: string): void {
+  if (lookUpIfsc(ifsc).status !== 'listed')
+    throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unlisted'});
 }
 
 /**
@@ -46,7 +50,10 @@ export async function checkAccountName(
       code: 'account_not_found',
     });
   }
-  if (result.status !== 'found') return null;
+  if (result.status !== 'found') {
+    assertListedBranch(account.ifsc);
+    return null;
+  }
   const boundedName = normalizeLine(result.name).slice(
     0,
     MAX_ACCOUNT_NAME_LENGTH,

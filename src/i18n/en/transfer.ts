@@ -5,6 +5,13 @@ export const transfer = {
   newSenderMessage: 'Register them once, with an OTP to their phone.',
   firstVisitTitle: 'First time at your shop',
   firstVisitMessage: 'One OTP to their phone opens their saved accounts.',
+  lapsedTitle: 'No transfer here for a year',
+  lapsedMessage:
+    'If it is the same customer, one OTP to their phone opens their saved accounts.',
+  newHolder: 'Number has a new owner?',
+  newHolderTitle: 'New owner of this number',
+  newHolderMessage:
+    'Register them with an OTP. The earlier name and saved accounts are removed at every shop.',
   sendOtp: 'Send OTP',
   senderName: "Sender's name",
   register: 'Register sender',
@@ -38,6 +45,8 @@ export const transfer = {
   delete: 'Delete',
   accountNumberAgain: 'Account number again',
   ifscHint: 'It is on the passbook or cheque.',
+  unlistedBranch:
+    'This branch is not on our list. It can be saved only if the bank confirms the name.',
   checkName: 'Check name',
   skipNameCheck: 'Continue without the check',
   nameAtBank: 'Name at the bank',
@@ -74,6 +83,10 @@ export const transfer = {
       "The bank now also needs the sender's ID. Fill it in, then register again.",
     id_number_format: 'Enter the number as printed on the ID.',
     ifsc_unknown: 'No bank has this IFSC. Check the first 4 letters.',
+    ifsc_merged:
+      'This bank is now part of {{bank_name}}. Ask for the new IFSC.',
+    ifsc_unlisted:
+      'This branch is not on our list, and the bank has not confirmed the account. Check the IFSC.',
     account_not_found:
       'The bank has no such account. Check the number and the IFSC.',
     account_mismatch: 'The two account numbers are different.',

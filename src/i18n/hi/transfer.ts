@@ -7,6 +7,13 @@ export const transfer: typeof english = {
   newSenderMessage: 'उनके फ़ोन पर OTP भेजकर एक बार रजिस्टर करें।',
   firstVisitTitle: 'आपकी दुकान पर पहली बार',
   firstVisitMessage: 'उनके फ़ोन पर आए एक OTP से उनके सेव किए खाते खुल जाएँगे।',
+  lapsedTitle: 'एक साल से यहाँ से पैसे नहीं भेजे',
+  lapsedMessage:
+    'अगर ग्राहक वही हैं, तो उनके फ़ोन पर आए एक OTP से सेव किए खाते खुल जाएँगे।',
+  newHolder: 'नंबर अब किसी और का है?',
+  newHolderTitle: 'इस नंबर के नए ग्राहक',
+  newHolderMessage:
+    'OTP से उन्हें रजिस्टर करें। पुराना नाम और सेव किए खाते हर दुकान से हट जाएँगे।',
   sendOtp: 'OTP भेजें',
   senderName: 'भेजने वाले का नाम',
   register: 'ग्राहक को रजिस्टर करें',
@@ -39,6 +46,8 @@ export const transfer: typeof english = {
   delete: 'हटा दें',
   accountNumberAgain: 'खाता नंबर दोबारा',
   ifscHint: 'यह पासबुक या चेक पर लिखा होता है।',
+  unlistedBranch:
+    'यह ब्रांच हमारी सूची में नहीं है। बैंक से नाम की पुष्टि होने पर ही खाता सेव होगा।',
   checkName: 'नाम जाँचें',
   skipNameCheck: 'बिना जाँच के आगे बढ़ें',
   nameAtBank: 'बैंक में दर्ज नाम',
@@ -73,6 +82,9 @@ export const transfer: typeof english = {
       'बैंक को अब भेजने वाले का पहचान पत्र भी चाहिए। इसे भरकर फिर रजिस्टर करें।',
     id_number_format: 'नंबर वैसे ही लिखें जैसे पहचान पत्र पर छपा है।',
     ifsc_unknown: 'यह IFSC किसी बैंक का नहीं है। पहले 4 अक्षर जाँचें।',
+    ifsc_merged: 'यह बैंक अब {{bank_name}} में मिल गया है। नया IFSC पूछें।',
+    ifsc_unlisted:
+      'यह ब्रांच हमारी सूची में नहीं है, और बैंक ने खाते की पुष्टि नहीं की है। IFSC जाँचें।',
     account_not_found: 'बैंक में ऐसा कोई खाता नहीं है। नंबर और IFSC जाँचें।',
     account_mismatch: 'दोनों खाता नंबर अलग हैं।',
   },

@@ -4,13 +4,14 @@ import {type BeneficiarySummary, HOUR_MS, type ParsedInput} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
-import {fetchAll} from '@server/db/collection';
+import {commitAtomically} from '@server/db/commit-atomically';
 import {
   beneficiariesCollection,
   type Beneficiary,
   nameChecksCollection,
 } from '@server/db/transfer.collections';
 import {
+  assertListedBranch,
   checkAccountName,
   requireBankName,
 } from '@server/partners/bank-accounts';
@@ -18,6 +19,7 @@ import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 
 import {requireGrantedRemitter} from './remitter-access';
+import {fetchBeneficiaries, removeBeneficiary} from './remove-beneficiary';
 
 const MAX_BENEFICIARY_COUNT = 25;
 
@@ -54,9 +56,7 @@ export async function listBeneficiaries(
   db: Firestore,
   remitterId: string,
 ): Promise<BeneficiarySummary[]> {
-  const beneficiaries = await fetchAll(
-    beneficiariesCollection(db).where('remitter_id', '==', remitterId),
-  );
+  const beneficiaries = await fetchBeneficiaries(db, remitterId);
   return beneficiaries
     .sort((left, right) => right.created_at - left.created_at)
     .map(summarizeBeneficiary);
@@ -98,6 +98,7 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   const isVerified = nameCheck.data()?.name === name;
   const existing = beneficiaries.find(beneficiary => beneficiary.id === id);
   if (existing?.verified && !isVerified) return existing;
+  if (!nameCheck.exists) assertListedBranch(ifsc);
   if (!existing && beneficiaries.length >= MAX_BENEFICIARY_COUNT)
     throw new Refusal('beneficiary_limit', {limit: MAX_BENEFICIARY_COUNT});
 
@@ -132,5 +133,7 @@ export const deleteBeneficiary: Handler<'deleteBeneficiary'> = async (
   const beneficiary = (await ref.get()).data();
   if (!beneficiary) return;
   await requireGrantedRemitter(context, beneficiary.remitter_id);
-  await ref.delete();
+  await commitAtomically(context, commit =>
+    removeBeneficiary(commit, beneficiary),
+  );
 };

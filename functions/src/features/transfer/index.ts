@@ -1,6 +1,6 @@
 import type {transferCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
-import {findBankName} from '@server/partners/bank-accounts';
+import {lookUpIfsc} from '@server/partners/ifsc-directory';
 
 import {
   addBeneficiary,
@@ -17,7 +17,7 @@ export const transferHandlers: Handlers<typeof transferCalls> = {
   sendRemitterOtp,
   verifyRemitter,
   getRemitterMobile,
-  lookUpIfsc: async (_context, {ifsc}) => ({bank_name: findBankName(ifsc)}),
+  lookUpIfsc: async (_context, {ifsc}) => lookUpIfsc(ifsc),
   checkBeneficiaryName,
   addBeneficiary,
   deleteBeneficiary,

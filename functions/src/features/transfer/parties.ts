@@ -18,7 +18,7 @@ export interface TransferParties {
   beneficiary: Beneficiary;
 }
 
-/** `null` if the beneficiary does not exist. */
+/** `null` if the beneficiary does not exist or is hidden. */
 export type PartyRecords = {
   beneficiary: Beneficiary;
   access: RemitterAccess;
@@ -31,7 +31,7 @@ export async function fetchPartyRecords(
   const beneficiary = (
     await beneficiariesCollection(context.db).doc(beneficiaryId).get()
   ).data();
-  if (!beneficiary) return null;
+  if (!beneficiary || beneficiary.is_hidden) return null;
   return {
     beneficiary,
     access: await fetchRemitter(context, beneficiary.remitter_id),

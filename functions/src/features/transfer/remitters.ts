@@ -16,6 +16,7 @@ import {toPartnerAgent} from '@server/partners/money.partner';
 
 import {listBeneficiaries} from './beneficiaries';
 import {fetchRemitter, getGrantRef} from './remitter-access';
+import {replaceHolder} from './replace-holder';
 
 const MONTHLY_LIMIT_PAISE = 2_500_000;
 
@@ -81,12 +82,13 @@ export const lookUpRemitter: Handler<'lookUpRemitter'> = async (
   {mobile},
 ) => {
   const banking = requirePartner(context.partners.banking);
-  const {remitter, isGranted} = await fetchRemitter(
+  const {remitter, isGranted, hasLapsed} = await fetchRemitter(
     context,
     getRemitterId(context, mobile),
   );
   return {
     is_registered: remitter !== undefined,
+    has_lapsed: hasLapsed,
     remitter:
       remitter && isGranted ? await summarizeRemitter(context, remitter) : null,
     steps: await banking.getRequiredSteps(context.caller.id),
@@ -117,15 +119,18 @@ export const verifyRemitter: Handler<'verifyRemitter'> = async (
   );
   const grantRef = getGrantRef(context, remitterRef.id);
   const isRegistered = (await remitterRef.get()).exists;
-  const newRemitter = isRegistered
-    ? null
-    : await registerWithPartner(context, input);
+  const newRemitter =
+    isRegistered && !input.is_new_holder
+      ? null
+      : await registerWithPartner(context, input);
 
   await commitAtomically(context, async commit => {
     await commit.preload(remitterRef, grantRef);
     await consumeVerifiedOtp(commit, context, otpScope);
     if (newRemitter && !(await commit.get(remitterRef)))
       commit.set(remitterRef, newRemitter);
+    else if (newRemitter && input.is_new_holder)
+      await replaceHolder(commit, newRemitter);
     commit.set(grantRef, {
       user_id: context.caller.id,
       remitter_id: remitterRef.id,

@@ -1,5 +1,6 @@
 import {computeTransferCharge} from '@contract';
 import type {PrefetchingHandler} from '@server/access/handlers';
+import {beneficiariesCollection} from '@server/db/transfer.collections';
 import {executeTransaction} from '@server/money/payments/execute';
 import {
   fetchServiceTerms,
@@ -42,6 +43,9 @@ export const sendTransfer: PrefetchingHandler<
           input,
         );
         const {remitter, beneficiary} = parties;
+        const beneficiaryRef = beneficiariesCollection(context.db).doc(
+          beneficiary.id,
+        );
         return {
           amountPaise: input.amount_paise,
           chargePaise: computeTransferCharge(input.amount_paise),
@@ -54,7 +58,12 @@ export const sendTransfer: PrefetchingHandler<
             ifsc: beneficiary.ifsc,
             transfer_mode: input.mode,
           },
-          onReserve,
+          preloadRefs: [beneficiaryRef],
+          async onReserve(commit, reserved) {
+            // Refuses if the beneficiary was deleted after the prefetch.
+            await commit.getExisting(beneficiaryRef);
+            await onReserve?.(commit, reserved);
+          },
           submit: request =>
             transfers.submit({
               ...request,

@@ -49,6 +49,8 @@ export interface Order {
   payload: TransactionPayload;
   /** The remitter whose monthly allowance the order consumes. */
   remitterId?: string;
+  /** The documents that `onReserve` reads, so that they share the commit's first round trip. */
+  preloadRefs?: {path: string}[];
   /** Adds checks or writes to the reserve commit. It does not run for a repeat. */
   onReserve?(commit: Commit, transaction: Transaction): void | Promise<void>;
 }
@@ -136,7 +138,12 @@ export function reserveTransaction(
     : [];
 
   return commitQueued(dependencies, walletPath, async commit => {
-    await commit.preload(transactionRef, walletPath, ...remitterRefs);
+    await commit.preload(
+      transactionRef,
+      walletPath,
+      ...remitterRefs,
+      ...(order.preloadRefs ?? []),
+    );
     const existing = await commit.get(transactionRef);
     if (existing) return {transaction: existing, isNew: false};
 

@@ -23,11 +23,20 @@ import {IdDocumentFields} from './IdDocumentFields';
 export interface RemitterFormProps {
   mobile: string;
   isNew: boolean;
+  /** Whether the new remitter replaces the mobile's previous holder. */
+  isNewHolder: boolean;
   steps: PartnerSteps;
+  onVerified?(): void;
 }
 
 /** Takes the remitter's OTP, and the details of a new remitter. */
-export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
+export function RemitterForm({
+  mobile,
+  isNew,
+  isNewHolder,
+  steps,
+  onVerified,
+}: RemitterFormProps) {
   const {t} = useTranslation();
   const form = useSchemaForm(
     remitterFormSchema,
@@ -40,15 +49,21 @@ export function RemitterForm({mobile, isNew, steps}: RemitterFormProps) {
   const [isIdNewlyRequired, setIsIdNewlyRequired] = useState(false);
   const submission = useFormSubmit(form, async values => {
     try {
-      await callFunction('verifyRemitter', {...values, mobile});
+      await callFunction('verifyRemitter', {
+        ...values,
+        mobile,
+        is_new_holder: isNewHolder,
+      });
     } catch (error) {
       if (findMissingStep(error) !== 'remitter_id_document') throw error;
       form.setValue('id_document', EMPTY_ID_DOCUMENT);
       setIsIdNewlyRequired(true);
+      return;
     } finally {
       // Also after an error, because a call whose reply was lost may have succeeded.
       await refreshCallQuery('lookUpRemitter');
     }
+    onVerified?.();
   });
 
   return (

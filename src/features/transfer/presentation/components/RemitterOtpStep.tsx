@@ -7,20 +7,26 @@ import {ErrorBanner} from '@shared/errors/ErrorBanner';
 
 import {RemitterForm, type RemitterFormProps} from './RemitterForm';
 
-/** For a remitter who has not given an OTP at this shop. The SMS waits for a tap, as the number may be mistyped. */
-export function RemitterOtpStep(props: RemitterFormProps) {
+export type OtpCause = 'newSender' | 'firstVisit' | 'lapsed' | 'newHolder';
+
+interface RemitterOtpStepProps extends Omit<RemitterFormProps, 'isNewHolder'> {
+  cause: OtpCause;
+}
+
+/** For a remitter who must give an OTP at this shop. The SMS waits for a tap, as the number may be mistyped. */
+export function RemitterOtpStep({cause, ...props}: RemitterOtpStepProps) {
   const {t} = useTranslation();
   const otpRequest = useCall('sendRemitterOtp');
-  if (otpRequest.isSuccess) return <RemitterForm {...props} />;
+  if (otpRequest.isSuccess)
+    return <RemitterForm {...props} isNewHolder={cause === 'newHolder'} />;
 
-  const textKey = props.isNew ? 'newSender' : 'firstVisit';
   return (
     <>
       <MessageCard
         icon={UserPlus}
         tone="primary"
-        title={t(`transfer.${textKey}Title`)}
-        message={t(`transfer.${textKey}Message`)}
+        title={t(`transfer.${cause}Title`)}
+        message={t(`transfer.${cause}Message`)}
         action={{
           title: t('transfer.sendOtp'),
           variant: 'primary',

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 
 import {callFunction} from '@api/call';
-import {useCallQuery} from '@api/useCall';
-import {ifscSchema} from '@contract';
+import {useIfscLookup} from '@shared/forms/IfscNotice';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
 import {
@@ -18,12 +17,7 @@ export function useBeneficiaryForm(remitterId: string) {
   const [checkedAccount, setCheckedAccount] = useState<CheckedAccount | null>(
     null,
   );
-  const validIfsc = ifscSchema.safeParse(form.watch('ifsc')).data;
-  const bank = useCallQuery(
-    'lookUpIfsc',
-    validIfsc ? {ifsc: validIfsc} : null,
-    {staleTime: Infinity},
-  );
+  const ifscLookup = useIfscLookup(form.watch('ifsc'));
 
   const nameCheck = useFormSubmit(form, async ({account_no, ifsc}) => {
     const {account_name} = await callFunction('checkBeneficiaryName', {
@@ -36,8 +30,7 @@ export function useBeneficiaryForm(remitterId: string) {
 
   return {
     form,
-    /** `null` if no bank has the IFSC; `undefined` until that is known. */
-    bankName: bank.data?.bank_name,
+    ifscLookup,
     nameCheck,
     skipNameCheck: form.handleSubmit(({account_no, ifsc}) =>
       setCheckedAccount({accountNo: account_no, ifsc, accountName: null}),

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import {TextField} from '@components/form';
-import {Banner, Button} from '@components/ui';
+import {Button} from '@components/ui';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {IfscNotice} from '@shared/forms/IfscNotice';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 
@@ -18,7 +19,7 @@ export function AddBeneficiaryScreen({
   const {sender} = route.params;
   const {
     form,
-    bankName,
+    ifscLookup,
     nameCheck,
     skipNameCheck,
     checkedAccount,
@@ -73,12 +74,11 @@ export function AddBeneficiaryScreen({
           name="ifsc"
           kind="code"
           label={t('common.fields.ifsc')}
-          hint={bankName === undefined ? t('transfer.ifscHint') : undefined}
+          hint={ifscLookup ? undefined : t('transfer.ifscHint')}
           onSubmitEditing={nameCheck.submit}
         />
-        {bankName ? <Banner tone="success" message={bankName} /> : null}
-        {bankName === null && !form.formState.errors.ifsc && (
-          <Banner tone="danger" message={t('invalid.ifsc_unknown')} />
+        {ifscLookup && !form.formState.errors.ifsc && (
+          <IfscNotice lookup={ifscLookup} />
         )}
       </ServiceScreen>
       {checkedAccount && (

@@ -10,8 +10,7 @@ import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {QueryView} from '@shared/layout/QueryView';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
 
-import {RemitterAccounts} from '../components/RemitterAccounts';
-import {RemitterOtpStep} from '../components/RemitterOtpStep';
+import {RemitterView} from '../components/RemitterView';
 
 const mobileFormSchema = z.object({mobile: mobileSchema});
 
@@ -41,21 +40,7 @@ export function TransferScreen() {
       />
       {input && (
         <QueryView key={input.mobile} query={lookup}>
-          {({remitter, is_registered, steps}) =>
-            remitter ? (
-              <RemitterAccounts
-                mobile={input.mobile}
-                remitter={remitter}
-                steps={steps}
-              />
-            ) : (
-              <RemitterOtpStep
-                mobile={input.mobile}
-                isNew={!is_registered}
-                steps={steps}
-              />
-            )
-          }
+          {data => <RemitterView mobile={input.mobile} lookup={data} />}
         </QueryView>
       )}
     </ServiceScreen>

@@ -1,0 +1,71 @@
+import bankNamesByCode from 'ifsc/src/banknames.json';
+import subletsByPrefix from 'ifsc/src/custom-sublets.json';
+import branchesByBankCode from 'ifsc/src/IFSC.json';
+import subletsByIfsc from 'ifsc/src/sublet.json';
+
+import type {IfscLookup} from '@contract';
+
+const BANK_CODE_LENGTH = 4;
+const BRANCH_CODE_LENGTH = 6;
+
+const BANK_NAMES: Record<string, string> = bankNamesByCode;
+const SUBLET_BANK_CODES: Record<string, string> = subletsByIfsc;
+
+/** A branch code of digits only is listed as a number. */
+const BRANCH_CODES: Record<string, (string | number)[]> = branchesByBankCode;
+
+/** The code of each merged bank, and of the bank that took it over. */
+const SUCCESSOR_BANK_CODES: Record<string, string> = {
+  ALLA: 'IDIB',
+  ANDB: 'UBIN',
+  BKDN: 'BARB',
+  BMBL: 'SBIN',
+  CORP: 'UBIN',
+  FSFB: 'AUBL',
+  LAVB: 'DBSS',
+  ORBC: 'PUNB',
+  PMCB: 'UNBA',
+  SBBJ: 'SBIN',
+  SBHY: 'SBIN',
+  SBMY: 'SBIN',
+  SBTR: 'SBIN',
+  STBP: 'SBIN',
+  SYNB: 'CNRB',
+  UTBI: 'PUNB',
+  VIJB: 'BARB',
+  VYSA: 'KKBK',
+};
+
+/** The bank that the first four letters of `code` identify, even if it has merged or sponsors other banks. */
+export function findBankName(code: string): string | null {
+  return BANK_NAMES[code.slice(0, BANK_CODE_LENGTH)] ?? null;
+}
+
+/** The code, or else the name, of the rural or co-operative bank to which a sponsor has sublet `ifsc`. */
+function findSubletBank(ifsc: string): string | undefined {
+  return (
+    SUBLET_BANK_CODES[ifsc] ??
+    Object.entries(subletsByPrefix).find(([prefix]) =>
+      ifsc.startsWith(prefix),
+    )?.[1]
+  );
+}
+
+/** What the bundled copy of the Reserve Bank's list says about a well-formed `ifsc`. */
+export function lookUpIfsc(ifsc: string): IfscLookup {
+  const sponsorCode = ifsc.slice(0, BANK_CODE_LENGTH);
+  const bank = findSubletBank(ifsc) ?? sponsorCode;
+  const successorCode = SUCCESSOR_BANK_CODES[bank];
+  if (successorCode)
+    return {bank_name: findBankName(successorCode), status: 'merged'};
+
+  const branchCodes = BRANCH_CODES[sponsorCode];
+  const branchCode = ifsc.slice(-BRANCH_CODE_LENGTH);
+  const isListed = branchCodes?.includes(
+    /^\d+$/.test(branchCode) ? Number(branchCode) : branchCode,
+  );
+  return {
+    bank_name: BANK_NAMES[bank] ?? (branchCodes ? bank : null),
+    status: isListed ? 'listed' : 'unlisted',
+  };
+}
