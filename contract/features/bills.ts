@@ -1,49 +1,42 @@
 import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
-import {createFieldSchema, type FieldRule} from '../input/field-rule';
 import {documentIdSchema, mobileSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
-import {rawTextSchema} from '../input/text';
+import {personNameSchema, rawTextSchema} from '../input/text';
 import type {TransactionResult} from '../records/transaction';
 import {BILL_SERVICE} from '../services/bills';
 import {getCredentialFields} from '../services/inputs';
+import {billComplaintCalls} from './bill-complaints';
+import {
+  BILL_CATEGORIES,
+  type BillAmountRule,
+  type Biller,
+  type BillerSummary,
+} from './billers';
 
-export const BILL_CATEGORIES = [
-  'electricity',
-  'water',
-  'gas',
-  'insurance',
-  'broadband',
-  'postpaid',
-] as const;
-export type BillCategory = (typeof BILL_CATEGORIES)[number];
+export * from './bill-complaints';
+export * from './billers';
 
 /** The bill system's limit on one cash payment: ₹49,999. */
 export const MAX_CASH_PAYMENT_PAISE = BILL_SERVICE.limits.maxPaise;
 export const MAX_BILLER_QUERY_LENGTH = 100;
 const MAX_BILLER_FIELD_COUNT = 20;
 
-/** How a payment must relate to the due amount. */
-export type BillAmountRule = 'exact' | 'at_least' | 'at_most' | 'any';
-
-export interface BillerSummary {
-  id: string;
-  name: string;
-  category: BillCategory;
-  /** The code of the state that it serves, such as `MH`; `null` for a national biller. */
-  state: string | null;
+/** An image that the bill system requires, and the operator supplies. */
+export interface BillSystemMark {
+  /** For screen readers. */
+  label: string;
+  png_base64: string;
+  /** Width divided by height. */
+  aspect_ratio: number;
 }
 
-export interface BillerField extends FieldRule {
-  /** The biller's own label: free text, so never a key or a path. */
-  name: string;
-}
-
-export interface Biller extends BillerSummary {
-  fields: BillerField[];
-  fetch_mode: 'mandatory' | 'optional' | 'unsupported';
-  amount_rule: BillAmountRule;
+export interface BillSystemMarks {
+  /** In the header of every bill screen. */
+  brand: BillSystemMark;
+  /** On the receipt of a successful payment. */
+  assurance: BillSystemMark;
 }
 
 export interface FetchedBill {
@@ -84,15 +77,6 @@ export function exceedsBillRemainder(
   return remaining_paise !== null && amountPaise > remaining_paise;
 }
 
-/** A customer's account at a biller. The form and the server both validate with this. */
-export function createBillAccountSchema(fields: readonly BillerField[]) {
-  // `z.tuple` is typed for a length that is known at compile time.
-  const values = z.tuple(fields.map(createFieldSchema) as [], {
-    error: 'format',
-  }) as z.ZodType<string[], string[]>;
-  return z.object({values, customer_mobile: mobileSchema});
-}
-
 const cashAmountSchema = paiseSchema.max(MAX_CASH_PAYMENT_PAISE, {
   error: 'bill_cash_limit',
   abort: true,
@@ -119,6 +103,8 @@ const accountInput = z.object({
   /** One value for each of the biller's `fields`, in their order. */
   values: z.array(rawTextSchema).max(MAX_BILLER_FIELD_COUNT),
   customer_mobile: mobileSchema,
+  /** Required if the biller has `requires_payer_name`. */
+  payer_name: personNameSchema.nullish(),
 });
 export type BillAccount = z.output<typeof accountInput>;
 
@@ -128,6 +114,8 @@ export const BILLS_REFUSALS = [
   'bill_fetch_unsupported',
   'bill_fetch_required',
   'bill_expired',
+  'bill_fee_changed',
+  'bill_fetch_used',
   'bill_already_paid',
   'bill_payment_pending',
   'bill_partly_paid',
@@ -135,6 +123,15 @@ export const BILLS_REFUSALS = [
 ] as const;
 
 export const billsCalls = {
+  ...billComplaintCalls,
+  getBillSystem: {
+    access: 'user',
+    input: z.object({}),
+    result: declareResult<{
+      marks: BillSystemMarks | null;
+      takes_complaints: boolean;
+    }>(),
+  },
   /** The best matches only; `match_count` counts all of them. */
   searchBillers: {
     access: 'agent',
@@ -174,6 +171,8 @@ export const billsCalls = {
       ...getCredentialFields(BILL_SERVICE),
       bill_id: documentIdSchema.nullish(),
       amount_paise: cashAmountSchema,
+      /** The convenience fee that the agent was shown; absent for none. */
+      charge_paise: paiseSchema.nullish(),
       /** The total of `unmatched_payments`, after the agent has confirmed that the amount is due despite them. */
       confirmed_paid_paise: paiseSchema.nullish(),
     }),

@@ -1,3 +1,4 @@
+import type {BillSystemMark, BillSystemMarks} from '../features/bills';
 import {
   formatIst,
   formatMaskedNumber,
@@ -33,12 +34,15 @@ export interface ReceiptDescription {
   /** Free text lines after the rows. */
   notes: string[];
   footer: string;
+  /** Drawn on the screen, the image and the PDF; a slip has text only. */
+  mark?: BillSystemMark;
 }
 
 export interface ReceiptSource {
   transaction: Transaction;
   shopName: string;
   account?: CustomerAccountData | null;
+  billMarks?: BillSystemMarks | null;
 }
 
 function listDetailRows(
@@ -70,7 +74,11 @@ function listChargeRows(
   if (transaction.charge_paise === 0) return [];
   const {fields} = RECEIPT_LABELS[language];
   return [
-    {label: fields.charge, value: formatRupees(transaction.charge_paise)},
+    {
+      label:
+        transaction.service === 'bill' ? fields.convenience_fee : fields.charge,
+      value: formatRupees(transaction.charge_paise),
+    },
     {label: fields.total, value: formatRupees(getTotalPaise(transaction))},
   ];
 }
@@ -108,6 +116,14 @@ function listNotes(
   return entryCount === 0 ? [labels.emptyStatement] : account.statement_lines;
 }
 
+function selectMark({
+  transaction: {service, status},
+  billMarks,
+}: ReceiptSource): BillSystemMark | undefined {
+  if (service !== 'bill') return undefined;
+  return status === 'success' ? billMarks?.assurance : billMarks?.brand;
+}
+
 /** Describes the customer's receipt. It never includes commission or the wallet. */
 export function describeReceipt(
   source: ReceiptSource,
@@ -131,5 +147,6 @@ export function describeReceipt(
     ].filter(rows => rows.length > 0),
     notes: listNotes(source, language),
     footer: labels.footer,
+    mark: selectMark(source),
   };
 }

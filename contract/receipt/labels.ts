@@ -3,7 +3,13 @@ import type {Service} from '../services';
 import type {DisplayStatus, PayloadField} from '../records/transaction';
 
 type ReceiptField =
-  PayloadField | 'date' | 'reference' | 'charge' | 'total' | 'account_balance';
+  | PayloadField
+  | 'date'
+  | 'reference'
+  | 'charge'
+  | 'convenience_fee'
+  | 'total'
+  | 'account_balance';
 
 interface ReceiptLabels {
   services: Record<Service, string>;
@@ -70,6 +76,7 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
       date: 'Date',
       reference: 'Reference',
       charge: 'Charge',
+      convenience_fee: 'Convenience fee',
       total: 'Total',
       account_balance: 'Account balance',
     },
@@ -130,6 +137,7 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
       date: 'तारीख',
       reference: 'रेफ़रेंस',
       charge: 'शुल्क',
+      convenience_fee: 'सुविधा शुल्क',
       total: 'कुल',
       account_balance: 'खाते का बैलेंस',
     },

@@ -20,7 +20,10 @@ const REGIONS = [
   {name: 'West Bengal', state: 'WB'},
 ];
 
-function buildField(name: string, rule: Partial<BillerField>): BillerField {
+export function buildField(
+  name: string,
+  rule: Partial<BillerField>,
+): BillerField {
   return {
     name,
     is_numeric: null,

@@ -1,7 +1,12 @@
 import {addDays, getIstMonth, istDay} from '@contract';
 import type {BillsPartner, PartnerBill} from '@server/partners/bills.partner';
 
-import {findSampleBiller, listSampleBillers} from './bills-catalogue';
+import {
+  createStandInComplaints,
+  readStandInBiller,
+  readStandInMarks,
+} from './bill-system';
+import {listSampleBillers} from './bills-catalogue';
 import {COMMON_OUTCOMES, generateDigits, type StandInContext} from './network';
 import {definePartnerSwitch} from './switches';
 
@@ -55,7 +60,9 @@ export function createStandInBills({
 }: StandInContext): BillsPartner {
   return {
     listBillers: async category => listSampleBillers(category),
-    getBiller: async billerId => findSampleBiller(billerId),
+    getBiller: billerId => readStandInBiller(db, billerId),
+    getMarks: () => readStandInMarks(db),
+    complaints: createStandInComplaints(db),
     id: 'sample-bills',
     queryStatus: query => network.queryStatus(query),
 

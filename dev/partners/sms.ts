@@ -1,7 +1,11 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
 import {defineCollection} from '@server/db/collection';
-import type {OtpPurpose, SmsPartner} from '@server/partners/sms.partner';
+import type {
+  BillConfirmationMessage,
+  OtpPurpose,
+  SmsPartner,
+} from '@server/partners/sms.partner';
 
 import type {StandInContext} from './network';
 
@@ -15,6 +19,10 @@ export interface SmsMessage {
 /** `devSms/{mobile}`: the latest message on each stand-in phone. */
 export const smsCollection = defineCollection<SmsMessage>('devSms');
 
+/** Apart from `devSms`, so that a confirmation never replaces an unread OTP. */
+export const billSmsCollection =
+  defineCollection<BillConfirmationMessage>('devBillSms');
+
 export async function readLatestOtp(
   db: Firestore,
   mobile: string,
@@ -24,6 +32,9 @@ export async function readLatestOtp(
 
 export function createStandInSms({db, clock}: StandInContext): SmsPartner {
   return {
+    async sendBillConfirmation(message) {
+      await billSmsCollection(db).add(message);
+    },
     async sendOtp(message) {
       await smsCollection(db)
         .doc(message.mobile)

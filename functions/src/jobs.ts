@@ -1,5 +1,6 @@
 import type {ServerDependencies} from './core/dependencies';
 import {logError, logEvent} from './core/logging';
+import {sendDueBillConfirmations} from './features/bills/confirmations';
 import {
   resumeBooksChecks,
   SCHEDULED_BUDGET,
@@ -51,6 +52,10 @@ export const SCHEDULED_JOBS = {
   },
   sumJournal: {schedule: 'everyMinute', run: sumJournal},
   checkQrTopups: {schedule: 'everyMinute', run: checkDueQrTopups},
+  sendBillConfirmations: {
+    schedule: 'everyMinute',
+    run: sendDueBillConfirmations,
+  },
   finishDeletions: {schedule: 'everyMinute', run: finishDeletions},
   expireCoupons: {schedule: 'everyQuarterHour', run: expireCoupons},
   refreshPanApplications: {

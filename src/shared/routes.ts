@@ -29,6 +29,7 @@ export interface RouteParams {
   Bills: undefined;
   /** `mobile` prefills the chosen biller's form. */
   Billers: {category: BillCategory; mobile?: string};
+  BillComplaint: {transactionId: string};
   Pan: undefined;
   Transactions: undefined;
   Receipt: {

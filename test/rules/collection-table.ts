@@ -16,6 +16,8 @@ const SERVER_ONLY_COLLECTIONS = [
   'beneficiaries',
   'billAccounts',
   'billClaims',
+  'billComplaints',
+  'billConfirmations',
   'certificateCounters',
   'commitMarkers',
   'dayBooks',

@@ -14,6 +14,8 @@ const REFUSED_CALLS = [
   ['getReceiptPdf', 'not_found', OTHER_USERS],
   ['checkPanApplication', 'not_found', OTHER_USERS],
   ['finishMatmTxn', 'not_found', OTHER_AGENTS],
+  ['getBillComplaint', 'not_found', OTHER_USERS],
+  ['raiseBillComplaint', 'not_found', OTHER_USERS],
   ['payBill', 'bill_fetch_required', OTHER_AGENTS],
   ['getStatementCsvChunk', 'forbidden', NON_MANAGERS],
   ['getStatementPdf', 'forbidden', NON_MANAGERS],

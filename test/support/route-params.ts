@@ -30,6 +30,7 @@ export async function buildRouteParams(fixture) {
     AdminUser: {userId},
     AdminWalletHistory: {userId},
     BillAccount: {biller},
+    BillComplaint: {transactionId: fixture.paidBill.id},
     BillPayment: {biller, account, bill, history},
     Billers: {category: 'electricity'},
     KycReview: {userId: fixture.pendingRetailer.id},

@@ -6,6 +6,7 @@
 export const SINGLE_FIELD_QUERIES = {
   audit: [['at'], ['user_id'], ['actor_id'], ['action']],
   beneficiaries: [['remitter_id']],
+  billConfirmations: [['next_check_at'], ['user_id']],
   booksChecks: [['started_at'], ['is_finished']],
   coupons: [['created_at'], ['assigned_to', 'code']],
   deletions: [['stage']],

@@ -1,4 +1,4 @@
-import type {FetchedBill} from '@contract';
+import type {BillComplaint, FetchedBill} from '@contract';
 
 import {defineCollection, type Expiring} from './collection';
 
@@ -10,6 +10,8 @@ export interface StoredBill extends FetchedBill, Expiring {
   /** Keyed digest of `account_digest` and the statement; the id of any `BillClaim` for it. */
   claim_id: string;
   fetch_reference: string;
+  /** Set if the partner accepts `fetch_reference` for one payment attempt only. */
+  is_single_use?: boolean;
   expires_at: number;
   /** The latest payment made with this fetch. */
   transaction_id: string | null;
@@ -41,6 +43,20 @@ export interface BillClaim extends Expiring {
   expires_at: number;
 }
 
+/** `billConfirmations/{transaction_id}`: server-only. Where and when to send a payment's result. */
+export interface BillConfirmation extends Expiring {
+  id: string;
+  user_id: string;
+  mobile: string;
+  attempt_count: number;
+  /** `null` while no SMS is due. */
+  next_check_at: number | null;
+}
+
+export const billConfirmationsCollection =
+  defineCollection<BillConfirmation>('billConfirmations');
+export const billComplaintsCollection =
+  defineCollection<BillComplaint>('billComplaints');
 export const fetchedBillsCollection =
   defineCollection<StoredBill>('fetchedBills');
 export const billAccountsCollection =

@@ -1,4 +1,5 @@
 import type {
+  BillSystemMark,
   DisplayStatus,
   DocumentFile,
   ReceiptDescription,
@@ -12,6 +13,7 @@ import {PAGE_MARGIN, PDF_COLORS} from './theme';
 
 const AMOUNT_TAG = {width: 112, height: 36, padding: 8};
 const LABEL_WIDTH = 124;
+const MARK_HEIGHT = 40;
 const ROW_GAP = 6;
 const SECTION_GAP = 12;
 
@@ -120,6 +122,15 @@ function drawNote(
   return drawText(pdf, note, {...style, x: PAGE_MARGIN, y}) + ROW_GAP;
 }
 
+function drawMark(pdf: Pdf, mark: BillSystemMark, top: number): number {
+  const y = reserveHeight(pdf, top + ROW_GAP, MARK_HEIGHT);
+  pdf.canvas.image(Buffer.from(mark.png_base64, 'base64'), PAGE_MARGIN, y, {
+    fit: [getContentWidth(pdf), MARK_HEIGHT],
+    align: 'center',
+  });
+  return y + MARK_HEIGHT + ROW_GAP;
+}
+
 /** Renders `receipt` on A5 paper. */
 export function renderReceiptPdf(
   receipt: ReceiptDescription,
@@ -132,6 +143,7 @@ export function renderReceiptPdf(
       for (const row of rows) y = drawRow(pdf, row, y);
     }
     for (const note of receipt.notes) y = drawNote(pdf, note, y, 'left');
+    if (receipt.mark) y = drawMark(pdf, receipt.mark, y);
     drawNote(pdf, receipt.footer, drawSeparator(pdf, y), 'center');
   });
 }

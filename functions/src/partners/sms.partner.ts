@@ -8,7 +8,23 @@ export const OTP_PURPOSES = [
 ] as const;
 export type OtpPurpose = (typeof OTP_PURPOSES)[number];
 
+/** The variables of the bill system's confirmation templates. */
+export interface BillConfirmationMessage {
+  mobile: string;
+  isPaid: boolean;
+  billerName: string;
+  /** The last four characters of the customer's id at the biller. */
+  customerRef: string;
+  amountPaise: number;
+  feePaise: number;
+  /** The bill system's reference, or else Khidki's. */
+  reference: string;
+  createdAt: number;
+}
+
 export interface SmsPartner {
+  /** Tells a customer the result of their bill payment. After an error it is repeated twice. */
+  sendBillConfirmation(message: BillConfirmationMessage): Promise<void>;
   /**
    * Delivers `code`. Indian operators accept registered templates only, so the
    * adapter selects the wording by `purpose`. It must not store or log `code`.

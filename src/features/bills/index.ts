@@ -3,6 +3,7 @@ import type {ScreenMap} from '@shared/routes';
 
 import type {BillOrder} from './domain/bill-order';
 import {BillAccountScreen} from './presentation/screens/BillAccountScreen';
+import {BillComplaintScreen} from './presentation/screens/BillComplaintScreen';
 import {BillersScreen} from './presentation/screens/BillersScreen';
 import {BillPaymentScreen} from './presentation/screens/BillPaymentScreen';
 import {BillsScreen} from './presentation/screens/BillsScreen';
@@ -19,4 +20,5 @@ export const billsScreens: ScreenMap = {
   Billers: BillersScreen,
   BillAccount: BillAccountScreen,
   BillPayment: BillPaymentScreen,
+  BillComplaint: BillComplaintScreen,
 };

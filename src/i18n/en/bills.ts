@@ -54,6 +54,35 @@ export const bills = {
     '{{amount}} was paid for this account on {{date}}. Go on only for a new bill, or a part that is still unpaid.',
   newBillConfirm: 'Yes, {{amount}} is still due',
   pay: 'Pay bill',
+  payerName: "Payer's name",
+  noChoice: 'None',
+  convenienceFee: 'Convenience fee',
+  complaint: {
+    open: 'Raise or track a complaint',
+    title: 'Complaint',
+    intro: 'This goes to the bill system, which takes it up with the biller.',
+    type: 'Problem',
+    description: 'What happened',
+    send: 'Send complaint',
+    number: 'Complaint number',
+    numberHint: 'Give the complaint number to the customer.',
+    raisedOn: 'Raised on',
+    assignedTo: 'Handled by',
+    remarks: 'Reply',
+    stale: 'The bill system did not answer. This is the last known status.',
+    raiseAnother: 'Raise another complaint',
+    statuses: {open: 'In progress', resolved: 'Resolved', rejected: 'Rejected'},
+    types: {
+      account_not_updated: 'Paid, but still shown as due',
+      service_not_received: 'Paid, but no service',
+      service_disconnected: 'Paid, but disconnected',
+      late_fee_charged: 'Paid on time, but a late fee was added',
+      paid_twice: 'Paid twice',
+      wrong_account: 'Paid to the wrong account',
+      wrong_amount: 'Paid the wrong amount',
+      no_result: 'Money taken, but no result',
+    },
+  },
   refusals: {
     biller_unavailable: 'This biller is not taking payments now.',
     bill_account_unknown:
@@ -61,6 +90,9 @@ export const bills = {
     bill_fetch_unsupported:
       'This biller does not show bills. Enter the amount yourself.',
     bill_fetch_required: 'Fetch the bill before you pay it.',
+    bill_fee_changed:
+      'The convenience fee is now {{charge_paise}}. Tell the customer, then pay again.',
+    bill_fetch_used: 'To try this bill again, go back and fetch it again.',
     bill_expired:
       'This bill was fetched too long ago. Go back and fetch it again.',
     bill_already_paid:

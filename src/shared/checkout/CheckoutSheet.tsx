@@ -36,7 +36,10 @@ function listSummaryRows(intent: CheckoutIntent, t: TFunction): ReceiptRow[] {
   const chargeRows = intent.chargePaise
     ? [
         {label: t('common.amount'), value: formatRupees(intent.amountPaise)},
-        {label: t('checkout.charge'), value: formatRupees(intent.chargePaise)},
+        {
+          label: intent.chargeLabel ?? t('checkout.charge'),
+          value: formatRupees(intent.chargePaise),
+        },
       ]
     : [];
   return [

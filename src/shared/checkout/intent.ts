@@ -18,6 +18,8 @@ export interface CheckoutIntent {
   service: Service;
   amountPaise: number;
   chargePaise?: number;
+  /** Replaces the usual name of the charge. */
+  chargeLabel?: string;
   /** The Aadhaar, account or subscriber number, or its last four characters; for the duplicate warning. */
   customerNumber?: string;
   /** Read back on the PIN sheet, above the amount. */

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Card, DetailRows, Logo, Pill, Text} from '@components/ui';
 import type {ReceiptDescription} from '@contract';
 import {STATUS_TONES} from '@shared/activity/appearance';
+import {MarkImage} from '@shared/bill-system/MarkImage';
 
 /** A receipt on screen. The shared image is a capture of this view. */
 export function ReceiptCard({
@@ -20,6 +21,7 @@ export function ReceiptCard({
           <View className="flex-1 items-start gap-1">
             <Text variant="strong">{receipt.shopName}</Text>
             <Text variant="small">{receipt.title}</Text>
+            {receipt.mark && <MarkImage mark={receipt.mark} height={40} />}
           </View>
           <View className="items-end gap-1.5">
             {receipt.amount ? (

@@ -101,6 +101,8 @@ export const CALL_RESULTS = {
     },
     needs_agent_fingerprint: false,
   },
+  getBillComplaint: {complaint: null},
+  getBillSystem: {marks: null, takes_complaints: true},
   getBiller: records.biller,
   getCapabilities: {services: SERVICES},
   getCertificate: {

@@ -62,6 +62,7 @@ export const SCREEN_CASES = {
   Bills: ['Electricity'],
   Billers: ['Sample Power', {category: 'electricity'}],
   BillAccount: ['Consumer number', {biller: records.biller}],
+  BillComplaint: ['What happened', transactionParams],
   BillPayment: [
     '₹840',
     {biller: records.biller, account, bill, history: billHistory},

@@ -122,6 +122,8 @@ async function createWalletRecords(server, {owner, admin}) {
 
 async function createServiceRecords(owner) {
   return {
+    paidBill: (await owner.call('payBill', await prepareBillPayment(owner)))
+      .transaction,
     billPayment: await prepareBillPayment(owner),
     cardWithdrawal: (await owner.call('matmTxn', buildCardWithdrawalInput()))
       .transaction,

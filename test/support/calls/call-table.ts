@@ -1,5 +1,6 @@
 import {ACCOUNT_CALLS} from './account-calls';
 import {BACK_OFFICE_CALLS} from './back-office-calls';
+import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
 import {SERVICE_CALLS} from './service-calls';
 
@@ -20,6 +21,7 @@ const DEFAULT_CALLER_NAMES = {
 export const CALL_TABLE = [
   ...ACCOUNT_CALLS,
   ...SERVICE_CALLS,
+  ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
   ...PAYOUT_CALLS,
 ].map(([name, audience, buildInput, callerName]) => ({

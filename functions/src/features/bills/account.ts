@@ -2,6 +2,7 @@ import {
   type BillAccount,
   type Biller,
   createBillAccountSchema,
+  getBillCustomerNumber,
   normalizeCode,
 } from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
@@ -15,6 +16,7 @@ import {toPartnerAgent} from '@server/partners/money.partner';
 export interface ResolvedAccount {
   biller: Biller;
   request: BillRequest;
+  customerNumber: string;
   /** Identifies the biller and the exact field values, which are never stored. */
   digest: string;
   /** Identifies the account, however its fields were typed. */
@@ -54,10 +56,11 @@ export async function resolveAccount(
   input: BillAccount,
 ): Promise<ResolvedAccount> {
   const biller = await getBiller(context, input);
-  const {values} = parseInput(createBillAccountSchema(biller.fields), input);
-  const parameters = biller.fields.flatMap(({name}, index) => {
+  const account = parseInput(createBillAccountSchema(biller), input);
+  const {values} = account;
+  const parameters = biller.fields.flatMap(({name, parameter_name}, index) => {
     const value = values[index];
-    return value ? [{name, value}] : [];
+    return value ? [{name: parameter_name ?? name, value}] : [];
   });
   return {
     biller,
@@ -65,9 +68,12 @@ export async function resolveAccount(
       agent: toPartnerAgent(context.caller),
       ipAddress: context.ipAddress,
       billerId: biller.id,
+      category: biller.category,
       parameters,
       customerMobile: input.customer_mobile,
+      payerName: account.payer_name,
     },
+    customerNumber: getBillCustomerNumber(biller, account),
     digest: computeKeyedHash(context.secrets, 'bill-account', [
       biller.id,
       values,

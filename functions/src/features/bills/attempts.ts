@@ -131,8 +131,12 @@ async function consumeFetch(
     );
     if (isUnsettled(previous)) throw new Refusal('bill_payment_pending');
     if (previous.status === 'success') throw new Refusal('bill_already_paid');
+    if (bill.is_single_use) throw new Refusal('bill_fetch_used');
   }
   commit.update(billRef, {transaction_id: transaction.id});
+  commit.update(transactionsCollection(commit.db).doc(transaction.id), {
+    fetch_reference: bill.fetch_reference,
+  });
   return bill;
 }
 

@@ -59,6 +59,7 @@ export const fetchBill: Handler<'fetchBill'> = async (context, input) => {
       bill.due_paise,
     ]),
     fetch_reference: outcome.bill.fetchReference,
+    is_single_use: outcome.bill.isSingleUse ?? false,
     transaction_id: null,
     expires_at: expiresAt,
     delete_at: new Date(expiresAt),

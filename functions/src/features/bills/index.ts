@@ -2,6 +2,7 @@ import type {billsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
 import {getBiller} from './account';
+import {getBillComplaint, raiseBillComplaint} from './complaints';
 import {fetchBill} from './fetch-bill';
 import {getBillHistory} from './get-bill-history';
 import {payBill} from './pay-bill';
@@ -13,4 +14,10 @@ export const billsHandlers: Handlers<typeof billsCalls> = {
   fetchBill,
   getBillHistory,
   payBill,
+  raiseBillComplaint,
+  getBillComplaint,
+  getBillSystem: async ({partners: {bills}}) => ({
+    marks: (await bills?.getMarks?.()) ?? null,
+    takes_complaints: bills?.complaints !== undefined,
+  }),
 };

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 
-import {createBillAmountSchema, type ParsedInput} from '@contract';
+import {
+  computeBillFee,
+  createBillAmountSchema,
+  type ParsedInput,
+} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {parseInput} from '@server/core/parse-input';
 import {Refusal} from '@server/core/refusal';
@@ -16,6 +20,7 @@ import {requirePartner} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';
 import {reserveBillPayment} from './attempts';
+import {createConfirmation} from './confirmations';
 
 /** The caller's own unexpired fetch of the account with `accountDigest`. */
 async function readFetchedBill(
@@ -37,10 +42,8 @@ async function prepareBillOrder(
   input: ParsedInput<'payBill'>,
 ): Promise<SubmittableOrder> {
   const partner = requirePartner(context.partners.bills);
-  const {biller, request, digest, accountId} = await resolveAccount(
-    context,
-    input,
-  );
+  const {biller, request, customerNumber, digest, accountId} =
+    await resolveAccount(context, input);
   const bill = input.bill_id
     ? await readFetchedBill(context, input.bill_id, digest)
     : null;
@@ -50,27 +53,37 @@ async function prepareBillOrder(
     z.object({amount_paise: createBillAmountSchema(bill)}),
     input,
   );
+  const feePaise = computeBillFee(biller, amount_paise);
+  if (feePaise !== (input.charge_paise ?? 0))
+    throw new Refusal('bill_fee_changed', {charge_paise: feePaise});
+  const needsConfirmation =
+    context.partners.sms !== undefined && !partner.sendsConfirmationSms;
 
   return {
     amountPaise: amount_paise,
-    customerNumber: request.parameters[0]?.value ?? request.customerMobile,
+    chargePaise: feePaise,
+    customerNumber,
     payload: {
       biller_name: biller.name,
       customer_name: bill?.customer_name ?? undefined,
       bill_number: bill?.bill_number ?? undefined,
     },
-    onReserve: (commit, transaction) =>
-      reserveBillPayment(commit, transaction, {
+    onReserve: async (commit, transaction) => {
+      await reserveBillPayment(commit, transaction, {
         accountId,
         billId: bill?.id ?? null,
         confirmedPaidPaise: input.confirmed_paid_paise ?? 0,
-      }),
+      });
+      if (needsConfirmation)
+        createConfirmation(commit, transaction, request.customerMobile);
+    },
     submit: moneyRequest =>
       partner.submit({
         ...request,
         ...moneyRequest,
         fetchReference: bill?.fetch_reference ?? null,
         customerName: bill?.customer_name ?? null,
+        feePaise,
       }),
   };
 }

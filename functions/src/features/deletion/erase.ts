@@ -7,7 +7,10 @@ import {
 
 import type {PayloadField, Transaction} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
-import {fetchedBillsCollection} from '@server/db/bills.collections';
+import {
+  billConfirmationsCollection,
+  fetchedBillsCollection,
+} from '@server/db/bills.collections';
 import {certificatesCollection} from '@server/db/certificate.collections';
 import {fetchAll, fetchSnapshotPages} from '@server/db/collection';
 import {
@@ -88,6 +91,9 @@ async function deletePersonalRecords(
     ),
     deleteDocuments(
       remitterGrantsCollection(db).where('user_id', '==', userId),
+    ),
+    deleteDocuments(
+      billConfirmationsCollection(db).where('user_id', '==', userId),
     ),
     deleteDocuments(fetchedBillsCollection(db).where('user_id', '==', userId)),
     payoutAccountsCollection(db).doc(userId).delete(),

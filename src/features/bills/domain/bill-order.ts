@@ -24,15 +24,22 @@ export interface BillOrder {
 /** The account form's initial values. `mobile` also fills each field that asks for a mobile number. */
 export function getInitialValues(fields: BillerField[], mobile = '') {
   return {
-    values: fields.map(({name}) => (/mobile/i.test(name) ? mobile : '')),
+    values: fields.map(({name, options}) =>
+      !options && /mobile/i.test(name) ? mobile : '',
+    ),
     customer_mobile: mobile,
+    payer_name: '',
   };
 }
 
 /** The biller's field names with the values entered for them. */
 export function listAccountRows({biller, account}: BillOrder): ReceiptRow[] {
   return biller.fields
-    .map(({name}, index) => ({label: name, value: account.values[index] ?? ''}))
+    .map(({name, options}, index) => {
+      const value = account.values[index] ?? '';
+      const option = options?.find(candidate => candidate.value === value);
+      return {label: name, value: option?.label ?? value};
+    })
     .filter(({value}) => value !== '');
 }
 

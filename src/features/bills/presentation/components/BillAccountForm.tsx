@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {TextField} from '@components/form';
 import {Banner, Button} from '@components/ui';
 import type {Biller} from '@contract';
-import {RuleField} from '@shared/forms/RuleField';
-import {ServiceScreen} from '@shared/layout/ServiceScreen';
 
 import {useBillAccountForm} from '../hooks/useBillAccountForm';
+import {BillerFields} from './BillerFields';
 import {BillErrorBanner} from './BillErrorBanner';
+import {BillScreen} from './BillScreen';
 
 export function BillAccountForm({
   biller,
@@ -19,7 +19,6 @@ export function BillAccountForm({
   const {t} = useTranslation();
   const {form, fetchBill, skipFetch, runningLookup, error, isNothingDue} =
     useBillAccountForm(biller, mobile);
-  const lastIndex = biller.fields.length - 1;
 
   const footer = (
     <>
@@ -49,27 +48,24 @@ export function BillAccountForm({
   );
 
   return (
-    <ServiceScreen service="bill" title={biller.name} footer={footer}>
-      {biller.fields.map((field, index) => (
-        <RuleField
-          key={index}
-          autoFocus={index === 0 && !mobile}
-          form={form}
-          name={`values.${index}`}
-          nextName={
-            index < lastIndex ? `values.${index + 1}` : 'customer_mobile'
-          }
-          label={field.name}
-          rule={field}
-        />
-      ))}
+    <BillScreen title={biller.name} footer={footer}>
+      <BillerFields form={form} fields={biller.fields} autoFocus={!mobile} />
       <TextField
         form={form}
         name="customer_mobile"
         kind="mobile"
         label={t('bills.customerMobile')}
         hint={t('bills.customerMobileHint')}
+        nextName={biller.requires_payer_name ? 'payer_name' : undefined}
       />
+      {biller.requires_payer_name && (
+        <TextField
+          form={form}
+          name="payer_name"
+          kind="name"
+          label={t('bills.payerName')}
+        />
+      )}
       {biller.fetch_mode === 'optional' && (
         <Button
           variant="link"
@@ -79,6 +75,6 @@ export function BillAccountForm({
           onPress={skipFetch}
         />
       )}
-    </ServiceScreen>
+    </BillScreen>
   );
 }

@@ -18,7 +18,7 @@ interface Lookup {
 export function useBillAccountForm(biller: Biller, mobile: string | undefined) {
   const navigation = useAppNavigation();
   const form = useSchemaForm(
-    createBillAccountSchema(biller.fields),
+    createBillAccountSchema(biller),
     getInitialValues(biller.fields, mobile),
   );
   const valuesKey = JSON.stringify(form.watch('values'));

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {callFunction} from '@api/call';
-import {sumBillPayments, toRupeesText} from '@contract';
+import {getRefusalDetails} from '@api/errors';
+import {refreshCallQuery} from '@api/useCall';
+import {
+  computeBillFee,
+  getBillCustomerNumber,
+  sumBillPayments,
+  toRupeesText,
+} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -14,13 +21,22 @@ import {
   getPayablePaise,
   listAccountRows,
 } from '../../domain/bill-order';
+import {useBiller} from './useBiller';
 
 export type BillAmountForm = ReturnType<typeof useBillPayment>['form'];
+
+/** Rethrows `error`. If the fee has changed, the next checkout shows the new one. */
+async function reloadChangedFee(error: unknown): Promise<never> {
+  if (getRefusalDetails(error)?.reason === 'bill_fee_changed')
+    await refreshCallQuery('getBiller');
+  throw error;
+}
 
 /** The amount form, prefilled with the payable amount, and its checkout. */
 export function useBillPayment(order: BillOrder) {
   const {t} = useTranslation();
   const {biller, account, bill, history} = order;
+  const currentBiller = useBiller(biller.id).data ?? biller;
   const [intent, setIntent] = useState<CheckoutIntent | null>(null);
   const [isConfirmed, setIsConfirmed] = useState(false);
   const form = useSchemaForm(
@@ -29,12 +45,18 @@ export function useBillPayment(order: BillOrder) {
   );
 
   const submit = form.handleSubmit(({amount_paise}) => {
-    const identifierRows = listAccountRows(order).slice(0, 1);
+    const customerNumber = getBillCustomerNumber(biller, account);
+    const identifierRows = listAccountRows(order).filter(
+      ({value}) => value === customerNumber,
+    );
+    const feePaise = computeBillFee(currentBiller, amount_paise);
     setIsConfirmed(false);
     setIntent({
       service: 'bill',
       amountPaise: amount_paise,
-      customerNumber: identifierRows[0]?.value ?? account.customer_mobile,
+      chargePaise: feePaise,
+      chargeLabel: t('bills.convenienceFee'),
+      customerNumber,
       rows: [{label: t('bills.biller'), value: biller.name}, ...identifierRows],
       send: credentials =>
         callFunction('payBill', {
@@ -42,9 +64,10 @@ export function useBillPayment(order: BillOrder) {
           ...credentials,
           bill_id: bill?.id,
           amount_paise,
+          charge_paise: feePaise || null,
           confirmed_paid_paise:
             sumBillPayments(history.unmatched_payments) || null,
-        }),
+        }).catch(reloadChangedFee),
       onResult: () => recordBillerUse(biller),
     });
   });

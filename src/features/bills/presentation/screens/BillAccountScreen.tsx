@@ -1,29 +1,24 @@
-import {useCallQuery} from '@api/useCall';
 import {Skeleton} from '@components/ui';
 import {QueryView} from '@shared/layout/QueryView';
-import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {BillAccountForm} from '../components/BillAccountForm';
+import {BillScreen} from '../components/BillScreen';
+import {useBiller} from '../hooks/useBiller';
 
 export function BillAccountScreen({route}: RouteProps<'BillAccount'>) {
   const {biller, mobile} = route.params;
-  // Never stale, because the fields must not change while the form is open.
-  const details = useCallQuery(
-    'getBiller',
-    {biller_id: biller.id},
-    {staleTime: Infinity},
-  );
+  const details = useBiller(biller.id);
 
   if (details.data)
     return <BillAccountForm biller={details.data} mobile={mobile} />;
   return (
-    <ServiceScreen service="bill" title={biller.name}>
+    <BillScreen title={biller.name}>
       <QueryView
         query={details}
         skeleton={<Skeleton rowCount={2} rowHeight={88} />}>
         {() => null}
       </QueryView>
-    </ServiceScreen>
+    </BillScreen>
   );
 }

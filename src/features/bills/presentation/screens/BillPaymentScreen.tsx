@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Button, Card, ConfirmSheet, DetailRows} from '@components/ui';
 import {formatRupees} from '@contract';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
-import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
 import {findPaymentBlocker, listAccountRows} from '../../domain/bill-order';
 import {BillAmountField} from '../components/BillAmountField';
+import {BillScreen} from '../components/BillScreen';
 import {DueCard} from '../components/DueCard';
 import {EarlierPaymentsCard} from '../components/EarlierPaymentsCard';
 import {describePayment} from '../describe-payment';
@@ -28,8 +28,7 @@ export function BillPaymentScreen({route}: RouteProps<'BillPayment'>) {
 
   return (
     <>
-      <ServiceScreen
-        service="bill"
+      <BillScreen
         title={t(`bills.categories.${biller.category}`)}
         footer={!blocker && <Button title={t('bills.pay')} onPress={submit} />}>
         {lastPayment && (
@@ -58,7 +57,7 @@ export function BillPaymentScreen({route}: RouteProps<'BillPayment'>) {
             ]}
           />
         </Card>
-      </ServiceScreen>
+      </BillScreen>
       {intent && needsConfirmation && (
         <ConfirmSheet
           title={t('bills.newBillTitle')}

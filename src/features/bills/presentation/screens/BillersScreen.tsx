@@ -8,11 +8,11 @@ import {Input} from '@components/form';
 import {MessageCard, Text} from '@components/ui';
 import {MAX_BILLER_QUERY_LENGTH, MINUTE_MS} from '@contract';
 import {QueryView} from '@shared/layout/QueryView';
-import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
 
 import {BillerRow} from '../components/BillerRow';
+import {BillScreen} from '../components/BillScreen';
 
 export function BillersScreen({route}: RouteProps<'Billers'>) {
   const {t} = useTranslation();
@@ -26,7 +26,7 @@ export function BillersScreen({route}: RouteProps<'Billers'>) {
   );
 
   return (
-    <ServiceScreen service="bill" title={t(`bills.categories.${category}`)}>
+    <BillScreen title={t(`bills.categories.${category}`)}>
       <Input
         kind="search"
         label={t('bills.search')}
@@ -59,6 +59,6 @@ export function BillersScreen({route}: RouteProps<'Billers'>) {
           </View>
         )}
       </QueryView>
-    </ServiceScreen>
+    </BillScreen>
   );
 }

@@ -2,18 +2,18 @@ import {useTranslation} from 'react-i18next';
 
 import {ListRow, Section} from '@components/ui';
 import {BILL_CATEGORIES} from '@contract';
-import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {useRecentBillersStore} from '../../data/recent-billers.store';
 import {BILL_CATEGORY_ICONS} from '../category-icons';
 import {BillerRow} from '../components/BillerRow';
+import {BillScreen} from '../components/BillScreen';
 
 export function BillsScreen({navigation}: RouteProps<'Bills'>) {
   const {t} = useTranslation();
   const recentBillers = useRecentBillersStore(state => state.billers);
   return (
-    <ServiceScreen service="bill" title={t('services.bill')}>
+    <BillScreen title={t('services.bill')}>
       {recentBillers.length > 0 && (
         <Section title={t('bills.recent')}>
           {recentBillers.map(biller => (
@@ -31,6 +31,6 @@ export function BillsScreen({navigation}: RouteProps<'Bills'>) {
           />
         ))}
       </Section>
-    </ServiceScreen>
+    </BillScreen>
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useLiveDocument} from '@api/useLive';
-import {Banner} from '@components/ui';
+import {Banner, Button} from '@components/ui';
 import {
   type CustomerAccountData,
   describeReceipt,
@@ -9,8 +9,10 @@ import {
   type UserProfile,
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {useBillSystem} from '@shared/bill-system/useBillSystem';
 import {ReceiptPdfButtons} from '@shared/documents/ReceiptPdfButtons';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
+import {useAppNavigation} from '@shared/routes';
 
 interface ReceiptDetailsProps {
   transaction: Transaction;
@@ -26,6 +28,8 @@ export function ReceiptDetails({transaction, account}: ReceiptDetailsProps) {
   ).data;
   const shopName = isOwn ? profile.shop_name : (otherOwner?.shop_name ?? '');
   const {failure} = transaction;
+  const navigation = useAppNavigation();
+  const billSystem = useBillSystem(transaction.service === 'bill');
 
   // The server stores no account data, so its PDF would omit an enquiry's answer.
   const offersPdf = isOwn && !(account && transaction.amount_paise === 0);
@@ -48,11 +52,25 @@ export function ReceiptDetails({transaction, account}: ReceiptDetailsProps) {
       )}
       <ShareableReceipt
         describe={language =>
-          describeReceipt({transaction, shopName, account}, language)
+          describeReceipt(
+            {transaction, shopName, account, billMarks: billSystem?.marks},
+            language,
+          )
         }
         fileName={`receipt-${transaction.reference}`}
       />
       {offersPdf && <ReceiptPdfButtons transactionId={transaction.id} />}
+      {isOwn && billSystem?.takes_complaints && (
+        <Button
+          variant="secondary"
+          title={t('bills.complaint.open')}
+          onPress={() =>
+            navigation.navigate('BillComplaint', {
+              transactionId: transaction.id,
+            })
+          }
+        />
+      )}
     </>
   );
 }
