@@ -44,7 +44,6 @@ test(
     );
 
     await app.signIn(admin);
-    await app.tap(/^Admin console/);
     await app.tap(/^Tickets/);
     await app.expectText(subject);
     await app.auditScreen('tickets-admin');

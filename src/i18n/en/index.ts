@@ -1,4 +1,6 @@
 export * from './admin';
+export * from './admin-company';
+export * from './admin-home';
 export * from './admin-hold';
 export * from './aeps';
 export * from './approvals';

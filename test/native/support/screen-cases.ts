@@ -92,7 +92,7 @@ export const SCREEN_CASES = {
   KycReview: ['Sample Applicant', {userId: 'applicant'}],
   TopupReview: ['₹5,000', {topupId: records.manualTopup.id}],
 
-  AdminConsole: ['Users'],
+  AdminConsole: ['Audit log'],
   AdminUsers: ['Sample Retailer'],
   AdminUser: ['₹7,654', userParams],
   AdminAdjustment: ['₹7,654', userParams],

@@ -1,0 +1,27 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Percent from 'lucide-react-native/icons/percent';
+import Scale from 'lucide-react-native/icons/scale';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+
+export const CONSOLE_GROUPS = ['services', 'money', 'company'] as const;
+
+/**
+ * Occasional work. Daily work is on the admin's home, and no screen is listed in both.
+ * `textKey` is the catalogue section that has the entry's `title` and `summary`.
+ */
+export const CONSOLE_ENTRIES = {
+  services: [
+    {textKey: 'admin.slabs', icon: Percent, route: 'AdminSlabs'},
+    {textKey: 'admin.switches', icon: CirclePause, route: 'AdminServices'},
+  ],
+  money: [
+    {textKey: 'admin.books', icon: Scale, route: 'AdminBooks'},
+    {textKey: 'admin.debts', icon: HandCoins, route: 'AdminDebts'},
+  ],
+  company: [
+    {textKey: 'admin.settings', icon: Building2, route: 'AdminSettings'},
+    {textKey: 'admin.audit', icon: ScrollText, route: 'AdminAudit'},
+  ],
+} as const;
