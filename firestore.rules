@@ -98,6 +98,27 @@ service cloud.firestore {
       allow read: if isVerified();
     }
 
+    // Rules cannot hide a field, so a slab's other rates are in documents of their own.
+    match /distributorRates/{serviceName} {
+      allow read: if isAdmin() || (isVerified() && getUser(request.auth.uid).role == 'distributor');
+    }
+
+    match /slabRates/{serviceName} {
+      allow read: if isAdmin();
+    }
+
+    match /earnings/{userId} {
+      allow get: if isOwnerOrAdmin(userId);
+    }
+
+    match /earningsTotals/{id} {
+      allow get: if isOwnerOrAdmin(id.split('_')[0]);
+    }
+
+    match /retailerEarnings/{id} {
+      allow read: if isAdmin() || isUser(resource.data.user_id);
+    }
+
     match /settings/business {
       allow get: if isVerified();
     }

@@ -18,6 +18,7 @@ import {referralCodeSchema} from './auth';
 
 export * from './admin-review';
 export * from './admin-settings';
+export * from './admin-slab-margin';
 export * from './admin-slabs';
 
 /** At most ₹10,00,000, which bounds the cost of a typing mistake. */
@@ -36,6 +37,7 @@ export function isPromotable({role, status, kyc_status}: UserProfile): boolean {
 
 export const ADMIN_REFUSALS = [
   'slab_overlap',
+  'slab_loss',
   'not_promotable',
   'adjustment_overdraws',
   'wallet_closed',
@@ -53,15 +55,23 @@ function definePinCall<Shape extends z.ZodRawShape>(shape: Shape) {
 }
 
 export const adminCalls = {
-  /** Adds a slab, or replaces the one of its service that starts at `replaces_min_paise`. */
+  /** Adds a slab, or replaces the one of its service and operator that starts at `replaces_min_paise`. */
   saveSlab: definePinCall({
     slab: slabSchema,
     replaces_min_paise: slabBoundSchema.nullish(),
+    /** A slab with a loss is saved only if this equals the `loss_paise` of `findSlabLoss`. */
+    accepted_loss_paise: z.int().positive().nullish(),
   }),
   deleteSlab: definePinCall({
     service: z.enum(SERVICES),
+    operator_id: documentIdSchema.nullish(),
     min_paise: slabBoundSchema,
   }),
+  listSlabOperators: {
+    access: 'admin',
+    input: z.object({service: z.enum(SERVICES)}),
+    result: declareResult<{operators: {id: string; name: string}[]}>(),
+  },
   /** Sets the fields that are present in `changes` and keeps the others. */
   updateSettings: definePinCall({changes: companySettingsSchema.partial()}),
   setServicePaused: definePinCall({

@@ -9,6 +9,7 @@ export const DELETION_REFUSALS = [
   'wallet_not_empty',
   'items_pending',
   'downline_not_empty',
+  'earnings_unsettled',
   'last_admin',
 ] as const;
 export type DeletionBlocker = (typeof DELETION_REFUSALS)[number];

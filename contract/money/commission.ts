@@ -2,6 +2,9 @@ import type {Service} from '../services';
 
 export interface CommissionSlab {
   service: Service;
+  /** Set if the slab is for one recharge or DTH operator only. */
+  operator_id?: string;
+  operator_name?: string;
   /** Inclusive lower bound. */
   min_paise: number;
   /** Inclusive upper bound. */
@@ -11,13 +14,18 @@ export interface CommissionSlab {
   value: number;
 }
 
-/** The slab whose bounds contain `amountPaise`, among the slabs of one service. */
+/** The slab whose bounds contain `amountPaise`, among the slabs of one service. The operator's own comes first. */
 export function findSlab<Slab extends CommissionSlab>(
   slabs: readonly Slab[],
   amountPaise: number,
+  operatorId?: string,
 ): Slab | undefined {
-  return slabs.find(
+  const matches = slabs.filter(
     slab => slab.min_paise <= amountPaise && amountPaise <= slab.max_paise,
+  );
+  return (
+    matches.find(slab => slab.operator_id === operatorId) ??
+    matches.find(slab => slab.operator_id === undefined)
   );
 }
 

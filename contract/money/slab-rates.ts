@@ -45,18 +45,36 @@ export function getSlabId({
     : `${service}_${min_paise}`;
 }
 
-/** Joins `slab` with its entry in `rates`. Without an entry, both rates are 0. */
+/** Joins `slab` with its entry in `rates`. A rate that neither has is 0. */
 export function addPrivateRates(
   slab: CommissionSlab,
-  rates: ServiceRates<PrivateRates> | undefined,
+  rates?: ServiceRates<PrivateRates>,
 ): FullSlab {
   return {
-    ...slab,
     distributor_type: slab.type,
     distributor_value: 0,
     partner_type: slab.type,
     partner_value: 0,
+    ...slab,
     ...rates?.slabs[getSlabId(slab)],
+  };
+}
+
+export function splitSlab({
+  distributor_type,
+  distributor_value,
+  partner_type,
+  partner_value,
+  ...publicSlab
+}: FullSlab): {publicSlab: CommissionSlab; privateRates: PrivateRates} {
+  return {
+    publicSlab,
+    privateRates: {
+      distributor_type,
+      distributor_value,
+      partner_type,
+      partner_value,
+    },
   };
 }
 
@@ -78,7 +96,8 @@ export function computeSlabAmounts(
   amountPaise: number,
   chargePaise: number,
 ): SlabAmounts {
-  if (!slab) return {commission_paise: 0, share_paise: 0, partner_rate_paise: 0};
+  if (!slab)
+    return {commission_paise: 0, share_paise: 0, partner_rate_paise: 0};
   const maxCommissionPaise =
     getWalletEffect(slab.service) === 'debit'
       ? amountPaise + chargePaise
@@ -90,6 +109,7 @@ export function computeSlabAmounts(
       maxCommissionPaise,
     ),
     share_paise: commissionFor(amountPaise, getDistributorRate(slab)),
-    partner_rate_paise: slab.partner_value < 0 ? 0 - partnerPaise : partnerPaise,
+    partner_rate_paise:
+      slab.partner_value < 0 ? 0 - partnerPaise : partnerPaise,
   };
 }

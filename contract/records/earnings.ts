@@ -11,8 +11,6 @@ export interface EarningsAccount {
   transition_count: number;
   /** The IST day of the latest payment to the wallet. */
   last_paid_day: string | null;
-  /** When the schedule next settles the balance; `null` until it changes. */
-  next_check_at: number | null;
 }
 
 /** Successful transactions less those reversed, so each figure can be negative. */

@@ -38,8 +38,18 @@ export type JournalCause =
   | 'coupon'
   | 'payout'
   | 'adjustment'
+  | 'earnings'
   | 'opening'
   | 'migration';
+
+/** A transaction's change to `success`. If it leaves that status, `count` and `volume_paise` are negative. */
+export interface JournalSale {
+  user_id: string;
+  /** The agent's distributor at reserve time. */
+  distributor_id: string | null;
+  count: number;
+  volume_paise: number;
+}
 
 /** `journal/{ref_type}_{ref_id}_{transition count}`: one movement of money. Its legs never change. */
 export interface JournalEntry {
@@ -48,6 +58,7 @@ export interface JournalEntry {
   ref_id: string;
   service: Service | null;
   legs: JournalLeg[];
+  sale?: JournalSale;
   /** The users whose wallets it moves. */
   user_ids: string[];
   /** Whether the schedule has added it to `journalTotals`. */

@@ -4,6 +4,14 @@ export type Role = 'retailer' | 'distributor' | 'admin';
 export type KycStatus = 'pending' | 'approved' | 'rejected';
 export type UserStatus = 'active' | 'disabled' | 'deleted';
 
+export type BalanceLevel = 'low' | 'sufficient';
+
+export const LOW_BALANCE_PAISE = 100_000;
+
+export function getBalanceLevel(balancePaise: number): BalanceLevel {
+  return balancePaise < LOW_BALANCE_PAISE ? 'low' : 'sufficient';
+}
+
 /** `users/{uid}`. In every record, times are epoch milliseconds. */
 export interface User {
   id: string;
@@ -33,6 +41,10 @@ export interface User {
   locked_until: number | null;
   status: UserStatus;
   status_set_by_role: Role | null;
+  /** The schedule updates this and `last_active_day` for retailers only, for their distributor's queries. */
+  balance_level: BalanceLevel;
+  /** The IST day of the latest successful transaction, or else of the registration. */
+  last_active_day: string;
   created_at: number;
 }
 

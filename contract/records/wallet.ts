@@ -43,6 +43,7 @@ export function getShortfallPaise(wallet: Wallet, amountPaise: number): number {
 export type LedgerReason =
   | 'txn'
   | 'commission'
+  | 'earnings'
   | 'topup'
   | 'reversal'
   | 'coupon'

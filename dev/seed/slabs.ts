@@ -1,41 +1,87 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
-import type {CommissionSlab, Service} from '@contract';
+import {
+  type FullSlab,
+  getSlabId,
+  type Rate,
+  type Service,
+  SERVICES,
+  splitSlab,
+} from '@contract';
 import {slabsCollection} from '@server/db/collections';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {writePrivateRates} from '@server/db/slabs';
+
+/** Flat paise, or a percentage. */
+type SampleRate = number | `${number}%`;
 
 type SlabRow = [
   service: Service,
   minPaise: number,
   maxPaise: number,
-  type: CommissionSlab['type'],
-  value: number,
+  commission: SampleRate,
+  distributorShare: SampleRate,
+  partnerRate: SampleRate,
 ];
 
 const SAMPLE_SLABS: SlabRow[] = [
-  ['aeps_cw', 10_000, 300_000, 'percent', 0.4],
-  ['aeps_cw', 300_001, 1_000_000, 'flat', 1300],
-  ['aeps_ms', 0, 0, 'flat', 75],
-  ['dmt', 10_000, 100_000, 'flat', 300],
-  ['dmt', 100_001, 300_000, 'percent', 0.5],
-  ['dmt', 300_001, 500_000, 'percent', 0.7],
-  ['matm', 10_000, 300_000, 'percent', 0.32],
-  ['matm', 300_001, 1_000_000, 'flat', 960],
-  ['recharge', 1000, 4_999_900, 'percent', 2],
-  ['dth', 1000, 4_999_900, 'percent', 2.5],
-  ['bill', 100, 4_999_900, 'flat', 120],
-  ['pan', 100, 100_000, 'flat', 1000],
+  ['aeps_cw', 10_000, 300_000, '0.4%', '0.03%', '0.48%'],
+  ['aeps_cw', 300_001, 1_000_000, 1300, 100, 1450],
+  ['aeps_ms', 0, 0, 75, 10, 100],
+  ['dmt', 10_000, 100_000, 300, 50, -400],
+  ['dmt', 100_001, 300_000, '0.5%', '0.05%', -400],
+  ['dmt', 300_001, 500_000, '0.7%', '0.05%', -400],
+  ['matm', 10_000, 300_000, '0.32%', '0.03%', '0.42%'],
+  ['matm', 300_001, 1_000_000, 960, 100, 1250],
+  ['recharge', 1000, 4_999_900, '2%', '0.3%', '2.6%'],
+  ['dth', 1000, 4_999_900, '2.5%', '0.3%', '3.2%'],
+  ['bill', 100, 4_999_900, 120, 20, 200],
+  ['pan', 100, 100_000, 1000, 200, 1500],
 ];
 
-export async function seedSlabs(db: Firestore): Promise<void> {
-  const batch = db.batch();
-  for (const [service, min_paise, max_paise, type, value] of SAMPLE_SLABS) {
-    batch.set(slabsCollection(db).doc(`${service}_${min_paise}`), {
-      service,
-      min_paise,
-      max_paise,
-      type,
-      value,
-    });
-  }
-  await batch.commit();
+function parseRate(rate: SampleRate): Rate {
+  return typeof rate === 'number'
+    ? {type: 'flat', value: rate}
+    : {type: 'percent', value: parseFloat(rate)};
+}
+
+function buildSlab([
+  service,
+  min_paise,
+  max_paise,
+  commission,
+  distributorShare,
+  partnerRate,
+]: SlabRow): FullSlab {
+  const distributor = parseRate(distributorShare);
+  const partner = parseRate(partnerRate);
+  return {
+    service,
+    min_paise,
+    max_paise,
+    ...parseRate(commission),
+    distributor_type: distributor.type,
+    distributor_value: distributor.value,
+    partner_type: partner.type,
+    partner_value: partner.value,
+  };
+}
+
+export function seedSlabs(db: Firestore): Promise<void> {
+  const slabs = SAMPLE_SLABS.map(buildSlab);
+  const getRef = (slab: FullSlab) => slabsCollection(db).doc(getSlabId(slab));
+  return commitAtomically({db, clock: Date}, async commit => {
+    await Promise.all([
+      commit.preload(...slabs.map(getRef)),
+      ...SERVICES.map(service =>
+        writePrivateRates(
+          commit,
+          service,
+          slabs.filter(slab => slab.service === service),
+        ),
+      ),
+    ]);
+    for (const slab of slabs)
+      commit.set(getRef(slab), splitSlab(slab).publicSlab);
+  });
 }

@@ -10,6 +10,7 @@ import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
 import {refreshDuePanApplications} from './features/pan/track-applications';
 import {finishDeletions} from './features/deletion/finish-deletions';
+import {payEarnings} from './money/earnings/pay-earnings';
 import {sumJournal} from './money/journal/totals';
 import {requeryDueTransactions} from './money/payments/requery';
 import {addServiceModules} from './services';
@@ -63,6 +64,7 @@ export const SCHEDULED_JOBS = {
     run: refreshDuePanApplications,
   },
   resumeBooksChecks: {schedule: 'everyQuarterHour', run: resumeBooksChecks},
+  payEarnings: {schedule: 'nightly', run: payEarnings},
   checkBooksNightly: {
     schedule: 'nightly',
     run: dependencies =>

@@ -1,5 +1,6 @@
 const OWNER_AND_ADMIN = ['owner', 'admin'];
 const OWNER_AND_MANAGERS = ['owner', 'ownDistributor', 'admin'];
+const MANAGERS = ['ownDistributor', 'otherDistributor', 'admin'];
 const EVERY_VERIFIED_USER = [
   'owner',
   'otherRetailer',
@@ -35,6 +36,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'remitterGrants',
   'remitters',
   'slabLocks',
+  'transactionTerms',
   'utrs',
   'walletChecks',
 ];
@@ -53,6 +55,9 @@ const READABLE_COLLECTIONS = {
   certificates: {get: OWNER_AND_ADMIN, getId: userId => userId},
   coupons: {...allowRead(OWNER_AND_ADMIN), ownerField: 'assigned_to'},
   dailyTotals: allowRead(OWNER_AND_MANAGERS),
+  distributorRates: {...allowRead(MANAGERS), listAll: MANAGERS},
+  earnings: {get: OWNER_AND_ADMIN, getId: userId => userId},
+  earningsTotals: {get: OWNER_AND_ADMIN},
   journal: allowRead(['admin']),
   journalTotals: allowRead(['admin']),
   ledger: allowRead(OWNER_AND_ADMIN),
@@ -63,7 +68,12 @@ const READABLE_COLLECTIONS = {
   },
   panApplications: allowRead(OWNER_AND_ADMIN),
   payouts: allowRead(OWNER_AND_ADMIN),
+  retailerEarnings: {
+    ...allowRead(OWNER_AND_ADMIN),
+    fields: {retailer_id: 'otherRetailer'},
+  },
   settings: {get: EVERY_VERIFIED_USER, getId: () => 'business'},
+  slabRates: allowRead(['admin']),
   slabs: {...allowRead(EVERY_VERIFIED_USER), listAll: EVERY_VERIFIED_USER},
   tickets: allowRead(OWNER_AND_ADMIN),
   topups: {

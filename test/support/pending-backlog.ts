@@ -18,6 +18,7 @@ export async function createAgentWithBacklog(
       {...server.dependencies, caller: agent},
       {userId: agent.id, clientRef: randomUUID(), service, requestDigest: ''},
       {
+        distributorId: null,
         partnerId: server.dependencies.services[service].selectPartner(
           server.partners,
         ).id,

@@ -1,6 +1,7 @@
 import {
   type AgentDetails,
   buildUserSearchTokens,
+  istDay,
   MINUTE_MS,
   type Role,
   type User,
@@ -50,6 +51,8 @@ function buildUser(
     locked_until: null,
     status: 'active',
     status_set_by_role: null,
+    balance_level: 'low',
+    last_active_day: istDay(now),
     created_at: now,
   };
 }

@@ -180,6 +180,8 @@ export const admin = {
   },
   audit: adminAudit,
   refusals: {
+    slab_loss:
+      'The company loses {{loss_paise}} on a transaction of {{amount_paise}}. Correct the rates, or accept this loss.',
     slab_overlap:
       'This overlaps the slab for {{min_paise}} to {{max_paise}}. Change one of them.',
     not_promotable:

@@ -22,6 +22,8 @@ export const books = {
     transaction_entries: 'A transaction has the wrong ledger entries',
     topup_entries: 'A top-up has the wrong ledger entries',
     payout_entries: 'A payout has the wrong ledger entries',
+    earnings_entries:
+      "A distributor's earnings or a partner's rate differ from their records",
     coupon_entries: 'A coupon has the wrong ledger entries',
     adjustment_entries: 'An adjustment has the wrong ledger entries',
     wallet_debt: 'A debt differs from its ledger',

@@ -56,6 +56,8 @@ export const profile = {
     wallet_not_empty: 'Your wallet still holds money.',
     items_pending:
       'A transaction or top-up is still pending. Wait for it to finish.',
+    earnings_unsettled:
+      'Your earnings from retailers are not at ₹0. What is due reaches your wallet tonight. If they are below ₹0, write to Support.',
     downline_not_empty:
       'You still have retailers. Ask support to move them to another distributor.',
     last_admin: 'You are the only admin. Add another one first.',

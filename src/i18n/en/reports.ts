@@ -60,6 +60,7 @@ export const reports = {
       commission: 'Commission earned',
       refund: 'Refunds',
       topup: 'Top-ups',
+      earnings: 'Earnings from retailers',
       coupon: 'Coupons',
       payout: 'Moved to bank',
       downline: 'Given to retailers',

@@ -45,6 +45,7 @@ export const wallet = {
       commission: 'Commission',
       topup: 'Top-up',
       reversal: 'Reversal',
+      earnings: 'Earnings from retailers',
       coupon: 'Coupon',
       payout: 'Moved to bank',
       downline: 'Given to retailer',

@@ -177,6 +177,8 @@ export const admin: typeof english = {
   },
   audit: adminAudit,
   refusals: {
+    slab_loss:
+      '{{amount_paise}} के लेन-देन पर कंपनी को {{loss_paise}} का घाटा होगा। दरें सुधारें, या यह घाटा स्वीकार करें।',
     slab_overlap:
       'यह {{min_paise}} से {{max_paise}} वाले स्लैब से टकराता है। दोनों में से एक बदलें।',
     not_promotable: 'सिर्फ़ मंज़ूर KYC वाला चालू रिटेलर ही डिस्ट्रीब्यूटर बन सकता है।',

@@ -23,6 +23,7 @@ export const books: typeof english = {
     transaction_entries: 'लेन-देन की एंट्री गलत हैं',
     topup_entries: 'टॉप-अप की एंट्री गलत हैं',
     payout_entries: 'बैंक भुगतान की एंट्री गलत हैं',
+    earnings_entries: 'डिस्ट्रीब्यूटर की कमाई या पार्टनर की दर रिकॉर्ड से नहीं मिलती',
     coupon_entries: 'कूपन की एंट्री गलत हैं',
     adjustment_entries: 'सुधार की एंट्री गलत हैं',
     wallet_debt: 'बकाया अपनी बही से नहीं मिलता',

@@ -62,6 +62,7 @@ export const reports: typeof english = {
       commission: 'कमीशन की कमाई',
       refund: 'रिफ़ंड',
       topup: 'टॉप-अप',
+      earnings: 'रिटेलरों से कमाई',
       coupon: 'कूपन',
       payout: 'बैंक में भेजा',
       downline: 'रिटेलरों को दिया',

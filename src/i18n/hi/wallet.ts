@@ -45,6 +45,7 @@ export const wallet: typeof english = {
       commission: 'कमीशन',
       topup: 'टॉप-अप',
       reversal: 'वापसी',
+      earnings: 'रिटेलरों से कमाई',
       coupon: 'कूपन',
       payout: 'बैंक में भेजा',
       downline: 'रिटेलर को दिए',

@@ -24,6 +24,7 @@ import type {TopupState} from './topup-state';
 export const REASON_ICONS: Record<LedgerReason, LucideIcon> = {
   txn: Wallet,
   commission: Percent,
+  earnings: Percent,
   topup: Plus,
   reversal: Undo2,
   coupon: Ticket,

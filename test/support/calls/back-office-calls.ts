@@ -109,8 +109,13 @@ export const BACK_OFFICE_CALLS = [
         max_paise: 100_000,
         type: 'percent',
         value: 0.5,
+        distributor_type: 'flat',
+        distributor_value: 20,
+        partner_type: 'flat',
+        partner_value: 200,
       },
       replaces_min_paise: 100,
+      accepted_loss_paise: 320,
     }),
   ],
   [
@@ -118,6 +123,7 @@ export const BACK_OFFICE_CALLS = [
     'admins',
     ({admin}) => ({pin: admin.pin, service: 'bill', min_paise: 100}),
   ],
+  ['listSlabOperators', 'admins', () => ({service: 'dth'})],
   [
     'updateSettings',
     'admins',

@@ -5,12 +5,14 @@ import {adjustWallet} from './adjustments';
 import {setAgentHold} from './hold';
 import {requeryAsAdmin, resolveReview} from './review';
 import {setServicePaused, updateSettings} from './settings';
+import {listSlabOperators} from './slab-operators';
 import {deleteSlab, saveSlab} from './slabs';
 import {moveRetailer, promoteToDistributor, resetCredentials} from './users';
 
 export const adminHandlers: Handlers<typeof adminCalls> = {
   saveSlab,
   deleteSlab,
+  listSlabOperators,
   updateSettings,
   setServicePaused,
   promoteToDistributor,

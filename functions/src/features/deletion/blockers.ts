@@ -6,6 +6,7 @@ import {
   payoutsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
+import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet} from '@server/money/journal/wallet';
 
 /** The wallet is read before the queries, so its precondition detects an item that opens or settles meanwhile. */
@@ -40,6 +41,7 @@ export async function listBlockers(
     items_pending:
       wallet.open_item_count > openPayoutCount || undecidedTopupCount > 0,
     downline_not_empty: retailerCount > 0,
+    earnings_unsettled: await hasUnsettledEarnings(commit, user.id),
     last_admin: user.role === 'admin' && adminCount <= 1,
   };
   return DELETION_REFUSALS.filter(blocker => isBlockedBy[blocker]);

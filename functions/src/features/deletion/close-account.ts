@@ -1,6 +1,7 @@
 import type {User} from '@contract';
 import {mobilesCollection, usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
+import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
 import {deletionsCollection} from './deletions.collection';
@@ -21,7 +22,7 @@ const ANONYMISED_USER_FIELDS: Partial<User> = {
 
 /**
  * Closes an account in stage `closing` once nothing is open, and returns whether
- * it did. If money came back, as after a rejected payout, or a debt arose, the deletion is cancelled.
+ * it did. If money came back, as after a rejected payout, or a debt or earnings arose, the deletion is cancelled.
  */
 export async function closeAccountIfSettled(
   commit: Commit,
@@ -33,7 +34,11 @@ export async function closeAccountIfSettled(
   const deletion = await commit.get(deletionRef);
   if (deletion?.stage !== 'closing' || wallet.open_item_count > 0) return false;
 
-  if (wallet.balance_paise > 0 || wallet.debt_paise > 0) {
+  if (
+    wallet.balance_paise > 0 ||
+    wallet.debt_paise > 0 ||
+    (await hasUnsettledEarnings(commit, userId))
+  ) {
     updateWallet(commit, wallet, {closure: null});
     commit.delete(deletionRef);
     return false;

@@ -46,6 +46,7 @@ export const rechargeHandlers: Handlers<typeof rechargeCalls> = {
         const {subscriber, payload} = await resolveSubscriber(context, input);
         return {
           amountPaise: input.amount_paise,
+          operatorId: subscriber.operatorId,
           customerNumber: subscriber.number,
           payload,
           submit: request => partner.submit({...request, ...subscriber}),

@@ -1,8 +1,6 @@
 import {
-  addDays,
   type EarningsAccount,
   getEarningsTotalsId,
-  getIstDayStart,
   getIstMonth,
   istDay,
   type JournalEntry,
@@ -17,34 +15,22 @@ import {
 
 import {sumAccountChange} from '../journal/legs';
 
-/** When a share that was posted at `postedAt` becomes payable: the next IST midnight. */
-export function getPaymentTime(postedAt: number): number {
-  return getIstDayStart(addDays(istDay(postedAt), 1));
-}
-
 async function addShare(
   commit: Commit,
   distributorId: string,
   sharePaise: number,
-  postedAt: number,
 ): Promise<void> {
-  const {db} = commit;
-  const ref = earningsCollection(db).doc(distributorId);
+  const ref = earningsCollection(commit.db).doc(distributorId);
   const account: EarningsAccount = (await commit.get(ref)) ?? {
     user_id: distributorId,
     balance_paise: 0,
     forfeited_paise: 0,
     transition_count: 0,
     last_paid_day: null,
-    next_check_at: null,
   };
-  const distributor = await commit.get(usersCollection(db).doc(distributorId));
-  const dueAt =
-    distributor?.status === 'deleted' ? postedAt : getPaymentTime(postedAt);
   commit.set(ref, {
     ...account,
     balance_paise: account.balance_paise + sharePaise,
-    next_check_at: Math.min(dueAt, account.next_check_at ?? dueAt),
   });
 }
 
@@ -77,7 +63,7 @@ async function countSale(
       ...sums,
     });
   }
-  if (share_paise !== 0) await addShare(commit, distributor_id, share_paise, at);
+  if (share_paise !== 0) await addShare(commit, distributor_id, share_paise);
 }
 
 /** Adds the sales among `entries` to their distributors' sums. `commit` must mark `entries` as counted. */
@@ -90,7 +76,6 @@ export async function countSales(
     sale?.distributor_id
       ? [
           usersCollection(db).doc(sale.user_id).path,
-          usersCollection(db).doc(sale.distributor_id).path,
           earningsCollection(db).doc(sale.distributor_id).path,
         ]
       : [],

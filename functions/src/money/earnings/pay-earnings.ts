@@ -1,34 +1,23 @@
-import {
-  COMPANY_ACCOUNTS,
-  type EarningsAccount,
-  getEarningsTotalsId,
-  istDay,
-  SECOND_MS,
-  sumEarningsTotals,
-} from '@contract';
+import pMap from 'p-map';
+
+import {COMPANY_ACCOUNTS, type EarningsAccount, istDay} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
-import {logError} from '@server/core/logging';
+import {fetchAll} from '@server/db/collection';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {
-  earningsCollection,
-  earningsTotalsCollection,
-} from '@server/db/earnings.collections';
-import {pollDueRecords} from '@server/db/poll-due-records';
+import {earningsCollection} from '@server/db/earnings.collections';
 
-import {createLeg, type PlannedLeg, sumAccountChange} from '../journal/legs';
+import {createLeg, type PlannedLeg} from '../journal/legs';
 import {postJournal} from '../journal/post-journal';
 import {sumJournal} from '../journal/totals';
 import {readWallet} from '../journal/wallet';
-import {getPaymentTime} from './count-sales';
 
-const RUN_BUDGET_MS = 50 * SECOND_MS;
 const CONCURRENCY = 10;
 
-/** Posts `leg`, and applies it to the balance of `account`. The schedule adds only sales to that balance. */
-async function postEarningsLeg(
+/** Posts `leg`, which moves the whole balance of `account`. `sumJournal` adds only sales to that balance. */
+async function postBalance(
   commit: Commit,
-  {user_id, balance_paise, transition_count}: EarningsAccount,
+  {user_id, transition_count}: EarningsAccount,
   leg: PlannedLeg,
 ): Promise<void> {
   await postJournal(commit, {
@@ -39,7 +28,7 @@ async function postEarningsLeg(
     isMandatory: true,
   });
   commit.update(earningsCollection(commit.db).doc(user_id), {
-    balance_paise: balance_paise + sumAccountChange([leg], `earnings:${user_id}`),
+    balance_paise: 0,
     transition_count: transition_count + 1,
   });
 }
@@ -52,74 +41,62 @@ async function forfeitBalance(
   const {user_id, balance_paise, forfeited_paise} = account;
   const earnings = `earnings:${user_id}` as const;
   const company = COMPANY_ACCOUNTS.distributorShares;
-  await postEarningsLeg(
-    commit,
-    account,
+  const leg =
     balance_paise >= 0
       ? createLeg(earnings, company, balance_paise, 'earnings')
-      : createLeg(company, earnings, -balance_paise, 'earnings'),
-  );
+      : createLeg(company, earnings, -balance_paise, 'earnings');
+  await postBalance(commit, account, leg);
   commit.update(earningsCollection(commit.db).doc(user_id), {
     forfeited_paise: forfeited_paise + balance_paise,
   });
 }
 
-/** Pays the shares of the days before today, less every counted reversal, unless today's payment is made. */
-async function payClosedDays(
+/** Pays the balance to the wallet, once a day. A negative balance stays, and lowers the next payment. */
+async function payBalance(
   commit: Commit,
   account: EarningsAccount,
 ): Promise<void> {
-  const {db} = commit;
   const {user_id, balance_paise, last_paid_day} = account;
   const today = istDay(commit.now);
-  if (last_paid_day !== null && last_paid_day >= today) return;
+  if (balance_paise <= 0 || last_paid_day === today) return;
 
-  const todayTotals = await commit.get(
-    earningsTotalsCollection(db).doc(getEarningsTotalsId(user_id, today)),
-  );
-  const amountPaise =
-    balance_paise - Math.max(0, sumEarningsTotals(todayTotals).share_paise);
-  if (amountPaise <= 0) return;
-
-  await postEarningsLeg(
+  await postBalance(
     commit,
     account,
-    createLeg(`earnings:${user_id}`, `wallet:${user_id}`, amountPaise, 'earnings'),
+    createLeg(
+      `earnings:${user_id}`,
+      `wallet:${user_id}`,
+      balance_paise,
+      'earnings',
+    ),
   );
-  commit.update(earningsCollection(db).doc(user_id), {last_paid_day: today});
+  commit.update(earningsCollection(commit.db).doc(user_id), {
+    last_paid_day: today,
+  });
 }
 
 async function settleAccount(commit: Commit, userId: string): Promise<void> {
-  const ref = earningsCollection(commit.db).doc(userId);
-  const account = await commit.getExisting(ref);
+  const account = await commit.getExisting(
+    earningsCollection(commit.db).doc(userId),
+  );
   const {closure} = await readWallet(commit, userId);
   if (closure === 'closed') await forfeitBalance(commit, account);
-  else await payClosedDays(commit, account);
-
-  const {balance_paise} = await commit.getExisting(ref);
-  commit.update(ref, {
-    next_check_at: balance_paise > 0 ? getPaymentTime(commit.now) : null,
-  });
+  else await payBalance(commit, account);
 }
 
-/** Makes each distributor's one payment of the day, however runs overlap or stop. */
+/** Makes each distributor's payment of the day. One that fails stops no other, and stays in the balance. */
 export async function payEarnings(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const {db, clock} = dependencies;
-  const accounts = earningsCollection(db);
-  const dueQuery = accounts.where('next_check_at', '<=', clock.now());
-  if ((await dueQuery.limit(1).get()).empty) return;
-
-  // The entries of the day's last minute belong in this payment.
+  // A reversal that is not yet counted must lower this payment.
   await sumJournal(dependencies);
-  await pollDueRecords(clock, {
-    queries: [accounts],
-    budgetMs: RUN_BUDGET_MS,
-    concurrency: CONCURRENCY,
-    checkRecord: ({user_id}) =>
+  const accounts = await fetchAll(
+    earningsCollection(dependencies.db).where('balance_paise', '!=', 0),
+  );
+  await pMap(
+    accounts,
+    ({user_id}) =>
       commitAtomically(dependencies, commit => settleAccount(commit, user_id)),
-    onError: (error, {user_id}) =>
-      logError('earnings_payment_failed', error, {user_id}),
-  });
+    {concurrency: CONCURRENCY, stopOnError: false},
+  );
 }

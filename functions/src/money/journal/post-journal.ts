@@ -2,6 +2,7 @@ import {
   getShortfallPaise,
   type JournalCause,
   type JournalEntry,
+  type JournalSale,
   type Service,
   type Wallet,
 } from '@contract';
@@ -21,6 +22,7 @@ export interface Posting {
   transitionCount?: number;
   service?: Service;
   legs: PlannedLeg[];
+  sale?: JournalSale;
   /** It records something that has already happened, so it is never refused: what a wallet lacks becomes debt. */
   isMandatory?: boolean;
 }
@@ -96,6 +98,7 @@ export async function postJournal(
     ref_id: posting.refId,
     service: posting.service ?? null,
     legs: legs.map(({reason, ...leg}) => leg),
+    ...(posting.sale && {sale: posting.sale}),
     user_ids: userIds,
     is_counted: false,
     at: commit.now,

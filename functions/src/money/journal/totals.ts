@@ -14,6 +14,9 @@ import {
   journalTotalsCollection,
 } from '@server/db/money.collections';
 
+import {countSales} from '../earnings/count-sales';
+import {updateRetailerActivity} from '../earnings/retailer-activity';
+
 const STEP_ENTRY_COUNT = 400;
 const RUN_BUDGET_MS = 50 * SECOND_MS;
 
@@ -44,19 +47,23 @@ function addEntry(totals: JournalTotals, entry: JournalEntry): JournalTotals {
 async function countEntries(commit: Commit, entryIds: string[]): Promise<void> {
   const refs = entryIds.map(id => journalCollection(commit.db).doc(id));
   await commit.preload(...refs);
+  const newEntries: JournalEntry[] = [];
   for (const ref of refs) {
     const entry = await commit.getExisting(ref);
     if (entry.is_counted) continue;
     commit.update(ref, {is_counted: true});
+    newEntries.push(entry);
     for (const period of [istDay(entry.at), ALL_TIME_TOTALS_ID]) {
       const totalsRef = journalTotalsCollection(commit.db).doc(period);
       const totals = (await commit.get(totalsRef)) ?? {period, causes: {}};
       commit.set(totalsRef, addEntry(totals, entry));
     }
   }
+  await countSales(commit, newEntries);
+  await updateRetailerActivity(commit, newEntries);
 }
 
-/** Adds new entries to `journalTotals`. A schedule does this, so that agents' commits share no document. */
+/** Adds new entries to `journalTotals` and to distributors' sums. A schedule does this, so that agents' commits share no document. */
 export async function sumJournal(
   dependencies: ServerDependencies,
 ): Promise<void> {

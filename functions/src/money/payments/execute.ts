@@ -22,7 +22,10 @@ import {type Order, reserveTransaction, type TransactionKey} from './reserve';
 import {fetchServiceTerms, type ServiceTerms} from './service-terms';
 import {callPartnerAndSettle, type PartnerCall} from './settle';
 
-export interface SubmittableOrder extends Omit<Order, 'partnerId'> {
+export interface SubmittableOrder extends Omit<
+  Order,
+  'partnerId' | 'distributorId'
+> {
   /** The partner call. The engine runs it at most once, after the reserve commit. */
   submit(request: MoneyRequest): Promise<PartnerOutcome>;
 }
@@ -57,7 +60,11 @@ async function reserveOrFindExisting(
     const {transaction, isNew} = await reserveTransaction(
       context,
       key,
-      {...order, partnerId: partner.id},
+      {
+        ...order,
+        partnerId: partner.id,
+        distributorId: context.caller.parent_id,
+      },
       slabs,
     );
     return {transaction, order: isNew ? order : null};

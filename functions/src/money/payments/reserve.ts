@@ -1,15 +1,14 @@
 import {
-  commissionFor,
-  type CommissionSlab,
+  computeSlabAmounts,
   findSlab,
+  type FullSlab,
   getIstMonth,
   getTransactionId,
+  getWalletEffect,
   type Service,
   type Transaction,
   type TransactionPayload,
-  getWalletEffect,
 } from '@contract';
-import {generateCode} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {
@@ -30,6 +29,7 @@ import {REQUERY_INTERVAL_MS, SEND_WINDOW_MS} from './check-schedule';
 import {updateDailyTotals} from './daily-totals';
 import {sanitizePayload} from './payload';
 import {postTransactionChange} from './transaction-legs';
+import {saveTransactionTerms} from './transaction-terms';
 
 /** Identifies one intent of one agent. */
 export interface TransactionKey {
@@ -42,6 +42,9 @@ export interface TransactionKey {
 /** A service's validated and priced request. */
 export interface Order {
   partnerId: string;
+  distributorId: string | null;
+  /** Selects that operator's own slabs, if it has any. */
+  operatorId?: string;
   amountPaise: number;
   chargePaise?: number;
   /** The Aadhaar, account, card or subscriber number. Only its last four characters are stored. */
@@ -55,30 +58,10 @@ export interface Order {
   onReserve?(commit: Commit, transaction: Transaction): void | Promise<void>;
 }
 
-/** A debit's commission is capped at the debit, so that a mistyped slab cannot pay more than the agent did. */
-function computeCommission(
-  service: Service,
-  order: Order,
-  slabs: CommissionSlab[],
-): number {
-  const commissionPaise = commissionFor(
-    order.amountPaise,
-    findSlab(slabs, order.amountPaise),
-  );
-  return getWalletEffect(service) === 'debit'
-    ? Math.min(commissionPaise, order.amountPaise + (order.chargePaise ?? 0))
-    : commissionPaise;
-}
-
-/** A new reference to send to a partner. */
-export function generateReference(): string {
-  return `KH${generateCode(14)}`;
-}
-
 function buildTransaction(
   key: TransactionKey,
   order: Order,
-  slabs: CommissionSlab[],
+  commissionPaise: number,
   now: number,
 ): Transaction {
   const movesCash = getWalletEffect(key.service) !== 'none';
@@ -88,7 +71,7 @@ function buildTransaction(
     service: key.service,
     amount_paise: order.amountPaise,
     charge_paise: order.chargePaise ?? 0,
-    commission_paise: computeCommission(key.service, order, slabs),
+    commission_paise: commissionPaise,
     status: 'initiated',
     transition_count: 0,
     customer_ref: [...order.customerNumber].slice(-4).join(''),
@@ -126,7 +109,7 @@ export function reserveTransaction(
   dependencies: ServerDependencies,
   key: TransactionKey,
   order: Order,
-  slabs: CommissionSlab[],
+  slabs: FullSlab[],
 ): Promise<{transaction: Transaction; isNew: boolean}> {
   const {db} = dependencies;
   const transactionRef = transactionsCollection(db).doc(
@@ -136,6 +119,11 @@ export function reserveTransaction(
   const remitterRefs = order.remitterId
     ? [remittersCollection(db).doc(order.remitterId)]
     : [];
+  const amounts = computeSlabAmounts(
+    findSlab(slabs, order.amountPaise, order.operatorId),
+    order.amountPaise,
+    order.chargePaise ?? 0,
+  );
 
   return commitQueued(dependencies, walletPath, async commit => {
     await commit.preload(
@@ -152,12 +140,18 @@ export function reserveTransaction(
       throw new Refusal('reference_cancelled');
     assertNotOnHold(wallet);
 
-    const transaction = buildTransaction(key, order, slabs, commit.now);
+    const transaction = buildTransaction(
+      key,
+      order,
+      amounts.commission_paise,
+      commit.now,
+    );
     await openWalletItem(commit, key.userId);
     await updateAllowance(commit, null, transaction);
     await postTransactionChange(commit, null, transaction);
     updateDailyTotals(commit, null, transaction);
     commit.set(transactionRef, transaction);
+    saveTransactionTerms(commit, transaction, order.distributorId, amounts);
     await order.onReserve?.(commit, transaction);
     return {transaction, isNew: true};
   });

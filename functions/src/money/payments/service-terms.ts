@@ -1,14 +1,13 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
-import type {CommissionSlab, Service} from '@contract';
-import {fetchAll} from '@server/db/collection';
-import {slabsCollection} from '@server/db/collections';
+import type {FullSlab, Service} from '@contract';
 import {fetchBusinessSettings} from '@server/db/settings';
+import {fetchFullSlabs} from '@server/db/slabs';
 
 /** What an admin has set for one service. */
 export interface ServiceTerms {
   isPaused: boolean;
-  slabs: CommissionSlab[];
+  slabs: FullSlab[];
 }
 
 export async function fetchServiceTerms(
@@ -17,7 +16,7 @@ export async function fetchServiceTerms(
 ): Promise<ServiceTerms> {
   const [settings, slabs] = await Promise.all([
     fetchBusinessSettings(db),
-    fetchAll(slabsCollection(db).where('service', '==', service)),
+    fetchFullSlabs(db, service),
   ]);
   return {isPaused: settings.paused_services.includes(service), slabs};
 }

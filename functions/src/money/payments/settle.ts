@@ -10,6 +10,7 @@ import {logError} from '@server/core/logging';
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitQueued} from '@server/db/commit-atomically';
+import {transactionTermsCollection} from '@server/db/earnings.collections';
 import {
   runWithDeadline,
   STATUS_TIMEOUT_MS,
@@ -65,7 +66,11 @@ export async function settleTransaction(
   response: PartnerResponse,
 ): Promise<Transaction> {
   const ref = transactionsCollection(commit.db).doc(id);
-  await commit.preload(ref, getWalletPath(commit.db, user_id));
+  await commit.preload(
+    ref,
+    transactionTermsCollection(commit.db).doc(id),
+    getWalletPath(commit.db, user_id),
+  );
   const wallet = await readWallet(commit, user_id);
   const stored = await commit.getExisting(ref);
   const service = services[stored.service];

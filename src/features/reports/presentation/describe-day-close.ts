@@ -20,6 +20,7 @@ const ALWAYS_SHOWN_MOVEMENTS: WalletMovement[] = [
 ];
 const OCCASIONAL_MOVEMENTS: WalletMovement[] = [
   'refund',
+  'earnings',
   'topup',
   'coupon',
   'payout',

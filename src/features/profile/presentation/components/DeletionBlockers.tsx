@@ -39,6 +39,7 @@ export function DeletionBlockers({
         onPress: () => navigate('NewTicket'),
       },
     ],
+    earnings_unsettled: [],
     last_admin: [],
   };
   if (blockers.length === 0) return null;
