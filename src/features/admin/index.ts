@@ -1,4 +1,4 @@
-import type {CommissionSlab, Service} from '@contract';
+import type {FullSlab, Service} from '@contract';
 import type {ScreenMap} from '@shared/routes';
 
 import {AdjustmentScreen} from './presentation/screens/AdjustmentScreen';
@@ -21,7 +21,7 @@ declare module '@shared/routes' {
     AdminTransaction: {transactionId: string};
     AdminSlabs: undefined;
     /** With `slab`, edits that slab; otherwise adds one. */
-    AdminSlabForm: {service: Service; slab?: CommissionSlab};
+    AdminSlabForm: {service: Service; slab?: FullSlab};
   }
 }
 

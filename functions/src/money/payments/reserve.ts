@@ -9,6 +9,7 @@ import {
   type Transaction,
   type TransactionPayload,
 } from '@contract';
+import {generateCode} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {
@@ -56,6 +57,11 @@ export interface Order {
   preloadRefs?: {path: string}[];
   /** Adds checks or writes to the reserve commit. It does not run for a repeat. */
   onReserve?(commit: Commit, transaction: Transaction): void | Promise<void>;
+}
+
+/** A new reference to send to a partner. */
+export function generateReference(): string {
+  return `KH${generateCode(14)}`;
 }
 
 function buildTransaction(

@@ -1,14 +1,19 @@
 import {z} from 'zod';
 
 import {
-  type CommissionSlab,
+  type FullSlab,
+  getDistributorRate,
+  getUnsignedPartnerRate,
   isEnquiryService,
   normalizeTyped,
+  type Rate,
+  RATE_VALUE_SCHEMAS,
   rawTextSchema,
   rupeesOrZeroSchema,
   type Service,
   SERVICES,
-  slabSchema,
+  slabBoundSchema,
+  slabBoundsOrderCheck,
   toRupeesText,
 } from '@contract';
 
@@ -18,42 +23,85 @@ const percentTextSchema = rawTextSchema
   .regex(/^(\d+\.?\d*|\.\d+)$/, {error: 'slab_percent_range', abort: true})
   .transform(Number);
 
-const rangeTextSchema = z.object({
-  service: z.enum(SERVICES),
-  min_paise: rupeesOrZeroSchema,
-  max_paise: rupeesOrZeroSchema,
-});
+const rateTextSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('flat'),
+    value: rupeesOrZeroSchema.pipe(RATE_VALUE_SCHEMAS.flat),
+  }),
+  z.object({
+    type: z.literal('percent'),
+    value: percentTextSchema.pipe(RATE_VALUE_SCHEMAS.percent),
+  }),
+]);
+
+/** The sign of the partner's rate is a choice, because a phone's decimal keypad has no minus key. */
+export const PARTNER_DIRECTIONS = ['pays', 'charges'] as const;
 
 /** Typed rupees and percentages to a slab. */
 export const slabFormSchema = z
-  .discriminatedUnion('type', [
-    rangeTextSchema.extend({
-      type: z.literal('flat'),
-      value: rupeesOrZeroSchema,
+  .object({
+    service: z.enum(SERVICES),
+    operator: z.object({id: z.string(), name: z.string()}).nullable(),
+    min_paise: rupeesOrZeroSchema.pipe(slabBoundSchema),
+    max_paise: rupeesOrZeroSchema.pipe(slabBoundSchema),
+    commission: rateTextSchema,
+    share: rateTextSchema,
+    partnerRate: rateTextSchema,
+    partnerDirection: z.enum(PARTNER_DIRECTIONS),
+  })
+  .check(slabBoundsOrderCheck)
+  .transform(
+    ({
+      operator,
+      commission,
+      share,
+      partnerRate,
+      partnerDirection,
+      ...range
+    }): FullSlab => ({
+      ...range,
+      ...(operator && {operator_id: operator.id, operator_name: operator.name}),
+      ...commission,
+      distributor_type: share.type,
+      distributor_value: share.value,
+      partner_type: partnerRate.type,
+      partner_value:
+        partnerDirection === 'pays' ? partnerRate.value : 0 - partnerRate.value,
     }),
-    rangeTextSchema.extend({
-      type: z.literal('percent'),
-      value: percentTextSchema,
-    }),
-  ])
-  .pipe(slabSchema);
+  );
 export type SlabFormValues = z.input<typeof slabFormSchema>;
+
+function toRateText({type, value}: Rate) {
+  return {type, value: type === 'flat' ? toRupeesText(value) : String(value)};
+}
 
 export function getSlabFormDefaults(
   service: Service,
-  slab?: CommissionSlab,
+  slab?: FullSlab,
 ): SlabFormValues {
   if (slab) {
+    const {operator_id, operator_name = ''} = slab;
     return {
       service,
-      type: slab.type,
+      operator: operator_id ? {id: operator_id, name: operator_name} : null,
       min_paise: toRupeesText(slab.min_paise),
       max_paise: toRupeesText(slab.max_paise),
-      value:
-        slab.type === 'flat' ? toRupeesText(slab.value) : String(slab.value),
+      commission: toRateText(slab),
+      share: toRateText(getDistributorRate(slab)),
+      partnerRate: toRateText(getUnsignedPartnerRate(slab)),
+      partnerDirection: slab.partner_value < 0 ? 'charges' : 'pays',
     };
   }
-  return isEnquiryService(service)
-    ? {service, type: 'flat', min_paise: '0', max_paise: '0', value: ''}
-    : {service, type: 'percent', min_paise: '', max_paise: '', value: ''};
+  const type = isEnquiryService(service) ? 'flat' : 'percent';
+  const boundText = isEnquiryService(service) ? '0' : '';
+  return {
+    service,
+    operator: null,
+    min_paise: boundText,
+    max_paise: boundText,
+    commission: {type, value: ''},
+    share: {type, value: '0'},
+    partnerRate: {type, value: '0'},
+    partnerDirection: 'pays',
+  };
 }

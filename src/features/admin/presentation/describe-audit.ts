@@ -1,15 +1,18 @@
 import {
+  addPrivateRates,
   type AuditDetails,
   type CommissionSlab,
   formatIst,
   formatRupees,
+  type FullSlab,
   getPreviousValues,
   type Language,
   type ReceiptRow,
   slabSchema,
 } from '@contract';
 import {i18n} from '@i18n/i18n';
-import {describeSlabRange, describeSlabRate} from '@shared/slabs/describe-slab';
+
+import {describeSlabRows} from './describe-slab-rates';
 
 /** The catalogue section that words the values of each enumerated field. */
 const VALUE_SECTIONS: Record<string, string> = {
@@ -28,14 +31,11 @@ export function formatWalletChange(changePaise: number): string {
   return (changePaise > 0 ? '+' : '−') + formatRupees(Math.abs(changePaise));
 }
 
-export function describeSlabRows(slab: CommissionSlab): ReceiptRow[] {
-  return [
-    {
-      label: i18n.t('admin.fields.service'),
-      value: i18n.t(`services.${slab.service}`),
-    },
-    {label: describeSlabRange(slab), value: describeSlabRate(slab)},
-  ];
+/** The slab in `details`, if they are one. A record from format 1 has no private rates. */
+function readSlab(details: unknown): FullSlab | null {
+  return slabSchema.safeParse(details).success
+    ? addPrivateRates(details as CommissionSlab)
+    : null;
 }
 
 function describeValue(field: string, value: AuditDetails[string]): string {
@@ -59,11 +59,11 @@ export function describeChange(from: string, to: string): string {
 
 /** The rows of `slab`, and then those of the slab that it replaced, where they differ. */
 function describeSlabChange(
-  slab: CommissionSlab,
+  slab: FullSlab,
   previous: AuditDetails,
 ): ReceiptRow[] {
   const rows = describeSlabRows(slab);
-  const replaced = slabSchema.safeParse(previous).data;
+  const replaced = readSlab(previous);
   if (!replaced) return rows;
   const replacedRows = describeSlabRows(replaced)
     .filter(
@@ -80,7 +80,7 @@ function describeSlabChange(
 /** Rows for `details`. A field without a label in `admin.fields`, such as an internal id, is omitted. */
 export function describeDetails(details: AuditDetails): ReceiptRow[] {
   const previous = getPreviousValues(details);
-  const slab = slabSchema.safeParse(details).data;
+  const slab = readSlab(details);
   if (slab) return describeSlabChange(slab, previous);
   const earlier = {...details, ...previous};
   return Object.entries(details)

@@ -2,90 +2,130 @@ import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useCallQuery} from '@api/useCall';
 import {Tabs} from '@components/filters';
-import {TextField} from '@components/form';
-import {Card, DetailRows, Text} from '@components/ui';
-import {
-  commissionFor,
-  type CommissionSlab,
-  formatRupees,
-  isEnquiryService,
-} from '@contract';
+import {Select, TextField} from '@components/form';
+import {Card} from '@components/ui';
+import {type FullSlab, HOUR_MS, isEnquiryService} from '@contract';
+import {ErrorBanner} from '@shared/errors/ErrorBanner';
 
-import {slabFormSchema, type SlabFormValues} from '../../domain/slab-form';
+import {PARTNER_DIRECTIONS, type SlabFormValues} from '../../domain/slab-form';
 
-const SLAB_TYPES = ['percent', 'flat'] as const;
+const RATE_TYPES = ['percent', 'flat'] as const;
+const RATE_UNITS = {percent: '%', flat: '₹'};
 
-/** What `slab` pays at each of its bounds. */
-function SlabExample({slab}: {slab: CommissionSlab}) {
+interface SlabFormProps {
+  form: UseFormReturn<SlabFormValues, unknown, FullSlab>;
+}
+
+export function OperatorSelect({form}: SlabFormProps) {
   const {t} = useTranslation();
-  const rows = [...new Set([slab.min_paise, slab.max_paise])].map(paise => ({
-    label: t('admin.slabs.exampleAmount', {amount: formatRupees(paise)}),
-    value: formatRupees(commissionFor(paise, slab)),
-  }));
+  const {service, operator} = form.watch();
+  const {data, error, refetch} = useCallQuery(
+    'listSlabOperators',
+    {service},
+    {staleTime: HOUR_MS},
+  );
+  const operators = data?.operators ?? [];
+  return (
+    <>
+      <Select
+        label={t('admin.slabs.operator')}
+        hint={t('admin.slabs.operatorHint')}
+        options={[
+          {value: '', label: t('admin.slabs.allOperators')},
+          ...operators.map(({id, name}) => ({value: id, label: name})),
+        ]}
+        value={operator?.id ?? ''}
+        onChange={operatorId =>
+          form.setValue(
+            'operator',
+            operators.find(({id}) => id === operatorId) ?? null,
+            {shouldDirty: true},
+          )
+        }
+      />
+      <ErrorBanner error={error} onRetry={refetch} />
+    </>
+  );
+}
+
+function RateCard({
+  form,
+  name,
+}: SlabFormProps & {name: 'commission' | 'share' | 'partnerRate'}) {
+  const {t} = useTranslation();
+  const values = form.watch();
+  const {type} = values[name];
+  const title = t(`admin.slabs.rateNames.${name}`);
   return (
     <Card>
-      <Text variant="strong">{t('admin.slabs.example')}</Text>
-      <DetailRows rows={rows} />
+      <TextField
+        form={form}
+        name={`${name}.value`}
+        kind="decimal"
+        label={`${title} (${RATE_UNITS[type]})`}
+      />
+      {!isEnquiryService(values.service) && (
+        <Tabs
+          label={t('admin.slabs.type', {rate: title})}
+          options={RATE_TYPES.map(value => ({
+            value,
+            label: t(`admin.slabs.types.${value}`),
+          }))}
+          value={type}
+          onChange={nextType => {
+            form.setValue(`${name}.type`, nextType, {shouldDirty: true});
+            form.clearErrors(`${name}.value`);
+          }}
+        />
+      )}
+      {name === 'partnerRate' && (
+        <Tabs
+          label={t('admin.slabs.partnerDirection')}
+          options={PARTNER_DIRECTIONS.map(value => ({
+            value,
+            label: t(`admin.slabs.partnerDirections.${value}`),
+          }))}
+          value={values.partnerDirection}
+          onChange={direction =>
+            form.setValue('partnerDirection', direction, {shouldDirty: true})
+          }
+        />
+      )}
     </Card>
   );
 }
 
-export function SlabFields({
-  form,
-}: {
-  form: UseFormReturn<SlabFormValues, unknown, CommissionSlab>;
-}) {
+export function SlabFields({form}: SlabFormProps) {
   const {t} = useTranslation();
-  const values = form.watch();
-  const slab = slabFormSchema.safeParse(values).data;
-  const isEnquiry = isEnquiryService(values.service);
-  const rateField = (
-    <TextField
-      form={form}
-      name="value"
-      kind="decimal"
-      label={t(`admin.slabs.value.${values.type}`)}
-      hint={isEnquiry ? t('invalid.slab_enquiry_flat') : undefined}
-    />
-  );
-  if (isEnquiry) return rateField;
   return (
     <>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <TextField
-            form={form}
-            name="min_paise"
-            nextName="max_paise"
-            kind="decimal"
-            label={t('admin.slabs.from')}
-          />
+      {!isEnquiryService(form.getValues('service')) && (
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            <TextField
+              form={form}
+              name="min_paise"
+              nextName="max_paise"
+              kind="decimal"
+              label={t('admin.slabs.from')}
+            />
+          </View>
+          <View className="flex-1">
+            <TextField
+              form={form}
+              name="max_paise"
+              nextName="commission.value"
+              kind="decimal"
+              label={t('admin.slabs.to')}
+            />
+          </View>
         </View>
-        <View className="flex-1">
-          <TextField
-            form={form}
-            name="max_paise"
-            nextName="value"
-            kind="decimal"
-            label={t('admin.slabs.to')}
-          />
-        </View>
-      </View>
-      <Tabs
-        label={t('admin.slabs.type')}
-        options={SLAB_TYPES.map(value => ({
-          value,
-          label: t(`admin.slabs.types.${value}`),
-        }))}
-        value={values.type}
-        onChange={type => {
-          form.setValue('type', type, {shouldDirty: true});
-          form.clearErrors('value');
-        }}
-      />
-      {rateField}
-      {slab && <SlabExample slab={slab} />}
+      )}
+      <RateCard form={form} name="commission" />
+      <RateCard form={form} name="share" />
+      <RateCard form={form} name="partnerRate" />
     </>
   );
 }

@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
 import {Banner, Button, IconButton} from '@components/ui';
-import {type CommissionSlab, findOverlappingSlab} from '@contract';
+import {
+  type CommissionSlab,
+  findOverlappingSlab,
+  type FullSlab,
+  getSlabId,
+  type Service,
+} from '@contract';
 import {describeRefusal} from '@i18n/messages';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
@@ -14,8 +20,12 @@ import type {RouteProps} from '@shared/routes';
 import {useSlabs} from '@shared/slabs/useSlabs';
 
 import {getSlabFormDefaults, slabFormSchema} from '../../domain/slab-form';
-import {SlabFields} from '../components/SlabFields';
-import {describeSlabRows} from '../describe-audit';
+import {SaveSlabSheet} from '../components/SaveSlabSheet';
+import {SlabExamples} from '../components/SlabExamples';
+import {OperatorSelect, SlabFields} from '../components/SlabFields';
+import {describeSlabRows} from '../describe-slab-rates';
+
+const OPERATOR_SERVICES: Service[] = ['recharge', 'dth'];
 
 export function SlabFormScreen({
   navigation,
@@ -23,19 +33,21 @@ export function SlabFormScreen({
 }: RouteProps<'AdminSlabForm'>) {
   const {t} = useTranslation();
   const {service, slab: original} = route.params;
-  const [draft, setDraft] = useState<CommissionSlab | null>(null);
+  const [draft, setDraft] = useState<FullSlab | null>(null);
   const [overlapping, setOverlapping] = useState<CommissionSlab>();
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useSchemaForm(
     slabFormSchema,
     getSlabFormDefaults(service, original),
   );
+  const typedSlab = slabFormSchema.safeParse(form.watch()).data;
+  const originalId = original && getSlabId(original);
   const otherSlabs = (useSlabs().data ?? []).filter(
-    slab => slab.service === service && slab.min_paise !== original?.min_paise,
+    slab => slab.service === service && getSlabId(slab) !== originalId,
   );
 
   // The server checks for overlaps too; this reports one before the PIN is typed.
-  const reviewSlab = (slab: CommissionSlab) => {
+  const reviewSlab = (slab: FullSlab) => {
     const conflict = findOverlappingSlab(otherSlabs, slab);
     setOverlapping(conflict);
     if (!conflict) setDraft(slab);
@@ -45,7 +57,9 @@ export function SlabFormScreen({
   return (
     <AppScreen
       requiresNetwork
-      title={t(`services.${service}`)}
+      title={[t(`services.${service}`), original?.operator_name]
+        .filter(Boolean)
+        .join(' · ')}
       headerAction={
         original && (
           <IconButton
@@ -72,19 +86,16 @@ export function SlabFormScreen({
           />
         </>
       }>
+      {!original && OPERATOR_SERVICES.includes(service) && (
+        <OperatorSelect form={form} />
+      )}
       <SlabFields form={form} />
+      {typedSlab && <SlabExamples slab={typedSlab} />}
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
       {draft && (
-        <PinActionSheet
-          title={t('admin.slabs.save')}
-          rows={describeSlabRows(draft)}
-          action={pin =>
-            callFunction('saveSlab', {
-              pin,
-              slab: draft,
-              replaces_min_paise: original?.min_paise,
-            })
-          }
+        <SaveSlabSheet
+          slab={draft}
+          replacesMinPaise={original?.min_paise}
           onSuccess={returnToSlabs}
           onClose={() => setDraft(null)}
         />
@@ -98,6 +109,7 @@ export function SlabFormScreen({
             callFunction('deleteSlab', {
               pin,
               service,
+              operator_id: original.operator_id,
               min_paise: original.min_paise,
             })
           }

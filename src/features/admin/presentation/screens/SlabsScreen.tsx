@@ -1,10 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {IconButton, Skeleton, Text, Touchable} from '@components/ui';
 import {
-  type CommissionSlab,
+  findSlabLoss,
+  formatRupees,
+  type FullSlab,
   isEnquiryService,
   type Service,
   SERVICES,
@@ -14,15 +17,50 @@ import {QueryView} from '@shared/layout/QueryView';
 import {useAppNavigation} from '@shared/routes';
 import {describeSlabRange, describeSlabRate} from '@shared/slabs/describe-slab';
 import {ServiceRatesCard} from '@shared/slabs/ServiceRatesCard';
-import {useSlabs} from '@shared/slabs/useSlabs';
 import {colors} from '@theme/tokens';
+
+import {describePrivateRates} from '../describe-slab-rates';
+import {useFullSlabs} from '../hooks/useFullSlabs';
+
+function SlabRow({slab}: {slab: FullSlab}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const loss = findSlabLoss(slab);
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('AdminSlabForm', {service: slab.service, slab})
+      }
+      className="-mb-1 min-h-12 gap-0.5 rounded-xl bg-subtle px-3 py-2">
+      <View className="flex-row items-center gap-2">
+        <Text variant="small" tone="neutral" className="flex-1">
+          {describeSlabRange(slab)}
+        </Text>
+        <Text variant="label" tone="ink">
+          {describeSlabRate(slab)}
+        </Text>
+        <Pencil size={16} color={colors.muted} />
+      </View>
+      <Text variant="caption" tone="neutral">
+        {describePrivateRates(slab)
+          .map(({label, value}) => `${label} ${value}`)
+          .join(' · ')}
+      </Text>
+      {loss && (
+        <Text variant="caption" weight="semibold" tone="danger">
+          {t('admin.slabs.loss', {amount: formatRupees(loss.loss_paise)})}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
 
 function EditableRatesCard({
   service,
   allSlabs,
 }: {
   service: Service;
-  allSlabs: CommissionSlab[];
+  allSlabs: FullSlab[];
 }) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -41,26 +79,14 @@ function EditableRatesCard({
           />
         )
       }
-      renderSlab={slab => (
-        <Touchable
-          onPress={() => navigation.navigate('AdminSlabForm', {service, slab})}
-          className="-mb-1 min-h-12 flex-row items-center gap-2 rounded-xl bg-subtle px-3 py-1">
-          <Text variant="small" tone="neutral" className="flex-1">
-            {describeSlabRange(slab)}
-          </Text>
-          <Text variant="label" tone="ink">
-            {describeSlabRate(slab)}
-          </Text>
-          <Pencil size={16} color={colors.muted} />
-        </Touchable>
-      )}
+      renderSlab={slab => <SlabRow slab={slab} />}
     />
   );
 }
 
 export function SlabsScreen() {
   const {t} = useTranslation();
-  const slabs = useSlabs();
+  const slabs = useFullSlabs();
   return (
     <AppScreen title={t('admin.slabs.title')}>
       <Text variant="small">{t('admin.slabs.introduction')}</Text>
