@@ -129,6 +129,17 @@ service cloud.firestore {
       allow read: if isAdmin() || isUser(resource.data.user_id) || isUser(resource.data.approver_id);
     }
 
+    // The id holds both parties, so either can listen before the first loan.
+    match /dues/{duesId} {
+      allow get: if isVerified() && request.auth.uid in duesId.split('_');
+      allow read: if isAdmin() || isUser(resource.data.user_id) || isUser(resource.data.lender_id);
+    }
+
+    match /duesEntries/{entryId} {
+      allow get: if isUser(entryId.split('_')[0]);
+      allow read: if isAdmin() || isUser(resource.data.user_id) || isUser(resource.data.lender_id);
+    }
+
     match /coupons/{couponId} {
       allow read: if isAdmin() || isUser(resource.data.assigned_to);
     }

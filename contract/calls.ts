@@ -12,6 +12,7 @@ import {checkoutCalls} from './features/checkout';
 import {couponsCalls} from './features/coupons';
 import {deletionCalls} from './features/deletion';
 import {downlineCalls} from './features/downline';
+import {duesCalls} from './features/dues';
 import {microAtmCalls} from './features/micro-atm';
 import {panCalls} from './features/pan';
 import {payoutsCalls} from './features/payouts';
@@ -37,6 +38,7 @@ export const CALLS = {
   ...couponsCalls,
   ...deletionCalls,
   ...downlineCalls,
+  ...duesCalls,
   ...microAtmCalls,
   ...panCalls,
   ...payoutsCalls,

@@ -7,6 +7,7 @@ import {CHECKOUT_REFUSALS} from './features/checkout';
 import {COUPONS_REFUSALS} from './features/coupons';
 import {DELETION_REFUSALS} from './features/deletion';
 import {DOWNLINE_REFUSALS} from './features/downline';
+import {DUES_REFUSALS} from './features/dues';
 import {PAN_REFUSALS} from './features/pan';
 import {PAYOUTS_REFUSALS} from './features/payouts';
 import {PHOTOS_REFUSALS} from './features/photos';
@@ -44,6 +45,7 @@ export const REFUSAL_REASONS = [
   ...COUPONS_REFUSALS,
   ...DELETION_REFUSALS,
   ...DOWNLINE_REFUSALS,
+  ...DUES_REFUSALS,
   ...PAN_REFUSALS,
   ...PAYOUTS_REFUSALS,
   ...PHOTOS_REFUSALS,

@@ -6,6 +6,7 @@ import {clientRefSchema, pinSchema} from '../input/identifiers';
 /** What prevents an account's deletion. */
 export const DELETION_REFUSALS = [
   'debt_outstanding',
+  'dues_outstanding',
   'wallet_not_empty',
   'items_pending',
   'downline_not_empty',

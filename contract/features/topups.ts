@@ -9,6 +9,7 @@ import {
 import {paiseSchema} from '../input/rupees';
 import {optionalReasonSchema} from '../input/text';
 import {utrSchema} from '../input/utr';
+import type {Party} from '../records/party';
 import type {UserProfile} from '../records/user';
 
 export const TOPUP_MODES = ['online', 'manual'] as const;
@@ -16,6 +17,10 @@ export type TopupMode = (typeof TOPUP_MODES)[number];
 
 export const TOPUP_PAYEES = ['distributor', 'company'] as const;
 export type TopupPayee = (typeof TOPUP_PAYEES)[number];
+
+/** How a retailer pays their distributor without a bank: in cash, or later. */
+export const TOPUP_TERMS = ['cash', 'credit'] as const;
+export type TopupTerms = (typeof TOPUP_TERMS)[number];
 
 export type TopupStatus = 'pending' | 'approved' | 'rejected';
 
@@ -32,12 +37,18 @@ export interface TopupQr {
   expires_at: number;
 }
 
-/** `topups/{uid}_{client_ref}`. */
+/** `topups/{uid}_{client_ref}`, where `uid` is the user whose call created it. */
 export interface TopupRequest {
   id: string;
   user_id: string;
   amount_paise: number;
+  /** The names of `user_id`, for a distributor who can no longer read that profile. `null` if the company was paid. */
+  requester: Party | null;
   mode: TopupMode;
+  /** Set in place of a UTR. Approving `credit` adds to the retailer's dues. */
+  terms: TopupTerms | null;
+  /** The distributor sent it without a request. */
+  is_sent: boolean;
   utr: string | null;
   /** The slip's photo id, for `getPhoto`. */
   slip_url: string | null;
@@ -74,6 +85,12 @@ export function isTopupApprover(
   return isPayee && id !== user_id;
 }
 
+export function canReceiveMoney({status, kyc_status}: UserProfile): boolean {
+  return status === 'active' && kyc_status === 'approved';
+}
+
+const termsSchema = z.enum(TOPUP_TERMS, {error: 'not_in_list'});
+
 /** An empty string parses to `null`. */
 const optionalUtrSchema = z
   .string()
@@ -92,6 +109,7 @@ export const TOPUPS_REFUSALS = [
   'utr_used',
   'upi_not_configured',
   'distributor_unavailable',
+  'retailer_unavailable',
 ] as const;
 
 export const topupsCalls = {
@@ -113,15 +131,25 @@ export const topupsCalls = {
         amount_paise: upiAmountSchema,
         utr: optionalUtrSchema,
       }),
-      z.object({
-        client_ref: clientRefSchema,
-        mode: z.literal('manual'),
-        amount_paise: paiseSchema,
-        utr: utrSchema,
-        slip_url: documentIdSchema.nullish(),
-        /** The default is the caller's distributor, if there is one. */
-        payee: z.enum(TOPUP_PAYEES).nullish(),
-      }),
+      z
+        .object({
+          client_ref: clientRefSchema,
+          mode: z.literal('manual'),
+          amount_paise: paiseSchema,
+          utr: utrSchema.nullish().transform(utr => utr ?? null),
+          terms: termsSchema.nullish(),
+          slip_url: documentIdSchema.nullish(),
+          /** The default is the caller's distributor, if there is one. */
+          payee: z.enum(TOPUP_PAYEES).nullish(),
+        })
+        .refine(({utr, terms}) => utr || terms, {
+          path: ['utr'],
+          error: 'required',
+        })
+        .refine(
+          ({utr, terms, payee}) => !terms || (!utr && payee !== 'company'),
+          {path: ['terms'], error: 'terms_conflict'},
+        ),
     ]),
     result: declareResult<TopupRequest>(),
   },
@@ -142,6 +170,19 @@ export const topupsCalls = {
         path: ['reason'],
         error: 'required',
       }),
+    result: declareResult<TopupRequest>(),
+  },
+  /** Pays one of the caller's retailers from the caller's wallet. */
+  sendToRetailer: {
+    access: 'distributor',
+    requiresPin: true,
+    input: z.object({
+      client_ref: clientRefSchema,
+      pin: pinSchema,
+      user_id: documentIdSchema,
+      amount_paise: paiseSchema,
+      terms: termsSchema,
+    }),
     result: declareResult<TopupRequest>(),
   },
   /** Asks the collection partner about the caller's own QR. */

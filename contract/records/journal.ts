@@ -35,6 +35,7 @@ export interface JournalLeg {
 export type JournalCause =
   | 'transaction'
   | 'topup'
+  | 'repayment'
   | 'coupon'
   | 'payout'
   | 'adjustment'

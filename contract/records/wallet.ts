@@ -1,5 +1,6 @@
 import type {Service} from '../services';
 import type {JournalCause} from './journal';
+import type {Party} from './party';
 
 /** `wallets/{uid}`. */
 export interface Wallet {
@@ -13,6 +14,8 @@ export interface Wallet {
   debt_paise: number;
   /** The latest transactions that added to the debt; empty without one. */
   debt_transaction_ids: string[];
+  /** The sum of the dues that other agents owe this one. Absent before the first loan. */
+  lent_paise?: number;
   /** `seq` of the newest ledger entry; 0 for an empty ledger. */
   last_seq: number;
   /** Unsettled top-ups and payouts, and transactions that are open or in review. */
@@ -49,6 +52,7 @@ export type LedgerReason =
   | 'coupon'
   | 'payout'
   | 'downline'
+  | 'repayment'
   | 'adjustment'
   | 'debt'
   | 'recovery';
@@ -67,6 +71,9 @@ export interface LedgerEntry {
   ref_id: string;
   /** Set when `ref_type` is `transaction`. */
   service: Service | null;
+  /** Both are set when the money came from or went to another agent's wallet. */
+  party_id?: string;
+  party?: Party | null;
   balance_after_paise: number;
   at: number;
 }

@@ -7,6 +7,7 @@ import {adminSeed} from './admin.seed';
 import {aepsSeed} from './aeps.seed';
 import {billsSeed} from './bills.seed';
 import {cashSeed} from './cash.seed';
+import {duesSeed} from './dues.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
 import {rechargeSeed} from './recharge.seed';
@@ -25,6 +26,7 @@ const LATEST_HISTORY_AGE_MS = 10 * MINUTE_MS;
 const FEATURE_SEEDS = [
   adminSeed,
   walletSeed,
+  duesSeed,
   panSeed,
   microAtmSeed,
   billsSeed,

@@ -12,6 +12,7 @@ import {checkoutHandlers} from './features/checkout';
 import {couponsHandlers} from './features/coupons';
 import {deletionHandlers} from './features/deletion';
 import {downlineHandlers} from './features/downline';
+import {duesHandlers} from './features/dues';
 import {microAtmHandlers} from './features/micro-atm';
 import {panHandlers} from './features/pan';
 import {payoutsHandlers} from './features/payouts';
@@ -37,6 +38,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...couponsHandlers,
   ...deletionHandlers,
   ...downlineHandlers,
+  ...duesHandlers,
   ...microAtmHandlers,
   ...panHandlers,
   ...payoutsHandlers,

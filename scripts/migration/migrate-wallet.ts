@@ -20,6 +20,7 @@ import {FORMAT_VERSION} from '@server/money/journal/wallet';
 
 import {migrateDayMovements} from './migrate-day-movements';
 import {migratePages} from './migrate-pages';
+import {migrateParties} from './migrate-parties';
 import {migrateTransaction} from './migrate-transaction';
 import type {MigrationContext} from './migration.types';
 
@@ -135,6 +136,7 @@ export async function migrateWallet(
         commit.update(ref, {ref_type: 'opening'});
     },
   );
+  await migrateParties(context, userId);
   await migrateDayMovements(context, userId);
   await runCommit(commit => openWalletInJournal(commit, userId));
 }

@@ -8,7 +8,7 @@ import type {PageLoader} from './follow-pages';
 import {getQueryScope} from './query-client';
 
 /** These collections are listed newest first and never edited, so only their first page changes. */
-const APPEND_ONLY_PATHS = ['ledger', 'audit'];
+const APPEND_ONLY_PATHS = ['ledger', 'audit', 'duesEntries'];
 
 /** Pages of a Firestore query. Each covers the range between two cursors, so no document falls between pages. */
 export function createSourceLoader<Data>(

@@ -10,6 +10,7 @@ import {couponsAdminScreens} from '@features/coupons';
 import {dashboardScreens} from '@features/dashboard';
 import {devicesScreens} from '@features/devices';
 import {downlineScreens} from '@features/downline';
+import {duesDistributorScreens, duesScreens} from '@features/dues';
 import {microAtmScreens} from '@features/micro-atm';
 import {panScreens} from '@features/pan';
 import {payoutsAdminScreens, payoutsScreens} from '@features/payouts';
@@ -44,6 +45,7 @@ const AGENT_SCREENS: ScreenMap = {
   ...cashScreens,
   Wallet: WalletRoute,
   ...topupsScreens,
+  ...duesScreens,
   ...payoutsScreens,
   ...rateCardScreens,
   ...certificateScreens,
@@ -55,7 +57,12 @@ const AGENT_SCREENS: ScreenMap = {
 /** A role can navigate only to the routes that are registered for it. */
 export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
   retailer: AGENT_SCREENS,
-  distributor: {...AGENT_SCREENS, ...downlineScreens, ...approvalsScreens},
+  distributor: {
+    ...AGENT_SCREENS,
+    ...downlineScreens,
+    ...duesDistributorScreens,
+    ...approvalsScreens,
+  },
   admin: {
     ...COMMON_SCREENS,
     ...approvalsScreens,

@@ -9,6 +9,7 @@ import type {
   AepsService,
   BillCategory,
   CustomerAccountData,
+  DuesPair,
   Transaction,
   TransactionStatus,
 } from '@contract';
@@ -56,6 +57,10 @@ export interface RouteParams {
   NewTicket: {transactionId: string} | undefined;
   Profile: {saved: 'contact' | 'password' | 'pin'} | undefined;
   KycResubmit: undefined;
+  SendMoney: undefined;
+  SendAmount: {userId: string};
+  Dues: undefined;
+  DuesDetails: {pair: DuesPair};
   Downline: undefined;
   Approvals: undefined;
   TopupReview: {topupId: string};

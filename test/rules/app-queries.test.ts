@@ -24,6 +24,7 @@ const OWNER_AND_ADMIN = ['owner', 'admin'];
 const OWNER_AND_MANAGERS = ['owner', ...MANAGERS];
 const EVERY_ROLE = ['owner', 'otherRetailer', 'otherDistributor', ...MANAGERS];
 
+const DUES_PAIR = {lender_id: 'ownDistributor', user_id: 'owner'};
 const DAY = '2027-03-10';
 const SEARCH_PAGE_IDS = Array.from(
   {length: SEARCH_PAGE_SIZE},
@@ -45,6 +46,17 @@ const QUERIES = [
   ['getBooksChecksSource', ADMIN],
   ['getCouponSource', OWNER_AND_ADMIN, 'owner_1'],
   ['getDayTotalsSource', OWNER_AND_MANAGERS, 'owner', DAY],
+  ['getDuesEntriesSource', OWNER_AND_MANAGERS, DUES_PAIR],
+  ['getDuesEntrySource', OWNER_AND_MANAGERS, 'owner_1'],
+  ['getDuesSource', OWNER_AND_MANAGERS, DUES_PAIR],
+  [
+    'getDuesSource',
+    ['owner', 'otherDistributor', 'admin'],
+    {...DUES_PAIR, lender_id: 'otherDistributor'},
+  ],
+  ['getOpenDuesSource', MANAGERS, 'lender_id', 'ownDistributor'],
+  ['getOpenDuesSource', OWNER_AND_ADMIN, 'user_id', 'owner'],
+  ['getRecentFundingSource', OWNER_AND_MANAGERS, 'ownDistributor', 'owner'],
   ['getUnfinishedSource', OWNER_AND_MANAGERS, 'owner'],
   [
     'getHistorySource',

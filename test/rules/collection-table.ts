@@ -45,6 +45,12 @@ function allowRead(callerNames) {
   return {get: callerNames, list: callerNames, listAll: ['admin']};
 }
 
+const DUES_ACCESS = {
+  ...allowRead(OWNER_AND_ADMIN),
+  get: OWNER_AND_MANAGERS,
+  fields: {lender_id: 'ownDistributor'},
+};
+
 /**
  * The callers that each read must admit. `get` reads one user's document, `list`
  * filters by `ownerField`, and `listAll` has no filter. An omitted read admits nobody.
@@ -58,6 +64,8 @@ const READABLE_COLLECTIONS = {
   distributorRates: {...allowRead(MANAGERS), listAll: MANAGERS},
   earnings: {get: OWNER_AND_ADMIN, getId: userId => userId},
   earningsTotals: {get: OWNER_AND_ADMIN},
+  dues: DUES_ACCESS,
+  duesEntries: DUES_ACCESS,
   journal: allowRead(['admin']),
   journalTotals: allowRead(['admin']),
   ledger: allowRead(OWNER_AND_ADMIN),

@@ -18,6 +18,7 @@ export async function buildRouteParams(fixture) {
   };
   const userId = owner.id;
   const transactionId = fixture.transaction.id;
+  const pair = {lender_id: fixture.distributor.id, user_id: userId};
   const topupId = fixture.topup.id;
   const payoutId = fixture.claimedPayout.id;
 
@@ -33,6 +34,8 @@ export async function buildRouteParams(fixture) {
     BillComplaint: {transactionId: fixture.paidBill.id},
     BillPayment: {biller, account, bill, history},
     Billers: {category: 'electricity'},
+    DuesDetails: {pair},
+    DuesPayment: {pair},
     KycReview: {userId: fixture.pendingRetailer.id},
     Messaging: {url: 'https://example.com/chat'},
     PanApplication: {application},
@@ -41,6 +44,7 @@ export async function buildRouteParams(fixture) {
     Receipt: {transactionId},
     ResetPassword: {mobile: owner.mobile, isFirstSignIn: false},
     Retailer: {userId},
+    SendAmount: {userId},
     Ticket: {ticketId: fixture.ticket.id},
     TopupDetails: {topupId},
     TopupReview: {topupId},

@@ -14,6 +14,7 @@ export const admin = {
     service: 'Service',
     amount_paise: 'Amount',
     commission_paise: 'Commission on success',
+    terms: 'Terms',
     wallet_change_paise: "Agent's wallet",
     balance_paise: 'Wallet balance',
     role: 'Role',

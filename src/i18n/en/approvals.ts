@@ -12,8 +12,16 @@ export const approvals = {
     title: 'Top-up request',
     emptyTitle: 'No top-ups waiting',
     emptyMessage: 'When an agent pays you, their request appears here.',
-    modes: {manual: 'Bank deposit', online: 'UPI QR'},
+    modes: {
+      cash: 'For cash',
+      credit: 'On credit',
+      manual: 'Bank deposit',
+      online: 'UPI QR',
+    },
     check: {
+      cash: 'Approve only after you have this cash.',
+      credit:
+        'They have not paid yet. Approving adds this amount to their dues.',
       manual:
         'Approve only after you see this UTR and amount in the bank account.',
       online:

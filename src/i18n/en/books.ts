@@ -26,6 +26,8 @@ export const books = {
       "A distributor's earnings or a partner's rate differ from their records",
     coupon_entries: 'A coupon has the wrong ledger entries',
     adjustment_entries: 'An adjustment has the wrong ledger entries',
+    repayment_entries: 'A repayment has the wrong ledger entries',
+    dues: 'Dues differ from their entries',
     wallet_debt: 'A debt differs from its ledger',
     wallet_hold: 'A held amount differs from its reviews',
     unchecked: 'This wallet could not be checked',

@@ -15,6 +15,7 @@ export * from './dashboard';
 export * from './devices';
 export * from './documents';
 export * from './downline';
+export * from './dues';
 export * from './hold';
 export * from './micro-atm';
 export * from './pan';

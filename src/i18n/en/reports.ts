@@ -55,6 +55,7 @@ export const reports = {
     opening: 'Opening wallet',
     closing: 'Closing wallet',
     movements: {
+      repayment: 'Dues repaid',
       withdrawal: 'Withdrawals',
       payment: 'Payments and charges',
       commission: 'Commission earned',

@@ -41,6 +41,7 @@ export const wallet = {
       'The company corrected your balance. Ask support if you want to know why.',
     askSupport: 'Ask support',
     reasons: {
+      repayment: 'Dues repaid',
       txn: 'Transaction',
       commission: 'Commission',
       topup: 'Top-up',
@@ -59,6 +60,8 @@ export const wallet = {
     detailsTitle: 'Top-up request',
     mode: 'Paid by',
     modes: {
+      cash: 'For cash',
+      credit: 'On credit',
       online: 'UPI QR',
       manual: 'Bank deposit',
     },
@@ -102,6 +105,7 @@ export const wallet = {
       unpaid: 'Waiting',
       pending: 'Pending',
       approved: 'Approved',
+      sent: 'Money sent',
       rejected: 'Rejected',
       cancelled: 'Taken back',
       expired: 'Expired',
@@ -112,6 +116,7 @@ export const wallet = {
         'The money is added once your payment is confirmed. You can leave this screen.',
       pending: 'Request sent. The money is added once it is approved.',
       approved: 'The money was added to the wallet.',
+      sent: 'Your distributor added this to your wallet.',
       rejected:
         'Nothing was added. Correct the details and send a new request.',
       cancelled: 'You took this request back. Nothing was added.',

@@ -14,6 +14,7 @@ export const admin: typeof english = {
     service: 'सेवा',
     amount_paise: 'राशि',
     commission_paise: 'सफल होने पर कमीशन',
+    terms: 'शर्त',
     wallet_change_paise: 'एजेंट का वॉलेट',
     balance_paise: 'वॉलेट बैलेंस',
     role: 'भूमिका',

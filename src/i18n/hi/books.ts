@@ -26,6 +26,8 @@ export const books: typeof english = {
     earnings_entries: 'डिस्ट्रीब्यूटर की कमाई या पार्टनर की दर रिकॉर्ड से नहीं मिलती',
     coupon_entries: 'कूपन की एंट्री गलत हैं',
     adjustment_entries: 'सुधार की एंट्री गलत हैं',
+    repayment_entries: 'उधारी के एक भुगतान की बही एंट्री गलत हैं',
+    dues: 'उधारी अपनी एंट्री से मेल नहीं खाती',
     wallet_debt: 'बकाया अपनी बही से नहीं मिलता',
     wallet_hold: 'रोकी गई राशि अपनी जाँचों से नहीं मिलती',
     unchecked: 'इस वॉलेट की जाँच नहीं हो सकी',

@@ -57,6 +57,7 @@ export const reports: typeof english = {
     opening: 'शुरू में वॉलेट',
     closing: 'आखिर में वॉलेट',
     movements: {
+      repayment: 'चुकाई गई उधारी',
       withdrawal: 'निकासी',
       payment: 'भुगतान और शुल्क',
       commission: 'कमीशन की कमाई',

@@ -41,6 +41,7 @@ export const wallet: typeof english = {
     adjustmentNote: 'कंपनी ने आपका बैलेंस सुधारा है। वजह जाननी हो तो सहायता से पूछें।',
     askSupport: 'सहायता से पूछें',
     reasons: {
+      repayment: 'उधारी चुकाई गई',
       txn: 'लेन-देन',
       commission: 'कमीशन',
       topup: 'टॉप-अप',
@@ -59,6 +60,8 @@ export const wallet: typeof english = {
     detailsTitle: 'टॉप-अप अनुरोध',
     mode: 'भुगतान का तरीका',
     modes: {
+      cash: 'नकद पर',
+      credit: 'उधार पर',
       online: 'UPI QR',
       manual: 'बैंक में जमा',
     },
@@ -100,6 +103,7 @@ export const wallet: typeof english = {
       unpaid: 'इंतज़ार',
       pending: 'मंज़ूरी बाकी',
       approved: 'मंज़ूर',
+      sent: 'पैसे भेजे गए',
       rejected: 'नामंज़ूर',
       cancelled: 'वापस लिया',
       expired: 'समय खत्म',
@@ -109,6 +113,7 @@ export const wallet: typeof english = {
       unpaid: 'भुगतान की पुष्टि होते ही पैसे जुड़ जाएँगे। आप यह स्क्रीन छोड़ सकते हैं।',
       pending: 'अनुरोध भेज दिया। मंज़ूरी मिलते ही पैसे जुड़ जाएँगे।',
       approved: 'पैसे वॉलेट में जुड़ गए।',
+      sent: 'आपके डिस्ट्रीब्यूटर ने यह राशि आपके वॉलेट में जोड़ी है।',
       rejected: 'पैसे नहीं जुड़े। जानकारी सुधारकर नया अनुरोध भेजें।',
       cancelled: 'आपने यह अनुरोध वापस लिया। पैसे नहीं जुड़े।',
       expired:

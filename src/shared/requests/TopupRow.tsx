@@ -5,7 +5,7 @@ import {formatIst, formatRupees, type TopupRequest} from '@contract';
 import {useLanguage} from '@store/preferences.store';
 
 import {STATE_TONES, TOPUP_ICONS} from './appearance';
-import {getTopupState} from './topup-state';
+import {getTopupMethod, getTopupState} from './topup-state';
 
 interface TopupRowProps {
   topup: TopupRequest;
@@ -15,11 +15,12 @@ interface TopupRowProps {
 export function TopupRow({topup, onPress}: TopupRowProps) {
   const {t} = useTranslation();
   const state = getTopupState(topup);
+  const method = getTopupMethod(topup);
   const time = formatIst(topup.created_at, 'shortDateTime', useLanguage());
   return (
     <ListRow
-      icon={TOPUP_ICONS[topup.mode]}
-      title={t(`wallet.topup.modes.${topup.mode}`)}
+      icon={TOPUP_ICONS[method]}
+      title={t(`wallet.topup.modes.${method}`)}
       subtitle={topup.reason ? `${time}\n${topup.reason}` : time}
       value={formatRupees(topup.amount_paise)}
       pill={{

@@ -1,7 +1,9 @@
 import type {LucideIcon} from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Landmark from 'lucide-react-native/icons/landmark';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -17,6 +19,7 @@ import type {
   LedgerReason,
   PayoutStatus,
   TopupMode,
+  TopupTerms,
 } from '@contract';
 
 import type {TopupState} from './topup-state';
@@ -30,14 +33,17 @@ export const REASON_ICONS: Record<LedgerReason, LucideIcon> = {
   coupon: Ticket,
   payout: BanknoteArrowUp,
   downline: Users,
+  repayment: NotebookPen,
   adjustment: Scale,
   debt: HandCoins,
   recovery: HandCoins,
 };
 
-export const TOPUP_ICONS: Record<TopupMode, LucideIcon> = {
+export const TOPUP_ICONS: Record<TopupMode | TopupTerms, LucideIcon> = {
   online: QrCode,
   manual: Landmark,
+  cash: Banknote,
+  credit: NotebookPen,
 };
 
 export const STATE_TONES: Record<
@@ -49,6 +55,7 @@ export const STATE_TONES: Record<
   claimed: 'primary',
   active: 'primary',
   approved: 'success',
+  sent: 'success',
   paid: 'success',
   redeemed: 'success',
   rejected: 'danger',

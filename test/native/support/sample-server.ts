@@ -7,6 +7,7 @@ import {
   SERVICES,
 } from '@contract';
 
+import {DUES_COLLECTIONS} from './sample-dues';
 import * as records from './sample-records';
 
 const {createdAt} = records;
@@ -25,6 +26,7 @@ function addDistributorCopy(record) {
 
 /** Documents by collection path. */
 export const COLLECTIONS = {
+  ...DUES_COLLECTIONS,
   audit: [
     {
       id: 'audit',

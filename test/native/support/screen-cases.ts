@@ -1,3 +1,4 @@
+import {duesPair} from './sample-dues';
 import * as records from './sample-records';
 
 const sender = {
@@ -86,6 +87,11 @@ export const SCREEN_CASES = {
   KycResubmit: ['KYC'],
 
   Downline: ['Sample Retailer'],
+  SendMoney: ['Sample Retailer'],
+  SendAmount: ['₹4,321', userParams],
+  Dues: ['Sample Borrower Store'],
+  DuesDetails: ['Given on credit', {pair: duesPair}],
+  DuesPayment: ['₹4,321', {pair: duesPair}],
   AddRetailer: ['Shop name'],
   Retailer: ['Sample Retailer', userParams],
   Approvals: ['₹5,000'],

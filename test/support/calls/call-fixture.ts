@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {HOUR_MS} from '@contract';
 import {prepareBillPayment} from '@dev/seed/bills.seed';
+import {sendOnCredit} from '@dev/seed/dues.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {buildPanInput} from '@dev/seed/pan.seed';
 import {
@@ -161,6 +162,7 @@ async function createCredentials(server, owner) {
 
 /** The records that `CALL_TABLE` refers to. It advances the manual clock by one hour. */
 export async function createFixtureRecords(server, users) {
+  await sendOnCredit({...users, retailer: users.owner}, 50_000);
   return {
     ...(await createTransferRecords(server, users.owner)),
     ...(await createWalletRecords(server, users)),

@@ -1,5 +1,6 @@
 import {ACCOUNT_CALLS} from './account-calls';
 import {BACK_OFFICE_CALLS} from './back-office-calls';
+import {DUES_CALLS} from './dues-calls';
 import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
 import {SERVICE_CALLS} from './service-calls';
@@ -23,6 +24,7 @@ export const CALL_TABLE = [
   ...SERVICE_CALLS,
   ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
+  ...DUES_CALLS,
   ...PAYOUT_CALLS,
 ].map(([name, audience, buildInput, callerName]) => ({
   name,

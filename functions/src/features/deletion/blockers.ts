@@ -6,6 +6,7 @@ import {
   payoutsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
+import {hasOpenDues} from '@server/money/dues';
 import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet} from '@server/money/journal/wallet';
 
@@ -37,6 +38,7 @@ export async function listBlockers(
     ]);
   const isBlockedBy: Record<DeletionBlocker, boolean> = {
     debt_outstanding: wallet.debt_paise > 0,
+    dues_outstanding: await hasOpenDues(commit, user.id),
     wallet_not_empty: wallet.balance_paise > 0,
     items_pending:
       wallet.open_item_count > openPayoutCount || undecidedTopupCount > 0,

@@ -18,6 +18,8 @@ import {
   transactionsCollection,
   usersCollection,
 } from '@server/db/collections';
+import {duesCollection} from '@server/db/dues.collections';
+import {ledgerCollection} from '@server/db/money.collections';
 import {panApplicationsCollection} from '@server/db/pan.collections';
 import {photosCollection} from '@server/db/photo.collections';
 import {
@@ -122,10 +124,14 @@ async function anonymiseRetainedRecords(
       next_check_at: null,
     }),
     clearFields(topupsCollection(db), 'user_id', {
+      requester: null,
       slip_url: null,
       reason: null,
     }),
     clearFields(topupsCollection(db), 'approver_id', {reason: null}),
+    clearFields(ledgerCollection(db), 'party_id', {party: null}),
+    clearFields(duesCollection(db), 'user_id', {borrower: null}),
+    clearFields(duesCollection(db), 'lender_id', {lender: null}),
     clearFields(payoutsCollection(db), 'user_id', {
       bank_name: '',
       ifsc: '',

@@ -6,12 +6,14 @@ import {checkQrTopup} from './check-qr';
 import {getTopupDistributor} from './distributor';
 import {cancelTopup, fetchOwnTopup} from './own-topup';
 import {requestTopup} from './request-topup';
+import {sendToRetailer} from './send-to-retailer';
 
 export const topupsHandlers: Handlers<typeof topupsCalls> = {
   getTopupDistributor,
   requestTopup,
   approveTopup,
   cancelTopup,
+  sendToRetailer,
 
   async checkTopup(context, {topup_id}) {
     return checkQrTopup(context, await fetchOwnTopup(context, topup_id));

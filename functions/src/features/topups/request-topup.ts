@@ -1,4 +1,9 @@
-import {getTopupId, type ParsedInput, type TopupRequest} from '@contract';
+import {
+  getTopupId,
+  type ParsedInput,
+  type TopupRequest,
+  type TopupTerms,
+} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {attachPhoto} from '@server/access/photos';
 import {computeKeyedHash} from '@server/core/crypto';
@@ -9,11 +14,16 @@ import {topupsCollection} from '@server/db/wallet.collections';
 import {claimUtr} from '@server/money/utr';
 import {openWalletItem} from '@server/money/journal/wallet';
 
+import {buildTopup} from './build-topup';
 import {createQr} from './create-qr';
 import {findActiveDistributor} from './distributor';
 import {getNextCheckTime} from './qr-schedule';
 
 type TopupInput = ParsedInput<'requestTopup'>;
+
+function getTerms(input: TopupInput): TopupTerms | null {
+  return input.mode === 'manual' ? (input.terms ?? null) : null;
+}
 
 /** The id of the distributor who was paid, or `null` for the company. */
 async function resolveApproverId(
@@ -21,7 +31,8 @@ async function resolveApproverId(
   input: TopupInput,
 ): Promise<string | null> {
   if (input.mode === 'online' || input.payee === 'company') return null;
-  if (!caller.parent_id && input.payee !== 'distributor') return null;
+  const needsDistributor = input.payee === 'distributor' || input.terms;
+  if (!caller.parent_id && !needsDistributor) return null;
   const distributor = await findActiveDistributor(db, caller.parent_id);
   if (!distributor) throw new Refusal('distributor_unavailable');
   return distributor.id;
@@ -58,25 +69,19 @@ async function createTopup(
         viewerId: approverId,
       });
     }
-    const topup: TopupRequest = {
+    const topup = buildTopup(context.caller, {
       id,
-      user_id: userId,
       amount_paise: input.amount_paise,
       mode: input.mode,
+      terms: getTerms(input),
       utr: input.utr,
       slip_url: slipId,
       qr,
       approver_id: approverId,
-      status: 'pending',
-      decided_by: null,
-      reason: null,
-      closed_as: null,
       request_digest: requestDigest,
-      decision_ref: null,
       next_check_at: qr && getNextCheckTime(qr, commit.now),
       created_at: commit.now,
-      decided_at: null,
-    };
+    });
     commit.set(ref, topup);
     return topup;
   });
@@ -94,5 +99,8 @@ export const requestTopup: Handler<'requestTopup'> = async (context, input) => {
   const existing = (await topupsCollection(db).doc(id).get()).data();
   const topup =
     existing ?? (await createTopup(context, id, input, requestDigest));
-  return confirmRepeat(topup, {request_digest: requestDigest});
+  return confirmRepeat(topup, {
+    request_digest: requestDigest,
+    terms: getTerms(input),
+  });
 };

@@ -1,6 +1,12 @@
-import {type Account, COMPANY_ACCOUNTS, type TopupRequest} from '@contract';
+import {
+  type Account,
+  COMPANY_ACCOUNTS,
+  getLoanEntryId,
+  type TopupRequest,
+} from '@contract';
 import type {Commit} from '@server/db/commit';
 import {topupsCollection, type UtrClaim} from '@server/db/wallet.collections';
+import {addDuesEntry} from '@server/money/dues';
 import {createLeg} from '@server/money/journal/legs';
 import {postJournal} from '@server/money/journal/post-journal';
 import {claimUtr, releaseUtr} from '@server/money/utr';
@@ -53,6 +59,14 @@ export async function creditTopup(
     refId: id,
     legs: [createLeg(payer, `wallet:${user_id}`, amount_paise, 'topup')],
   });
+  if (approver_id && topup.terms === 'credit')
+    await addDuesEntry(commit, {
+      id: getLoanEntryId(id),
+      kind: 'lent',
+      lender_id: approver_id,
+      user_id,
+      amount_paise,
+    });
   await closeWalletItem(commit, topup.user_id);
   return updateTopup(commit, topup, {
     ...decision,

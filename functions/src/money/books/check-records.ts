@@ -2,6 +2,7 @@ import type {Query} from 'firebase-admin/firestore';
 
 import {getAgentNetPaise, type LedgerEntry, type Transaction} from '@contract';
 import {adjustmentsCollection} from '@server/db/admin.collections';
+import {duesEntriesCollection} from '@server/db/dues.collections';
 import {
   couponsCollection,
   payoutsCollection,
@@ -11,7 +12,8 @@ import {
 import {getSignedPaise} from '../journal/day-movements';
 import type {WalletAudit} from './wallet-audit';
 
-type RecordType = 'transaction' | 'topup' | 'payout' | 'coupon' | 'adjustment';
+type RecordType =
+  'transaction' | 'topup' | 'payout' | 'repayment' | 'coupon' | 'adjustment';
 
 /** A record's id, and the net change to the wallet that its status calls for. */
 type ExpectedChange = [recordId: string, changePaise: number];
@@ -40,6 +42,10 @@ async function listExpectedChanges(
       fetchRecords(couponsCollection(db), 'assigned_to', 'redeemed_at'),
       fetchRecords(adjustmentsCollection(db), 'user_id', 'at'),
     ]);
+  const duesEntries = await Promise.all([
+    fetchRecords(duesEntriesCollection(db), 'user_id', 'at'),
+    fetchRecords(duesEntriesCollection(db), 'lender_id', 'at'),
+  ]);
   return {
     transaction: transactions.map(transaction => [
       transaction.id,
@@ -55,6 +61,13 @@ async function listExpectedChanges(
       id,
       status === 'rejected' ? 0 : -amount_paise,
     ]),
+    repayment: duesEntries
+      .flat()
+      .filter(({kind}) => kind === 'repaid')
+      .map(({id, lender_id, amount_paise}) => [
+        id,
+        lender_id === wallet.user_id ? amount_paise : -amount_paise,
+      ]),
     coupon: coupons.map(({id, status, value_paise}) => [
       id,
       status === 'redeemed' ? value_paise : 0,
@@ -88,10 +101,16 @@ function compareWithRows(
     if (row.at >= changedSince && !expectedById.has(row.ref_id))
       expectedById.set(row.ref_id, 0);
   }
+  const collection = type === 'repayment' ? 'duesEntries' : `${type}s`;
   for (const [id, expectedPaise] of expectedById) {
     const actualPaise = actualById.get(id) ?? 0;
     if (actualPaise !== expectedPaise)
-      report(`${type}_entries`, `${type}s/${id}`, expectedPaise, actualPaise);
+      report(
+        `${type}_entries`,
+        `${collection}/${id}`,
+        expectedPaise,
+        actualPaise,
+      );
   }
 }
 

@@ -13,6 +13,7 @@ import {payoutsCollection} from '@server/db/wallet.collections';
 import {assertMigrated} from '../journal/wallet';
 import {checkAllowances} from './check-allowances';
 import {checkDailyTotals} from './check-daily-totals';
+import {checkDues} from './check-dues';
 import {checkJournal} from './check-journal';
 import {checkLedger} from './check-ledger';
 import {checkRecords} from './check-records';
@@ -111,6 +112,7 @@ export function checkWallet(
     ]);
     await Promise.all([
       checkHold(audit),
+      checkDues(audit),
       checkJournal(audit, rows),
       checkRecords(audit, rows, transactions),
       checkDailyTotals(audit, transactions),

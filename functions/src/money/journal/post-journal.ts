@@ -10,6 +10,7 @@ import {Refusal} from '@server/core/refusal';
 import type {Commit} from '@server/db/commit';
 import {journalCollection} from '@server/db/money.collections';
 
+import {readCounterparty} from './counterparty';
 import {findDebtLeg} from './debt';
 import {getWalletOwnerId, type PlannedLeg, sumAccountChange} from './legs';
 import {assertNotOnHold, getWalletPath, readWallet} from './wallet';
@@ -104,5 +105,9 @@ export async function postJournal(
     at: commit.now,
   };
   commit.create(journalCollection(commit.db).doc(entry.id), entry);
-  for (const wallet of wallets) applyToWallet(commit, wallet, entry, legs);
+  for (const wallet of wallets) {
+    const partyId = userIds.find(userId => userId !== wallet.user_id);
+    const counterparty = await readCounterparty(commit, partyId);
+    applyToWallet(commit, wallet, entry, legs, counterparty);
+  }
 }

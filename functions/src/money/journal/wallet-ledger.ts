@@ -5,8 +5,9 @@ import {
   walletsCollection,
 } from '@server/db/money.collections';
 
+import type {Counterparty} from './counterparty';
 import {addDayMovement} from './day-movements';
-import {getWalletOwnerId, type PlannedLeg, sumAccountChange} from './legs';
+import {type PlannedLeg, sumAccountChange} from './legs';
 
 const MAX_DEBT_TRANSACTION_COUNT = 3;
 
@@ -47,6 +48,7 @@ export function applyToWallet(
   wallet: Wallet,
   entry: JournalEntry,
   legs: PlannedLeg[],
+  counterparty: Counterparty,
 ): void {
   const userId = wallet.user_id;
   const at = Math.max(entry.at, wallet.updated_at);
@@ -64,18 +66,18 @@ export function applyToWallet(
     balancePaise += changePaise;
     seq += 1;
     const id = getLedgerEntryId(userId, entry.id, legIndex);
-    const paysAnotherWallet =
-      changePaise < 0 && getWalletOwnerId(leg.credit_account) !== null;
+    const fundsRetailer = changePaise < 0 && leg.reason === 'topup';
     const row: LedgerEntry = {
       id,
       user_id: userId,
       seq,
       type: changePaise > 0 ? 'credit' : 'debit',
       amount_paise: leg.amount_paise,
-      reason: paysAnotherWallet ? 'downline' : leg.reason,
+      reason: fundsRetailer ? 'downline' : leg.reason,
       ref_type: entry.ref_type,
       ref_id: entry.ref_id,
       service: entry.service,
+      ...counterparty,
       balance_after_paise: balancePaise,
       at,
     };

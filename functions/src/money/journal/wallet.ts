@@ -71,6 +71,7 @@ export function updateWallet(
       Wallet,
       | 'open_item_count'
       | 'held_paise'
+      | 'lent_paise'
       | 'is_on_hold'
       | 'closure'
       | 'cancelled_refs'

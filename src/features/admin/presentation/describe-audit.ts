@@ -19,6 +19,7 @@ const VALUE_SECTIONS: Record<string, string> = {
   service: 'services',
   resolution: 'admin.review.resolutions',
   decision: 'admin.audit.values',
+  terms: 'admin.audit.values',
   status: 'admin.audit.values',
   is_on_hold: 'adminHold.states',
   is_paused: 'admin.audit.values',

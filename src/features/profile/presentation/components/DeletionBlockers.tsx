@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner, type ButtonProps, Section} from '@components/ui';
 import {type DeletionBlocker, formatRupees} from '@contract';
+import {useWallet} from '@shared/business/useWallet';
 import {useAppNavigation} from '@shared/routes';
 
 /** Each thing that prevents the deletion, with the way to clear it. */
@@ -14,9 +15,16 @@ export function DeletionBlockers({
 }) {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
+  const isLender = Boolean(useWallet().data?.lent_paise);
   const actionsByBlocker: Record<DeletionBlocker, ButtonProps[]> = {
     debt_outstanding: [
       {title: t('wallet.topup.title'), onPress: () => navigate('Topup')},
+    ],
+    dues_outstanding: [
+      {
+        title: t('dues.title'),
+        onPress: () => navigate(isLender ? 'Dues' : 'Wallet'),
+      },
     ],
     wallet_not_empty: [
       {
