@@ -13,6 +13,7 @@ import {couponsCalls} from './features/coupons';
 import {deletionCalls} from './features/deletion';
 import {downlineCalls} from './features/downline';
 import {duesCalls} from './features/dues';
+import {identityCalls} from './features/identity';
 import {microAtmCalls} from './features/micro-atm';
 import {panCalls} from './features/pan';
 import {payoutsCalls} from './features/payouts';
@@ -39,6 +40,7 @@ export const CALLS = {
   ...deletionCalls,
   ...downlineCalls,
   ...duesCalls,
+  ...identityCalls,
   ...microAtmCalls,
   ...panCalls,
   ...payoutsCalls,

@@ -15,6 +15,7 @@ export * from './features/coupons';
 export * from './features/deletion';
 export * from './features/downline';
 export * from './features/dues';
+export * from './features/identity';
 export * from './features/micro-atm';
 export * from './features/pan';
 export * from './features/payouts';

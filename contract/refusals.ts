@@ -8,6 +8,7 @@ import {COUPONS_REFUSALS} from './features/coupons';
 import {DELETION_REFUSALS} from './features/deletion';
 import {DOWNLINE_REFUSALS} from './features/downline';
 import {DUES_REFUSALS} from './features/dues';
+import {IDENTITY_REFUSALS} from './features/identity';
 import {PAN_REFUSALS} from './features/pan';
 import {PAYOUTS_REFUSALS} from './features/payouts';
 import {PHOTOS_REFUSALS} from './features/photos';
@@ -46,6 +47,7 @@ export const REFUSAL_REASONS = [
   ...DELETION_REFUSALS,
   ...DOWNLINE_REFUSALS,
   ...DUES_REFUSALS,
+  ...IDENTITY_REFUSALS,
   ...PAN_REFUSALS,
   ...PAYOUTS_REFUSALS,
   ...PHOTOS_REFUSALS,

@@ -4,6 +4,7 @@ import {type CallTable, declareResult} from '../call-definition';
 import {
   emailSchema,
   mobileSchema,
+  otpSchema,
   panSchema,
   passwordSchema,
   pinSchema,
@@ -56,6 +57,8 @@ export const authCalls = {
     input: agentDetailsSchema.extend({
       password: passwordSchema,
       referral_code: referralCodeSchema.nullish(),
+      /** From `sendClaimOtp`. The account that holds the mobile is then closed. */
+      otp: otpSchema.nullish(),
     }),
     result: declareResult<{id: string}>(),
   },

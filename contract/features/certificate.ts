@@ -6,7 +6,7 @@ import {LANGUAGES} from '../format';
 
 export * from './certificate-text';
 
-/** `certificates/{uid}`. The agent's details are read from `users` when it is shown. */
+/** `certificates/{uid}`. It is shown with the agent's `kyc_approval`. */
 export interface Certificate {
   user_id: string;
   number: string;

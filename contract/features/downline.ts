@@ -2,7 +2,8 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import {documentIdSchema} from '../input/identifiers';
-import {optionalReasonSchema} from '../input/text';
+import {stateSchema} from '../input/states';
+import {optionalReasonSchema, rawTextSchema} from '../input/text';
 import type {Role} from '../records/user';
 import {agentDetailsSchema} from './auth';
 
@@ -11,7 +12,7 @@ export function canOverrule(role: Role, decidedByRole: Role | null): boolean {
   return role === 'admin' || decidedByRole !== 'admin';
 }
 
-/** What a rejected agent can correct. The mobile is the sign-in identifier, so it is fixed. */
+/** What a rejected agent can correct. The mobile is corrected by OTP, with `verifyMobile`. */
 const kycDetailsSchema = agentDetailsSchema.omit({mobile: true});
 
 /** Firestore's limit on the values of an `in` filter. */
@@ -25,6 +26,7 @@ export const DOWNLINE_REFUSALS = [
 ] as const;
 
 export const downlineCalls = {
+  /** An approval without the evidence of `hasKycEvidence` needs a `reason`, which records a check in person. */
   decideKyc: {
     access: 'manager',
     input: z
@@ -32,6 +34,10 @@ export const downlineCalls = {
         user_id: documentIdSchema,
         decision: z.enum(['approved', 'rejected']),
         reason: optionalReasonSchema,
+        /** What the approver saw. An approval is refused if the agent has edited it since. */
+        reviewed_shop: z
+          .object({shop_name: rawTextSchema, state: stateSchema})
+          .nullish(),
       })
       .refine(
         ({decision, reason}) => decision === 'approved' || Boolean(reason),

@@ -8,7 +8,7 @@ import {
 import {documentIdSchema} from '../input/identifiers';
 import {MAX_PHOTO_BASE64_LENGTH, photoSchema} from '../input/photo';
 
-const PHOTO_PURPOSES = ['slip', 'ticket'] as const;
+const PHOTO_PURPOSES = ['slip', 'ticket', 'kyc'] as const;
 export type PhotoPurpose = (typeof PHOTO_PURPOSES)[number];
 
 export const PHOTOS_REFUSALS = ['photo_quota', 'photo_missing'] as const;
@@ -22,7 +22,7 @@ export const photosCalls = {
     input: z.object({purpose: z.enum(PHOTO_PURPOSES), photo: photoSchema}),
     result: declareResult<{id: string}>(),
   },
-  /** For the owner, an admin, or a viewer granted when the photo was attached. */
+  /** For the owner, an admin, a viewer granted when the photo was attached, or a KYC's approver. */
   getPhoto: {
     access: 'user',
     hourlyLimit: 600,

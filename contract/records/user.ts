@@ -12,6 +12,21 @@ export function getBalanceLevel(balancePaise: number): BalanceLevel {
   return balancePaise < LOW_BALANCE_PAISE ? 'low' : 'sufficient';
 }
 
+/** Until `expires_at`, an OTP alone sets the password of an account that has no PIN. */
+export interface Activation {
+  kind: 'invitation' | 'reset';
+  expires_at: number;
+}
+
+/** The certified details that an agent can edit. */
+export type ShopDetails = Pick<User, 'shop_name' | 'state'>;
+
+/** The details as an approver accepted them. */
+export interface KycApproval extends ShopDetails {
+  name: string;
+  approved_at: number;
+}
+
 /** `users/{uid}`. In every record, times are epoch milliseconds. */
 export interface User {
   id: string;
@@ -19,6 +34,8 @@ export interface User {
   name: string;
   shop_name: string;
   mobile: string;
+  /** When an OTP showed that the user holds `mobile`. */
+  mobile_verified_at: number | null;
   email: string;
   pan: string;
   state: StateCode;
@@ -31,6 +48,19 @@ export interface User {
   kyc_reason: string | null;
   kyc_submitted_at: number;
   kyc_decided_by_role: Role | null;
+  /** The latest approval, which the certificate shows. */
+  kyc_approval: KycApproval | null;
+  /** Evidence for the next KYC decision, which deletes it. */
+  pan_photo_id: string | null;
+  shop_photo_id: string | null;
+  /** An approved agent's request to certify edited shop details. `kyc_reason` explains a rejection. */
+  shop_change_status: 'pending' | 'rejected' | null;
+  /** The migration found another approved account with this PAN. */
+  has_shared_pan: boolean;
+  /** Set by an invitation or an admin's reset, until the user has a PIN. */
+  activation: Activation | null;
+  /** When the mobile was last changed, or the password or PIN last reset. */
+  recovered_at: number | null;
   /** `null` until the first sign-in sets a PIN. */
   pin_hash: string | null;
   pin_fail_count: number;

@@ -3,6 +3,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {defineCollection} from '@server/db/collection';
 import type {
   BillConfirmationMessage,
+  NoticePurpose,
   OtpPurpose,
   SmsPartner,
 } from '@server/partners/sms.partner';
@@ -11,7 +12,8 @@ import type {StandInContext} from './network';
 
 export interface SmsMessage {
   mobile: string;
-  purpose: OtpPurpose;
+  purpose: OtpPurpose | NoticePurpose;
+  /** Empty in a notice. */
   code: string;
   sent_at: number;
 }
@@ -31,14 +33,16 @@ export async function readLatestOtp(
 }
 
 export function createStandInSms({db, clock}: StandInContext): SmsPartner {
+  async function deliverMessage(message: Omit<SmsMessage, 'sent_at'>) {
+    await smsCollection(db)
+      .doc(message.mobile)
+      .set({...message, sent_at: clock.now()});
+  }
   return {
     async sendBillConfirmation(message) {
       await billSmsCollection(db).add(message);
     },
-    async sendOtp(message) {
-      await smsCollection(db)
-        .doc(message.mobile)
-        .set({...message, sent_at: clock.now()});
-    },
+    sendOtp: deliverMessage,
+    sendNotice: notice => deliverMessage({...notice, code: ''}),
   };
 }

@@ -6,6 +6,7 @@ import {
   type CallName,
   type CallResult,
   COMPANY_ACCOUNTS,
+  createKycApproval,
   type KycStatus,
   type Role,
   SECOND_MS,
@@ -47,6 +48,13 @@ export interface SampleUser extends AgentDetails {
   ): Promise<CallResult<Name>>;
 }
 
+/** A random personal PAN, because one PAN is approved on only one account. */
+export function generateSamplePan(): string {
+  const generateLetters = (length: number) =>
+    generateCode(length, 'ABCDEFGHIJKLMNOPQRSTUVWXYZ');
+  return `${generateLetters(3)}PS${randomInt(1000, 10_000)}${generateLetters(1)}`;
+}
+
 /** Creates a ready account for the seed, tests and benchmarks: by default an approved retailer. */
 export async function createSampleUser(
   dependencies: ServerDependencies,
@@ -67,10 +75,11 @@ export async function createSampleUser(
     shop_name: 'Sample Seva Kendra',
     mobile: String(randomInt(6_000_000_000, 8_000_000_000)),
     email: 'sample@example.com',
-    pan: 'ABCPD1234Z',
+    pan: generateSamplePan(),
     state: 'MH',
     ...givenDetails,
   };
+  const isApproved = kycStatus === 'approved';
   const pinHash = await computePinHash(dependencies, pin);
 
   const {id} = await createAccount(dependencies, {
@@ -81,6 +90,8 @@ export async function createSampleUser(
     onCreate: (commit, user) =>
       commit.update(usersCollection(commit.db).doc(user.id), {
         kyc_status: kycStatus,
+        kyc_approval: isApproved ? createKycApproval(user, commit.now) : null,
+        mobile_verified_at: isApproved ? commit.now : null,
         pin_hash: pinHash,
         referral_code: referralCode,
       }),

@@ -13,6 +13,7 @@ import {couponsHandlers} from './features/coupons';
 import {deletionHandlers} from './features/deletion';
 import {downlineHandlers} from './features/downline';
 import {duesHandlers} from './features/dues';
+import {identityHandlers} from './features/identity';
 import {microAtmHandlers} from './features/micro-atm';
 import {panHandlers} from './features/pan';
 import {payoutsHandlers} from './features/payouts';
@@ -39,6 +40,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...deletionHandlers,
   ...downlineHandlers,
   ...duesHandlers,
+  ...identityHandlers,
   ...microAtmHandlers,
   ...panHandlers,
   ...payoutsHandlers,

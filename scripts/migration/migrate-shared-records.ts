@@ -4,6 +4,7 @@ import {auditCollection} from '@server/db/collections';
 
 import {migrateBills} from './migrate-bills';
 import {migratePages} from './migrate-pages';
+import {migrateUsers} from './migrate-users';
 import {migrateUtrClaims} from './migrate-utr-claims';
 import type {MigrationContext} from './migration.types';
 
@@ -44,6 +45,7 @@ async function reportKeptWallets({db, log}: MigrationContext): Promise<void> {
 export async function migrateSharedRecords(
   context: MigrationContext,
 ): Promise<void> {
+  await migrateUsers(context);
   await migrateUtrClaims(context);
   await migrateBills(context);
   await migrateBooksChecks(context);

@@ -12,6 +12,12 @@ async function openKycQueue(app, manager) {
   await app.tap(/^KYC/, 'tab');
 }
 
+async function approveInPerson(app) {
+  await app.tap('Approve');
+  await app.fill('Reason', 'Saw the PAN card and the shop');
+  await app.tap('I checked, approve');
+}
+
 test('a new agent registers, is approved, and earns commission on a ₹1,000 withdrawal', async ({
   app,
   server,
@@ -37,7 +43,7 @@ test('a new agent registers, is approved, and earns commission on a ₹1,000 wit
   await app.tap(/Sample Newcomer/);
   await app.expectText('ABCPD1234Z');
   await app.auditScreen('kyc-review');
-  await app.tap('Approve');
+  await approveInPerson(app);
   await app.expectText('KYC approved');
 
   await app.signIn(agent);
@@ -87,7 +93,7 @@ test('an admin approves an agent who has no distributor', async ({
   const agent = await server.createUser({kycStatus: 'pending'});
   await openKycQueue(app, admin);
   await app.tap(new RegExp(agent.mobile));
-  await app.tap('Approve');
+  await approveInPerson(app);
   await app.expectText('KYC approved');
   await app.auditScreen('kyc-approved');
 });

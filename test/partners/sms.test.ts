@@ -1,5 +1,5 @@
 import {generateDigits} from '@dev/partners/network';
-import {OTP_PURPOSES} from '@server/partners/sms.partner';
+import {NOTICE_PURPOSES, OTP_PURPOSES} from '@server/partners/sms.partner';
 
 import {describeIfConnected, setUpConformanceTests} from './conformance';
 import {sandbox} from './sandbox';
@@ -17,5 +17,11 @@ describeIfConnected(sms)('SmsPartner', () => {
   test.each(MESSAGES)('delivers the code for $purpose', async message => {
     await sms.sendOtp(message);
     expect(await sandbox.readDeliveredOtp(message.mobile)).toBe(message.code);
+  });
+
+  test.each(NOTICE_PURPOSES)('accepts the notice for %s', async purpose => {
+    await expect(
+      sms.sendNotice({mobile: sandbox.customer.mobile, purpose}),
+    ).resolves.toBeUndefined();
   });
 });

@@ -57,6 +57,7 @@ const EXPECTED_REFUSALS = {
 const PIN_CALL_NAMES = [
   'adjustWallet',
   'approveTopup',
+  'changeMobile',
   'collectDues',
   'deleteAccount',
   'deleteSlab',

@@ -14,7 +14,11 @@ beforeEach(async () => {
 
 const readRetailer = () => server.readDocument(`users/${retailer.id}`);
 const approveKyc = (manager, user = retailer) =>
-  manager.call('decideKyc', {user_id: user.id, decision: 'approved'});
+  manager.call('decideKyc', {
+    user_id: user.id,
+    decision: 'approved',
+    reason: 'Checked in person',
+  });
 const rejectKyc = (manager, reason = 'PAN does not match') =>
   manager.call('decideKyc', {
     user_id: retailer.id,

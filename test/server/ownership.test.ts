@@ -50,6 +50,10 @@ const REFUSED_CALLS = [
   ['finishPayout', 'payout_not_claimed', ['otherAdmin']],
 
   ['decideKyc', 'forbidden', ['otherDistributor']],
+  ['getPanStanding', 'forbidden', ['otherDistributor']],
+  ['rejectShopChange', 'forbidden', ['otherDistributor']],
+  ['renewInvitation', 'forbidden', ['otherDistributor']],
+  ['saveKycPhoto', 'photo_missing', ['rejectedDistributor']],
   ['setUserStatus', 'forbidden', ['otherDistributor']],
   ['setUserStatus', 'forbidden', ['otherDistributor'], {status: 'active'}],
   ['changePassword', 'password_proof_required', OTHER_USERS],

@@ -37,6 +37,11 @@ export const SINGLE_FIELD_QUERIES = {
   users: [
     ['created_at'],
     ['mobile'],
+    ['pan'],
+    ['kyc_status'],
+    ['has_shared_pan', 'kyc_status'],
+    ['shop_change_status', 'status'],
+    ['shop_change_status', 'status', 'parent_id'],
     ['parent_id'],
     ['referral_code'],
     ['role', 'status'],

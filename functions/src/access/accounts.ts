@@ -1,28 +1,39 @@
 import {
   type AgentDetails,
   buildUserSearchTokens,
+  createActivation,
   istDay,
   MINUTE_MS,
   type Role,
   type User,
 } from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
-import {Refusal} from '@server/core/refusal';
-import {mobilesCollection, usersCollection} from '@server/db/collections';
+import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {createWallet} from '@server/money/journal/wallet';
 
 import {saveAuthUser} from './auth-user';
+import {NO_KYC_PHOTOS} from './kyc-photos';
+import {setMobileClaim} from './mobiles';
 
 /** Longer than a callable can run, so an expired lease has no live holder. */
 const MOBILE_LEASE_MS = 2 * MINUTE_MS;
+
+export const INITIAL_IDENTITY_FIELDS = {
+  mobile_verified_at: null,
+  kyc_approval: null,
+  shop_change_status: null,
+  has_shared_pan: false,
+  recovered_at: null,
+  ...NO_KYC_PHOTOS,
+} satisfies Partial<User>;
 
 export interface NewAccount {
   details: AgentDetails;
   role: Role;
   parentId: string | null;
-  /** Omitted when the owner sets the password later, by OTP. */
+  /** Omitted for an invitation: the owner then sets the password by OTP, before it expires. */
   password?: string;
   /** Adds writes to the commit that creates the User document. */
   onCreate?(commit: Commit, user: User): void;
@@ -30,11 +41,12 @@ export interface NewAccount {
 
 function buildUser(
   id: string,
-  {details, role, parentId}: NewAccount,
+  {details, role, parentId, password}: NewAccount,
   now: number,
 ): User {
   return {
     ...details,
+    ...INITIAL_IDENTITY_FIELDS,
     id,
     role,
     parent_id: parentId,
@@ -44,6 +56,8 @@ function buildUser(
     kyc_reason: null,
     kyc_submitted_at: now,
     kyc_decided_by_role: null,
+    activation:
+      password === undefined ? createActivation('invitation', now) : null,
     pin_hash: null,
     pin_fail_count: 0,
     pin_epoch: 0,
@@ -76,18 +90,8 @@ export async function createAccount(
   account: NewAccount,
 ): Promise<User> {
   const userRef = usersCollection(dependencies.db).doc();
-  const claimRef = mobilesCollection(dependencies.db).doc(
-    account.details.mobile,
-  );
-
-  const setClaim = async (commit: Commit, leaseUntil: number | null) => {
-    const claim = await commit.get(claimRef);
-    const isHeld =
-      claim && (claim.lease_until === null || commit.now < claim.lease_until);
-    if (isHeld && claim.user_id !== userRef.id)
-      throw new Refusal('mobile_taken', {field: 'mobile'});
-    commit.set(claimRef, {user_id: userRef.id, lease_until: leaseUntil});
-  };
+  const setClaim = (commit: Commit, leaseUntil: number | null) =>
+    setMobileClaim(commit, account.details.mobile, userRef.id, leaseUntil);
 
   await commitAtomically(dependencies, commit =>
     setClaim(commit, commit.now + MOBILE_LEASE_MS),

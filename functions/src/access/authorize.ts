@@ -1,4 +1,4 @@
-import {type AccessLevel, SECOND_MS, type User} from '@contract';
+import {type AccessLevel, canOverrule, SECOND_MS, type User} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
@@ -64,4 +64,11 @@ export function assertManages(manager: User, user: User): void {
   const isAllowed = manager.role === 'admin' || user.parent_id === manager.id;
   if (!isAllowed || manager.id === user.id) throw new Refusal('forbidden');
   if (user.status === 'deleted') throw new Refusal('not_found');
+}
+
+export function assertCanDecideKyc(manager: User, user: User): void {
+  assertManages(manager, user);
+  if (user.role === 'admin') throw new Refusal('forbidden');
+  if (!canOverrule(manager.role, user.kyc_decided_by_role))
+    throw new Refusal('decided_by_admin');
 }

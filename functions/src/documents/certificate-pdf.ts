@@ -66,6 +66,7 @@ function getNameStyle(name: string): LineStyle {
 
 /** Draws the sentence, centred vertically because long names take more lines. */
 function drawBody(pdf: Pdf, certificate: CertificateDescription): void {
+  const {approvedOn} = certificate;
   const paragraphs: [string, LineStyle][] = [
     [certificate.preamble, {size: 15, color: PDF_COLORS.muted}],
     [certificate.agentName, getNameStyle(certificate.agentName)],
@@ -80,6 +81,10 @@ function drawBody(pdf: Pdf, certificate: CertificateDescription): void {
       },
     ],
     [certificate.statement, {size: 15, color: PDF_COLORS.label}],
+    [
+      `${approvedOn.label} ${approvedOn.value}`,
+      {size: 11, color: PDF_COLORS.muted},
+    ],
   ];
   const height = paragraphs.reduce(
     (total, [text, style]) =>

@@ -5,6 +5,7 @@ export const OTP_PURPOSES = [
   'account_activation',
   'password_reset',
   'pin_reset',
+  'mobile_verification',
 ] as const;
 export type OtpPurpose = (typeof OTP_PURPOSES)[number];
 
@@ -22,6 +23,13 @@ export interface BillConfirmationMessage {
   createdAt: number;
 }
 
+export const NOTICE_PURPOSES = [
+  'mobile_changed',
+  'account_deleted',
+  'deletion_stopped',
+] as const;
+export type NoticePurpose = (typeof NOTICE_PURPOSES)[number];
+
 export interface SmsPartner {
   /** Tells a customer the result of their bill payment. After an error it is repeated twice. */
   sendBillConfirmation(message: BillConfirmationMessage): Promise<void>;
@@ -34,4 +42,6 @@ export interface SmsPartner {
     purpose: OtpPurpose;
     code: string;
   }): Promise<void>;
+  /** Delivers the template for `purpose`, which has no variables. */
+  sendNotice(message: {mobile: string; purpose: NoticePurpose}): Promise<void>;
 }

@@ -33,6 +33,7 @@ export const admin = {
     company_upi_address: 'UPI address',
     company_bank_account: 'Bank account',
     pan_fee_paise: 'PAN fee',
+    kyc_evidence: 'Evidence',
     messaging_url: 'Messaging link',
   },
   rates: {

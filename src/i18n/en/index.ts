@@ -17,6 +17,7 @@ export * from './documents';
 export * from './downline';
 export * from './dues';
 export * from './hold';
+export * from './identity';
 export * from './micro-atm';
 export * from './pan';
 export * from './profile';

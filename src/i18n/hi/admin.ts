@@ -33,6 +33,7 @@ export const admin: typeof english = {
     company_upi_address: 'UPI पता',
     company_bank_account: 'बैंक खाता',
     pan_fee_paise: 'PAN फ़ीस',
+    kyc_evidence: 'सबूत',
     messaging_url: 'मैसेजिंग लिंक',
   },
   rates: {

@@ -18,6 +18,12 @@ export function getUserPill(user: UserProfile): PillProps | undefined {
   };
 }
 
+export function getMobilePill({mobile_verified_at}: UserProfile): PillProps {
+  return mobile_verified_at
+    ? {label: i18n.t('identity.mobile.verified'), tone: 'success'}
+    : {label: i18n.t('identity.mobile.unverified'), tone: 'pending'};
+}
+
 /** The registration details of `user` other than the name, for `DetailRows`. */
 export function getUserDetailRows(
   user: UserProfile,

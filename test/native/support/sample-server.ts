@@ -148,6 +148,7 @@ export const CALL_RESULTS = {
       mobile: '9000000002',
     },
   },
+  getPanStanding: {is_taken: false, is_restricted: false},
   listDeletionBlockers: {blockers: []},
   searchBillers: {billers: [records.biller], match_count: 1},
   sendPinOtp: {mobile: '9000000001'},

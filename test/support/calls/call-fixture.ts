@@ -26,6 +26,7 @@ import {createManualClock} from '../manual-clock';
 import {createNetwork} from '../network';
 import {uploadNoisePhoto} from '../noise-photo';
 import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
+import {createIdentityRecords} from './identity-calls';
 import {startWriteRecorder} from './write-recorder';
 
 export const REMITTER_MOBILE = '8200000001';
@@ -167,6 +168,7 @@ export async function createFixtureRecords(server, users) {
     ...(await createTransferRecords(server, users.owner)),
     ...(await createWalletRecords(server, users)),
     ...(await createServiceRecords(users.owner)),
+    ...(await createIdentityRecords(server, users)),
     ...(await createCredentials(server, users.owner)),
   };
 }

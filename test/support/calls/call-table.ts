@@ -1,6 +1,7 @@
 import {ACCOUNT_CALLS} from './account-calls';
 import {BACK_OFFICE_CALLS} from './back-office-calls';
 import {DUES_CALLS} from './dues-calls';
+import {IDENTITY_CALLS} from './identity-calls';
 import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
 import {SERVICE_CALLS} from './service-calls';
@@ -24,6 +25,7 @@ export const CALL_TABLE = [
   ...SERVICE_CALLS,
   ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
+  ...IDENTITY_CALLS,
   ...DUES_CALLS,
   ...PAYOUT_CALLS,
 ].map(([name, audience, buildInput, callerName]) => ({

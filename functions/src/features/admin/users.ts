@@ -1,4 +1,4 @@
-import {isPromotable} from '@contract';
+import {createActivation, isPromotable} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {saveAuthUser} from '@server/access/auth-user';
 import {assertManages} from '@server/access/authorize';
@@ -85,6 +85,10 @@ export const resetCredentials: Handler<'resetCredentials'> = async (
       user_id,
       reason,
     });
-    return {pin_hash: null};
+    return {
+      pin_hash: null,
+      activation: createActivation('reset', commit.now),
+      recovered_at: commit.now,
+    };
   });
 };

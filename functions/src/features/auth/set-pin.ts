@@ -17,7 +17,7 @@ function setFirstPin(context: CallContext, pinHash: string): Promise<User> {
     assertSameEpoch(user, context.caller);
     if (user.pin_hash !== null)
       throw new Refusal('current_pin_required', {field: 'current_pin'});
-    commit.update(userRef, {pin_hash: pinHash});
+    commit.update(userRef, {pin_hash: pinHash, activation: null});
     return user;
   });
 }

@@ -1,24 +1,10 @@
-import type {User} from '@contract';
-import {mobilesCollection, usersCollection} from '@server/db/collections';
+import {closeAccount} from '@server/access/close-account';
+import type {Secrets} from '@server/core/dependencies';
+import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
+import {deletionsCollection} from '@server/db/identity.collections';
 import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
-
-import {deletionsCollection} from './deletions.collection';
-
-const ANONYMISED_USER_FIELDS: Partial<User> = {
-  status: 'deleted',
-  name: '',
-  shop_name: '',
-  mobile: '',
-  email: '',
-  pan: '',
-  search_tokens: [],
-  parent_id: null,
-  referral_code: null,
-  kyc_reason: null,
-  pin_hash: null,
-};
 
 /**
  * Closes an account in stage `closing` once nothing is open, and returns whether
@@ -26,6 +12,7 @@ const ANONYMISED_USER_FIELDS: Partial<User> = {
  */
 export async function closeAccountIfSettled(
   commit: Commit,
+  secrets: Secrets,
   userId: string,
 ): Promise<boolean> {
   const {db} = commit;
@@ -47,15 +34,6 @@ export async function closeAccountIfSettled(
   const userRef = usersCollection(db).doc(userId);
   const user = await commit.getExisting(userRef);
   if (user.status === 'deleted') return false;
-  const mobileRef = mobilesCollection(db).doc(user.mobile);
-  await commit.preload(mobileRef);
-  commit.delete(mobileRef);
-  commit.update(userRef, {
-    ...ANONYMISED_USER_FIELDS,
-    pin_epoch: user.pin_epoch + 1,
-    sessions_revoked_at: commit.now,
-  });
-  commit.update(deletionRef, {stage: 'erasing', stage_started_at: commit.now});
-  updateWallet(commit, wallet, {closure: 'closed'});
+  await closeAccount(commit, secrets, user);
   return true;
 }

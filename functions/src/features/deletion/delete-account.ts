@@ -3,11 +3,11 @@ import type {Handler} from '@server/access/handlers';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {deletionsCollection} from '@server/db/identity.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
 import {listBlockers} from './blockers';
 import {closeAccountIfSettled} from './close-account';
-import {deletionsCollection} from './deletions.collection';
 import {erasePersonalData} from './erase';
 
 export const deleteAccount: Handler<'deleteAccount'> = async (
@@ -32,7 +32,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async (
       stage: 'closing',
       stage_started_at: commit.now,
     });
-    return closeAccountIfSettled(commit, caller.id);
+    return closeAccountIfSettled(commit, context.secrets, caller.id);
   });
 
   if (isClosed) await erasePersonalData(context, caller.id);

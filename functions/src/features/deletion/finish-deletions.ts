@@ -5,9 +5,12 @@ import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {fetchPages} from '@server/db/collection';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {
+  type Deletion,
+  deletionsCollection,
+} from '@server/db/identity.collections';
 
 import {closeAccountIfSettled} from './close-account';
-import {type Deletion, deletionsCollection} from './deletions.collection';
 import {erasePersonalData} from './erase';
 
 /** Longer than any call that was authorised before the account closed can run. */
@@ -22,7 +25,7 @@ async function advanceDeletion(
   const {db, clock} = dependencies;
   if (stage === 'closing') {
     const isClosed = await commitAtomically(dependencies, commit =>
-      closeAccountIfSettled(commit, user_id),
+      closeAccountIfSettled(commit, dependencies.secrets, user_id),
     );
     if (isClosed) await erasePersonalData(dependencies, user_id);
   } else if (clock.now() >= stage_started_at + FINAL_ERASURE_DELAY_MS) {

@@ -1,7 +1,15 @@
-import {DAY_MS, istDay, type photosCalls, type User} from '@contract';
-import type {Handlers} from '@server/access/handlers';
+import {
+  canOverrule,
+  DAY_MS,
+  istDay,
+  type photosCalls,
+  type User,
+} from '@contract';
+import type {CallContext, Handlers} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
+import {fetchExisting} from '@server/db/collection';
+import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {
@@ -27,11 +35,18 @@ async function consumeUploadQuota(commit: Commit, user: User): Promise<void> {
   });
 }
 
-function canViewPhoto(user: User, photo: Photo): boolean {
+/** A KYC's approver is looked up on each request, because a retailer can move to another distributor. */
+async function canViewPhoto(
+  {db, caller}: CallContext,
+  photo: Photo,
+): Promise<boolean> {
+  if (caller.role === 'admin' || photo.user_id === caller.id) return true;
+  if (photo.purpose !== 'kyc') return photo.viewer_ids.includes(caller.id);
+  const owner = await fetchExisting(usersCollection(db).doc(photo.user_id));
   return (
-    user.role === 'admin' ||
-    photo.user_id === user.id ||
-    photo.viewer_ids.includes(user.id)
+    owner.parent_id === caller.id &&
+    caller.kyc_status === 'approved' &&
+    canOverrule(caller.role, owner.kyc_decided_by_role)
   );
 }
 
@@ -60,9 +75,12 @@ export const photosHandlers: Handlers<typeof photosCalls> = {
     return {id};
   },
 
-  async getPhoto({db, caller}, {photo_id}) {
-    const photo = (await photosCollection(db).doc(photo_id).get()).data();
-    if (!photo || !canViewPhoto(caller, photo)) throw new Refusal('not_found');
+  async getPhoto(context, {photo_id}) {
+    const photo = (
+      await photosCollection(context.db).doc(photo_id).get()
+    ).data();
+    if (!photo || !(await canViewPhoto(context, photo)))
+      throw new Refusal('not_found');
     return {base64: photo.base64};
   },
 };

@@ -1,4 +1,4 @@
-import type {User} from '@contract';
+import {isMobileProvisional, type User} from '@contract';
 import {saveAuthUser} from '@server/access/auth-user';
 import type {Handler} from '@server/access/handlers';
 import {
@@ -20,8 +20,17 @@ import {commitAtomically} from '@server/db/commit-atomically';
 
 import {assertPasswordProof} from './password-proof';
 
-async function findActiveUser(
-  {db}: ServerDependencies,
+/** Without a PIN, an OTP alone opens the account, so it needs a current invitation or reset. */
+function assertActivationValid(user: User, now: number): void {
+  if (user.activation && now < user.activation.expires_at) return;
+  const canRegisterAgain = !user.activation && isMobileProvisional(user);
+  throw new Refusal(
+    canRegisterAgain ? 'registration_incomplete' : 'activation_expired',
+  );
+}
+
+async function findRecoverableUser(
+  {db, clock}: ServerDependencies,
   mobile: string,
 ): Promise<User> {
   const claim = (await mobilesCollection(db).doc(mobile).get()).data();
@@ -29,6 +38,7 @@ async function findActiveUser(
     claim && (await usersCollection(db).doc(claim.user_id).get()).data();
   if (!user) throw new Refusal('mobile_unknown', {field: 'mobile'});
   if (user.status !== 'active') throw new Refusal('account_disabled');
+  if (user.pin_hash === null) assertActivationValid(user, clock.now());
   return user;
 }
 
@@ -50,11 +60,12 @@ async function replacePassword(
   dependencies: ServerDependencies,
   user: User,
   password: string,
+  changes: Partial<User> = {},
 ): Promise<User> {
   await saveAuthUser(dependencies, user, password);
   return updateUserAndEndSessions(dependencies, user.id, current => {
     assertSameEpoch(current, user);
-    return {};
+    return changes;
   });
 }
 
@@ -73,7 +84,7 @@ export const sendPasswordOtp: Handler<'sendPasswordOtp'> = async (
   context,
   {mobile},
 ) => {
-  const user = await findActiveUser(context, mobile);
+  const user = await findRecoverableUser(context, mobile);
   await issueOtp(context, getPasswordOtpScope(user), context.ipAddress);
   return {needs_pin: user.pin_hash !== null};
 };
@@ -83,7 +94,7 @@ export const resetPassword: Handler<'resetPassword'> = async (
   context,
   {mobile, otp, pin, new_password},
 ) => {
-  const user = await findActiveUser(context, mobile);
+  const user = await findRecoverableUser(context, mobile);
   const scope = getPasswordOtpScope(user);
   await assertOtpValid(context, scope, otp);
   assertNotLocked(user, context.clock.now());
@@ -95,5 +106,9 @@ export const resetPassword: Handler<'resetPassword'> = async (
   await commitAtomically(context, commit =>
     consumeVerifiedOtp(commit, context, scope),
   );
-  await replacePassword(context, user, new_password);
+  const now = context.clock.now();
+  await replacePassword(context, user, new_password, {
+    mobile_verified_at: now,
+    recovered_at: now,
+  });
 };

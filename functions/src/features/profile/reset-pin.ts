@@ -38,7 +38,13 @@ export const resetPin: Handler<'resetPin'> = async (
     (current, commit) => {
       assertSameEpoch(current, context.caller);
       assertNotLocked(current, commit.now);
-      return {pin_hash: pinHash, pin_fail_count: 0};
+      return {
+        pin_hash: pinHash,
+        pin_fail_count: 0,
+        activation: null,
+        mobile_verified_at: commit.now,
+        recovered_at: commit.now,
+      };
     },
   );
   return createSessionToken(context, user);

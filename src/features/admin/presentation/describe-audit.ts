@@ -22,6 +22,7 @@ const VALUE_SECTIONS: Record<string, string> = {
   terms: 'admin.audit.values',
   status: 'admin.audit.values',
   is_on_hold: 'adminHold.states',
+  kyc_evidence: 'admin.audit.values',
   is_paused: 'admin.audit.values',
   role: 'admin.audit.values',
   transaction_status: 'statuses',

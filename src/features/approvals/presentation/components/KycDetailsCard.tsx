@@ -1,8 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {Card, DetailRows, Text} from '@components/ui';
+import {Card, DetailRows, Pill, Text} from '@components/ui';
 import {formatIst, type UserProfile} from '@contract';
-import {getUserDetailRows, getUserName} from '@shared/users/appearance';
+import {
+  getMobilePill,
+  getUserDetailRows,
+  getUserName,
+} from '@shared/users/appearance';
 import {useLanguage} from '@store/preferences.store';
 
 export function KycDetailsCard({user}: {user: UserProfile}) {
@@ -15,6 +20,9 @@ export function KycDetailsCard({user}: {user: UserProfile}) {
   return (
     <Card>
       <Text variant="heading">{getUserName(user)}</Text>
+      <View className="flex-row">
+        <Pill {...getMobilePill(user)} />
+      </View>
       <DetailRows rows={[...getUserDetailRows(user, language), submittedRow]} />
     </Card>
   );

@@ -1,19 +1,25 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {useCall} from '@api/useCall';
-import {Banner, Button} from '@components/ui';
-import {canOverrule, type UserProfile} from '@contract';
+import {Button} from '@components/ui';
+import {type CallInput, canOverrule, hasKycEvidence} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
+import {PanStandingBanner} from '@shared/users/PanStandingBanner';
+import {ReasonSheet} from '@shared/users/ReasonSheet';
 import {useUser} from '@shared/users/useUser';
 
 import {DecisionButtons} from '../components/DecisionButtons';
 import {KycDetailsCard} from '../components/KycDetailsCard';
+import {KycPhotos} from '../components/KycPhotos';
+import {KycStatusBanner} from '../components/KycStatusBanner';
 import {RejectKycSheet} from '../components/RejectKycSheet';
+import {RejectShopChangeSheet} from '../components/RejectShopChangeSheet';
 
 export function KycReviewScreen({navigation, route}: RouteProps<'KycReview'>) {
   const {t} = useTranslation();
@@ -22,67 +28,71 @@ export function KycReviewScreen({navigation, route}: RouteProps<'KycReview'>) {
   const applicant = useUser(userId);
   const approval = useCall('decideKyc');
   const [isRejecting, setIsRejecting] = useState(false);
-
-  const canDecide = canOverrule(
-    role,
-    applicant.data?.kyc_decided_by_role ?? null,
-  );
-  const approveKyc = () =>
-    approval.mutate({user_id: userId, decision: 'approved'});
-  const startRejection = () => setIsRejecting(true);
-
-  const renderStatus = ({kyc_status, kyc_reason}: UserProfile) => {
-    if (!canDecide)
-      return <Banner tone="neutral" message={t('refusals.decided_by_admin')} />;
-    if (kyc_status === 'pending')
-      return <Banner tone="primary" message={t('approvals.kyc.check')} />;
-    const isApproved = kyc_status === 'approved';
+  // Holds the details as they were before the sheet covered them.
+  const [inPersonApproval, setInPersonApproval] =
+    useState<CallInput<'decideKyc'> | null>(null);
+  const user = applicant.data;
+  if (!user)
     return (
-      <Banner
-        tone={isApproved ? 'success' : 'danger'}
-        title={t(`approvals.kyc.${kyc_status}`)}
-        message={kyc_reason ?? undefined}
-        actions={[
-          {
-            title: t(`approvals.kyc.change.${kyc_status}`),
-            loading: approval.isPending,
-            onPress: isApproved ? startRejection : approveKyc,
-          },
-        ]}
-      />
+      <AppScreen title={t('approvals.kyc.title')}>
+        <QueryView query={applicant}>{() => null}</QueryView>
+      </AppScreen>
     );
-  };
 
-  const footer =
-    canDecide && applicant.data?.kyc_status === 'pending' ? (
-      <DecisionButtons
-        isApproving={approval.isPending}
-        onApprove={approveKyc}
-        onReject={startRejection}
-      />
-    ) : (
-      <Button title={t('common.done')} onPress={navigation.goBack} />
-    );
+  const canDecide =
+    canOverrule(role, user.kyc_decided_by_role) && user.status !== 'deleted';
+  const isShopChange = user.shop_change_status === 'pending';
+  const isApproved = user.kyc_status === 'approved';
+  const isUndecided = user.kyc_status === 'pending' || isShopChange;
+  const isApprovable = canDecide && (!isApproved || isShopChange);
+  const approvalInput = {
+    user_id: userId,
+    decision: 'approved',
+    reviewed_shop: {shop_name: user.shop_name, state: user.state},
+  } as const;
+  const decisionProps = {
+    isApproving: approval.isPending,
+    onApprove: () =>
+      hasKycEvidence(user)
+        ? approval.mutate(approvalInput)
+        : setInPersonApproval(approvalInput),
+    onReject: () => setIsRejecting(true),
+  };
+  const RejectSheet = isShopChange ? RejectShopChangeSheet : RejectKycSheet;
 
   return (
     <AppScreen
       title={t('approvals.kyc.title')}
-      footer={applicant.data && footer}>
-      <QueryView query={applicant}>
-        {user =>
-          user && (
-            <>
-              <ErrorBanner
-                error={user.kyc_status !== 'approved' && approval.error}
-              />
-              {renderStatus(user)}
-              <KycDetailsCard user={user} />
-            </>
-          )
-        }
-      </QueryView>
+      footer={
+        canDecide && isUndecided ? (
+          <DecisionButtons {...decisionProps} />
+        ) : (
+          <Button title={t('common.done')} onPress={navigation.goBack} />
+        )
+      }>
+      <ErrorBanner error={isApprovable && approval.error} />
+      <KycStatusBanner user={user} {...decisionProps} />
+      {canDecide && !isApproved && !approval.error && (
+        <PanStandingBanner user={user} />
+      )}
+      <KycDetailsCard user={user} />
+      {isApprovable && <KycPhotos user={user} />}
       {isRejecting && (
-        <RejectKycSheet userId={userId} onClose={() => setIsRejecting(false)} />
+        <RejectSheet userId={userId} onClose={() => setIsRejecting(false)} />
+      )}
+      {inPersonApproval && (
+        <ReasonSheet
+          title={t('identity.review.inPersonTitle')}
+          message={t('identity.review.inPersonMessage')}
+          presets={[t('identity.review.inPersonPreset')]}
+          confirmTitle={t('identity.review.inPersonConfirm')}
+          confirmVariant="primary"
+          onConfirm={async reason => {
+            await callFunction('decideKyc', {...inPersonApproval, reason});
+            setInPersonApproval(null);
+          }}
+          onClose={() => setInPersonApproval(null)}
+        />
       )}
     </AppScreen>
   );

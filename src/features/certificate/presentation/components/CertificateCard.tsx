@@ -38,7 +38,13 @@ export function CertificateCard({
           </Text>
         </View>
         <View className="border-y border-border py-3">
-          <DetailRows rows={[certificate.number, certificate.issuedOn]} />
+          <DetailRows
+            rows={[
+              certificate.number,
+              certificate.approvedOn,
+              certificate.issuedOn,
+            ]}
+          />
         </View>
         <Text variant="caption" className="text-center">
           {certificate.disclaimer}

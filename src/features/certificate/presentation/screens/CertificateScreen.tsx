@@ -13,12 +13,12 @@ import type {RouteProps} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
 import {CertificateCard} from '../components/CertificateCard';
+import {ShopChangeBanner} from '../components/ShopChangeBanner';
 
 export function CertificateScreen({navigation}: RouteProps<'Certificate'>) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const profile = useProfile();
-  const {kyc_status} = profile;
+  const {kyc_status, kyc_approval, role} = useProfile();
   const query = useCallQuery(
     'getCertificate',
     kyc_status === 'approved' ? {} : null,
@@ -58,9 +58,17 @@ export function CertificateScreen({navigation}: RouteProps<'Certificate'>) {
         skeleton={<Skeleton rowCount={1} rowHeight={400} />}>
         {certificate => (
           <>
-            <CertificateCard
-              certificate={describeCertificate(certificate, profile, language)}
-            />
+            <ShopChangeBanner />
+            {kyc_approval && (
+              <CertificateCard
+                certificate={describeCertificate(
+                  certificate,
+                  kyc_approval,
+                  role,
+                  language,
+                )}
+              />
+            )}
             <Text variant="small" className="text-center">
               {t('certificate.printHint')}
             </Text>

@@ -1,0 +1,74 @@
+export const identity = {
+  mobile: {
+    title: 'Verify your mobile',
+    verify: 'Verify mobile',
+    correctionIntro:
+      'We send an OTP to this number. If it is wrong, correct it here. You then sign in with the new number.',
+    intro: 'We send an OTP to {{mobile}}. To change this number, ask support.',
+    verified: 'Mobile verified by OTP',
+    unverified: 'Mobile not verified',
+  },
+  claim: {
+    title: 'Is this your number?',
+    message:
+      'If someone else registered with it by mistake, an OTP gives you a new account of your own.',
+    start: 'It is mine, send OTP',
+  },
+  photos: {
+    title: 'KYC photos',
+    add: 'Add photos',
+    intro:
+      'Only those who approve your KYC see these photos. They are deleted after the decision.',
+    pan_photo_id: 'PAN card',
+    shop_photo_id: 'Shop with its signboard',
+    saving: 'Saving the photo…',
+  },
+  review: {
+    photoMissing: 'No photo added',
+    inPersonTitle: 'Did you check in person?',
+    inPersonMessage:
+      'A photo or the mobile check is missing. To approve anyway, write what you checked yourself. It is recorded with your name.',
+    inPersonPreset: 'Saw the PAN card and the shop',
+    inPersonConfirm: 'I checked, approve',
+    panRestricted:
+      'An admin rejected or stopped an earlier account with this PAN.',
+  },
+  shopChange: {
+    title: 'Shop details changed',
+    unsent:
+      'The certificate shows what was approved. Your change appears on it once it is approved too.',
+    pending:
+      'Your change is waiting for approval. Until then the certificate shows the earlier details.',
+    rejected: 'The shop change was not approved: {{reason}}',
+    photoHint: 'Without a photo, someone has to check in person.',
+    review:
+      'The certificate says “{{approved}}”. Approve to make it “{{requested}}”.',
+    rejectMessage:
+      'The agent sees this reason. Their KYC and certificate stay as they are.',
+    rejectConfirm: 'Reject change',
+  },
+  invitation: {
+    title: 'Has not signed in yet',
+    valid: 'They can use First sign-in until {{time}}.',
+    expired: 'Their invitation has expired.',
+    renew: 'Invite again',
+  },
+  refusals: {
+    activation_expired:
+      'The time for this first sign-in is over. Ask whoever added or reset your account to do it again, or contact support.',
+    registration_incomplete:
+      'Registration with this number was never finished. Go back and register again.',
+    mobile_not_claimable:
+      'This number belongs to an account that is in use. If it is yours, use Forgot password or contact support.',
+    mobile_fixed:
+      'Your number is already confirmed. To change it, ask support.',
+    kyc_evidence_missing:
+      'A photo or the mobile check is missing. Record what you checked in person.',
+    details_changed:
+      'The agent has just changed these details. Check them again.',
+    pan_taken:
+      'This PAN is already approved on another account. One PAN can have only one account.',
+    pan_restricted:
+      'Only the back office can approve this PAN. It is in their queue.',
+  },
+};
