@@ -149,6 +149,10 @@ service cloud.firestore {
       allow read: if isAdmin() || isUser(resource.data.user_id);
     }
 
+    match /sweeps/{userId} {
+      allow get: if isOwnerOrAdmin(userId);
+    }
+
     match /panApplications/{applicationId} {
       allow read: if isAdmin() || isUser(resource.data.user_id);
     }

@@ -60,7 +60,9 @@ const FILE_CALLS: CallName[] = [
 const SLOW_API_CALLS: CallName[] = [
   'checkBooks',
   'checkPanApplication',
+  'decidePayoutName',
   'finishMatmTxn',
+  'requestPayout',
 ];
 
 /** Every deployed callable function. */

@@ -23,6 +23,7 @@ import {receiptsCalls} from './features/receipts';
 import {rechargeCalls} from './features/recharge';
 import {reportsCalls} from './features/reports';
 import {supportCalls} from './features/support';
+import {sweepCalls} from './features/sweep';
 import {topupsCalls} from './features/topups';
 import {transferCalls} from './features/transfer';
 
@@ -50,6 +51,7 @@ export const CALLS = {
   ...rechargeCalls,
   ...reportsCalls,
   ...supportCalls,
+  ...sweepCalls,
   ...topupsCalls,
   ...transferCalls,
 };

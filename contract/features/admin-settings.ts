@@ -7,6 +7,9 @@ import {createLineSchema, normalizeTyped, rawTextSchema} from '../input/text';
 
 const MAX_PAN_FEE_PAISE = 500_000;
 
+/** The most that one IMPS transfer can carry. */
+const MAX_INSTANT_PAYOUT_LIMIT_PAISE = 50_000_000;
+
 /** A pattern, because React Native's `URL` validates nothing. It admits no `user@host`. */
 const HTTPS_URL = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d{1,5})?([/?#]\S*)?$/;
 
@@ -25,6 +28,10 @@ export const companySettingsSchema = z.object({
     .object({account_no: accountNumberSchema, ifsc: ifscSchema})
     .nullable(),
   pan_fee_paise: paiseSchema.max(MAX_PAN_FEE_PAISE, {error: 'pan_fee_range'}),
+  instant_payout_limit_paise: z
+    .int({error: 'amount_format'})
+    .min(0, {error: 'payout_limit_range'})
+    .max(MAX_INSTANT_PAYOUT_LIMIT_PAISE, {error: 'payout_limit_range'}),
   messaging_url: rawTextSchema
     .overwrite(text => lowercaseOrigin(normalizeTyped(text)))
     .max(500, {error: 'too_long', abort: true})

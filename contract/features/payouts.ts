@@ -12,35 +12,32 @@ import {
 import {paiseSchema} from '../input/rupees';
 import {personNameSchema, reasonSchema} from '../input/text';
 import {utrSchema} from '../input/utr';
+import {
+  type MaskedAccount,
+  type Payout,
+  PAYOUT_STATUSES,
+  type PayoutQueueReason,
+} from '../records/payout';
+import type {UserProfile} from '../records/user';
+import type {Wallet} from '../records/wallet';
+import {REVIEW_RESOLUTIONS} from './admin-review';
 
-/** A bank account as the app sees it. */
-export interface MaskedAccount {
-  bank_name: string;
-  ifsc: string;
-  account_last4: string;
+/** Whether a bank account is the agent's own. `matched`: the names agree. `approved`, `rejected`: an admin decided. */
+export const HOLDER_NAME_STATUSES = [
+  'matched',
+  'unconfirmed',
+  'approved',
+  'rejected',
+] as const;
+export type HolderNameStatus = (typeof HOLDER_NAME_STATUSES)[number];
+
+export function isHolderNameAccepted(status: HolderNameStatus): boolean {
+  return status === 'matched' || status === 'approved';
 }
 
-/** `claimed`: one admin is paying it. */
-export type PayoutStatus = 'pending' | 'claimed' | 'paid' | 'rejected';
-
-/** `payouts/{uid}_payout_{client_ref}`: a "Move to bank" request, debited when it is made. */
-export interface Payout extends MaskedAccount {
-  id: string;
-  user_id: string;
-  amount_paise: number;
-  status: PayoutStatus;
-  claimed_by: string | null;
-  claimed_at: number | null;
-  /** An earlier claimer did not finish or release it, and may already have paid. */
-  was_taken_over: boolean;
-  /** When it was claimed, the agent's debt or held amount exceeded their balance, so it must not be paid. */
-  is_blocked: boolean;
-  utr: string | null;
-  reason: string | null;
-  /** The `client_ref` of the finishing call. */
-  decision_ref: string | null;
-  created_at: number;
-  decided_at: number | null;
+/** A disabled agent, or one on hold, must not be paid. */
+export function isAgentStopped(agent: UserProfile, wallet: Wallet): boolean {
+  return agent.status !== 'active' || wallet.is_on_hold;
 }
 
 export const payoutAccountSchema = z.object({
@@ -54,14 +51,13 @@ const finishInput = payoutIdInput.extend({
   pin: pinSchema,
 });
 
-export function getPayoutId(userId: string, clientRef: string): string {
-  return `${userId}_payout_${clientRef}`;
-}
-
 export const PAYOUTS_REFUSALS = [
   'payout_account_required',
   'payout_account_not_own',
+  'payout_account_rejected',
   'payout_account_unverifiable',
+  'payout_below_minimum',
+  'payout_being_paid',
   'payout_blocked',
   'payout_claimed',
   'payout_not_claimed',
@@ -78,8 +74,15 @@ export const payoutsCalls = {
   verifyPayoutAccount: {
     access: 'user',
     hourlyLimit: 10,
-    input: payoutAccountSchema,
-    result: declareResult<{holder_name: string; bank_name: string}>(),
+    input: payoutAccountSchema.extend({
+      /** The caller says that a name unlike theirs is their own, which leaves the decision to an admin. */
+      is_declared_own: z.boolean().nullish(),
+    }),
+    result: declareResult<{
+      holder_name: string;
+      bank_name: string;
+      name_status: HolderNameStatus;
+    }>(),
   },
   /** The OTP is valid only for the account and `holder_name` that were verified. */
   savePayoutAccount: {
@@ -91,6 +94,16 @@ export const payoutsCalls = {
     }),
     result: declareResult(),
   },
+  /** Why a payout would be queued now whatever its amount, and how much can still go at once today. */
+  getPayoutTerms: {
+    access: 'user',
+    input: z.object({}),
+    result: declareResult<{
+      queue_reason: PayoutQueueReason | null;
+      instant_left_paise: number;
+    }>(),
+  },
+  /** Debits the wallet, then sends the payout to the partner or queues it for an admin. */
   requestPayout: {
     access: 'user',
     requiresPin: true,
@@ -101,6 +114,50 @@ export const payoutsCalls = {
       amount_paise: paiseSchema,
     }),
     result: declareResult<Payout>(),
+  },
+  /** Takes back the caller's own request, unless an admin has claimed it or a partner has it. */
+  cancelPayout: {
+    access: 'user',
+    input: payoutIdInput,
+    result: declareResult<Payout>(),
+  },
+  /** Asks the partner about the caller's own open payout. An admin can ask about any instant payout. */
+  checkPayout: {
+    access: 'user',
+    hourlyLimit: 600,
+    input: payoutIdInput,
+    result: declareResult<Payout>(),
+  },
+  /** Ends a review, if the status is still the one that the admin saw. */
+  resolvePayoutReview: {
+    access: 'admin',
+    requiresPin: true,
+    input: payoutIdInput.extend({
+      pin: pinSchema,
+      expected_status: z.enum(PAYOUT_STATUSES),
+      resolution: z.enum(REVIEW_RESOLUTIONS),
+      reason: reasonSchema,
+    }),
+    result: declareResult(),
+  },
+  /** `holder` is `null` if the payout has left the queue and its account is no longer saved. */
+  getPayoutHolder: {
+    access: 'admin',
+    input: payoutIdInput,
+    result: declareResult<{
+      holder: {holder_name: string; name_status: HolderNameStatus} | null;
+    }>(),
+  },
+  /** Decides the holder's name for all of the agent's payouts. Those that waited for it are sent on, or refunded. */
+  decidePayoutName: {
+    access: 'admin',
+    requiresPin: true,
+    input: payoutIdInput.extend({
+      pin: pinSchema,
+      expected_status: z.enum(HOLDER_NAME_STATUSES),
+      decision: z.enum(['approved', 'rejected']),
+    }),
+    result: declareResult(),
   },
   claimPayout: {
     access: 'admin',
@@ -131,7 +188,12 @@ export const payoutsCalls = {
     access: 'admin',
     requiresPin: true,
     input: z.discriminatedUnion('decision', [
-      finishInput.extend({decision: z.literal('paid'), utr: utrSchema}),
+      finishInput.extend({
+        decision: z.literal('paid'),
+        utr: utrSchema,
+        /** The admin paid before the agent was disabled or put on hold. */
+        is_already_paid: z.boolean().nullish(),
+      }),
       finishInput.extend({
         decision: z.literal('rejected'),
         reason: reasonSchema,

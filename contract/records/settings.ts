@@ -7,6 +7,8 @@ export interface BusinessSettings {
   /** The account that agents deposit into, so its number is not masked. */
   company_bank_account: {account_no: string; ifsc: string} | null;
   pan_fee_paise: number;
+  /** For each agent and IST day. 0 queues every payout. */
+  instant_payout_limit_paise: number;
   messaging_url: string | null;
   /** An older app shows only a request to update. */
   min_app_version: string | null;
@@ -21,6 +23,7 @@ export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
   company_upi_address: null,
   company_bank_account: null,
   pan_fee_paise: 10_700,
+  instant_payout_limit_paise: 10_000_000,
   messaging_url: null,
   min_app_version: null,
   paused_services: [],

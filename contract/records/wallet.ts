@@ -1,3 +1,4 @@
+import type {SweepRun} from '../features/sweep';
 import type {Service} from '../services';
 import type {JournalCause} from './journal';
 import type {Party} from './party';
@@ -22,6 +23,8 @@ export interface Wallet {
   open_item_count: number;
   /** Set by an admin. It stops new transactions, payouts and payments to other wallets; open items still settle. */
   is_on_hold: boolean;
+  /** The latest run of the evening sweep, which the Dashboard reports. It holds no amount, because the distributor can read it. */
+  last_sweep: SweepRun | null;
   /** Set by account deletion. A wallet with a closure opens no new item. */
   closure: 'closing' | 'closed' | null;
   /** Recent `client_ref`s that the app was told never arrived; a late arrival is refused. */

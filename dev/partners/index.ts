@@ -8,6 +8,7 @@ import {createStandInBills} from './bills';
 import {createStandInCards} from './card';
 import {createStandInNetwork} from './network';
 import {createStandInPan} from './pan';
+import {createStandInPayouts} from './payouts';
 import {createStandInRecharge} from './recharge';
 import {createStandInSms} from './sms';
 import {readStandInSteps} from './steps';
@@ -29,6 +30,7 @@ export function createStandInPartners(
       transfers: createStandInTransfers(context),
     },
     pan: createStandInPan(context),
+    payouts: createStandInPayouts(context),
     bills: createStandInBills(context),
     recharge: createStandInRecharge(context),
     sms: createStandInSms(context),

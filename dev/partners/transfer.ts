@@ -11,6 +11,7 @@ const readNextOutcome = definePartnerSwitch('next_transfer_outcome', [
 ]);
 const readNextNameCheck = definePartnerSwitch('next_name_check', [
   'found',
+  'agent_name',
   'invalid_account',
   'unsupported',
   'timeout',
@@ -35,6 +36,8 @@ export function createStandInTransfers({
     async checkAccountName({agent, accountNo}) {
       const status = await readNextNameCheck(db, agent.id);
       if (status === 'timeout') throw new Error('Stand-in name check timeout');
+      if (status === 'agent_name')
+        return {status: 'found', name: agent.name.toUpperCase()};
       return status === 'found'
         ? {status, name: `SAMPLE HOLDER ${accountNo.slice(-2)}`}
         : {status};

@@ -13,12 +13,14 @@ import {
   type PartnerSwitchState,
   setPartnerSwitch,
 } from '../partners/switches';
+import {runSweepsNow} from './run-sweeps-now';
 
 const LIST_LENGTH = 6;
 
 export type DevCommand =
   | {action: 'getState'}
   | {action: 'runJobs'; scope: 'every_minute' | 'all'}
+  | {action: 'runSweeps'}
   | {action: 'setSwitch'; name: string; value: string}
   | {
       action: 'setPartnerStatus';
@@ -43,6 +45,8 @@ export async function runDevCommand(
       if (command.scope === 'all' || name === 'everyMinute')
         await runScheduledJobs(dependencies, name);
     }
+  } else if (command.action === 'runSweeps') {
+    await runSweepsNow(dependencies);
   } else if (command.action === 'setSwitch') {
     await setPartnerSwitch(db, command.name, command.value);
   } else if (command.action === 'setPartnerStatus') {

@@ -10,9 +10,11 @@ import {expireCoupons} from './features/coupons/expire-coupons';
 import {checkDueQrTopups} from './features/topups/check-qr';
 import {refreshDuePanApplications} from './features/pan/track-applications';
 import {finishDeletions} from './features/deletion/finish-deletions';
+import {runDueSweeps} from './features/payouts/sweep';
 import {payEarnings} from './money/earnings/pay-earnings';
 import {sumJournal} from './money/journal/totals';
 import {requeryDueTransactions} from './money/payments/requery';
+import {requeryDuePayouts} from './money/payouts/requery-payouts';
 import {addServiceModules} from './services';
 
 /** Runs overlap when one outlasts its interval. Each gets an instance of its own. */
@@ -51,6 +53,8 @@ export const SCHEDULED_JOBS = {
     run: dependencies =>
       requeryDueTransactions(addServiceModules(dependencies)),
   },
+  requeryPayouts: {schedule: 'everyMinute', run: requeryDuePayouts},
+  runSweeps: {schedule: 'everyMinute', run: runDueSweeps},
   sumJournal: {schedule: 'everyMinute', run: sumJournal},
   checkQrTopups: {schedule: 'everyMinute', run: checkDueQrTopups},
   sendBillConfirmations: {

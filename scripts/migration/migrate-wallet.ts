@@ -21,6 +21,7 @@ import {FORMAT_VERSION} from '@server/money/journal/wallet';
 import {migrateDayMovements} from './migrate-day-movements';
 import {migratePages} from './migrate-pages';
 import {migrateParties} from './migrate-parties';
+import {migratePayouts} from './migrate-payouts';
 import {migrateTransaction} from './migrate-transaction';
 import type {MigrationContext} from './migration.types';
 
@@ -74,6 +75,7 @@ async function openWalletInJournal(
     debt_paise: 0,
     debt_transaction_ids: [],
     is_on_hold: false,
+    last_sweep: null,
     open_item_count:
       wallet.open_item_count +
       reviews.filter(({status}) => !isOpenStatus(status)).length,
@@ -117,11 +119,7 @@ export async function migrateWallet(
     transactionsCollection(db).where('user_id', '==', userId),
     migrateTransaction,
   );
-  await migratePages(
-    context,
-    payoutsCollection(db).where('user_id', '==', userId),
-    (commit, ref) => commit.update(ref, {is_blocked: false}),
-  );
+  await migratePayouts(context, userId);
   // Format 1 wrote a wallet's first balance as an adjustment that has no record.
   await migratePages(
     context,

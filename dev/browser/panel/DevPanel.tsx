@@ -68,6 +68,9 @@ export function DevPanel({ports}: {ports: Ports}) {
       <button onClick={() => sendCommand({action: 'runJobs', scope: 'all'})}>
         Run scheduled jobs
       </button>
+      <button onClick={() => sendCommand({action: 'runSweeps'})}>
+        Run today’s evening sweeps
+      </button>
 
       <h2>Devices and permissions</h2>
       {Object.entries(deviceSwitches).map(([name, state]) => (

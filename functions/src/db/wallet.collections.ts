@@ -1,4 +1,4 @@
-import type {Coupon, Payout, TopupRequest} from '@contract';
+import type {Coupon, Payout, Sweep, TopupRequest} from '@contract';
 
 import {defineCollection} from './collection';
 
@@ -13,8 +13,8 @@ export interface UtrClaims {
   claims?: (UtrClaim & {variant: string | null})[];
 }
 
-/** An agent's own bank account, with its full number. Server-only. */
-export interface PayoutAccount {
+/** An agent's bank account, with its full number. Server-only. */
+export interface PayoutDestination {
   user_id: string;
   account_no: string;
   ifsc: string;
@@ -23,15 +23,28 @@ export interface PayoutAccount {
   holder_name: string;
 }
 
+/** An admin's decision on whether `holder_name` is the agent, for as long as they are named `agent_name`. */
+export interface NameDecision {
+  holder_name: string;
+  agent_name: string;
+  decision: 'approved' | 'rejected';
+}
+
+export interface PayoutAccount extends PayoutDestination {
+  /** Oldest first. They outlast a change of account. */
+  name_decisions: NameDecision[];
+}
+
 export const topupsCollection = defineCollection<TopupRequest>('topups');
 export const utrsCollection = defineCollection<UtrClaims>('utrs');
 export const couponsCollection = defineCollection<Coupon>('coupons');
 export const payoutsCollection = defineCollection<Payout>('payouts');
+export const sweepsCollection = defineCollection<Sweep>('sweeps');
 
 /** `payoutAccounts/{uid}`. Personal data: account deletion must delete it. */
 export const payoutAccountsCollection =
   defineCollection<PayoutAccount>('payoutAccounts');
 
-/** `payoutDestinations/{payout id}`: the account at the time of the request. Deleted when the payout finishes. */
+/** `payoutDestinations/{payout id}`: the account at the time of the request. It exists only while the payout is queued. */
 export const payoutDestinationsCollection =
-  defineCollection<PayoutAccount>('payoutDestinations');
+  defineCollection<PayoutDestination>('payoutDestinations');

@@ -1,6 +1,7 @@
 import type {BankingPartner} from './banking.partner';
 import type {BillsPartner} from './bills.partner';
 import type {PanPartner} from './pan.partner';
+import type {PayoutPartner} from './payout.partner';
 import type {RechargePartner} from './recharge.partner';
 import type {SmsPartner} from './sms.partner';
 import type {UpiCollectionPartner} from './upi-collection.partner';
@@ -11,6 +12,8 @@ export interface Partners {
   bills?: BillsPartner;
   recharge?: RechargePartner;
   pan?: PanPartner;
+  /** Without it, an admin pays every payout from the bank. */
+  payouts?: PayoutPartner;
   sms?: SmsPartner;
   /** Without it, only an admin confirms a QR top-up. */
   upiCollection?: UpiCollectionPartner;

@@ -1,3 +1,6 @@
+import {adminPayouts} from './admin-payouts';
+import {walletPayout} from './wallet-payout';
+
 export const wallet = {
   enlargePhoto: 'Enlarge: {{label}}',
   title: 'Wallet',
@@ -126,36 +129,7 @@ export const wallet = {
         'This payment was already added through another request. Ask support if it was not yours.',
     },
   },
-  payout: {
-    title: 'Move to bank',
-    detailsTitle: 'Move to bank request',
-    available: 'In your wallet: {{amount}}',
-    confirm: 'Move {{amount}}',
-    open: 'On the way',
-    noAccountTitle: 'Add your bank account',
-    ownAccountOnly: 'The account must be in your name or your shop’s name.',
-    addAccount: 'Add account',
-    changeAccount: 'Change account',
-    accountTitle: 'Your bank account',
-    verify: 'Check name and send OTP',
-    otpTitle: 'Is this your account?',
-    saveAccount: 'Save account',
-    emptyTitle: 'Nothing moved yet',
-    emptyMessage: 'Short of cash? Move wallet money to your own bank account.',
-    states: {
-      pending: 'Waiting',
-      claimed: 'Being paid',
-      paid: 'Paid',
-      rejected: 'Rejected',
-    },
-    explanations: {
-      pending:
-        'The amount has left your wallet. The company will pay it into your account.',
-      claimed: 'The company is paying it into your account.',
-      paid: 'Paid into your account. Find it in your bank statement by the UTR.',
-      rejected: 'The amount is back in your wallet.',
-    },
-  },
+  payout: walletPayout,
   coupons: {
     redeem: 'Redeem',
     redeemed: '{{amount}} was added to your wallet.',
@@ -183,51 +157,19 @@ export const wallet = {
     emptyMessage:
       'A coupon adds its value to one agent’s wallet when they redeem it.',
   },
-  adminPayouts: {
-    title: 'Payouts',
-    tabs: {
-      open: 'To pay',
-      finished: 'Finished',
-    },
-    emptyTitle: 'No requests here',
-    emptyMessage: 'Agents’ requests to move money to their bank appear here.',
-    yours: 'With you',
-    claimHint:
-      'Claim it before you pay, so that no other admin pays it too. You then see the full account.',
-    claim: 'Claim to pay',
-    claimedBy: '{{name}} claimed this on {{time}}. Do not pay it.',
-    takeOver: 'Take over',
-    takeOverConfirm: 'Yes, take over',
-    debtWarning:
-      'The agent now owes the company, or a review may take money back. If you have not paid yet, reject it.',
-    takeOverWarning:
-      'Another admin may have paid this already. Check the company’s bank statement before you pay or reject.',
-    nameWarning:
-      'The name at the bank is not exactly the agent’s. Pay only if it is the same person or shop.',
-    payInto: 'Pay into this account',
-    release: 'Put back unpaid',
-    outcome: 'Outcome',
-    decisions: {
-      paid: 'I have paid',
-      rejected: 'Reject',
-    },
-    hints: {
-      paid: 'From the company’s bank, after you pay',
-      rejected: 'The agent sees this, and gets the amount back',
-    },
-    confirm: {
-      paid: 'Record {{amount}} as paid',
-      rejected: 'Reject and return {{amount}}',
-    },
-  },
+  adminPayouts,
   refusals: {
     payout_account_required: 'Add your bank account first.',
     payout_account_not_own:
-      'The bank has this account in another name. Use your own or your shop’s account.',
+      'The bank has this account in another name. Check the number, and use your own or your shop’s account.',
+    payout_account_rejected:
+      'The company decided that this account is not yours. Add an account in your own name, or ask support.',
+    payout_below_minimum: 'Move at least ₹100, or your whole balance.',
+    payout_being_paid: 'This request is already being paid.',
     payout_account_unverifiable:
       'This bank did not confirm the name. Try later, or use an account at another bank.',
     payout_blocked:
-      'Do not pay this. The agent owes the company, or a review may take money back. Reject it, or put it back unpaid.',
+      'Do not pay this. The agent is disabled, on hold or in debt, a review may take money back, or the account’s name was refused. Reject it, or put it back unpaid.',
     payout_claimed:
       'Another admin is paying this. You can take over from {{exclusive_until}}.',
     payout_not_claimed: 'You do not hold this request. Claim it first.',
@@ -242,6 +184,8 @@ export const wallet = {
     coupon_expired: 'This coupon has expired.',
   },
   invalid: {
+    payout_below_minimum: 'Move at least ₹100, or your whole balance.',
+    payout_limit_range: 'The limit can be from ₹0 to ₹5,00,000.',
     payout_over_balance: 'Your wallet has only {{balance}} to move.',
     utr_ambiguous:
       'This has more than one reference. Choose the UTR of this payment.',

@@ -1,4 +1,11 @@
-import {getShortfallPaise, HOUR_MS, type Payout, type User} from '@contract';
+import {
+  getShortfallPaise,
+  HOUR_MS,
+  isAgentStopped,
+  isHolderNameAccepted,
+  type Payout,
+  type User,
+} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
@@ -11,7 +18,7 @@ import {
 } from '@server/db/wallet.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
-import {matchHolderName} from './compare-names';
+import {readNameStatus} from './holder-name';
 
 /** After this, another admin may take the claim over. It never lapses by itself, since the claimer may have paid. */
 const EXCLUSIVE_CLAIM_MS = 2 * HOUR_MS;
@@ -20,6 +27,30 @@ const EXCLUSIVE_CLAIM_MS = 2 * HOUR_MS;
 export function assertClaimer(admin: User, payout: Payout): void {
   if (payout.decided_at !== null) throw new Refusal('already_decided');
   if (payout.claimed_by !== admin.id) throw new Refusal('payout_not_claimed');
+}
+
+/** Whether the agent of `payout` is now disabled or on hold. */
+export async function readIsAgentStopped(
+  commit: Commit,
+  {user_id}: Payout,
+): Promise<boolean> {
+  const agent = await commit.getExisting(
+    usersCollection(commit.db).doc(user_id),
+  );
+  return isAgentStopped(agent, await readWallet(commit, user_id));
+}
+
+async function readIsBlocked(commit: Commit, payout: Payout): Promise<boolean> {
+  const wallet = await readWallet(commit, payout.user_id);
+  updateWallet(commit, wallet, {});
+  const destination = await commit.getExisting(
+    payoutDestinationsCollection(commit.db).doc(payout.id),
+  );
+  return (
+    getShortfallPaise(wallet, 0) > 0 ||
+    (await readIsAgentStopped(commit, payout)) ||
+    (await readNameStatus(commit, destination)) === 'rejected'
+  );
 }
 
 async function isActiveAdmin(commit: Commit, userId: string): Promise<boolean> {
@@ -34,10 +65,11 @@ export const claimPayout: Handler<'claimPayout'> = (
   commitAtomically(context, async commit => {
     const {db, caller} = context;
     const ref = payoutsCollection(db).doc(payout_id);
-    const {user_id, decided_at, claimed_by, claimed_at} =
-      await commit.getExisting(ref);
+    const payout = await commit.getExisting(ref);
+    const {user_id, decided_at, claimed_by, claimed_at} = payout;
     if (user_id === caller.id) throw new Refusal('forbidden');
     if (decided_at !== null) throw new Refusal('already_decided');
+    if (payout.status === 'sending') throw new Refusal('payout_being_paid');
     if (claimed_by === caller.id) return;
 
     if (claimed_by !== null && claimed_at !== null) {
@@ -50,9 +82,7 @@ export const claimPayout: Handler<'claimPayout'> = (
       commit.update(ref, {was_taken_over: true});
     } else {
       // Decided only here: once an admin has seen the account, they may have paid and must be able to record it.
-      const wallet = await readWallet(commit, user_id);
-      updateWallet(commit, wallet, {});
-      commit.update(ref, {is_blocked: getShortfallPaise(wallet, 0) > 0});
+      commit.update(ref, {is_blocked: await readIsBlocked(commit, payout)});
     }
     commit.update(ref, {
       status: 'claimed',
@@ -92,16 +122,16 @@ export const getPayoutDestination: Handler<'getPayoutDestination'> = (
       payoutsCollection(db).doc(payout_id),
     );
     assertClaimer(caller, payout);
-    if (payout.is_blocked) throw new Refusal('payout_blocked');
-    const {account_no, holder_name} = await commit.getExisting(
+    if (payout.is_blocked || (await readIsAgentStopped(commit, payout)))
+      throw new Refusal('payout_blocked');
+    const destination = await commit.getExisting(
       payoutDestinationsCollection(db).doc(payout_id),
     );
-    const agent = await commit.getExisting(
-      usersCollection(db).doc(payout.user_id),
-    );
     return {
-      account_no,
-      holder_name,
-      is_same_name: matchHolderName(holder_name, agent) === 'same',
+      account_no: destination.account_no,
+      holder_name: destination.holder_name,
+      is_same_name: isHolderNameAccepted(
+        await readNameStatus(commit, destination),
+      ),
     };
   });

@@ -1,31 +1,92 @@
 import type {User} from '@contract';
 
-const TITLES = /^(M\/S|MR|MRS|MS|MISS|DR|SHRI|SRI|SMT)\b/;
+const TITLE = /^(M\/S|MR|MRS|MS|MISS|DR|SHRI|SRI|SMT)\b/;
 
-/** `uncertain` needs a person's judgement: the names share a word, or are in different scripts. */
+/** Romanisations that never make one name into another. They apply to each word, in order. */
+const SPELLING_RULES: [RegExp, string][] = [
+  [/^(MD|MOHD|M[OU]HAMM?[AE]D)$/, 'MOHAMMAD'],
+  [/X/g, 'KSH'],
+  [/W/g, 'V'],
+  [/AA/g, 'A'],
+  [/EE/g, 'I'],
+  [/OO/g, 'U'],
+];
+
+/** Reduces a word to its consonants, merging those that regions write differently. */
+const SOUND_RULES: [RegExp, string][] = [
+  [/[AEIOUHY]/g, ''],
+  [/V/g, 'B'],
+  [/Z/g, 'J'],
+  [/F/g, 'P'],
+  [/D/g, 'T'],
+  [/[CGQ]/g, 'K'],
+  [/(.)\1+/g, '$1'],
+];
+
+/** A shorter word is an initial, or matches too many names. */
+const MIN_WORD_LENGTH = 3;
+const MIN_SOUND_PREFIX_LENGTH = 2;
+
+/** Only `same` is paid without an admin's decision. `different` suggests a mistyped account. */
 export type NameMatch = 'same' | 'uncertain' | 'different';
 
-function splitLatinWords(name: string): string[] {
-  return (
-    name
-      .toUpperCase()
-      .replace(TITLES, '')
-      .match(/[A-Z]+/g) ?? []
+function applyRules(word: string, rules: [RegExp, string][]): string {
+  return rules.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    word,
   );
 }
 
-function compareNames(firstName: string, secondName: string): NameMatch {
-  const first = splitLatinWords(firstName);
-  const second = splitLatinWords(secondName);
-  if (first.length === 0 || second.length === 0) return 'uncertain';
+/** The words of `name`, in any script, with their spelling normalised. */
+function splitWords(name: string): string[] {
+  const words = name.toUpperCase().match(/[\p{L}\p{M}]+/gu) ?? [];
+  return words.map(word => applyRules(word, SPELLING_RULES));
+}
 
-  const hasSameLetters = first.join('') === second.join('');
-  const hasSameWords = [...first].sort().join() === [...second].sort().join();
-  if (hasSameLetters || hasSameWords) return 'same';
-  const hasCommonWord = first.some(
-    word => word.length > 1 && second.includes(word),
+/** A leading SRI may be a title or a part of the name, so both readings count. */
+function listReadings(name: string): string[][] {
+  return [name, name.toUpperCase().replace(TITLE, '')]
+    .map(splitWords)
+    .filter(words => words.length > 0);
+}
+
+/** Only the surname may move to the front: any other order can name a relative. */
+function listSpellings(name: string): string[] {
+  return listReadings(name).flatMap(words => [
+    words.join(''),
+    [words.at(-1), ...words.slice(0, -1)].join(''),
+  ]);
+}
+
+function isWordWithin(part: string, word: string): boolean {
+  if (part.length < MIN_WORD_LENGTH) return false;
+  const partSound = applyRules(part, SOUND_RULES);
+  const wordSound = applyRules(word, SOUND_RULES);
+  return (
+    word.includes(part) ||
+    wordSound === partSound ||
+    (partSound.length >= MIN_SOUND_PREFIX_LENGTH &&
+      wordSound.startsWith(partSound))
   );
-  return hasCommonWord ? 'uncertain' : 'different';
+}
+
+/** A name in another script, or of initials only, cannot be compared here. */
+function isComparable(words: string[]): boolean {
+  return (
+    words.every(word => /^[A-Z]+$/.test(word)) &&
+    words.some(word => word.length >= MIN_WORD_LENGTH)
+  );
+}
+
+function mayBeRelated(firstName: string, secondName: string): boolean {
+  const first = splitWords(firstName);
+  const second = splitWords(secondName);
+  if (!isComparable(first) || !isComparable(second)) return true;
+  return first.some(left =>
+    second.some(
+      right => isWordWithin(left, right) || isWordWithin(right, left),
+    ),
+  );
 }
 
 /**
@@ -36,8 +97,16 @@ export function matchHolderName(
   holderName: string,
   agent: Pick<User, 'name' | 'shop_name'>,
 ): NameMatch {
-  const nameMatch = compareNames(holderName, agent.name);
-  if (nameMatch !== 'different') return nameMatch;
-  const shopNameMatch = compareNames(holderName, agent.shop_name);
-  return shopNameMatch === 'different' ? 'different' : 'uncertain';
+  const agentSpellings = listSpellings(agent.name);
+  if (
+    listSpellings(holderName).some(spelling =>
+      agentSpellings.includes(spelling),
+    )
+  )
+    return 'same';
+  return [agent.name, agent.shop_name].some(name =>
+    mayBeRelated(holderName, name),
+  )
+    ? 'uncertain'
+    : 'different';
 }

@@ -1,22 +1,34 @@
-import type {payoutsCalls} from '@contract';
+import type {payoutsCalls, sweepCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 
 import {claimPayout, getPayoutDestination, releasePayout} from './claim-payout';
-import {finishPayout} from './finish-payout';
+import {decidePayoutName, getPayoutHolder} from './decide-name';
+import {cancelPayout, finishPayout} from './finish-payout';
 import {
   getPayoutAccount,
   savePayoutAccount,
   verifyPayoutAccount,
 } from './payout-account';
-import {requestPayout} from './request-payout';
+import {getPayoutTerms, requestPayout} from './request-payout';
+import {checkPayout, resolvePayoutReview} from './review-payout';
+import {setSweep} from './sweep';
 
-export const payoutsHandlers: Handlers<typeof payoutsCalls> = {
+export const payoutsHandlers: Handlers<
+  typeof payoutsCalls & typeof sweepCalls
+> = {
   getPayoutAccount,
   verifyPayoutAccount,
   savePayoutAccount,
+  getPayoutTerms,
   requestPayout,
+  cancelPayout,
+  checkPayout,
+  resolvePayoutReview,
+  getPayoutHolder,
+  decidePayoutName,
   claimPayout,
   releasePayout,
   getPayoutDestination,
   finishPayout,
+  setSweep,
 };

@@ -3,10 +3,12 @@ import {recordAudit} from '@server/access/audit';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {consumeOtp, issueOtp, type OtpScope} from '@server/access/otp';
 import {Refusal} from '@server/core/refusal';
+import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {
   type PayoutAccount,
   payoutAccountsCollection,
+  type PayoutDestination,
 } from '@server/db/wallet.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 import {
@@ -15,13 +17,32 @@ import {
 } from '@server/partners/bank-accounts';
 
 import {matchHolderName} from './compare-names';
+import {getNameStatus} from './holder-name';
 
 export function maskAccount({
   bank_name,
   ifsc,
   account_no,
-}: PayoutAccount): MaskedAccount {
+}: PayoutDestination): MaskedAccount {
   return {bank_name, ifsc, account_last4: account_no.slice(-4)};
+}
+
+export async function readPayoutAccount(
+  commit: Commit,
+  userId: string,
+): Promise<PayoutAccount> {
+  const account = await commit.get(
+    payoutAccountsCollection(commit.db).doc(userId),
+  );
+  if (!account) throw new Refusal('payout_account_required');
+  return account;
+}
+
+async function fetchSavedAccount({
+  db,
+  caller,
+}: CallContext): Promise<PayoutAccount | undefined> {
+  return (await payoutAccountsCollection(db).doc(caller.id).get()).data();
 }
 
 function getOtpScope(
@@ -49,19 +70,14 @@ async function assertMayAddAccount(context: CallContext): Promise<void> {
   if (wallet.balance_paise === 0) throw new Refusal('kyc_required');
 }
 
-export const getPayoutAccount: Handler<'getPayoutAccount'> = async ({
-  db,
-  caller,
-}) => {
-  const account = (
-    await payoutAccountsCollection(db).doc(caller.id).get()
-  ).data();
+export const getPayoutAccount: Handler<'getPayoutAccount'> = async context => {
+  const account = await fetchSavedAccount(context);
   return {account: account ? maskAccount(account) : null};
 };
 
 export const verifyPayoutAccount: Handler<'verifyPayoutAccount'> = async (
   context,
-  {account_no, ifsc},
+  {account_no, ifsc, is_declared_own},
 ) => {
   const {caller} = context;
   await assertMayAddAccount(context);
@@ -70,15 +86,21 @@ export const verifyPayoutAccount: Handler<'verifyPayoutAccount'> = async (
     ifsc,
   });
   if (!holder_name) throw new Refusal('payout_account_unverifiable');
-  if (matchHolderName(holder_name, caller) === 'different')
-    throw new Refusal('payout_account_not_own', {field: 'account_no'});
+  const saved = await fetchSavedAccount(context);
+  const name_status = getNameStatus(holder_name, caller, saved?.name_decisions);
+  if (name_status === 'rejected') throw new Refusal('payout_account_rejected');
+  const isUnrelated =
+    name_status === 'unconfirmed' &&
+    matchHolderName(holder_name, caller) === 'different';
+  if (isUnrelated && !is_declared_own)
+    throw new Refusal('payout_account_not_own');
 
   await issueOtp(
     context,
     getOtpScope(caller, {account_no, ifsc, holder_name}),
     caller.id,
   );
-  return {holder_name, bank_name: requireBankName(ifsc)};
+  return {holder_name, name_status, bank_name: requireBankName(ifsc)};
 };
 
 export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
@@ -87,7 +109,7 @@ export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
 ) => {
   const {db, caller} = context;
   const ref = payoutAccountsCollection(db).doc(caller.id);
-  const saved = (await ref.get()).data();
+  const saved = await fetchSavedAccount(context);
   // A retry after a lost reply finds its OTP already consumed.
   if (saved?.account_no === account.account_no && saved.ifsc === account.ifsc)
     return;
@@ -98,9 +120,10 @@ export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
     if (wallet.closure !== null) throw new Refusal('account_closing');
     // The wallet's precondition keeps this write from racing account deletion.
     updateWallet(commit, wallet, {});
-    await commit.preload(ref);
+    const previous = await commit.get(ref);
     commit.set(ref, {
       ...account,
+      name_decisions: previous?.name_decisions ?? [],
       user_id: caller.id,
       bank_name: requireBankName(account.ifsc),
     });

@@ -1,6 +1,11 @@
 import type {Query} from 'firebase-admin/firestore';
 
-import {getAgentNetPaise, type LedgerEntry, type Transaction} from '@contract';
+import {
+  getAgentNetPaise,
+  isPayoutRefunded,
+  type LedgerEntry,
+  type Transaction,
+} from '@contract';
 import {adjustmentsCollection} from '@server/db/admin.collections';
 import {duesEntriesCollection} from '@server/db/dues.collections';
 import {
@@ -57,17 +62,10 @@ async function listExpectedChanges(
         id,
         user_id === wallet.user_id ? amount_paise : -amount_paise,
       ]),
-    payout: payouts.map(({id, status, amount_paise}) => [
-      id,
-      status === 'rejected' ? 0 : -amount_paise,
+    payout: payouts.map(payout => [
+      payout.id,
+      isPayoutRefunded(payout) ? 0 : -payout.amount_paise,
     ]),
-    repayment: duesEntries
-      .flat()
-      .filter(({kind}) => kind === 'repaid')
-      .map(({id, lender_id, amount_paise}) => [
-        id,
-        lender_id === wallet.user_id ? amount_paise : -amount_paise,
-      ]),
     coupon: coupons.map(({id, status, value_paise}) => [
       id,
       status === 'redeemed' ? value_paise : 0,

@@ -1,9 +1,10 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Query} from 'firebase-admin/firestore';
 
 import {
   type BooksViolation,
   getHeldPaise,
   getIstDayStart,
+  getPayoutHeldPaise,
   istDay,
 } from '@contract';
 import {transactionsCollection} from '@server/db/collections';
@@ -56,15 +57,20 @@ async function checkHold({
   wallet,
   report,
 }: WalletAudit): Promise<void> {
-  const reviews = await snapshot.getAll(
-    transactionsCollection(snapshot.db)
-      .where('user_id', '==', wallet.user_id)
-      .where('in_review', '==', true),
-  );
-  const heldPaise = reviews.reduce(
-    (sum, review) => sum + getHeldPaise(review),
-    0,
-  );
+  const fetchReviews = <Data>(collection: Query<Data>) =>
+    snapshot.getAll(
+      collection
+        .where('user_id', '==', wallet.user_id)
+        .where('in_review', '==', true),
+    );
+  const [transactions, payouts] = await Promise.all([
+    fetchReviews(transactionsCollection(snapshot.db)),
+    fetchReviews(payoutsCollection(snapshot.db)),
+  ]);
+  const heldPaise = [
+    ...transactions.map(getHeldPaise),
+    ...payouts.map(getPayoutHeldPaise),
+  ].reduce((sum, amountPaise) => sum + amountPaise, 0);
   if (wallet.held_paise !== heldPaise)
     report(
       'wallet_hold',

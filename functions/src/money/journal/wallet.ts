@@ -24,6 +24,7 @@ export function createWallet(commit: Commit, userId: string): void {
     last_seq: 0,
     open_item_count: 0,
     is_on_hold: false,
+    last_sweep: null,
     closure: null,
     cancelled_refs: [],
     updated_at: commit.now,
@@ -73,6 +74,7 @@ export function updateWallet(
       | 'held_paise'
       | 'lent_paise'
       | 'is_on_hold'
+      | 'last_sweep'
       | 'closure'
       | 'cancelled_refs'
     >

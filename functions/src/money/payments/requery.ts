@@ -1,3 +1,5 @@
+import type {Query} from 'firebase-admin/firestore';
+
 import {
   isOpenStatus,
   SECOND_MS,
@@ -6,12 +8,14 @@ import {
   type Transaction,
   TRANSACTION_STATUSES,
 } from '@contract';
+import type {Clock} from '@server/core/dependencies';
 import {KeyedQueue} from '@server/core/keyed-queue';
 import {logError} from '@server/core/logging';
 import {transactionsCollection} from '@server/db/collections';
 import {pollDueRecords} from '@server/db/poll-due-records';
 import {type Deadline, toStatusQuery} from '@server/partners/money.partner';
 
+import type {EngineRecord} from './engine-record';
 import type {PartnerResponse} from './partner-response';
 import {
   type EngineDependencies,
@@ -28,6 +32,14 @@ const STATUS_GROUPS = [
   TRANSACTION_STATUSES.filter(status => !isOpenStatus(status)),
 ];
 
+/** The outcome of a query whose partner is no longer configured. */
+export function reportMissingPartner({
+  reference,
+}: EngineRecord): PartnerResponse['outcome'] {
+  logError('partner_missing', null, {reference});
+  return {status: 'partner_missing'};
+}
+
 /** Asks the partner that took `transaction` for its status. */
 export async function queryPartner(
   dependencies: EngineDependencies,
@@ -40,10 +52,7 @@ export async function queryPartner(
     service,
     transaction,
   );
-  if (!partner) {
-    logError('partner_missing', null, {reference: transaction.reference});
-    return {status: 'partner_missing'};
-  }
+  if (!partner) return reportMissingPartner(transaction);
   if (service.query)
     return service.query(dependencies, partner, transaction, deadline);
   return partner.queryStatus(toStatusQuery(transaction, deadline));
@@ -59,6 +68,24 @@ export function requeryTransaction(
   );
 }
 
+/** Passes each due record of `queries` to `requeryRecord`, within the budget of one run. */
+export function pollDueStatuses<
+  Data extends {reference: string | null; next_check_at: number | null},
+>(
+  clock: Clock,
+  queries: Query<Data>[],
+  requeryRecord: (record: Data) => Promise<unknown>,
+): Promise<void> {
+  return pollDueRecords(clock, {
+    queries,
+    budgetMs: RUN_BUDGET_MS,
+    concurrency: CONCURRENCY,
+    checkRecord: requeryRecord,
+    onError: (error, {reference}) =>
+      logError('requery_failed', error, {reference}),
+  });
+}
+
 function requeryService(
   dependencies: EngineDependencies,
   service: Service,
@@ -68,16 +95,11 @@ function requeryService(
     '==',
     service,
   );
-  return pollDueRecords(dependencies.clock, {
-    queries: STATUS_GROUPS.map(statuses =>
-      serviceQuery.where('status', 'in', statuses),
-    ),
-    budgetMs: RUN_BUDGET_MS,
-    concurrency: CONCURRENCY,
-    checkRecord: transaction => requeryTransaction(dependencies, transaction),
-    onError: (error, {reference}) =>
-      logError('requery_failed', error, {reference}),
-  }).catch(error => logError('requery_failed', error, {service}));
+  return pollDueStatuses(
+    dependencies.clock,
+    STATUS_GROUPS.map(statuses => serviceQuery.where('status', 'in', statuses)),
+    transaction => requeryTransaction(dependencies, transaction),
+  ).catch(error => logError('requery_failed', error, {service}));
 }
 
 /** Re-queries due transactions. Each service has its own queue, so one partner's outage delays no other. */

@@ -4,6 +4,7 @@ import {
   type CompanySettings,
   companySettingsSchema,
   flattenSettings,
+  rupeesOrZeroSchema,
   rupeesSchema,
   toRupeesText,
 } from '@contract';
@@ -21,6 +22,9 @@ export const settingsFormSchema = z.object({
     .transform(account => (account.account_no || account.ifsc ? account : null))
     .pipe(shape.company_bank_account),
   pan_fee_paise: rupeesSchema.pipe(shape.pan_fee_paise),
+  instant_payout_limit_paise: rupeesOrZeroSchema.pipe(
+    shape.instant_payout_limit_paise,
+  ),
   messaging_url: blankAsNullSchema.pipe(shape.messaging_url),
   min_app_version: blankAsNullSchema.pipe(shape.min_app_version),
 });
@@ -37,6 +41,9 @@ export function toSettingsFormValues(
       ifsc: '',
     },
     pan_fee_paise: toRupeesText(settings.pan_fee_paise),
+    instant_payout_limit_paise: toRupeesText(
+      settings.instant_payout_limit_paise,
+    ),
     messaging_url: settings.messaging_url ?? '',
     min_app_version: settings.min_app_version ?? '',
   };

@@ -32,6 +32,13 @@ export function SettingsFields({
       />
       <TextField
         form={form}
+        name="instant_payout_limit_paise"
+        kind="decimal"
+        label={t('admin.fields.instant_payout_limit_paise')}
+        hint={t('wallet.adminPayouts.limitHint')}
+      />
+      <TextField
+        form={form}
         name="messaging_url"
         kind="url"
         label={t('admin.fields.messaging_url')}

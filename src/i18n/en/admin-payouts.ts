@@ -1,0 +1,67 @@
+export const adminPayouts = {
+  title: 'Payouts',
+  tabs: {
+    open: 'To pay',
+    review: 'Stuck',
+    sending: 'Sending',
+    finished: 'Finished',
+  },
+  emptyTitle: 'No requests here',
+  emptyMessage: 'Agents’ requests to move money to their bank appear here.',
+  yours: 'With you',
+  claimHint:
+    'Claim it before you pay, so that no other admin pays it too. You then see the full account.',
+  claim: 'Claim to pay',
+  claimedBy: '{{name}} claimed this on {{time}}. Do not pay it.',
+  takeOver: 'Take over',
+  takeOverConfirm: 'Yes, take over',
+  debtWarning:
+    'The agent now owes the company, or a review may take money back. If you have not paid yet, reject it.',
+  takeOverWarning:
+    'Another admin may have paid this already. Check the company’s bank statement before you pay or reject.',
+  nameWarning:
+    'The name at the bank is not exactly the agent’s. Pay only if it is the same person or shop.',
+  stoppedWarning:
+    'The agent is now disabled or on hold. Do not pay. Record a UTR only if you had already paid.',
+  alreadyPaid: 'I had already paid',
+  limitHint:
+    'In rupees. A payout that goes over it waits for an admin. 0 turns instant payouts off.',
+  queuedTitle: 'Why it was not instant',
+  queueReasons: {
+    name_unconfirmed: 'The name at the bank needs an admin’s decision.',
+    name_rejected: 'An admin decided that the account is not the agent’s.',
+    no_partner: 'No payout partner is connected.',
+    agent_stopped: 'The agent was disabled or on hold.',
+    kyc_not_approved: 'The agent’s KYC is not approved.',
+    agent_owes:
+      'The agent owed the company, or a review could take money back.',
+    over_daily_limit: 'It is over the daily limit for instant payouts.',
+    migrated: 'It is from before the upgrade. Check that nobody has paid it.',
+  },
+  name: {
+    agentName: 'Agent’s name',
+    statuses: {
+      unconfirmed: 'Is this the agent’s own account?',
+      approved: 'This name is accepted',
+      rejected: 'This name is refused',
+    },
+    hint: 'You decide once. If you accept, this and later payouts to this name go at once, within the other rules. If you refuse, the amount returns to the wallet.',
+    decisions: {approved: 'Accept the name', rejected: 'Refuse the name'},
+  },
+  asked: 'The partner was asked. The status above is up to date.',
+  payInto: 'Pay into this account',
+  release: 'Put back unpaid',
+  outcome: 'Outcome',
+  decisions: {
+    paid: 'I have paid',
+    rejected: 'Reject',
+  },
+  hints: {
+    paid: 'From the company’s bank, after you pay',
+    rejected: 'The agent sees this, and gets the amount back',
+  },
+  confirm: {
+    paid: 'Record {{amount}} as paid',
+    rejected: 'Reject and return {{amount}}',
+  },
+};
