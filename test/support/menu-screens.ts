@@ -26,6 +26,8 @@ const SCREENS_BY_ROLE = {
   ],
   distributor: [
     {link: 'Approvals', text: 'No top-ups waiting'},
+    {link: 'Send money', text: 'No retailers yet'},
+    {link: 'Dues', text: 'No dues'},
     {link: 'Downline', text: 'No retailers yet'},
   ],
   admin: [

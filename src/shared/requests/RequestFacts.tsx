@@ -21,11 +21,18 @@ export function RequestFacts({request, rows}: RequestFactsProps) {
   const language = useLanguage();
   const formatTime = (epochMs: number | null) =>
     epochMs === null ? null : formatIst(epochMs, 'dateTime', language);
+  const isSent = 'is_sent' in request && request.is_sent;
   const allRows = [
     ...rows,
     {label: t('wallet.utr'), value: request.utr},
-    {label: t('wallet.requestedOn'), value: formatTime(request.created_at)},
-    {label: t('wallet.decidedOn'), value: formatTime(request.decided_at)},
+    {
+      label: t(isSent ? 'approvals.sentOn' : 'wallet.requestedOn'),
+      value: formatTime(request.created_at),
+    },
+    {
+      label: t('wallet.decidedOn'),
+      value: isSent ? null : formatTime(request.decided_at),
+    },
   ];
   return (
     <Card>

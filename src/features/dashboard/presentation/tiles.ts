@@ -4,6 +4,8 @@ import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Percent from 'lucide-react-native/icons/percent';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -78,6 +80,8 @@ export const BUSINESS_TILES: Record<Role, Tile[]> = {
   distributor: [
     {name: 'approvals', icon: ClipboardCheck, route: 'Approvals'},
     {name: 'downline', icon: Users, route: 'Downline'},
+    {name: 'sendMoney', icon: HandCoins, route: 'SendMoney'},
+    {name: 'dues', icon: NotebookPen, route: 'Dues'},
     ...AGENT_TILES,
   ],
   admin: [

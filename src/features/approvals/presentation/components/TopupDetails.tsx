@@ -3,8 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Card, DetailRows, Section, Text} from '@components/ui';
 import {formatIst, formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {RetailerDuesRow} from '@shared/dues/DuesRows';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {StoredPhoto} from '@shared/photos/StoredPhoto';
+import {RequesterRow} from '@shared/requests/RequesterRow';
+import {getTopupMethod} from '@shared/requests/topup-state';
 import {UserRow} from '@shared/users/UserRow';
 import {useUser} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
@@ -13,7 +16,7 @@ import {useLanguage} from '@store/preferences.store';
 export function TopupDetails({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const requester = useUser(topup.user_id).data;
+  const method = getTopupMethod(topup);
   const isPayee = useProfile().id === topup.approver_id;
   const distributor = useUser(isPayee ? null : topup.approver_id).data;
   const rows = [
@@ -27,10 +30,11 @@ export function TopupDetails({topup}: {topup: TopupRequest}) {
   return (
     <>
       <HeroCard
-        label={t(`approvals.topups.modes.${topup.mode}`)}
+        label={t(`approvals.topups.modes.${method}`)}
         figure={formatRupees(topup.amount_paise)}
       />
-      {requester && <UserRow user={requester} />}
+      <RequesterRow topup={topup} />
+      {isPayee && topup.terms && <RetailerDuesRow userId={topup.user_id} />}
       <Card>
         <DetailRows rows={rows.filter(row => row.value)} />
       </Card>
@@ -39,7 +43,7 @@ export function TopupDetails({topup}: {topup: TopupRequest}) {
           <UserRow user={distributor} />
         </Section>
       )}
-      {topup.mode === 'manual' && (
+      {method === 'manual' && (
         <Section title={t('approvals.topups.slip')}>
           {topup.slip_url ? (
             <StoredPhoto

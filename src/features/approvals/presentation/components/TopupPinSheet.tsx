@@ -35,7 +35,7 @@ export function TopupPinSheet({
   const {t} = useTranslation();
   const clientRef = useClientRef();
   const [isSent, setIsSent] = useState(false);
-  const requester = useUser(topup.user_id).data;
+  const requester = useUser(topup.user_id).data ?? topup.requester;
   const wallet = useWallet().data;
   const {decision, reason, utr} = decisionInput;
   const amount = formatRupees(topup.amount_paise);

@@ -1,6 +1,4 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Landmark from 'lucide-react-native/icons/landmark';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import {useTranslation} from 'react-i18next';
 
 import {usePagedList} from '@api/usePagedList';
@@ -9,6 +7,8 @@ import {formatIst, formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getPendingTopupsSource} from '@shared/approvals/approvals.sources';
 import {PagedList} from '@shared/layout/PagedList';
+import {TOPUP_ICONS} from '@shared/requests/appearance';
+import {getTopupMethod} from '@shared/requests/topup-state';
 import {useAppNavigation} from '@shared/routes';
 import {useUser} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
@@ -16,13 +16,14 @@ import {useLanguage} from '@store/preferences.store';
 function PendingTopupRow({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const requester = useUser(topup.user_id).data;
+  const requester = useUser(topup.user_id).data ?? topup.requester;
+  const method = getTopupMethod(topup);
   const time = formatIst(topup.created_at, 'shortDateTime', useLanguage());
   return (
     <ListRow
-      icon={topup.mode === 'online' ? QrCode : Landmark}
+      icon={TOPUP_ICONS[method]}
       title={requester?.name ?? t('approvals.topups.agent')}
-      subtitle={`${topup.utr ?? t('approvals.topups.modes.online')}\n${time}`}
+      subtitle={`${topup.utr ?? t(`approvals.topups.modes.${method}`)}\n${time}`}
       value={formatRupees(topup.amount_paise)}
       onPress={() => navigation.navigate('TopupReview', {topupId: topup.id})}
     />

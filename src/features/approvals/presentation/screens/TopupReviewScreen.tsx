@@ -7,6 +7,7 @@ import {useProfile} from '@providers/profile.context';
 import {getTopupSource} from '@shared/approvals/approvals.sources';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
+import {getTopupMethod} from '@shared/requests/topup-state';
 import type {RouteProps} from '@shared/routes';
 
 import {TopupDecision} from '../components/TopupDecision';
@@ -14,7 +15,7 @@ import {TopupDetails} from '../components/TopupDetails';
 
 function TopupStatusBanner({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
-  const {status, mode, reason} = topup;
+  const {status, reason} = topup;
   const isApprover = isTopupApprover(useProfile(), topup);
   if (status === 'pending')
     return (
@@ -22,7 +23,7 @@ function TopupStatusBanner({topup}: {topup: TopupRequest}) {
         tone="pending"
         message={t(
           isApprover
-            ? `approvals.topups.check.${mode}`
+            ? `approvals.topups.check.${getTopupMethod(topup)}`
             : 'approvals.topups.withDistributor',
         )}
       />

@@ -43,6 +43,34 @@ function CompanyCard({settings}: {settings: BusinessSettings}) {
   );
 }
 
+export type DistributorQuery = ReturnType<
+  typeof useDepositPayee
+>['distributorQuery'];
+
+export function DistributorCard({
+  query,
+  hint,
+}: {
+  query: DistributorQuery;
+  hint: string;
+}) {
+  return (
+    <QueryView
+      query={query}
+      skeleton={<Skeleton rowCount={1} rowHeight={115} />}>
+      {({distributor}) =>
+        distributor && (
+          <PayeeCard
+            name={distributor.shop_name}
+            rows={[{label: distributor.name, value: distributor.mobile}]}
+            hint={hint}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
 interface PayeeSectionProps extends ReturnType<typeof useDepositPayee> {
   settings: BusinessSettings;
 }
@@ -73,19 +101,10 @@ export function PayeeSection({
       {payee === 'company' ? (
         <CompanyCard settings={settings} />
       ) : (
-        <QueryView
+        <DistributorCard
           query={distributorQuery}
-          skeleton={<Skeleton rowCount={1} rowHeight={115} />}>
-          {({distributor}) =>
-            distributor && (
-              <PayeeCard
-                name={distributor.shop_name}
-                rows={[{label: distributor.name, value: distributor.mobile}]}
-                hint={t('wallet.topup.distributorHint')}
-              />
-            )
-          }
-        </QueryView>
+          hint={t('wallet.topup.distributorHint')}
+        />
       )}
     </Field>
   );

@@ -4,10 +4,10 @@ import {useCallQuery} from '@api/useCall';
 import {Banner} from '@components/ui';
 import type {TopupRequest} from '@contract';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
+import {OwedDuesRows, RetailerDuesRow} from '@shared/dues/DuesRows';
+import {RequesterRow} from '@shared/requests/RequesterRow';
 import {RequestFacts} from '@shared/requests/RequestFacts';
 import {useAppNavigation} from '@shared/routes';
-import {useUser} from '@shared/users/useUser';
-import {UserRow} from '@shared/users/UserRow';
 
 /** The agent's view of their own request: whom it pays and who confirms it. */
 export function OwnTopupFacts({topup}: {topup: TopupRequest}) {
@@ -34,6 +34,7 @@ export function OwnTopupFacts({topup}: {topup: TopupRequest}) {
           ]}
         />
       )}
+      {topup.terms === 'credit' && <OwedDuesRows />}
       <RequestFacts
         request={topup}
         rows={[
@@ -57,10 +58,10 @@ export function OwnTopupFacts({topup}: {topup: TopupRequest}) {
 
 /** The distributor's view of a retailer's request, opened from their own ledger. */
 export function RetailerTopupFacts({topup}: {topup: TopupRequest}) {
-  const retailer = useUser(topup.user_id).data;
   return (
     <>
-      {retailer && <UserRow user={retailer} />}
+      <RequesterRow topup={topup} />
+      <RetailerDuesRow userId={topup.user_id} />
       <RequestFacts request={topup} rows={[]} />
     </>
   );

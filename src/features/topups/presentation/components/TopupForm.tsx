@@ -9,7 +9,7 @@ import {
   type BusinessSettings,
   getTopupId,
   TOPUP_MODES,
-  type TopupMode,
+  type TopupTerms,
 } from '@contract';
 import {getTopupSource} from '@shared/approvals/approvals.sources';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
@@ -25,9 +25,10 @@ import {UtrField} from '@shared/requests/UtrField';
 import {useAppNavigation} from '@shared/routes';
 import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
-import {createTopupFormSchema} from '../../domain/topup';
+import {createTopupFormSchema, type TopupFormMode} from '../../domain/topup';
 import {useDepositPayee} from '../hooks/useDepositPayee';
 import {PayeeSection} from './PayeeSection';
+import {TermsSection} from './TermsSection';
 
 const PRESETS_PAISE = [100_000, 200_000, 500_000, 1_000_000, 2_500_000];
 
@@ -41,9 +42,10 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
   const navigation = useAppNavigation();
   const hasUpiAddress = settings.company_upi_address !== null;
   const resumedFields = useResumedFields();
-  const [mode, setMode] = useState<TopupMode>(
+  const [mode, setMode] = useState<TopupFormMode>(
     hasUpiAddress && !resumedFields ? 'online' : 'manual',
   );
+  const [terms, setTerms] = useState<TopupTerms>('cash');
   const depositPayee = useDepositPayee(
     resumedFields?.payee === 'company' ? 'company' : 'distributor',
   );
@@ -76,28 +78,36 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
       : null,
   );
 
+  const buildPayment = async (utr: string, slip: string) => {
+    if (mode === 'online') return {mode};
+    if (mode === 'terms') return {mode: 'manual', terms} as const;
+    const slip_url = await uploadOptionalPhoto('slip', slip);
+    return {mode, utr, payee: depositPayee.payee, slip_url};
+  };
   const {submit, error, isSubmitting} = useFormSubmit(
     form,
     async ({amount_paise, utr, slip}) => {
-      const payment =
-        mode === 'online'
-          ? {mode}
-          : {
-              mode,
-              utr,
-              payee: depositPayee.payee,
-              slip_url: await uploadOptionalPhoto('slip', slip),
-            };
+      const payment = await buildPayment(utr, slip);
       await request.send(client_ref =>
         requestTopup.mutateAsync({client_ref, amount_paise, ...payment}),
       );
     },
   );
 
-  const changeMode = (nextMode: TopupMode) => {
+  const changeMode = (nextMode: TopupFormMode) => {
     form.clearErrors();
     setMode(nextMode);
   };
+
+  const modeOptions = [
+    ...TOPUP_MODES.map(value => ({
+      value,
+      label: t(`wallet.topup.modes.${value}`),
+    })),
+    ...(depositPayee.canChoose
+      ? [{value: 'terms', label: t('dues.request.tab')} as const]
+      : []),
+  ];
 
   const footer = (
     <>
@@ -118,10 +128,7 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
     <AppScreen requiresNetwork title={t('wallet.topup.title')} footer={footer}>
       <Tabs
         label={t('wallet.topup.mode')}
-        options={TOPUP_MODES.map(value => ({
-          value,
-          label: t(`wallet.topup.modes.${value}`),
-        }))}
+        options={modeOptions}
         value={mode}
         onChange={changeMode}
       />
@@ -130,7 +137,14 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
         name="amount_paise"
         presetsPaise={PRESETS_PAISE}
       />
-      {mode === 'online' ? (
+      {mode === 'terms' && (
+        <TermsSection
+          terms={terms}
+          onChange={setTerms}
+          distributorQuery={depositPayee.distributorQuery}
+        />
+      )}
+      {mode === 'online' && (
         <Banner
           tone={hasUpiAddress ? 'neutral' : 'pending'}
           message={
@@ -139,7 +153,8 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
               : t('refusals.upi_not_configured')
           }
         />
-      ) : (
+      )}
+      {mode === 'manual' && (
         <>
           <PayeeSection {...depositPayee} settings={settings} />
           <UtrField

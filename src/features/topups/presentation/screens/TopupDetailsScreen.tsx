@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
+import {useLiveDocument} from '@api/useLive';
 import {formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getTopupSource} from '@shared/approvals/approvals.sources';
 import {AppScreen} from '@shared/layout/AppScreen';
+import {DocumentView} from '@shared/layout/DocumentView';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {StoredPhoto} from '@shared/photos/StoredPhoto';
 import {STATE_TONES} from '@shared/requests/appearance';
-import {RecordView} from '@shared/requests/RecordView';
 import {StatusBanner} from '@shared/requests/StatusBanner';
 import type {RouteProps} from '@shared/routes';
 
-import {getTopupState} from '@shared/requests/topup-state';
+import {getTopupMethod, getTopupState} from '@shared/requests/topup-state';
 
 import {QrCard} from '../components/QrCard';
 import {
@@ -33,7 +34,7 @@ function TopupDetails({topup}: {topup: TopupRequest}) {
         <QrCard topup={topup} qr={qr} />
       ) : (
         <HeroCard
-          label={t(`wallet.topup.modes.${topup.mode}`)}
+          label={t(`wallet.topup.modes.${getTopupMethod(topup)}`)}
           figure={formatRupees(topup.amount_paise)}
         />
       )}
@@ -63,11 +64,15 @@ function TopupDetails({topup}: {topup: TopupRequest}) {
 
 export function TopupDetailsScreen({route}: RouteProps<'TopupDetails'>) {
   const {t} = useTranslation();
+  const query = useLiveDocument(getTopupSource(route.params.topupId));
+  const titleKey = query.data?.is_sent
+    ? 'wallet.ledger.reasons.topup'
+    : 'wallet.topup.detailsTitle';
   return (
-    <AppScreen title={t('wallet.topup.detailsTitle')}>
-      <RecordView source={getTopupSource(route.params.topupId)}>
+    <AppScreen title={t(titleKey)}>
+      <DocumentView query={query}>
         {topup => <TopupDetails topup={topup} />}
-      </RecordView>
+      </DocumentView>
     </AppScreen>
   );
 }

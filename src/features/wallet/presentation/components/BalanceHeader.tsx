@@ -5,6 +5,7 @@ import {Button, Skeleton} from '@components/ui';
 import {formatRupees} from '@contract';
 import {useWallet} from '@shared/business/useWallet';
 import {WalletNotices} from '@shared/business/WalletNotices';
+import {OwedDuesRows} from '@shared/dues/DuesRows';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
 import {useAppNavigation} from '@shared/routes';
@@ -27,6 +28,7 @@ export function BalanceHeader() {
         }
       </QueryView>
       <WalletNotices />
+      <OwedDuesRows />
       <View className="flex-row gap-2">
         <Button
           className="flex-auto"

@@ -2,7 +2,7 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {usePagedList} from '@api/usePagedList';
-import type {LedgerEntry} from '@contract';
+import type {DuesPair, LedgerEntry} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {PagedList} from '@shared/layout/PagedList';
 import {REASON_ICONS} from '@shared/requests/appearance';
@@ -11,6 +11,16 @@ import {useAppNavigation} from '@shared/routes';
 import {getLedgerSource} from '../../data/wallet.sources';
 import {EntryCauseSheet} from './EntryCauseSheet';
 import {LedgerRow} from './LedgerRow';
+
+function getRepaymentPair({
+  type,
+  user_id,
+  party_id = '',
+}: LedgerEntry): DuesPair {
+  return type === 'credit'
+    ? {lender_id: user_id, user_id: party_id}
+    : {lender_id: party_id, user_id};
+}
 
 export function LedgerList({header}: {header: ReactNode}) {
   const {t} = useTranslation();
@@ -24,6 +34,8 @@ export function LedgerList({header}: {header: ReactNode}) {
         return navigation.push('Receipt', {transactionId: entry.ref_id});
       case 'topup':
         return navigation.push('TopupDetails', {topupId: entry.ref_id});
+      case 'repayment':
+        return navigation.push('DuesDetails', {pair: getRepaymentPair(entry)});
       case 'payout':
         return navigation.push('PayoutDetails', {payoutId: entry.ref_id});
       default:

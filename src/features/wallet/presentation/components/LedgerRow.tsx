@@ -4,6 +4,7 @@ import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type LedgerEntry} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {REASON_ICONS} from '@shared/requests/appearance';
+import {formatParty} from '@shared/users/party-names';
 import {useLanguage} from '@store/preferences.store';
 import {useIsNarrowWindow} from '@utils/useIsNarrowWindow';
 
@@ -36,7 +37,11 @@ export function LedgerRow({
     <ListRow
       icon={isNarrowWindow ? undefined : icon}
       title={title}
-      subtitle={subtitle}
+      subtitle={
+        entry.party === undefined
+          ? subtitle
+          : `${subtitle}\n${formatParty(entry.party)}`
+      }
       value={(isCredit ? '+' : '−') + formatRupees(entry.amount_paise)}
       valueTone={isCredit ? 'success' : 'ink'}
       valueCaption={t('wallet.ledger.runningBalance', {
