@@ -177,6 +177,14 @@ service cloud.firestore {
       allow read: if isAdmin();
     }
 
+    match /aepsEvidence/{transactionId} {
+      allow read: if isAdmin();
+    }
+
+    match /riskAlerts/{alertId} {
+      allow read: if isAdmin();
+    }
+
     match /audit/{recordId} {
       allow read: if isAdmin();
     }

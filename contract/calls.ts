@@ -22,6 +22,7 @@ import {profileCalls} from './features/profile';
 import {receiptsCalls} from './features/receipts';
 import {rechargeCalls} from './features/recharge';
 import {reportsCalls} from './features/reports';
+import {riskCalls} from './features/risk';
 import {supportCalls} from './features/support';
 import {sweepCalls} from './features/sweep';
 import {topupsCalls} from './features/topups';
@@ -50,6 +51,7 @@ export const CALLS = {
   ...receiptsCalls,
   ...rechargeCalls,
   ...reportsCalls,
+  ...riskCalls,
   ...supportCalls,
   ...sweepCalls,
   ...topupsCalls,

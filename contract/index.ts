@@ -24,6 +24,7 @@ export * from './features/profile';
 export * from './features/receipts';
 export * from './features/recharge';
 export * from './features/reports';
+export * from './features/risk';
 export * from './features/support';
 export * from './features/sweep';
 export * from './features/topups';

@@ -22,6 +22,8 @@ export interface AepsBank {
   name: string;
 }
 
+export const MAX_AEPS_PAISE = AEPS_WITHDRAWAL_SERVICE.limits.maxPaise;
+
 export const aepsAmountSchema = createAmountSchema(
   AEPS_WITHDRAWAL_SERVICE.limits,
   {range: 'aeps_amount_range', step: 'aeps_amount_multiple'},
@@ -64,6 +66,8 @@ const transactionFields = {
 export const AEPS_REFUSALS = [
   'agent_fingerprint_required',
   'agent_fingerprint_rejected',
+  'aeps_approval_required',
+  'aeps_daily_limit',
 ] as const;
 
 export const aepsCalls = {
@@ -75,6 +79,8 @@ export const aepsCalls = {
       banks: AepsBank[];
       steps: PartnerSteps;
       needs_agent_fingerprint: boolean;
+      /** True after three idle months, until `approveAeps`. */
+      needs_approval: boolean;
     }>(),
   },
   verifyAgentFingerprint: {

@@ -71,6 +71,10 @@ export interface User {
   locked_until: number | null;
   status: UserStatus;
   status_set_by_role: Role | null;
+  /** Set once an admin has changed it; see `getAepsDailyLimit`. */
+  aeps_daily_limit_paise?: number;
+  /** When an admin last renewed the approval that AEPS needs after three idle months. */
+  aeps_approved_at?: number;
   /** The schedule updates this and `last_active_day` for retailers only, for their distributor's queries. */
   balance_level: BalanceLevel;
   /** The IST day of the latest successful transaction, or else of the registration. */

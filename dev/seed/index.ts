@@ -11,6 +11,7 @@ import {duesSeed} from './dues.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
 import {rechargeSeed} from './recharge.seed';
+import {riskSeed} from './risk.seed';
 import {createSampleUser} from './sample-user';
 import type {SeedContext} from './seed.types';
 import {seedSlabs} from './slabs';
@@ -35,6 +36,7 @@ const FEATURE_SEEDS = [
   aepsSeed,
   supportSeed,
   cashSeed,
+  riskSeed,
 ];
 
 async function seedAccounts(

@@ -22,6 +22,7 @@ import {profileHandlers} from './features/profile';
 import {receiptsHandlers} from './features/receipts';
 import {rechargeHandlers} from './features/recharge';
 import {reportsHandlers} from './features/reports';
+import {riskHandlers} from './features/risk';
 import {supportHandlers} from './features/support';
 import {topupsHandlers} from './features/topups';
 import {transferHandlers} from './features/transfer';
@@ -49,6 +50,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...receiptsHandlers,
   ...rechargeHandlers,
   ...reportsHandlers,
+  ...riskHandlers,
   ...supportHandlers,
   ...topupsHandlers,
   ...transferHandlers,

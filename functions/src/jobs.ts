@@ -11,6 +11,7 @@ import {checkDueQrTopups} from './features/topups/check-qr';
 import {refreshDuePanApplications} from './features/pan/track-applications';
 import {finishDeletions} from './features/deletion/finish-deletions';
 import {runDueSweeps} from './features/payouts/sweep';
+import {scanAepsTransactions} from './features/risk/scan-aeps';
 import {payEarnings} from './money/earnings/pay-earnings';
 import {sumJournal} from './money/journal/totals';
 import {requeryDueTransactions} from './money/payments/requery';
@@ -62,6 +63,7 @@ export const SCHEDULED_JOBS = {
     run: sendDueBillConfirmations,
   },
   finishDeletions: {schedule: 'everyMinute', run: finishDeletions},
+  scanAepsTransactions: {schedule: 'everyMinute', run: scanAepsTransactions},
   expireCoupons: {schedule: 'everyQuarterHour', run: expireCoupons},
   refreshPanApplications: {
     schedule: 'everyQuarterHour',

@@ -73,6 +73,7 @@ export interface RouteParams {
   /** With `userId`, only the actions that affected that user. */
   AdminAudit: {userId: string} | undefined;
   AdminDebts: undefined;
+  AdminRiskAlerts: undefined;
   AdminReviews: undefined;
   AdminReferenceSearch: undefined;
   AdminServices: undefined;

@@ -13,6 +13,7 @@ const EVERY_VERIFIED_USER = [
 
 const SERVER_ONLY_COLLECTIONS = [
   'adjustments',
+  'agentLocations',
   'agentVerifications',
   'beneficiaries',
   'billAccounts',
@@ -58,6 +59,7 @@ const DUES_ACCESS = {
  * filters by `ownerField`, and `listAll` has no filter. An omitted read admits nobody.
  */
 const READABLE_COLLECTIONS = {
+  aepsEvidence: allowRead(['admin']),
   audit: allowRead(['admin']),
   booksChecks: allowRead(['admin']),
   certificates: {get: OWNER_AND_ADMIN, getId: userId => userId},
@@ -82,6 +84,7 @@ const READABLE_COLLECTIONS = {
     ...allowRead(OWNER_AND_ADMIN),
     fields: {retailer_id: 'otherRetailer'},
   },
+  riskAlerts: allowRead(['admin']),
   settings: {get: EVERY_VERIFIED_USER, getId: () => 'business'},
   slabRates: allowRead(['admin']),
   slabs: {...allowRead(EVERY_VERIFIED_USER), listAll: EVERY_VERIFIED_USER},

@@ -56,6 +56,7 @@ const EXPECTED_REFUSALS = {
 
 const PIN_CALL_NAMES = [
   'adjustWallet',
+  'approveAeps',
   'approveTopup',
   'changeMobile',
   'collectDues',
@@ -75,6 +76,7 @@ const PIN_CALL_NAMES = [
   'saveSlab',
   'sendToRetailer',
   'sendTransfer',
+  'setAepsDailyLimit',
   'setAgentHold',
   'setPin',
   'setServicePaused',

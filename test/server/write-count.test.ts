@@ -36,8 +36,8 @@ test('a transfer writes 15 documents', async () => {
   ).toHaveLength(15);
 });
 
-test('a withdrawal writes 11 documents', async () => {
+test('a withdrawal writes 12 documents', async () => {
   expect(
     await listWrittenPaths(() => agent.call('aepsTxn', buildWithdrawalInput())),
-  ).toHaveLength(11);
+  ).toHaveLength(12);
 });

@@ -26,6 +26,7 @@ export async function buildRouteParams(fixture) {
     AddBeneficiary: {sender},
     AdminAdjustment: {userId},
     AdminPayout: {payoutId},
+    AdminRiskAlert: {alertId: fixture.riskAlertId},
     AdminSlabForm: {service: 'dmt'},
     AdminTransaction: {transactionId},
     AdminUser: {userId},

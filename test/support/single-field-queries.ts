@@ -4,6 +4,7 @@
  * reports none of the first kind, and asks for a needless composite index for the second.
  */
 export const SINGLE_FIELD_QUERIES = {
+  aepsEvidence: [['next_check_at']],
   audit: [['at'], ['user_id'], ['actor_id'], ['action']],
   beneficiaries: [['remitter_id']],
   billConfirmations: [['next_check_at'], ['user_id']],

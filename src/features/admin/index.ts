@@ -8,6 +8,8 @@ import {ConsoleScreen} from './presentation/screens/ConsoleScreen';
 import {DebtsScreen} from './presentation/screens/DebtsScreen';
 import {ReferenceSearchScreen} from './presentation/screens/ReferenceSearchScreen';
 import {ReviewQueueScreen} from './presentation/screens/ReviewQueueScreen';
+import {RiskAlertScreen} from './presentation/screens/RiskAlertScreen';
+import {RiskAlertsScreen} from './presentation/screens/RiskAlertsScreen';
 import {ServiceSwitchesScreen} from './presentation/screens/ServiceSwitchesScreen';
 import {SlabFormScreen} from './presentation/screens/SlabFormScreen';
 import {SlabsScreen} from './presentation/screens/SlabsScreen';
@@ -18,6 +20,7 @@ import {UserSearchScreen} from './presentation/screens/UserSearchScreen';
 declare module '@shared/routes' {
   interface RouteParams {
     AdminAdjustment: {userId: string};
+    AdminRiskAlert: {alertId: string};
     AdminTransaction: {transactionId: string};
     AdminSlabs: undefined;
     /** With `slab`, edits that slab; otherwise adds one. */
@@ -31,6 +34,8 @@ export const adminScreens: ScreenMap = {
   AdminUser: UserScreen,
   AdminAdjustment: AdjustmentScreen,
   AdminDebts: DebtsScreen,
+  AdminRiskAlerts: RiskAlertsScreen,
+  AdminRiskAlert: RiskAlertScreen,
   AdminReviews: ReviewQueueScreen,
   AdminReferenceSearch: ReferenceSearchScreen,
   AdminTransaction: TransactionReviewScreen,

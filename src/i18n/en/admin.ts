@@ -1,5 +1,6 @@
 import {adminAudit} from './admin-audit';
 import {adminReview} from './admin-review';
+import {adminRisk} from './admin-risk';
 
 export const admin = {
   notSet: 'Not set',
@@ -27,6 +28,8 @@ export const admin = {
     status: 'Status',
     is_on_hold: 'Hold',
     instant_payout_limit_paise: 'Instant payouts a day, per agent',
+    aeps_daily_limit_paise: 'Daily withdrawal limit',
+    alert_kind: 'Alert',
     is_paused: 'Status',
     min_app_version: 'Minimum app version',
     company_name: 'Company name',
@@ -197,6 +200,7 @@ export const admin = {
     title: 'Books check',
     summary: 'Does every wallet match its ledger?',
   },
+  risk: adminRisk,
   audit: adminAudit,
   refusals: {
     slab_loss:

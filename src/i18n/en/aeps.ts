@@ -33,6 +33,13 @@ export const aeps = {
     "The bank needs your own fingerprint once a day. Enter your Aadhaar, not the customer's.",
   customerKept: "The customer's details are kept for the next step.",
   agentScan: 'Scan my finger',
+  idle: {
+    title: 'Fresh approval needed',
+    request: 'Ask for approval',
+    sentTitle: 'Request sent',
+    sentMessage:
+      'This screen opens as soon as the company approves. Your other services work as usual.',
+  },
   locationTitle: 'Location is needed',
   location: {
     denied:
@@ -41,6 +48,10 @@ export const aeps = {
     timeout: 'Your position was not found. Move near a door or window.',
   },
   refusals: {
+    aeps_approval_required:
+      'You have not used Aadhaar banking for three months, so the company must approve you again.',
+    aeps_daily_limit:
+      'Only {{remaining_paise}} of your daily limit of {{limit_paise}} is left. Ask Support if you need more.',
     agent_fingerprint_required: 'Verify your own fingerprint for today first.',
     agent_fingerprint_rejected:
       'The bank could not verify you. Check your Aadhaar and bank, or try another finger.',

@@ -1,6 +1,7 @@
 import type {admin as english} from '../en/admin';
 import {adminAudit} from './admin-audit';
 import {adminReview} from './admin-review';
+import {adminRisk} from './admin-risk';
 
 export const admin: typeof english = {
   notSet: 'दर्ज नहीं',
@@ -27,6 +28,8 @@ export const admin: typeof english = {
     status: 'स्थिति',
     is_on_hold: 'रोक',
     instant_payout_limit_paise: 'हर एजेंट के तुरंत भुगतान की दैनिक सीमा',
+    aeps_daily_limit_paise: 'रोज़ की निकासी सीमा',
+    alert_kind: 'अलर्ट',
     is_paused: 'स्थिति',
     min_app_version: 'ऐप का कम से कम वर्शन',
     company_name: 'कंपनी का नाम',
@@ -193,6 +196,7 @@ export const admin: typeof english = {
     title: 'हिसाब की जाँच',
     summary: 'क्या हर वॉलेट अपनी बही से मिलता है?',
   },
+  risk: adminRisk,
   audit: adminAudit,
   refusals: {
     slab_loss:

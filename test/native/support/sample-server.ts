@@ -9,6 +9,7 @@ import {
 
 import {DUES_COLLECTIONS} from './sample-dues';
 import * as records from './sample-records';
+import {riskAlert} from './sample-risk';
 
 const {createdAt} = records;
 const today = istDay(Date.now());
@@ -60,6 +61,7 @@ export const COLLECTIONS = {
   ledger: addDistributorCopy(records.ledgerEntry),
   panApplications: addDistributorCopy(records.panApplication),
   payouts: [records.payout],
+  riskAlerts: [riskAlert],
   settings: [
     {
       ...DEFAULT_BUSINESS_SETTINGS,

@@ -104,6 +104,8 @@ export const SCREEN_CASES = {
   AdminAdjustment: ['₹7,654', userParams],
   AdminWalletHistory: ['₹1,010', userParams],
   AdminDebts: ['Nobody owes'],
+  AdminRiskAlerts: ['Withdrawal split up'],
+  AdminRiskAlert: ['XXXX 2346', {alertId: 'alert'}],
   AdminReviews: ['₹1,000'],
   AdminReferenceSearch: ['reference'],
   AdminTransaction: ['KSAMPLE0001', transactionParams],

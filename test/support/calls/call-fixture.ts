@@ -25,6 +25,7 @@ import {createIdToken, TOKEN_CLOCK_TIME} from '../id-token';
 import {createManualClock} from '../manual-clock';
 import {createNetwork} from '../network';
 import {uploadNoisePhoto} from '../noise-photo';
+import {raiseSampleAlert} from '../risk-alerts';
 import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
 import {createIdentityRecords} from './identity-calls';
 import {startWriteRecorder} from './write-recorder';
@@ -169,6 +170,7 @@ export async function createFixtureRecords(server, users) {
     ...(await createWalletRecords(server, users)),
     ...(await createServiceRecords(users.owner)),
     ...(await createIdentityRecords(server, users)),
+    riskAlertId: await raiseSampleAlert(server, users.owner),
     ...(await createCredentials(server, users.owner)),
   };
 }

@@ -4,6 +4,7 @@ import {DUES_CALLS} from './dues-calls';
 import {IDENTITY_CALLS} from './identity-calls';
 import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
+import {RISK_CALLS} from './risk-calls';
 import {SERVICE_CALLS} from './service-calls';
 
 const DEFAULT_CALLER_NAMES = {
@@ -25,6 +26,7 @@ export const CALL_TABLE = [
   ...SERVICE_CALLS,
   ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
+  ...RISK_CALLS,
   ...IDENTITY_CALLS,
   ...DUES_CALLS,
   ...PAYOUT_CALLS,

@@ -3,6 +3,7 @@ import {
   type ParsedInput,
   requiresAepsOtp,
 } from '@contract';
+import {needsAepsApproval} from '@server/access/aeps-approval';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {executeTransaction} from '@server/money/payments/execute';
@@ -10,6 +11,7 @@ import {requirePartner} from '@server/partners/lookup';
 
 import {needsAgentFingerprint} from './agent-fingerprint';
 import {getAepsBank} from './banks';
+import {buildRiskControls} from './risk-controls';
 
 async function assertDeclaredSteps(
   context: CallContext,
@@ -45,11 +47,14 @@ export const aepsTxn: Handler<'aepsTxn'> = async (context, input) => {
     async prepareOrder() {
       const aeps = requirePartner(context.partners.banking?.aeps);
       const bank = await getAepsBank(context, input.bank_id);
+      if (await needsAepsApproval(context))
+        throw new Refusal('aeps_approval_required');
       await assertDeclaredSteps(context, input);
       return {
         amountPaise,
         customerNumber: input.aadhaar,
         payload: {bank_name: bank.name},
+        ...buildRiskControls(context, input),
         async submit(request) {
           const outcome = await aeps.submit({
             ...request,

@@ -1,4 +1,5 @@
 import type {aepsCalls} from '@contract';
+import {needsAepsApproval} from '@server/access/aeps-approval';
 import type {Handlers} from '@server/access/handlers';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
@@ -22,6 +23,7 @@ export const aepsHandlers: Handlers<typeof aepsCalls> = {
     return {
       banks,
       steps,
+      needs_approval: await needsAepsApproval(context),
       needs_agent_fingerprint: await needsAgentFingerprint(context, steps),
     };
   },

@@ -17,6 +17,7 @@ import {describeSlabRows} from './describe-slab-rates';
 /** The catalogue section that words the values of each enumerated field. */
 const VALUE_SECTIONS: Record<string, string> = {
   service: 'services',
+  alert_kind: 'admin.risk.kinds',
   resolution: 'admin.review.resolutions',
   decision: 'admin.audit.values',
   terms: 'admin.audit.values',

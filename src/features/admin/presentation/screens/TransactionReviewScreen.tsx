@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import {Banner, Section} from '@components/ui';
-import type {Transaction} from '@contract';
+import {AEPS_SERVICES, type Transaction} from '@contract';
 import {ActivityRow} from '@shared/activity/ActivityRow';
 import {useLiveTransaction} from '@shared/activity/useActivity';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
 
+import {AepsEvidenceSection} from '../components/AepsEvidenceSection';
 import {LinkedUserRow} from '../components/LinkedUserRow';
 import {ReviewActions} from '../components/ReviewActions';
 import {TransactionFactsCard} from '../components/TransactionFactsCard';
@@ -45,6 +46,9 @@ export function TransactionReviewScreen({
                 <TransactionFactsCard transaction={transaction} />
                 <LinkedUserRow userId={transaction.user_id} />
               </Section>
+              {AEPS_SERVICES.some(
+                service => service === transaction.service,
+              ) && <AepsEvidenceSection transactionId={transaction.id} />}
             </>
           )
         }

@@ -11,6 +11,7 @@ import {type RouteProps, useAppNavigation} from '@shared/routes';
 import {getUserName} from '@shared/users/appearance';
 import {useUser} from '@shared/users/useUser';
 
+import {AepsTermsSection} from '../components/AepsTermsSection';
 import {LinkedUserRow} from '../components/LinkedUserRow';
 import {UserActionsSection} from '../components/UserActionsSection';
 import {UserActivitySection} from '../components/UserActivitySection';
@@ -44,6 +45,7 @@ function UserOverview({user}: {user: UserProfile}) {
       )}
       <UserDetailsCard user={user} />
       <UserActionsSection user={user} />
+      {isAgent && user.status !== 'deleted' && <AepsTermsSection user={user} />}
       {user.parent_id !== null && (
         <Section title={t('admin.user.parent')}>
           <LinkedUserRow userId={user.parent_id} />

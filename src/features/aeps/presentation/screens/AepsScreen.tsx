@@ -8,6 +8,7 @@ import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RouteProps} from '@shared/routes';
 
 import {AepsForm} from '../components/AepsForm';
+import {ApprovalRequest} from '../components/ApprovalRequest';
 import {useAepsSetup} from '../hooks/useAepsSetup';
 
 export function AepsScreen({route}: RouteProps<'Aeps'>) {
@@ -16,6 +17,13 @@ export function AepsScreen({route}: RouteProps<'Aeps'>) {
   const service = route.params?.service ?? 'aeps_cw';
   const {query, reloadSetup} = useAepsSetup(hasScanner);
 
+  if (query.data?.needs_approval) {
+    return (
+      <ServiceScreen service={service} title={t('aeps.title')}>
+        <ApprovalRequest />
+      </ServiceScreen>
+    );
+  }
   if (!query.data) {
     return (
       <ServiceScreen service={service} title={t('aeps.title')}>
