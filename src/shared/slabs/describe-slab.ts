@@ -1,4 +1,4 @@
-import {type CommissionSlab, formatRupees, type SlabRange} from '@contract';
+import {formatRupees, type Rate, type SlabRange} from '@contract';
 import {i18n} from '@i18n/i18n';
 
 export function describeSlabRange({min_paise, max_paise}: SlabRange): string {
@@ -9,6 +9,6 @@ export function describeSlabRange({min_paise, max_paise}: SlabRange): string {
   });
 }
 
-export function describeSlabRate({type, value}: CommissionSlab): string {
+export function describeSlabRate({type, value}: Rate): string {
   return type === 'flat' ? formatRupees(value) : `${value}%`;
 }
