@@ -185,6 +185,14 @@ service cloud.firestore {
       allow read: if isAdmin();
     }
 
+    match /journalMonths/{month} {
+      allow read: if isAdmin();
+    }
+
+    match /companyEntries/{entryId} {
+      allow read: if isAdmin();
+    }
+
     match /audit/{recordId} {
       allow read: if isAdmin();
     }

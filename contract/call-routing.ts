@@ -49,6 +49,7 @@ const DEDICATED_FUNCTIONS = {
 /** The calls that read or make a file. */
 const FILE_CALLS: CallName[] = [
   'getCertificatePdf',
+  'getCompanyCsv',
   'getPhoto',
   'getReceiptPdf',
   'getStatementCsvChunk',

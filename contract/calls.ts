@@ -9,6 +9,7 @@ import {booksCalls} from './features/books';
 import {cashCalls} from './features/cash';
 import {certificateCalls} from './features/certificate';
 import {checkoutCalls} from './features/checkout';
+import {companyCalls} from './features/company';
 import {couponsCalls} from './features/coupons';
 import {deletionCalls} from './features/deletion';
 import {downlineCalls} from './features/downline';
@@ -38,6 +39,7 @@ export const CALLS = {
   ...cashCalls,
   ...certificateCalls,
   ...checkoutCalls,
+  ...companyCalls,
   ...couponsCalls,
   ...deletionCalls,
   ...downlineCalls,

@@ -7,7 +7,7 @@ import {
   pinSchema,
 } from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
-import {reasonSchema} from '../input/text';
+import {createParagraphSchema, reasonSchema} from '../input/text';
 import {SERVICES} from '../services';
 import {type Transaction, TRANSACTION_STATUSES} from '../records/transaction';
 import type {UserProfile} from '../records/user';
@@ -25,6 +25,10 @@ export * from './admin-slabs';
 export const adjustmentAmountSchema = paiseSchema.max(100_000_000, {
   error: 'adjustment_amount_range',
 });
+
+const MAX_NOTICE_HOUR_COUNT = 30 * 24;
+
+export const noticeTextSchema = createParagraphSchema(300);
 
 /** The `actor_id` of an audit record that an operator's script wrote. */
 export const OPERATOR_ACTOR_ID = 'operator';
@@ -77,6 +81,17 @@ export const adminCalls = {
   setServicePaused: definePinCall({
     service: z.enum(SERVICES),
     is_paused: z.boolean(),
+    /** Agents see it while the service is paused. */
+    reason: reasonSchema.nullish(),
+  }),
+  /** Replaces the one notice to agents; `null` removes it. */
+  setNotice: definePinCall({
+    notice: z
+      .object({
+        text: noticeTextSchema,
+        valid_hour_count: z.int().min(1).max(MAX_NOTICE_HOUR_COUNT),
+      })
+      .nullable(),
   }),
   promoteToDistributor: definePinCall({
     user_id: documentIdSchema,

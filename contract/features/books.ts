@@ -12,10 +12,11 @@ export interface BooksViolation {
     | 'unchecked'
     | 'ledger_chain'
     | 'journal'
-    | `${Exclude<JournalCause, 'opening' | 'migration'>}_entries`
+    | 'journal_totals'
+    | `${Exclude<JournalCause, 'company' | 'opening' | 'migration'>}_entries`
     | 'daily_totals'
     | 'allowance';
-  /** `null` in a migrated result. */
+  /** `null` for the company's totals, and in a migrated result. */
   user_id: string | null;
   /** The path of the document at fault. */
   path: string;
@@ -35,6 +36,8 @@ export interface BooksCheck {
   is_finished: boolean;
   /** The run resumes after this wallet; `null` before the first. */
   last_user_id: string | null;
+  /** The recount of the company's totals resumes after this day; `null` until every wallet is done. */
+  last_day: string | null;
   wallet_count: number;
   violation_count: number;
   /** The first 50. */

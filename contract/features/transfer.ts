@@ -155,7 +155,7 @@ export const transferCalls = {
     result: declareResult<{mobile: string}>(),
   },
   lookUpIfsc: {
-    access: 'agent',
+    access: 'user',
     input: z.object({ifsc: ifscSchema}),
     result: declareResult<IfscLookup>(),
   },

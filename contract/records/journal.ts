@@ -8,6 +8,9 @@ export const COMPANY_ACCOUNTS = {
   opening: 'company:opening',
   /** Tax withheld from commission, until the company pays it to the government. */
   taxWithheld: 'company:tax_withheld',
+  gstPaid: 'company:gst_paid',
+  /** The other side of what an admin records outside the business, such as capital or bank fees. */
+  other: 'company:other',
   charges: 'income:charges',
   /** What partners pay the company for transactions, less what they charge it. */
   partnerRates: 'income:partner_rates',
@@ -40,6 +43,7 @@ export type JournalCause =
   | 'payout'
   | 'adjustment'
   | 'earnings'
+  | 'company'
   | 'opening'
   | 'migration';
 
@@ -64,6 +68,8 @@ export interface JournalEntry {
   user_ids: string[];
   /** Whether the schedule has added it to `journalTotals`. */
   is_counted: boolean;
+  /** The IST day of `at`, which has no index of its own. */
+  day: string;
   at: number;
 }
 
@@ -74,7 +80,7 @@ export interface AccountTotals {
 
 export const ALL_TIME_TOTALS_ID = 'all';
 
-/** `journalTotals/{IST day}` and `journalTotals/all`: the sums of the entries posted in that period. */
+/** `journalTotals/{IST day}`, `journalMonths/{IST month}` and `journalTotals/all`: the sums of the entries posted in that period. */
 export interface JournalTotals {
   period: string;
   /** By service or other cause, then by account. All users' accounts of a kind count as one, such as `wallet`. */

@@ -1,5 +1,10 @@
 import type {Service} from '../services';
 
+export interface AgentNotice {
+  text: string;
+  expires_at: number;
+}
+
 /** `settings/business`: set by admins, readable by every signed-in user. */
 export interface BusinessSettings {
   company_name: string;
@@ -13,6 +18,9 @@ export interface BusinessSettings {
   /** An older app shows only a request to update. */
   min_app_version: string | null;
   paused_services: Service[];
+  /** What agents are told about a paused service. */
+  pause_reasons: Partial<Record<Service, string>>;
+  notice: AgentNotice | null;
 }
 
 export const BUSINESS_SETTINGS_ID = 'business';
@@ -27,6 +35,8 @@ export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
   messaging_url: null,
   min_app_version: null,
   paused_services: [],
+  pause_reasons: {},
+  notice: null,
 };
 
 /** The extra steps that the banking partner requires. The server enforces them. */

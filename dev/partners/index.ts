@@ -4,6 +4,7 @@ import type {Clock} from '@server/core/dependencies';
 import type {Partners} from '@server/partners/partners';
 
 import {createStandInAeps} from './aeps';
+import {addReportedBalance} from './balance';
 import {createStandInBills} from './bills';
 import {createStandInCards} from './card';
 import {createStandInNetwork} from './network';
@@ -25,14 +26,14 @@ export function createStandInPartners(
   return {
     banking: {
       getRequiredSteps: agentId => readStandInSteps(db, agentId),
-      aeps: createStandInAeps(context),
-      cards: createStandInCards(context),
-      transfers: createStandInTransfers(context),
+      aeps: addReportedBalance(context, createStandInAeps(context)),
+      cards: addReportedBalance(context, createStandInCards(context)),
+      transfers: addReportedBalance(context, createStandInTransfers(context)),
     },
-    pan: createStandInPan(context),
-    payouts: createStandInPayouts(context),
-    bills: createStandInBills(context),
-    recharge: createStandInRecharge(context),
+    pan: addReportedBalance(context, createStandInPan(context)),
+    payouts: addReportedBalance(context, createStandInPayouts(context)),
+    bills: addReportedBalance(context, createStandInBills(context)),
+    recharge: addReportedBalance(context, createStandInRecharge(context)),
     sms: createStandInSms(context),
     upiCollection: createStandInUpiCollection(context),
   };

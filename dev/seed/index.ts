@@ -7,6 +7,7 @@ import {adminSeed} from './admin.seed';
 import {aepsSeed} from './aeps.seed';
 import {billsSeed} from './bills.seed';
 import {cashSeed} from './cash.seed';
+import {companySeed} from './company.seed';
 import {duesSeed} from './dues.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
@@ -37,6 +38,7 @@ const FEATURE_SEEDS = [
   supportSeed,
   cashSeed,
   riskSeed,
+  companySeed,
 ];
 
 async function seedAccounts(

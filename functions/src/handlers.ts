@@ -9,6 +9,7 @@ import {booksHandlers} from './features/books';
 import {cashHandlers} from './features/cash';
 import {certificateHandlers} from './features/certificate';
 import {checkoutHandlers} from './features/checkout';
+import {companyHandlers} from './features/company';
 import {couponsHandlers} from './features/coupons';
 import {deletionHandlers} from './features/deletion';
 import {downlineHandlers} from './features/downline';
@@ -37,6 +38,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...cashHandlers,
   ...certificateHandlers,
   ...checkoutHandlers,
+  ...companyHandlers,
   ...couponsHandlers,
   ...deletionHandlers,
   ...downlineHandlers,

@@ -23,7 +23,12 @@ function migrateBooksChecks(context: MigrationContext): Promise<void> {
           actual_paise: 0,
         }),
       );
-      commit.update(ref, {is_finished: true, last_user_id: null, violations});
+      commit.update(ref, {
+        is_finished: true,
+        last_user_id: null,
+        last_day: null,
+        violations,
+      });
     },
   );
 }

@@ -3,6 +3,7 @@ import {
   getAgentNetPaise,
   getHeldPaise,
   isOpenStatus,
+  istDay,
   TRANSACTION_STATUSES,
 } from '@contract';
 import {adjustmentsCollection} from '@server/db/admin.collections';
@@ -104,6 +105,7 @@ async function openWalletInJournal(
     legs,
     user_ids: [userId],
     is_counted: false,
+    day: istDay(commit.now),
     at: commit.now,
   });
 }

@@ -6,6 +6,7 @@ import {billsScreens} from '@features/bills';
 import {booksScreens} from '@features/books';
 import {cashScreens} from '@features/cash';
 import {certificateScreens} from '@features/certificate';
+import {companyScreens} from '@features/company';
 import {couponsAdminScreens} from '@features/coupons';
 import {dashboardScreens} from '@features/dashboard';
 import {devicesScreens} from '@features/devices';
@@ -72,5 +73,6 @@ export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
     ...couponsAdminScreens,
     ...supportAdminScreens,
     ...booksScreens,
+    ...companyScreens,
   },
 };

@@ -83,6 +83,8 @@ export interface RouteParams {
   AdminCoupons: undefined;
   AdminTickets: undefined;
   AdminBooks: undefined;
+  AdminCompany: undefined;
+  AdminBalances: undefined;
 }
 
 export type RouteName = keyof RouteParams;

@@ -35,6 +35,8 @@ const SEARCH_PAGE_IDS = Array.from(
 const QUERIES = [
   ['OPEN_REVIEWS_SOURCE', ADMIN],
   ['OPEN_TICKETS_SOURCE', ADMIN],
+  ['ALL_TIME_TOTALS_SOURCE', ADMIN],
+  ['COMPANY_ENTRIES_SOURCE', ADMIN],
   ['DEBTS_SOURCE', ADMIN],
   ['DISTRIBUTOR_RATES_SOURCE', ['otherDistributor', ...MANAGERS]],
   ['REVIEW_QUEUE_SOURCE', ADMIN],
@@ -91,6 +93,8 @@ const QUERIES = [
   ],
   ['getHistorySyncSource', OWNER_AND_MANAGERS, 'owner', null],
   ['getHistorySyncSource', OWNER_AND_MANAGERS, 'owner', 0],
+  ['getJournalDaysSource', ADMIN, DAY],
+  ['getLaterMonthsSource', ADMIN, DAY],
   ['getLedgerSource', OWNER_AND_ADMIN, 'owner'],
   ['getMonthTotalsSource', OWNER_AND_MANAGERS, 'owner', '2027-03'],
   ['getOwnCouponsSource', OWNER_AND_ADMIN, 'owner'],

@@ -25,6 +25,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'dayBooks',
   'deletions',
   'fetchedBills',
+  'journalChecks',
   'mobiles',
   'nameChecks',
   'otps',
@@ -63,6 +64,7 @@ const READABLE_COLLECTIONS = {
   audit: allowRead(['admin']),
   booksChecks: allowRead(['admin']),
   certificates: {get: OWNER_AND_ADMIN, getId: userId => userId},
+  companyEntries: allowRead(['admin']),
   coupons: {...allowRead(OWNER_AND_ADMIN), ownerField: 'assigned_to'},
   dailyTotals: allowRead(OWNER_AND_MANAGERS),
   distributorRates: {...allowRead(MANAGERS), listAll: MANAGERS},
@@ -71,6 +73,7 @@ const READABLE_COLLECTIONS = {
   dues: DUES_ACCESS,
   duesEntries: DUES_ACCESS,
   journal: allowRead(['admin']),
+  journalMonths: allowRead(['admin']),
   journalTotals: allowRead(['admin']),
   ledger: allowRead(OWNER_AND_ADMIN),
   messages: {

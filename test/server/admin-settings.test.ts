@@ -65,7 +65,7 @@ test('the audit record holds the new bank account', async () => {
   });
   const [{details}] = await admin.listAudit();
   expect(details).toEqual({
-    company_bank_account: '000011112222 SMPL0000001',
+    company_bank_account: '000011112222 SBIN0001234',
     previous_company_bank_account: null,
   });
 });

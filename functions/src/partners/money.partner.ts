@@ -101,4 +101,9 @@ export interface MoneyPartner {
   readonly id: string;
   /** The current status of a submitted reference. It must have no side effect. */
   queryStatus(query: StatusQuery): Promise<PartnerOutcome>;
+  /**
+   * The paise that the partner now holds for the company; negative if the company owes it.
+   * Of several adapters with one `id`, only one is asked, so it reports their total.
+   */
+  fetchBalance?(deadline: Deadline): Promise<number>;
 }

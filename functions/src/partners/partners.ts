@@ -1,5 +1,6 @@
 import type {BankingPartner} from './banking.partner';
 import type {BillsPartner} from './bills.partner';
+import type {MoneyPartner} from './money.partner';
 import type {PanPartner} from './pan.partner';
 import type {PayoutPartner} from './payout.partner';
 import type {RechargePartner} from './recharge.partner';
@@ -19,4 +20,19 @@ export interface Partners {
   upiCollection?: UpiCollectionPartner;
   /** Replaced partners. They take nothing new, and are still asked about the transactions that they took. */
   retired?: Partners[];
+}
+
+/** Every adapter that moves money, current ones first. Several may share an `id`. */
+export function listMoneyPartners(partners: Partners): MoneyPartner[] {
+  return [partners, ...(partners.retired ?? [])]
+    .flatMap(({banking, bills, recharge, pan, payouts}) => [
+      banking?.aeps,
+      banking?.transfers,
+      banking?.cards,
+      bills,
+      recharge,
+      pan,
+      payouts,
+    ])
+    .filter(partner => partner !== undefined);
 }

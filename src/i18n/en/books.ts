@@ -32,6 +32,7 @@ export const books = {
     wallet_hold: 'A held amount differs from its reviews',
     unchecked: 'This wallet could not be checked',
     journal: 'The journal differs from a ledger',
+    journal_totals: "The company's totals differ from the journal",
     daily_totals: "A day's totals differ from its transactions",
     allowance: "A sender's used limit differs from their transfers",
   },

@@ -27,6 +27,7 @@ import {createNetwork} from '../network';
 import {uploadNoisePhoto} from '../noise-photo';
 import {raiseSampleAlert} from '../risk-alerts';
 import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
+import {buildCompanyEntryInput} from './company-calls';
 import {createIdentityRecords} from './identity-calls';
 import {startWriteRecorder} from './write-recorder';
 
@@ -114,6 +115,10 @@ async function createWalletRecords(server, {owner, admin}) {
       mode: 'online',
       amount_paise: 50_000,
     }),
+    companyEntry: await admin.call(
+      'recordCompanyEntry',
+      buildCompanyEntryInput(admin),
+    ),
     coupon: await admin.call('issueCoupon', {
       ...buildConfirmation(admin),
       user_id: owner.id,

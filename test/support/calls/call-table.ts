@@ -1,5 +1,6 @@
 import {ACCOUNT_CALLS} from './account-calls';
 import {BACK_OFFICE_CALLS} from './back-office-calls';
+import {COMPANY_CALLS} from './company-calls';
 import {DUES_CALLS} from './dues-calls';
 import {IDENTITY_CALLS} from './identity-calls';
 import {PARTNER_CALLS} from './partner-calls';
@@ -26,6 +27,7 @@ export const CALL_TABLE = [
   ...SERVICE_CALLS,
   ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
+  ...COMPANY_CALLS,
   ...RISK_CALLS,
   ...IDENTITY_CALLS,
   ...DUES_CALLS,

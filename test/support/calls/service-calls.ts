@@ -108,7 +108,7 @@ export const SERVICE_CALLS = [
       id_document: ID_DOCUMENT,
     }),
   ],
-  ['lookUpIfsc', 'agents', () => ({ifsc: NEW_ACCOUNT.ifsc})],
+  ['lookUpIfsc', 'verified', () => ({ifsc: NEW_ACCOUNT.ifsc})],
   [
     'checkBeneficiaryName',
     'agents',

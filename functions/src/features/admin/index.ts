@@ -4,7 +4,7 @@ import type {Handlers} from '@server/access/handlers';
 import {adjustWallet} from './adjustments';
 import {setAgentHold} from './hold';
 import {requeryAsAdmin, resolveReview} from './review';
-import {setServicePaused, updateSettings} from './settings';
+import {setNotice, setServicePaused, updateSettings} from './settings';
 import {listSlabOperators} from './slab-operators';
 import {deleteSlab, saveSlab} from './slabs';
 import {moveRetailer, promoteToDistributor, resetCredentials} from './users';
@@ -15,6 +15,7 @@ export const adminHandlers: Handlers<typeof adminCalls> = {
   listSlabOperators,
   updateSettings,
   setServicePaused,
+  setNotice,
   promoteToDistributor,
   moveRetailer,
   resetCredentials,

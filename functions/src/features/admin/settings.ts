@@ -3,12 +3,15 @@ import {
   type BusinessSettings,
   DEFAULT_BUSINESS_SETTINGS,
   flattenSettings,
+  HOUR_MS,
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
-import type {Handler} from '@server/access/handlers';
+import type {CallContext, Handler} from '@server/access/handlers';
 import {settingsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {checkAccountName} from '@server/partners/bank-accounts';
+import {lookUpIfsc} from '@server/partners/ifsc-directory';
 
 /** Returns the settings from before the change. */
 async function writeSettings(
@@ -21,11 +24,25 @@ async function writeSettings(
   return current;
 }
 
+/** The bundled list lags, so a branch that it lacks is accepted if the bank knows the account. */
+async function assertBranchExists(
+  context: CallContext,
+  {account_no, ifsc}: NonNullable<BusinessSettings['company_bank_account']>,
+): Promise<void> {
+  if (lookUpIfsc(ifsc).status === 'listed') return;
+  await checkAccountName(context, context.caller, {
+    accountNo: account_no,
+    ifsc,
+  });
+}
+
 export const updateSettings: Handler<'updateSettings'> = async (
   context,
   {changes},
 ) => {
   if (Object.keys(changes).length === 0) return;
+  if (changes.company_bank_account)
+    await assertBranchExists(context, changes.company_bank_account);
   await commitAtomically(context, async commit => {
     const previous = await writeSettings(commit, () => changes);
     recordAudit(commit, {
@@ -40,18 +57,45 @@ export const updateSettings: Handler<'updateSettings'> = async (
 
 export const setServicePaused: Handler<'setServicePaused'> = (
   context,
-  {service, is_paused},
+  {service, is_paused, reason = null},
 ) =>
   commitAtomically(context, async commit => {
-    const previous = await writeSettings(commit, ({paused_services}) => {
-      const others = paused_services.filter(paused => paused !== service);
-      return {paused_services: is_paused ? [...others, service] : others};
+    const previous = await writeSettings(commit, current => {
+      const others = current.paused_services.filter(
+        paused => paused !== service,
+      );
+      const reasons = {...current.pause_reasons};
+      if (is_paused && reason) reasons[service] = reason;
+      else delete reasons[service];
+      return {
+        paused_services: is_paused ? [...others, service] : others,
+        pause_reasons: reasons,
+      };
     });
     recordAudit(commit, {
       actor_id: context.caller.id,
       action: 'setServicePaused',
       target_id: BUSINESS_SETTINGS_ID,
+      reason,
       details: {service, is_paused},
       previous: {is_paused: previous.paused_services.includes(service)},
+    });
+  });
+
+export const setNotice: Handler<'setNotice'> = (context, input) =>
+  commitAtomically(context, async commit => {
+    const notice = input.notice && {
+      text: input.notice.text,
+      expires_at: commit.now + input.notice.valid_hour_count * HOUR_MS,
+    };
+    const previous = await writeSettings(commit, () => ({notice}));
+    recordAudit(commit, {
+      actor_id: context.caller.id,
+      action: 'setNotice',
+      target_id: BUSINESS_SETTINGS_ID,
+      details: notice
+        ? {notice: notice.text, expires_at: notice.expires_at}
+        : {notice: null},
+      previous: {notice: previous.notice?.text ?? null},
     });
   });

@@ -7,13 +7,15 @@ import {
   checkWalletPage,
   type WalletPageResult,
 } from '@server/money/books/check-books';
+import {checkCompanyPage} from '@server/money/books/check-company';
 
 const MAX_STORED_VIOLATION_COUNT = 50;
+const BEFORE_FIRST_DAY = '1970-01-01';
 
 /** What one run may use before it leaves the rest to the next scheduled one. */
 export interface BooksCheckBudget {
   durationMs: number;
-  /** The longest ledger that it may hold in memory. */
+  /** The longest ledger, or day of the journal, that it may hold in memory. */
   maxRowCount: number;
 }
 
@@ -28,11 +30,48 @@ function listUnfinishedChecks({db}: ServerDependencies): Promise<BooksCheck[]> {
   return fetchAll(booksChecksCollection(db).where('is_finished', '==', false));
 }
 
+interface PageResult extends Omit<WalletPageResult, 'lastUserId'> {
+  progress: Partial<
+    Pick<BooksCheck, 'is_finished' | 'last_user_id' | 'last_day'>
+  >;
+}
+
+/** Checks the next page of wallets or, after the last of them, of the company's days. `null` if it exceeds `maxRowCount`. */
+async function checkNextPage(
+  dependencies: ServerDependencies,
+  {scope, last_user_id, last_day}: BooksCheck,
+  maxRowCount: number,
+): Promise<PageResult | null> {
+  if (last_day === null) {
+    const page = await checkWalletPage(
+      dependencies,
+      scope,
+      last_user_id,
+      maxRowCount,
+    );
+    if (!page) return null;
+    const progress = {
+      last_user_id: page.lastUserId,
+      last_day: page.lastUserId === null ? BEFORE_FIRST_DAY : null,
+    };
+    return {...page, progress};
+  }
+  const page = await checkCompanyPage(
+    dependencies.db,
+    scope,
+    last_day,
+    maxRowCount,
+  );
+  if (!page) return null;
+  const progress = {is_finished: page.lastDay === null, last_day: page.lastDay};
+  return {walletCount: 0, violations: page.violations, progress};
+}
+
 /** Saves the result of a page, unless another run has done so first. */
 async function savePageResult(
   dependencies: ServerDependencies,
-  {id, last_user_id}: BooksCheck,
-  {walletCount, violations, lastUserId}: WalletPageResult,
+  {id, last_user_id, last_day}: BooksCheck,
+  {walletCount, violations, progress}: PageResult,
 ): Promise<BooksCheck> {
   if (violations.length > 0)
     logError('books_check_failed', null, {
@@ -43,11 +82,14 @@ async function savePageResult(
   const ref = booksChecksCollection(dependencies.db).doc(id);
   return commitAtomically(dependencies, async commit => {
     const stored = await commit.getExisting(ref);
-    if (stored.is_finished || stored.last_user_id !== last_user_id)
+    if (
+      stored.is_finished ||
+      stored.last_user_id !== last_user_id ||
+      stored.last_day !== last_day
+    )
       return stored;
     commit.update(ref, {
-      is_finished: lastUserId === null,
-      last_user_id: lastUserId,
+      ...progress,
       wallet_count: stored.wallet_count + walletCount,
       violation_count: stored.violation_count + violations.length,
       violations: [...stored.violations, ...violations].slice(
@@ -67,12 +109,7 @@ async function continueCheck(
   const deadline = dependencies.clock.now() + durationMs;
   let current = check;
   do {
-    const page = await checkWalletPage(
-      dependencies,
-      current.scope,
-      current.last_user_id,
-      maxRowCount,
-    );
+    const page = await checkNextPage(dependencies, current, maxRowCount);
     if (!page) break;
     current = await savePageResult(dependencies, current, page);
   } while (!current.is_finished && dependencies.clock.now() < deadline);
@@ -97,6 +134,7 @@ export async function startBooksCheck(
       started_at: startedAt,
       is_finished: false,
       last_user_id: null,
+      last_day: null,
       wallet_count: 0,
       violation_count: 0,
       violations: [],

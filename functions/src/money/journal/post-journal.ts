@@ -1,5 +1,6 @@
 import {
   getShortfallPaise,
+  istDay,
   type JournalCause,
   type JournalEntry,
   type JournalSale,
@@ -102,6 +103,7 @@ export async function postJournal(
     ...(posting.sale && {sale: posting.sale}),
     user_ids: userIds,
     is_counted: false,
+    day: istDay(commit.now),
     at: commit.now,
   };
   commit.create(journalCollection(commit.db).doc(entry.id), entry);

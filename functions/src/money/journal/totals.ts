@@ -1,7 +1,7 @@
 import {
   type Account,
   ALL_TIME_TOTALS_ID,
-  istDay,
+  getIstMonth,
   type JournalEntry,
   type JournalTotals,
   SECOND_MS,
@@ -9,6 +9,7 @@ import {
 import type {ServerDependencies} from '@server/core/dependencies';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {journalMonthsCollection} from '@server/db/company.collections';
 import {
   journalCollection,
   journalTotalsCollection,
@@ -43,6 +44,21 @@ function addEntry(totals: JournalTotals, entry: JournalEntry): JournalTotals {
   return {...totals, causes: {...totals.causes, [cause]: accounts}};
 }
 
+export function sumEntries(
+  period: string,
+  entries: readonly JournalEntry[],
+): JournalTotals {
+  return entries.reduce<JournalTotals>(addEntry, {period, causes: {}});
+}
+
+function listTotalsRefs({db}: Commit, {day, at}: JournalEntry) {
+  return [
+    journalTotalsCollection(db).doc(day),
+    journalMonthsCollection(db).doc(getIstMonth(at)),
+    journalTotalsCollection(db).doc(ALL_TIME_TOTALS_ID),
+  ];
+}
+
 /** Marks each entry in the commit that adds it, so it counts once however runs overlap or stop. */
 async function countEntries(commit: Commit, entryIds: string[]): Promise<void> {
   const refs = entryIds.map(id => journalCollection(commit.db).doc(id));
@@ -53,9 +69,11 @@ async function countEntries(commit: Commit, entryIds: string[]): Promise<void> {
     if (entry.is_counted) continue;
     commit.update(ref, {is_counted: true});
     newEntries.push(entry);
-    for (const period of [istDay(entry.at), ALL_TIME_TOTALS_ID]) {
-      const totalsRef = journalTotalsCollection(commit.db).doc(period);
-      const totals = (await commit.get(totalsRef)) ?? {period, causes: {}};
+    for (const totalsRef of listTotalsRefs(commit, entry)) {
+      const totals = (await commit.get(totalsRef)) ?? {
+        period: totalsRef.id,
+        causes: {},
+      };
       commit.set(totalsRef, addEntry(totals, entry));
     }
   }

@@ -11,12 +11,14 @@ import {
   slabSchema,
 } from '@contract';
 import {i18n} from '@i18n/i18n';
+import {formatPeriod} from '@shared/company/periods';
 
 import {describeSlabRows} from './describe-slab-rates';
 
 /** The catalogue section that words the values of each enumerated field. */
 const VALUE_SECTIONS: Record<string, string> = {
   service: 'services',
+  entry_kind: 'company.entries.kinds',
   alert_kind: 'admin.risk.kinds',
   resolution: 'admin.review.resolutions',
   decision: 'admin.audit.values',
@@ -49,6 +51,8 @@ function describeValue(field: string, value: AuditDetails[string]): string {
     if (field.endsWith('_at'))
       return formatIst(value, 'dateTime', i18n.language as Language);
   }
+  if (field === 'day')
+    return formatPeriod(String(value), i18n.language as Language);
   const section = VALUE_SECTIONS[field];
   return section
     ? i18n.t(`${section}.${value}`, {defaultValue: String(value)})

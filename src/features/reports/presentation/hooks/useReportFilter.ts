@@ -2,9 +2,9 @@ import {useState} from 'react';
 
 import {type DayRange, type Service, SERVICES} from '@contract';
 import {getPresetRange, type RangePreset} from '@shared/periods/day-ranges';
+import {useToday} from '@shared/periods/useToday';
 
 import {getDefaultGrouping, type Grouping} from '../../domain/periods';
-import {useToday} from './useToday';
 
 /** The range, service and grouping that a report shows. */
 export function useReportFilter() {

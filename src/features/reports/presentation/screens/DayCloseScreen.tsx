@@ -11,12 +11,12 @@ import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import {StaleDataBanner} from '@shared/layout/StaleDataBanner';
 import {DayButton} from '@shared/periods/DayButton';
+import {useToday} from '@shared/periods/useToday';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
 
 import {DrawerCard} from '../components/DrawerCard';
 import {describeDayClose} from '../describe-day-close';
 import {useDayClose} from '../hooks/useDayClose';
-import {useToday} from '../hooks/useToday';
 
 export function DayCloseScreen() {
   const {t} = useTranslation();

@@ -6,15 +6,9 @@ import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
 
 import {Card, Text} from '@components/ui';
 import {formatRupees} from '@contract';
-import {useLanguage} from '@store/preferences.store';
 import {colors, fontFamilies} from '@theme/tokens';
 
-import {getAxisMaximum} from '../../domain/chart-scale';
-import {
-  formatPeriod,
-  type Grouping,
-  type PeriodTotals,
-} from '../../domain/periods';
+import {getAxisMaximum} from './chart-scale';
 
 const PLOT_HEIGHT = 120;
 /** Keeps the outer markers and the zero label from being clipped. */
@@ -67,28 +61,26 @@ function AreaPlot({rupees, width}: {rupees: number[]; width: number}) {
   );
 }
 
-interface VolumeChartProps {
-  periods: PeriodTotals[];
-  grouping: Grouping;
+interface VolumePoint {
+  /** The name of its day or month. */
+  label: string;
+  amountPaise: number;
 }
 
-/** Volume by period, fitted to its container. It renders nothing for fewer than two periods. */
-export function VolumeChart({periods, grouping}: VolumeChartProps) {
+/** Volume by period, fitted to its container. It renders nothing for fewer than two points. */
+export function VolumeChart({points}: {points: VolumePoint[]}) {
   const {t} = useTranslation();
-  const language = useLanguage();
   const [width, setWidth] = useState(0);
-  const [firstPeriod, ...laterPeriods] = periods;
-  const lastPeriod = laterPeriods.at(-1);
-  if (!firstPeriod || !lastPeriod) return null;
+  const [first, ...laterLabels] = points.map(point => point.label);
+  const last = laterLabels.at(-1);
+  if (!first || !last) return null;
 
-  const peakPeriod = periods.reduce((peak, period) =>
-    period.totals.amount_paise > peak.totals.amount_paise ? period : peak,
+  const peakPoint = points.reduce((peak, point) =>
+    point.amountPaise > peak.amountPaise ? point : peak,
   );
-  const first = formatPeriod(firstPeriod, grouping, language);
-  const last = formatPeriod(lastPeriod, grouping, language);
   const highest = t('reports.highest', {
-    amount: formatRupees(peakPeriod.totals.amount_paise),
-    period: formatPeriod(peakPeriod, grouping, language),
+    amount: formatRupees(peakPoint.amountPaise),
+    period: peakPoint.label,
   });
   return (
     <Card
@@ -101,7 +93,7 @@ export function VolumeChart({periods, grouping}: VolumeChartProps) {
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           <AreaPlot
-            rupees={periods.map(({totals}) => totals.amount_paise / 100)}
+            rupees={points.map(point => Math.max(0, point.amountPaise) / 100)}
             width={width}
           />
         )}
