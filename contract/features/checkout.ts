@@ -46,7 +46,7 @@ export const checkoutCalls = {
     input: transactionIdInput,
     result: declareResult<TransactionResult>(),
   },
-  /** A page of the caller's transactions with this reference, remitter's mobile or last four characters, newest first. */
+  /** A page of the caller's transactions (for an admin, anyone's) with this reference, remitter's mobile or last four characters, newest first. */
   findTransactions: {
     access: 'user',
     hourlyLimit: 1200,

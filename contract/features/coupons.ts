@@ -8,6 +8,7 @@ import {
 } from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
 import {codeSchema} from '../input/text';
+import type {UserProfile} from '../records/user';
 
 export type CouponStatus = 'active' | 'redeemed' | 'expired';
 
@@ -33,12 +34,24 @@ export function getCouponStatus(coupon: Coupon, now: number): CouponStatus {
     : coupon.status;
 }
 
+/** The coupons that `user` can still redeem at `now`. */
+export function listUnexpiredCoupons(
+  {unredeemed_coupons = []}: UserProfile,
+  now: number,
+) {
+  return unredeemed_coupons.filter(coupon => now <= coupon.expires_at);
+}
+
 /** At most ₹10,000; a larger credit is a wallet adjustment, which records a reason. */
 export const couponValueSchema = paiseSchema.max(1_000_000, {
   error: 'coupon_value_range',
 });
 
-export const COUPONS_REFUSALS = ['coupon_redeemed', 'coupon_expired'] as const;
+export const COUPONS_REFUSALS = [
+  'coupon_redeemed',
+  'coupon_expired',
+  'coupon_agent_disabled',
+] as const;
 
 export const couponsCalls = {
   issueCoupon: {

@@ -81,6 +81,12 @@ export const supportCalls = {
     input: messageInput.extend({ticket_id: documentIdSchema}),
     result: declareResult(),
   },
+  /** Clears the Dashboard's mark for the caller's ticket. */
+  markTicketRead: {
+    access: 'user',
+    input: z.object({ticket_id: documentIdSchema}),
+    result: declareResult(),
+  },
   closeTicket: {
     access: 'user',
     input: z.object({ticket_id: documentIdSchema}),

@@ -71,6 +71,10 @@ export interface User {
   locked_until: number | null;
   status: UserStatus;
   status_set_by_role: Role | null;
+  /** This and the next let the Dashboard mark news without a query. Each is absent until its first item. */
+  unredeemed_coupons?: {id: string; expires_at: number}[];
+  /** The tickets with an answer that the user has not opened. */
+  unread_ticket_ids?: string[];
   /** Set once an admin has changed it; see `getAepsDailyLimit`. */
   aeps_daily_limit_paise?: number;
   /** When an admin last renewed the approval that AEPS needs after three idle months. */

@@ -3,6 +3,7 @@ import {fetchAll} from '@server/db/collection';
 import {auditCollection} from '@server/db/collections';
 
 import {migrateBills} from './migrate-bills';
+import {migrateCoupons} from './migrate-coupons';
 import {migratePages} from './migrate-pages';
 import {migrateUsers} from './migrate-users';
 import {migrateUtrClaims} from './migrate-utr-claims';
@@ -54,5 +55,6 @@ export async function migrateSharedRecords(
   await migrateUtrClaims(context);
   await migrateBills(context);
   await migrateBooksChecks(context);
+  await migrateCoupons(context);
   await reportKeptWallets(context);
 }

@@ -75,9 +75,11 @@ export interface RouteParams {
   AdminDebts: undefined;
   AdminRiskAlerts: undefined;
   AdminReviews: undefined;
+  AdminTransaction: {transactionId: string};
   AdminReferenceSearch: undefined;
   AdminServices: undefined;
   AdminSettings: undefined;
+  AdminSlabs: undefined;
   AdminPayouts: undefined;
   AdminPayout: {payoutId: string};
   AdminCoupons: undefined;

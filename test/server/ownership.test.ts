@@ -33,6 +33,7 @@ const REFUSED_CALLS = [
   ['createTicket', 'photo_missing', OTHER_AGENTS, {transaction_id: null}],
   ['replyToTicket', 'not_found', OTHER_AGENTS, {image_url: null}],
   ['replyToTicket', 'photo_missing', ['admin']],
+  ['markTicketRead', 'not_found', OTHER_AGENTS],
   ['closeTicket', 'not_found', OTHER_AGENTS],
 
   ['requestTopup', 'photo_missing', OTHER_AGENTS],

@@ -6,6 +6,7 @@ import {AuditLogScreen} from './presentation/screens/AuditLogScreen';
 import {CompanySettingsScreen} from './presentation/screens/CompanySettingsScreen';
 import {ConsoleScreen} from './presentation/screens/ConsoleScreen';
 import {DebtsScreen} from './presentation/screens/DebtsScreen';
+import {NoticeScreen} from './presentation/screens/NoticeScreen';
 import {ReferenceSearchScreen} from './presentation/screens/ReferenceSearchScreen';
 import {ReviewQueueScreen} from './presentation/screens/ReviewQueueScreen';
 import {RiskAlertScreen} from './presentation/screens/RiskAlertScreen';
@@ -21,8 +22,7 @@ declare module '@shared/routes' {
   interface RouteParams {
     AdminAdjustment: {userId: string};
     AdminRiskAlert: {alertId: string};
-    AdminTransaction: {transactionId: string};
-    AdminSlabs: undefined;
+    AdminNotice: undefined;
     /** With `slab`, edits that slab; otherwise adds one. */
     AdminSlabForm: {service: Service; slab?: FullSlab};
   }
@@ -42,6 +42,7 @@ export const adminScreens: ScreenMap = {
   AdminSlabs: SlabsScreen,
   AdminSlabForm: SlabFormScreen,
   AdminServices: ServiceSwitchesScreen,
+  AdminNotice: NoticeScreen,
   AdminSettings: CompanySettingsScreen,
   AdminAudit: AuditLogScreen,
 };

@@ -1,6 +1,5 @@
 export const adminReview = {
   title: 'Review queue',
-  summary: 'Transactions that are stuck',
   transaction: 'Transaction',
   details: 'Details',
   failureCode: "Partner's error code",

@@ -6,8 +6,6 @@ export const admin = {
   notSet: 'Not set',
   noChange: 'No change',
   queues: {
-    noAccount:
-      'Agents cannot pay the company yet. Add its UPI address or bank account.',
     title: 'Waiting for you',
     paused: 'Paused for all agents',
   },
@@ -97,7 +95,6 @@ export const admin = {
   },
   users: {
     title: 'Users',
-    summary: 'Wallet, KYC, role and sign-in',
     search: 'Name, shop or mobile',
     emptyTitle: 'No user found',
   },
@@ -167,8 +164,7 @@ export const admin = {
   review: adminReview,
   search: {
     title: 'Find a transaction',
-    summary: "By our reference or the partner's",
-    hint: "The one on the receipt, which starts with KH, or the partner's own.",
+    hint: "Any reference on the receipt, the sender's mobile, or the last 4 digits of the customer's number.",
     emptyTitle: 'No transaction found',
     emptyMessage: 'Enter the whole reference and check each character.',
   },
@@ -195,11 +191,10 @@ export const admin = {
     save: 'Save settings',
     saved: 'Settings saved.',
   },
-  payouts: {title: 'Payouts', summary: "Send money to agents' bank accounts"},
-  tickets: {title: 'Tickets', summary: "Answer agents' questions"},
+  payouts: {title: 'Payouts'},
+  tickets: {title: 'Tickets'},
   coupons: {
     title: 'Coupons',
-    summary: 'Give an agent wallet credit',
   },
   books: {
     title: 'Books check',

@@ -13,6 +13,14 @@ export const dashboard = {
   kycPendingMessage: 'Services unlock as soon as it is approved.',
   kycRejectedTitle: 'KYC was rejected',
   kycResubmit: 'Correct and resubmit',
+  notice: 'Notice',
+  hideNotice: 'Got it',
+  pausedServices: 'Paused: {{services}}',
+  badges: {
+    coupon: 'Coupon',
+    couponLabel: 'A new coupon is in your wallet',
+    answers: 'New answers from support: {{total}}',
+  },
   blockers: {
     account_on_hold: 'On hold',
     kyc_required: 'Locked',

@@ -2,7 +2,6 @@ import type {adminReview as english} from '../en/admin-review';
 
 export const adminReview: typeof english = {
   title: 'अटके लेन-देन',
-  summary: 'पार्टनर से फिर पूछें या ख़ुद फ़ैसला करें',
   transaction: 'लेन-देन',
   details: 'जानकारी',
   failureCode: 'पार्टनर का एरर कोड',

@@ -7,7 +7,6 @@ export const admin: typeof english = {
   notSet: 'दर्ज नहीं',
   noChange: 'कोई बदलाव नहीं',
   queues: {
-    noAccount: 'एजेंट अभी कंपनी को पैसे नहीं भेज सकते। कंपनी का UPI पता या बैंक खाता जोड़ें।',
     title: 'आपके लिए बाकी काम',
     paused: 'सभी एजेंटों के लिए रुकी है',
   },
@@ -95,7 +94,6 @@ export const admin: typeof english = {
   },
   users: {
     title: 'यूज़र',
-    summary: 'वॉलेट, KYC, भूमिका और साइन-इन',
     search: 'नाम, दुकान या मोबाइल',
     emptyTitle: 'कोई यूज़र नहीं मिला',
   },
@@ -164,8 +162,7 @@ export const admin: typeof english = {
   review: adminReview,
   search: {
     title: 'लेन-देन खोजें',
-    summary: 'हमारे या पार्टनर के रेफ़रेंस से',
-    hint: 'रसीद पर लिखा रेफ़रेंस, जो KH से शुरू होता है, या पार्टनर का अपना रेफ़रेंस।',
+    hint: 'रसीद पर छपा कोई भी रेफ़रेंस, भेजने वाले का मोबाइल, या ग्राहक के नंबर के आख़िरी 4 अंक।',
     emptyTitle: 'कोई लेन-देन नहीं मिला',
     emptyMessage: 'पूरा रेफ़रेंस डालें और हर अक्षर जाँचें।',
   },
@@ -191,11 +188,10 @@ export const admin: typeof english = {
     save: 'सेटिंग सेव करें',
     saved: 'सेटिंग सेव हो गई।',
   },
-  payouts: {title: 'बैंक भुगतान के अनुरोध', summary: 'एजेंटों के बैंक खाते में पैसे भेजें'},
-  tickets: {title: 'टिकट', summary: 'एजेंटों के सवालों के जवाब दें'},
+  payouts: {title: 'बैंक भुगतान के अनुरोध'},
+  tickets: {title: 'टिकट'},
   coupons: {
     title: 'कूपन',
-    summary: 'एजेंट को वॉलेट के लिए कूपन दें',
   },
   books: {
     title: 'हिसाब की जाँच',

@@ -15,6 +15,14 @@ export const dashboard: typeof english = {
   kycPendingMessage: 'मंज़ूरी मिलते ही सेवाएँ खुल जाएँगी।',
   kycRejectedTitle: 'KYC नामंज़ूर हुआ',
   kycResubmit: 'सुधारकर फिर भेजें',
+  notice: 'सूचना',
+  hideNotice: 'ठीक है',
+  pausedServices: 'रुकी है: {{services}}',
+  badges: {
+    coupon: 'कूपन',
+    couponLabel: 'आपके वॉलेट में नया कूपन है',
+    answers: 'सहायता से नए जवाब: {{total}}',
+  },
   blockers: {
     account_on_hold: 'रोक है',
     kyc_required: 'लॉक',

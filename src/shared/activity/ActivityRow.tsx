@@ -23,6 +23,7 @@ interface ActivitySummaryRowProps {
     'service' | 'amount_paise' | 'status' | 'created_at'
   >;
   customerRef?: string;
+  agentName?: string;
   onPress?(): void;
 }
 
@@ -30,6 +31,7 @@ interface ActivitySummaryRowProps {
 export function ActivitySummaryRow({
   transaction,
   customerRef,
+  agentName,
   onPress,
 }: ActivitySummaryRowProps) {
   const {t} = useTranslation();
@@ -42,9 +44,13 @@ export function ActivitySummaryRow({
     <ListRow
       icon={isNarrowWindow ? undefined : SERVICE_ICONS[service]}
       title={t(`services.${service}`)}
-      subtitle={
-        customerRef ? `${formatMaskedNumber(customerRef)}\n${time}` : time
-      }
+      subtitle={[
+        agentName,
+        customerRef && formatMaskedNumber(customerRef),
+        time,
+      ]
+        .filter(Boolean)
+        .join('\n')}
       value={
         amount_paise > 0
           ? SIGNS[effect] + formatRupees(amount_paise)
@@ -57,15 +63,30 @@ export function ActivitySummaryRow({
   );
 }
 
-/** A transaction in a list; it opens the receipt. */
-export function ActivityRow({transaction}: {transaction: Transaction}) {
+interface ActivityRowProps {
+  transaction: Transaction;
+  agentName?: string;
+  /** The screen that it opens. */
+  route?: 'Receipt' | 'AdminTransaction';
+}
+
+/** A transaction in a list. */
+export function ActivityRow({
+  transaction,
+  agentName,
+  route = 'Receipt',
+}: ActivityRowProps) {
   const navigation = useAppNavigation();
+  const transactionId = transaction.id;
   return (
     <ActivitySummaryRow
       transaction={transaction}
       customerRef={transaction.customer_ref}
+      agentName={agentName}
       onPress={() =>
-        navigation.push('Receipt', {transactionId: transaction.id, transaction})
+        route === 'Receipt'
+          ? navigation.push(route, {transactionId, transaction})
+          : navigation.push(route, {transactionId})
       }
     />
   );

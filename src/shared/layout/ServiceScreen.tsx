@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {MessageCard} from '@components/ui';
 import type {Service} from '@contract';
+import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 
 import {AppScreen, type AppScreenOptions} from './AppScreen';
@@ -14,10 +15,15 @@ export function ServiceScreen({
 }: AppScreenOptions & {service: Service}) {
   const {t} = useTranslation();
   const blocker = useServiceBlocker()(service);
+  const pauseReason = useBusinessSettings().data?.pause_reasons[service];
   if (!blocker) return <AppScreen requiresNetwork {...props} />;
   return (
     <AppScreen title={props.title}>
-      <MessageCard icon={Lock} title={t(`refusals.${blocker}`)} />
+      <MessageCard
+        icon={Lock}
+        title={t(`refusals.${blocker}`)}
+        message={blocker === 'service_paused' ? pauseReason : undefined}
+      />
     </AppScreen>
   );
 }

@@ -13,8 +13,9 @@ export function buildCompanyEntryInput(admin, changes = {}) {
   };
 }
 
-/** The rows of `CALL_TABLE` for the company's books and the admin's notices. */
+/** The rows of `CALL_TABLE` for the company's books and the Dashboard's notices. */
 export const COMPANY_CALLS = [
+  ['markTicketRead', 'verified', ({ticket}) => ({ticket_id: ticket.id})],
   ['compareBalances', 'admins'],
   ['recordCompanyEntry', 'admins', ({admin}) => buildCompanyEntryInput(admin)],
   [

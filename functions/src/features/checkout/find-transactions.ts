@@ -53,11 +53,11 @@ function buildPageQuery(
   [fieldPath, values]: Condition,
 ) {
   let query = transactionsCollection(db)
-    .where('user_id', '==', caller.id)
     .where(fieldPath, 'in', values)
     .orderBy('created_at', 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(SEARCH_PAGE_SIZE + 1);
+  if (caller.role !== 'admin') query = query.where('user_id', '==', caller.id);
   if (from_day)
     query = query.where('created_at', '>=', getIstDayStart(from_day));
   if (to_day)

@@ -1,4 +1,10 @@
-import {addDays, type Coupon, getIstDayStart, istDay} from '@contract';
+import {
+  addDays,
+  type Coupon,
+  getIstDayStart,
+  istDay,
+  listUnexpiredCoupons,
+} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {assertManages} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';
@@ -31,9 +37,12 @@ export const issueCoupon: Handler<'issueCoupon'> = (
       });
     }
 
-    const assignee = await commit.getExisting(usersCollection(db).doc(user_id));
+    const assigneeRef = usersCollection(db).doc(user_id);
+    const assignee = await commit.getExisting(assigneeRef);
     assertManages(caller, assignee);
     if (assignee.role === 'admin') throw new Refusal('forbidden');
+    if (assignee.status !== 'active')
+      throw new Refusal('coupon_agent_disabled');
 
     const coupon: Coupon = {
       id: ref.id,
@@ -47,6 +56,12 @@ export const issueCoupon: Handler<'issueCoupon'> = (
       created_at: commit.now,
     };
     commit.set(ref, coupon);
+    commit.update(assigneeRef, {
+      unredeemed_coupons: [
+        ...listUnexpiredCoupons(assignee, commit.now),
+        {id: coupon.id, expires_at: coupon.expires_at},
+      ],
+    });
     recordAudit(commit, {
       actor_id: caller.id,
       action: 'issueCoupon',

@@ -1,7 +1,12 @@
-import {COMPANY_ACCOUNTS, getCouponStatus} from '@contract';
+import {
+  COMPANY_ACCOUNTS,
+  getCouponStatus,
+  listUnexpiredCoupons,
+} from '@contract';
 import type {Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {fetchAll} from '@server/db/collection';
+import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {couponsCollection} from '@server/db/wallet.collections';
 import {createLeg} from '@server/money/journal/legs';
@@ -47,6 +52,13 @@ export const redeemCoupon: Handler<'redeemCoupon'> = async (
       status: 'redeemed',
       redemption_ref: client_ref,
       redeemed_at: commit.now,
+    });
+    const userRef = usersCollection(db).doc(caller.id);
+    const user = await commit.getExisting(userRef);
+    commit.update(userRef, {
+      unredeemed_coupons: listUnexpiredCoupons(user, commit.now).filter(
+        ({id}) => id !== coupon.id,
+      ),
     });
     return commit.getExisting(ref);
   });

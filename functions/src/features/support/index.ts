@@ -4,7 +4,12 @@ import {commitAtomically} from '@server/db/commit-atomically';
 import {ticketsCollection} from '@server/db/support.collections';
 
 import {createTicket} from './create-ticket';
-import {appendMessage, auditAdminAction, getAccessibleTicket} from './thread';
+import {
+  appendMessage,
+  auditAdminAction,
+  getAccessibleTicket,
+  setTicketUnread,
+} from './thread';
 
 export const supportHandlers: Handlers<typeof supportCalls> = {
   createTicket,
@@ -14,6 +19,14 @@ export const supportHandlers: Handlers<typeof supportCalls> = {
       const {caller} = context;
       const ticket = await getAccessibleTicket(commit, caller, ticket_id);
       await appendMessage(commit, caller, ticket, message);
+    }),
+
+  markTicketRead: (context, {ticket_id}) =>
+    commitAtomically(context, async commit => {
+      const {caller} = context;
+      const ticket = await getAccessibleTicket(commit, caller, ticket_id);
+      if (ticket.user_id === caller.id)
+        await setTicketUnread(commit, ticket, false);
     }),
 
   closeTicket: (context, {ticket_id}) =>

@@ -8,6 +8,7 @@ import {
 import {recordAudit} from '@server/access/audit';
 import {attachPhoto} from '@server/access/photos';
 import {Refusal} from '@server/core/refusal';
+import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {
   ticketMessagesCollection,
@@ -41,6 +42,22 @@ export function auditAdminAction(
     action,
     user_id: ticket.user_id,
     target_id: ticket.id,
+  });
+}
+
+/** Records in its owner's profile whether `ticket` has an answer that they have not opened. */
+export async function setTicketUnread(
+  commit: Commit,
+  ticket: Ticket,
+  isUnread: boolean,
+): Promise<void> {
+  const ownerRef = usersCollection(commit.db).doc(ticket.user_id);
+  const {unread_ticket_ids: ids = []} = await commit.getExisting(ownerRef);
+  if (ids.includes(ticket.id) === isUnread) return;
+  commit.update(ownerRef, {
+    unread_ticket_ids: isUnread
+      ? [...ids, ticket.id]
+      : ids.filter(id => id !== ticket.id),
   });
 }
 
@@ -82,5 +99,6 @@ export async function appendMessage(
     message_count: seq,
     updated_at: commit.now,
   });
+  await setTicketUnread(commit, ticket, !isOwner);
   auditAdminAction(commit, author, ticket, 'replyToTicket');
 }

@@ -1,35 +1,12 @@
 import type {ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
-import {
-  type AuditRecord,
-  normalizeCode,
-  normalizeTyped,
-  type Transaction,
-  type Wallet,
-} from '@contract';
-
-/** Different partners may issue the same reference. */
-const MAX_REFERENCE_MATCH_COUNT = 10;
+import type {AuditRecord, Transaction, UserProfile, Wallet} from '@contract';
 
 export const REVIEW_QUEUE_SOURCE: PagedSource<Transaction> = {
   path: 'transactions',
   where: [['in_review', '==', true]],
   orderBy: ['created_at', 'asc'],
 };
-
-/** Matches `text` as typed and as a code, because a partner's reference may have lower case or dashes. */
-export function getReferenceMatchesSource(
-  field: 'reference' | 'provider_ref',
-  text: string,
-): ListSource<Transaction> {
-  return {
-    path: 'transactions',
-    where: [
-      [field, 'in', [...new Set([normalizeTyped(text), normalizeCode(text)])]],
-    ],
-    limit: MAX_REFERENCE_MATCH_COUNT,
-  };
-}
 
 /** The audit log, newest first. With `userId`, only the actions that affected that user. */
 export function getAuditSource(userId?: string): PagedSource<AuditRecord> {
@@ -45,3 +22,13 @@ export const DEBTS_SOURCE: ListSource<Wallet> = {
   where: [['debt_paise', '!=', 0]],
   orderBy: ['debt_paise', 'desc'],
 };
+
+export function getUserByReferralCodeSource(
+  referralCode: string,
+): ListSource<UserProfile> {
+  return {
+    path: 'users',
+    where: [['referral_code', '==', referralCode]],
+    limit: 1,
+  };
+}

@@ -1,6 +1,7 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Percent from 'lucide-react-native/icons/percent';
 import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -15,6 +16,7 @@ export const CONSOLE_ENTRIES = {
   services: [
     {textKey: 'admin.slabs', icon: Percent, route: 'AdminSlabs'},
     {textKey: 'admin.switches', icon: CirclePause, route: 'AdminServices'},
+    {textKey: 'adminHome.notice', icon: Megaphone, route: 'AdminNotice'},
   ],
   money: [
     {textKey: 'admin.books', icon: Scale, route: 'AdminBooks'},

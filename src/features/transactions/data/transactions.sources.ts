@@ -1,4 +1,3 @@
-import type {ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import {
   DAY_MS,
@@ -32,19 +31,5 @@ export function getHistorySource(
     path: 'transactions',
     where,
     orderBy: ['created_at', 'desc'],
-  };
-}
-
-/** At most 30 of the user's transactions, in no useful order. */
-export function getTransactionsByIdSource(
-  userId: string,
-  ids: string[],
-): ListSource<Transaction> {
-  return {
-    path: 'transactions',
-    where: [
-      ['user_id', '==', userId],
-      ['id', 'in', ids],
-    ],
   };
 }

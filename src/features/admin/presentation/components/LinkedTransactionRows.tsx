@@ -1,6 +1,5 @@
 import type {Transaction} from '@contract';
-import {ActivitySummaryRow} from '@shared/activity/ActivityRow';
-import {useAppNavigation} from '@shared/routes';
+import {ActivityRow} from '@shared/activity/ActivityRow';
 
 /** Rows that open the admin's view of each transaction. */
 export function LinkedTransactionRows({
@@ -8,15 +7,11 @@ export function LinkedTransactionRows({
 }: {
   transactions: Transaction[];
 }) {
-  const navigation = useAppNavigation();
   return transactions.map(transaction => (
-    <ActivitySummaryRow
+    <ActivityRow
       key={transaction.id}
       transaction={transaction}
-      customerRef={transaction.customer_ref}
-      onPress={() =>
-        navigation.push('AdminTransaction', {transactionId: transaction.id})
-      }
+      route="AdminTransaction"
     />
   ));
 }

@@ -4,11 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {callFunction} from '@api/call';
+import {useLiveList} from '@api/useLive';
 import {TextField} from '@components/form';
-import {Button, ListRow, Sheet, Text} from '@components/ui';
+import {Banner, Button, ListRow, Sheet, Skeleton, Text} from '@components/ui';
 import {reasonSchema, referralCodeSchema, type UserProfile} from '@contract';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
+import {QueryView} from '@shared/layout/QueryView';
+import {UserRow} from '@shared/users/UserRow';
+import {useDebouncedValue} from '@utils/useDebouncedValue';
+
+import {getUserByReferralCodeSource} from '../../data/admin.sources';
 
 const moveFormSchema = z.object({
   referral_code: referralCodeSchema,
@@ -29,6 +35,12 @@ export function MoveRetailerRow({user, onSuccess}: MoveRetailerRowProps) {
   const form = useSchemaForm(moveFormSchema, {referral_code: '', reason: ''});
   const [step, setStep] = useState<Step>({name: 'closed'});
   const closeSheet = () => setStep({name: 'closed'});
+  const code = referralCodeSchema.safeParse(form.watch('referral_code')).data;
+  const searchCode = useDebouncedValue(code);
+  const matches = useLiveList(
+    code && code === searchCode ? getUserByReferralCodeSource(code) : null,
+  );
+  const distributor = matches.data?.find(({status}) => status === 'active');
   const title = t('admin.user.moveRetailer.title');
   return (
     <>
@@ -50,9 +62,24 @@ export function MoveRetailerRow({user, onSuccess}: MoveRetailerRowProps) {
             label={t('admin.user.moveRetailer.code')}
             hint={t('admin.user.moveRetailer.codeHint')}
           />
+          {code ? (
+            <QueryView query={matches} skeleton={<Skeleton rowCount={1} />}>
+              {() =>
+                distributor ? (
+                  <UserRow user={distributor} />
+                ) : (
+                  <Banner
+                    tone="danger"
+                    message={t('refusals.referral_code_unknown')}
+                  />
+                )
+              }
+            </QueryView>
+          ) : null}
           <TextField form={form} name="reason" label={t('common.reason')} />
           <Button
             title={t('common.continue')}
+            disabled={Boolean(code) && !distributor}
             onPress={form.handleSubmit(details =>
               setStep({name: 'pin', details}),
             )}
@@ -65,10 +92,8 @@ export function MoveRetailerRow({user, onSuccess}: MoveRetailerRowProps) {
           rows={[
             {label: user.name, value: user.mobile},
             {
-              label: t('admin.user.moveRetailer.code'),
-              value:
-                step.details.referral_code ||
-                t('admin.user.moveRetailer.company'),
+              label: t('adminHome.newDistributor'),
+              value: distributor?.name ?? t('admin.user.moveRetailer.company'),
             },
           ]}
           action={pin =>

@@ -9,12 +9,15 @@ import {ReasonSheet} from '@shared/users/ReasonSheet';
 
 interface ReasonPinSheetProps extends Omit<PinActionSheetProps, 'action'> {
   message: string;
+  /** Common reasons, offered as chips. */
+  presets?: readonly string[];
   action(confirmation: {pin: string; reason: string}): Promise<unknown>;
 }
 
 /** A `PinActionSheet` that first explains the action in `message` and asks for its reason. */
 export function ReasonPinSheet({
   message,
+  presets,
   action,
   ...props
 }: ReasonPinSheetProps) {
@@ -26,6 +29,7 @@ export function ReasonPinSheet({
     <ReasonSheet
       title={props.title}
       message={message}
+      presets={presets}
       confirmTitle={t('common.continue')}
       confirmVariant="primary"
       onConfirm={setReason}

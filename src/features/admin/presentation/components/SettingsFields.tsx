@@ -5,6 +5,7 @@ import {TextField} from '@components/form';
 import {Section, Text} from '@components/ui';
 import type {CompanySettings} from '@contract';
 import {useDevices} from '@providers/devices.context';
+import {IfscNotice, useIfscLookup} from '@shared/forms/IfscNotice';
 
 import type {SettingsFormValues} from '../../domain/settings-form';
 
@@ -15,6 +16,7 @@ export function SettingsFields({
 }) {
   const {t} = useTranslation();
   const {appVersion} = useDevices();
+  const ifscLookup = useIfscLookup(form.watch('company_bank_account.ifsc'));
   return (
     <>
       <TextField
@@ -73,6 +75,7 @@ export function SettingsFields({
         kind="code"
         label={t('common.fields.ifsc')}
       />
+      {ifscLookup && <IfscNotice lookup={ifscLookup} />}
     </>
   );
 }

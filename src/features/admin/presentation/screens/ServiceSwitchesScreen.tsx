@@ -14,6 +14,7 @@ import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import {colors} from '@theme/tokens';
 
+import {ReasonPinSheet} from '../components/ReasonPinSheet';
 import {describeDetails} from '../describe-audit';
 
 const TRACK_COLORS = {true: colors.success.DEFAULT, false: colors.muted};
@@ -21,6 +22,34 @@ const TRACK_COLORS = {true: colors.success.DEFAULT, false: colors.muted};
 interface PauseChange {
   service: Service;
   is_paused: boolean;
+}
+
+function PauseSheet({change, onClose}: {change: PauseChange; onClose(): void}) {
+  const {t} = useTranslation();
+  const rows = describeDetails({service: change.service});
+  return change.is_paused ? (
+    <ReasonPinSheet
+      title={t('admin.switches.pause')}
+      message={t('adminHome.pause.message')}
+      presets={[
+        t('adminHome.pause.bankDown'),
+        t('adminHome.pause.maintenance'),
+      ]}
+      rows={rows}
+      confirmVariant="danger"
+      action={confirmation =>
+        callFunction('setServicePaused', {...change, ...confirmation})
+      }
+      onClose={onClose}
+    />
+  ) : (
+    <PinActionSheet
+      title={t('admin.switches.resume')}
+      rows={rows}
+      action={pin => callFunction('setServicePaused', {...change, pin})}
+      onClose={onClose}
+    />
+  );
 }
 
 export function ServiceSwitchesScreen() {
@@ -68,15 +97,7 @@ export function ServiceSwitchesScreen() {
           </View>
         )}
       </QueryView>
-      {change && (
-        <PinActionSheet
-          title={t(`admin.switches.${change.is_paused ? 'pause' : 'resume'}`)}
-          rows={describeDetails({service: change.service})}
-          confirmVariant={change.is_paused ? 'danger' : 'primary'}
-          action={pin => callFunction('setServicePaused', {...change, pin})}
-          onClose={() => setChange(null)}
-        />
-      )}
+      {change && <PauseSheet change={change} onClose={() => setChange(null)} />}
     </AppScreen>
   );
 }

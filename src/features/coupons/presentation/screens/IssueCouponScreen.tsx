@@ -46,7 +46,7 @@ export function IssueCouponScreen({navigation}: RouteProps<'IssueCoupon'>) {
   const footer = (
     <Button
       title={t('common.continue')}
-      disabled={mobile !== undefined && !agent}
+      disabled={mobile !== undefined && agent?.status !== 'active'}
       onPress={form.handleSubmit(values => setValuePaise(values.value_paise))}
     />
   );
@@ -77,6 +77,9 @@ export function IssueCouponScreen({navigation}: RouteProps<'IssueCoupon'>) {
           }
         </QueryView>
       ) : null}
+      {agent?.status === 'disabled' && (
+        <Banner tone="danger" message={t('refusals.coupon_agent_disabled')} />
+      )}
       <AmountField
         form={form}
         name="value_paise"

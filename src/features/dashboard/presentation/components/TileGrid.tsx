@@ -9,6 +9,7 @@ import {useAppNavigation} from '@shared/routes';
 
 import type {Tile} from '../tiles';
 import {ApprovalsBadge} from './ApprovalsBadge';
+import {CouponBadge} from './CouponBadge';
 
 /** The app's menu: four tiles to a row. */
 export function TileGrid({tiles}: {tiles: Tile[]}) {
@@ -19,33 +20,35 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
   const renderTile = ({name, icon, service, route, params}: Tile) => {
     const blocker = service && getBlocker(service);
     return (
-      <Touchable
-        key={name}
-        disabled={Boolean(blocker)}
-        onPress={() =>
-          navigation.dispatch(CommonActions.navigate(route, params))
-        }
-        className="w-1/4 items-center gap-1 py-2">
-        <IconDisc
-          icon={blocker ? Lock : icon}
-          tone={service && !blocker ? 'primary' : 'neutral'}
-          size={48}
-        />
-        <Text
-          variant="caption"
-          weight="semibold"
-          tone="neutral"
-          maxFontSizeMultiplier={1.2}
-          className="text-center">
-          {t(`dashboard.tiles.${name}`)}
-        </Text>
-        {blocker && (
-          <Text variant="caption" className="-mt-1">
-            {t(`dashboard.blockers.${blocker}`)}
+      <View key={name} className="w-1/4">
+        <Touchable
+          disabled={Boolean(blocker)}
+          onPress={() =>
+            navigation.dispatch(CommonActions.navigate(route, params))
+          }
+          className="grow items-center gap-1 py-2">
+          <IconDisc
+            icon={blocker ? Lock : icon}
+            tone={service && !blocker ? 'primary' : 'neutral'}
+            size={48}
+          />
+          <Text
+            variant="caption"
+            weight="semibold"
+            tone="neutral"
+            maxFontSizeMultiplier={1.2}
+            className="text-center">
+            {t(`dashboard.tiles.${name}`)}
           </Text>
-        )}
-        {name === 'approvals' && <ApprovalsBadge />}
-      </Touchable>
+          {blocker && (
+            <Text variant="caption" className="-mt-1">
+              {t(`dashboard.blockers.${blocker}`)}
+            </Text>
+          )}
+          {name === 'approvals' && <ApprovalsBadge />}
+        </Touchable>
+        {name === 'wallet' && <CouponBadge />}
+      </View>
     );
   };
 

@@ -1,4 +1,3 @@
-import Headset from 'lucide-react-native/icons/headset';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,11 +11,15 @@ import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 
+import {CompanySection} from '../components/CompanySection';
 import {DebtSection} from '../components/DebtSection';
 import {InterruptedFormBanners} from '../components/InterruptedFormBanners';
 import {KycBanner} from '../components/KycBanner';
+import {NoticeBanner} from '../components/NoticeBanner';
+import {PauseBanners} from '../components/PauseBanners';
 import {RecentSection} from '../components/RecentSection';
-import {SettingsBanners} from '../components/SettingsBanners';
+import {SetupSection} from '../components/SetupSection';
+import {SupportButton} from '../components/SupportButton';
 import {TileGrid} from '../components/TileGrid';
 import {UnfinishedEntry} from '../components/UnfinishedEntry';
 import {UnresolvedBanners} from '../components/UnresolvedBanners';
@@ -45,13 +48,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
             {shop_name}
           </Text>
         </View>
-        {isAgent && (
-          <IconButton
-            icon={Headset}
-            label={t('dashboard.tiles.support')}
-            onPress={() => navigation.navigate('Support')}
-          />
-        )}
+        {isAgent && <SupportButton />}
         <IconButton
           icon={UserRound}
           label={t('dashboard.tiles.profile')}
@@ -66,6 +63,8 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <UnresolvedBanners />
           <UnfinishedEntry />
           <DebtSection />
+          <NoticeBanner />
+          <PauseBanners />
           <WalletCard />
           <Section title={t('dashboard.services')}>
             <TileGrid tiles={SERVICE_TILES} />
@@ -74,7 +73,9 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
       )}
       {!isAgent && (
         <>
-          <SettingsBanners />
+          <PauseBanners />
+          <CompanySection />
+          <SetupSection />
           <WorkQueues />
         </>
       )}

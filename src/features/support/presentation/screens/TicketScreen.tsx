@@ -1,10 +1,11 @@
-import {type ComponentRef, useRef} from 'react';
+import {type ComponentRef, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {useCall} from '@api/useCall';
 import {useLiveDocument} from '@api/useLive';
 import {Button} from '@components/ui';
+import {useProfile} from '@providers/profile.context';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {DocumentView} from '@shared/layout/DocumentView';
@@ -22,6 +23,13 @@ export function TicketScreen({route}: RouteProps<'Ticket'>) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollToNewest = () =>
     scrollRef.current?.scrollToEnd({animated: false});
+
+  const {mutate: markRead} = useCall('markTicketRead');
+  const isUnread = useProfile().unread_ticket_ids?.includes(ticketId);
+  const isLoaded = Boolean(ticket.data);
+  useEffect(() => {
+    if (isUnread && isLoaded) markRead({ticket_id: ticketId});
+  }, [isUnread, isLoaded, markRead, ticketId]);
 
   const closeButton = ticket.data && ticket.data.status !== 'closed' && (
     <Button

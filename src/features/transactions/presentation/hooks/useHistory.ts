@@ -10,10 +10,10 @@ import {
 } from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useSavedHistoryStore} from '@shared/activity/saved-history.store';
+import {createSearchLoader} from '@shared/activity/search-loader';
 import type {ListState} from '@shared/layout/PagedList';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
 
-import {createSearchLoader} from '../../data/search-loader';
 import {getHistorySource} from '../../data/transactions.sources';
 import {
   type HistoryFilter,

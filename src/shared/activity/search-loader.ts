@@ -3,11 +3,11 @@ import type {PageLoader} from '@api/follow-pages';
 import {getQueryScope} from '@api/query-client';
 import {compareNewestFirst, type DayRange, type Transaction} from '@contract';
 
-import {getTransactionsByIdSource} from './transactions.sources';
+import {getTransactionsByIdSource} from './search.sources';
 
-/** Pages of `findTransactions`. The server finds the matches, and listeners follow them by id. */
+/** Pages of `findTransactions`. The server finds the matches, and listeners follow them by id. `userId` is `null` for an admin. */
 export function createSearchLoader(
-  userId: string,
+  userId: string | null,
   text: string,
   range: DayRange | null,
 ): PageLoader<Transaction> {
