@@ -9,6 +9,7 @@ import {
   panLocksCollection,
   restrictedPansCollection,
 } from '@server/db/identity.collections';
+import {readWallet} from '@server/money/journal/wallet';
 
 function computePanHash(secrets: Secrets, {pan}: User): string {
   return computeKeyedHash(secrets, 'agent-pan', pan);
