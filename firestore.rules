@@ -197,6 +197,10 @@ service cloud.firestore {
       allow read: if isAdmin();
     }
 
+    match /partnerAlerts/{partnerId} {
+      allow read: if isAdmin();
+    }
+
     match /booksChecks/{checkId} {
       allow read: if isAdmin();
     }

@@ -17,6 +17,7 @@ import {duesCalls} from './features/dues';
 import {identityCalls} from './features/identity';
 import {microAtmCalls} from './features/micro-atm';
 import {panCalls} from './features/pan';
+import {partnerStepCalls} from './features/partner-steps';
 import {payoutsCalls} from './features/payouts';
 import {photosCalls} from './features/photos';
 import {profileCalls} from './features/profile';
@@ -47,6 +48,7 @@ export const CALLS = {
   ...identityCalls,
   ...microAtmCalls,
   ...panCalls,
+  ...partnerStepCalls,
   ...payoutsCalls,
   ...photosCalls,
   ...profileCalls,

@@ -19,6 +19,7 @@ export * from './features/dues';
 export * from './features/identity';
 export * from './features/micro-atm';
 export * from './features/pan';
+export * from './features/partner-steps';
 export * from './features/payouts';
 export * from './features/photos';
 export * from './features/profile';

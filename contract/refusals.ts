@@ -10,6 +10,7 @@ import {DOWNLINE_REFUSALS} from './features/downline';
 import {DUES_REFUSALS} from './features/dues';
 import {IDENTITY_REFUSALS} from './features/identity';
 import {PAN_REFUSALS} from './features/pan';
+import {PARTNER_STEP_REFUSALS} from './features/partner-steps';
 import {PAYOUTS_REFUSALS} from './features/payouts';
 import {PHOTOS_REFUSALS} from './features/photos';
 import {PROFILE_REFUSALS} from './features/profile';
@@ -49,6 +50,7 @@ export const REFUSAL_REASONS = [
   ...DUES_REFUSALS,
   ...IDENTITY_REFUSALS,
   ...PAN_REFUSALS,
+  ...PARTNER_STEP_REFUSALS,
   ...PAYOUTS_REFUSALS,
   ...PHOTOS_REFUSALS,
   ...PROFILE_REFUSALS,

@@ -1,13 +1,14 @@
 import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
-import {MAX_CAPTURE_LENGTH, readCapture} from '../fingerprint/capture';
+import {captureSchema} from '../fingerprint/capture';
 import {
   aadhaarSchema,
   coordinatesSchema,
   deviceDetailsSchema,
   documentIdSchema,
   mobileSchema,
+  partnerReferenceSchema,
 } from '../input/identifiers';
 import type {PartnerSteps} from '../records/settings';
 import type {TransactionResult} from '../records/transaction';
@@ -48,10 +49,7 @@ const accountFields = {
 
 const fingerprintFields = {
   ...accountFields,
-  pid_xml: z
-    .string({error: 'required'})
-    .max(MAX_CAPTURE_LENGTH, {error: 'too_long', abort: true})
-    .refine(xml => readCapture(xml).ok, {error: 'capture_invalid'}),
+  pid_xml: captureSchema,
   device: deviceDetailsSchema.nullish(),
 };
 
@@ -60,7 +58,7 @@ const transactionFields = {
   ...getCredentialFields(AEPS_WITHDRAWAL_SERVICE),
   consent: z.literal(true, {error: 'consent_required'}),
   customer_mobile: mobileSchema.nullish(),
-  otp_reference: z.string().max(100).nullish(),
+  otp_reference: partnerReferenceSchema.nullish(),
 };
 
 export const AEPS_REFUSALS = [

@@ -5,6 +5,7 @@ import {clientRefSchema, documentIdSchema} from '../input/identifiers';
 import type {Service} from '../services';
 import type {Transaction, TransactionResult} from '../records/transaction';
 import {type SearchPage, searchRequestSchema} from '../transaction-search';
+import type {EnrolmentStep} from './partner-steps';
 
 export const CHECKOUT_REFUSALS = [
   'low_balance',
@@ -24,11 +25,15 @@ const transactionIdInput = z.object({transaction_id: documentIdSchema});
 
 /** The calls that every service shares. */
 export const checkoutCalls = {
-  /** The services whose partner is connected, and whether `agent_location` is declared. */
+  /** The services whose partner is connected, whether `agent_location` is declared, and the caller's next one-time step. */
   getCapabilities: {
     access: 'user',
     input: z.object({}),
-    result: declareResult<{services: Service[]; requires_location: boolean}>(),
+    result: declareResult<{
+      services: Service[];
+      requires_location: boolean;
+      enrolment_step: EnrolmentStep | null;
+    }>(),
   },
   /**
    * Resolves a lost reply. Returns the transaction, or cancels `client_ref` and

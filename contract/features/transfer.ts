@@ -10,6 +10,8 @@ import {
   ifscSchema,
   mobileSchema,
   otpSchema,
+  partnerOtpSchema,
+  partnerReferenceSchema,
 } from '../input/identifiers';
 import {codeSchema, createLineSchema, personNameSchema} from '../input/text';
 import type {PartnerSteps} from '../records/settings';
@@ -82,8 +84,10 @@ export interface RemitterSummary {
   id: string;
   name: string;
   monthly_limit_paise: number;
-  /** Left in the current IST month, across all shops. */
+  /** Left in the current IST month, across all shops; at most what the partner allows. */
   remaining_paise: number;
+  /** Whether the partner needs the remitter's eKYC before a transfer. */
+  needs_ekyc: boolean;
   beneficiaries: BeneficiarySummary[];
 }
 
@@ -170,7 +174,11 @@ export const transferCalls = {
   addBeneficiary: {
     access: 'agent',
     hourlyLimit: 120,
-    input: beneficiaryAccountInput.extend({name: personNameSchema}),
+    input: beneficiaryAccountInput.extend({
+      name: personNameSchema,
+      /** For `beneficiary_mobile`. It is passed to the partner, and never stored. */
+      mobile: mobileSchema.nullish(),
+    }),
     result: declareResult<BeneficiarySummary>(),
   },
   deleteBeneficiary: {
@@ -191,8 +199,8 @@ export const transferCalls = {
     input: transferInput.extend({
       ...getCredentialFields(TRANSFER_SERVICE),
       mode: z.enum(TRANSFER_MODES),
-      otp: otpSchema.nullish(),
-      otp_reference: z.string().max(100).nullish(),
+      otp: partnerOtpSchema.nullish(),
+      otp_reference: partnerReferenceSchema.nullish(),
       location: coordinatesSchema.nullish(),
       device: deviceDetailsSchema.nullish(),
     }),

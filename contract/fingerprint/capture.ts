@@ -62,3 +62,9 @@ export function readCapture(xml: string): CaptureSummary {
     quality: quality >= 0 ? quality : null,
   };
 }
+
+/** A successful capture's XML, unchanged. */
+export const captureSchema = z
+  .string({error: 'required'})
+  .max(MAX_CAPTURE_LENGTH, {error: 'too_long', abort: true})
+  .refine(xml => readCapture(xml).ok, {error: 'capture_invalid'});

@@ -45,6 +45,16 @@ export const pinSchema = codeSchema.regex(/^\d{4}$/, {error: 'pin_format'});
 
 export const otpSchema = codeSchema.regex(/^\d{6}$/, {error: 'otp_format'});
 
+/** An OTP that a partner issues. */
+export const partnerOtpSchema = codeSchema.regex(/^\d{4,8}$/, {
+  error: 'partner_otp_format',
+});
+
+/** A partner's opaque reference, which the app hands back unchanged. */
+export const partnerReferenceSchema = z
+  .string({error: 'required'})
+  .max(200, {error: 'too_long'});
+
 export const emailSchema = rawTextSchema
   .overwrite(text => normalizeTyped(text).toLowerCase())
   .min(1, {error: 'required', abort: true})

@@ -110,6 +110,7 @@ function listNotes(
   ) {
     return [labels.bankRefundNote];
   }
+  if (transaction.awaits_refund_otp) return [labels.refundOtpNote];
   if (transaction.service !== 'aeps_ms' || !account) return [];
   const entryCount =
     account.statement_rows.length + account.statement_lines.length;

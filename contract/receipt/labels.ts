@@ -19,6 +19,7 @@ interface ReceiptLabels {
   fields: Record<ReceiptField, string>;
   emptyStatement: string;
   bankRefundNote: string;
+  refundOtpNote: string;
   footer: string;
 }
 
@@ -83,6 +84,8 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
     emptyStatement: 'The bank sent no recent entries.',
     bankRefundNote:
       'If your account was debited, your bank must refund it within 5 days.',
+    refundOtpNote:
+      'This transfer failed. For your refund, come to this shop with your mobile.',
     footer: 'Served with Khidki',
   },
   hi: {
@@ -143,6 +146,8 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
     },
     emptyStatement: 'बैंक ने कोई हाल की एंट्री नहीं भेजी।',
     bankRefundNote: 'अगर खाते से पैसे कटे हैं, तो आपके बैंक को 5 दिन में लौटाने होंगे।',
+    refundOtpNote:
+      'यह ट्रांसफ़र असफल रहा। रिफ़ंड के लिए अपना मोबाइल लेकर इस दुकान पर आएँ।',
     footer: 'खिड़की की सेवा',
   },
 };

@@ -39,14 +39,31 @@ export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
   notice: null,
 };
 
+/** Attributes of the scanner's `PidOptions`. The defaults are `env` P, `fType` 2 and no `wadh`. */
+export interface ScannerOptions {
+  env?: 'P' | 'PP' | 'S';
+  fType?: 0 | 1 | 2;
+  wadh?: string;
+}
+
 /** The extra steps that the banking partner requires. The server enforces them. */
 export interface PartnerSteps {
+  agent_enrolment: boolean;
+  agent_ekyc: boolean;
   agent_daily_fingerprint: boolean;
   aeps_customer_mobile: boolean;
   /** Withdrawals above this amount need a customer OTP; `null` for never. */
   aeps_otp_above_paise: number | null;
   remitter_id_document: boolean;
+  /** A remitter's fingerprint, birth date and address, once. */
+  remitter_ekyc: boolean;
+  /** The partner has its own monthly limit for each remitter. */
+  remitter_limit: boolean;
+  beneficiary_mobile: boolean;
   transfer_otp: boolean;
   /** The phone's location with each transfer and card withdrawal. AEPS always requires it. */
   agent_location: boolean;
+  scanner_options?: Partial<
+    Record<'customer' | 'agent_daily' | 'ekyc', ScannerOptions>
+  >;
 }

@@ -104,6 +104,8 @@ export interface Transaction extends CashRecord {
   allowance: {remitter_id: string; month: string} | null;
   /** Micro ATM only: the second step, recorded before it is sent to the partner. */
   card_decision: 'confirm' | 'reverse' | null;
+  /** A transfer has failed, and stays `pending` because the partner holds its refund for the remitter's OTP. */
+  awaits_refund_otp?: boolean;
   /** A fetched bill only: the partner's reference of that fetch. */
   fetch_reference?: string;
   /** The partner is never called after this time. */

@@ -27,6 +27,12 @@ export interface KycApproval extends ShopDetails {
   approved_at: number;
 }
 
+/** An agent's completed one-time steps at one banking partner. */
+export interface PartnerEnrolment {
+  agent_code?: string;
+  has_ekyc?: boolean;
+}
+
 /** `users/{uid}`. In every record, times are epoch milliseconds. */
 export interface User {
   id: string;
@@ -61,6 +67,8 @@ export interface User {
   activation: Activation | null;
   /** When the mobile was last changed, or the password or PIN last reset. */
   recovered_at: number | null;
+  /** By partner id. */
+  enrolments?: Record<string, PartnerEnrolment>;
   /** `null` until the first sign-in sets a PIN. */
   pin_hash: string | null;
   pin_fail_count: number;

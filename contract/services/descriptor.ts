@@ -19,6 +19,8 @@ export interface ServiceDescriptor {
   limits: AmountLimits | null;
   /** The `payload` fields that its receipt shows, in order. */
   receiptFields: readonly PayloadField[];
+  /** Whether the customer's OTP can release a refund. Otherwise `refund_pending` counts as `pending`. */
+  hasOtpRefunds?: boolean;
   /** How long after a final status the partner is asked again, in ascending order. */
   listRecheckDelaysMs(transaction: Pick<Transaction, 'payload'>): number[];
   /** Whether an admin may mark an open transaction as successful. The default is yes. */

@@ -13,6 +13,7 @@ export const TRANSFER_SERVICE = {
     'transfer_mode',
     ...PARTNER_RECEIPT_FIELDS,
   ],
+  hasOtpRefunds: true,
   // A bank can return a NEFT on a later working day.
   listRecheckDelaysMs: ({payload}) =>
     payload.transfer_mode === 'NEFT' ? [DAY_MS, 3 * DAY_MS] : [DAY_MS],

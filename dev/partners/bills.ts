@@ -18,6 +18,7 @@ const readNextOutcome = definePartnerSwitch('next_bill_outcome', [
   ...COMMON_OUTCOMES,
   'provider_down',
   'amount_rejected',
+  'partner_low_balance',
 ]);
 const readNextFetch = definePartnerSwitch('next_bill_fetch', [
   'due',

@@ -7,6 +7,7 @@ import {createStandInAeps} from './aeps';
 import {addReportedBalance} from './balance';
 import {createStandInBills} from './bills';
 import {createStandInCards} from './card';
+import {createStandInEnrolment} from './enrolment';
 import {createStandInNetwork} from './network';
 import {createStandInPan} from './pan';
 import {createStandInPayouts} from './payouts';
@@ -26,6 +27,7 @@ export function createStandInPartners(
   return {
     banking: {
       getRequiredSteps: agentId => readStandInSteps(db, agentId),
+      enrolment: createStandInEnrolment(context),
       aeps: addReportedBalance(context, createStandInAeps(context)),
       cards: addReportedBalance(context, createStandInCards(context)),
       transfers: addReportedBalance(context, createStandInTransfers(context)),

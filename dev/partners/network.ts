@@ -2,11 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 
-import {
-  FAILURE_REASONS,
-  type FailureReason,
-  type TransactionPayload,
-} from '@contract';
+import {FAILURE_REASONS, type TransactionPayload} from '@contract';
 import {generateCode} from '@server/core/crypto';
 import type {Clock} from '@server/core/dependencies';
 import {defineCollection} from '@server/db/collection';
@@ -30,15 +26,22 @@ export const COMMON_OUTCOMES = [
   'timeout_before',
   'timeout_after',
 ] as const;
-export type ScriptedOutcome = (typeof COMMON_OUTCOMES)[number] | FailureReason;
+
+const DECLINE_REASONS = [...FAILURE_REASONS, 'partner_low_balance'] as const;
+type DeclineReason = (typeof DECLINE_REASONS)[number];
+
+export type ScriptedOutcome =
+  (typeof COMMON_OUTCOMES)[number] | DeclineReason | 'refund_pending';
 
 /** The stand-in partners' own record of a reference, independent of Khidki's. */
 export interface PartnerRecord {
   reference: string;
   agent_id: string;
   amount_paise: number;
-  status: 'pending' | 'success' | 'failed' | 'reversed';
-  failure_reason: FailureReason | null;
+  status: 'pending' | 'success' | 'failed' | 'reversed' | 'refund_pending';
+  failure_reason: DeclineReason | null;
+  /** Set for a transfer. */
+  remitter_mobile: string | null;
   provider_ref: string;
   /** Reported with a success. */
   payload: TransactionPayload;
@@ -52,7 +55,8 @@ export const partnerRecordsCollection =
 /** The payment network behind every stand-in partner. */
 export interface StandInNetwork extends Pick<MoneyPartner, 'queryStatus'> {
   submit(
-    request: Omit<MoneyRequest, keyof Deadline> & Partial<Deadline>,
+    request: Omit<MoneyRequest, keyof Deadline> &
+      Partial<Deadline> & {remitter?: {mobile: string}},
     scripted: ScriptedOutcome,
     payload: TransactionPayload,
   ): Promise<PartnerOutcome>;
@@ -75,7 +79,8 @@ function toPartnerOutcome(
   const {status, provider_ref: providerRef} = record;
   if (status === 'success')
     return {status, providerRef, payload: record.payload};
-  if (status === 'pending') return {status, providerRef};
+  if (status === 'pending' || status === 'refund_pending')
+    return {status, providerRef};
   return {
     status,
     providerRef,
@@ -98,21 +103,29 @@ export function createStandInNetwork(
   clock: Clock,
 ): StandInNetwork {
   return {
-    async submit({reference, agent, amountPaise, signal}, scripted, payload) {
+    async submit(
+      {reference, agent, amountPaise, signal, remitter},
+      scripted,
+      payload,
+    ) {
       if (scripted === 'timeout_before')
         throw new Error('Stand-in timeout before acting');
       if (scripted === 'slow') await sleep(SLOW_RESPONSE_MS);
       signal?.throwIfAborted();
 
       const failureReason =
-        FAILURE_REASONS.find(reason => reason === scripted) ?? null;
-      const acceptedStatus = scripted === 'pending' ? 'pending' : 'success';
+        DECLINE_REASONS.find(reason => reason === scripted) ?? null;
+      const acceptedStatus =
+        scripted === 'pending' || scripted === 'refund_pending'
+          ? scripted
+          : 'success';
       const record = {
         reference,
         agent_id: agent.id,
         amount_paise: amountPaise,
         status: failureReason ? 'failed' : acceptedStatus,
         failure_reason: failureReason,
+        remitter_mobile: remitter?.mobile ?? null,
         provider_ref: `SAMPLE${generateDigits(10)}`,
         payload,
         received_at: clock.now(),

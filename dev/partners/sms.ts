@@ -12,7 +12,7 @@ import type {StandInContext} from './network';
 
 export interface SmsMessage {
   mobile: string;
-  purpose: OtpPurpose | NoticePurpose;
+  purpose: OtpPurpose | NoticePurpose | 'partner';
   /** Empty in a notice. */
   code: string;
   sent_at: number;

@@ -17,11 +17,26 @@ const readDeclaredStep = definePartnerSwitch('partner_steps', [
   'agent_location',
 ]);
 
+const readOnboardingStep = definePartnerSwitch('partner_onboarding', [
+  'none',
+  'all',
+  'agent_enrolment',
+  'agent_ekyc',
+  'remitter_ekyc',
+  'remitter_limit',
+  'beneficiary_mobile',
+]);
+
 export async function readStandInSteps(
   db: Firestore,
   agentId: string,
 ): Promise<PartnerSteps> {
-  const declared = await readDeclaredStep(db, agentId);
+  const [declared, onboarding] = await Promise.all([
+    readDeclaredStep(db, agentId),
+    readOnboardingStep(db, agentId),
+  ]);
+  const isOnboardingStep = (step: typeof onboarding) =>
+    onboarding === 'all' || onboarding === step;
   const isDeclared = (step: typeof declared) =>
     declared === 'all' || declared === step;
   return {
@@ -31,5 +46,11 @@ export async function readStandInSteps(
     remitter_id_document: isDeclared('remitter_id_document'),
     transfer_otp: isDeclared('transfer_otp'),
     agent_location: isDeclared('agent_location'),
+    agent_enrolment: isOnboardingStep('agent_enrolment'),
+    agent_ekyc: isOnboardingStep('agent_ekyc'),
+    remitter_ekyc: isOnboardingStep('remitter_ekyc'),
+    remitter_limit: isOnboardingStep('remitter_limit'),
+    beneficiary_mobile: isOnboardingStep('beneficiary_mobile'),
+    scanner_options: {ekyc: {wadh: 'U0FNUExF'}},
   };
 }

@@ -1,6 +1,8 @@
 import type {TransferPartner} from '@server/partners/transfer.partner';
 
+import {createStandInRemitters} from './enrolment';
 import {COMMON_OUTCOMES, generateDigits, type StandInContext} from './network';
+import {createStandInRefunds} from './refunds';
 import {definePartnerSwitch} from './switches';
 
 const readNextOutcome = definePartnerSwitch('next_transfer_outcome', [
@@ -8,6 +10,8 @@ const readNextOutcome = definePartnerSwitch('next_transfer_outcome', [
   'account_invalid',
   'bank_down',
   'bank_limit',
+  'refund_pending',
+  'partner_low_balance',
 ]);
 const readNextNameCheck = definePartnerSwitch('next_name_check', [
   'found',
@@ -21,16 +25,18 @@ const readNextRegistration = definePartnerSwitch('next_remitter_registration', [
   'rejected',
 ]);
 
-export function createStandInTransfers({
-  db,
-  network,
-}: StandInContext): TransferPartner {
+export function createStandInTransfers(
+  context: StandInContext,
+): TransferPartner {
+  const {db, network} = context;
   return {
     id: 'sample-bank',
     queryStatus: query => network.queryStatus(query),
     registerRemitter: async ({agent}) => ({
       isAccepted: (await readNextRegistration(db, agent.id)) === 'accepted',
     }),
+    remitters: createStandInRemitters(context),
+    refunds: createStandInRefunds(context),
     addBeneficiary: async () => ({partnerRef: null}),
 
     async checkAccountName({agent, accountNo}) {

@@ -14,9 +14,11 @@ import {couponsHandlers} from './features/coupons';
 import {deletionHandlers} from './features/deletion';
 import {downlineHandlers} from './features/downline';
 import {duesHandlers} from './features/dues';
+import {enrolmentHandlers} from './features/enrolment';
 import {identityHandlers} from './features/identity';
 import {microAtmHandlers} from './features/micro-atm';
 import {panHandlers} from './features/pan';
+import {partnerAlertHandlers} from './features/partner-alerts';
 import {payoutsHandlers} from './features/payouts';
 import {photosHandlers} from './features/photos';
 import {profileHandlers} from './features/profile';
@@ -44,8 +46,10 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...downlineHandlers,
   ...duesHandlers,
   ...identityHandlers,
+  ...enrolmentHandlers,
   ...microAtmHandlers,
   ...panHandlers,
+  ...partnerAlertHandlers,
   ...payoutsHandlers,
   ...photosHandlers,
   ...profileHandlers,

@@ -1,4 +1,6 @@
-import {QueryClient} from '@tanstack/react-query';
+import {type Query, QueryClient} from '@tanstack/react-query';
+
+import type {CallName} from '@contract';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -18,6 +20,11 @@ export const SAVED_SCOPE = 'saved';
 
 export function getQueryScope(isSaved: boolean | undefined): string {
   return isSaved ? SAVED_SCOPE : 'memory';
+}
+
+/** Matches every query of callable `name`. */
+export function getCallFilter(name: CallName) {
+  return {predicate: ({queryKey}: Query) => queryKey[1] === name};
 }
 
 /** What `QueryView` needs. React Query's results and the live hooks both provide it. */

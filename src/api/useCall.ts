@@ -1,7 +1,6 @@
 import {
   hashKey,
   notifyManager,
-  type Query,
   skipToken,
   useMutation,
   useQuery,
@@ -11,7 +10,7 @@ import {useSyncExternalStore} from 'react';
 import type {CallInput, CallName, CallResult} from '@contract';
 
 import {callFunction} from './call';
-import {getQueryScope, queryClient} from './query-client';
+import {getCallFilter, getQueryScope, queryClient} from './query-client';
 
 /**
  * A callable as a mutation. `onSuccess` runs even if a listener saw the change
@@ -59,10 +58,6 @@ export function useCallQuery<Name extends CallName>(
       isSameCall(previousQuery?.queryKey) ? previousData : undefined,
     staleTime,
   });
-}
-
-function getCallFilter(name: CallName) {
-  return {predicate: ({queryKey}: Query) => queryKey[1] === name};
 }
 
 /** Reloads every query of callable `name`. */

@@ -12,6 +12,7 @@ import {dashboardScreens} from '@features/dashboard';
 import {devicesScreens} from '@features/devices';
 import {downlineScreens} from '@features/downline';
 import {duesDistributorScreens, duesScreens} from '@features/dues';
+import {enrolmentScreens} from '@features/enrolment';
 import {microAtmScreens} from '@features/micro-atm';
 import {panScreens} from '@features/pan';
 import {payoutsAdminScreens, payoutsScreens} from '@features/payouts';
@@ -37,6 +38,7 @@ const COMMON_SCREENS: ScreenMap = {
 
 const AGENT_SCREENS: ScreenMap = {
   ...COMMON_SCREENS,
+  ...enrolmentScreens,
   ...aepsScreens,
   ...transferScreens,
   ...microAtmScreens,

@@ -10,6 +10,7 @@ import type {
   BillCategory,
   CustomerAccountData,
   DuesPair,
+  Service,
   Transaction,
   TransactionStatus,
 } from '@contract';
@@ -23,6 +24,7 @@ export interface RouteParams {
   Register: undefined;
   Dashboard: undefined;
   Aeps: {service: AepsService} | undefined;
+  Enrolment: {service: Service};
   Transfer: undefined;
   MicroAtm: undefined;
   Recharge: undefined;

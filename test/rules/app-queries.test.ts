@@ -34,6 +34,7 @@ const SEARCH_PAGE_IDS = Array.from(
 /** The name of each exported source, the callers that it must admit, and its arguments. */
 const QUERIES = [
   ['OPEN_REVIEWS_SOURCE', ADMIN],
+  ['PARTNER_ALERTS_SOURCE', ADMIN],
   ['OPEN_TICKETS_SOURCE', ADMIN],
   ['ALL_TIME_TOTALS_SOURCE', ADMIN],
   ['COMPANY_ENTRIES_SOURCE', ADMIN],

@@ -82,6 +82,7 @@ const READABLE_COLLECTIONS = {
     getPath: userId => `tickets/${userId}_1/messages`,
   },
   panApplications: allowRead(OWNER_AND_ADMIN),
+  partnerAlerts: allowRead(['admin']),
   payouts: allowRead(OWNER_AND_ADMIN),
   retailerEarnings: {
     ...allowRead(OWNER_AND_ADMIN),

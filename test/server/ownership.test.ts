@@ -25,6 +25,10 @@ const REFUSED_CALLS = [
   ['checkBeneficiaryName', 'remitter_otp_required', OTHER_AGENTS],
   ['addBeneficiary', 'remitter_otp_required', OTHER_AGENTS],
   ['deleteBeneficiary', 'remitter_otp_required', OTHER_AGENTS],
+  ['startRemitterEkyc', 'remitter_otp_required', OTHER_AGENTS],
+  ['confirmRemitterEkyc', 'remitter_otp_required', OTHER_AGENTS],
+  ['sendRefundOtp', 'not_found', OTHER_USERS],
+  ['confirmRefund', 'not_found', OTHER_USERS],
   ['sendTransferOtp', 'remitter_otp_required', OTHER_AGENTS],
   ['sendTransfer', 'remitter_otp_required', OTHER_AGENTS],
 

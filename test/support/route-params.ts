@@ -37,6 +37,7 @@ export async function buildRouteParams(fixture) {
     Billers: {category: 'electricity'},
     DuesDetails: {pair},
     DuesPayment: {pair},
+    Enrolment: {service: 'aeps_cw'},
     KycReview: {userId: fixture.pendingRetailer.id},
     Messaging: {url: 'https://example.com/chat'},
     PanApplication: {application},

@@ -13,6 +13,7 @@ const PARTNER_STATUSES: PartnerRecord['status'][] = [
   'success',
   'failed',
   'reversed',
+  'refund_pending',
 ];
 
 /** Controls the stand-in partners and devices, beside the app. */

@@ -24,6 +24,7 @@ const ANONYMISED_USER_FIELDS: Partial<User> = {
   has_shared_pan: false,
   activation: null,
   pin_hash: null,
+  enrolments: {},
   ...NO_KYC_PHOTOS,
 };
 

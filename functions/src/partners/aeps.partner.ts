@@ -23,6 +23,20 @@ export interface FingerprintProof {
   ipAddress: string;
 }
 
+interface FingerprintInput {
+  aadhaar: string;
+  pid_xml: string;
+  location: Coordinates;
+  device?: DeviceDetails | null;
+}
+
+export function toFingerprintProof(
+  {aadhaar, pid_xml, location, device = null}: FingerprintInput,
+  ipAddress: string,
+): FingerprintProof {
+  return {aadhaar, pidXml: pid_xml, location, device, ipAddress};
+}
+
 export interface AepsRequest extends MoneyRequest, FingerprintProof {
   service: AepsService;
   bankId: string;
@@ -36,10 +50,10 @@ export interface AepsPartner extends MoneyPartner {
   submit(
     request: AepsRequest,
   ): Promise<PartnerOutcome & {account?: CustomerAccountData}>;
-  /** Called only if `agent_daily_fingerprint` is declared. */
+  /** Called only if `agent_daily_fingerprint` is declared. `needsEkyc` makes the agent repeat `agent_ekyc`. */
   verifyAgent(
     request: FingerprintProof & {agent: PartnerAgent; bankId: string},
-  ): Promise<{isVerified: boolean}>;
+  ): Promise<{isVerified: boolean; needsEkyc?: boolean}>;
   /** Called only if `aeps_otp_above_paise` is declared. The customer's bank sends the SMS. */
   sendCustomerOtp(request: {
     agent: PartnerAgent;

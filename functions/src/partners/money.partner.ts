@@ -9,20 +9,35 @@ import type {
 } from '@contract';
 
 /** The agent on whose behalf a partner is called. */
-export type PartnerAgent = Pick<
+export interface PartnerAgent extends Pick<
   User,
   'id' | 'name' | 'shop_name' | 'mobile' | 'pan' | 'state'
->;
+> {
+  /** What `enrolAgent` returned, by the id of each `EnrolmentPartner`. */
+  partnerCodes: Record<string, string>;
+}
 
-export function toPartnerAgent({
-  id,
-  name,
-  shop_name,
-  mobile,
-  pan,
-  state,
-}: User): PartnerAgent {
-  return {id, name, shop_name, mobile, pan, state};
+export function toPartnerAgent(user: User): PartnerAgent {
+  const {id, name, shop_name, mobile, pan, state, enrolments = {}} = user;
+  const partnerCodes = Object.fromEntries(
+    Object.entries(enrolments).flatMap(([partnerId, {agent_code}]) =>
+      agent_code ? [[partnerId, agent_code]] : [],
+    ),
+  );
+  return {id, name, shop_name, mobile, pan, state, partnerCodes};
+}
+
+/** An OTP that a partner issued, with the reference that it gave. Adapters must not store or log `code`. */
+export interface PartnerOtp {
+  code: string;
+  reference: string;
+}
+
+export function toPartnerOtp(input: {
+  otp: string;
+  otp_reference: string;
+}): PartnerOtp {
+  return {code: input.otp, reference: input.otp_reference};
 }
 
 /**
@@ -60,11 +75,14 @@ export type PartnerOutcome =
   | {status: 'pending'; providerRef?: string; payload?: TransactionPayload}
   | {
       status: 'failed' | 'reversed';
-      reason: FailureReason;
+      /** `partner_low_balance` is the company's own balance at the partner. Only admins are told. */
+      reason: FailureReason | 'partner_low_balance';
       /** The partner's raw code. */
       code?: string;
       providerRef?: string;
     }
+  /** A transfer has failed, and the partner holds the money until the remitter gives an OTP. */
+  | {status: 'refund_pending'; providerRef: string}
   | {status: 'unknown_reference'};
 
 export interface StatusQuery extends Deadline {

@@ -1,9 +1,11 @@
-import type {IdDocument, TransferMode} from '@contract';
+import type {IdDocument, PersonalDetails, TransferMode} from '@contract';
 
+import type {FingerprintProof} from './aeps.partner';
 import type {
   MoneyPartner,
   MoneyRequest,
   PartnerAgent,
+  PartnerOtp,
   PartnerOutcome,
   RequestOrigin,
 } from './money.partner';
@@ -17,7 +19,7 @@ export interface BankAccount {
 export type NameCheckResult =
   {status: 'found'; name: string} | {status: 'invalid_account' | 'unsupported'};
 
-interface RemitterRequest {
+export interface RemitterRequest {
   agent: PartnerAgent;
   remitter: {mobile: string; name: string};
 }
@@ -32,8 +34,44 @@ export interface TransferDetails extends RemitterRequest {
 export interface TransferRequest
   extends MoneyRequest, TransferDetails, RequestOrigin {
   mode: TransferMode;
-  /** Set only if `sendTransferOtp` issued it. Adapters must not store or log `code`. */
-  otp: {code: string; reference: string} | null;
+  /** Set only if `sendTransferOtp` issued it. */
+  otp: PartnerOtp | null;
+}
+
+/** The partner's own record of a remitter. */
+export interface RemitterProfile {
+  /** True for a remitter whom the partner does not know, too. */
+  needsEkyc: boolean;
+  /** Left this month, counting transfers made outside Khidki; `null` if not stated. */
+  remainingPaise: number | null;
+}
+
+export interface RemitterRegistry {
+  getProfile(request: RemitterRequest): Promise<RemitterProfile>;
+  /** It may be repeated for one remitter. Adapters must not store or log the request. */
+  startEkyc(
+    request: RemitterRequest & FingerprintProof & {details: PersonalDetails},
+  ): Promise<
+    | {status: 'otp_sent'; otpReference: string}
+    | {status: 'verified' | 'rejected'}
+  >;
+  confirmEkyc(
+    request: RemitterRequest & {otp: PartnerOtp},
+  ): Promise<{isAccepted: boolean}>;
+}
+
+export interface RefundRequest {
+  agent: PartnerAgent;
+  reference: string;
+  providerRef: string | null;
+}
+
+export interface TransferRefunds {
+  sendOtp(request: RefundRequest): Promise<{otpReference: string}>;
+  /** The wallet is credited only when `queryStatus` then reports the failure. */
+  releaseRefund(
+    request: RefundRequest & {otp: PartnerOtp},
+  ): Promise<{isAccepted: boolean}>;
 }
 
 export interface TransferPartner extends MoneyPartner {
@@ -50,7 +88,10 @@ export interface TransferPartner extends MoneyPartner {
   ): Promise<NameCheckResult>;
   /** Must be idempotent. `partnerRef` is `null` if the partner keeps no beneficiaries. */
   addBeneficiary(
-    request: RemitterRequest & {beneficiary: BankAccount & {name: string}},
+    request: RemitterRequest & {
+      /** `mobile` is set only if `beneficiary_mobile` is declared. */
+      beneficiary: BankAccount & {name: string; mobile: string | null};
+    },
   ): Promise<{partnerRef: string | null}>;
   /**
    * For a partner that declares `transfer_otp`, sends that OTP itself and checks it
@@ -58,4 +99,8 @@ export interface TransferPartner extends MoneyPartner {
    */
   sendTransferOtp?(request: TransferDetails): Promise<{otpReference: string}>;
   submit(request: TransferRequest): Promise<PartnerOutcome>;
+  /** Required if `remitter_ekyc` or `remitter_limit` is declared. */
+  remitters?: RemitterRegistry;
+  /** Required if an outcome can be `refund_pending`. */
+  refunds?: TransferRefunds;
 }

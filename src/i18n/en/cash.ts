@@ -51,6 +51,11 @@ export const cash = {
       message:
         'The result is being checked. Do not give or take any cash for it until then.',
     },
+    wait_for_refund_otp: {
+      title: 'Refund needs an OTP',
+      message:
+        'The transfer failed. The bank holds {{amount}} until the sender gives an OTP. Hand over no cash before that.',
+    },
     ask_given: {
       title: 'Did you give {{amount}}?',
       message: 'We do not know whether the customer got this cash.',
@@ -70,6 +75,7 @@ export const cash = {
     wait_for_result: '{{amount}} is still pending',
     keep_cash: '{{amount}} went through',
     wait_for_review: '{{amount}} is being checked',
+    wait_for_refund_otp: "{{amount}} failed. Its refund needs the sender's OTP",
     ask_given: 'Did you give {{amount}}?',
     ask_held: 'Do you hold {{amount}}?',
   },

@@ -50,6 +50,11 @@ export const cash: typeof english = {
       title: 'रुकें',
       message: 'नतीजे की जाँच हो रही है। तब तक इसके लिए कोई नकद न दें, न लें।',
     },
+    wait_for_refund_otp: {
+      title: 'रिफ़ंड के लिए OTP चाहिए',
+      message:
+        'ट्रांसफ़र असफल रहा। भेजने वाले के OTP देने तक {{amount}} बैंक के पास रहेंगे। उससे पहले नकद न लौटाएँ।',
+    },
     ask_given: {
       title: 'क्या आपने {{amount}} दिए?',
       message: 'हमें पता नहीं कि ग्राहक को यह नकद मिला या नहीं।',
@@ -69,6 +74,7 @@ export const cash: typeof english = {
     wait_for_result: '{{amount}} अभी लंबित है',
     keep_cash: '{{amount}} का भुगतान हो गया',
     wait_for_review: '{{amount}} की जाँच हो रही है',
+    wait_for_refund_otp: '{{amount}} असफल। रिफ़ंड के लिए भेजने वाले का OTP चाहिए',
     ask_given: 'क्या आपने {{amount}} दिए?',
     ask_held: 'क्या {{amount}} आपके पास हैं?',
   },

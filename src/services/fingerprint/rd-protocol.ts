@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {parseScannerXml} from '@contract';
+import {parseScannerXml, type ScannerOptions} from '@contract';
 
 /** Intent actions of a UIDAI registered device (RD) service. */
 export const RD_ACTIONS = {
@@ -8,16 +8,34 @@ export const RD_ACTIONS = {
   capture: 'in.gov.uidai.rdservice.fp.CAPTURE',
 } as const;
 
-const CAPTURE_ATTRIBUTES =
-  'fCount="1" fType="2" format="0" pidVer="2.0" timeout="20000" posh="UNKNOWN" env="P"';
+export interface PidOptions extends ScannerOptions {
+  /** The service encrypts it into the capture. */
+  otp?: string;
+}
 
-/** Builds the `PID_OPTIONS` extra. The service encrypts `otp` into the capture. */
-export function buildPidOptions(otp?: string): string {
-  if (otp && !/^\d+$/.test(otp)) {
-    throw new Error('otp must contain only digits');
-  }
-  const otpAttribute = otp ? ` otp="${otp}"` : '';
-  return `<PidOptions ver="1.0"><Opts ${CAPTURE_ATTRIBUTES}${otpAttribute}/></PidOptions>`;
+/** Admits only values that are safe in an XML attribute. */
+const pidOptionsSchema = z.object({
+  env: z.enum(['P', 'PP', 'S']).default('P'),
+  fType: z.literal([0, 1, 2]).default(2),
+  wadh: z
+    .string()
+    .regex(/^[A-Za-z\d+/=]*$/)
+    .optional(),
+  otp: z
+    .string()
+    .regex(/^\d*$/, {error: 'otp must contain only digits'})
+    .optional(),
+});
+
+/** Builds the `PID_OPTIONS` extra. */
+export function buildPidOptions(options: PidOptions = {}): string {
+  const {env, fType, wadh, otp} = pidOptionsSchema.parse(options);
+  const attributes = [
+    `fCount="1" fType="${fType}" format="0" pidVer="2.0" timeout="20000" posh="UNKNOWN" env="${env}"`,
+    wadh && `wadh="${wadh}"`,
+    otp && `otp="${otp}"`,
+  ].filter(Boolean);
+  return `<PidOptions ver="1.0"><Opts ${attributes.join(' ')}/></PidOptions>`;
 }
 
 const serviceInfoSchema = z.object({

@@ -1,7 +1,12 @@
 import {readCapture} from '@contract';
 
 import type {FingerprintModule} from './fingerprint.types';
-import {buildPidOptions, RD_ACTIONS, readServiceStatus} from './rd-protocol';
+import {
+  buildPidOptions,
+  type PidOptions,
+  RD_ACTIONS,
+  readServiceStatus,
+} from './rd-protocol';
 import {
   createFailure,
   mapVendorCode,
@@ -123,10 +128,10 @@ export async function checkScanner(
 async function captureWithService(
   module: FingerprintModule,
   {packageName}: VendorService,
-  otp: string | undefined,
+  pidOptions: PidOptions,
 ): Promise<CaptureResult> {
   const extras = await module.startForResult(RD_ACTIONS.capture, packageName, {
-    PID_OPTIONS: buildPidOptions(otp),
+    PID_OPTIONS: buildPidOptions(pidOptions),
   });
   return parseCaptureResult(packageName, extras);
 }
@@ -138,7 +143,10 @@ async function captureWithService(
  */
 export async function captureFingerprint(
   module: FingerprintModule | null,
-  {otp, lastPackageName}: {otp?: string; lastPackageName?: string | null} = {},
+  {
+    lastPackageName,
+    ...pidOptions
+  }: PidOptions & {lastPackageName?: string | null} = {},
 ): Promise<CaptureResult> {
   if (!module) return createFailure('needs_android');
   try {
@@ -148,7 +156,7 @@ export async function captureFingerprint(
         ? services[0]
         : services.find(({packageName}) => packageName === lastPackageName);
     const firstResult =
-      preferred && (await captureWithService(module, preferred, otp));
+      preferred && (await captureWithService(module, preferred, pidOptions));
     if (
       firstResult &&
       (firstResult.ok || CAPTURE_PROBLEMS.includes(firstResult.problem))
@@ -159,7 +167,7 @@ export async function captureFingerprint(
       module,
       services.filter(service => service !== preferred),
     );
-    if (other.ok) return await captureWithService(module, other, otp);
+    if (other.ok) return await captureWithService(module, other, pidOptions);
     return ATTACHED_SCANNER_PROBLEMS.includes(other.problem)
       ? other
       : (firstResult ?? other);

@@ -29,6 +29,7 @@ const INSTRUCTION_TONES = {
   wait_to_give: 'pending',
   wait_for_result: 'pending',
   wait_for_review: 'pending',
+  wait_for_refund_otp: 'pending',
   ask_given: 'primary',
   ask_held: 'primary',
 } satisfies Record<string, Tone>;
@@ -72,6 +73,8 @@ function getPaymentInstruction(
   const state = getCashState(transaction);
   if (transaction.cash_paise === null)
     return buildInstruction('ask_held', 'yes', 'no');
+  if (transaction.awaits_refund_otp)
+    return buildInstruction('wait_for_refund_otp');
   if (state === 'pending' && transaction.cash_paise === 0)
     return buildInstruction('wait_for_result', 'collected');
   if (state === 'pending') return buildInstruction('wait_for_result');

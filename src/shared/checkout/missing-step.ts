@@ -12,6 +12,7 @@ export function findMissingStep(error: unknown): PartnerStep | null {
     return 'aeps_customer_mobile';
   if (code === 'customer_otp_required') return 'aeps_otp_above_paise';
   if (code === 'id_document_required') return 'remitter_id_document';
+  if (code === 'beneficiary_mobile_required') return 'beneficiary_mobile';
   if (code === 'transfer_otp_required') return 'transfer_otp';
   return null;
 }

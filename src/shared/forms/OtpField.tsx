@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {TextField} from '@components/form';
-import {otpSchema} from '@contract';
+import {otpSchema, partnerOtpSchema} from '@contract';
 
 export const otpFormSchema = z.object({otp: otpSchema});
+export const partnerOtpFormSchema = z.object({otp: partnerOtpSchema});
 type OtpValues = z.input<typeof otpFormSchema>;
 
 interface OtpFieldProps<Values extends OtpValues, Output> extends Omit<

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {MessageCard} from '@components/ui';
 import type {Service} from '@contract';
+import {EnrolmentPrompt} from '@shared/business/EnrolmentPrompt';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
+import {useEnrolmentStep} from '@shared/business/useEnrolmentStep';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 
 import {AppScreen, type AppScreenOptions} from './AppScreen';
@@ -16,6 +18,14 @@ export function ServiceScreen({
   const {t} = useTranslation();
   const blocker = useServiceBlocker()(service);
   const pauseReason = useBusinessSettings().data?.pause_reasons[service];
+  const enrolmentStep = useEnrolmentStep(service);
+  if (!blocker && enrolmentStep) {
+    return (
+      <AppScreen title={props.title}>
+        <EnrolmentPrompt service={service} />
+      </AppScreen>
+    );
+  }
   if (!blocker) return <AppScreen requiresNetwork {...props} />;
   return (
     <AppScreen title={props.title}>

@@ -54,6 +54,7 @@ export const SCREEN_CASES = {
 
   Unfinished: ['is being checked'],
   Aeps: ['Aadhaar number'],
+  Enrolment: ['You are registered', {service: 'aeps_cw'}],
   Transfer: ['mobile'],
   AddBeneficiary: ['IFSC', {sender}],
   TransferAmount: ['Sample Beneficiary', {sender, beneficiary}],

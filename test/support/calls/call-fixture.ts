@@ -29,6 +29,7 @@ import {raiseSampleAlert} from '../risk-alerts';
 import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
 import {buildCompanyEntryInput} from './company-calls';
 import {createIdentityRecords} from './identity-calls';
+import {createPartnerRecords} from './partner-calls';
 import {startWriteRecorder} from './write-recorder';
 
 export const REMITTER_MOBILE = '8200000001';
@@ -93,7 +94,12 @@ async function createTransferRecords(server, owner) {
   );
   server.clock.advance(HOUR_MS);
   await requeryTransaction(server.dependencies, transaction);
-  return {remitter, beneficiary, transaction};
+  return {
+    remitter,
+    beneficiary,
+    transaction,
+    ...(await createPartnerRecords(server, owner, beneficiary)),
+  };
 }
 
 async function createWalletRecords(server, {owner, admin}) {

@@ -7,7 +7,9 @@ import {needsAepsApproval} from '@server/access/aeps-approval';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {executeTransaction} from '@server/money/payments/execute';
+import {toFingerprintProof} from '@server/partners/aeps.partner';
 import {requirePartner} from '@server/partners/lookup';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {needsAgentFingerprint} from './agent-fingerprint';
 import {getAepsBank} from './banks';
@@ -17,9 +19,7 @@ async function assertDeclaredSteps(
   context: CallContext,
   input: ParsedInput<'aepsTxn'>,
 ): Promise<void> {
-  const steps = await requirePartner(context.partners.banking).getRequiredSteps(
-    context.caller.id,
-  );
+  const steps = await fetchStepsIfEnrolled(context, input.service);
   if (await needsAgentFingerprint(context, steps))
     throw new Refusal('agent_fingerprint_required');
   if (steps.aeps_customer_mobile && !input.customer_mobile) {
@@ -59,12 +59,8 @@ export const aepsTxn: Handler<'aepsTxn'> = async (context, input) => {
           const outcome = await aeps.submit({
             ...request,
             service: input.service,
-            aadhaar: input.aadhaar,
+            ...toFingerprintProof(input, context.ipAddress),
             bankId: bank.id,
-            pidXml: input.pid_xml,
-            location: input.location,
-            device: input.device ?? null,
-            ipAddress: context.ipAddress,
             customerMobile: input.customer_mobile ?? null,
             otpReference: input.otp_reference ?? null,
           });

@@ -1,9 +1,12 @@
 import {DAY_MS, istDay, type PartnerSteps} from '@contract';
+import {updateEnrolment} from '@server/access/enrolments';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {defineCollection, type Expiring} from '@server/db/collection';
+import {toFingerprintProof} from '@server/partners/aeps.partner';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {getAepsBank} from './banks';
 
@@ -29,19 +32,20 @@ export const verifyAgentFingerprint: Handler<'verifyAgentFingerprint'> = async (
 ) => {
   const {db, clock, partners, caller, ipAddress} = context;
   const aeps = requirePartner(partners.banking?.aeps);
+  await fetchStepsIfEnrolled(context, 'aeps_cw');
   const bank = await getAepsBank(context, input.bank_id);
   const now = clock.now();
-  const {isVerified} = await runLookup('aeps.verifyAgent', () =>
+  const {isVerified, needsEkyc} = await runLookup('aeps.verifyAgent', () =>
     aeps.verifyAgent({
       agent: toPartnerAgent(caller),
-      aadhaar: input.aadhaar,
+      ...toFingerprintProof(input, ipAddress),
       bankId: bank.id,
-      pidXml: input.pid_xml,
-      location: input.location,
-      device: input.device ?? null,
-      ipAddress,
     }),
   );
+  if (needsEkyc) {
+    await updateEnrolment(context, {has_ekyc: false});
+    throw new Refusal('enrolment_required');
+  }
   if (!isVerified) throw new Refusal('agent_fingerprint_rejected');
   await agentVerificationsCollection(db)
     .doc(caller.id)

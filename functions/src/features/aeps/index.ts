@@ -3,6 +3,7 @@ import {needsAepsApproval} from '@server/access/aeps-approval';
 import type {Handlers} from '@server/access/handlers';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {aepsTxn} from './aeps-txn';
 import {
@@ -30,6 +31,7 @@ export const aepsHandlers: Handlers<typeof aepsCalls> = {
 
   async sendAepsOtp(context, input) {
     const aeps = requirePartner(context.partners.banking?.aeps);
+    await fetchStepsIfEnrolled(context, 'aeps_cw');
     const bank = await getAepsBank(context, input.bank_id);
     const {otpReference} = await runLookup('aeps.sendCustomerOtp', () =>
       aeps.sendCustomerOtp({

@@ -11,6 +11,7 @@ import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {requeryTransaction} from '@server/money/payments/requery';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
+import {findEnrolmentStep} from '@server/partners/required-steps';
 
 import {findTransactions} from './find-transactions';
 
@@ -26,6 +27,9 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
         services[service].selectPartner(partners),
       ),
       requires_location: steps?.agent_location ?? false,
+      enrolment_step: steps
+        ? findEnrolmentStep({partners, caller}, steps)
+        : null,
     };
   },
 

@@ -2,6 +2,7 @@ import type {Handler} from '@server/access/handlers';
 import {executeTransaction} from '@server/money/payments/execute';
 import {requirePartner} from '@server/partners/lookup';
 import {resolveRequestOrigin} from '@server/partners/request-origin';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {isAwaitingCardAnswer} from './card-decision';
 
@@ -16,7 +17,8 @@ export const matmTxn: Handler<'matmTxn'> = async (context, input) => {
     businessFields: [lastFourDigits, amountPaise],
     async prepareOrder() {
       const cards = requirePartner(context.partners.banking?.cards);
-      const origin = await resolveRequestOrigin(context, input);
+      const steps = await fetchStepsIfEnrolled(context, 'matm');
+      const origin = resolveRequestOrigin(context, steps, input);
       return {
         amountPaise,
         customerNumber: lastFourDigits,

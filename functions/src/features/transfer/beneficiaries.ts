@@ -17,6 +17,7 @@ import {
 } from '@server/partners/bank-accounts';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {requireGrantedRemitter} from './remitter-access';
 import {fetchBeneficiaries, removeBeneficiary} from './remove-beneficiary';
@@ -80,6 +81,20 @@ export const checkBeneficiaryName: Handler<'checkBeneficiaryName'> = async (
   return {account_name: name};
 };
 
+/** Enforces the `beneficiary_mobile` step. Returns `null` unless the partner declares it. */
+async function resolveDeclaredMobile(
+  context: CallContext,
+  mobile: string | null | undefined,
+): Promise<string | null> {
+  const steps = await fetchStepsIfEnrolled(context, 'dmt');
+  if (!steps.beneficiary_mobile) return null;
+  if (mobile) return mobile;
+  throw new Refusal('invalid_input', {
+    field: 'mobile',
+    code: 'beneficiary_mobile_required',
+  });
+}
+
 export const addBeneficiary: Handler<'addBeneficiary'> = async (
   context,
   input,
@@ -102,11 +117,12 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   if (!existing && beneficiaries.length >= MAX_BENEFICIARY_COUNT)
     throw new Refusal('beneficiary_limit', {limit: MAX_BENEFICIARY_COUNT});
 
+  const mobile = await resolveDeclaredMobile(context, input.mobile);
   const {partnerRef} = await runLookup('transfers.addBeneficiary', () =>
     transfers.addBeneficiary({
       agent: toPartnerAgent(caller),
       remitter: {mobile: remitter.mobile, name: remitter.name},
-      beneficiary: {name, accountNo: account_no, ifsc},
+      beneficiary: {name, accountNo: account_no, ifsc, mobile},
     }),
   );
   const beneficiary: Beneficiary = {

@@ -1,4 +1,4 @@
-import type {transferCalls} from '@contract';
+import type {transferCalls, transferStepCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
 import {lookUpIfsc} from '@server/partners/ifsc-directory';
 
@@ -7,12 +7,16 @@ import {
   checkBeneficiaryName,
   deleteBeneficiary,
 } from './beneficiaries';
+import {confirmRefund, sendRefundOtp} from './refunds';
+import {confirmRemitterEkyc, startRemitterEkyc} from './remitter-ekyc';
 import {getRemitterMobile} from './remitter-mobile';
 import {lookUpRemitter, sendRemitterOtp, verifyRemitter} from './remitters';
 import {sendTransfer} from './send-transfer';
 import {sendTransferOtp} from './transfer-otp';
 
-export const transferHandlers: Handlers<typeof transferCalls> = {
+export const transferHandlers: Handlers<
+  typeof transferCalls & typeof transferStepCalls
+> = {
   lookUpRemitter,
   sendRemitterOtp,
   verifyRemitter,
@@ -23,4 +27,8 @@ export const transferHandlers: Handlers<typeof transferCalls> = {
   deleteBeneficiary,
   sendTransferOtp,
   sendTransfer,
+  startRemitterEkyc,
+  confirmRemitterEkyc,
+  sendRefundOtp,
+  confirmRefund,
 };

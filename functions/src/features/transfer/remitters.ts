@@ -1,4 +1,9 @@
-import {getIstMonth, type ParsedInput, type RemitterSummary} from '@contract';
+import {
+  getIstMonth,
+  type ParsedInput,
+  type PartnerSteps,
+  type RemitterSummary,
+} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {
   consumeVerifiedOtp,
@@ -13,9 +18,11 @@ import {commitAtomically} from '@server/db/commit-atomically';
 import {getRemainingAllowance} from '@server/money/payments/allowance';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {listBeneficiaries} from './beneficiaries';
 import {fetchRemitter, getGrantRef} from './remitter-access';
+import {fetchRemitterProfile} from './remitter-ekyc';
 import {replaceHolder} from './replace-holder';
 
 const MONTHLY_LIMIT_PAISE = 2_500_000;
@@ -30,15 +37,25 @@ function getAccessOtpScope({caller}: CallContext, mobile: string): OtpScope {
 }
 
 async function summarizeRemitter(
-  {db, clock}: CallContext,
+  context: CallContext,
+  steps: PartnerSteps,
   remitter: Remitter,
 ): Promise<RemitterSummary> {
+  const {db, clock} = context;
+  const [profile, beneficiaries] = await Promise.all([
+    fetchRemitterProfile(context, steps, remitter),
+    listBeneficiaries(db, remitter.id),
+  ]);
   return {
     id: remitter.id,
     name: remitter.name,
     monthly_limit_paise: remitter.monthly_limit_paise,
-    remaining_paise: getRemainingAllowance(remitter, getIstMonth(clock.now())),
-    beneficiaries: await listBeneficiaries(db, remitter.id),
+    remaining_paise: Math.min(
+      getRemainingAllowance(remitter, getIstMonth(clock.now())),
+      profile.remainingPaise ?? Infinity,
+    ),
+    needs_ekyc: profile.needsEkyc,
+    beneficiaries,
   };
 }
 
@@ -47,9 +64,8 @@ async function registerWithPartner(
   context: CallContext,
   {mobile, name, id_document}: ParsedInput<'verifyRemitter'>,
 ): Promise<Remitter> {
-  const banking = requirePartner(context.partners.banking);
-  const transfers = requirePartner(banking.transfers);
-  const steps = await banking.getRequiredSteps(context.caller.id);
+  const transfers = requirePartner(context.partners.banking?.transfers);
+  const steps = await fetchStepsIfEnrolled(context, 'dmt');
   if (!name)
     throw new Refusal('invalid_input', {field: 'name', code: 'required'});
   if (steps.remitter_id_document && !id_document) {
@@ -81,7 +97,7 @@ export const lookUpRemitter: Handler<'lookUpRemitter'> = async (
   context,
   {mobile},
 ) => {
-  const banking = requirePartner(context.partners.banking);
+  const steps = await fetchStepsIfEnrolled(context, 'dmt');
   const {remitter, isGranted, hasLapsed} = await fetchRemitter(
     context,
     getRemitterId(context, mobile),
@@ -90,8 +106,10 @@ export const lookUpRemitter: Handler<'lookUpRemitter'> = async (
     is_registered: remitter !== undefined,
     has_lapsed: hasLapsed,
     remitter:
-      remitter && isGranted ? await summarizeRemitter(context, remitter) : null,
-    steps: await banking.getRequiredSteps(context.caller.id),
+      remitter && isGranted
+        ? await summarizeRemitter(context, steps, remitter)
+        : null,
+    steps,
   };
 };
 

@@ -8,6 +8,7 @@ import {
 } from '@server/money/payments/service-terms';
 import {requirePartner} from '@server/partners/lookup';
 import {resolveRequestOrigin} from '@server/partners/request-origin';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {
   fetchPartyRecords,
@@ -15,6 +16,7 @@ import {
   requireParties,
   toPartnerParties,
 } from './parties';
+import {assertPartnerAllowsTransfer} from './remitter-ekyc';
 import {checkTransferOtp} from './transfer-otp';
 
 export const sendTransfer: PrefetchingHandler<
@@ -35,10 +37,18 @@ export const sendTransfer: PrefetchingHandler<
       terms,
       async prepareOrder() {
         const transfers = requirePartner(context.partners.banking?.transfers);
-        const origin = await resolveRequestOrigin(context, input);
+        const steps = await fetchStepsIfEnrolled(context, 'dmt');
+        const origin = resolveRequestOrigin(context, steps, input);
         const parties = requireParties(partyRecords);
+        await assertPartnerAllowsTransfer(
+          context,
+          steps,
+          parties.remitter,
+          input.amount_paise,
+        );
         const {partnerOtp, onReserve} = await checkTransferOtp(
           context,
+          steps,
           parties,
           input,
         );

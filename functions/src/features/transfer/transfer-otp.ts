@@ -1,4 +1,4 @@
-import type {ParsedInput} from '@contract';
+import type {ParsedInput, PartnerSteps} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {
   consumeVerifiedOtp,
@@ -65,11 +65,10 @@ export const sendTransferOtp: Handler<'sendTransferOtp'> = async (
 /** Enforces the `transfer_otp` step, if the partner declares it. */
 export async function checkTransferOtp(
   context: CallContext,
+  steps: PartnerSteps,
   parties: TransferParties,
   {otp, otp_reference, amount_paise}: ParsedInput<'sendTransfer'>,
 ): Promise<OtpCheck> {
-  const banking = requirePartner(context.partners.banking);
-  const steps = await banking.getRequiredSteps(context.caller.id);
   if (!steps.transfer_otp) return {partnerOtp: null};
   if (!otp)
     throw new Refusal('invalid_input', {
@@ -77,7 +76,7 @@ export async function checkTransferOtp(
       code: 'transfer_otp_required',
     });
 
-  if (banking.transfers?.sendTransferOtp) {
+  if (context.partners.banking?.transfers?.sendTransferOtp) {
     if (!otp_reference) throw new Refusal('otp_expired', {field: 'otp'});
     return {partnerOtp: {code: otp, reference: otp_reference}};
   }

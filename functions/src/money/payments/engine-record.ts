@@ -18,6 +18,7 @@ export type EngineFields = Pick<
   | 'provider_ref'
   | 'payload'
   | 'failure'
+  | 'awaits_refund_otp'
   | 'send_by'
   | 'next_check_at'
   | 'in_review'
@@ -34,7 +35,7 @@ export interface EngineRecord extends EngineFields {
 
 type SettlementRules = Pick<
   ServiceDescriptor,
-  'walletEffect' | 'listRecheckDelaysMs'
+  'walletEffect' | 'hasOtpRefunds' | 'listRecheckDelaysMs'
 >;
 
 /** A partner may send a payout by NEFT, which can return up to three days later. */

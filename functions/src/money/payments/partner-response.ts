@@ -9,7 +9,7 @@ import {
 } from '@contract';
 import type {PartnerOutcome} from '@server/partners/money.partner';
 
-import type {EngineRecord} from './engine-record';
+import {type EngineRecord, getSettlementRules} from './engine-record';
 
 /** After `send_by` plus this, no request can still be on its way to the partner. */
 const MAX_IN_FLIGHT_MS = PARTNER_CALL_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
@@ -45,11 +45,13 @@ export function buildDecisionResponse(
 
 /**
  * What a response says about the money. `lost`: the partner denies a reference that it
- * had acknowledged. `unreceived`: it denies one that can no longer arrive.
+ * had acknowledged. `unreceived`: it denies one that can no longer arrive. `refund_held`: a
+ * transfer has failed, and its money is not released yet.
  */
 export type Verdict =
   | 'success'
   | 'failure'
+  | 'refund_held'
   | 'unreceived'
   | 'lost'
   | 'partner_missing'
@@ -62,6 +64,11 @@ export function getVerdict(
   if (outcome.status === 'success' || outcome.status === 'partner_missing')
     return outcome.status;
   if (isFailedStatus(outcome.status)) return 'failure';
+  if (
+    outcome.status === 'refund_pending' &&
+    getSettlementRules(transaction).hasOtpRefunds
+  )
+    return 'refund_held';
   if (outcome.status !== 'unknown_reference') return 'undecided';
   if (transaction.provider_ref !== null) return 'lost';
   return requestedAt > transaction.send_by + MAX_IN_FLIGHT_MS
@@ -76,7 +83,8 @@ export function findContradiction(
 ): ReviewReason | null {
   if (status !== 'success')
     return verdict === 'success' ? 'success_after_failure' : null;
-  if (verdict === 'failure') return 'reversed_after_success';
+  if (verdict === 'failure' || verdict === 'refund_held')
+    return 'reversed_after_success';
   return verdict === 'lost' || verdict === 'unreceived'
     ? 'unknown_reference'
     : null;

@@ -1,7 +1,6 @@
 import {
   isOpenStatus,
   type ReviewReason,
-  type Transaction,
   type TransactionStatus,
 } from '@contract';
 
@@ -23,7 +22,7 @@ import {
   type PartnerResponse,
   type Verdict,
 } from './partner-response';
-import {sanitizePartnerText, sanitizePayload} from './payload';
+import {getFailure, getPartnerFields} from './response-fields';
 
 export interface TransitionContext {
   now: number;
@@ -32,29 +31,6 @@ export interface TransitionContext {
 }
 
 type Changes = Partial<EngineFields>;
-
-function getPartnerFields(
-  transaction: EngineRecord,
-  {outcome}: PartnerResponse,
-): Changes {
-  const changes: Changes = {};
-  if ('providerRef' in outcome && outcome.providerRef)
-    changes.provider_ref = sanitizePartnerText(outcome.providerRef);
-  if ('payload' in outcome && outcome.payload)
-    changes.payload = {
-      ...transaction.payload,
-      ...sanitizePayload(outcome.payload),
-    };
-  return changes;
-}
-
-function getFailure({outcome}: PartnerResponse): Transaction['failure'] {
-  if (!('reason' in outcome)) return {reason: 'not_received', code: null};
-  return {
-    reason: outcome.reason,
-    code: outcome.code ? sanitizePartnerText(outcome.code) : null,
-  };
-}
 
 /** `reversed` if the agent has seen the wallet move for it. */
 function getFailedStatus(
@@ -95,6 +71,24 @@ function getReviewChanges(reason: ReviewReason): Changes {
   return {in_review: true, review_reason: reason};
 }
 
+/** The record is pending until the partner releases the money. The partner has answered, so it needs no review. */
+function getHeldRefundChanges(
+  transaction: EngineRecord,
+  response: PartnerResponse,
+  now: number,
+): Changes {
+  const wasFinal = !isOpenStatus(transaction.status);
+  return {
+    ...getPartnerFields(transaction, response),
+    status: 'pending',
+    awaits_refund_otp: true,
+    transition_count: transaction.transition_count + Number(wasFinal),
+    settled_at: null,
+    in_review: false,
+    next_check_at: getNextRequeryTime(transaction, now),
+  };
+}
+
 /** The clock never refunds: without a final answer, the record stays pending and enters review. */
 function getChangesWhileOpen(
   transaction: EngineRecord,
@@ -102,6 +96,15 @@ function getChangesWhileOpen(
   now: number,
 ): Changes {
   const verdict = getVerdict(transaction, response);
+  const isOlderThanStatus =
+    response.transitionCount !== transaction.transition_count;
+  if (
+    transaction.awaits_refund_otp &&
+    (isOlderThanStatus || verdict === 'undecided')
+  )
+    return {next_check_at: getNextRequeryTime(transaction, now)};
+  if (verdict === 'refund_held')
+    return getHeldRefundChanges(transaction, response, now);
   if (
     verdict === 'success' ||
     verdict === 'failure' ||
@@ -195,6 +198,8 @@ function getChangesAfterClose(
       ...getRecheckChanges(transaction, verdict, response.requestedAt, now),
     };
 
+  if (verdict === 'refund_held' && !isWalletClosed)
+    return getHeldRefundChanges(transaction, response, now);
   const isRefund =
     verdict === 'failure' &&
     getSettlementRules(transaction).walletEffect === 'debit';

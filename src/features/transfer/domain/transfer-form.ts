@@ -12,6 +12,7 @@ export interface TransferSender {
   mobile: string;
   remainingPaise: number;
   needsTransferOtp: boolean;
+  needsBeneficiaryMobile: boolean;
 }
 
 export function createTransferFormSchema(remainingPaise: number) {

@@ -8,6 +8,7 @@ import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
 import {AmountField} from '@shared/forms/AmountField';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
+import {ScanFooter} from '@shared/scanner/ScanFooter';
 
 import {isAmountComplete} from '../../domain/aeps-form';
 import type {AepsSetup} from '../../domain/scan-requirements';
@@ -16,7 +17,6 @@ import type {ReloadSetup} from '../hooks/useAepsSetup';
 import {AccountFields} from './AccountFields';
 import {AgentVerificationForm} from './AgentVerificationForm';
 import {CustomerOtpSheet} from './CustomerOtpSheet';
-import {ScanFooter} from './ScanFooter';
 
 const PRESETS_PAISE = [50_000, 100_000, 200_000, 300_000, 500_000, 1_000_000];
 
@@ -48,7 +48,9 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
       }
       proof={proof}
       submission={aeps}
-      missingInput={aeps.missingInput}>
+      missingInputText={
+        aeps.missingInput && t(`aeps.scanBlockers.${aeps.missingInput}`)
+      }>
       <Checkbox
         label={t('aeps.consent')}
         isChecked={aeps.hasConsent}
@@ -95,6 +97,7 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
       {setup.needs_agent_fingerprint ? (
         <AgentVerificationForm
           banks={banks}
+          scannerOptions={steps.scanner_options?.agent_daily}
           service={service}
           hasCustomerDetails={hasCustomerDetails}
         />

@@ -3,27 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {refreshCallQuery} from '@api/useCall';
 import {Banner, Text} from '@components/ui';
-import type {AepsBank, AepsService} from '@contract';
+import type {AepsBank, AepsService, ScannerOptions} from '@contract';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
+import {ScanFooter} from '@shared/scanner/ScanFooter';
+import {useFingerprintProof} from '@shared/scanner/useFingerprintProof';
 
 import {accountFormSchema} from '../../domain/aeps-form';
-import {useFingerprintProof} from '../hooks/useFingerprintProof';
 import {AccountFields} from './AccountFields';
-import {ScanFooter} from './ScanFooter';
 
 /** The agent's own daily fingerprint, shown only if the partner declares that step. */
 export function AgentVerificationForm({
   banks,
+  scannerOptions,
   service,
   hasCustomerDetails,
 }: {
   banks: AepsBank[];
+  scannerOptions: ScannerOptions | undefined;
   service: AepsService;
   hasCustomerDetails: boolean;
 }) {
   const {t} = useTranslation();
-  const proof = useFingerprintProof();
+  const proof = useFingerprintProof(scannerOptions);
   const form = useSchemaForm(accountFormSchema, {aadhaar: '', bank_id: ''});
   const submission = useFormSubmit(form, async values => {
     const fingerprint = await proof.captureProof();

@@ -4,7 +4,7 @@ import {TextField} from '@components/form';
 import {Banner, Button, Sheet} from '@components/ui';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
-import {otpFormSchema} from '@shared/forms/OtpField';
+import {partnerOtpFormSchema} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
@@ -24,7 +24,7 @@ export function CustomerOtpSheet({
   onClose,
 }: CustomerOtpSheetProps) {
   const {t} = useTranslation();
-  const form = useSchemaForm(otpFormSchema, {otp: ''});
+  const form = useSchemaForm(partnerOtpFormSchema, {otp: ''});
   const {submit, isSubmitting} = useFormSubmit(form, ({otp}) => onScan(otp));
   return (
     <Sheet size="full" title={t('aeps.otpTitle')} onClose={onClose}>

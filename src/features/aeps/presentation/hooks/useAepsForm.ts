@@ -4,6 +4,7 @@ import {callFunction} from '@api/call';
 import type {AepsService} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {useFingerprintProof} from '@shared/scanner/useFingerprintProof';
 
 import {recordBankUse} from '../../data/bank-usage.store';
 import {
@@ -17,7 +18,6 @@ import {
   findStepBeforeScan,
 } from '../../domain/scan-requirements';
 import type {ReloadSetup} from './useAepsSetup';
-import {useFingerprintProof} from './useFingerprintProof';
 
 const EMPTY_FORM = {
   aadhaar: '',
@@ -34,7 +34,7 @@ export function useAepsForm(
 ) {
   const schema = createAepsFormSchema(service, setup.steps);
   const form = useSchemaForm(schema, EMPTY_FORM);
-  const proof = useFingerprintProof();
+  const proof = useFingerprintProof(setup.steps.scanner_options?.customer);
   const [hasConsent, setHasConsent] = useState(false);
   const [otpRequest, setOtpRequest] = useState<{
     values: AepsFormValues;

@@ -7,6 +7,7 @@ import type {Transaction} from '@contract';
 import {ActivityRow} from '@shared/activity/ActivityRow';
 import {getCashInstruction} from '@shared/cash/cash-instruction';
 import {describeCash} from '@shared/cash/describe-cash';
+import {RefundOtpButton} from '@shared/cash/RefundOtpButton';
 import {useCashActions} from '@shared/cash/useCashActions';
 import {useCurrentTransaction} from '@shared/cash/useCurrentTransaction';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
@@ -49,6 +50,9 @@ export function UnfinishedCard({knownCopy}: {knownCopy: Transaction}) {
             />
           ))}
         </View>
+      )}
+      {transaction.awaits_refund_otp && (
+        <RefundOtpButton transactionId={transaction.id} />
       )}
       <ErrorBanner error={error} />
     </Card>

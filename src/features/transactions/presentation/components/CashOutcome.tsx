@@ -15,6 +15,7 @@ import {
   getCounterInstruction,
 } from '@shared/cash/cash-instruction';
 import {describeRecordedCash} from '@shared/cash/describe-cash';
+import {RefundOtpButton} from '@shared/cash/RefundOtpButton';
 import type {CashActions} from '@shared/cash/useCashActions';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {useLanguage} from '@store/preferences.store';
@@ -39,7 +40,7 @@ export function CashOutcome({
   const check = useCall('checkTransaction');
   const {id, status, acknowledged_at, transition_count} = transaction;
   const amount = formatRupees(getTotalPaise(transaction));
-  const isOpen = isOpenStatus(status);
+  const isUnanswered = isOpenStatus(status) && !transaction.awaits_refund_otp;
 
   // At any other time, "Give ₹1,000" over settled cash could make the agent pay twice.
   const isFirstResult =
@@ -57,7 +58,7 @@ export function CashOutcome({
           message={t(`cash.instructions.${instruction.kind}.message`, {
             amount,
           })}>
-          {isOpen && (
+          {isUnanswered && (
             <Button
               variant="secondary"
               title={t('receipt.checkNow')}
@@ -70,7 +71,7 @@ export function CashOutcome({
               }
             />
           )}
-          {isOpen && check.isSuccess && (
+          {isUnanswered && check.isSuccess && (
             <Text variant="small" tone="white" className="text-center">
               {t('receipt.stillPending')}
             </Text>
@@ -84,7 +85,8 @@ export function CashOutcome({
           actions={undo ? [undo] : []}
         />
       )}
-      <ErrorBanner error={(isOpen && check.error) || error} />
+      {transaction.awaits_refund_otp && <RefundOtpButton transactionId={id} />}
+      <ErrorBanner error={(isUnanswered && check.error) || error} />
     </>
   );
 }

@@ -5,17 +5,27 @@ import {callFunction} from '@api/call';
 import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
 import {Banner, Button, Card, DetailRows, Sheet, Text} from '@components/ui';
-import {type BeneficiarySummary, personNameSchema} from '@contract';
+import {
+  type BeneficiarySummary,
+  mobileSchema,
+  personNameSchema,
+} from '@contract';
+import {findMissingStep} from '@shared/checkout/missing-step';
 import {SubmitFooter} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
 import type {CheckedAccount} from '../../domain/beneficiary-form';
 
-const nameFormSchema = z.object({name: personNameSchema});
+/** `mobile` has a value only while it is shown. */
+const nameFormSchema = z.object({
+  name: personNameSchema,
+  mobile: mobileSchema.optional(),
+});
 
 interface AccountNameSheetProps {
   remitterId: string;
   account: CheckedAccount;
+  needsMobile: boolean;
   onSaved(beneficiary: BeneficiarySummary): void;
   onClose(): void;
 }
@@ -24,19 +34,28 @@ interface AccountNameSheetProps {
 export function AccountNameSheet({
   remitterId,
   account,
+  needsMobile,
   onSaved,
   onClose,
 }: AccountNameSheetProps) {
   const {t} = useTranslation();
   const {accountNo, ifsc, accountName} = account;
   const hasName = accountName !== null;
-  const form = useSchemaForm(nameFormSchema, {name: accountName ?? ''});
-  const submission = useFormSubmit(form, async ({name}) => {
+  const form = useSchemaForm(nameFormSchema, {
+    name: accountName ?? '',
+    mobile: needsMobile ? '' : undefined,
+  });
+  const hasMobileField = form.watch('mobile') !== undefined;
+  const submission = useFormSubmit(form, async values => {
     const beneficiary = await callFunction('addBeneficiary', {
       remitter_id: remitterId,
       account_no: accountNo,
       ifsc,
-      name,
+      ...values,
+    }).catch(error => {
+      if (findMissingStep(error) === 'beneficiary_mobile')
+        form.setValue('mobile', '');
+      throw error;
     });
     void refreshCallQuery('lookUpRemitter');
     onSaved(beneficiary);
@@ -44,7 +63,7 @@ export function AccountNameSheet({
 
   return (
     <Sheet
-      size={hasName ? 'content' : 'full'}
+      size={hasName && !hasMobileField ? 'content' : 'full'}
       title={t(hasName ? 'transfer.nameAtBank' : 'transfer.noNameTitle')}
       isDismissible={!submission.isSubmitting}
       onClose={onClose}>
@@ -54,6 +73,14 @@ export function AccountNameSheet({
           name="name"
           kind="name"
           label={t('transfer.holderName')}
+        />
+      )}
+      {hasMobileField && (
+        <TextField
+          form={form}
+          name="mobile"
+          kind="mobile"
+          label={t('partnerSteps.beneficiaryMobile')}
         />
       )}
       <Card>

@@ -39,6 +39,7 @@ export function RemitterAccounts({
     mobile,
     remainingPaise: remitter.remaining_paise,
     needsTransferOtp: steps.transfer_otp,
+    needsBeneficiaryMobile: steps.beneficiary_mobile,
   };
   const addAction = {
     icon: Plus,

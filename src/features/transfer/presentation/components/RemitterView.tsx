@@ -5,6 +5,7 @@ import {Button} from '@components/ui';
 import type {RemitterLookup} from '@contract';
 
 import {RemitterAccounts} from './RemitterAccounts';
+import {RemitterEkycForm} from './RemitterEkycForm';
 import {type OtpCause, RemitterOtpStep} from './RemitterOtpStep';
 
 function getOtpCause({is_registered, has_lapsed}: RemitterLookup): OtpCause {
@@ -45,9 +46,13 @@ export function RemitterView({mobile, lookup}: RemitterViewProps) {
   }
   return (
     <>
-      {remitter ? (
+      {remitter?.needs_ekyc && (
+        <RemitterEkycForm remitter={remitter} steps={steps} />
+      )}
+      {remitter && !remitter.needs_ekyc && (
         <RemitterAccounts mobile={mobile} remitter={remitter} steps={steps} />
-      ) : (
+      )}
+      {!remitter && (
         <RemitterOtpStep
           isNew={!is_registered}
           cause={getOtpCause(lookup)}

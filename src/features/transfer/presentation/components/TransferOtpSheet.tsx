@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button, Sheet} from '@components/ui';
-import {OtpField, otpFormSchema} from '@shared/forms/OtpField';
+import {OtpField, partnerOtpFormSchema} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -20,7 +20,7 @@ export function TransferOtpSheet({
   onClose,
 }: TransferOtpSheetProps) {
   const {t} = useTranslation();
-  const form = useSchemaForm(otpFormSchema, {otp: ''});
+  const form = useSchemaForm(partnerOtpFormSchema, {otp: ''});
   return (
     <Sheet size="full" title={t('transfer.otpTitle')} onClose={onClose}>
       <OtpField form={form} mobile={mobile} recipient="customer" />

@@ -85,6 +85,7 @@ export function AddBeneficiaryScreen({
         <AccountNameSheet
           remitterId={sender.remitterId}
           account={checkedAccount}
+          needsMobile={sender.needsBeneficiaryMobile}
           onSaved={beneficiary =>
             navigation.replace('TransferAmount', {sender, beneficiary})
           }

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner, Button, Sheet, Text} from '@components/ui';
 import {useDevices} from '@providers/devices.context';
-import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
+import {describeScannerFailure} from './describe-scanner-failure';
 
-import type {FingerprintProofState} from '../hooks/useFingerprintProof';
+import type {FingerprintProofState} from './useFingerprintProof';
 
 /** Says why a scan cannot start or did not work, and how to fix it. */
 export function ProofNotices({proof}: {proof: FingerprintProofState}) {

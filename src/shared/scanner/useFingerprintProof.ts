@@ -1,11 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import type {Coordinates, DeviceDetails} from '@contract';
+import type {Coordinates, DeviceDetails, ScannerOptions} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {captureFingerprint} from '@services/fingerprint/scanner';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
-import {useLastScannerStore} from '@shared/scanner/last-scanner.store';
+import {useLastScannerStore} from './last-scanner.store';
 
 /** The fields that every fingerprint callable takes. */
 export interface FingerprintProof {
@@ -15,7 +15,9 @@ export interface FingerprintProof {
 }
 
 /** Collects location, device details and one fingerprint. The location is fetched while the agent types. */
-export function useFingerprintProof() {
+export function useFingerprintProof(
+  scannerOptions: ScannerOptions | undefined,
+) {
   const devices = useDevices();
   const location = useQuery({
     queryKey: ['location'],
@@ -44,6 +46,7 @@ export function useFingerprintProof() {
     if (!coordinates) return null;
 
     const capture = await captureFingerprint(devices.fingerprint, {
+      ...scannerOptions,
       otp,
       lastPackageName: useLastScannerStore.getState().packageName,
     });

@@ -6,15 +6,15 @@ import {Button, Text} from '@components/ui';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 
-import type {MissingInput} from '../../domain/scan-requirements';
-import type {FingerprintProofState} from '../hooks/useFingerprintProof';
+import type {FingerprintProofState} from './useFingerprintProof';
 import {ProofNotices} from './ProofNotices';
 
 interface ScanFooterProps {
   title: string;
   proof: FingerprintProofState;
   submission: {error: unknown; isSubmitting: boolean; submit(): unknown};
-  missingInput?: MissingInput | null;
+  /** Disables the button, and says what the form still lacks. */
+  missingInputText?: string | null;
   /** Shown directly above the button. */
   children?: ReactNode;
 }
@@ -24,18 +24,20 @@ export function ScanFooter({
   title,
   proof,
   submission,
-  missingInput = null,
+  missingInputText = null,
   children,
 }: ScanFooterProps) {
   const {t} = useTranslation();
-  const blocker = useIsOnline() ? missingInput : 'offline';
+  const blocker = useIsOnline()
+    ? missingInputText
+    : t('aeps.scanBlockers.offline');
   return (
     <>
       <ProofNotices proof={proof} />
       <ErrorBanner error={submission.error} />
       {blocker && !proof.locationProblem && (
         <Text aria-live="polite" variant="label" tone="pending">
-          {t(`aeps.scanBlockers.${blocker}`)}
+          {blocker}
         </Text>
       )}
       {children}
