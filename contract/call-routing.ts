@@ -50,6 +50,7 @@ const DEDICATED_FUNCTIONS = {
 const FILE_CALLS: CallName[] = [
   'getCertificatePdf',
   'getCompanyCsv',
+  'getEarningsCsv',
   'getPhoto',
   'getReceiptPdf',
   'getStatementCsvChunk',

@@ -14,6 +14,7 @@ import {couponsCalls} from './features/coupons';
 import {deletionCalls} from './features/deletion';
 import {downlineCalls} from './features/downline';
 import {duesCalls} from './features/dues';
+import {earningsCalls} from './features/earnings';
 import {identityCalls} from './features/identity';
 import {microAtmCalls} from './features/micro-atm';
 import {panCalls} from './features/pan';
@@ -46,6 +47,7 @@ export const CALLS = {
   ...downlineCalls,
   ...duesCalls,
   ...identityCalls,
+  ...earningsCalls,
   ...microAtmCalls,
   ...panCalls,
   ...partnerStepCalls,

@@ -17,6 +17,7 @@ export * from './features/deletion';
 export * from './features/downline';
 export * from './features/dues';
 export * from './features/identity';
+export * from './features/earnings';
 export * from './features/micro-atm';
 export * from './features/pan';
 export * from './features/partner-steps';

@@ -8,6 +8,7 @@ import {COUPONS_REFUSALS} from './features/coupons';
 import {DELETION_REFUSALS} from './features/deletion';
 import {DOWNLINE_REFUSALS} from './features/downline';
 import {DUES_REFUSALS} from './features/dues';
+import {EARNINGS_REFUSALS} from './features/earnings';
 import {IDENTITY_REFUSALS} from './features/identity';
 import {PAN_REFUSALS} from './features/pan';
 import {PARTNER_STEP_REFUSALS} from './features/partner-steps';
@@ -49,6 +50,7 @@ export const REFUSAL_REASONS = [
   ...DOWNLINE_REFUSALS,
   ...DUES_REFUSALS,
   ...IDENTITY_REFUSALS,
+  ...EARNINGS_REFUSALS,
   ...PAN_REFUSALS,
   ...PARTNER_STEP_REFUSALS,
   ...PAYOUTS_REFUSALS,

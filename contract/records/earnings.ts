@@ -7,7 +7,7 @@ export interface EarningsAccount {
   balance_paise: number;
   /** Net shares that went to the company, because they arrived after the account's deletion. */
   forfeited_paise: number;
-  /** How many payments and forfeitures have been posted. */
+  /** How many payments, repayments and forfeitures have been posted. */
   transition_count: number;
   /** The IST day of the latest payment to the wallet. */
   last_paid_day: string | null;
@@ -40,6 +40,12 @@ export interface RetailerEarnings extends EarningsSums {
   shop_name: string;
 }
 
+export type ServiceEarnings = EarningsSums & {id: Service};
+
+export function isDayPeriod(period: string): boolean {
+  return period.length === 'YYYY-MM-DD'.length;
+}
+
 export function getEarningsTotalsId(userId: string, period: string): string {
   return `${userId}_${period}`;
 }
@@ -64,7 +70,7 @@ export function sumEarningsTotals(
 /** The services of `totals`, highest share first. */
 export function listServiceEarnings(
   totals: EarningsTotals | null | undefined,
-): (EarningsSums & {id: Service})[] {
+): ServiceEarnings[] {
   return Object.entries(totals?.services ?? {})
     .map(([service, sums]) => ({...sums, id: service as Service}))
     .sort((left, right) => right.share_paise - left.share_paise);

@@ -9,6 +9,7 @@ import {billsSeed} from './bills.seed';
 import {cashSeed} from './cash.seed';
 import {companySeed} from './company.seed';
 import {duesSeed} from './dues.seed';
+import {earningsSeed} from './earnings.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
 import {rechargeSeed} from './recharge.seed';
@@ -37,6 +38,7 @@ const FEATURE_SEEDS = [
   aepsSeed,
   supportSeed,
   cashSeed,
+  earningsSeed,
   riskSeed,
   companySeed,
 ];

@@ -14,6 +14,7 @@ import {couponsHandlers} from './features/coupons';
 import {deletionHandlers} from './features/deletion';
 import {downlineHandlers} from './features/downline';
 import {duesHandlers} from './features/dues';
+import {earningsHandlers} from './features/earnings';
 import {enrolmentHandlers} from './features/enrolment';
 import {identityHandlers} from './features/identity';
 import {microAtmHandlers} from './features/micro-atm';
@@ -47,6 +48,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...duesHandlers,
   ...identityHandlers,
   ...enrolmentHandlers,
+  ...earningsHandlers,
   ...microAtmHandlers,
   ...panHandlers,
   ...partnerAlertHandlers,

@@ -19,6 +19,7 @@ import {payoutsCollection} from '@server/db/wallet.collections';
 import {getJournalEntryId} from '@server/money/journal/post-journal';
 import {FORMAT_VERSION} from '@server/money/journal/wallet';
 
+import {migrateActivity} from './migrate-activity';
 import {migrateDayMovements} from './migrate-day-movements';
 import {migratePages} from './migrate-pages';
 import {migrateParties} from './migrate-parties';
@@ -138,5 +139,6 @@ export async function migrateWallet(
   );
   await migrateParties(context, userId);
   await migrateDayMovements(context, userId);
+  await runCommit(commit => migrateActivity(commit, userId));
   await runCommit(commit => openWalletInJournal(commit, userId));
 }

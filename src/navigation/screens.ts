@@ -12,6 +12,7 @@ import {dashboardScreens} from '@features/dashboard';
 import {devicesScreens} from '@features/devices';
 import {downlineScreens} from '@features/downline';
 import {duesDistributorScreens, duesScreens} from '@features/dues';
+import {earningsScreens} from '@features/earnings';
 import {enrolmentScreens} from '@features/enrolment';
 import {microAtmScreens} from '@features/micro-atm';
 import {panScreens} from '@features/pan';
@@ -63,6 +64,7 @@ export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
   distributor: {
     ...AGENT_SCREENS,
     ...downlineScreens,
+    ...earningsScreens,
     ...duesDistributorScreens,
     ...approvalsScreens,
   },

@@ -15,6 +15,8 @@ import type {
   TransactionStatus,
 } from '@contract';
 
+import type {RetailerAlert} from './network/network.sources';
+
 /**
  * The routes by which features meet. A feature adds its private routes by
  * declaration merging in its own `index.ts`.
@@ -63,7 +65,8 @@ export interface RouteParams {
   SendAmount: {userId: string};
   Dues: undefined;
   DuesDetails: {pair: DuesPair};
-  Downline: undefined;
+  Downline: {alert: RetailerAlert} | undefined;
+  Earnings: undefined;
   Approvals: undefined;
   TopupReview: {topupId: string};
   KycReview: {userId: string};

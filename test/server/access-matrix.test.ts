@@ -69,6 +69,7 @@ const PIN_CALL_NAMES = [
   'promoteToDistributor',
   'recharge',
   'repayDues',
+  'repayEarnings',
   'requestPayout',
   'resetCredentials',
   'resetPassword',

@@ -28,6 +28,7 @@ const SCREENS_BY_ROLE = {
     {link: 'Approvals', text: 'No top-ups waiting'},
     {link: 'Send money', text: 'No retailers yet'},
     {link: 'Dues', text: 'No dues'},
+    {link: 'Earnings', text: 'No earnings in this period'},
     {link: 'Downline', text: 'No retailers yet'},
   ],
   admin: [

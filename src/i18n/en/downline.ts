@@ -1,7 +1,6 @@
 export const downline = {
   title: 'Downline',
   search: 'Name, shop or mobile',
-  thisMonth: 'this month',
   emptyTitle: 'No retailers yet',
   emptyMessage: 'Share your referral code, or add a retailer yourself.',
   noMatchTitle: 'No retailer found',

@@ -9,14 +9,17 @@ export const earnings = {
   thisMonth: 'This month',
   groups: {retailer: 'By retailer', service: 'By service'},
   nextPayment: '{{amount}} reaches your wallet tonight.',
-  overpaid: '{{amount}} that you were paid was for transactions that were later reversed. It comes off your next earnings.',
+  overpaid:
+    '{{amount}} that you were paid was for transactions that were later reversed. It comes off your next earnings.',
   repay: 'Pay from wallet',
   reversed: 'Reversed earnings',
   emptyTitle: 'No earnings in this period',
-  emptyMessage: "Your share of each retailer's transaction shows here within a minute.",
+  emptyMessage:
+    "Your share of each retailer's transaction shows here within a minute.",
   export: 'Export earnings',
   exportMessages: {
-    retailer: 'A file for Excel, with one row for each retailer in this period.',
+    retailer:
+      'A file for Excel, with one row for each retailer in this period.',
     service: 'A file for Excel, with one row for each service in this period.',
   },
   home: {
@@ -27,6 +30,7 @@ export const earnings = {
     andMore: '{{names}} and more',
   },
   allRetailers: 'All',
+  monthVolume: '{{amount}} this month',
   inWallet: 'in wallet',
   inactiveSince: 'Quiet since {{date}}',
   alerts: {
@@ -41,6 +45,7 @@ export const earnings = {
   },
   noAlert: 'Nobody right now',
   refusals: {
-    earnings_changed: 'The amount is now {{amount_paise}}. Close this and check it again.',
+    earnings_changed:
+      'The amount is now {{amount_paise}}. Close this and check it again.',
   },
 };

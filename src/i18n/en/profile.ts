@@ -57,7 +57,7 @@ export const profile = {
     items_pending:
       'A transaction or top-up is still pending. Wait for it to finish.',
     earnings_unsettled:
-      'Your earnings from retailers are not at ₹0. What is due reaches your wallet tonight. If they are below ₹0, write to Support.',
+      'Your earnings from retailers are not settled. What is due reaches your wallet tonight; what you owe can be paid in Earnings.',
     downline_not_empty:
       'You still have retailers. Ask support to move them to another distributor.',
     last_admin: 'You are the only admin. Add another one first.',

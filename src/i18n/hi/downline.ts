@@ -3,7 +3,6 @@ import type {downline as english} from '../en/downline';
 export const downline: typeof english = {
   title: 'डाउनलाइन',
   search: 'नाम, दुकान या मोबाइल',
-  thisMonth: 'इस महीने',
   emptyTitle: 'अभी कोई रिटेलर नहीं',
   emptyMessage: 'अपना रेफ़रल कोड शेयर करें, या खुद रिटेलर जोड़ें।',
   noMatchTitle: 'कोई रिटेलर नहीं मिला',

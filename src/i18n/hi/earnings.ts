@@ -11,7 +11,8 @@ export const earnings: typeof english = {
   thisMonth: 'इस महीने',
   groups: {retailer: 'रिटेलर के हिसाब से', service: 'सेवा के हिसाब से'},
   nextPayment: '{{amount}} आज रात आपके वॉलेट में आएँगे।',
-  overpaid: 'आपको मिले {{amount}} उन लेन-देन के थे जो बाद में वापस हो गए। यह आपकी अगली कमाई से कटेगा।',
+  overpaid:
+    'आपको मिले {{amount}} उन लेन-देन के थे जो बाद में वापस हो गए। यह आपकी अगली कमाई से कटेगा।',
   repay: 'वॉलेट से चुकाएँ',
   reversed: 'वापस हुई कमाई',
   emptyTitle: 'इस अवधि में कोई कमाई नहीं',
@@ -29,6 +30,7 @@ export const earnings: typeof english = {
     andMore: '{{names}} और अन्य',
   },
   allRetailers: 'सभी',
+  monthVolume: 'इस महीने {{amount}}',
   inWallet: 'वॉलेट में',
   inactiveSince: '{{date}} से काम बंद',
   alerts: {

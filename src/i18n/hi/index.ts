@@ -19,6 +19,7 @@ export * from './downline';
 export * from './dues';
 export * from './hold';
 export * from './identity';
+export * from './earnings';
 export * from './micro-atm';
 export * from './pan';
 export * from './partner-steps';

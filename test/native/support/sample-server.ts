@@ -8,6 +8,7 @@ import {
 } from '@contract';
 
 import {DUES_COLLECTIONS} from './sample-dues';
+import {EARNINGS_COLLECTIONS} from './sample-earnings';
 import * as records from './sample-records';
 import {riskAlert} from './sample-risk';
 
@@ -27,6 +28,7 @@ function addDistributorCopy(record) {
 
 /** Documents by collection path. */
 export const COLLECTIONS = {
+  ...EARNINGS_COLLECTIONS,
   ...DUES_COLLECTIONS,
   audit: [
     {

@@ -1,3 +1,5 @@
+import {addPrivateRates} from '@contract';
+
 import {duesPair} from './sample-dues';
 import * as records from './sample-records';
 
@@ -93,6 +95,7 @@ export const SCREEN_CASES = {
   Dues: ['Sample Borrower Store'],
   DuesDetails: ['Given on credit', {pair: duesPair}],
   DuesPayment: ['₹4,321', {pair: duesPair}],
+  Earnings: ['Sample Retailer'],
   AddRetailer: ['Shop name'],
   Retailer: ['Sample Retailer', userParams],
   Approvals: ['₹5,000'],
@@ -111,7 +114,10 @@ export const SCREEN_CASES = {
   AdminReferenceSearch: ['reference'],
   AdminTransaction: ['KSAMPLE0001', transactionParams],
   AdminSlabs: ['0.4%'],
-  AdminSlabForm: ['Percent', {service: 'dmt', slab: records.slab}],
+  AdminSlabForm: [
+    'Percent',
+    {service: 'dmt', slab: addPrivateRates(records.slab)},
+  ],
   AdminServices: ['Micro ATM'],
   AdminSettings: ['Company name'],
   AdminAudit: ['Sample reason'],

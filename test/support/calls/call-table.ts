@@ -2,6 +2,7 @@ import {ACCOUNT_CALLS} from './account-calls';
 import {BACK_OFFICE_CALLS} from './back-office-calls';
 import {COMPANY_CALLS} from './company-calls';
 import {DUES_CALLS} from './dues-calls';
+import {EARNINGS_CALLS} from './earnings-calls';
 import {IDENTITY_CALLS} from './identity-calls';
 import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
@@ -27,6 +28,7 @@ export const CALL_TABLE = [
   ...SERVICE_CALLS,
   ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
+  ...EARNINGS_CALLS,
   ...COMPANY_CALLS,
   ...RISK_CALLS,
   ...IDENTITY_CALLS,

@@ -19,6 +19,7 @@ import {
   usersCollection,
 } from '@server/db/collections';
 import {duesCollection} from '@server/db/dues.collections';
+import {retailerEarningsCollection} from '@server/db/earnings.collections';
 import {ledgerCollection} from '@server/db/money.collections';
 import {panApplicationsCollection} from '@server/db/pan.collections';
 import {photosCollection} from '@server/db/photo.collections';
@@ -137,6 +138,10 @@ async function anonymiseRetainedRecords(
       ifsc: '',
       account_last4: '',
       reason: null,
+    }),
+    clearFields(retailerEarningsCollection(db), 'retailer_id', {
+      name: '',
+      shop_name: '',
     }),
     clearFields(auditCollection(db), 'user_id', {reason: null}),
     // A retailer who registered with the referral code while the account was closing.

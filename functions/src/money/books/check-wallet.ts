@@ -15,6 +15,7 @@ import {assertMigrated} from '../journal/wallet';
 import {checkAllowances} from './check-allowances';
 import {checkDailyTotals} from './check-daily-totals';
 import {checkDues} from './check-dues';
+import {checkEarnings} from './check-earnings';
 import {checkJournal} from './check-journal';
 import {checkLedger} from './check-ledger';
 import {checkRecords} from './check-records';
@@ -122,6 +123,7 @@ export function checkWallet(
       checkJournal(audit, rows),
       checkRecords(audit, rows, transactions),
       checkDailyTotals(audit, transactions),
+      checkEarnings(audit, transactions),
       checkAllowances(audit, transactions),
     ]);
     return violations;

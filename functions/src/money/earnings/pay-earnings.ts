@@ -2,6 +2,7 @@ import pMap from 'p-map';
 
 import {COMPANY_ACCOUNTS, type EarningsAccount, istDay} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import {Refusal} from '@server/core/refusal';
 import {fetchAll} from '@server/db/collection';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -25,7 +26,6 @@ async function postBalance(
     refId: `${user_id}_${istDay(commit.now)}`,
     transitionCount: transition_count,
     legs: [leg],
-    isMandatory: true,
   });
   commit.update(earningsCollection(commit.db).doc(user_id), {
     balance_paise: 0,
@@ -73,6 +73,29 @@ async function payBalance(
   commit.update(earningsCollection(commit.db).doc(user_id), {
     last_paid_day: today,
   });
+}
+
+/** Clears a negative balance from the wallet. It refuses if the balance is below `-maxAmountPaise`. */
+export async function repayBalance(
+  commit: Commit,
+  userId: string,
+  maxAmountPaise: number,
+): Promise<void> {
+  const account = await commit.get(earningsCollection(commit.db).doc(userId));
+  if (!account || account.balance_paise >= 0) return;
+  const amount_paise = -account.balance_paise;
+  if (amount_paise > maxAmountPaise)
+    throw new Refusal('earnings_changed', {amount_paise});
+  await postBalance(
+    commit,
+    account,
+    createLeg(
+      `wallet:${userId}`,
+      `earnings:${userId}`,
+      amount_paise,
+      'earnings',
+    ),
+  );
 }
 
 async function settleAccount(commit: Commit, userId: string): Promise<void> {

@@ -6,13 +6,14 @@ import {
 } from '@shared/approvals/usePendingCounts';
 
 import {Badge} from './Badge';
+import {HOME_PENDING_LIMIT} from './NetworkAlerts';
 
 /** The number of pending top-ups and KYC, over the corner of a tile's icon. */
 export function ApprovalsBadge() {
   const {t} = useTranslation();
-  const {topups, kyc} = usePendingCounts();
+  const {topups, kyc} = usePendingCounts(HOME_PENDING_LIMIT);
   if (topups + kyc === 0) return null;
-  const total = formatPendingCount(topups + kyc);
+  const total = formatPendingCount(topups + kyc, HOME_PENDING_LIMIT);
   return (
     <Badge
       text={total}

@@ -2,19 +2,15 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveDocument} from '@api/useLive';
 import {Skeleton} from '@components/ui';
-import {formatRupees, istDay, MINUTE_MS, sumDailyTotals} from '@contract';
+import {istDay, MINUTE_MS, sumDailyTotals} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useWallet} from '@shared/business/useWallet';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
+import {formatKnownRupees} from '@utils/formatKnownRupees';
 import {useNow} from '@utils/useNow';
 
 import {getDayTotalsSource} from '../../data/dashboard.sources';
-
-/** An unknown figure is never shown as ₹0. */
-function formatKnownRupees(amountPaise: number | undefined): string {
-  return amountPaise === undefined ? '…' : formatRupees(amountPaise);
-}
 
 export function WalletCard() {
   const {t} = useTranslation();

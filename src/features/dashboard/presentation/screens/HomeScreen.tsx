@@ -15,6 +15,7 @@ import {CompanySection} from '../components/CompanySection';
 import {DebtSection} from '../components/DebtSection';
 import {InterruptedFormBanners} from '../components/InterruptedFormBanners';
 import {KycBanner} from '../components/KycBanner';
+import {NetworkSection} from '../components/NetworkSection';
 import {NoticeBanner} from '../components/NoticeBanner';
 import {PauseBanners} from '../components/PauseBanners';
 import {RecentSection} from '../components/RecentSection';
@@ -65,6 +66,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <DebtSection />
           <NoticeBanner />
           <PauseBanners />
+          {role === 'distributor' && <NetworkSection />}
           <WalletCard />
           <Section title={t('dashboard.services')}>
             <TileGrid tiles={SERVICE_TILES} />

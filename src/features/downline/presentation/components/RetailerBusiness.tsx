@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useLiveList} from '@api/useLive';
+import {useLiveDocument, useLiveList} from '@api/useLive';
 import {Section, Skeleton, Text} from '@components/ui';
 import {
   formatRupees,
@@ -14,6 +14,8 @@ import {getRecentTransactionsSource} from '@shared/activity/recent.sources';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {QueryView} from '@shared/layout/QueryView';
 import {useAppNavigation} from '@shared/routes';
+import {getUserWalletSource} from '@shared/users/users.sources';
+import {formatKnownRupees} from '@utils/formatKnownRupees';
 import {useNow} from '@utils/useNow';
 
 import {getMonthTotalsSource} from '../../data/downline.sources';
@@ -22,6 +24,7 @@ export function VolumeCard({userId}: {userId: string}) {
   const {t} = useTranslation();
   const now = useNow(MINUTE_MS);
   const totals = useLiveList(getMonthTotalsSource(userId, getIstMonth(now)));
+  const wallet = useLiveDocument(getUserWalletSource(userId)).data;
   return (
     <QueryView
       query={totals}
@@ -41,6 +44,12 @@ export function VolumeCard({userId}: {userId: string}) {
               {
                 label: t('dashboard.todayVolume'),
                 value: formatRupees(today.amount_paise),
+              },
+            ]}
+            rows={[
+              {
+                label: t('dashboard.balance'),
+                value: formatKnownRupees(wallet?.balance_paise),
               },
             ]}
           />

@@ -1,23 +1,43 @@
 import {useTranslation} from 'react-i18next';
 
-import {formatRupees, type UserProfile} from '@contract';
+import {
+  formatIst,
+  formatRupees,
+  getIstDayStart,
+  type UserProfile,
+} from '@contract';
 import {useAppNavigation} from '@shared/routes';
-import {getUserPill} from '@shared/users/appearance';
 import {UserRow} from '@shared/users/UserRow';
+import {useLanguage} from '@store/preferences.store';
+import {formatKnownRupees} from '@utils/formatKnownRupees';
 
-import {useMonthVolume} from '../hooks/useMonthVolume';
+import {useRetailerFigures} from '../hooks/useRetailerFigures';
 
-export function RetailerRow({user}: {user: UserProfile}) {
+/** With `isInactive`, the row has the retailer's last active day in place of their volume. */
+export function RetailerRow({
+  user,
+  isInactive,
+}: {
+  user: UserProfile;
+  isInactive: boolean;
+}) {
   const {t} = useTranslation();
+  const language = useLanguage();
   const navigation = useAppNavigation();
-  const volumePaise = useMonthVolume(user.id);
+  const {balancePaise, volumePaise} = useRetailerFigures(user.id);
+  const activity = isInactive
+    ? t('earnings.inactiveSince', {
+        date: formatIst(getIstDayStart(user.last_active_day), 'date', language),
+      })
+    : t('earnings.monthVolume', {amount: formatKnownRupees(volumePaise)});
   return (
     <UserRow
       user={user}
       icon={undefined}
-      {...(volumePaise !== undefined && {
-        value: formatRupees(volumePaise),
-        valueCaption: getUserPill(user) ? undefined : t('downline.thisMonth'),
+      subtitle={[user.shop_name, activity, user.mobile].join('\n')}
+      {...(balancePaise !== undefined && {
+        value: formatRupees(balancePaise),
+        valueCaption: t('earnings.inWallet'),
       })}
       onPress={() => navigation.navigate('Retailer', {userId: user.id})}
     />

@@ -6,28 +6,57 @@ import {useTranslation} from 'react-i18next';
 
 import {refreshCallQuery, useCallQueryError} from '@api/useCall';
 import {usePagedList} from '@api/usePagedList';
+import {ChipGroup} from '@components/filters';
 import {Input} from '@components/form';
 import {Button} from '@components/ui';
+import {formatRupees, istDay, LOW_BALANCE_PAISE, MINUTE_MS} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {PagedList} from '@shared/layout/PagedList';
+import {
+  getRetailerAlertSource,
+  INACTIVE_DAY_COUNT,
+  RETAILER_ALERTS,
+  type RetailerAlert,
+} from '@shared/network/network.sources';
 import type {RouteProps} from '@shared/routes';
 import {getUserSearchSource} from '@shared/users/users.sources';
 import {useDebouncedValue} from '@utils/useDebouncedValue';
+import {useNow} from '@utils/useNow';
 
 import {ReferralCard} from '../components/ReferralCard';
 import {RetailerRow} from '../components/RetailerRow';
 
 const refreshVolumes = () => refreshCallQuery('getDownlineVolumes');
 
-export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
+export function DownlineScreen({navigation, route}: RouteProps<'Downline'>) {
   const {t} = useTranslation();
   const {id: parentId, referral_code} = useProfile();
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
-  const retailers = usePagedList(getUserSearchSource({parentId, searchText}));
+  const today = istDay(useNow(MINUTE_MS));
+  const [filter, setFilter] = useState<RetailerAlert | 'all'>(
+    route.params?.alert ?? 'all',
+  );
+  // A search covers the whole downline.
+  const alert = filter === 'all' || searchText ? null : filter;
+  const retailers = usePagedList(
+    alert
+      ? getRetailerAlertSource(parentId, alert, today)
+      : getUserSearchSource({parentId, searchText}),
+  );
   const volumeError = useCallQueryError('getDownlineVolumes');
+
+  const emptyText = alert
+    ? {
+        title: t('earnings.noAlert'),
+        message: t(`earnings.alerts.${alert}.rule`, {
+          amount: formatRupees(LOW_BALANCE_PAISE),
+          days: INACTIVE_DAY_COUNT,
+        }),
+      }
+    : {title: t('downline.emptyTitle'), message: t('downline.emptyMessage')};
 
   const refetchWithVolumes = () => {
     void refreshVolumes();
@@ -49,7 +78,9 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
       }>
       <PagedList
         list={{...retailers, refetch: refetchWithVolumes}}
-        renderItem={user => <RetailerRow user={user} />}
+        renderItem={user => (
+          <RetailerRow user={user} isInactive={alert === 'inactive'} />
+        )}
         header={
           <>
             <Input
@@ -59,7 +90,21 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
               value={typedText}
               onChangeText={setTypedText}
             />
-            {referral_code && !typedText ? (
+            {!typedText && (
+              <ChipGroup
+                label={t('downline.title')}
+                options={[
+                  {value: 'all', label: t('earnings.allRetailers')},
+                  ...RETAILER_ALERTS.map(value => ({
+                    value,
+                    label: t(`earnings.alerts.${value}.title`),
+                  })),
+                ]}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
+            {referral_code && !typedText && !alert ? (
               <ReferralCard code={referral_code} />
             ) : null}
             <ErrorBanner error={volumeError} onRetry={refreshVolumes} />
@@ -72,11 +117,7 @@ export function DownlineScreen({navigation}: RouteProps<'Downline'>) {
                 title: t('downline.noMatchTitle'),
                 message: t('common.noMatches'),
               }
-            : {
-                icon: Users,
-                title: t('downline.emptyTitle'),
-                message: t('downline.emptyMessage'),
-              }
+            : {icon: Users, ...emptyText}
         }
       />
     </AppScreen>

@@ -47,7 +47,9 @@ export function DeletionBlockers({
         onPress: () => navigate('NewTicket'),
       },
     ],
-    earnings_unsettled: [],
+    earnings_unsettled: [
+      {title: t('earnings.title'), onPress: () => navigate('Earnings')},
+    ],
     last_admin: [],
   };
   if (blockers.length === 0) return null;

@@ -38,6 +38,8 @@ export function LedgerList({header}: {header: ReactNode}) {
         return navigation.push('DuesDetails', {pair: getRepaymentPair(entry)});
       case 'payout':
         return navigation.push('PayoutDetails', {payoutId: entry.ref_id});
+      case 'earnings':
+        return navigation.push('Earnings');
       default:
         return setSheetEntry(entry);
     }

@@ -6,8 +6,11 @@ import {useNow} from '@utils/useNow';
 
 import {fetchVolumeInBatch} from '../../data/fetch-volumes';
 
-/** A retailer's volume this month, in paise. Every result that changes it also updates their wallet. */
-export function useMonthVolume(userId: string): number | undefined {
+/** A retailer's balance, and their volume this month. Every result that changes the volume also updates the wallet. */
+export function useRetailerFigures(userId: string): {
+  balancePaise?: number;
+  volumePaise?: number;
+} {
   const month = getIstMonth(useNow(MINUTE_MS));
   const wallet = useLiveDocument(getUserWalletSource(userId));
   const isWalletLoading = wallet.data === undefined && !wallet.error;
@@ -20,5 +23,8 @@ export function useMonthVolume(userId: string): number | undefined {
       sendCall: () => fetchVolumeInBatch(userId),
     },
   );
-  return volumes.data?.[userId];
+  return {
+    balancePaise: wallet.data?.balance_paise,
+    volumePaise: volumes.data?.[userId],
+  };
 }

@@ -1,0 +1,111 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
+import {
+  type EarningsSums,
+  getEarningsTotalsId,
+  type Language,
+  listServiceEarnings,
+  RECEIPT_LABELS,
+  sumEarnings,
+} from '@contract';
+import type {Handler} from '@server/access/handlers';
+import {fetchAll} from '@server/db/collection';
+import {
+  earningsTotalsCollection,
+  retailerEarningsCollection,
+} from '@server/db/earnings.collections';
+import {STATEMENT_LABELS} from '@server/documents/statement-labels';
+
+interface Table {
+  /** The headers of the columns that come before the sums. */
+  headers: string[];
+  rows: {cells: string[]; sums: EarningsSums}[];
+}
+
+async function fetchRetailerTable(
+  db: Firestore,
+  userId: string,
+  period: string,
+  language: Language,
+): Promise<Table> {
+  const labels = STATEMENT_LABELS[language];
+  const retailers = await fetchAll(
+    retailerEarningsCollection(db)
+      .where('user_id', '==', userId)
+      .where('period', '==', period)
+      .orderBy('share_paise', 'desc'),
+  );
+  return {
+    headers: [labels.name, labels.retailerShop],
+    rows: retailers.map(row => ({
+      cells: [row.name || labels.deletedAccount, row.shop_name],
+      sums: row,
+    })),
+  };
+}
+
+async function fetchServiceTable(
+  db: Firestore,
+  userId: string,
+  period: string,
+  language: Language,
+): Promise<Table> {
+  const totals = await earningsTotalsCollection(db)
+    .doc(getEarningsTotalsId(userId, period))
+    .get();
+  return {
+    headers: [STATEMENT_LABELS[language].service],
+    rows: listServiceEarnings(totals.data()).map(row => ({
+      cells: [RECEIPT_LABELS[language].services[row.id]],
+      sums: row,
+    })),
+  };
+}
+
+async function renderTable(
+  {headers, rows}: Table,
+  language: Language,
+): Promise<string> {
+  // Loaded here, so that only the `files` function loads it.
+  const {stringify} = await import('csv-stringify/sync');
+  const labels = STATEMENT_LABELS[language];
+  const totalRow = {
+    cells: headers.map((_, index) => (index === 0 ? labels.total : '')),
+    sums: sumEarnings(rows.map(({sums}) => sums)),
+  };
+  return stringify(
+    [
+      [...headers, labels.transactionCount, labels.amount, labels.earnings],
+      ...[...rows, totalRow].map(({cells, sums}) => [
+        ...cells,
+        sums.count,
+        sums.volume_paise / 100,
+        sums.share_paise / 100,
+      ]),
+    ],
+    {
+      bom: true,
+      record_delimiter: 'windows',
+      escape_formulas: true,
+      // A negative number is not a formula.
+      cast: {number: value => ({value: String(value), escape_formulas: false})},
+    },
+  );
+}
+
+export const getEarningsCsv: Handler<'getEarningsCsv'> = async (
+  {db, caller},
+  {period, group_by, language},
+) => {
+  const fetchTable =
+    group_by === 'retailer' ? fetchRetailerTable : fetchServiceTable;
+  const csv = await renderTable(
+    await fetchTable(db, caller.id, period, language),
+    language,
+  );
+  return {
+    name: `earnings-by-${group_by}-${period}.csv`,
+    mime_type: 'text/csv',
+    base64: Buffer.from(csv).toString('base64'),
+  };
+};
