@@ -8,10 +8,15 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/users/$(userId)).data;
     }
 
-    // An active user with a PIN-verified session. A password alone has no pin_epoch claim.
+    function isUnlocked(user) {
+      return user.locked_until == null || user.locked_until <= request.time.toMillis();
+    }
+
+    // An active, unlocked user with a PIN-verified session. A password alone has no pin_epoch claim.
     function isVerified() {
       return request.auth != null
         && getUser(request.auth.uid).status == 'active'
+        && isUnlocked(getUser(request.auth.uid))
         && getUser(request.auth.uid).pin_epoch == request.auth.token.get('pin_epoch', -1);
     }
 
@@ -29,12 +34,13 @@ service cloud.firestore {
       return isUser(userId) || isAdmin();
     }
 
-    function isDistributorOf(userId) {
-      return isUser(getUser(userId).parent_id);
+    // A distributor reads their retailers' records only while their own KYC is approved.
+    function isApprovedUser(userId) {
+      return isUser(userId) && getUser(request.auth.uid).kyc_status == 'approved';
     }
 
-    function isUnlocked(user) {
-      return user.locked_until == null || user.locked_until <= request.time.toMillis();
+    function isDistributorOf(userId) {
+      return isApprovedUser(getUser(userId).parent_id);
     }
 
     // One line without control or format characters, except ZWNJ and ZWJ, which Indic spelling needs.
@@ -66,8 +72,8 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      allow read: if isAdmin() || isUser(userId) || isUser(resource.data.parent_id);
-      allow update: if isUser(userId) && isUnlocked(resource.data)
+      allow read: if isAdmin() || isUser(userId) || isApprovedUser(resource.data.parent_id);
+      allow update: if isUser(userId)
         && request.resource.data.diff(resource.data).affectedKeys()
           .hasOnly(['shop_name', 'email', 'state', 'search_tokens'])
         && hasValidContactDetails(request.resource.data);
@@ -126,7 +132,7 @@ service cloud.firestore {
     // After a lost reply, the owner listens for a top-up or payout that may not exist.
     match /topups/{topupId} {
       allow get: if isUser(topupId.split('_')[0]);
-      allow read: if isAdmin() || isUser(resource.data.user_id) || isUser(resource.data.approver_id);
+      allow read: if isAdmin() || isUser(resource.data.user_id) || isApprovedUser(resource.data.approver_id);
     }
 
     // The id holds both parties, so either can listen before the first loan.

@@ -37,6 +37,12 @@ export interface TopupQr {
   expires_at: number;
 }
 
+/** When an approver rejected a top-up with some UTR, and that top-up's amount. */
+export interface UtrRejection {
+  at: number;
+  amount_paise: number;
+}
+
 /** `topups/{uid}_{client_ref}`, where `uid` is the user whose call created it. */
 export interface TopupRequest {
   id: string;
@@ -50,6 +56,8 @@ export interface TopupRequest {
   /** The distributor sent it without a request. */
   is_sent: boolean;
   utr: string | null;
+  /** Set if `utr` had been rejected before this request. */
+  utr_rejection?: UtrRejection;
   /** The slip's photo id, for `getPhoto`. */
   slip_url: string | null;
   /** Set when `mode` is `online`. */
@@ -163,7 +171,7 @@ export const topupsCalls = {
         pin: pinSchema,
         decision: z.enum(['approved', 'rejected']),
         reason: optionalReasonSchema,
-        /** For a QR request: the UTR on the company's statement, so that it cannot be claimed again. */
+        /** The UTR on the company's statement. Approving a QR request needs one, so that its payment cannot be claimed again. */
         utr: optionalUtrSchema,
       })
       .refine(({decision, reason}) => decision === 'approved' || reason, {
@@ -184,6 +192,12 @@ export const topupsCalls = {
       terms: termsSchema,
     }),
     result: declareResult<TopupRequest>(),
+  },
+  /** For the UTR that an admin types to approve a QR request. */
+  getUtrRejection: {
+    access: 'admin',
+    input: z.object({utr: utrSchema}),
+    result: declareResult<{rejection: UtrRejection | null}>(),
   },
   /** Asks the collection partner about the caller's own QR. */
   checkTopup: {

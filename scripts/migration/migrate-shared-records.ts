@@ -5,6 +5,7 @@ import {auditCollection} from '@server/db/collections';
 import {migrateBills} from './migrate-bills';
 import {migrateCoupons} from './migrate-coupons';
 import {migratePages} from './migrate-pages';
+import {migrateRiskRecords} from './migrate-risk';
 import {migrateUsers} from './migrate-users';
 import {migrateUtrClaims} from './migrate-utr-claims';
 import type {MigrationContext} from './migration.types';
@@ -53,6 +54,7 @@ export async function migrateSharedRecords(
 ): Promise<void> {
   await migrateUsers(context);
   await migrateUtrClaims(context);
+  await migrateRiskRecords(context);
   await migrateBills(context);
   await migrateBooksChecks(context);
   await migrateCoupons(context);

@@ -7,8 +7,9 @@ import {
 import {toAuthEmail} from '@contract';
 import {useSessionStore} from '@store/session.store';
 
-import {RequestError} from './errors';
+import {getRefusalDetails, RequestError} from './errors';
 import {assertOnline} from './online';
+import {queryClient} from './query-client';
 
 /** Rethrows a Firebase Auth error as a `RequestError`. A wrong password is a field error with `wrongPasswordCode`. */
 export function rethrowAuthError(
@@ -47,12 +48,16 @@ export async function signInWithPassword(
   ).catch(rethrowAuthError);
 }
 
+/** Also repeats the queries that the server refused while the account was locked. */
 export function unlockSession(): void {
   useSessionStore.setState({
     isPinVerified: true,
     isLocked: false,
     lockedUntil: null,
     lastActiveAt: Date.now(),
+  });
+  void queryClient.invalidateQueries({
+    predicate: ({state}) => getRefusalDetails(state.error) !== undefined,
   });
 }
 

@@ -10,6 +10,7 @@ import {listenToDocument, listenToList, type Observer} from './listeners';
 import {useIsOnline} from './online';
 import {getQueryScope, type Loadable, queryClient} from './query-client';
 import type {DocumentSource, ListSource} from './sources';
+import {useRestartOnUnlock} from './useRestartOnUnlock';
 
 type Subscribe<Data> = (observer: Observer<Data>) => Unsubscribe;
 
@@ -58,13 +59,16 @@ function useSubscription<Data>(
     return isRenewing ? undefined : startListening();
   }, [keyHash, retryCount, isRenewing]);
 
+  const restart = () => setRetryCount(count => count + 1);
+  useRestartOnUnlock(error, restart);
+
   return {
     data,
     dataUpdatedAt,
     error: isOnline ? error : new RequestError('offline'),
     refetch() {
       if (error) reconnectFirestore();
-      setRetryCount(count => count + 1);
+      restart();
     },
   };
 }

@@ -11,6 +11,7 @@ import {getQueryScope, queryClient} from './query-client';
 import {trimPages} from './saved-queries';
 import {createSourceLoader} from './source-loader';
 import type {Cursor} from './sources';
+import {useRestartOnUnlock} from './useRestartOnUnlock';
 
 export type {PagedSource};
 
@@ -47,7 +48,9 @@ function usePageListeners<Data>(loader: PageLoader<Data> | null) {
     return startListening();
   }, [queryHash, restartCount, isRenewing]);
 
-  return {error, restart: () => setRestartCount(count => count + 1)};
+  const restart = () => setRestartCount(count => count + 1);
+  useRestartOnUnlock(error, restart);
+  return {error, restart};
 }
 
 /** Loads one page at a time and keeps the loaded pages live. `data` is all their items. A `null` loader disables it. */

@@ -10,6 +10,7 @@ const DETAILS = {
 };
 
 const ADMIN_CLAIMS = {pin_epoch: 1, admin: true};
+const FUTURE_TIME = Date.parse('2100-01-01');
 
 /**
  * By default a caller's uid is their name, their session is PIN-verified, and they
@@ -21,6 +22,11 @@ const CALLER_OVERRIDES = {
   staleEpoch: {claims: {pin_epoch: 0}, targetId: 'staleEpoch'},
   noUserDocument: {claims: ADMIN_CLAIMS, targetId: 'noUserDocument'},
   disabled: {user: {status: 'disabled'}, targetId: 'disabled'},
+  locked: {user: {locked_until: FUTURE_TIME}, targetId: 'locked'},
+  lockedAdmin: {
+    user: {role: 'admin', locked_until: FUTURE_TIME},
+    claims: ADMIN_CLAIMS,
+  },
   owner: {user: {parent_id: 'ownDistributor'}},
   otherRetailer: {user: {parent_id: 'ownDistributor'}},
   ownDistributor: {user: {role: 'distributor'}},

@@ -41,6 +41,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'restrictedPans',
   'slabLocks',
   'transactionTerms',
+  'utrRejections',
   'utrs',
   'walletChecks',
 ];

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@contract';
 import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
 import {ensureCompanyUpiAddress} from '@test/support/company-upi';
+import {listRiskAlerts} from '@test/support/risk-alerts';
 import {
   callSimultaneously,
   getRefusal,
@@ -193,13 +194,64 @@ describe('one payment is credited once', () => {
     expect((await checkTopup(topup)).closed_as).toBe('duplicate');
     expect(await server.readBalance(agent)).toBe(AMOUNT_PAISE);
   });
+});
 
-  test("the partner's report after an admin's approval only records the UTR", async () => {
-    const topup = await approveAsAdmin(await requestQr());
+test('a QR is not approved without its UTR', async () => {
+  expect(await getRefusal(approveAsAdmin(await requestQr()))).toEqual({
+    reason: 'invalid_input',
+    field: 'utr',
+    code: 'required',
+  });
+});
+
+describe("the partner's report after an admin's approval", () => {
+  const OTHER_UTR = '412345678901';
+  let topup;
+
+  beforeEach(async () => {
+    topup = await requestQr();
+  });
+
+  test('changes nothing if it agrees', async () => {
+    await approveAsAdmin(topup, await payQr(topup));
+    await runJobAfter(MINUTE_MS);
+    expect(await listRiskAlerts(server)).toEqual([]);
+    expect(await server.readBalance(agent)).toBe(AMOUNT_PAISE);
+  });
+
+  test('with another UTR records that UTR and raises an alert', async () => {
+    await approveAsAdmin(topup, OTHER_UTR);
     const utr = await payQr(topup);
     await runJobAfter(MINUTE_MS);
     expect((await readTopup(topup)).utr).toBe(utr);
-    expect(await server.readBalance(agent)).toBe(AMOUNT_PAISE);
+    expect(await listRiskAlerts(server)).toMatchObject([
+      {
+        kind: 'qr_contradicted',
+        facts: {approved_utr: OTHER_UTR, paid_utr: utr},
+      },
+    ]);
+  });
+
+  test('with another amount raises an alert', async () => {
+    await approveAsAdmin(topup, await payQr(topup));
+    await server.db
+      .doc(`devPartnerRecords/${topup.qr.reference}`)
+      .update({amount_paise: 100});
+    await runJobAfter(MINUTE_MS);
+    expect(await listRiskAlerts(server)).toMatchObject([
+      {
+        kind: 'qr_contradicted',
+        facts: {approved_paise: AMOUNT_PAISE, paid_paise: 100},
+      },
+    ]);
+  });
+
+  test('of no payment raises an alert at the last check', async () => {
+    await approveAsAdmin(topup, OTHER_UTR);
+    await runJobAfter(HOUR_MS);
+    expect(await listRiskAlerts(server)).toEqual([]);
+    await runJobAfter(DAY_MS);
+    expect(await listRiskAlerts(server)).toMatchObject([{kind: 'qr_unpaid'}]);
   });
 });
 
@@ -211,7 +263,7 @@ describe('without a collection partner', () => {
   test('an admin can confirm the QR two days later', async () => {
     const topup = await requestQr();
     await runJobAfter(2 * DAY_MS);
-    await approveAsAdmin(topup);
+    await approveAsAdmin(topup, '412345678901');
     expect(await server.readBalance(agent)).toBe(AMOUNT_PAISE);
   });
 

@@ -26,6 +26,7 @@ export const SINGLE_FIELD_QUERIES = {
   ledger: [['party_id'], ['user_id', 'reason']],
   messages: [['seq']],
   panApplications: [['next_check_at']],
+  payoutAccounts: [['account_no']],
   payouts: [
     ['reference'],
     ['user_id', 'in_review'],
@@ -39,7 +40,12 @@ export const SINGLE_FIELD_QUERIES = {
   slabs: [['service'], ['min_paise']],
   sweeps: [['next_check_at']],
   tickets: [['user_id'], ['status']],
-  topups: [['user_id'], ['next_check_at'], ['approver_id', 'status']],
+  topups: [
+    ['status'],
+    ['user_id'],
+    ['next_check_at'],
+    ['approver_id', 'status'],
+  ],
   transactions: [
     ['allowance.remitter_id', 'allowance.month'],
     ['allowance.remitter_id', 'customer_ref'],

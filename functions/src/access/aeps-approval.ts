@@ -13,7 +13,7 @@ export async function needsAepsApproval({
 }: CallContext): Promise<boolean> {
   const cutoffAt = clock.now() - MAX_IDLE_MS;
   const approvedAt = Math.max(
-    caller.kyc_submitted_at,
+    caller.kyc_approval?.approved_at ?? 0,
     caller.aeps_approved_at ?? 0,
   );
   if (approvedAt > cutoffAt) return false;

@@ -59,10 +59,11 @@ export async function authorizeCaller(
   return user;
 }
 
-/** Refuses unless `manager` is an admin or the distributor of `user`. Nobody manages themselves. */
+/** Refuses unless `manager` is an admin or the KYC-approved distributor of `user`. Nobody manages themselves. */
 export function assertManages(manager: User, user: User): void {
   const isAllowed = manager.role === 'admin' || user.parent_id === manager.id;
   if (!isAllowed || manager.id === user.id) throw new Refusal('forbidden');
+  if (manager.kyc_status !== 'approved') throw new Refusal('kyc_required');
   if (user.status === 'deleted') throw new Refusal('not_found');
 }
 

@@ -58,3 +58,11 @@ export function listUtrKeys(utr: string): UtrKey[] {
     })),
   ];
 }
+
+/** Whether two parsed UTRs are spellings of one reference. */
+export function isSameUtr(left: string, right: string): boolean {
+  const rightKeys = listUtrKeys(right);
+  return listUtrKeys(left).some(({id, variant}) =>
+    rightKeys.some(key => key.id === id && isSameVariant(key.variant, variant)),
+  );
+}

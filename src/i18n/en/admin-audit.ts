@@ -38,6 +38,7 @@ export const adminAudit = {
     closeRiskAlert: 'Risk alert checked',
     closeTicket: 'Ticket closed',
     collectDues: 'Dues collected',
+    contradictedQrApproval: 'Partner disagrees with an approved QR top-up',
     createAdmin: 'Admin created',
     decideKyc: 'KYC decided',
     decidePayoutName: 'Name on a bank account decided',

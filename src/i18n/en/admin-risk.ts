@@ -31,7 +31,7 @@ export const adminRisk = {
     qr_contradicted:
       'After this top-up was approved, the partner reported another amount or UTR. Check the bank statement, and adjust the wallet if it is wrong.',
     qr_unpaid:
-      'This top-up was approved, but the partner had no payment when its QR expired. Check the bank statement, and adjust the wallet if it is wrong.',
+      'This top-up was approved, but the partner had no payment a day after its QR expired. Check the bank statement, and adjust the wallet if it is wrong.',
     qr_uncredited:
       'The partner reported this payment, but its UTR was already used or the account is closed. Check whether the money is owed.',
   },

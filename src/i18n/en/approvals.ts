@@ -32,6 +32,9 @@ export const approvals = {
     paidTo: 'Paid to',
     agent: 'Agent',
     utr: 'UTR',
+    utrRejectedTitle: 'This UTR was rejected before',
+    utrRejectedMessage:
+      'A request for {{amount}} with this UTR was rejected on {{time}}. Approve only if you see it on the bank statement.',
     utrTitle: 'Which payment is it?',
     utrHint:
       'Copy it from the bank statement, so that nobody can claim this payment again.',

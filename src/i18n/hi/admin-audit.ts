@@ -40,6 +40,7 @@ export const adminAudit: typeof english = {
     closeRiskAlert: 'जोखिम का अलर्ट जाँचा',
     closeTicket: 'टिकट बंद हुआ',
     collectDues: 'उधारी वसूल हुई',
+    contradictedQrApproval: 'मंज़ूर QR टॉप-अप पर पार्टनर की जानकारी अलग है',
     createAdmin: 'एडमिन बनाया गया',
     decideKyc: 'KYC पर फ़ैसला',
     decidePayoutName: 'बैंक खाते के नाम पर फ़ैसला',

@@ -33,6 +33,9 @@ export const approvals: typeof english = {
     paidTo: 'इन्हें भेजे गए',
     agent: 'एजेंट',
     utr: 'UTR',
+    utrRejectedTitle: 'यह UTR पहले नामंज़ूर हो चुका है',
+    utrRejectedMessage:
+      'इस UTR वाला {{amount}} का अनुरोध {{time}} को नामंज़ूर हुआ था। बैंक स्टेटमेंट में दिखे तभी मंज़ूर करें।',
     utrTitle: 'यह कौन-सा भुगतान है?',
     utrHint: 'बैंक स्टेटमेंट से देखकर लिखें, ताकि कोई इस भुगतान पर दोबारा दावा न कर सके।',
     reference: 'QR रेफ़रेंस',

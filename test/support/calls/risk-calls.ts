@@ -7,6 +7,7 @@ function buildAgentActionInput({admin, owner}) {
 /** The rows of `CALL_TABLE` for risk controls. */
 export const RISK_CALLS = [
   ['requestAepsApproval', 'agents'],
+  ['getUtrRejection', 'admins', () => ({utr: '412345678901'})],
   ['approveAeps', 'admins', buildAgentActionInput],
   [
     'setAepsDailyLimit',

@@ -18,6 +18,7 @@ import {
 
 import {matchHolderName} from './compare-names';
 import {getNameStatus} from './holder-name';
+import {reportSharedAccount} from './shared-account';
 
 export function maskAccount({
   bank_name,
@@ -127,6 +128,7 @@ export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
       user_id: caller.id,
       bank_name: requireBankName(account.ifsc),
     });
+    await reportSharedAccount(commit, {...account, user_id: caller.id});
     recordAudit(commit, {
       actor_id: caller.id,
       action: 'savePayoutAccount',

@@ -41,11 +41,13 @@ async function canViewPhoto(
   photo: Photo,
 ): Promise<boolean> {
   if (caller.role === 'admin' || photo.user_id === caller.id) return true;
+  // Anyone else sees a slip or KYC photo only as a distributor.
+  if (photo.purpose !== 'ticket' && caller.kyc_status !== 'approved')
+    return false;
   if (photo.purpose !== 'kyc') return photo.viewer_ids.includes(caller.id);
   const owner = await fetchExisting(usersCollection(db).doc(photo.user_id));
   return (
     owner.parent_id === caller.id &&
-    caller.kyc_status === 'approved' &&
     canOverrule(caller.role, owner.kyc_decided_by_role)
   );
 }

@@ -1,11 +1,12 @@
 import {type TopupRequest, utrSchema} from '@contract';
-import {recordAudit} from '@server/access/audit';
 import type {Commit} from '@server/db/commit';
 import {topupsCollection} from '@server/db/wallet.collections';
 import {listConflictingClaims} from '@server/money/utr';
 import {openWalletItem, readWallet} from '@server/money/journal/wallet';
+import {isSameUtr} from '@server/money/utr-keys';
 import type {UpiPayment} from '@server/partners/upi-collection.partner';
 
+import {raiseQrAlert} from './qr-alerts';
 import {
   creditTopup,
   rejectTopup,
@@ -54,19 +55,14 @@ async function reopenTopup(
   });
 }
 
-/** Tells the admins that the company holds a payment that this request did not credit. */
-function recordUncreditedPayment(
-  commit: Commit,
+function matchesPayment(
   topup: TopupRequest,
-  payment: UpiPayment,
-): void {
-  recordAudit(commit, {
-    actor_id: topup.user_id,
-    action: 'uncreditedQrPayment',
-    user_id: topup.user_id,
-    target_id: topup.id,
-    details: {amount_paise: payment.amountPaise, utr: payment.utr},
-  });
+  utr: string,
+  amountPaise: number,
+): boolean {
+  // Format 1 allowed an approval without a UTR.
+  const hasSameUtr = topup.utr === null || isSameUtr(topup.utr, utr);
+  return hasSameUtr && topup.amount_paise === amountPaise;
 }
 
 /** Applies the partner's report that the QR of `topup` was paid. One payment is credited at most once. */
@@ -77,13 +73,16 @@ export async function applyPayment(
 ): Promise<TopupRequest> {
   const utr = utrSchema.parse(payment.utr);
   const isUtrAvailable = await resolveUtrConflict(commit, topup, utr);
-  if (topup.status === 'approved')
+  if (topup.status === 'approved') {
+    if (!isUtrAvailable || !matchesPayment(topup, utr, payment.amountPaise))
+      await raiseQrAlert(commit, 'qr_contradicted', topup, payment);
     return isUtrAvailable ? replaceTopupUtr(commit, topup, utr) : topup;
+  }
 
   const isPending = topup.status === 'pending';
   const {closure} = await readWallet(commit, topup.user_id);
   if (!isUtrAvailable || (!isPending && closure !== null)) {
-    recordUncreditedPayment(commit, topup, payment);
+    await raiseQrAlert(commit, 'qr_uncredited', topup, payment);
     return isPending
       ? rejectTopup(commit, topup, {closed_as: 'duplicate'})
       : topup;

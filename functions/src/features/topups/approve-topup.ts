@@ -34,6 +34,8 @@ export const approveTopup: Handler<'approveTopup'> = (context, input) =>
     });
     const fields = {decided_by: caller.id, decision_ref: client_ref, reason};
     if (decision === 'rejected') return rejectTopup(commit, topup, fields);
+    if (topup.mode === 'online' && !utr && !topup.utr)
+      throw new Refusal('invalid_input', {field: 'utr', code: 'required'});
     const identified =
       topup.mode === 'online' && utr
         ? await replaceTopupUtr(commit, topup, utr)

@@ -8,6 +8,7 @@ import {requirePartner, runLookup} from '@server/partners/lookup';
 import type {UpiPayment} from '@server/partners/upi-collection.partner';
 
 import {applyPayment} from './apply-payment';
+import {raiseQrAlert} from './qr-alerts';
 import {getNextCheckTime} from './qr-schedule';
 import {rejectTopup, updateTopup} from './settle-topup';
 
@@ -51,6 +52,10 @@ export async function checkQrTopup(
     const topup = updateTopup(commit, stored, {
       next_check_at: getNextCheckTime(qr, queriedAt),
     });
+    const isLastCheck =
+      stored.next_check_at !== null && topup.next_check_at === null;
+    if (isLastCheck && qr.is_tracked && topup.status === 'approved')
+      await raiseQrAlert(commit, 'qr_unpaid', topup, null);
     if (topup.status === 'pending' && queriedAt >= qr.expires_at)
       return rejectTopup(commit, topup, {closed_as: 'expired'});
     return topup;

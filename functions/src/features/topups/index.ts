@@ -1,5 +1,7 @@
 import type {topupsCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
+import {commitAtomically} from '@server/db/commit-atomically';
+import {findUtrRejection} from '@server/money/utr-rejections';
 
 import {approveTopup} from './approve-topup';
 import {checkQrTopup} from './check-qr';
@@ -14,6 +16,11 @@ export const topupsHandlers: Handlers<typeof topupsCalls> = {
   approveTopup,
   cancelTopup,
   sendToRetailer,
+
+  getUtrRejection: (context, {utr}) =>
+    commitAtomically(context, async commit => ({
+      rejection: await findUtrRejection(commit, utr),
+    })),
 
   async checkTopup(context, {topup_id}) {
     return checkQrTopup(context, await fetchOwnTopup(context, topup_id));

@@ -13,6 +13,7 @@ import {commitAtomically} from '@server/db/commit-atomically';
 import {topupsCollection} from '@server/db/wallet.collections';
 import {claimUtr} from '@server/money/utr';
 import {openWalletItem} from '@server/money/journal/wallet';
+import {findUtrRejection} from '@server/money/utr-rejections';
 
 import {buildTopup} from './build-topup';
 import {createQr} from './create-qr';
@@ -69,12 +70,16 @@ async function createTopup(
         viewerId: approverId,
       });
     }
+    const rejection = input.utr
+      ? await findUtrRejection(commit, input.utr)
+      : null;
     const topup = buildTopup(context.caller, {
       id,
       amount_paise: input.amount_paise,
       mode: input.mode,
       terms: getTerms(input),
       utr: input.utr,
+      ...(rejection && {utr_rejection: rejection}),
       slip_url: slipId,
       qr,
       approver_id: approverId,

@@ -11,6 +11,7 @@ import {createLeg} from '@server/money/journal/legs';
 import {postJournal} from '@server/money/journal/post-journal';
 import {claimUtr, releaseUtr} from '@server/money/utr';
 import {assertNoDebt, closeWalletItem} from '@server/money/journal/wallet';
+import {recordUtrRejection} from '@server/money/utr-rejections';
 
 type DecisionFields = Partial<
   Pick<TopupRequest, 'decided_by' | 'decision_ref' | 'reason' | 'closed_as'>
@@ -82,6 +83,11 @@ export async function rejectTopup(
   decision: DecisionFields,
 ): Promise<TopupRequest> {
   if (topup.utr) await releaseUtr(commit, topup.utr, getUtrClaim(topup));
+  if (topup.utr && decision.decided_by)
+    await recordUtrRejection(commit, topup.utr, {
+      at: commit.now,
+      amount_paise: topup.amount_paise,
+    });
   await closeWalletItem(commit, topup.user_id);
   return updateTopup(commit, topup, {
     ...decision,

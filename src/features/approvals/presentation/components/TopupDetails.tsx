@@ -12,6 +12,8 @@ import {UserRow} from '@shared/users/UserRow';
 import {useUser} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
 
+import {UtrRejectionBanner} from './UtrRejectionBanner';
+
 /** What an approver compares with the bank statement. */
 export function TopupDetails({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
@@ -29,6 +31,9 @@ export function TopupDetails({topup}: {topup: TopupRequest}) {
   ];
   return (
     <>
+      {topup.utr_rejection && topup.status === 'pending' && (
+        <UtrRejectionBanner rejection={topup.utr_rejection} />
+      )}
       <HeroCard
         label={t(`approvals.topups.modes.${method}`)}
         figure={formatRupees(topup.amount_paise)}

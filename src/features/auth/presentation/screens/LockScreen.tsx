@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, View} from 'react-native';
 
-import {RequestError} from '@api/errors';
+import {getRefusalDetails, RequestError} from '@api/errors';
 import {useIsOnline} from '@api/online';
 import {Banner} from '@components/ui';
 import {SLOW_CALL_MS} from '@config/app.config';
@@ -30,7 +30,11 @@ export function LockScreen() {
   const profile = useLiveProfile();
   const [shownAt] = useState(Date.now);
 
-  const isWaiting = pinCheck.isPending || profile.dataUpdatedAt < shownAt;
+  // The rules deny the profile of a PIN-locked account, which is also an answer.
+  const hasServerAnswered =
+    profile.dataUpdatedAt >= shownAt ||
+    getRefusalDetails(profile.error) !== undefined;
+  const isWaiting = pinCheck.isPending || !hasServerAnswered;
   const isServerSilent =
     useHasLasted(isWaiting, SLOW_CALL_MS) ||
     [pinCheck.error, profile.error].some(isConnectionError);
