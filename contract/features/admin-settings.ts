@@ -3,7 +3,12 @@ import {z} from 'zod';
 import {appVersionSchema} from '../app-version';
 import {accountNumberSchema, ifscSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
-import {createLineSchema, normalizeTyped, rawTextSchema} from '../input/text';
+import {
+  createLineSchema,
+  normalizeCode,
+  normalizeTyped,
+  rawTextSchema,
+} from '../input/text';
 
 const MAX_PAN_FEE_PAISE = 500_000;
 
@@ -36,6 +41,10 @@ export const companySettingsSchema = z.object({
     .overwrite(text => lowercaseOrigin(normalizeTyped(text)))
     .max(500, {error: 'too_long', abort: true})
     .regex(HTTPS_URL, {error: 'https_url_format'})
+    .nullable(),
+  support_phone: rawTextSchema
+    .overwrite(text => normalizeCode(text).replace(/[()]/g, ''))
+    .regex(/^\+?\d{8,13}$/, {error: 'phone_format'})
     .nullable(),
   min_app_version: appVersionSchema.nullable(),
 });

@@ -8,6 +8,7 @@ import {
   pinSchema,
 } from '../input/identifiers';
 import {reasonSchema} from '../input/text';
+import type {BusinessSettings} from '../records/settings';
 import type {
   Activation,
   KycApproval,
@@ -65,6 +66,16 @@ export function hasKycEvidence(user: UserProfile): boolean {
   );
 }
 
+/** Each PAN that more than one of `users` has, with those users. */
+export function groupBySharedPan(
+  users: UserProfile[],
+): [string, UserProfile[]][] {
+  const usersByPan = new Map<string, UserProfile[]>();
+  for (const user of users)
+    usersByPan.set(user.pan, [...(usersByPan.get(user.pan) ?? []), user]);
+  return [...usersByPan].filter(([, holders]) => holders.length > 1);
+}
+
 /** What limits the approval of an account's PAN. */
 export interface PanStanding {
   /** Another live account is approved with it. */
@@ -85,6 +96,18 @@ export const IDENTITY_REFUSALS = [
 ] as const;
 
 export const identityCalls = {
+  getSupportContact: {
+    access: 'public',
+    hourlyLimit: 120,
+    input: z.object({}),
+    result:
+      declareResult<
+        Pick<
+          BusinessSettings,
+          'company_name' | 'support_phone' | 'messaging_url'
+        >
+      >(),
+  },
   /** Sends the OTP with which `register` takes a mobile from an account that never verified it. */
   sendClaimOtp: {
     access: 'public',

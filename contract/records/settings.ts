@@ -15,6 +15,8 @@ export interface BusinessSettings {
   /** For each agent and IST day. 0 queues every payout. */
   instant_payout_limit_paise: number;
   messaging_url: string | null;
+  /** Public, like `company_name` and `messaging_url`: signed-out screens show them. */
+  support_phone: string | null;
   /** An older app shows only a request to update. */
   min_app_version: string | null;
   paused_services: Service[];
@@ -33,6 +35,7 @@ export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
   pan_fee_paise: 10_700,
   instant_payout_limit_paise: 10_000_000,
   messaging_url: null,
+  support_phone: null,
   min_app_version: null,
   paused_services: [],
   pause_reasons: {},

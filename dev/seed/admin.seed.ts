@@ -7,6 +7,7 @@ export const SAMPLE_COMPANY_SETTINGS = {
   company_name: 'Sample Khidki Services',
   company_upi_address: 'sample.khidki@example',
   company_bank_account: {account_no: '000011112222', ifsc: 'SBIN0001234'},
+  support_phone: '18000000000',
   messaging_url: 'https://example.com/khidki-support',
 } satisfies Partial<CompanySettings>;
 

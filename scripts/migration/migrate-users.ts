@@ -3,6 +3,7 @@ import {
   type AuditRecord,
   createActivation,
   createKycApproval,
+  groupBySharedPan,
   type User,
 } from '@contract';
 import {INITIAL_IDENTITY_FIELDS} from '@server/access/accounts';
@@ -33,18 +34,11 @@ async function reportSharedPans({
   db,
   log,
 }: MigrationContext): Promise<Set<string>> {
-  const {docs} = await usersCollection(db)
-    .where('kyc_status', '==', 'approved')
-    .select('pan')
-    .get();
-  const userIdsByPan = new Map<string, string[]>();
-  for (const snapshot of docs) {
-    const pan: string = snapshot.get('pan');
-    if (pan)
-      userIdsByPan.set(pan, [...(userIdsByPan.get(pan) ?? []), snapshot.id]);
-  }
-  const groups = [...userIdsByPan.values()].filter(
-    userIds => userIds.length > 1,
+  const users = await fetchAll(
+    usersCollection(db).where('kyc_status', '==', 'approved'),
+  );
+  const groups = groupBySharedPan(users.filter(isApproved)).map(([, holders]) =>
+    holders.map(({id}) => id),
   );
   for (const userIds of groups)
     log(

@@ -1,4 +1,5 @@
 import type {RefusalDetails} from '@contract';
+import type {Secret} from '@store/session.store';
 
 /**
  * A failed request.
@@ -19,4 +20,21 @@ export class RequestError extends Error {
 
 export function getRefusalDetails(error: unknown): RefusalDetails | undefined {
   return error instanceof RequestError ? error.refusal : undefined;
+}
+
+/** Whether the request may have been applied although it failed. */
+export function isReplyLost(error: unknown): boolean {
+  return error instanceof RequestError && error.kind === 'unreachable';
+}
+
+/** A change of `secret` got no reply. A check then found it `unchanged`, or also got no reply. */
+export class SecretChangeError extends Error {
+  readonly secret: Secret;
+  readonly outcome: 'unchanged' | 'unconfirmed';
+
+  constructor(secret: Secret, outcome: SecretChangeError['outcome']) {
+    super(`Change of ${secret} is ${outcome}`);
+    this.secret = secret;
+    this.outcome = outcome;
+  }
 }

@@ -49,11 +49,16 @@ export async function signInWithPassword(
 }
 
 /** Also repeats the queries that the server refused while the account was locked. */
+export function isSignedIn(): boolean {
+  return getAuth().currentUser !== null;
+}
+
 export function unlockSession(): void {
   useSessionStore.setState({
     isPinVerified: true,
     isLocked: false,
     lockedUntil: null,
+    changedSecret: null,
     lastActiveAt: Date.now(),
   });
   void queryClient.invalidateQueries({

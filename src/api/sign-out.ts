@@ -13,6 +13,8 @@ export async function endSession(
   await getAuth().authStateReady();
   if (!getAuth().currentUser) return;
   useSessionStore.setState({signOutReason: reason});
+  if (reason !== 'session_ended')
+    useSessionStore.setState({changedSecret: null});
   await signOut(getAuth());
 }
 

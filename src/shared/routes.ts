@@ -60,6 +60,8 @@ export interface RouteParams {
   Support: undefined;
   NewTicket: {transactionId: string} | undefined;
   Profile: {saved: 'contact' | 'password' | 'pin'} | undefined;
+  VerifyMobile: undefined;
+  KycPhotos: undefined;
   KycResubmit: undefined;
   SendMoney: undefined;
   SendAmount: {userId: string};

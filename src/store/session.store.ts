@@ -3,6 +3,8 @@ import {createDeviceStore} from './persisted.store';
 export type SignOutReason =
   'session_ended' | 'account_disabled' | 'account_deleted';
 
+export type Secret = 'pin' | 'password';
+
 interface SessionState {
   /**
    * `undefined` until known; `null` when signed out. It is saved because Firebase Auth
@@ -20,6 +22,8 @@ interface SessionState {
   lastActiveAt: number;
   /** Why the server ended the last session. */
   signOutReason: SignOutReason | null;
+  /** A change that was sent and not confirmed. If the server then ends the session, it was applied. */
+  changedSecret: Secret | null;
 }
 
 export const useSessionStore = createDeviceStore<SessionState>(
@@ -32,9 +36,12 @@ export const useSessionStore = createDeviceStore<SessionState>(
     isRenewing: false,
     lastActiveAt: 0,
     signOutReason: null,
+    changedSecret: null,
   },
-  ({userId, isPinVerified, lastActiveAt}) => ({
+  ({userId, isPinVerified, lastActiveAt, lockedUntil, changedSecret}) => ({
     userId,
+    lockedUntil,
+    changedSecret,
     isPinVerified,
     lastActiveAt,
   }),

@@ -46,6 +46,7 @@ const CONSOLE_SCREENS = [
   {link: 'Commission slabs', text: '₹100 to ₹1,000'},
   {link: 'Books check', text: 'Check everything'},
   {link: 'Debts', text: 'Nobody owes'},
+  {link: 'Shared PANs', text: 'No PAN is shared'},
   {link: 'Audit log', text: 'Audit log'},
   {link: 'Pause services', text: 'Money transfer', isPreloaded: true},
   {link: 'Company settings', text: 'Company name', isPreloaded: true},

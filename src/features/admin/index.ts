@@ -12,6 +12,7 @@ import {ReviewQueueScreen} from './presentation/screens/ReviewQueueScreen';
 import {RiskAlertScreen} from './presentation/screens/RiskAlertScreen';
 import {RiskAlertsScreen} from './presentation/screens/RiskAlertsScreen';
 import {ServiceSwitchesScreen} from './presentation/screens/ServiceSwitchesScreen';
+import {SharedPansScreen} from './presentation/screens/SharedPansScreen';
 import {SlabFormScreen} from './presentation/screens/SlabFormScreen';
 import {SlabsScreen} from './presentation/screens/SlabsScreen';
 import {TransactionReviewScreen} from './presentation/screens/TransactionReviewScreen';
@@ -20,6 +21,7 @@ import {UserSearchScreen} from './presentation/screens/UserSearchScreen';
 
 declare module '@shared/routes' {
   interface RouteParams {
+    AdminSharedPans: undefined;
     AdminAdjustment: {userId: string};
     AdminRiskAlert: {alertId: string};
     AdminNotice: undefined;
@@ -39,6 +41,7 @@ export const adminScreens: ScreenMap = {
   AdminReviews: ReviewQueueScreen,
   AdminReferenceSearch: ReferenceSearchScreen,
   AdminTransaction: TransactionReviewScreen,
+  AdminSharedPans: SharedPansScreen,
   AdminSlabs: SlabsScreen,
   AdminSlabForm: SlabFormScreen,
   AdminServices: ServiceSwitchesScreen,

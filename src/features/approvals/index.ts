@@ -1,6 +1,7 @@
 import type {ScreenMap} from '@shared/routes';
 
 import {ApprovalsScreen} from './presentation/screens/ApprovalsScreen';
+import {KycPhotosScreen} from './presentation/screens/KycPhotosScreen';
 import {KycResubmitScreen} from './presentation/screens/KycResubmitScreen';
 import {KycReviewScreen} from './presentation/screens/KycReviewScreen';
 import {TopupReviewScreen} from './presentation/screens/TopupReviewScreen';
@@ -11,4 +12,7 @@ export const approvalsScreens: ScreenMap = {
   TopupReview: TopupReviewScreen,
 };
 
-export const kycScreens: ScreenMap = {KycResubmit: KycResubmitScreen};
+export const kycScreens: ScreenMap = {
+  KycPhotos: KycPhotosScreen,
+  KycResubmit: KycResubmitScreen,
+};

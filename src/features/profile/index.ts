@@ -5,6 +5,7 @@ import {ChangePinScreen} from './presentation/screens/ChangePinScreen';
 import {ContactDetailsScreen} from './presentation/screens/ContactDetailsScreen';
 import {DeleteAccountScreen} from './presentation/screens/DeleteAccountScreen';
 import {ProfileScreen} from './presentation/screens/ProfileScreen';
+import {VerifyMobileScreen} from './presentation/screens/VerifyMobileScreen';
 
 declare module '@shared/routes' {
   interface RouteParams {
@@ -21,4 +22,5 @@ export const profileScreens: ScreenMap = {
   ChangePassword: ChangePasswordScreen,
   ChangePin: ChangePinScreen,
   DeleteAccount: DeleteAccountScreen,
+  VerifyMobile: VerifyMobileScreen,
 };

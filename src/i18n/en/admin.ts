@@ -40,6 +40,7 @@ export const admin = {
     company_bank_account: 'Bank account',
     pan_fee_paise: 'PAN fee',
     kyc_evidence: 'Evidence',
+    support_phone: 'Support phone',
     messaging_url: 'Messaging link',
   },
   rates: {

@@ -84,7 +84,7 @@ export const common = {
     pin_required: 'Enter your PIN first.',
     session_ended:
       'You were signed out because your account details changed. Sign in again.',
-    account_disabled: 'This account is disabled. Contact your distributor.',
+    account_disabled: 'This account is disabled. Contact support.',
     forbidden: 'Your account is not allowed to do this.',
     kyc_required: 'This opens once your KYC is approved.',
     wrong_pin: 'Wrong PIN. Tries left: {{tries_left}}.',

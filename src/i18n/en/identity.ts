@@ -6,6 +6,7 @@ export const identity = {
       'We send an OTP to this number. If it is wrong, correct it here. You then sign in with the new number.',
     intro: 'We send an OTP to {{mobile}}. To change this number, ask support.',
     verified: 'Mobile verified by OTP',
+    signInWith: 'You sign in with {{mobile}}.',
     unverified: 'Mobile not verified',
   },
   claim: {
@@ -35,6 +36,7 @@ export const identity = {
   },
   shopChange: {
     title: 'Shop details changed',
+    pill: 'Shop change',
     unsent:
       'The certificate shows what was approved. Your change appears on it once it is approved too.',
     pending:
@@ -50,8 +52,39 @@ export const identity = {
   invitation: {
     title: 'Has not signed in yet',
     valid: 'They can use First sign-in until {{time}}.',
-    expired: 'Their invitation has expired.',
+    expired: {
+      invitation: 'Their invitation has expired.',
+      reset:
+        'The reset of their password and PIN has expired. An admin can reset them again.',
+    },
     renew: 'Invite again',
+  },
+  distributor: {
+    none: 'None, direct with the company',
+    inactive: 'Not active now',
+  },
+  support: {
+    link: 'Contact support',
+    call: 'Call {{phone}}',
+    chat: 'Open chat',
+    warning: 'Support never asks for your PIN, password or OTP.',
+    unpublished:
+      'No support number is listed yet. Ask the person who introduced you to Khidki.',
+  },
+  passwordSet: 'Your new password is set.',
+  changed: {
+    pin: 'Your PIN was changed. Sign in with your password, then enter the new PIN.',
+    password: 'Your password was changed. Sign in with the new password.',
+  },
+  unchanged: {
+    pin: 'Your PIN was not changed, and the old one still works. Try again.',
+    password:
+      'Your password was not changed, and the old one still works. Try again.',
+  },
+  unconfirmed: {
+    pin: 'No answer came, so your PIN may have changed. If Khidki asks you to sign in again, use the new PIN. If not, the old one still works.',
+    password:
+      'No answer came, so your password may have changed. When you next sign in, try the new password first, then the old one.',
   },
   refusals: {
     activation_expired:

@@ -3,6 +3,7 @@ export * from './admin-company';
 export * from './admin-home';
 export * from './admin-hold';
 export * from './admin-partners';
+export * from './admin-identity';
 export * from './aeps';
 export * from './approvals';
 export * from './auth';

@@ -41,6 +41,7 @@ export const admin: typeof english = {
     company_bank_account: 'बैंक खाता',
     pan_fee_paise: 'PAN फ़ीस',
     kyc_evidence: 'सबूत',
+    support_phone: 'सहायता का फ़ोन नंबर',
     messaging_url: 'मैसेजिंग लिंक',
   },
   rates: {

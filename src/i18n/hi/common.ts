@@ -83,7 +83,7 @@ export const common: typeof english = {
     pin_required: 'पहले अपना PIN डालें।',
     session_ended:
       'खाते की जानकारी बदलने के कारण आप साइन आउट हो गए। फिर से साइन इन करें।',
-    account_disabled: 'यह खाता बंद किया गया है। अपने डिस्ट्रीब्यूटर से संपर्क करें।',
+    account_disabled: 'यह खाता बंद किया गया है। सहायता से संपर्क करें।',
     forbidden: 'आपके खाते को इसकी अनुमति नहीं है।',
     kyc_required: 'KYC मंज़ूर होने के बाद यह खुलेगा।',
     wrong_pin: 'PIN गलत है। बची कोशिशें: {{tries_left}}।',

@@ -1,6 +1,8 @@
-import type {DocumentSource} from '@api/sources';
+import type {DocumentSource, ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import type {TopupRequest, UserProfile} from '@contract';
+
+const MAX_SHOP_CHANGE_COUNT = 50;
 
 type Manager = Pick<UserProfile, 'id' | 'role'>;
 
@@ -31,6 +33,19 @@ export function getPendingKycSource({
   if (role !== 'admin')
     where.push(['parent_id', '==', id], ['kyc_decided_by_role', '==', null]);
   return {path: 'users', where, orderBy: ['kyc_submitted_at', 'asc']};
+}
+
+/** The approved agents of `manager` who asked to certify edited shop details. */
+export function getShopChangesSource({
+  id,
+  role,
+}: Manager): ListSource<UserProfile> {
+  const where: ListSource<UserProfile>['where'] = [
+    ['shop_change_status', '==', 'pending'],
+    ['status', '==', 'active'],
+  ];
+  if (role !== 'admin') where.push(['parent_id', '==', id]);
+  return {path: 'users', where, limit: MAX_SHOP_CHANGE_COUNT};
 }
 
 export function getTopupSource(topupId: string): DocumentSource<TopupRequest> {

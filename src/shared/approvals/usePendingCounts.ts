@@ -3,6 +3,7 @@ import {useLiveList} from '@api/useLive';
 import {useProfile} from '@providers/profile.context';
 
 import {getPendingKycSource, getPendingTopupsSource} from './approvals.sources';
+import {useShopChanges} from './useShopChanges';
 
 /** Firestore has no live count, so each count is a listener on at most this many documents. */
 const COUNT_LIMIT = 10;
@@ -26,8 +27,11 @@ export function usePendingCounts(limit = COUNT_LIMIT): {
   kyc: number;
 } {
   const profile = useProfile();
+  const shopChangeCount = useShopChanges().length;
   return {
     topups: useLiveCount(getPendingTopupsSource(profile), limit) ?? 0,
-    kyc: useLiveCount(getPendingKycSource(profile), limit) ?? 0,
+    kyc:
+      (useLiveCount(getPendingKycSource(profile), limit) ?? 0) +
+      shopChangeCount,
   };
 }

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {FieldPath, UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -21,10 +22,13 @@ export const EMPTY_AGENT_DETAILS: AgentDetailsInput = {
 export function AgentDetailsFields<Values extends AgentDetailsInput, Output>({
   form,
   hasMobile = true,
+  mobileNotice,
 }: {
   form: UseFormReturn<Values, unknown, Output>;
   /** False for an existing account, whose mobile is its sign-in identifier. */
   hasMobile?: boolean;
+  /** Shown under the mobile field. */
+  mobileNotice?: ReactNode;
 }) {
   const {t} = useTranslation();
   const toPath = (name: keyof AgentDetails) => name as FieldPath<Values>;
@@ -53,6 +57,7 @@ export function AgentDetailsFields<Values extends AgentDetailsInput, Output>({
           label={t('common.fields.mobile')}
         />
       )}
+      {mobileNotice}
       <TextField
         form={form}
         name={toPath('email')}

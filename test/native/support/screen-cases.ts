@@ -87,6 +87,8 @@ export const SCREEN_CASES = {
   NewTicket: ['₹1,000', transactionParams],
   Ticket: ['Sample message', {ticketId: records.ticket.id}],
   Messaging: ['Chat', {url: 'https://example.com/chat'}],
+  VerifyMobile: ['Send OTP'],
+  KycPhotos: ['PAN card'],
   KycResubmit: ['KYC'],
 
   Downline: ['Sample Retailer'],
@@ -107,6 +109,7 @@ export const SCREEN_CASES = {
   AdminUser: ['₹7,654', userParams],
   AdminAdjustment: ['₹7,654', userParams],
   AdminWalletHistory: ['₹1,010', userParams],
+  AdminSharedPans: ['No PAN is shared'],
   AdminDebts: ['Nobody owes'],
   AdminRiskAlerts: ['Withdrawal split up'],
   AdminRiskAlert: ['XXXX 2346', {alertId: 'alert'}],

@@ -27,6 +27,7 @@ export async function createIdentityRecords(
 
 /** The rows of `CALL_TABLE` for mobiles, invitations and KYC evidence. */
 export const IDENTITY_CALLS = [
+  ['getSupportContact', 'anyone'],
   [
     'sendClaimOtp',
     'anyone',

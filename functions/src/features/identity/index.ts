@@ -1,5 +1,6 @@
 import type {identityCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
+import {fetchBusinessSettings} from '@server/db/settings';
 
 import {changeMobile} from './change-mobile';
 import {getPanStanding, saveKycPhoto} from './kyc-evidence';
@@ -17,4 +18,10 @@ export const identityHandlers: Handlers<typeof identityCalls> = {
   sendClaimOtp,
   sendMobileOtp,
   verifyMobile,
+
+  async getSupportContact({db}) {
+    const {company_name, support_phone, messaging_url} =
+      await fetchBusinessSettings(db);
+    return {company_name, support_phone, messaging_url};
+  },
 };

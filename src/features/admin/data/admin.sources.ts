@@ -32,3 +32,11 @@ export function getUserByReferralCodeSource(
     limit: 1,
   };
 }
+
+export const SHARED_PANS_SOURCE: ListSource<UserProfile> = {
+  path: 'users',
+  where: [
+    ['has_shared_pan', '==', true],
+    ['kyc_status', '==', 'approved'],
+  ],
+};

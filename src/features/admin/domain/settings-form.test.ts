@@ -12,6 +12,7 @@ const SETTINGS = {
   instant_payout_limit_paise: 10_000_000,
   min_app_version: null,
   messaging_url: null,
+  support_phone: null,
 };
 
 function parseEdits(edits) {
@@ -52,4 +53,11 @@ test('a link keeps the case of its path', () => {
   expect(getChanges({messaging_url: ' Https://Example.com/AbC '})).toEqual({
     messaging_url: 'https://example.com/AbC',
   });
+});
+
+test.each([
+  ['1800-000 0000', '18000000000'],
+  ['+91 (22) 0000 0000', '+912200000000'],
+])('the support phone %s is stored as %s', (typed, expected) => {
+  expect(getChanges({support_phone: typed})).toEqual({support_phone: expected});
 });

@@ -26,6 +26,7 @@ export const settingsFormSchema = z.object({
     shape.instant_payout_limit_paise,
   ),
   messaging_url: blankAsNullSchema.pipe(shape.messaging_url),
+  support_phone: blankAsNullSchema.pipe(shape.support_phone),
   min_app_version: blankAsNullSchema.pipe(shape.min_app_version),
 });
 export type SettingsFormValues = z.input<typeof settingsFormSchema>;
@@ -45,6 +46,7 @@ export function toSettingsFormValues(
       settings.instant_payout_limit_paise,
     ),
     messaging_url: settings.messaging_url ?? '',
+    support_phone: settings.support_phone ?? '',
     min_app_version: settings.min_app_version ?? '',
   };
 }

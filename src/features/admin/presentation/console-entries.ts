@@ -1,6 +1,7 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Percent from 'lucide-react-native/icons/percent';
 import Scale from 'lucide-react-native/icons/scale';
@@ -24,6 +25,11 @@ export const CONSOLE_ENTRIES = {
   ],
   company: [
     {textKey: 'admin.settings', icon: Building2, route: 'AdminSettings'},
+    {
+      textKey: 'adminIdentity.sharedPans',
+      icon: IdCard,
+      route: 'AdminSharedPans',
+    },
     {textKey: 'admin.audit', icon: ScrollText, route: 'AdminAudit'},
   ],
 } as const;

@@ -41,6 +41,13 @@ export function SettingsFields({
       />
       <TextField
         form={form}
+        name="support_phone"
+        kind="digits"
+        label={t('admin.fields.support_phone')}
+        hint={t('adminIdentity.supportPhoneHint')}
+      />
+      <TextField
+        form={form}
         name="messaging_url"
         kind="url"
         label={t('admin.fields.messaging_url')}

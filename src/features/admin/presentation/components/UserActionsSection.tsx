@@ -7,9 +7,11 @@ import {Banner, ListRow, Section} from '@components/ui';
 import {isPromotable, type UserProfile} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {useAppNavigation} from '@shared/routes';
+import {PanStandingBanner} from '@shared/users/PanStandingBanner';
 import {UserStatusButton} from '@shared/users/UserStatusButton';
 
 import {type AccountAction, AccountActionRow} from './AccountActionRow';
+import {ChangeMobileRow} from './ChangeMobileRow';
 import {HoldRow} from './HoldRow';
 import {KycDecisionRow} from './KycDecisionRow';
 import {MoveRetailerRow} from './MoveRetailerRow';
@@ -60,13 +62,17 @@ export function UserActionsSection({user}: {user: UserProfile}) {
           onSuccess={setFinishedAction}
         />
       )}
+      {isAgent && <ChangeMobileRow user={user} />}
       <ListRow
         icon={ScrollText}
         title={t('admin.audit.title')}
         onPress={() => navigation.push('AdminAudit', {userId})}
       />
       {isAgent && kyc_status !== 'approved' && (
-        <KycDecisionRow userId={userId} decision="approved" />
+        <>
+          <PanStandingBanner user={user} />
+          <KycDecisionRow userId={userId} decision="approved" />
+        </>
       )}
       {isAgent && kyc_status !== 'rejected' && (
         <KycDecisionRow userId={userId} decision="rejected" />

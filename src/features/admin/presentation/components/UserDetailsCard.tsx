@@ -3,7 +3,12 @@ import {View} from 'react-native';
 
 import {Card, DetailRows, Pill} from '@components/ui';
 import {formatIst, type UserProfile} from '@contract';
-import {getUserDetailRows, getUserPill} from '@shared/users/appearance';
+import {ActivationBanner} from '@shared/users/ActivationBanner';
+import {
+  getMobilePill,
+  getUserDetailRows,
+  getUserPill,
+} from '@shared/users/appearance';
 import {useLanguage} from '@store/preferences.store';
 
 export function UserDetailsCard({user}: {user: UserProfile}) {
@@ -24,8 +29,10 @@ export function UserDetailsCard({user}: {user: UserProfile}) {
       <View className="flex-row flex-wrap gap-2">
         <Pill tone="primary" label={t(`common.roles.${user.role}`)} />
         {statusPill && <Pill {...statusPill} />}
+        {user.status !== 'deleted' && <Pill {...getMobilePill(user)} />}
       </View>
       <DetailRows rows={rows.filter(row => row.value)} />
+      <ActivationBanner user={user} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import {usePagedList} from '@api/usePagedList';
 import {formatIst} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getPendingKycSource} from '@shared/approvals/approvals.sources';
+import {useShopChanges} from '@shared/approvals/useShopChanges';
 import {PagedList} from '@shared/layout/PagedList';
 import {useAppNavigation} from '@shared/routes';
 import {UserRow} from '@shared/users/UserRow';
@@ -15,13 +16,20 @@ export function KycQueue() {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const users = usePagedList(getPendingKycSource(useProfile()));
+  const shopChanges = useShopChanges();
+  const shopChangePill = {
+    label: t('identity.shopChange.pill'),
+    tone: 'primary',
+  } as const;
   return (
     <PagedList
-      list={users}
+      list={{...users, data: users.data && [...shopChanges, ...users.data]}}
       renderItem={user => (
         <UserRow
           user={user}
-          pill={undefined}
+          pill={
+            user.shop_change_status === 'pending' ? shopChangePill : undefined
+          }
           valueCaption={formatIst(user.kyc_submitted_at, 'dayMonth', language)}
           onPress={() => navigation.navigate('KycReview', {userId: user.id})}
         />

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {callFunction} from '@api/call';
-import {signInWithPassword} from '@api/sign-in';
+import {resetPassword} from '@api/change-secret';
 import {TextField} from '@components/form';
 import {otpSchema, passwordSchema, pinSchema} from '@contract';
 import {FormScreen} from '@shared/forms/FormScreen';
@@ -31,11 +31,9 @@ export function NewPasswordForm({
   });
   const form = useSchemaForm(schema, {otp: '', pin: '', new_password: ''});
   const submission = useFormSubmit(form, async values => {
-    await callFunction('resetPassword', {...values, mobile});
+    const isSignedIn = await resetPassword({...values, mobile});
     // The OTP is used up, so a failed sign-in is retried from Sign in.
-    await signInWithPassword(mobile, values.new_password).catch(() =>
-      navigation.popToTop(),
-    );
+    if (!isSignedIn) navigation.popToTop();
   });
   return (
     <FormScreen

@@ -12,11 +12,12 @@ import {useNow} from '@utils/useNow';
 
 import {ResetPinScreen} from '../screens/ResetPinScreen';
 import {BrandedScreen} from './BrandedScreen';
+import {SupportLink} from './SupportLink';
 
 interface PinFrameProps {
   /** False for an account that has no PIN yet. */
   canResetPin?: boolean;
-  /** Saved data, shown under the links. Signing out would erase it, so it then asks first. */
+  /** Saved data, shown under the links. */
   below?: ReactNode;
   children: ReactNode;
 }
@@ -25,6 +26,8 @@ interface PinFrameProps {
 export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
   const {t} = useTranslation();
   const lockedUntil = useSessionStore(state => state.lockedUntil);
+  // True at the lock. Before the first PIN, signing out erases nothing.
+  const isPinVerified = useSessionStore(state => state.isPinVerified);
   const now = useNow(SECOND_MS);
   const [isResetting, setIsResetting] = useState(false);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -47,7 +50,9 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
             <Button
               variant="link"
               title={t('auth.signOut')}
-              onPress={below ? () => setIsConfirmingSignOut(true) : endSession}
+              onPress={
+                isPinVerified ? () => setIsConfirmingSignOut(true) : endSession
+              }
             />
           </View>
           {isConfirmingSignOut && (
@@ -63,6 +68,7 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
               ]}
             />
           )}
+          {isAccountLocked && <SupportLink />}
           {below}
         </>
       }>

@@ -1,5 +1,9 @@
+import {useTranslation} from 'react-i18next';
+
 import {useCallQuery} from '@api/useCall';
+import {Banner} from '@components/ui';
 import {QueryView} from '@shared/layout/QueryView';
+import {useSessionStore} from '@store/session.store';
 
 import {PinFrame} from '../components/PinFrame';
 import {SetPinPrompt} from '../components/SetPinPrompt';
@@ -21,9 +25,16 @@ function PinStep() {
 
 /** The second step of sign-in. */
 export function PinScreen() {
+  const {t} = useTranslation();
+  const isPasswordNew = useSessionStore(
+    state => state.changedSecret === 'password',
+  );
   const hasPin = useCallQuery('getPinStatus', {}).data?.has_pin ?? false;
   return (
     <PinFrame canResetPin={hasPin}>
+      {isPasswordNew && (
+        <Banner tone="success" message={t('identity.passwordSet')} />
+      )}
       <PinStep />
     </PinFrame>
   );

@@ -1,20 +1,26 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
+import {getRefusalDetails} from '@api/errors';
 import {signInWithPassword} from '@api/sign-in';
 import {useCall} from '@api/useCall';
 import {TextField} from '@components/form';
-import {MessageCard} from '@components/ui';
-import {CALLS} from '@contract';
+import {Banner, MessageCard} from '@components/ui';
+import {CALLS, mobileSchema, type ParsedInput} from '@contract';
 import {
   AgentDetailsFields,
   EMPTY_AGENT_DETAILS,
 } from '@shared/forms/AgentDetailsFields';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {FormScreen} from '@shared/forms/FormScreen';
+import {OwnOtpSheet} from '@shared/forms/OwnOtpSheet';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
+
+import {SupportLink} from '../components/SupportLink';
 
 export function RegisterScreen({navigation}: RouteProps<'Register'>) {
   const {t} = useTranslation();
@@ -24,10 +30,21 @@ export function RegisterScreen({navigation}: RouteProps<'Register'>) {
     password: '',
     referral_code: '',
   });
-  const submission = useFormSubmit(form, async values => {
+  const registerAndSignIn = async (values: ParsedInput<'register'>) => {
     await register.mutateAsync(values);
     await signInWithPassword(values.mobile, values.password);
-  });
+  };
+  const submission = useFormSubmit(form, registerAndSignIn);
+
+  const [claim, setClaim] = useState<ParsedInput<'register'> | null>(null);
+  const startClaim = async (values: ParsedInput<'register'>) => {
+    await callFunction('sendClaimOtp', {mobile: values.mobile});
+    setClaim(values);
+  };
+  const isMobileTaken =
+    getRefusalDetails(register.error)?.reason === 'mobile_taken' &&
+    register.variables?.mobile ===
+      mobileSchema.safeParse(form.watch('mobile')).data;
 
   // The account exists, but the automatic sign-in failed.
   if (register.isSuccess && submission.error) {
@@ -49,7 +66,24 @@ export function RegisterScreen({navigation}: RouteProps<'Register'>) {
       title={t('auth.registerTitle')}
       submission={submission}
       submitTitle={t('auth.register')}>
-      <AgentDetailsFields form={form} />
+      <AgentDetailsFields
+        form={form}
+        mobileNotice={
+          isMobileTaken && (
+            <Banner
+              tone="primary"
+              title={t('identity.claim.title')}
+              message={t('identity.claim.message')}
+              actions={[
+                {
+                  title: t('identity.claim.start'),
+                  onPress: () => submission.submitWith(startClaim),
+                },
+              ]}
+            />
+          )
+        }
+      />
       <TextField
         form={form}
         name="password"
@@ -66,6 +100,17 @@ export function RegisterScreen({navigation}: RouteProps<'Register'>) {
         label={t('auth.referralCode')}
         onSubmitEditing={submission.submit}
       />
+      <SupportLink />
+      {claim && (
+        <OwnOtpSheet
+          title={t('identity.mobile.title')}
+          confirmTitle={t('auth.register')}
+          mobile={claim.mobile}
+          onConfirm={otp => registerAndSignIn({...claim, otp})}
+          onResend={() => startClaim(claim)}
+          onClose={() => setClaim(null)}
+        />
+      )}
       <DiscardGuard hasUnsavedText={form.formState.isDirty} />
     </FormScreen>
   );

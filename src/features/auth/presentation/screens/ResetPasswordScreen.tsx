@@ -9,6 +9,7 @@ import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import type {RouteProps} from '@shared/routes';
 
 import {NewPasswordForm} from '../components/NewPasswordForm';
+import {SupportLink} from '../components/SupportLink';
 
 /** "Forgot password" and "First sign-in" differ in wording only; the server decides if a PIN is needed. */
 export function ResetPasswordScreen({route}: RouteProps<'ResetPassword'>) {
@@ -50,6 +51,7 @@ export function ResetPasswordScreen({route}: RouteProps<'ResetPassword'>) {
         label={t('common.fields.mobile')}
         onSubmitEditing={submission.submit}
       />
+      <SupportLink />
     </FormScreen>
   );
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {callFunction} from '@api/call';
+import {changePin} from '@api/change-secret';
 import {createPasswordProof} from '@api/password-proof';
-import {renewSession} from '@api/sign-in';
 import {TextField} from '@components/form';
 import {Screen, Text} from '@components/ui';
 import {currentPasswordSchema, otpSchema} from '@contract';
@@ -14,6 +14,8 @@ import {OtpField} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useBackButton} from '@utils/useBackButton';
+
+import {SupportLink} from '../components/SupportLink';
 
 const passwordStepSchema = z.object({password: currentPasswordSchema});
 const otpStepSchema = newPinSchema.safeExtend({otp: otpSchema});
@@ -59,7 +61,7 @@ function OtpStep({mobile, password}: {mobile: string; password: string}) {
   });
   const submission = useFormSubmit(form, async ({otp, new_pin}) => {
     const password_proof = await createPasswordProof(password);
-    await renewSession(() =>
+    await changePin(() =>
       callFunction('resetPin', {password_proof, otp, new_pin}),
     );
   });
@@ -93,6 +95,7 @@ export function ResetPinScreen({onBack}: {onBack(): void}) {
       ) : (
         <PasswordStep onSubmit={sendOtp.mutateAsync} />
       )}
+      <SupportLink />
     </Screen>
   );
 }

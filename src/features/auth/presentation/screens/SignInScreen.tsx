@@ -5,30 +5,24 @@ import {z} from 'zod';
 import {getRefusalDetails} from '@api/errors';
 import {signInWithPassword} from '@api/sign-in';
 import {TextField} from '@components/form';
-import {Banner, Button} from '@components/ui';
+import {Button} from '@components/ui';
 import {currentPasswordSchema, mobileSchema} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {LanguageTabs} from '@shared/forms/LanguageTabs';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import type {RouteProps} from '@shared/routes';
-import {useSessionStore} from '@store/session.store';
 
 import {BrandedScreen} from '../components/BrandedScreen';
+import {SignOutNotice} from '../components/SignOutNotice';
+import {SupportLink} from '../components/SupportLink';
 
 const signInSchema = z.object({
   mobile: mobileSchema,
   password: currentPasswordSchema,
 });
 
-const SIGN_OUT_MESSAGE_KEYS = {
-  session_ended: 'refusals.session_ended',
-  account_disabled: 'refusals.account_disabled',
-  account_deleted: 'profile.deletion.deleted',
-} as const;
-
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const {t} = useTranslation();
-  const signOutReason = useSessionStore(state => state.signOutReason);
   const form = useSchemaForm(signInSchema, {mobile: '', password: ''});
   const {submit, error, isSubmitting} = useFormSubmit(
     form,
@@ -49,17 +43,13 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
             title={t('auth.newAgent')}
             onPress={() => navigation.navigate('Register')}
           />
+          <SupportLink />
           <View className="w-52 self-center pt-2">
             <LanguageTabs />
           </View>
         </>
       }>
-      {signOutReason && !error && (
-        <Banner
-          tone="pending"
-          message={t(SIGN_OUT_MESSAGE_KEYS[signOutReason])}
-        />
-      )}
+      {!error && <SignOutNotice />}
       <TextField
         form={form}
         name="mobile"

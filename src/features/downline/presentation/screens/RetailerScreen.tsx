@@ -4,6 +4,7 @@ import {Banner, Card, DetailRows, Section} from '@components/ui';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
+import {ActivationBanner} from '@shared/users/ActivationBanner';
 import {getUserDetailRows, getUserName} from '@shared/users/appearance';
 import {UserStatusButton} from '@shared/users/UserStatusButton';
 import {useUser} from '@shared/users/useUser';
@@ -37,6 +38,7 @@ export function RetailerScreen({route}: RouteProps<'Retailer'>) {
                 />
               )}
               <RetailerStatusBanner user={user} />
+              <ActivationBanner user={user} />
               <VolumeCard userId={userId} />
               <ActivitySection userId={userId} />
               {user.status !== 'deleted' && (

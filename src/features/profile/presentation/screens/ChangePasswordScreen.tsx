@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import {callFunction} from '@api/call';
-import {createPasswordProof} from '@api/password-proof';
-import {renewSession} from '@api/sign-in';
+import {changePassword} from '@api/change-secret';
+import {isSignedIn} from '@api/sign-in';
 import {TextField} from '@components/form';
 import {Text} from '@components/ui';
 import {currentPasswordSchema, passwordSchema} from '@contract';
@@ -25,11 +24,8 @@ export function ChangePasswordScreen({
     new_password: '',
   });
   const submission = useFormSubmit(form, async ({password, new_password}) => {
-    const password_proof = await createPasswordProof(password);
-    await renewSession(() =>
-      callFunction('changePassword', {password_proof, new_password}),
-    );
-    navigation.popTo('Profile', {saved: 'password'});
+    await changePassword(password, new_password);
+    if (isSignedIn()) navigation.popTo('Profile', {saved: 'password'});
   });
   return (
     <FormScreen

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {renewSession} from '@api/sign-in';
+import {changePin} from '@api/change-secret';
+import {isSignedIn} from '@api/sign-in';
 import {TextField} from '@components/form';
 import {pinSchema} from '@contract';
 import {FormScreen} from '@shared/forms/FormScreen';
@@ -19,10 +20,8 @@ export function ChangePinScreen({navigation}: RouteProps<'ChangePin'>) {
     repeated_pin: '',
   });
   const submission = useFormSubmit(form, async ({current_pin, new_pin}) => {
-    await renewSession(() =>
-      callFunction('setPin', {pin: new_pin, current_pin}),
-    );
-    navigation.popTo('Profile', {saved: 'pin'});
+    await changePin(() => callFunction('setPin', {pin: new_pin, current_pin}));
+    if (isSignedIn()) navigation.popTo('Profile', {saved: 'pin'});
   });
   return (
     <FormScreen

@@ -1,6 +1,7 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -8,11 +9,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Banner, Card, DetailRows, ListRow, Section, Text} from '@components/ui';
+import {STATE_NAMES} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {LanguageTabs} from '@shared/forms/LanguageTabs';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
+import {useLanguage} from '@store/preferences.store';
 
+import {DistributorRows} from '../components/DistributorRows';
 import {SignOutSheet} from '../components/SignOutSheet';
 
 const EDIT_LINKS = [
@@ -23,6 +27,7 @@ const EDIT_LINKS = [
 
 export function ProfileScreen({navigation, route}: RouteProps<'Profile'>) {
   const {t} = useTranslation();
+  const language = useLanguage();
   const profile = useProfile();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
@@ -41,8 +46,13 @@ export function ProfileScreen({navigation, route}: RouteProps<'Profile'>) {
             {label: t('common.fields.mobile'), value: profile.mobile},
             {label: t('common.fields.email'), value: profile.email},
             {label: t('common.fields.pan'), value: profile.pan},
+            {
+              label: t('common.fields.state'),
+              value: STATE_NAMES[profile.state][language],
+            },
           ]}
         />
+        {profile.role === 'retailer' && <DistributorRows />}
       </Card>
       <LanguageTabs />
       <Section title={t('profile.account')}>
@@ -50,6 +60,14 @@ export function ProfileScreen({navigation, route}: RouteProps<'Profile'>) {
           <Banner
             tone="success"
             message={t(`profile.saved.${route.params.saved}`)}
+          />
+        )}
+        {!profile.mobile_verified_at && (
+          <ListRow
+            icon={Smartphone}
+            iconTone="pending"
+            title={t('identity.mobile.title')}
+            onPress={() => navigation.navigate('VerifyMobile')}
           />
         )}
         {EDIT_LINKS.map(link => (

@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '@components/ui';
+import {useSessionStore} from '@store/session.store';
+
+const MESSAGE_KEYS = {
+  session_ended: 'refusals.session_ended',
+  account_disabled: 'refusals.account_disabled',
+  account_deleted: 'profile.deletion.deleted',
+} as const;
+
+/** Why the last session ended, unless the user ended it. */
+export function SignOutNotice() {
+  const {t} = useTranslation();
+  const signOutReason = useSessionStore(state => state.signOutReason);
+  const changedSecret = useSessionStore(state => state.changedSecret);
+  if (changedSecret)
+    return (
+      <Banner tone="success" message={t(`identity.changed.${changedSecret}`)} />
+    );
+  return (
+    signOutReason && (
+      <Banner tone="pending" message={t(MESSAGE_KEYS[signOutReason])} />
+    )
+  );
+}
