@@ -12,6 +12,7 @@ import {duesSeed} from './dues.seed';
 import {earningsSeed} from './earnings.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
+import {payoutsSeed} from './payouts.seed';
 import {rechargeSeed} from './recharge.seed';
 import {riskSeed} from './risk.seed';
 import {createSampleUser} from './sample-user';
@@ -29,6 +30,7 @@ const LATEST_HISTORY_AGE_MS = 10 * MINUTE_MS;
 const FEATURE_SEEDS = [
   adminSeed,
   walletSeed,
+  payoutsSeed,
   duesSeed,
   panSeed,
   microAtmSeed,

@@ -93,6 +93,7 @@ const READABLE_COLLECTIONS = {
   settings: {get: EVERY_VERIFIED_USER, getId: () => 'business'},
   slabRates: allowRead(['admin']),
   slabs: {...allowRead(EVERY_VERIFIED_USER), listAll: EVERY_VERIFIED_USER},
+  sweeps: {get: OWNER_AND_ADMIN, getId: userId => userId},
   tickets: allowRead(OWNER_AND_ADMIN),
   topups: {
     ...allowRead(OWNER_AND_ADMIN),

@@ -50,6 +50,8 @@ const REFUSED_CALLS = [
   ['repayDues', 'not_found', OTHER_AGENTS],
   ['redeemCoupon', 'not_found', OTHER_AGENTS],
   ['savePayoutAccount', 'otp_expired', OTHER_USERS],
+  ['cancelPayout', 'not_found', OTHER_USERS],
+  ['checkPayout', 'not_found', OTHER_AGENTS],
   ['getPayoutDestination', 'payout_not_claimed', ['otherAdmin']],
   ['releasePayout', 'payout_not_claimed', ['otherAdmin']],
   ['finishPayout', 'payout_not_claimed', ['otherAdmin']],

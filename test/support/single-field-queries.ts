@@ -29,6 +29,7 @@ export const SINGLE_FIELD_QUERIES = {
   payoutAccounts: [['account_no']],
   payouts: [
     ['reference'],
+    ['in_review'],
     ['user_id', 'in_review'],
     ['status'],
     ['user_id', 'status'],

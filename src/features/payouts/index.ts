@@ -5,12 +5,14 @@ import {AdminPayoutsScreen} from './presentation/screens/AdminPayoutsScreen';
 import {PayoutScreen} from './presentation/screens/PayoutScreen';
 import {PayoutAccountScreen} from './presentation/screens/PayoutAccountScreen';
 import {PayoutDetailsScreen} from './presentation/screens/PayoutDetailsScreen';
+import {SweepScreen} from './presentation/screens/SweepScreen';
 
 export {PayoutList} from './presentation/components/PayoutList';
 
 declare module '@shared/routes' {
   interface RouteParams {
     PayoutAccount: undefined;
+    PayoutSweep: undefined;
   }
 }
 
@@ -18,6 +20,7 @@ export const payoutsScreens: ScreenMap = {
   Payout: PayoutScreen,
   PayoutAccount: PayoutAccountScreen,
   PayoutDetails: PayoutDetailsScreen,
+  PayoutSweep: SweepScreen,
 };
 
 export const payoutsAdminScreens: ScreenMap = {

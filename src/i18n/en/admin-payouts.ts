@@ -48,7 +48,6 @@ export const adminPayouts = {
     hint: 'You decide once. If you accept, this and later payouts to this name go at once, within the other rules. If you refuse, the amount returns to the wallet.',
     decisions: {approved: 'Accept the name', rejected: 'Refuse the name'},
   },
-  asked: 'The partner was asked. The status above is up to date.',
   payInto: 'Pay into this account',
   release: 'Put back unpaid',
   outcome: 'Outcome',

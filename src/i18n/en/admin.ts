@@ -29,6 +29,7 @@ export const admin = {
     decision: 'Decision',
     resolution: 'Decision',
     status: 'Status',
+    is_already_paid: 'Paid before the agent was stopped',
     is_on_hold: 'Hold',
     instant_payout_limit_paise: 'Instant payouts a day, per agent',
     aeps_daily_limit_paise: 'Daily withdrawal limit',

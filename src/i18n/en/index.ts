@@ -30,6 +30,7 @@ export * from './recharge';
 export * from './reports';
 export * from './scanner';
 export * from './support';
+export * from './sweep';
 export * from './transactions';
 export * from './transfer';
 export * from './wallet';

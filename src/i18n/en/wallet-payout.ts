@@ -41,6 +41,7 @@ export const walletPayout = {
       'Your bank did not accept this account. Ask your bank, or change the account.',
     other: 'You can send it again in a while.',
   },
+  checked: 'Checked just now.',
   inReview: 'The company is checking this with the bank.',
   queueReasons: {
     name_unconfirmed:

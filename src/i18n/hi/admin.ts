@@ -30,6 +30,7 @@ export const admin: typeof english = {
     decision: 'फ़ैसला',
     resolution: 'फ़ैसला',
     status: 'स्थिति',
+    is_already_paid: 'रोक लगने से पहले भुगतान हुआ',
     is_on_hold: 'रोक',
     instant_payout_limit_paise: 'हर एजेंट के तुरंत भुगतान की दैनिक सीमा',
     aeps_daily_limit_paise: 'रोज़ की निकासी सीमा',

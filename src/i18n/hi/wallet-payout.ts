@@ -41,6 +41,7 @@ export const walletPayout: typeof english = {
     account: 'आपके बैंक ने यह खाता स्वीकार नहीं किया। बैंक से पूछें या खाता बदलें।',
     other: 'थोड़ी देर बाद दोबारा भेज सकते हैं।',
   },
+  checked: 'अभी जाँचा गया।',
   inReview: 'कंपनी बैंक से इसकी जाँच कर रही है।',
   queueReasons: {
     name_unconfirmed:

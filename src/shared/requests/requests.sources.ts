@@ -23,6 +23,10 @@ export function getOwnPayoutsSource(userId: string) {
   return getOwnHistorySource<Payout>('payouts', 'user_id', userId);
 }
 
+export function getPayoutSource(payoutId: string): DocumentSource<Payout> {
+  return {path: `payouts/${payoutId}`};
+}
+
 export function getOwnCouponsSource(userId: string) {
   return getOwnHistorySource<Coupon>('coupons', 'assigned_to', userId);
 }

@@ -159,6 +159,7 @@ export const payout = {
   claimed_by: null,
   claimed_at: null,
   was_taken_over: false,
+  queue_reason: 'name_unconfirmed',
 };
 
 export const coupon = {

@@ -130,6 +130,10 @@ export const CALL_RESULTS = {
   },
   getDownlineVolumes: {retailer: 100_000, applicant: 0},
   getPayoutAccount: {account: records.bankAccount},
+  getPayoutHolder: {
+    holder: {holder_name: 'SAMPLE HOLDER', name_status: 'unconfirmed'},
+  },
+  getPayoutTerms: {queue_reason: null, instant_left_paise: 10_000_000},
   getPhoto: {base64: '/9j/2Q=='},
   getPinStatus: {has_pin: true},
   getRechargeCatalogue: {

@@ -79,6 +79,7 @@ export const SCREEN_CASES = {
   TopupDetails: ['sample@upi', {topupId: records.qrTopup.id}],
   Payout: ['Sample Bank'],
   PayoutAccount: ['IFSC'],
+  PayoutSweep: ['Keep in wallet'],
   PayoutDetails: ['₹2,500', payoutParams],
   RateCard: ['0.4%'],
   Certificate: ['KSAMPLE0003'],

@@ -173,6 +173,7 @@ export const BACK_OFFICE_CALLS = [
       ...buildConfirmation(admin),
       payout_id: claimedPayout.id,
       decision: 'paid',
+      is_already_paid: false,
       utr: UTR,
     }),
   ],

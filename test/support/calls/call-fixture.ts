@@ -5,6 +5,7 @@ import {prepareBillPayment} from '@dev/seed/bills.seed';
 import {sendOnCredit} from '@dev/seed/dues.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {buildPanInput} from '@dev/seed/pan.seed';
+import {addOwnPayoutAccount} from '@dev/seed/payouts.seed';
 import {
   addSampleBeneficiary,
   buildTransferInput,
@@ -25,6 +26,7 @@ import {createIdToken, TOKEN_CLOCK_TIME} from '../id-token';
 import {createManualClock} from '../manual-clock';
 import {createNetwork} from '../network';
 import {uploadNoisePhoto} from '../noise-photo';
+import {createStuckPayout} from '../payouts';
 import {raiseSampleAlert} from '../risk-alerts';
 import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
 import {buildCompanyEntryInput} from './company-calls';
@@ -104,12 +106,15 @@ async function createTransferRecords(server, owner) {
 
 async function createWalletRecords(server, {owner, admin}) {
   await ensureCompanyUpiAddress(server.db);
+  await addOwnPayoutAccount(server.db, owner);
+  const stuckPayout = await createStuckPayout(server, owner, 10_000);
   await addPayoutAccount(server.db, owner);
   const claimedPayout = await requestSamplePayout(owner, 10_000);
   await admin.call('claimPayout', {payout_id: claimedPayout.id});
   const slipPhotoId = await uploadNoisePhoto(owner, 'slip');
   return {
     claimedPayout,
+    stuckPayout,
     slipPhotoId,
     unclaimedPayout: await requestSamplePayout(owner, 20_000),
     topup: await owner.call('requestTopup', {

@@ -11,6 +11,7 @@ import {
   slabSchema,
 } from '@contract';
 import {i18n} from '@i18n/i18n';
+import {formatWalletChange} from '@shared/business/format-wallet-change';
 import {formatPeriod} from '@shared/company/periods';
 
 import {describeSlabRows} from './describe-slab-rates';
@@ -30,11 +31,6 @@ const VALUE_SECTIONS: Record<string, string> = {
   role: 'admin.audit.values',
   transaction_status: 'statuses',
 };
-
-export function formatWalletChange(changePaise: number): string {
-  if (changePaise === 0) return i18n.t('admin.noChange');
-  return (changePaise > 0 ? '+' : '−') + formatRupees(Math.abs(changePaise));
-}
 
 /** The slab in `details`, if they are one. A record from format 1 has no private rates. */
 function readSlab(details: unknown): FullSlab | null {

@@ -11,6 +11,11 @@ export const UNPAID_PAYOUTS_SOURCE: ListSource<Payout> = {
   where: [['status', 'in', ['pending', 'claimed']]],
 };
 
+export const STUCK_PAYOUTS_SOURCE: ListSource<Payout> = {
+  path: 'payouts',
+  where: [['in_review', '==', true]],
+};
+
 export const OPEN_TICKETS_SOURCE: ListSource<Ticket> = {
   path: 'tickets',
   where: [['status', '==', 'open']],

@@ -1,13 +1,19 @@
 import type {DocumentSource, ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
-import type {Payout, PayoutStatus} from '@contract';
+import {
+  OPEN_PAYOUT_STATUSES,
+  type Payout,
+  type PayoutStatus,
+  type Sweep,
+} from '@contract';
 
-export const PAYOUT_QUEUES = ['open', 'finished'] as const;
+export const PAYOUT_QUEUES = ['open', 'review', 'sending', 'finished'] as const;
 export type PayoutQueue = (typeof PAYOUT_QUEUES)[number];
 
-const QUEUE_STATUSES: Record<PayoutQueue, PayoutStatus[]> = {
+const QUEUE_STATUSES: Record<Exclude<PayoutQueue, 'review'>, PayoutStatus[]> = {
   open: ['pending', 'claimed'],
-  finished: ['paid', 'rejected'],
+  sending: ['sending'],
+  finished: ['paid', 'rejected', 'cancelled', 'failed', 'reversed'],
 };
 const MAX_OPEN_PAYOUT_COUNT = 10;
 
@@ -16,22 +22,26 @@ export function getOwnOpenPayoutsSource(userId: string): ListSource<Payout> {
     path: 'payouts',
     where: [
       ['user_id', '==', userId],
-      ['status', 'in', QUEUE_STATUSES.open],
+      ['status', 'in', OPEN_PAYOUT_STATUSES],
     ],
     orderBy: ['created_at', 'desc'],
     limit: MAX_OPEN_PAYOUT_COUNT,
   };
 }
 
-export function getPayoutSource(payoutId: string): DocumentSource<Payout> {
-  return {path: `payouts/${payoutId}`};
+export function getSweepSource(userId: string): DocumentSource<Sweep> {
+  return {path: `sweeps/${userId}`, isSaved: true};
 }
 
 /** For admins. Open requests are oldest first, finished ones newest first. */
 export function getPayoutQueueSource(queue: PayoutQueue): PagedSource<Payout> {
   return {
     path: 'payouts',
-    where: [['status', 'in', QUEUE_STATUSES[queue]]],
-    orderBy: ['created_at', queue === 'open' ? 'asc' : 'desc'],
+    where: [
+      queue === 'review'
+        ? ['in_review', '==', true]
+        : ['status', 'in', QUEUE_STATUSES[queue]],
+    ],
+    orderBy: ['created_at', queue === 'finished' ? 'desc' : 'asc'],
   };
 }

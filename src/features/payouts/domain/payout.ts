@@ -1,7 +1,9 @@
 import {z} from 'zod';
 
 import {
+  type CallResult,
   formatMaskedNumber,
+  getMinPayoutPaise,
   type MaskedAccount,
   reasonSchema,
   rupeesSchema,
@@ -21,7 +23,10 @@ export function formatMaskedAccount({account_last4}: MaskedAccount): string {
 export function createPayoutFormSchema(balancePaise: number) {
   return z.object({
     amount_paise: rupeesSchema.pipe(
-      z.number().max(balancePaise, {error: 'payout_over_balance'}),
+      z
+        .number()
+        .min(getMinPayoutPaise(balancePaise), {error: 'payout_below_minimum'})
+        .max(balancePaise, {error: 'payout_over_balance'}),
     ),
   });
 }
@@ -41,4 +46,14 @@ export function listPayoutPresets(balancePaise: number): number[] {
     ...ROUND_AMOUNTS_PAISE.filter(paise => paise < balancePaise),
     balancePaise,
   ];
+}
+
+export type PayoutTerms = CallResult<'getPayoutTerms'>;
+
+/** What `terms` predict for `amountPaise`. The server decides at the request. */
+export function isInstantAmount(
+  terms: PayoutTerms,
+  amountPaise: number,
+): boolean {
+  return terms.queue_reason === null && amountPaise <= terms.instant_left_paise;
 }

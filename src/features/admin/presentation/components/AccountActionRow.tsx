@@ -6,8 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {ListRow} from '@components/ui';
 import type {UserProfile} from '@contract';
-
-import {ReasonPinSheet} from './ReasonPinSheet';
+import {ReasonPinSheet} from '@shared/users/ReasonPinSheet';
 
 const ICONS = {promoteToDistributor: Users, resetCredentials: KeyRound};
 

@@ -5,9 +5,8 @@ import {callFunction} from '@api/call';
 import {ListRow} from '@components/ui';
 import {formatIst, type UserProfile} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
+import {ReasonPinSheet} from '@shared/users/ReasonPinSheet';
 import {useLanguage} from '@store/preferences.store';
-
-import {ReasonPinSheet} from './ReasonPinSheet';
 
 /** Gives an agent the fresh approval that AEPS needs after three idle months. */
 export function ApproveAepsRow({user}: {user: UserProfile}) {

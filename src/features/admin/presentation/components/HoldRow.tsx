@@ -7,9 +7,8 @@ import {callFunction} from '@api/call';
 import {useLiveDocument} from '@api/useLive';
 import {ListRow} from '@components/ui';
 import type {UserProfile} from '@contract';
+import {ReasonPinSheet} from '@shared/users/ReasonPinSheet';
 import {getUserWalletSource} from '@shared/users/users.sources';
-
-import {ReasonPinSheet} from './ReasonPinSheet';
 
 type HoldAction = 'set' | 'lift';
 

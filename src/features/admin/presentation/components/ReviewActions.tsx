@@ -12,10 +12,11 @@ import {
   type ReviewResolution,
   type Transaction,
 } from '@contract';
+import {formatWalletChange} from '@shared/business/format-wallet-change';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {ReasonPinSheet} from '@shared/users/ReasonPinSheet';
 
-import {describeDetails, formatWalletChange} from '../describe-audit';
-import {ReasonPinSheet} from './ReasonPinSheet';
+import {describeDetails} from '../describe-audit';
 
 interface Choice {
   /** As it was when the admin chose, so that the server can refuse if it has changed. */

@@ -12,9 +12,9 @@ import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
+import {ReasonPinSheet} from '@shared/users/ReasonPinSheet';
 import {colors} from '@theme/tokens';
 
-import {ReasonPinSheet} from '../components/ReasonPinSheet';
 import {describeDetails} from '../describe-audit';
 
 const TRACK_COLORS = {true: colors.success.DEFAULT, false: colors.muted};

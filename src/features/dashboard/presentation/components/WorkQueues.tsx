@@ -21,6 +21,7 @@ import {useAppNavigation} from '@shared/routes';
 import {
   OPEN_REVIEWS_SOURCE,
   OPEN_TICKETS_SOURCE,
+  STUCK_PAYOUTS_SOURCE,
   UNPAID_PAYOUTS_SOURCE,
 } from '../../data/queues.sources';
 
@@ -51,12 +52,20 @@ function QueueCard({title, icon, route, count}: QueueCardProps) {
   );
 }
 
+function addKnownCounts(
+  first: number | undefined,
+  second: number | undefined,
+): number | undefined {
+  return first === undefined || second === undefined
+    ? undefined
+    : first + second;
+}
+
 function useApprovalCount(): number | undefined {
   const profile = useProfile();
   const topupCount = useLiveCount(getPendingTopupsSource(profile));
   const kycCount = useLiveCount(getPendingKycSource(profile));
-  if (topupCount === undefined || kycCount === undefined) return undefined;
-  return topupCount + kycCount;
+  return addKnownCounts(topupCount, kycCount);
 }
 
 /** The admin's four queues with their live counts. */
@@ -64,7 +73,10 @@ export function WorkQueues() {
   const {t} = useTranslation();
   const approvalCount = useApprovalCount();
   const reviewCount = useLiveCount(OPEN_REVIEWS_SOURCE);
-  const payoutCount = useLiveCount(UNPAID_PAYOUTS_SOURCE);
+  const payoutCount = addKnownCounts(
+    useLiveCount(UNPAID_PAYOUTS_SOURCE),
+    useLiveCount(STUCK_PAYOUTS_SOURCE),
+  );
   const ticketCount = useLiveCount(OPEN_TICKETS_SOURCE);
   return (
     <Section title={t('admin.queues.title')}>

@@ -21,6 +21,7 @@ import {PauseBanners} from '../components/PauseBanners';
 import {RecentSection} from '../components/RecentSection';
 import {SetupSection} from '../components/SetupSection';
 import {SupportButton} from '../components/SupportButton';
+import {SweepReport} from '../components/SweepReport';
 import {TileGrid} from '../components/TileGrid';
 import {UnfinishedEntry} from '../components/UnfinishedEntry';
 import {UnresolvedBanners} from '../components/UnresolvedBanners';
@@ -68,6 +69,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <PauseBanners />
           {role === 'distributor' && <NetworkSection />}
           <WalletCard />
+          <SweepReport />
           <Section title={t('dashboard.services')}>
             <TileGrid tiles={SERVICE_TILES} />
           </Section>

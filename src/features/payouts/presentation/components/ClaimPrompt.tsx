@@ -16,6 +16,9 @@ export function ClaimPrompt({payout}: {payout: Payout}) {
       <Banner tone="neutral" message={t('wallet.adminPayouts.claimHint')} />
       <ErrorBanner error={claim.error} />
       <Button
+        variant={
+          payout.queue_reason === 'name_unconfirmed' ? 'secondary' : 'primary'
+        }
         title={t('wallet.adminPayouts.claim')}
         loading={claim.isPending}
         onPress={() => claim.mutate({payout_id: payout.id})}

@@ -3,25 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {useCall, useCallQuery} from '@api/useCall';
 import {useLiveDocument} from '@api/useLive';
 import {Banner, Button, Card, DetailRows, Skeleton, Text} from '@components/ui';
-import {getShortfallPaise, type Payout} from '@contract';
+import {getShortfallPaise, isAgentStopped, type Payout} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {QueryView} from '@shared/layout/QueryView';
 import {getUserWalletSource} from '@shared/users/users.sources';
+import {useUser} from '@shared/users/useUser';
 
 import {FinishPayoutForm} from './FinishPayoutForm';
 
 /** What only the claimer sees: the full account, and the ways to finish or release the payout. */
 export function ClaimedPayout({payout}: {payout: Payout}) {
   const {t} = useTranslation();
+  const agent = useUser(payout.user_id).data;
+  const wallet = useLiveDocument(getUserWalletSource(payout.user_id)).data;
+  const isStopped = Boolean(agent && wallet && isAgentStopped(agent, wallet));
+  const isPayable = !payout.is_blocked && !isStopped;
   const destination = useCallQuery(
     'getPayoutDestination',
-    payout.is_blocked ? null : {payout_id: payout.id},
+    isPayable ? {payout_id: payout.id} : null,
   );
   const release = useCall('releasePayout');
-  const wallet = useLiveDocument(getUserWalletSource(payout.user_id)).data;
   return (
     <>
-      {!payout.is_blocked && wallet && getShortfallPaise(wallet, 0) > 0 && (
+      {isPayable && wallet && getShortfallPaise(wallet, 0) > 0 && (
         <Banner tone="danger" message={t('wallet.adminPayouts.debtWarning')} />
       )}
       {payout.was_taken_over && (
@@ -30,8 +34,15 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
           message={t('wallet.adminPayouts.takeOverWarning')}
         />
       )}
-      {payout.is_blocked ? (
-        <Banner tone="danger" message={t('refusals.payout_blocked')} />
+      {!isPayable ? (
+        <Banner
+          tone="danger"
+          message={t(
+            payout.is_blocked
+              ? 'refusals.payout_blocked'
+              : 'wallet.adminPayouts.stoppedWarning',
+          )}
+        />
       ) : (
         <QueryView
           query={destination}
@@ -57,7 +68,10 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
           )}
         </QueryView>
       )}
-      <FinishPayoutForm payout={payout} />
+      <FinishPayoutForm
+        payout={payout}
+        isStoppedSinceClaim={isStopped && !payout.is_blocked}
+      />
       <Button
         variant="link"
         title={t('wallet.adminPayouts.release')}

@@ -34,11 +34,22 @@ const DECISION_FIELDS = {
   },
 } as const;
 
+interface FinishPayoutFormProps {
+  payout: Payout;
+  /** The agent was disabled or put on hold after the claim, so only an earlier payment may be recorded. */
+  isStoppedSinceClaim: boolean;
+}
+
 /** Records the UTR of a paid payout, or rejects it with a reason. */
-export function FinishPayoutForm({payout}: {payout: Payout}) {
+export function FinishPayoutForm({
+  payout,
+  isStoppedSinceClaim,
+}: FinishPayoutFormProps) {
   const {t} = useTranslation();
   const clientRef = useClientRef();
-  const [decision, setDecision] = useState<PayoutDecision>('paid');
+  const [decision, setDecision] = useState<PayoutDecision>(
+    payout.is_blocked ? 'rejected' : 'paid',
+  );
   const [values, setValues] = useState<{utr: string; reason: string} | null>(
     null,
   );
@@ -54,7 +65,10 @@ export function FinishPayoutForm({payout}: {payout: Payout}) {
         label={t('wallet.adminPayouts.outcome')}
         options={PAYOUT_DECISIONS.map(value => ({
           value,
-          label: t(`wallet.adminPayouts.decisions.${value}`),
+          label:
+            value === 'paid' && isStoppedSinceClaim
+              ? t('wallet.adminPayouts.alreadyPaid')
+              : t(`wallet.adminPayouts.decisions.${value}`),
         }))}
         value={decision}
         onChange={setDecision}
@@ -89,6 +103,7 @@ export function FinishPayoutForm({payout}: {payout: Payout}) {
               pin,
               payout_id: payout.id,
               decision,
+              is_already_paid: isStoppedSinceClaim,
             })
           }
           onClose={() => setValues(null)}

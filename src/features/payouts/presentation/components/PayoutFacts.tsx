@@ -17,6 +17,11 @@ export function PayoutFacts({payout}: {payout: Payout}) {
           value: formatMaskedAccount(payout),
         },
         {label: t('common.fields.ifsc'), value: payout.ifsc},
+        {label: t('wallet.topup.reference'), value: payout.reference},
+        {
+          label: t('sweep.sentBy'),
+          value: payout.is_sweep ? t('sweep.title') : null,
+        },
       ]}
     />
   );

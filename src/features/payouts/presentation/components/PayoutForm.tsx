@@ -4,29 +4,38 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
+import {useCallQuery} from '@api/useCall';
 import {useLiveList} from '@api/useLive';
 import {Button, IconButton, ListRow, Section} from '@components/ui';
-import {formatRupees, getPayoutId, type MaskedAccount} from '@contract';
+import {
+  formatRupees,
+  getPayoutId,
+  getSpendablePaise,
+  type MaskedAccount,
+  type Wallet,
+} from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {HoldBanner} from '@shared/business/HoldBanner';
 import {WalletNotices} from '@shared/business/WalletNotices';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {AmountField} from '@shared/forms/AmountField';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {LostReplyBanner} from '@shared/requests/LostReplyBanner';
+import {getPayoutSource} from '@shared/requests/requests.sources';
 import {useRequestSubmission} from '@shared/requests/useRequestSubmission';
 import {useAppNavigation} from '@shared/routes';
 
-import {
-  getOwnOpenPayoutsSource,
-  getPayoutSource,
-} from '../../data/payouts.sources';
+import {getOwnOpenPayoutsSource} from '../../data/payouts.sources';
 import {
   createPayoutFormSchema,
   formatMaskedAccount,
+  isInstantAmount,
   listPayoutPresets,
 } from '../../domain/payout';
 import {PayoutRow} from './PayoutRow';
+import {PayoutTermsBanner} from './PayoutTermsBanner';
+import {SweepRow} from './SweepRow';
 
 /** Live, so that a request whose reply was lost is visible before the agent makes another. */
 function OpenPayoutsSection() {
@@ -44,17 +53,23 @@ function OpenPayoutsSection() {
 
 interface PayoutFormProps {
   account: MaskedAccount;
-  balancePaise: number;
+  wallet: Wallet;
   initialAmountText: string;
 }
 
 export function PayoutForm({
   account,
-  balancePaise,
+  wallet,
   initialAmountText,
 }: PayoutFormProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const balancePaise = getSpendablePaise(wallet);
+  const terms = useCallQuery(
+    'getPayoutTerms',
+    {},
+    {revision: wallet.updated_at},
+  ).data;
   const request = useRequestSubmission({
     getSource: (userId, clientRef) =>
       getPayoutSource(getPayoutId(userId, clientRef)),
@@ -75,9 +90,14 @@ export function PayoutForm({
       footer={
         <>
           <LostReplyBanner status={request.lostReplyStatus} />
-          <Button title={t('common.continue')} onPress={openConfirmation} />
+          <Button
+            title={t('common.continue')}
+            disabled={wallet.is_on_hold}
+            onPress={openConfirmation}
+          />
         </>
       }>
+      <HoldBanner />
       <WalletNotices />
       <ListRow
         icon={Landmark}
@@ -101,6 +121,8 @@ export function PayoutForm({
         errorValues={{balance: formatRupees(balancePaise)}}
         presetsPaise={listPayoutPresets(balancePaise)}
       />
+      {terms && !wallet.is_on_hold && <PayoutTermsBanner terms={terms} />}
+      <SweepRow />
       <OpenPayoutsSection />
       {amountPaise !== null && (
         <PinActionSheet
@@ -108,6 +130,16 @@ export function PayoutForm({
           rows={[
             {label: account.bank_name, value: formatMaskedAccount(account)},
             {label: t('common.amount'), value: formatRupees(amountPaise)},
+            ...(terms
+              ? [
+                  {
+                    label: t('wallet.payout.arrival'),
+                    value: t(
+                      `wallet.payout.arrivals.${isInstantAmount(terms, amountPaise) ? 'instant' : 'queued'}`,
+                    ),
+                  },
+                ]
+              : []),
           ]}
           confirmTitle={t('wallet.payout.confirm', {
             amount: formatRupees(amountPaise),

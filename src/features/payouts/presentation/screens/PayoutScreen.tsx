@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useCallQuery} from '@api/useCall';
 import {MessageCard} from '@components/ui';
-import {getSpendablePaise, toRupeesText} from '@contract';
+import {toRupeesText} from '@contract';
 import {useWallet} from '@shared/business/useWallet';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
@@ -24,7 +24,7 @@ export function PayoutScreen({
     return (
       <PayoutForm
         account={account}
-        balancePaise={getSpendablePaise(wallet.data)}
+        wallet={wallet.data}
         initialAmountText={params ? toRupeesText(params.amountPaise) : ''}
       />
     );

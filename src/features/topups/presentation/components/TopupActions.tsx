@@ -1,10 +1,11 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {useCall} from '@api/useCall';
-import {Banner, Button, ConfirmSheet} from '@components/ui';
+import {Banner, Button} from '@components/ui';
 import type {TopupRequest} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {TakeBackButton} from '@shared/requests/TakeBackButton';
 
 /** Asks the partner. The agent's own word never confirms a payment. */
 export function CheckPaymentButton({topup}: {topup: TopupRequest}) {
@@ -28,29 +29,10 @@ export function CheckPaymentButton({topup}: {topup: TopupRequest}) {
 
 export function CancelTopupButton({topup}: {topup: TopupRequest}) {
   const {t} = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancel = useCall('cancelTopup');
   return (
-    <>
-      <Button
-        variant="link"
-        title={t('wallet.topup.cancel')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('wallet.topup.cancelTitle')}
-          message={t('wallet.topup.cancelMessage')}
-          confirm={{
-            title: t('wallet.topup.cancelConfirm'),
-            variant: 'danger',
-            loading: cancel.isPending,
-            onPress: () => cancel.mutate({topup_id: topup.id}),
-          }}
-          onClose={() => setIsConfirming(false)}>
-          <ErrorBanner error={cancel.error} />
-        </ConfirmSheet>
-      )}
-    </>
+    <TakeBackButton
+      message={t('wallet.topup.cancelMessage')}
+      cancelRequest={() => callFunction('cancelTopup', {topup_id: topup.id})}
+    />
   );
 }

@@ -5,7 +5,8 @@ import {
   PinActionSheet,
   type PinActionSheetProps,
 } from '@shared/checkout/PinActionSheet';
-import {ReasonSheet} from '@shared/users/ReasonSheet';
+
+import {ReasonSheet} from './ReasonSheet';
 
 interface ReasonPinSheetProps extends Omit<PinActionSheetProps, 'action'> {
   message: string;

@@ -1,0 +1,26 @@
+import {MINUTE_MS} from '@contract';
+import {requestSamplePayout} from '@dev/seed/wallet.seed';
+import {requeryPayout} from '@server/money/payouts/requery-payouts';
+
+/** An instant payout to which the partner responds with `outcome`. */
+export async function requestScriptedPayout(
+  server,
+  agent,
+  outcome,
+  amountPaise,
+) {
+  await server.setPartnerSwitch(agent, 'next_payout_outcome', outcome);
+  return requestSamplePayout(agent, amountPaise);
+}
+
+/** An instant payout that is in review because the partner left it pending for 30 minutes. */
+export async function createStuckPayout(server, agent, amountPaise) {
+  const payout = await requestScriptedPayout(
+    server,
+    agent,
+    'pending',
+    amountPaise,
+  );
+  const clock = {now: () => payout.sent_at + 30 * MINUTE_MS};
+  return requeryPayout({...server.dependencies, clock}, payout);
+}
