@@ -12,10 +12,10 @@ import {
   codeSchema,
   createLineSchema,
   normalizeLine,
-  personNameSchema,
   rawTextSchema,
 } from '../input/text';
 import {birthDateSchema} from './pan-birth-date';
+import {createLeadingPanNameSchema, createPanNameSchema} from './pan-name';
 
 export const PAN_GENDERS = ['male', 'female', 'transgender'] as const;
 
@@ -34,15 +34,14 @@ export type PanChange = (typeof PAN_CHANGES)[number];
 
 /** Three parts of this length still fit a receipt's `applicant_name`. */
 const MAX_NAME_PART_LENGTH = 39;
+const MAX_PARENT_NAME_LENGTH = 80;
 
-const namePartSchema = rawTextSchema
-  .overwrite(normalizeLine)
-  .max(MAX_NAME_PART_LENGTH, {error: 'too_long', abort: true})
-  .regex(/^$|\p{L}/u, {error: 'name_letters'});
+const namePartSchema = createPanNameSchema(MAX_NAME_PART_LENGTH);
+const parentNameSchema = createLeadingPanNameSchema(MAX_PARENT_NAME_LENGTH);
 
 /** `middle_name` and `last_name` may be empty, because some people have one name. */
 export const panIdentitySchema = z.object({
-  first_name: namePartSchema.min(1, {error: 'required'}),
+  first_name: createLeadingPanNameSchema(MAX_NAME_PART_LENGTH),
   middle_name: namePartSchema,
   last_name: namePartSchema,
   birth_date: birthDateSchema,
@@ -52,8 +51,8 @@ export const panIdentitySchema = z.object({
 });
 
 export const panContactSchema = z.object({
-  father_name: personNameSchema,
-  mother_name: personNameSchema,
+  father_name: parentNameSchema,
+  mother_name: parentNameSchema,
   mobile: mobileSchema,
   email: emailSchema,
 });

@@ -2,7 +2,11 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import {clientRefSchema, documentIdSchema} from '../input/identifiers';
-import {createLineSchema, createParagraphSchema} from '../input/text';
+import {
+  createLineSchema,
+  createOptionalParagraphSchema,
+  createParagraphSchema,
+} from '../input/text';
 
 export const TICKET_CATEGORIES = [
   'transaction',
@@ -46,7 +50,12 @@ export interface TicketMessage {
   at: number;
 }
 
-export const ticketBodySchema = createParagraphSchema(2000);
+const MAX_BODY_LENGTH = 2000;
+
+export const ticketBodySchema = createParagraphSchema(MAX_BODY_LENGTH);
+
+/** Empty if the reply is a photo alone. */
+export const replyBodySchema = createOptionalParagraphSchema(MAX_BODY_LENGTH);
 
 /** What the agent types to open a ticket. */
 export const ticketDetailsSchema = z.object({
@@ -78,7 +87,12 @@ export const supportCalls = {
   replyToTicket: {
     access: 'user',
     hourlyLimit: 600,
-    input: messageInput.extend({ticket_id: documentIdSchema}),
+    input: messageInput
+      .extend({ticket_id: documentIdSchema, body: replyBodySchema.default('')})
+      .refine(({body, image_url}) => body || image_url, {
+        path: ['body'],
+        error: 'required',
+      }),
     result: declareResult(),
   },
   /** Clears the Dashboard's mark for the caller's ticket. */

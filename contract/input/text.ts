@@ -73,12 +73,16 @@ export function createLineSchema(maxLength: number) {
     .max(maxLength, {error: 'too_long'});
 }
 
-/** Required multi-line text of at most `maxLength` characters. */
-export function createParagraphSchema(maxLength: number) {
+/** Multi-line text of at most `maxLength` characters. It may be empty. */
+export function createOptionalParagraphSchema(maxLength: number) {
   return rawTextSchema
     .overwrite(normalizeParagraphs)
-    .min(1, {error: 'required'})
     .max(maxLength, {error: 'too_long'});
+}
+
+/** Required multi-line text of at most `maxLength` characters. */
+export function createParagraphSchema(maxLength: number) {
+  return createOptionalParagraphSchema(maxLength).min(1, {error: 'required'});
 }
 
 export const personNameSchema = createLineSchema(80).regex(/\p{L}/u, {

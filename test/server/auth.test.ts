@@ -148,6 +148,29 @@ describe('PIN', () => {
     );
   });
 
+  test.each([
+    ['1234', 'pin_guessable'],
+    ['4826', 'pin_unchanged'],
+  ])('4826 cannot be replaced by %s', async (pin, code) => {
+    const user = await server.createUser({pin: '4826'});
+    expect(
+      await getRefusal(user.call('setPin', {pin, current_pin: user.pin})),
+    ).toEqual({reason: 'invalid_input', field: 'pin', code});
+  });
+
+  test('the first one cannot be guessable', async () => {
+    const user = await server.createUser();
+    await server.db.doc(`users/${user.id}`).update({pin_hash: null});
+    expect((await getRefusal(user.call('setPin', {pin: '0000'}))).code).toBe(
+      'pin_guessable',
+    );
+  });
+
+  test('an existing guessable one still works', async () => {
+    const user = await server.createUser({pin: '1234'});
+    expect(await user.call('verifyPin', {pin: '1234'})).toHaveProperty('token');
+  });
+
   test('a password alone cannot replace it', async () => {
     const claims = getPasswordClaims(await server.createUser());
     expect(

@@ -108,6 +108,15 @@ describe('resetPin', () => {
     };
   }
 
+  test('refuses the current PIN, and leaves the OTP valid', async () => {
+    const input = await prepareReset();
+    const refusal = await getRefusal(
+      agent.call('resetPin', {...input, new_pin: agent.pin}),
+    );
+    expect(refusal.code).toBe('pin_unchanged');
+    expect(await agent.call('resetPin', input)).toHaveProperty('token');
+  });
+
   test('ends other sessions', async () => {
     await agent.call('resetPin', await prepareReset());
     expect(await getSessionRefusal()).toBe('session_ended');

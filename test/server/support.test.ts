@@ -49,6 +49,22 @@ test('simultaneous calls with one client_ref create one ticket with one message'
   ]);
 });
 
+test('a reply may be a photo alone', async () => {
+  const photo = await uploadPhoto(retailer);
+  await sendReply(retailer, {body: '', image_url: photo.id});
+  expect((await listMessages())[1]).toMatchObject({
+    body: '',
+    image_url: photo.id,
+  });
+});
+
+test('a reply without text or a photo is refused', async () => {
+  expect(await getRefusal(sendReply(retailer, {body: ' '}))).toMatchObject({
+    field: 'body',
+    code: 'required',
+  });
+});
+
 test('an agent whose KYC is pending can create a ticket', async () => {
   const {id} = await createTicket(
     await server.createUser({kycStatus: 'pending'}),

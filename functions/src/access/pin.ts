@@ -6,7 +6,12 @@ import {
 } from 'node:crypto';
 import {promisify} from 'node:util';
 
-import {MAX_PIN_FAILURES, PIN_LOCK_MS, type User} from '@contract';
+import {
+  isGuessablePin,
+  MAX_PIN_FAILURES,
+  PIN_LOCK_MS,
+  type User,
+} from '@contract';
 import {computeKeyedHash} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
@@ -47,6 +52,22 @@ async function matchesPinHash(
   const [, salt] = pinHash.split(':');
   const candidateHash = await computePinHash(settings, pin, salt);
   return timingSafeEqual(Buffer.from(candidateHash), Buffer.from(pinHash));
+}
+
+/**
+ * Refuses on `field` a guessable `newPin`, or the current PIN of `user`. The answer
+ * reveals the current PIN, so call it only after the caller's right to replace it is verified.
+ */
+export async function assertAcceptablePin(
+  settings: HashSettings,
+  user: User,
+  newPin: string,
+  field: string,
+): Promise<void> {
+  if (isGuessablePin(newPin))
+    throw new Refusal('invalid_input', {field, code: 'pin_guessable'});
+  if (user.pin_hash && (await matchesPinHash(settings, newPin, user.pin_hash)))
+    throw new Refusal('invalid_input', {field, code: 'pin_unchanged'});
 }
 
 export function assertNotLocked({locked_until}: User, now: number): void {

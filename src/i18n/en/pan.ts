@@ -131,6 +131,8 @@ export const pan = {
       'There is no such date. Type the day first, then the month.',
     birth_date_range: 'A birth date is between 1900 and today.',
     postal_code_format: 'A PIN code has 6 digits and does not start with 0.',
+    pan_name_letters: 'The PAN agency takes names in English letters only.',
+    pan_name_title: 'The PAN agency takes no title, such as Mr, Smt or Late.',
     pan_gender_required: 'Choose one.',
     pan_changes_required: 'Tick at least one.',
     pan_consent_required: "Tick this after you have the customer's consent.",

@@ -63,6 +63,8 @@ export const profile = {
     last_admin: 'You are the only admin. Add another one first.',
   },
   invalid: {
+    pin_guessable: 'Too easy to guess. Avoid PINs like 0000 or 1234.',
+    pin_unchanged: 'This is already your PIN. Choose another.',
     pins_differ: 'The two PINs differ.',
   },
 };

@@ -126,6 +126,8 @@ export const pan: typeof english = {
     birth_date_calendar: 'ऐसी कोई तारीख नहीं है। पहले दिन लिखें, फिर महीना।',
     birth_date_range: 'जन्मतिथि 1900 और आज के बीच होनी चाहिए।',
     postal_code_format: 'पिन कोड 6 अंकों का होता है और 0 से शुरू नहीं होता।',
+    pan_name_letters: 'PAN एजेंसी नाम केवल अंग्रेज़ी अक्षरों में लेती है।',
+    pan_name_title: 'PAN एजेंसी नाम के साथ Mr, Smt या Late जैसे शब्द नहीं लेती।',
     pan_gender_required: 'एक चुनें।',
     pan_changes_required: 'कम से कम एक चुनें।',
     pan_consent_required: 'ग्राहक की सहमति लेकर यहाँ टिक करें।',

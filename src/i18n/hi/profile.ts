@@ -63,6 +63,8 @@ export const profile: typeof english = {
     last_admin: 'आप अकेले एडमिन हैं। पहले दूसरा एडमिन जोड़ें।',
   },
   invalid: {
+    pin_guessable: 'यह बहुत आसान है। 0000 या 1234 जैसा PIN न रखें।',
+    pin_unchanged: 'यही आपका अभी का PIN है। कोई दूसरा चुनें।',
     pins_differ: 'दोनों PIN अलग हैं।',
   },
 };

@@ -3,10 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {TextField} from '@components/form';
-import {pinSchema} from '@contract';
+import {isGuessablePin, pinSchema} from '@contract';
 
 export const newPinSchema = z
-  .object({new_pin: pinSchema, repeated_pin: pinSchema})
+  .object({
+    new_pin: pinSchema.refine(pin => !isGuessablePin(pin), {
+      error: 'pin_guessable',
+    }),
+    repeated_pin: pinSchema,
+  })
   .refine(values => values.new_pin === values.repeated_pin, {
     error: 'pins_differ',
     path: ['repeated_pin'],

@@ -1,6 +1,6 @@
 import {
   type BillComplaint,
-  maskAadhaarNumbers,
+  maskSensitiveNumbers,
   type Transaction,
 } from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
@@ -60,7 +60,7 @@ export const raiseBillComplaint: Handler<'raiseBillComplaint'> = async (
     complaints.raiseComplaint({
       ...payment,
       type,
-      description: maskAadhaarNumbers(description),
+      description: maskSensitiveNumbers(description),
     }),
   );
   const complaint: BillComplaint = {

@@ -2,7 +2,7 @@ import {
   DAY_MS,
   HOUR_MS,
   isPanApplicationOpen,
-  maskAadhaarNumbers,
+  maskSensitiveNumbers,
   MINUTE_MS,
   normalizeLine,
   type PanApplication,
@@ -30,7 +30,7 @@ const MAX_REASON_LENGTH = 300;
 
 /** The agency's text may quote the Aadhaar number, of which only four digits may be stored. */
 function sanitizeReason(reason: string): string {
-  const masked = maskAadhaarNumbers(normalizeLine(reason));
+  const masked = maskSensitiveNumbers(normalizeLine(reason));
   return [...masked].slice(0, MAX_REASON_LENGTH).join('');
 }
 

@@ -1,7 +1,16 @@
 import type {User} from '@contract';
 import type {Handler} from '@server/access/handlers';
-import {consumeOtp, issueOtp, type OtpScope} from '@server/access/otp';
-import {assertNotLocked, computePinHash} from '@server/access/pin';
+import {
+  assertOtpValid,
+  consumeVerifiedOtp,
+  issueOtp,
+  type OtpScope,
+} from '@server/access/otp';
+import {
+  assertAcceptablePin,
+  assertNotLocked,
+  computePinHash,
+} from '@server/access/pin';
 import {
   assertSameEpoch,
   createSessionToken,
@@ -30,12 +39,15 @@ export const resetPin: Handler<'resetPin'> = async (
   {password_proof, otp, new_pin},
 ) => {
   await assertPasswordProof(context, password_proof);
-  await consumeOtp(context, getPinOtpScope(context.caller), otp);
+  const otpScope = getPinOtpScope(context.caller);
+  await assertOtpValid(context, otpScope, otp);
+  await assertAcceptablePin(context, context.caller, new_pin, 'new_pin');
   const pinHash = await computePinHash(context, new_pin);
   const user = await updateUserAndEndSessions(
     context,
     context.caller.id,
-    (current, commit) => {
+    async (current, commit) => {
+      await consumeVerifiedOtp(commit, context, otpScope);
       assertSameEpoch(current, context.caller);
       assertNotLocked(current, commit.now);
       return {

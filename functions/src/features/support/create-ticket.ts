@@ -1,4 +1,4 @@
-import {maskAadhaarNumbers, type Ticket} from '@contract';
+import {maskSensitiveNumbers, type Ticket} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {transactionsCollection} from '@server/db/collections';
@@ -31,7 +31,7 @@ export const createTicket: Handler<'createTicket'> = async (
     const ticket: Ticket = {
       id,
       user_id: caller.id,
-      subject: maskAadhaarNumbers(subject),
+      subject: maskSensitiveNumbers(subject),
       category,
       status: 'open',
       transaction_id: transaction_id ?? null,

@@ -1,5 +1,5 @@
 import {
-  maskAadhaarNumbers,
+  maskSensitiveNumbers,
   MAX_TICKET_MESSAGE_COUNT,
   type Ticket,
   type TicketMessageInput,
@@ -89,7 +89,7 @@ export async function appendMessage(
     id: client_ref,
     ticket_id: ticket.id,
     author_id: author.id,
-    body: maskAadhaarNumbers(body),
+    body: maskSensitiveNumbers(body),
     image_url: image_url ?? null,
     seq,
     at: commit.now,

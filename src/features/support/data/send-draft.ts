@@ -1,4 +1,4 @@
-import {maskAadhaarNumbers} from '@contract';
+import {maskSensitiveNumbers} from '@contract';
 import {generateClientRef} from '@shared/checkout/client-ref';
 import {uploadOptionalPhoto} from '@shared/photos/upload-photo';
 import {createUserStore} from '@store/persisted.store';
@@ -23,7 +23,7 @@ export async function sendDraft<Result>(
 ): Promise<Result> {
   const image_url = await uploadOptionalPhoto('ticket', photo);
   const texts = Object.values(fields).map(text =>
-    maskAadhaarNumbers(String(text)),
+    maskSensitiveNumbers(String(text)),
   );
   const content = JSON.stringify([texts, image_url]);
   if (useLastAttemptStore.getState().content !== content)

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {renewSession} from '@api/sign-in';
 import {refreshCallQuery} from '@api/useCall';
+import {isGuessablePin} from '@contract';
 import {describeError} from '@shared/errors/describeError';
 
 import {PinPrompt} from './PinPrompt';
@@ -25,6 +26,10 @@ export function SetPinPrompt() {
   });
 
   const handlePin = (pin: string) => {
+    if (firstPin === null && isGuessablePin(pin)) {
+      setError(t('invalid.pin_guessable'));
+      return;
+    }
     setError(null);
     setFirstPin(firstPin === null ? pin : null);
     if (firstPin === pin) setPin.mutate(pin);

@@ -10,7 +10,12 @@ import {NewPinFields, newPinSchema} from '@shared/forms/NewPinFields';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import type {RouteProps} from '@shared/routes';
 
-const changePinSchema = newPinSchema.safeExtend({current_pin: pinSchema});
+const changePinSchema = newPinSchema
+  .safeExtend({current_pin: pinSchema})
+  .refine(values => values.new_pin !== values.current_pin, {
+    error: 'pin_unchanged',
+    path: ['new_pin'],
+  });
 
 export function ChangePinScreen({navigation}: RouteProps<'ChangePin'>) {
   const {t} = useTranslation();

@@ -35,7 +35,7 @@ export function MessageBubble({message, ownerId}: MessageBubbleProps) {
       {message.image_url ? (
         <StoredPhoto photoId={message.image_url} label={t('support.photo')} />
       ) : null}
-      <Text selectable>{message.body}</Text>
+      {message.body ? <Text selectable>{message.body}</Text> : null}
     </View>
   );
 }

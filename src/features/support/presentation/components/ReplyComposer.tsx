@@ -7,7 +7,7 @@ import {z} from 'zod';
 import {useCall} from '@api/useCall';
 import {Input} from '@components/form';
 import {Banner, Button, IconButton} from '@components/ui';
-import {maskAadhaarNumbers, ticketBodySchema} from '@contract';
+import {maskSensitiveNumbers, replyBodySchema} from '@contract';
 import {describeFieldError} from '@i18n/messages';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
@@ -17,7 +17,12 @@ import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 
 import {sendDraft} from '../../data/send-draft';
 
-const replyFormSchema = z.object({body: ticketBodySchema, photo: z.string()});
+const replyFormSchema = z
+  .object({body: replyBodySchema, photo: z.string()})
+  .refine(({body, photo}) => body || photo, {
+    path: ['body'],
+    error: 'required',
+  });
 const EMPTY_REPLY = {body: '', photo: ''};
 
 export function ReplyComposer({ticketId}: {ticketId: string}) {
@@ -33,7 +38,9 @@ export function ReplyComposer({ticketId}: {ticketId: string}) {
   const hasDraft = Boolean(body || photo);
   useSavedForm(
     'reply',
-    hasDraft ? {text: {body: maskAadhaarNumbers(body)}, photos: {photo}} : null,
+    hasDraft
+      ? {text: {body: maskSensitiveNumbers(body)}, photos: {photo}}
+      : null,
   );
 
   const {submit, error, isSubmitting} = useFormSubmit(form, async draft => {

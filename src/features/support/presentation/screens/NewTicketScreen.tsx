@@ -5,7 +5,7 @@ import {useCall} from '@api/useCall';
 import {ChipGroup} from '@components/filters';
 import {Field, TextField} from '@components/form';
 import {
-  maskAadhaarNumbers,
+  maskSensitiveNumbers,
   TICKET_CATEGORIES,
   ticketDetailsSchema,
 } from '@contract';
@@ -37,8 +37,8 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
   const hasDraft = form.formState.isDirty || resumedFields !== undefined;
   const savedText = {
     category,
-    subject: maskAadhaarNumbers(subject),
-    body: maskAadhaarNumbers(body),
+    subject: maskSensitiveNumbers(subject),
+    body: maskSensitiveNumbers(body),
   };
   useSavedForm('ticket', hasDraft ? {text: savedText, photos: {photo}} : null);
 
