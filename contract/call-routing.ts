@@ -48,6 +48,7 @@ const DEDICATED_FUNCTIONS = {
 
 /** The calls that read or make a file. */
 const FILE_CALLS: CallName[] = [
+  'comparePartnerReport',
   'getCertificatePdf',
   'getCompanyCsv',
   'getEarningsCsv',
@@ -55,6 +56,8 @@ const FILE_CALLS: CallName[] = [
   'getReceiptPdf',
   'getStatementCsvChunk',
   'getStatementPdf',
+  'previewAgentImport',
+  'previewBankStatement',
   'uploadPhoto',
 ];
 

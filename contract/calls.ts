@@ -16,6 +16,7 @@ import {downlineCalls} from './features/downline';
 import {duesCalls} from './features/dues';
 import {earningsCalls} from './features/earnings';
 import {identityCalls} from './features/identity';
+import {importsCalls} from './features/imports';
 import {microAtmCalls} from './features/micro-atm';
 import {panCalls} from './features/pan';
 import {partnerStepCalls} from './features/partner-steps';
@@ -48,6 +49,7 @@ export const CALLS = {
   ...duesCalls,
   ...identityCalls,
   ...earningsCalls,
+  ...importsCalls,
   ...microAtmCalls,
   ...panCalls,
   ...partnerStepCalls,

@@ -10,6 +10,7 @@ import {DOWNLINE_REFUSALS} from './features/downline';
 import {DUES_REFUSALS} from './features/dues';
 import {EARNINGS_REFUSALS} from './features/earnings';
 import {IDENTITY_REFUSALS} from './features/identity';
+import {IMPORTS_REFUSALS} from './features/imports';
 import {PAN_REFUSALS} from './features/pan';
 import {PARTNER_STEP_REFUSALS} from './features/partner-steps';
 import {PAYOUTS_REFUSALS} from './features/payouts';
@@ -51,6 +52,7 @@ export const REFUSAL_REASONS = [
   ...DUES_REFUSALS,
   ...IDENTITY_REFUSALS,
   ...EARNINGS_REFUSALS,
+  ...IMPORTS_REFUSALS,
   ...PAN_REFUSALS,
   ...PARTNER_STEP_REFUSALS,
   ...PAYOUTS_REFUSALS,

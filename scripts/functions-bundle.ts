@@ -10,7 +10,12 @@ import manifest from '../package.json';
 export const PRODUCTION_DIRECTORY = 'functions/lib';
 
 /** Only calls of the `files` function load these, at first use. */
-export const FILE_PACKAGES = ['any-ascii', 'csv-stringify', 'pdfkit'] as const;
+export const FILE_PACKAGES = [
+  '@e965/xlsx',
+  'any-ascii',
+  'csv-stringify',
+  'pdfkit',
+] as const;
 
 /** Installed by Cloud Functions at deploy time. Everything else is bundled. */
 const RUNTIME_PACKAGES = [

@@ -4,6 +4,7 @@ import {type CallTable, declareResult} from '../call-definition';
 import {
   mobileSchema,
   otpSchema,
+  panSchema,
   passwordSchema,
   pinSchema,
 } from '../input/identifiers';
@@ -36,7 +37,7 @@ export const profileCalls = {
     access: 'public',
     hourlyLimit: 60,
     input: z.object({mobile: mobileSchema}),
-    result: declareResult<{needs_pin: boolean}>(),
+    result: declareResult<{needs_pin: boolean; needs_pan: boolean}>(),
   },
   resetPassword: {
     access: 'public',
@@ -45,6 +46,7 @@ export const profileCalls = {
       mobile: mobileSchema,
       otp: otpSchema,
       pin: pinSchema.nullish(),
+      pan: panSchema.nullish(),
       new_password: passwordSchema,
     }),
     result: declareResult(),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {type BatchResult, createBatchSchema} from '../batch';
 import {type CallTable, declareResult} from '../call-definition';
 import {
   clientRefSchema,
@@ -74,6 +75,8 @@ export interface TopupRequest {
   request_digest: string;
   /** The `client_ref` of the deciding call. */
   decision_ref: string | null;
+  /** The `BankCredit` that paid it, if it was approved from a statement. */
+  bank_credit_id?: string;
   /** When the schedule next examines the QR; `null` for never. */
   next_check_at: number | null;
   created_at: number;
@@ -115,6 +118,7 @@ const topupIdInput = z.object({topup_id: documentIdSchema});
 
 export const TOPUPS_REFUSALS = [
   'utr_used',
+  'bank_credit_used',
   'upi_not_configured',
   'distributor_unavailable',
   'retailer_unavailable',
@@ -179,6 +183,22 @@ export const topupsCalls = {
         error: 'required',
       }),
     result: declareResult<TopupRequest>(),
+  },
+  /** Approves each top-up with the credit that `previewBankStatement` gave for it. `utr` is that credit's reference. */
+  approveMatchedTopups: {
+    access: 'manager',
+    requiresPin: true,
+    input: z.object({
+      client_ref: clientRefSchema,
+      pin: pinSchema,
+      matches: createBatchSchema(
+        topupIdInput.extend({
+          credit_id: documentIdSchema,
+          utr: optionalUtrSchema,
+        }),
+      ),
+    }),
+    result: declareResult<BatchResult>(),
   },
   /** Pays one of the caller's retailers from the caller's wallet. */
   sendToRetailer: {

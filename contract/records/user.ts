@@ -65,6 +65,8 @@ export interface User {
   has_shared_pan: boolean;
   /** Set by an invitation or an admin's reset, until the user has a PIN. */
   activation: Activation | null;
+  /** The account came from a spreadsheet, so its mobile may be mistyped. Without a PIN, it needs its PAN to sign in. */
+  is_imported?: true;
   /** When the mobile was last changed, or the password or PIN last reset. */
   recovered_at: number | null;
   /** By partner id. */

@@ -1,6 +1,7 @@
 import type {Devices} from '@services/devices';
 
 import {version} from '../../package.json';
+import {browserDocuments} from './browser-documents';
 import {browserFiles} from './browser-files';
 import {browserPhotoCache} from './browser-photo-cache';
 import {browserPhotos} from './browser-photos';
@@ -30,6 +31,7 @@ export function createBrowserDevices(): Devices {
     location: standInLocation,
     photos: browserPhotos,
     photoCache: browserPhotoCache,
+    documents: browserDocuments,
     files: browserFiles,
     views: browserViews,
     appVersion: version,

@@ -1,3 +1,4 @@
+import type {TableFile} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {fetchAll} from '@server/db/collection';
 import {runScheduledJobs, type ScheduleName, SCHEDULES} from '@server/jobs';
@@ -14,11 +15,13 @@ import {
   setPartnerSwitch,
 } from '../partners/switches';
 import {runSweepsNow} from './run-sweeps-now';
+import {SAMPLE_DOWNLOADS, type SampleDownloadName} from './sample-downloads';
 
 const LIST_LENGTH = 6;
 
 export type DevCommand =
   | {action: 'getState'}
+  | {action: 'getSampleFile'; name: SampleDownloadName}
   | {action: 'runJobs'; scope: 'every_minute' | 'all'}
   | {action: 'runSweeps'}
   | {action: 'setSwitch'; name: string; value: string}
@@ -32,6 +35,8 @@ export interface DevState {
   switches: PartnerSwitchState[];
   messages: SmsMessage[];
   records: PartnerRecord[];
+  /** Set for `getSampleFile`. */
+  file?: TableFile;
 }
 
 /** Runs a dev panel command and returns what the panel shows. The emulator never fires schedules. */
@@ -62,5 +67,7 @@ export async function runDevCommand(
         .limit(LIST_LENGTH),
     ),
   ]);
-  return {switches, messages, records};
+  if (command.action !== 'getSampleFile') return {switches, messages, records};
+  const file = await SAMPLE_DOWNLOADS[command.name](dependencies);
+  return {switches, messages, records, file};
 }

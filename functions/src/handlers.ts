@@ -17,6 +17,7 @@ import {duesHandlers} from './features/dues';
 import {earningsHandlers} from './features/earnings';
 import {enrolmentHandlers} from './features/enrolment';
 import {identityHandlers} from './features/identity';
+import {importsHandlers} from './features/imports';
 import {microAtmHandlers} from './features/micro-atm';
 import {panHandlers} from './features/pan';
 import {partnerAlertHandlers} from './features/partner-alerts';
@@ -49,6 +50,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...identityHandlers,
   ...enrolmentHandlers,
   ...earningsHandlers,
+  ...importsHandlers,
   ...microAtmHandlers,
   ...panHandlers,
   ...partnerAlertHandlers,

@@ -14,6 +14,7 @@ import {downlineScreens} from '@features/downline';
 import {duesDistributorScreens, duesScreens} from '@features/dues';
 import {earningsScreens} from '@features/earnings';
 import {enrolmentScreens} from '@features/enrolment';
+import {importsAdminScreens, importsScreens} from '@features/imports';
 import {microAtmScreens} from '@features/micro-atm';
 import {panScreens} from '@features/pan';
 import {payoutsAdminScreens, payoutsScreens} from '@features/payouts';
@@ -63,6 +64,7 @@ export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
   retailer: AGENT_SCREENS,
   distributor: {
     ...AGENT_SCREENS,
+    ...importsScreens,
     ...downlineScreens,
     ...earningsScreens,
     ...duesDistributorScreens,
@@ -76,6 +78,7 @@ export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
     ...payoutsAdminScreens,
     ...couponsAdminScreens,
     ...supportAdminScreens,
+    ...importsAdminScreens,
     ...booksScreens,
     ...companyScreens,
   },

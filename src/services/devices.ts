@@ -2,6 +2,7 @@ import type {DeviceDetails} from '@contract';
 
 import type {BluetoothRadio} from './bluetooth/bluetooth.types';
 import type {CardReaderDriver} from './card-reader/card-reader.types';
+import type {DocumentPicker} from './documents/documents.types';
 import type {FileService} from './files/files.types';
 import type {FingerprintModule} from './fingerprint/fingerprint.types';
 import type {LocationService} from './location/location.types';
@@ -18,6 +19,7 @@ export interface Devices {
   location: LocationService;
   photos: PhotoPicker;
   photoCache: PhotoCache;
+  documents: DocumentPicker;
   files: FileService;
   views: NativeViews;
   /** The version name of this build. */

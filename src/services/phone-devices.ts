@@ -6,6 +6,7 @@ import type {DeviceDetails} from '@contract';
 
 import {phoneRadio} from './bluetooth/bluetooth.adapter';
 import type {Devices} from './devices';
+import {phoneDocuments} from './documents/documents.adapter';
 import {phoneFiles} from './files/files.adapter';
 import {nativeFingerprintService} from './fingerprint/specs/NativeFingerprintService';
 import {createPhoneLocation} from './location/location.adapter';
@@ -49,6 +50,7 @@ export function createPhoneDevices(): Devices {
     location: createPhoneLocation(),
     photos: phonePhotos,
     photoCache: phonePhotoCache,
+    documents: phoneDocuments,
     files: phoneFiles,
     views: {
       Gradient,

@@ -71,6 +71,7 @@ export interface RouteParams {
   Earnings: undefined;
   Approvals: undefined;
   TopupReview: {topupId: string};
+  BankStatement: undefined;
   KycReview: {userId: string};
   AdminConsole: undefined;
   /** With `parentId`, only that distributor's retailers. */
@@ -91,6 +92,8 @@ export interface RouteParams {
   AdminPayout: {payoutId: string};
   AdminCoupons: undefined;
   AdminTickets: undefined;
+  AdminPartnerReport: undefined;
+  AdminAgentImport: undefined;
   AdminBooks: undefined;
   AdminCompany: undefined;
   AdminBalances: undefined;

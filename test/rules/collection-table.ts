@@ -14,7 +14,10 @@ const EVERY_VERIFIED_USER = [
 const SERVER_ONLY_COLLECTIONS = [
   'adjustments',
   'agentLocations',
+  'agentImports',
   'agentVerifications',
+  'bankBalances',
+  'bankCredits',
   'beneficiaries',
   'billAccounts',
   'billClaims',

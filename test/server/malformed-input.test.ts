@@ -2,7 +2,12 @@ import {serialize} from 'node:v8';
 
 import fc from 'fast-check';
 
-import {CALLS, REFUSAL_REASONS} from '@contract';
+import {
+  CALLS,
+  MAX_TABLE_BASE64_LENGTH,
+  REFUSAL_REASONS,
+  tableFileSchema,
+} from '@contract';
 import {setUpCallFixture} from '@test/support/calls/call-fixture';
 import {CALL_TABLE, getCallRow} from '@test/support/calls/call-table';
 import {describeMutation, listMutations} from '@test/support/calls/mutations';
@@ -11,7 +16,7 @@ import {describeMutation, listMutations} from '@test/support/calls/mutations';
 const ACCEPTED_SAMPLE_SIZE = Number(process.env.KHIDKI_MUTATION_COUNT ?? 6);
 const REJECTED_SAMPLE_SIZE = 1;
 
-/** A photo is the longest string that a callable takes. */
+/** A photo is the longest string that a callable takes, except for a table file. */
 const MAX_STRING_LENGTH = 1_000_000;
 const MAX_ITEM_COUNT = 100;
 
@@ -81,7 +86,16 @@ test.each(CALL_TABLE)(
   },
 );
 
-test.each(CALL_TABLE)(
+test('a table file is bounded by its own limit', () => {
+  const base64 = 'A'.repeat(MAX_TABLE_BASE64_LENGTH + 1);
+  const {error} = tableFileSchema.safeParse({file_name: base64, base64});
+  expect(error.issues.map(({path}) => path)).toEqual([
+    ['file_name'],
+    ['base64'],
+  ]);
+});
+
+test.each(CALL_TABLE.filter(({name}) => CALLS[name].input !== tableFileSchema))(
   '$name passes no oversized string or array to its handler (row $#)',
   ({name, buildInput}) => {
     const unboundedMutations = listMutations(buildInput(fixture))

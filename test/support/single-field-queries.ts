@@ -48,6 +48,8 @@ export const SINGLE_FIELD_QUERIES = {
     ['approver_id', 'status'],
   ],
   transactions: [
+    ['reference'],
+    ['provider_ref'],
     ['allowance.remitter_id', 'allowance.month'],
     ['allowance.remitter_id', 'customer_ref'],
     ['user_id'],

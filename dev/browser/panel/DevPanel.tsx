@@ -5,6 +5,7 @@ import {setSwitch, useDeviceSwitches} from '../../devices/switches';
 import type {Ports} from '../../environment';
 import type {PartnerRecord} from '../../partners/network';
 import {LoginList} from './LoginList';
+import {SampleFiles} from './SampleFiles';
 import {SwitchSelect} from './SwitchSelect';
 import {useDevState} from './useDevState';
 
@@ -72,6 +73,9 @@ export function DevPanel({ports}: {ports: Ports}) {
       <button onClick={() => sendCommand({action: 'runSweeps'})}>
         Run today’s evening sweeps
       </button>
+
+      <h2>Sample files to upload</h2>
+      <SampleFiles ports={ports} />
 
       <h2>Devices and permissions</h2>
       {Object.entries(deviceSwitches).map(([name, state]) => (

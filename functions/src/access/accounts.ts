@@ -36,7 +36,7 @@ export interface NewAccount {
   /** Omitted for an invitation: the owner then sets the password by OTP, before it expires. */
   password?: string;
   /** Adds writes to the commit that creates the User document. */
-  onCreate?(commit: Commit, user: User): void;
+  onCreate?(commit: Commit, user: User): void | Promise<void>;
 }
 
 function buildUser(
@@ -110,7 +110,7 @@ export async function createAccount(
     const user = buildUser(userRef.id, account, commit.now);
     commit.set(userRef, user);
     createWallet(commit, user.id);
-    account.onCreate?.(commit, user);
+    await account.onCreate?.(commit, user);
     return user;
   });
 }

@@ -10,6 +10,7 @@ export * from './ListRow';
 export * from './Logo';
 export * from './MessageCard';
 export * from './Pill';
+export * from './ProgressBar';
 export * from './Screen';
 export * from './Section';
 export * from './Sheet';

@@ -76,7 +76,15 @@ Object.assign(NativeModules, {
     'requestMultiplePermissions',
   ]),
   ReactNativeFs: createNativeModule(
-    ['exists', 'mkdir', 'readDir', 'scanFile', 'unlink', 'writeFile'],
+    [
+      'exists',
+      'mkdir',
+      'readDir',
+      'readFile',
+      'scanFile',
+      'unlink',
+      'writeFile',
+    ],
     {
       CachesDirectoryPath: '/cache',
       DocumentDirectoryPath: '/documents',
@@ -99,6 +107,7 @@ Object.assign(NativeModules, {
   },
   RNCImageEditor: createNativeModule(['cropImage']),
   RNCWebViewModule: createNativeModule(['shouldStartLoadWithLockIdentifier']),
+  RNDocumentPicker: createNativeModule(['keepLocalCopy', 'pick']),
   RNKeychainManager: createNativeModule([
     'getGenericPasswordForOptions',
     'resetGenericPasswordForOptions',

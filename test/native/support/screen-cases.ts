@@ -130,5 +130,8 @@ export const SCREEN_CASES = {
   AdminCoupons: ['₹150'],
   IssueCoupon: ['coupon'],
   AdminTickets: ['Sample subject'],
+  BankStatement: ['Choose file'],
+  AdminPartnerReport: ['Choose file'],
+  AdminAgentImport: ['Get the template'],
   AdminBooks: ['321'],
 };

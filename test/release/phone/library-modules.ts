@@ -74,6 +74,7 @@ export function createLibraryModules({device}) {
       }),
       getUniqueId: async () => 'sample-device',
     },
+    RNDocumentPicker: createInertModule([]),
     RNGestureHandlerModule: {
       ...createInertModule([
         'attachGestureHandler',

@@ -4,6 +4,7 @@ import {COMPANY_CALLS} from './company-calls';
 import {DUES_CALLS} from './dues-calls';
 import {EARNINGS_CALLS} from './earnings-calls';
 import {IDENTITY_CALLS} from './identity-calls';
+import {IMPORT_CALLS} from './import-calls';
 import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
 import {RISK_CALLS} from './risk-calls';
@@ -32,6 +33,7 @@ export const CALL_TABLE = [
   ...COMPANY_CALLS,
   ...RISK_CALLS,
   ...IDENTITY_CALLS,
+  ...IMPORT_CALLS,
   ...DUES_CALLS,
   ...PAYOUT_CALLS,
 ].map(([name, audience, buildInput, callerName]) => ({

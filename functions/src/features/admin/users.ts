@@ -3,16 +3,17 @@ import {recordAudit} from '@server/access/audit';
 import {saveAuthUser} from '@server/access/auth-user';
 import {assertManages} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';
-import {resolveParentId} from '@server/access/referral-codes';
+import {
+  issueReferralCode,
+  resolveParentId,
+} from '@server/access/referral-codes';
 import {updateUserAndEndSessions} from '@server/access/sessions';
 import {generateCode} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
-import {referralCodesCollection} from '@server/db/admin.collections';
 import {fetchExisting} from '@server/db/collection';
 import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 
-const REFERRAL_CODE_LENGTH = 8;
 const RANDOM_PASSWORD_LENGTH = 40;
 
 /** The network has two levels, so a new distributor leaves their own distributor's downline. */
@@ -25,12 +26,9 @@ export const promoteToDistributor: Handler<'promoteToDistributor'> = (
     const user = await commit.getExisting(userRef);
     if (!isPromotable(user)) throw new Refusal('not_promotable');
 
-    // A code that is taken fails the precondition, and the retry draws another.
-    const referralCode = generateCode(REFERRAL_CODE_LENGTH);
-    commit.set(referralCodesCollection(commit.db).doc(referralCode), {user_id});
     commit.update(userRef, {
       role: 'distributor',
-      referral_code: referralCode,
+      referral_code: issueReferralCode(commit, user_id),
       parent_id: null,
     });
     recordAudit(commit, {

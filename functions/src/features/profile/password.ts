@@ -18,6 +18,7 @@ import {Refusal} from '@server/core/refusal';
 import {mobilesCollection, usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 
+import {assertPanProof, needsPanProof} from './pan-proof';
 import {assertPasswordProof} from './password-proof';
 
 /** Without a PIN, an OTP alone opens the account, so it needs a current invitation or reset. */
@@ -86,13 +87,13 @@ export const sendPasswordOtp: Handler<'sendPasswordOtp'> = async (
 ) => {
   const user = await findRecoverableUser(context, mobile);
   await issueOtp(context, getPasswordOtpScope(user), context.ipAddress);
-  return {needs_pin: user.pin_hash !== null};
+  return {needs_pin: user.pin_hash !== null, needs_pan: needsPanProof(user)};
 };
 
 /** The OTP is checked before the PIN, so a caller without the OTP cannot raise the PIN failure count. */
 export const resetPassword: Handler<'resetPassword'> = async (
   context,
-  {mobile, otp, pin, new_password},
+  {mobile, otp, pin, pan, new_password},
 ) => {
   const user = await findRecoverableUser(context, mobile);
   const scope = getPasswordOtpScope(user);
@@ -103,6 +104,7 @@ export const resetPassword: Handler<'resetPassword'> = async (
       throw new Refusal('invalid_input', {field: 'pin', code: 'required'});
     await verifyUserPin(context, user, pin);
   }
+  if (needsPanProof(user)) await assertPanProof(context, user, pan);
   await commitAtomically(context, commit =>
     consumeVerifiedOtp(commit, context, scope),
   );

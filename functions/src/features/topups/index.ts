@@ -3,6 +3,7 @@ import type {Handlers} from '@server/access/handlers';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {findUtrRejection} from '@server/money/utr-rejections';
 
+import {approveMatchedTopups} from './approve-matched-topups';
 import {approveTopup} from './approve-topup';
 import {checkQrTopup} from './check-qr';
 import {getTopupDistributor} from './distributor';
@@ -14,6 +15,7 @@ export const topupsHandlers: Handlers<typeof topupsCalls> = {
   getTopupDistributor,
   requestTopup,
   approveTopup,
+  approveMatchedTopups,
   cancelTopup,
   sendToRetailer,
 

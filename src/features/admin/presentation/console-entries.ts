@@ -1,5 +1,7 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import FileDiff from 'lucide-react-native/icons/file-diff';
+import FileUser from 'lucide-react-native/icons/file-user';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -18,8 +20,14 @@ export const CONSOLE_ENTRIES = {
     {textKey: 'admin.slabs', icon: Percent, route: 'AdminSlabs'},
     {textKey: 'admin.switches', icon: CirclePause, route: 'AdminServices'},
     {textKey: 'adminHome.notice', icon: Megaphone, route: 'AdminNotice'},
+    {textKey: 'adminImports.agents', icon: FileUser, route: 'AdminAgentImport'},
   ],
   money: [
+    {
+      textKey: 'adminImports.report',
+      icon: FileDiff,
+      route: 'AdminPartnerReport',
+    },
     {textKey: 'admin.books', icon: Scale, route: 'AdminBooks'},
     {textKey: 'admin.debts', icon: HandCoins, route: 'AdminDebts'},
   ],

@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {callFunction} from '@api/call';
 import {resetPassword} from '@api/change-secret';
 import {TextField} from '@components/form';
-import {otpSchema, passwordSchema, pinSchema} from '@contract';
+import {otpSchema, panSchema, passwordSchema, pinSchema} from '@contract';
 import {FormScreen} from '@shared/forms/FormScreen';
 import {OtpField} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
@@ -15,21 +15,29 @@ interface NewPasswordFormProps {
   title: string;
   mobile: string;
   needsPin: boolean;
+  needsPan: boolean;
 }
 
 export function NewPasswordForm({
   title,
   mobile,
   needsPin,
+  needsPan,
 }: NewPasswordFormProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const schema = z.object({
     otp: otpSchema,
     pin: needsPin ? pinSchema : z.string().transform(() => null),
+    pan: needsPan ? panSchema : z.string().transform(() => null),
     new_password: passwordSchema,
   });
-  const form = useSchemaForm(schema, {otp: '', pin: '', new_password: ''});
+  const form = useSchemaForm(schema, {
+    otp: '',
+    pin: '',
+    pan: '',
+    new_password: '',
+  });
   const submission = useFormSubmit(form, async values => {
     const isSignedIn = await resetPassword({...values, mobile});
     // The OTP is used up, so a failed sign-in is retried from Sign in.
@@ -42,10 +50,20 @@ export function NewPasswordForm({
       submitTitle={t('profile.recovery.setPassword')}>
       <OtpField
         form={form}
-        nextName={needsPin ? 'pin' : 'new_password'}
+        nextName={(needsPin && 'pin') || (needsPan && 'pan') || 'new_password'}
         mobile={mobile}
         recipient="user"
       />
+      {needsPan && (
+        <TextField
+          form={form}
+          name="pan"
+          nextName="new_password"
+          kind="code"
+          label={t('common.fields.pan')}
+          hint={t('imports.firstSignInPanHint')}
+        />
+      )}
       {needsPin && (
         <TextField
           form={form}

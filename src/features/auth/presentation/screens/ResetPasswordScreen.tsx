@@ -30,6 +30,7 @@ export function ResetPasswordScreen({route}: RouteProps<'ResetPassword'>) {
         title={title}
         mobile={sendOtp.variables.mobile}
         needsPin={sendOtp.data.needs_pin}
+        needsPan={sendOtp.data.needs_pan}
       />
     );
   return (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Text} from '@components/ui';
+import {ProgressBar, Text} from '@components/ui';
 
 interface DownloadProgressProps {
   receivedRowCount: number;
@@ -15,23 +15,13 @@ export function DownloadProgress({
   isInterrupted,
 }: DownloadProgressProps) {
   const {t} = useTranslation();
-  const percent = Math.round((100 * receivedRowCount) / totalRowCount);
   const label = t('reports.statement.progress', {
     received: receivedRowCount,
     total: totalRowCount,
   });
   return (
     <View className="gap-1.5">
-      <View
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-2 overflow-hidden rounded-full bg-border">
-        <View className="h-2 bg-primary" style={{width: `${percent}%`}} />
-      </View>
-      <Text variant="small">{label}</Text>
+      <ProgressBar label={label} fraction={receivedRowCount / totalRowCount} />
       {isInterrupted && (
         <Text variant="label">{t('reports.statement.resumeHint')}</Text>
       )}
