@@ -63,6 +63,7 @@ test('a retailer is moved to another distributor @deletion', async ({
   const distributor = await server.createUser({role: 'distributor'});
   await app.tap('Change distributor');
   await app.fill("New distributor's referral code", distributor.referralCode);
+  await app.expectText(distributor.mobile);
   await app.auditScreen('admin-move-retailer');
   await submitReason(app, 'The distributor is closing');
   await confirmWithPin(app, admin, 'Change distributor');

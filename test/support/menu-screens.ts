@@ -32,6 +32,7 @@ const SCREENS_BY_ROLE = {
     {link: 'Downline', text: 'No retailers yet'},
   ],
   admin: [
+    {link: 'Open the books', text: 'Income and costs'},
     {link: 'Approvals', text: 'Top-ups'},
     {link: 'Review queue', text: 'Review queue'},
     {link: 'Payouts', text: 'To pay'},
@@ -49,6 +50,7 @@ const CONSOLE_SCREENS = [
   {link: 'Shared PANs', text: 'No PAN is shared'},
   {link: 'Audit log', text: 'Audit log'},
   {link: 'Pause services', text: 'Money transfer', isPreloaded: true},
+  {link: 'Notice to agents', text: 'Show it for', isPreloaded: true},
   {link: 'Company settings', text: 'Company name', isPreloaded: true},
 ];
 

@@ -25,6 +25,7 @@ export async function buildRouteParams(fixture) {
   return {
     AddBeneficiary: {sender},
     AdminAdjustment: {userId},
+    AdminCompanyEntry: {partnerIds: ['sample-bank']},
     AdminPayout: {payoutId},
     AdminRiskAlert: {alertId: fixture.riskAlertId},
     AdminSlabForm: {service: 'dmt'},

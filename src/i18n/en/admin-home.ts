@@ -35,7 +35,12 @@ export const adminHome = {
     textHint:
       'Agents see it exactly as you type it. It replaces any earlier notice.',
     duration: 'Show it for',
-    durations: {6: '6 hours', 24: '1 day', 72: '3 days', 168: '7 days'},
+    durations: {
+      hours6: '6 hours',
+      hours24: '1 day',
+      hours72: '3 days',
+      hours168: '7 days',
+    },
     post: 'Post notice',
     remove: 'Remove notice',
   },

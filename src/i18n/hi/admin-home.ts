@@ -36,7 +36,12 @@ export const adminHome: typeof english = {
     text: 'संदेश',
     textHint: 'एजेंटों को यह वैसा ही दिखेगा जैसा आप लिखेंगे। पिछली सूचना हट जाएगी।',
     duration: 'कब तक दिखाएँ',
-    durations: {6: '6 घंटे', 24: '1 दिन', 72: '3 दिन', 168: '7 दिन'},
+    durations: {
+      hours6: '6 घंटे',
+      hours24: '1 दिन',
+      hours72: '3 दिन',
+      hours168: '7 दिन',
+    },
     post: 'सूचना लगाएँ',
     remove: 'सूचना हटाएँ',
   },

@@ -7,6 +7,7 @@ import {
   SERVICES,
 } from '@contract';
 
+import {COMPANY_CALL_RESULTS, COMPANY_COLLECTIONS} from './sample-company';
 import {DUES_COLLECTIONS} from './sample-dues';
 import {EARNINGS_COLLECTIONS} from './sample-earnings';
 import * as records from './sample-records';
@@ -28,6 +29,7 @@ function addDistributorCopy(record) {
 
 /** Documents by collection path. */
 export const COLLECTIONS = {
+  ...COMPANY_COLLECTIONS,
   ...EARNINGS_COLLECTIONS,
   ...DUES_COLLECTIONS,
   audit: [
@@ -95,6 +97,7 @@ export const COLLECTIONS = {
 
 /** Results by callable name. */
 export const CALL_RESULTS = {
+  ...COMPANY_CALL_RESULTS,
   checkTopup: records.qrTopup,
   getAepsSetup: {
     banks: [{id: '607094', name: 'Sample Bank'}],

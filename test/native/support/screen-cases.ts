@@ -133,5 +133,9 @@ export const SCREEN_CASES = {
   BankStatement: ['Choose file'],
   AdminPartnerReport: ['Choose file'],
   AdminAgentImport: ['Get the template'],
+  AdminCompany: ['₹1.53'],
+  AdminBalances: ['₹8,500'],
+  AdminCompanyEntry: ['Kind of entry', {partnerIds: ['sample-bank']}],
+  AdminNotice: ['Show it for'],
   AdminBooks: ['321'],
 };

@@ -85,7 +85,7 @@ export function NoticeScreen() {
           label={durationLabel}
           options={HOUR_COUNTS.map(value => ({
             value,
-            label: t(`adminHome.notice.durations.${value}`),
+            label: t(`adminHome.notice.durations.hours${value}`),
           }))}
           value={form.watch('hourCount')}
           onChange={hourCount => form.setValue('hourCount', hourCount)}
@@ -98,7 +98,7 @@ export function NoticeScreen() {
           rows={[
             {
               label: durationLabel,
-              value: t(`adminHome.notice.durations.${draft.hourCount}`),
+              value: t(`adminHome.notice.durations.hours${draft.hourCount}`),
             },
           ]}
           action={pin =>
