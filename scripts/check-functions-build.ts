@@ -24,6 +24,7 @@ interface DeployedFunction {
     concurrency: number;
     secretEnvironmentVariables: {key: string}[];
     callableTrigger?: object;
+    httpsTrigger?: object;
     scheduleTrigger?: object;
   };
   run(request: object): Promise<unknown>;
@@ -33,17 +34,25 @@ type DeployedFunctions = Record<string, DeployedFunction> & {
   api: DeployedFunction;
 };
 
+function getExpectedTrigger(name: string) {
+  if (name in SCHEDULES) return 'scheduleTrigger';
+  return name in CALLABLE_FUNCTIONS ? 'callableTrigger' : 'httpsTrigger';
+}
+
 function checkEndpoints(functions: DeployedFunctions): void {
   assert.deepEqual(
     Object.keys(functions).sort(),
-    Object.keys({...CALLABLE_FUNCTIONS, ...SCHEDULES}).sort(),
+    [
+      ...Object.keys({...CALLABLE_FUNCTIONS, ...SCHEDULES}),
+      'partnerWebhook',
+    ].sort(),
   );
   assert.ok(
     Object.keys(functions).length <= MAX_FUNCTION_COUNT,
     `More than ${MAX_FUNCTION_COUNT} functions would be deployed`,
   );
   for (const [name, {__endpoint: endpoint}] of Object.entries(functions)) {
-    const trigger = name in SCHEDULES ? 'scheduleTrigger' : 'callableTrigger';
+    const trigger = getExpectedTrigger(name);
     assert.ok(endpoint[trigger], `${name} has no ${trigger}`);
     assert.deepEqual(
       endpoint.region,

@@ -40,7 +40,7 @@ export async function prepareFunctionsBundle(
     name: 'khidki-functions',
     private: true,
     main: 'index.js',
-    engines: {node: '22'},
+    engines: {node: '24'},
     dependencies: Object.fromEntries(
       RUNTIME_PACKAGES.map(name => [name, manifest.devDependencies[name]]),
     ),

@@ -42,3 +42,5 @@ export function getTotalPaise(price: {
 }): number {
   return price.amount_paise + price.charge_paise;
 }
+
+export type {ServiceDescriptor};

@@ -8,6 +8,7 @@ import type {Clock} from '@server/core/dependencies';
 import {defineCollection} from '@server/db/collection';
 import type {
   Deadline,
+  DeclineReason,
   MoneyPartner,
   MoneyRequest,
   PartnerOutcome,
@@ -28,7 +29,6 @@ export const COMMON_OUTCOMES = [
 ] as const;
 
 const DECLINE_REASONS = [...FAILURE_REASONS, 'partner_low_balance'] as const;
-type DeclineReason = (typeof DECLINE_REASONS)[number];
 
 export type ScriptedOutcome =
   (typeof COMMON_OUTCOMES)[number] | DeclineReason | 'refund_pending';

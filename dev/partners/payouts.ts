@@ -7,6 +7,7 @@ const readNextOutcome = definePartnerSwitch('next_payout_outcome', [
   ...COMMON_OUTCOMES,
   'account_invalid',
   'bank_down',
+  'partner_low_balance',
 ]);
 
 export function createStandInPayouts({

@@ -8,9 +8,12 @@ import {defineSecret} from 'firebase-functions/params';
 import {onInit} from 'firebase-functions/v2/core';
 
 import {PIN_HASH_COST} from './access/pin';
-import {createFunctions} from './server';
+import {createFunctions, type WarmInstanceCounts} from './server';
 
 const MIN_HASH_KEY_LENGTH = 32;
+
+/** For example `{api: 1, verifyPin: 1}`; see docs/deploying.md. */
+const WARM_INSTANCE_COUNTS: WarmInstanceCounts = {};
 
 const hashKey = defineSecret('KHIDKI_HASH_KEY');
 setGlobalOptions({secrets: [hashKey]});
@@ -24,13 +27,16 @@ onInit(() => {
 
 initializeApp();
 
-module.exports = createFunctions({
-  db: getFirestore(),
-  auth: getAuth(),
-  clock: Date,
-  secrets: {getHashKey: () => hashKey.value()},
-  pinHashCost: PIN_HASH_COST,
-  // The operator's partner adapters go here; see docs/partners.md.
-  partners: {},
-  fontDirectory: path.join(__dirname, 'fonts'),
-});
+module.exports = createFunctions(
+  {
+    db: getFirestore(),
+    auth: getAuth(),
+    clock: Date,
+    secrets: {getHashKey: () => hashKey.value()},
+    pinHashCost: PIN_HASH_COST,
+    // The operator's partner adapters go here; see docs/partners.md.
+    partners: {},
+    fontDirectory: path.join(__dirname, 'fonts'),
+  },
+  WARM_INSTANCE_COUNTS,
+);

@@ -1,6 +1,7 @@
 import type {ServerDependencies} from './core/dependencies';
 import {logError, logEvent} from './core/logging';
 import {sendDueBillConfirmations} from './features/bills/confirmations';
+import {reportOverdueBooksCheck} from './features/books/report-overdue-check';
 import {
   resumeBooksChecks,
   SCHEDULED_BUDGET,
@@ -71,6 +72,10 @@ export const SCHEDULED_JOBS = {
   },
   resumeBooksChecks: {schedule: 'everyQuarterHour', run: resumeBooksChecks},
   payEarnings: {schedule: 'nightly', run: payEarnings},
+  reportOverdueBooksCheck: {
+    schedule: 'everyQuarterHour',
+    run: reportOverdueBooksCheck,
+  },
   checkBooksNightly: {
     schedule: 'nightly',
     run: dependencies =>

@@ -27,7 +27,8 @@ function hasTooManyValues(body: unknown): boolean {
   return false;
 }
 
-function isOversized(request: Request, name: CallName | undefined): boolean {
+/** Without `name`, the default limit applies. */
+export function isOversized(request: Request, name?: CallName): boolean {
   const maxBytes =
     (name && getCallDefinition(name).maxRequestBytes) ??
     DEFAULT_MAX_REQUEST_BYTES;

@@ -22,7 +22,7 @@ export async function serveFunctions(dependencies) {
         Object.assign(request, {rawBody}),
     }),
   );
-  for (const name of Object.keys(CALLABLE_FUNCTIONS))
+  for (const name of [...Object.keys(CALLABLE_FUNCTIONS), 'partnerWebhook'])
     app.all(`/${name}`, functions[name]);
   const server = app.listen(0, DEV_HOST);
   await once(server, 'listening');

@@ -1,6 +1,7 @@
-import type {CardData, FailureReason, TransactionPayload} from '@contract';
+import type {CardData, TransactionPayload} from '@contract';
 
 import type {
+  DeclineReason,
   MoneyPartner,
   MoneyRequest,
   PartnerOutcome,
@@ -22,7 +23,7 @@ export type CardAuthorization =
       issuerResponse: string;
       payload?: TransactionPayload;
     }
-  | {status: 'failed'; reason: FailureReason; code?: string}
+  | {status: 'failed'; reason: DeclineReason; code?: string}
   | {status: 'pending'};
 
 /**

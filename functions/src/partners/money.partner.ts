@@ -65,6 +65,9 @@ export interface RequestOrigin {
   device: DeviceDetails | null;
 }
 
+/** `partner_low_balance` is about the company's own balance at the partner. Only admins are told. */
+export type DeclineReason = FailureReason | 'partner_low_balance';
+
 /**
  * A partner's answer. Return `failed` only when the partner states that no money
  * moved. A timeout, a "duplicate reference" or an unmapped status is `pending`,
@@ -75,8 +78,7 @@ export type PartnerOutcome =
   | {status: 'pending'; providerRef?: string; payload?: TransactionPayload}
   | {
       status: 'failed' | 'reversed';
-      /** `partner_low_balance` is the company's own balance at the partner. Only admins are told. */
-      reason: FailureReason | 'partner_low_balance';
+      reason: DeclineReason;
       /** The partner's raw code. */
       code?: string;
       providerRef?: string;

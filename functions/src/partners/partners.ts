@@ -6,6 +6,7 @@ import type {PayoutPartner} from './payout.partner';
 import type {RechargePartner} from './recharge.partner';
 import type {SmsPartner} from './sms.partner';
 import type {UpiCollectionPartner} from './upi-collection.partner';
+import type {WebhookPartner} from './webhook.partner';
 
 /** The connected partners. A service whose partner is absent is unavailable. */
 export interface Partners {
@@ -18,6 +19,8 @@ export interface Partners {
   sms?: SmsPartner;
   /** Without it, only an admin confirms a QR top-up. */
   upiCollection?: UpiCollectionPartner;
+  /** One for each partner that calls `partnerWebhook`. Without them, results wait for the schedule. */
+  webhooks?: WebhookPartner[];
   /** Replaced partners. They take nothing new, and are still asked about the transactions that they took. */
   retired?: Partners[];
 }

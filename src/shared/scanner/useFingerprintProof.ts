@@ -5,6 +5,7 @@ import type {Coordinates, DeviceDetails, ScannerOptions} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {captureFingerprint} from '@services/fingerprint/scanner';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
+
 import {useLastScannerStore} from './last-scanner.store';
 
 /** The fields that every fingerprint callable takes. */

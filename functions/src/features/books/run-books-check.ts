@@ -24,7 +24,8 @@ export const SCHEDULED_BUDGET: BooksCheckBudget = {
   maxRowCount: Infinity,
 };
 
-const booksChecksCollection = defineCollection<BooksCheck>('booksChecks');
+export const booksChecksCollection =
+  defineCollection<BooksCheck>('booksChecks');
 
 function listUnfinishedChecks({db}: ServerDependencies): Promise<BooksCheck[]> {
   return fetchAll(booksChecksCollection(db).where('is_finished', '==', false));

@@ -5,7 +5,7 @@ import {
   isUnfinished,
   type Transaction,
 } from '@contract';
-import type {Clock} from '@server/core/dependencies';
+import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
@@ -27,6 +27,7 @@ import {
 import {updateAllowance} from './allowance';
 import {updateDailyTotals} from './daily-totals';
 import type {EngineRecord} from './engine-record';
+import {reportLowBalance} from './partner-alerts';
 import type {PartnerResponse} from './partner-response';
 import {
   type EngineDependencies,
@@ -116,11 +117,12 @@ export type PartnerCall = (
 
 /** Runs `callPartner` under a deadline. An error or a timeout counts as `pending`. */
 export async function fetchPartnerResponse(
-  clock: Clock,
-  {reference, service, transition_count}: EngineRecord,
+  dependencies: ServerDependencies,
+  {reference, service, status, partner_id, transition_count}: EngineRecord,
   source: CallSource,
   callPartner: PartnerCall,
 ): Promise<PartnerResponse> {
+  const {clock} = dependencies;
   const requestedAt = clock.now();
   const timeoutMs = source === 'call' ? SUBMIT_TIMEOUT_MS : STATUS_TIMEOUT_MS;
   const outcome = await runWithDeadline(clock, timeoutMs, callPartner).catch(
@@ -129,6 +131,11 @@ export async function fetchPartnerResponse(
       return {status: 'pending'} as const;
     },
   );
+  const isBalanceLow =
+    'reason' in outcome && outcome.reason === 'partner_low_balance';
+  // A recheck of a final status repeats an old reason.
+  if (isBalanceLow && partner_id && isOpenStatus(status))
+    await reportLowBalance(dependencies, partner_id);
   return {outcome, source, requestedAt, transitionCount: transition_count};
 }
 
@@ -139,9 +146,9 @@ export async function callPartnerAndSettle(
   source: CallSource,
   callPartner: PartnerCall,
 ): Promise<Transaction> {
-  const {db, clock} = dependencies;
+  const {db} = dependencies;
   const response = await fetchPartnerResponse(
-    clock,
+    dependencies,
     transaction,
     source,
     callPartner,

@@ -59,6 +59,7 @@ function getFinalChanges(
     ...getPartnerFields(transaction, response),
     status: isSuccess ? 'success' : getFailedStatus(transaction, response),
     transition_count: transaction.transition_count + 1,
+    ...(transaction.awaits_refund_otp && {awaits_refund_otp: false}),
     failure: isSuccess ? null : getFailure(response),
     settled_at: now,
     in_review: false,

@@ -131,10 +131,10 @@ export async function callPartnerAndSettlePayout(
   source: CallSource,
   callPartner: PartnerCall,
 ): Promise<Payout> {
-  const {db, clock} = dependencies;
+  const {db} = dependencies;
   const record = toEngineRecord(payout);
   const response = await fetchPartnerResponse(
-    clock,
+    dependencies,
     record,
     source,
     callPartner,

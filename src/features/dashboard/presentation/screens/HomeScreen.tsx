@@ -17,6 +17,7 @@ import {InterruptedFormBanners} from '../components/InterruptedFormBanners';
 import {KycBanner} from '../components/KycBanner';
 import {NetworkSection} from '../components/NetworkSection';
 import {NoticeBanner} from '../components/NoticeBanner';
+import {PartnerAlerts} from '../components/PartnerAlerts';
 import {PauseBanners} from '../components/PauseBanners';
 import {RecentSection} from '../components/RecentSection';
 import {SetupSection} from '../components/SetupSection';
@@ -78,6 +79,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
       {!isAgent && (
         <>
           <PauseBanners />
+          <PartnerAlerts />
           <CompanySection />
           <SetupSection />
           <WorkQueues />
