@@ -56,6 +56,7 @@ const FILE_CALLS: CallName[] = [
   'getReceiptPdf',
   'getStatementCsvChunk',
   'getStatementPdf',
+  'getTdsCsv',
   'previewAgentImport',
   'previewBankStatement',
   'uploadPhoto',

@@ -29,6 +29,7 @@ import {reportsCalls} from './features/reports';
 import {riskCalls} from './features/risk';
 import {supportCalls} from './features/support';
 import {sweepCalls} from './features/sweep';
+import {taxCalls} from './features/tax';
 import {topupsCalls} from './features/topups';
 import {transferCalls} from './features/transfer';
 
@@ -62,6 +63,7 @@ export const CALLS = {
   ...riskCalls,
   ...supportCalls,
   ...sweepCalls,
+  ...taxCalls,
   ...topupsCalls,
   ...transferCalls,
 };

@@ -18,6 +18,7 @@ import {PHOTOS_REFUSALS} from './features/photos';
 import {PROFILE_REFUSALS} from './features/profile';
 import {REPORTS_REFUSALS} from './features/reports';
 import {SUPPORT_REFUSALS} from './features/support';
+import {TAX_REFUSALS} from './features/tax';
 import {TOPUPS_REFUSALS} from './features/topups';
 import {TRANSFER_REFUSALS} from './features/transfer';
 
@@ -60,6 +61,7 @@ export const REFUSAL_REASONS = [
   ...PROFILE_REFUSALS,
   ...REPORTS_REFUSALS,
   ...SUPPORT_REFUSALS,
+  ...TAX_REFUSALS,
   ...TOPUPS_REFUSALS,
   ...TRANSFER_REFUSALS,
 ] as const;

@@ -9,7 +9,7 @@ import {getTotalPaise, getWalletEffect, SERVICE_DESCRIPTORS} from '../services';
 export const REVIEW_RESOLUTIONS = ['mark_success', 'mark_failed'] as const;
 export type ReviewResolution = (typeof REVIEW_RESOLUTIONS)[number];
 
-/** What `transaction` has in all given to the agent once it has `status`; negative if it has taken. */
+/** What `transaction` has in all given to the agent once it has `status`, before tax; negative if it has taken. */
 export function getAgentNetPaise(
   transaction: Transaction,
   status: TransactionStatus,
@@ -22,6 +22,17 @@ export function getAgentNetPaise(
   return receivedPaise + transaction.commission_paise - paidPaise;
 }
 
+function getKeptPaise(
+  transaction: Transaction,
+  status: TransactionStatus,
+): number {
+  const {withheld_paise = 0} = transaction;
+  return (
+    getAgentNetPaise(transaction, status) -
+    (status === 'success' ? withheld_paise : 0)
+  );
+}
+
 /** The signed change that `resolution` makes to the agent's wallet. */
 export function getResolutionChangePaise(
   transaction: Transaction,
@@ -29,8 +40,8 @@ export function getResolutionChangePaise(
 ): number {
   const status = resolution === 'mark_success' ? 'success' : 'failed';
   return (
-    getAgentNetPaise(transaction, status) -
-    getAgentNetPaise(transaction, transaction.status)
+    getKeptPaise(transaction, status) -
+    getKeptPaise(transaction, transaction.status)
   );
 }
 

@@ -9,6 +9,8 @@ import {
   normalizeTyped,
   rawTextSchema,
 } from '../input/text';
+import {RATE_VALUE_SCHEMAS} from './admin-slabs';
+import {taxAmountSchema} from './tax';
 
 const MAX_PAN_FEE_PAISE = 500_000;
 
@@ -37,6 +39,8 @@ export const companySettingsSchema = z.object({
     .int({error: 'amount_format'})
     .min(0, {error: 'payout_limit_range'})
     .max(MAX_INSTANT_PAYOUT_LIMIT_PAISE, {error: 'payout_limit_range'}),
+  tds_percent: RATE_VALUE_SCHEMAS.percent,
+  tds_threshold_paise: taxAmountSchema,
   messaging_url: rawTextSchema
     .overwrite(text => lowercaseOrigin(normalizeTyped(text)))
     .max(500, {error: 'too_long', abort: true})

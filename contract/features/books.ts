@@ -8,6 +8,7 @@ export interface BooksViolation {
     | 'wallet_balance'
     | 'wallet_debt'
     | 'wallet_hold'
+    | 'wallet_tax'
     | 'dues'
     | 'unchecked'
     | 'ledger_chain'

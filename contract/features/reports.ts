@@ -52,11 +52,12 @@ const statementCursorSchema = z.object({
     charge_paise: wholeNumberSchema,
     commission_paise: wholeNumberSchema,
     uncounted_paise: wholeNumberSchema,
+    tax_paise: wholeNumberSchema.default(0),
   }),
 });
 export type StatementCursor = z.output<typeof statementCursorSchema>;
 
-/** `uncounted_paise` is the amount of pending, failed and reversed transactions; the rest cover successes. */
+/** `uncounted_paise` is the amount of pending, failed and reversed transactions, and `tax_paise` covers every status. The rest cover successes. */
 export type StatementSums = StatementCursor['sums'];
 
 /** The bytes of the chunks, joined in order, are the CSV file. */

@@ -39,6 +39,7 @@ export type JournalCause =
   | 'transaction'
   | 'topup'
   | 'repayment'
+  | 'tax'
   | 'coupon'
   | 'payout'
   | 'adjustment'

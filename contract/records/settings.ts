@@ -12,6 +12,9 @@ export interface BusinessSettings {
   /** The account that agents deposit into, so its number is not masked. */
   company_bank_account: {account_no: string; ifsc: string} | null;
   pan_fee_paise: number;
+  /** Tax withheld from commission, once an agent's financial year passes `tds_threshold_paise`. */
+  tds_percent: number;
+  tds_threshold_paise: number;
   /** For each agent and IST day. 0 queues every payout. */
   instant_payout_limit_paise: number;
   messaging_url: string | null;
@@ -33,6 +36,8 @@ export const DEFAULT_BUSINESS_SETTINGS: BusinessSettings = {
   company_upi_address: null,
   company_bank_account: null,
   pan_fee_paise: 10_700,
+  tds_percent: 2,
+  tds_threshold_paise: 2_000_000,
   instant_payout_limit_paise: 10_000_000,
   messaging_url: null,
   support_phone: null,

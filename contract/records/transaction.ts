@@ -83,6 +83,13 @@ export interface Transaction extends CashRecord {
   charge_paise: number;
   /** Fixed at reserve time; credited only while `status` is `success`. */
   commission_paise: number;
+  /** The tax withheld from its commission; absent if none. A reversal does not return it. */
+  tax_paise?: number;
+  /**
+   * The part of the commission that the wallet did not keep; absent if none. In a review
+   * of another status than `success`, the part that a success would not keep, as of `updated_at`.
+   */
+  withheld_paise?: number;
   /** The true outcome, as far as it is known. */
   status: TransactionStatus;
   /** How often a final status has been set, contradicted or confirmed. */

@@ -2,6 +2,7 @@ import type {SweepRun} from '../features/sweep';
 import type {Service} from '../services';
 import type {JournalCause} from './journal';
 import type {Party} from './party';
+import {EMPTY_WALLET_TAX, type WalletTax} from './tax';
 
 /** `wallets/{uid}`. */
 export interface Wallet {
@@ -17,6 +18,8 @@ export interface Wallet {
   debt_transaction_ids: string[];
   /** The sum of the dues that other agents owe this one. Absent before the first loan. */
   lent_paise?: number;
+  /** Absent before the first commission. */
+  tax?: WalletTax;
   /** `seq` of the newest ledger entry; 0 for an empty ledger. */
   last_seq: number;
   /** Unsettled top-ups and payouts, and transactions that are open or in review. */
@@ -32,6 +35,10 @@ export interface Wallet {
   updated_at: number;
 }
 
+export function getWalletTax(wallet: Wallet): WalletTax {
+  return wallet.tax ?? EMPTY_WALLET_TAX;
+}
+
 /** What the agent can spend or move to their bank. */
 export function getSpendablePaise(wallet: Wallet): number {
   return Math.max(0, wallet.balance_paise - wallet.held_paise);
@@ -45,11 +52,16 @@ export function getShortfallPaise(wallet: Wallet, amountPaise: number): number {
   );
 }
 
-/** `debt` lends what a debit lacks, and `recovery` repays that from a later credit. */
+/**
+ * `debt` lends what a debit lacks, and `recovery` repays that from a later credit.
+ * `deferral` credits the part of a reversed commission that the wallet had not kept, and debits it from later commission.
+ */
 export type LedgerReason =
   | 'txn'
   | 'commission'
   | 'earnings'
+  | 'tax'
+  | 'deferral'
   | 'topup'
   | 'reversal'
   | 'coupon'

@@ -19,6 +19,7 @@ import {createSampleUser} from './sample-user';
 import type {SeedContext} from './seed.types';
 import {seedSlabs} from './slabs';
 import {supportSeed} from './support.seed';
+import {taxSeed} from './tax.seed';
 import {transferSeed} from './transfer.seed';
 import {walletSeed} from './wallet.seed';
 
@@ -32,6 +33,7 @@ const FEATURE_SEEDS = [
   walletSeed,
   payoutsSeed,
   duesSeed,
+  taxSeed,
   panSeed,
   microAtmSeed,
   billsSeed,

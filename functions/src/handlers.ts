@@ -29,6 +29,7 @@ import {rechargeHandlers} from './features/recharge';
 import {reportsHandlers} from './features/reports';
 import {riskHandlers} from './features/risk';
 import {supportHandlers} from './features/support';
+import {taxHandlers} from './features/tax';
 import {topupsHandlers} from './features/topups';
 import {transferHandlers} from './features/transfer';
 
@@ -62,6 +63,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...reportsHandlers,
   ...riskHandlers,
   ...supportHandlers,
+  ...taxHandlers,
   ...topupsHandlers,
   ...transferHandlers,
 };

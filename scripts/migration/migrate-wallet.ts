@@ -20,6 +20,7 @@ import {getJournalEntryId} from '@server/money/journal/post-journal';
 import {FORMAT_VERSION} from '@server/money/journal/wallet';
 
 import {migrateActivity} from './migrate-activity';
+import {fetchCommissionSums} from './migrate-commission';
 import {migrateDayMovements} from './migrate-day-movements';
 import {migratePages} from './migrate-pages';
 import {migrateParties} from './migrate-parties';
@@ -76,6 +77,7 @@ async function openWalletInJournal(
     held_paise: sumPaise(reviews.map(getHeldPaise)),
     debt_paise: 0,
     debt_transaction_ids: [],
+    tax: await fetchCommissionSums(db, userId),
     is_on_hold: false,
     last_sweep: null,
     open_item_count:

@@ -23,6 +23,7 @@ import {rateCardScreens} from '@features/rate-card';
 import {rechargeScreens} from '@features/recharge';
 import {reportsScreens} from '@features/reports';
 import {supportAdminScreens, supportScreens} from '@features/support';
+import {taxAdminScreens, taxScreens} from '@features/tax';
 import {topupsScreens} from '@features/topups';
 import {transactionsScreens} from '@features/transactions';
 import {transferScreens} from '@features/transfer';
@@ -51,6 +52,7 @@ const AGENT_SCREENS: ScreenMap = {
   Wallet: WalletRoute,
   ...topupsScreens,
   ...duesScreens,
+  ...taxScreens,
   ...payoutsScreens,
   ...rateCardScreens,
   ...certificateScreens,
@@ -80,6 +82,7 @@ export const SCREENS_BY_ROLE: Record<Role, ScreenMap> = {
     ...supportAdminScreens,
     ...importsAdminScreens,
     ...booksScreens,
+    ...taxAdminScreens,
     ...companyScreens,
   },
 };

@@ -53,6 +53,7 @@ export interface RouteParams {
   /** With `userId`, the report of one of the distributor's retailers. */
   Reports: {userId: string} | undefined;
   DayClose: undefined;
+  Tax: undefined;
   Unfinished: undefined;
   RateCard: undefined;
   Certificate: undefined;
@@ -80,6 +81,9 @@ export interface RouteParams {
   AdminWalletHistory: {userId: string};
   /** With `userId`, only the actions that affected that user. */
   AdminAudit: {userId: string} | undefined;
+  AdminTax: undefined;
+  /** `year` defaults to the current financial year. */
+  AdminUserTax: {userId: string; year?: number};
   AdminDebts: undefined;
   AdminRiskAlerts: undefined;
   AdminReviews: undefined;

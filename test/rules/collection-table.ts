@@ -45,6 +45,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'slabLocks',
   'transactionTerms',
   'utrRejections',
+  'taxDeductees',
   'utrs',
   'walletChecks',
 ];

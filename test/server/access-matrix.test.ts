@@ -82,6 +82,7 @@ const PIN_CALL_NAMES = [
   'setAepsDailyLimit',
   'setAgentHold',
   'setPin',
+  'setPriorTax',
   'setServicePaused',
   'setSweep',
   'submitPan',

@@ -69,5 +69,5 @@ export const SINGLE_FIELD_QUERIES = {
     ['referral_code'],
     ['role', 'status'],
   ],
-  wallets: [['debt_paise']],
+  wallets: [['tax.quarter_ids'], ['debt_paise']],
 };

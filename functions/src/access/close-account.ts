@@ -4,6 +4,7 @@ import {mobilesCollection, usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {deletionsCollection} from '@server/db/identity.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
+import {retainDeductee} from '@server/money/tax/deductees';
 
 import {retainPanRestriction} from './agent-pans';
 import {NO_KYC_PHOTOS} from './kyc-photos';
@@ -52,5 +53,7 @@ export async function closeAccount(
     stage: 'erasing',
     stage_started_at: commit.now,
   });
-  updateWallet(commit, await readWallet(commit, user.id), {closure: 'closed'});
+  const wallet = await readWallet(commit, user.id);
+  retainDeductee(commit, user, wallet);
+  updateWallet(commit, wallet, {closure: 'closed'});
 }

@@ -26,6 +26,8 @@ const COLUMN_KEYS = [
   'name',
   'provider',
   'providerReference',
+  'tax',
+  'retailerShop',
 ] as const;
 
 type CsvRecord = Partial<Record<(typeof COLUMN_KEYS)[number], string>>;
@@ -39,6 +41,7 @@ function buildAmountCells(sums: StatementSums): CsvRecord {
     amount: formatDecimalRupees(sums.amount_paise),
     charge: formatDecimalRupees(sums.charge_paise),
     commission: formatDecimalRupees(sums.commission_paise),
+    tax: formatDecimalRupees(sums.tax_paise),
     uncounted: formatDecimalRupees(sums.uncounted_paise),
   };
 }
@@ -84,6 +87,8 @@ function buildTotalsRecord(sums: StatementSums, language: Language): CsvRecord {
 }
 
 interface CsvChunkOptions {
+  /** On every row, so that statements can be merged or filtered. */
+  shopName: string;
   language: Language;
   /** The first chunk starts with the byte order mark and the header row. */
   isFirstChunk: boolean;
@@ -94,7 +99,7 @@ interface CsvChunkOptions {
 /** Renders one chunk of a statement, as CSV that Excel opens without altering a value. */
 export async function renderStatementCsv(
   transactions: readonly Transaction[],
-  {language, isFirstChunk, finalSums}: CsvChunkOptions,
+  {shopName, language, isFirstChunk, finalSums}: CsvChunkOptions,
 ): Promise<string> {
   // Loaded here, so that only the `files` function loads it.
   const {stringify} = await import('csv-stringify/sync');
@@ -102,14 +107,17 @@ export async function renderStatementCsv(
     buildRecord(transaction, language),
   );
   if (finalSums) records.push(buildTotalsRecord(finalSums, language));
-  return stringify(records, {
-    bom: isFirstChunk,
-    header: isFirstChunk,
-    columns: COLUMN_KEYS.map(key => ({
-      key,
-      header: STATEMENT_LABELS[language][key],
-    })),
-    escape_formulas: true,
-    record_delimiter: 'windows',
-  });
+  return stringify(
+    records.map(record => ({...record, retailerShop: shopName})),
+    {
+      bom: isFirstChunk,
+      header: isFirstChunk,
+      columns: COLUMN_KEYS.map(key => ({
+        key,
+        header: STATEMENT_LABELS[language][key],
+      })),
+      escape_formulas: true,
+      record_delimiter: 'windows',
+    },
+  );
 }

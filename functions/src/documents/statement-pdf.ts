@@ -79,12 +79,14 @@ function drawTotalTiles(
 ): number {
   const labels = STATEMENT_LABELS[language];
   const {amount, charge, commission} = formatSums(sums);
-  const tiles = [
+  const tiles: [label: string, value: string][] = [
     [RECEIPT_LABELS[language].statuses.success, String(sums.success_count)],
     [labels.amount, amount],
     [labels.charge, charge],
     [labels.commission, commission],
-  ] as const;
+  ];
+  if (sums.tax_paise > 0)
+    tiles.push([labels.tax, formatRupees(sums.tax_paise)]);
   const width = (getContentWidth(pdf) + TILE.gap) / tiles.length - TILE.gap;
   tiles.forEach(([label, value], index) => {
     const x = PAGE_MARGIN + index * (width + TILE.gap);

@@ -6,6 +6,7 @@ const ZERO_SUMS: StatementSums = {
   charge_paise: 0,
   commission_paise: 0,
   uncounted_paise: 0,
+  tax_paise: 0,
 };
 
 /** Adds `transactions` to `initialSums`. As on the Reports screen, only successes count. */
@@ -15,6 +16,8 @@ export function sumTransactions(
 ): StatementSums {
   const sums = {...initialSums};
   for (const transaction of transactions) {
+    // A reversal does not return the tax.
+    sums.tax_paise += transaction.tax_paise ?? 0;
     if (transaction.status === 'success') {
       sums.success_count += 1;
       sums.amount_paise += transaction.amount_paise;

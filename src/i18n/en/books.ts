@@ -28,6 +28,8 @@ export const books = {
     adjustment_entries: 'An adjustment has the wrong ledger entries',
     repayment_entries: 'A repayment has the wrong ledger entries',
     dues: 'Dues differ from their entries',
+    tax_entries: 'A transaction has the wrong tax entries',
+    wallet_tax: 'The year’s commission or tax differs from the ledger',
     wallet_debt: 'A debt differs from its ledger',
     wallet_hold: 'A held amount differs from its reviews',
     unchecked: 'This wallet could not be checked',

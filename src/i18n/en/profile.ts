@@ -40,7 +40,7 @@ export const profile = {
   deletion: {
     title: 'Delete account',
     explanation:
-      'Your name, contact details, bank account, tickets and photos are removed. Transaction records are kept without your name, as the law requires. This cannot be undone.',
+      'Your name, contact details, bank account, tickets and photos are removed. Transaction records are kept without your name, as the law requires. If TDS was deducted, your name and PAN are kept for the tax return. This cannot be undone.',
     blockersTitle: 'Do this first',
     moveToBank: 'Move {{amount}} to bank',
     confirm: 'Delete my account',

@@ -55,6 +55,8 @@ export const reports = {
     opening: 'Opening wallet',
     closing: 'Closing wallet',
     movements: {
+      tax: 'TDS deducted',
+      deferral: 'TDS on reversed commission',
       repayment: 'Dues repaid',
       withdrawal: 'Withdrawals',
       payment: 'Payments and charges',

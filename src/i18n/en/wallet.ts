@@ -44,6 +44,8 @@ export const wallet = {
       'The company corrected your balance. Ask support if you want to know why.',
     askSupport: 'Ask support',
     reasons: {
+      tax: 'TDS deducted',
+      deferral: 'TDS on reversed commission',
       repayment: 'Dues repaid',
       txn: 'Transaction',
       commission: 'Commission',

@@ -57,6 +57,8 @@ export const reports: typeof english = {
     opening: 'शुरू में वॉलेट',
     closing: 'आखिर में वॉलेट',
     movements: {
+      tax: 'TDS कटा',
+      deferral: 'वापस हुए कमीशन का TDS',
       repayment: 'चुकाई गई उधारी',
       withdrawal: 'निकासी',
       payment: 'भुगतान और शुल्क',

@@ -43,6 +43,8 @@ export const wallet: typeof english = {
     adjustmentNote: 'कंपनी ने आपका बैलेंस सुधारा है। वजह जाननी हो तो सहायता से पूछें।',
     askSupport: 'सहायता से पूछें',
     reasons: {
+      tax: 'TDS कटा',
+      deferral: 'वापस हुए कमीशन का TDS',
       repayment: 'उधारी चुकाई गई',
       txn: 'लेन-देन',
       commission: 'कमीशन',

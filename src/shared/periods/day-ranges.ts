@@ -1,4 +1,10 @@
-import {addDays, DAY_MS, type DayRange, getIstDayStart} from '@contract';
+import {
+  addDays,
+  DAY_MS,
+  type DayRange,
+  getFinancialYear,
+  getIstDayStart,
+} from '@contract';
 
 /** Bounds the documents that one report reads. */
 export const MAX_RANGE_DAY_COUNT = 366;
@@ -16,10 +22,8 @@ export function getMonthStartDay(day: string): string {
   return `${day.slice(0, 7)}-01`;
 }
 
-/** India's financial year starts on 1 April. */
 function getFinancialYearStartDay(day: string): string {
-  const year = Number(day.slice(0, 4));
-  return `${day >= `${year}-04-01` ? year : year - 1}-04-01`;
+  return `${getFinancialYear(getIstDayStart(day))}-04-01`;
 }
 
 export function getPresetRange(preset: RangePreset, today: string): DayRange {

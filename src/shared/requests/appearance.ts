@@ -7,6 +7,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Scale from 'lucide-react-native/icons/scale';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -34,6 +35,8 @@ export const REASON_ICONS: Record<LedgerReason, LucideIcon> = {
   payout: BanknoteArrowUp,
   downline: Users,
   repayment: NotebookPen,
+  tax: ReceiptIndianRupee,
+  deferral: ReceiptIndianRupee,
   adjustment: Scale,
   debt: HandCoins,
   recovery: HandCoins,

@@ -12,6 +12,7 @@ import {DUES_COLLECTIONS} from './sample-dues';
 import {EARNINGS_COLLECTIONS} from './sample-earnings';
 import * as records from './sample-records';
 import {riskAlert} from './sample-risk';
+import {tdsReport} from './sample-tax';
 
 const {createdAt} = records;
 const today = istDay(Date.now());
@@ -152,6 +153,7 @@ export const CALL_RESULTS = {
     circles: [{id: 'maharashtra', name: 'Maharashtra'}],
   },
   getRemitterMobile: {mobile: '8123456789'},
+  getTdsReport: tdsReport,
   getTopupDistributor: {
     distributor: {
       name: 'Sample Distributor',

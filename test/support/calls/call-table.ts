@@ -9,6 +9,7 @@ import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
 import {RISK_CALLS} from './risk-calls';
 import {SERVICE_CALLS} from './service-calls';
+import {TAX_CALLS} from './tax-calls';
 
 const DEFAULT_CALLER_NAMES = {
   distributors: 'distributor',
@@ -35,6 +36,7 @@ export const CALL_TABLE = [
   ...IDENTITY_CALLS,
   ...IMPORT_CALLS,
   ...DUES_CALLS,
+  ...TAX_CALLS,
   ...PAYOUT_CALLS,
 ].map(([name, audience, buildInput, callerName]) => ({
   name,

@@ -35,6 +35,9 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
       transaction,
       buildDecisionResponse(transaction, resolution, commit.now),
     );
+    // Until a transaction succeeds, its `withheld_paise` is an estimate.
+    const {withheld_paise} =
+      settled.status === 'success' ? settled : transaction;
     recordAudit(commit, {
       actor_id: context.caller.id,
       action: 'resolveReview',
@@ -45,7 +48,10 @@ export const resolveReview: Handler<'resolveReview'> = (context, input) =>
         reference: transaction.reference,
         resolution,
         transaction_status: getDisplayStatus(settled.status),
-        wallet_change_paise: getResolutionChangePaise(transaction, resolution),
+        wallet_change_paise: getResolutionChangePaise(
+          {...transaction, withheld_paise},
+          resolution,
+        ),
       },
       previous: {transaction_status: getDisplayStatus(transaction.status)},
     });

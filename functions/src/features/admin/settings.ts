@@ -1,15 +1,17 @@
 import {
   BUSINESS_SETTINGS_ID,
   type BusinessSettings,
-  DEFAULT_BUSINESS_SETTINGS,
   flattenSettings,
   HOUR_MS,
 } from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {CallContext, Handler} from '@server/access/handlers';
-import {settingsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {
+  getBusinessSettingsRef,
+  readBusinessSettings,
+} from '@server/db/settings';
 import {checkAccountName} from '@server/partners/bank-accounts';
 import {lookUpIfsc} from '@server/partners/ifsc-directory';
 
@@ -18,8 +20,8 @@ async function writeSettings(
   commit: Commit,
   buildChanges: (current: BusinessSettings) => Partial<BusinessSettings>,
 ): Promise<BusinessSettings> {
-  const ref = settingsCollection(commit.db).doc(BUSINESS_SETTINGS_ID);
-  const current = {...DEFAULT_BUSINESS_SETTINGS, ...(await commit.get(ref))};
+  const ref = getBusinessSettingsRef(commit.db);
+  const current = await readBusinessSettings(commit);
   commit.set(ref, {...current, ...buildChanges(current)});
   return current;
 }

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   getIstDayStart,
   MAX_STATEMENT_ROWS,
+  splitSearchWords,
   type StatementRequest,
   type Transaction,
   type User,
@@ -14,11 +15,13 @@ import {Refusal} from '@server/core/refusal';
 import {countDocuments, fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection, usersCollection} from '@server/db/collections';
 import {renderStatementCsv} from '@server/documents/statement-csv';
+import {STATEMENT_LABELS} from '@server/documents/statement-labels';
 import {renderStatementPdf} from '@server/documents/statement-pdf';
 import {sumTransactions} from '@server/documents/statement-sums';
 
 /** About 200 KB per reply, so that a retry on a weak signal repeats little. */
 const CSV_CHUNK_ROW_COUNT = 1000;
+const MAX_FILE_NAME_SHOP_LENGTH = 40;
 
 /** The caller or their retailer. An admin may name any user, because a deleted account's records are kept. */
 async function fetchStatementOwner(
@@ -56,8 +59,19 @@ async function assertRowLimit(
     throw new Refusal('statement_too_long', {max_rows: maxRowCount});
 }
 
-function buildFileName({service, from_day, to_day}: StatementRequest): string {
-  return ['statement', service, from_day, 'to', to_day]
+function getShopName(owner: User, {language}: StatementRequest): string {
+  return owner.shop_name || STATEMENT_LABELS[language].deletedAccount;
+}
+
+/** A request that names a user gets that shop's first words in its file name, which tells apart a manager's downloads. */
+function buildFileName(
+  {shop_name}: User,
+  {user_id, service, from_day, to_day}: StatementRequest,
+): string {
+  const shopWords = user_id
+    ? splitSearchWords(shop_name.slice(0, MAX_FILE_NAME_SHOP_LENGTH))
+    : [];
+  return ['statement', ...shopWords, service, from_day, 'to', to_day]
     .filter(Boolean)
     .join('-');
 }
@@ -83,13 +97,14 @@ export const getStatementCsvChunk: Handler<'getStatementCsvChunk'> = async (
   const sums = sumTransactions(transactions, cursor?.sums);
   const lastOfFullChunk = transactions[CSV_CHUNK_ROW_COUNT - 1];
   const csv = await renderStatementCsv(transactions, {
+    shopName: getShopName(owner, request),
     language: request.language,
     isFirstChunk: !cursor,
     finalSums: lastOfFullChunk ? null : sums,
   });
   return {
     file: {
-      name: `${buildFileName(request)}.csv`,
+      name: `${buildFileName(owner, request)}.csv`,
       mime_type: 'text/csv',
       base64: Buffer.from(csv).toString('base64'),
     },
@@ -114,11 +129,11 @@ export const getStatementPdf: Handler<'getStatementPdf'> = async (
   await assertRowLimit(query, MAX_STATEMENT_ROWS.PDF);
   return renderStatementPdf(
     {
-      shopName: owner.shop_name,
+      shopName: getShopName(owner, request),
       request,
       transactions: await fetchAll(query),
       generatedAt: clock.now(),
     },
-    {fontDirectory, fileName: buildFileName(request)},
+    {fontDirectory, fileName: buildFileName(owner, request)},
   );
 };

@@ -19,6 +19,7 @@ import {checkEarnings} from './check-earnings';
 import {checkJournal} from './check-journal';
 import {checkLedger} from './check-ledger';
 import {checkRecords} from './check-records';
+import {checkTax} from './check-tax';
 import {readAtSnapshot, type Snapshot} from './snapshot';
 import type {WalletAudit} from './wallet-audit';
 
@@ -120,6 +121,7 @@ export function checkWallet(
     await Promise.all([
       checkHold(audit),
       checkDues(audit),
+      checkTax(audit, rows, transactions),
       checkJournal(audit, rows),
       checkRecords(audit, rows, transactions),
       checkDailyTotals(audit, transactions),

@@ -8,10 +8,11 @@ import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {earningsCollection} from '@server/db/earnings.collections';
 
-import {createLeg, type PlannedLeg} from '../journal/legs';
-import {postJournal} from '../journal/post-journal';
+import {createLeg, type PlannedLeg, sumAccountChange} from '../journal/legs';
+import {type Posting, postJournal} from '../journal/post-journal';
 import {sumJournal} from '../journal/totals';
 import {readWallet} from '../journal/wallet';
+import {postCommissionCredit} from '../tax/post-commission';
 
 const CONCURRENCY = 10;
 
@@ -21,12 +22,22 @@ async function postBalance(
   {user_id, transition_count}: EarningsAccount,
   leg: PlannedLeg,
 ): Promise<void> {
-  await postJournal(commit, {
+  const posting: Posting = {
     refType: 'earnings',
     refId: `${user_id}_${istDay(commit.now)}`,
     transitionCount: transition_count,
     legs: [leg],
-  });
+  };
+  const changePaise = sumAccountChange([leg], `wallet:${user_id}`);
+  const commission = {
+    userId: user_id,
+    amountPaise: leg.amount_paise,
+    source: 'earnings',
+  } as const;
+  if (changePaise > 0) await postCommissionCredit(commit, posting, commission);
+  else if (changePaise < 0)
+    await postCommissionReversal(commit, posting, commission, 0);
+  else await postJournal(commit, posting);
   commit.update(earningsCollection(commit.db).doc(user_id), {
     balance_paise: 0,
     transition_count: transition_count + 1,

@@ -27,6 +27,8 @@ export interface Posting {
   sale?: JournalSale;
   /** It records something that has already happened, so it is never refused: what a wallet lacks becomes debt. */
   isMandatory?: boolean;
+  /** What the commit's next entry takes from the wallet. It stays there, and repays no debt. */
+  reservedPaise?: number;
 }
 
 export function getJournalEntryId({
@@ -90,7 +92,10 @@ export async function postJournal(
       if (paysAnotherWallet(wallet, legs)) assertNotOnHold(wallet);
       assertChangeAllowed(wallet, changePaise);
     }
-    const debtLeg = findDebtLeg(wallet, changePaise);
+    const debtLeg = findDebtLeg(
+      wallet,
+      changePaise - (posting.reservedPaise ?? 0),
+    );
     if (debtLeg) legs.push(debtLeg);
   }
 

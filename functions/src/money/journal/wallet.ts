@@ -73,6 +73,7 @@ export function updateWallet(
       | 'open_item_count'
       | 'held_paise'
       | 'lent_paise'
+      | 'tax'
       | 'is_on_hold'
       | 'last_sweep'
       | 'closure'

@@ -11,6 +11,7 @@ import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {commitQueued} from '@server/db/commit-atomically';
 import {transactionTermsCollection} from '@server/db/earnings.collections';
+import {getBusinessSettingsRef} from '@server/db/settings';
 import {
   runWithDeadline,
   STATUS_TIMEOUT_MS,
@@ -24,6 +25,7 @@ import {
   updateWalletCounters,
   type WalletItemShare,
 } from '../journal/wallet';
+import {readTaxChanges} from '../tax/transaction-tax';
 import {updateAllowance} from './allowance';
 import {updateDailyTotals} from './daily-totals';
 import type {EngineRecord} from './engine-record';
@@ -71,6 +73,7 @@ export async function settleTransaction(
     ref,
     transactionTermsCollection(commit.db).doc(id),
     getWalletPath(commit.db, user_id),
+    getBusinessSettingsRef(commit.db),
   );
   const wallet = await readWallet(commit, user_id);
   const stored = await commit.getExisting(ref);
@@ -90,6 +93,7 @@ export async function settleTransaction(
 
   commit.update(ref, {
     ...changes,
+    ...(await readTaxChanges(commit, previous, {...previous, ...changes})),
     partner_id,
     needs_follow_up: isUnfinished({...stored, ...changes}),
     updated_at: getNextUpdateTime(commit, stored),

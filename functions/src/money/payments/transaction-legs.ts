@@ -13,7 +13,8 @@ import {
 } from '@server/db/earnings.collections';
 
 import {createLeg, getLegDifference, type PlannedLeg} from '../journal/legs';
-import {postJournal} from '../journal/post-journal';
+import type {Posting} from '../journal/post-journal';
+import {postWithTax} from '../tax/transaction-tax';
 
 const {
   charges,
@@ -90,7 +91,7 @@ export async function postTransactionChange(
     count: saleCount,
     volume_paise: saleCount > 0 ? next.amount_paise : 0 - next.amount_paise,
   };
-  return postJournal(commit, {
+  const posting: Posting = {
     refType: 'transaction',
     refId: next.id,
     transitionCount: next.transition_count,
@@ -101,5 +102,6 @@ export async function postTransactionChange(
     ),
     sale: saleCount === 0 ? undefined : sale,
     isMandatory: previous !== null,
-  });
+  };
+  return postWithTax(commit, posting, previous, next);
 }

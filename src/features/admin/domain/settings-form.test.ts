@@ -9,6 +9,8 @@ const SETTINGS = {
   company_upi_address: 'sample@example',
   company_bank_account: {ifsc: 'SMPL0000001', account_no: '000011112222'},
   pan_fee_paise: 10_700,
+  tds_percent: 2,
+  tds_threshold_paise: 2_000_000,
   instant_payout_limit_paise: 10_000_000,
   min_app_version: null,
   messaging_url: null,

@@ -9,6 +9,8 @@ import {
   toRupeesText,
 } from '@contract';
 
+import {percentTextSchema} from './slab-form';
+
 const {shape} = companySettingsSchema;
 
 const blankAsNullSchema = z.string().transform(text => text.trim() || null);
@@ -25,6 +27,8 @@ export const settingsFormSchema = z.object({
   instant_payout_limit_paise: rupeesOrZeroSchema.pipe(
     shape.instant_payout_limit_paise,
   ),
+  tds_percent: percentTextSchema.pipe(shape.tds_percent),
+  tds_threshold_paise: rupeesOrZeroSchema.pipe(shape.tds_threshold_paise),
   messaging_url: blankAsNullSchema.pipe(shape.messaging_url),
   support_phone: blankAsNullSchema.pipe(shape.support_phone),
   min_app_version: blankAsNullSchema.pipe(shape.min_app_version),
@@ -45,6 +49,8 @@ export function toSettingsFormValues(
     instant_payout_limit_paise: toRupeesText(
       settings.instant_payout_limit_paise,
     ),
+    tds_percent: String(settings.tds_percent),
+    tds_threshold_paise: toRupeesText(settings.tds_threshold_paise),
     messaging_url: settings.messaging_url ?? '',
     support_phone: settings.support_phone ?? '',
     min_app_version: settings.min_app_version ?? '',

@@ -17,7 +17,7 @@ import {
   toRupeesText,
 } from '@contract';
 
-const percentTextSchema = rawTextSchema
+export const percentTextSchema = rawTextSchema
   .overwrite(text => normalizeTyped(text).replace(/%$/, '').trim())
   .min(1, {error: 'required', abort: true})
   .regex(/^(\d+\.?\d*|\.\d+)$/, {error: 'slab_percent_range', abort: true})

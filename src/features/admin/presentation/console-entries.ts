@@ -6,6 +6,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Percent from 'lucide-react-native/icons/percent';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 
@@ -30,6 +31,7 @@ export const CONSOLE_ENTRIES = {
     },
     {textKey: 'admin.books', icon: Scale, route: 'AdminBooks'},
     {textKey: 'admin.debts', icon: HandCoins, route: 'AdminDebts'},
+    {textKey: 'adminTax', icon: ReceiptIndianRupee, route: 'AdminTax'},
   ],
   company: [
     {textKey: 'admin.settings', icon: Building2, route: 'AdminSettings'},

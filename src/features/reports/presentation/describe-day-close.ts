@@ -21,10 +21,13 @@ const ALWAYS_SHOWN_MOVEMENTS: WalletMovement[] = [
 const OCCASIONAL_MOVEMENTS: WalletMovement[] = [
   'refund',
   'earnings',
+  'tax',
+  'deferral',
   'topup',
   'coupon',
   'payout',
   'downline',
+  'repayment',
   'adjustment',
 ];
 

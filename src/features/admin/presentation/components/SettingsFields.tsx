@@ -60,6 +60,21 @@ export function SettingsFields({
         label={t('admin.fields.min_app_version')}
         hint={t('admin.settings.versionHint', {version: appVersion})}
       />
+      <Section title={t('tax.link')}>
+        <Text variant="small">{t('adminTax.settingsHint')}</Text>
+      </Section>
+      <TextField
+        form={form}
+        name="tds_percent"
+        kind="decimal"
+        label={t('admin.fields.tds_percent')}
+      />
+      <TextField
+        form={form}
+        name="tds_threshold_paise"
+        kind="decimal"
+        label={t('admin.fields.tds_threshold_paise')}
+      />
       <Section title={t('admin.settings.topups')}>
         <Text variant="small">{t('admin.settings.topupsHint')}</Text>
       </Section>

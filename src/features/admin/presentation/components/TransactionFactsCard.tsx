@@ -13,7 +13,7 @@ export function TransactionFactsCard({
   transaction: Transaction;
 }) {
   const {t} = useTranslation();
-  const {provider_ref, commission_paise, failure} = transaction;
+  const {provider_ref, commission_paise, tax_paise, failure} = transaction;
   const {sections} = describeReceipt(
     {transaction, shopName: ''},
     useLanguage(),
@@ -21,6 +21,7 @@ export function TransactionFactsCard({
   const rows = [
     ...sections.flat(),
     ...describeDetails({provider_ref, commission_paise}),
+    ...(tax_paise ? describeDetails({tax_paise}) : []),
     ...(failure?.code
       ? [{label: t('admin.review.failureCode'), value: failure.code}]
       : []),

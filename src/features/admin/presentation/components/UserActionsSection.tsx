@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, ListRow, Section} from '@components/ui';
 import {isPromotable, type UserProfile} from '@contract';
 import {useProfile} from '@providers/profile.context';
+import {REASON_ICONS} from '@shared/requests/appearance';
 import {useAppNavigation} from '@shared/routes';
 import {PanStandingBanner} from '@shared/users/PanStandingBanner';
 import {UserStatusButton} from '@shared/users/UserStatusButton';
@@ -63,6 +64,13 @@ export function UserActionsSection({user}: {user: UserProfile}) {
         />
       )}
       {isAgent && <ChangeMobileRow user={user} />}
+      {user.role !== 'admin' && (
+        <ListRow
+          icon={REASON_ICONS.tax}
+          title={t('tax.title')}
+          onPress={() => navigation.navigate('AdminUserTax', {userId})}
+        />
+      )}
       <ListRow
         icon={ScrollText}
         title={t('admin.audit.title')}

@@ -25,7 +25,7 @@ import {ServiceSection} from '../components/ServiceSection';
 import {StatementSheet} from '../components/StatementSheet';
 import {useReportFilter} from '../hooks/useReportFilter';
 
-export function ReportsScreen({route}: RouteProps<'Reports'>) {
+export function ReportsScreen({navigation, route}: RouteProps<'Reports'>) {
   const {t} = useTranslation();
   const language = useLanguage();
   const isOnline = useIsOnline();
@@ -51,6 +51,16 @@ export function ReportsScreen({route}: RouteProps<'Reports'>) {
               shopName: retailer.shop_name || getUserName(retailer),
             })
           : t('reports.title')
+      }
+      headerAction={
+        !retailerId &&
+        profile.role !== 'admin' && (
+          <Button
+            variant="link"
+            title={t('tax.link')}
+            onPress={() => navigation.navigate('Tax')}
+          />
+        )
       }
       footer={
         <Button

@@ -34,6 +34,8 @@ export function LedgerList({header}: {header: ReactNode}) {
         return navigation.push('Receipt', {transactionId: entry.ref_id});
       case 'topup':
         return navigation.push('TopupDetails', {topupId: entry.ref_id});
+      case 'tax':
+        return navigation.push('Tax');
       case 'repayment':
         return navigation.push('DuesDetails', {pair: getRepaymentPair(entry)});
       case 'payout':

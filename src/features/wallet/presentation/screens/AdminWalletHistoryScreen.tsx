@@ -33,6 +33,8 @@ function AgentLedgerList({userId, header}: AgentListProps) {
         return navigation.push('Receipt', {transactionId: ref_id});
       case 'topup':
         return navigation.push('TopupReview', {topupId: ref_id});
+      case 'tax':
+        return navigation.push('AdminUserTax', {userId});
       case 'payout':
         return navigation.push('AdminPayout', {payoutId: ref_id});
       default:
