@@ -29,15 +29,16 @@ test.describe('an admin', () => {
     await app.auditScreen('admin-slabs');
     await app.tap('Add slab: Balance enquiry');
     await app.fill('Commission (₹)', '0.40');
+    await app.fill("Partner's rate (₹)", '1');
     await app.tap('Continue');
     await confirmWithPin(app, admin, 'Save slab');
 
-    await app.tap('Each enquiry ₹0.40');
+    await app.tap(/^Each enquiry ₹0.40/);
     await app.fill('Commission (₹)', '0.60');
     await app.tap('Continue');
     await confirmWithPin(app, admin, 'Save slab');
 
-    await app.tap('Each enquiry ₹0.60');
+    await app.tap(/^Each enquiry ₹0.60/);
     await app.tap('Delete slab');
     await confirmWithPin(app, admin, 'Delete slab');
     await expect(card).toContainText('No commission');

@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 function saveSlab(overrides = {}, replacesMinPaise = null) {
   return admin.callWithPin('saveSlab', {
-    slab: {...SLAB, ...overrides},
+    slab: {...SLAB, partner_value: 1, ...overrides},
     replaces_min_paise: replacesMinPaise,
   });
 }
@@ -68,7 +68,7 @@ test('of simultaneous overlapping slabs from different admins, one is saved', as
   );
   const {refusals} = await callSimultaneously(6, index =>
     admins[index].callWithPin('saveSlab', {
-      slab: {...SLAB, min_paise: 10_000 + index},
+      slab: {...SLAB, partner_value: 1, min_paise: 10_000 + index},
     }),
   );
   expect(refusals.map(({reason}) => reason)).toEqual(
@@ -105,6 +105,10 @@ test.each([
   [{value: -1}, 'slab_percent_range'],
   [{type: 'flat', value: 1.5}, 'amount_format'],
   [{type: 'flat', value: 100_001}, 'slab_flat_range'],
+  [{distributor_value: -0.1}, 'slab_percent_range'],
+  [{partner_value: -101}, 'slab_percent_range'],
+  [{partner_type: 'flat', partner_value: 0.5}, 'amount_format'],
+  [{operator_id: 'jio'}, 'not_in_list'],
   [{max_paise: 9999}, 'slab_bounds_order'],
   [{service: 'aeps_be', type: 'flat', value: 50}, 'slab_enquiry_flat'],
 ])('%j is refused as %s', async (overrides, code) => {

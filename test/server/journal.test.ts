@@ -40,7 +40,7 @@ test('the same posting in a later commit throws with its cause', async () => {
   expect(await server.readBalance(agent)).toBe(500);
 });
 
-test('a withdrawal names the other side of its amount and its commission', async () => {
+test("a withdrawal names the other side of its amount, commission and partner's rate", async () => {
   const {transaction} = await agent.call('aepsTxn', buildWithdrawalInput());
   const {legs} = await server.readDocument(
     `journal/transaction_${transaction.id}_1`,
@@ -55,6 +55,11 @@ test('a withdrawal names the other side of its amount and its commission', async
       debit_account: 'expense:commission',
       credit_account: `wallet:${agent.id}`,
       amount_paise: 400,
+    },
+    {
+      debit_account: 'partner:sample-bank',
+      credit_account: 'income:partner_rates',
+      amount_paise: 480,
     },
   ]);
 });

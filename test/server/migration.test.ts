@@ -245,3 +245,13 @@ describe('after the migration', () => {
     ).toBe('bill_already_paid');
   });
 });
+
+test("a migrated user has the fields of their distributor's alerts", async () => {
+  await runMigration();
+  const {balance_paise} = await server.readDocument(AGENT_PATH);
+  expect(balance_paise).toBeGreaterThan(100_000);
+  expect(await server.readDocument(`users/${ids.agent}`)).toMatchObject({
+    balance_level: 'sufficient',
+    last_active_day: '2027-03-10',
+  });
+});

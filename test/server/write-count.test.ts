@@ -28,16 +28,16 @@ async function listWrittenPaths(sendRequest) {
     .filter(path => !path.startsWith('dev'));
 }
 
-test('a transfer writes 15 documents', async () => {
+test('a transfer writes 16 documents', async () => {
   expect(
     await listWrittenPaths(() =>
       agent.call('sendTransfer', buildTransferInput(agent, beneficiary.id)),
     ),
-  ).toHaveLength(15);
+  ).toHaveLength(16);
 });
 
-test('a withdrawal writes 12 documents', async () => {
+test('a withdrawal writes 13 documents', async () => {
   expect(
     await listWrittenPaths(() => agent.call('aepsTxn', buildWithdrawalInput())),
-  ).toHaveLength(12);
+  ).toHaveLength(13);
 });

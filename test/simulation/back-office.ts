@@ -1,21 +1,29 @@
-import {isOpenStatus} from '@contract';
+import {addPrivateRates, findSlabLoss, isOpenStatus} from '@contract';
 import {buildConfirmation} from '@dev/seed/wallet.seed';
 import {fetchAll} from '@server/db/collection';
 
 import {ignoreExpectedFailure} from './fault-injection';
 
-/** Saves one of the model's slabs. */
-export function saveSlab(admin, {service, minPaise, maxPaise, type, rate}) {
+/** Saves one of the model's slabs, and accepts its loss. */
+export function saveSlab(
+  admin,
+  {service, minPaise, maxPaise, type, rate, shareRate, partnerRate},
+) {
+  const divisor = type === 'flat' ? 1 : 100;
+  const slab = {
+    service,
+    min_paise: minPaise,
+    max_paise: maxPaise,
+    type,
+    value: rate / divisor,
+    distributor_value: shareRate / divisor,
+    partner_value: partnerRate / divisor,
+  };
   return admin.call('saveSlab', {
     pin: admin.pin,
-    slab: {
-      service,
-      min_paise: minPaise,
-      max_paise: maxPaise,
-      type,
-      value: type === 'flat' ? rate : rate / 100,
-    },
+    slab,
     replaces_min_paise: minPaise,
+    accepted_loss_paise: findSlabLoss(addPrivateRates(slab))?.loss_paise,
   });
 }
 

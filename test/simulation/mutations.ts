@@ -111,4 +111,16 @@ export const MUTATIONS = [
     original: 'transaction.cash_paise !== null',
     replacement: 'false',
   },
+  {
+    name: 'share-kept-after-reversal',
+    file: 'money/payments/transaction-legs.ts',
+    original: 'listTransactionLegs(previous, terms)',
+    replacement: 'listTransactionLegs(previous)',
+  },
+  {
+    name: 'earnings-paid-twice-a-day',
+    file: 'money/earnings/pay-earnings.ts',
+    original: 'last_paid_day === today',
+    replacement: 'false',
+  },
 ];

@@ -11,7 +11,7 @@ export const MINUTE_JOBS = [
   'finishDeletions',
 ];
 
-/** Runs the every-minute jobs, sometimes twice at once and sometimes with a fault. */
+/** Runs the every-minute jobs and the daily payment, sometimes twice at once and sometimes with a fault. */
 export async function runSchedules(world, random, countFault) {
   const {queriedReferences} = world.network;
   const firstQueryIndex = queriedReferences.length;
@@ -26,7 +26,9 @@ export async function runSchedules(world, random, countFault) {
     record: () => (hasTakenEffect = true),
   };
 
-  const jobNames = Array(runCount).fill(MINUTE_JOBS).flat();
+  const jobNames = Array(runCount)
+    .fill([...MINUTE_JOBS, 'payEarnings'])
+    .flat();
   await Promise.all(
     jobNames.map(jobName =>
       runWithFault(fault, () => ignoreExpectedFailure(world.runJob(jobName))),

@@ -46,7 +46,12 @@ export const INTERFERENCES = {
       if (!slab) return false;
       await world.model.replaceSlab(
         slab,
-        {...slab, rate: random.getInteger(1, 300)},
+        {
+          ...slab,
+          rate: random.getInteger(1, 300),
+          shareRate: random.getInteger(0, 50),
+          partnerRate: random.getInteger(0, 400) - 100,
+        },
         next => saveSlab(random.pickItem(world.admins), next),
       );
       return order.commissions.size > 1;

@@ -19,5 +19,6 @@ export async function settleWorld(world) {
   await rejectOpenRequests(world);
   await askAboutChangedEnquiries(world);
   await correctContradictions(world);
+  await world.runJob('payEarnings');
   await world.runJob('sumJournal');
 }

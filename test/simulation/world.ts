@@ -60,6 +60,7 @@ function createEmptyWorld() {
     },
     async createUser(options = {}) {
       const user = await server.createUser(options);
+      model.distributorIds.set(user.id, options.parentId);
       model.recordMovement(user.id, {
         cause: 'opening',
         from: 'company:opening',

@@ -4,7 +4,7 @@ import {addAmount, computeAllowances} from '../model/expected-books';
 const USER_ACCOUNT = /^(wallet|receivable)(:.*)?$/;
 
 /** A key that is absent from either map has an amount of 0 there. */
-function* compareAmounts(invariant, expectedAmounts, actualAmounts) {
+export function* compareAmounts(invariant, expectedAmounts, actualAmounts) {
   const keys = new Set([...expectedAmounts.keys(), ...actualAmounts.keys()]);
   for (const key of keys) {
     const expectedPaise = expectedAmounts.get(key) ?? 0;
@@ -56,7 +56,7 @@ export function* checkWallets({model, balances, stored}) {
 /** Compares the all-time net totals with the model. Which cause repays a debt depends on timing, so wallets and debts count as one. */
 export function checkTotalsByCause({movements, stored}) {
   const getKey = (cause, account) =>
-    `${cause}/${account.replace(/^(agent|wallet|receivable).*/, 'agents')}`;
+    `${cause}/${account.replace(/^(agent|wallet|receivable).*/, 'agents').replace(/^earnings:.*/, 'earnings')}`;
   const expected = new Map();
   for (const {cause, from, to, amountPaise} of movements) {
     addAmount(expected, getKey(cause, from), -amountPaise);
@@ -77,7 +77,7 @@ export function checkTotalsByPeriod({stored}) {
   for (const {service, ref_type, legs, at} of stored.journal) {
     for (const period of [formatDay(at), 'all']) {
       const getKey = (account, side) =>
-        `${period}/${service ?? ref_type}/${account.replace(USER_ACCOUNT, '$1')}/${side}`;
+        `${period}/${service ?? ref_type}/${account.replace(/^(wallet|receivable|earnings):.*/, '$1')}/${side}`;
       for (const {debit_account, credit_account, amount_paise} of legs) {
         addAmount(expected, getKey(debit_account, 'debit'), amount_paise);
         addAmount(expected, getKey(credit_account, 'credit'), amount_paise);

@@ -1,5 +1,6 @@
 import {fetchAll} from '@server/db/collection';
 
+import {addTerms, listEarningsMovements} from '../model/earnings';
 import {
   computeAccountBalances,
   listMovements,
@@ -13,6 +14,7 @@ import {
   checkWallets,
 } from './check-amounts';
 import {checkCashRecords, listDrawerViolations} from './check-cash';
+import {checkDailyPayments, checkEarningsTotals} from './check-earnings';
 import {
   checkOrders,
   checkPanApplications,
@@ -26,6 +28,10 @@ const COLLECTION_NAMES = [
   'transactions',
   'journal',
   'journalTotals',
+  'transactionTerms',
+  'earnings',
+  'earningsTotals',
+  'retailerEarnings',
   'remitters',
   'panApplications',
   'topups',
@@ -46,6 +52,8 @@ const CHECKS = [
   checkTotalsByPeriod,
   checkAllowances,
   checkCashRecords,
+  checkEarningsTotals,
+  checkDailyPayments,
 ];
 
 /** The stored documents, by collection name. */
@@ -63,12 +71,14 @@ export async function readCollections(db) {
 /** Describes every violated invariant of a settled world, whose documents are `stored`. */
 export async function listViolations(world, stored) {
   const {model, network} = world;
-  const paidOrders = listPaidOrders(
-    model,
-    network.records,
-    stored.transactions,
+  const paidOrders = addTerms(
+    listPaidOrders(model, network.records, stored.transactions),
+    stored.transactionTerms,
   );
-  const movements = listMovements(model, paidOrders);
+  const movements = [
+    ...listMovements(model, paidOrders),
+    ...listEarningsMovements(model, paidOrders, stored.earnings),
+  ];
   const balances = computeAccountBalances(model, movements);
   const state = {model, network, stored, paidOrders, movements, balances};
   return [

@@ -1,3 +1,4 @@
+import {earnAfterDeletion, reversePaidShare} from './earnings-incidents';
 import {
   closePendingWrongly,
   commitStaleFailure,
@@ -24,4 +25,6 @@ export const INCIDENTS = {
   deposit_claimed_again: claimDepositAgain,
   posting_repeated_in_commit: postTwiceInOneCommit,
   idle_wallet_edited: editIdleWallet,
+  paid_share_reversed: reversePaidShare,
+  share_after_deletion: earnAfterDeletion,
 };

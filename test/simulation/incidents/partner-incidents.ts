@@ -10,7 +10,10 @@ import {prepareRequest, SERVICE_OPERATIONS} from '../service-operations';
 const ONE_STEP_SERVICES = ['aeps_cw', 'dmt', 'recharge', 'dth', 'bill', 'pan'];
 
 /** The incident is counted as a whole, so `faultKind` is not. */
-async function sendPending({invoke}, faultKind = 'partner_stays_pending') {
+export async function sendPending(
+  {invoke},
+  faultKind = 'partner_stays_pending',
+) {
   const {transaction} = await runWithFault(
     {kind: faultKind, record() {}},
     invoke,

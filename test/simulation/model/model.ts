@@ -1,6 +1,11 @@
 import {formatMonth} from './calendar';
 import {Drawers} from './drawers';
-import {computeCommission, coversOrder, INITIAL_SLABS} from './prices';
+import {
+  computeCommission,
+  computeTerms,
+  coversOrder,
+  INITIAL_SLABS,
+} from './prices';
 
 /**
  * What the simulation requested and decided. Nothing in this directory may import
@@ -12,6 +17,8 @@ export class Model {
   /** Money that moved outside transactions, by a key that a repeated request shares. */
   movements = new Map();
   deletedUserIds = new Set();
+  /** By retailer id. */
+  distributorIds = new Map();
   drawers = new Drawers();
   /** Holds both versions of a slab while it is being saved. */
   #slabs = new Set(INITIAL_SLABS);
@@ -33,6 +40,9 @@ export class Model {
       /** The commissions and months that were in effect at some time during its calls. */
       commissions: new Set(),
       months: new Set(),
+      /** One result of `computeTerms` for each version of its slab. */
+      candidateTerms: [],
+      distributorId: this.distributorIds.get(userId),
       wasAccepted: false,
       wasReportedUnsent: false,
     };
@@ -75,7 +85,8 @@ export class Model {
   }
 
   #allowSlab(order, slab) {
-    if (coversOrder(slab, order))
-      order.commissions.add(computeCommission(order, slab));
+    if (!coversOrder(slab, order)) return;
+    order.commissions.add(computeCommission(order, slab));
+    order.candidateTerms.push(computeTerms(order, slab));
   }
 }
