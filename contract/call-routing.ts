@@ -43,7 +43,7 @@ const DEDICATED_FUNCTIONS = {
   submitPan: {...PARTNER_LIMITS, memory: '1GiB', concurrency: 8},
   approveTopup: DEFAULT_LIMITS,
   redeemCoupon: DEFAULT_LIMITS,
-  deleteAccount: DEFAULT_LIMITS,
+  deleteAccount: PARTNER_LIMITS,
 } satisfies Partial<Record<CallName, FunctionLimits>>;
 
 /** The calls that read or make a file. */

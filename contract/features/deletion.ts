@@ -1,19 +1,32 @@
 import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
-import {clientRefSchema, pinSchema} from '../input/identifiers';
+import {
+  clientRefSchema,
+  documentIdSchema,
+  pinSchema,
+} from '../input/identifiers';
 
 /** What prevents an account's deletion. */
 export const DELETION_REFUSALS = [
   'debt_outstanding',
   'dues_outstanding',
   'wallet_not_empty',
+  'cash_owed',
   'items_pending',
   'downline_not_empty',
   'earnings_unsettled',
   'last_admin',
 ] as const;
 export type DeletionBlocker = (typeof DELETION_REFUSALS)[number];
+
+/** What the user loses by the deletion. None of these prevents it. */
+export const DELETION_WARNINGS = [
+  'cash_unsettled',
+  'pan_in_progress',
+  'coupon_unused',
+] as const;
+export type DeletionWarning = (typeof DELETION_WARNINGS)[number];
 
 /** `closing`: the account is deleted once its open payouts are paid. */
 export interface DeletionResult {
@@ -24,12 +37,30 @@ export const deletionCalls = {
   listDeletionBlockers: {
     access: 'user',
     input: z.object({}),
-    result: declareResult<{blockers: DeletionBlocker[]}>(),
+    result: declareResult<{
+      blockers: DeletionBlocker[];
+      warnings: DeletionWarning[];
+    }>(),
   },
+  /** First asks the partners about every record that still has a recheck scheduled. */
   deleteAccount: {
     access: 'user',
     requiresPin: true,
+    hourlyLimit: 20,
     input: z.object({client_ref: clientRefSchema, pin: pinSchema}),
     result: declareResult<DeletionResult>(),
+  },
+  /** Reopens a closing account, and dismisses the notice of a deletion that was stopped. */
+  cancelDeletion: {
+    access: 'user',
+    input: z.object({}),
+    result: declareResult(),
+  },
+  /** Public, because a deleted account has no session with which to learn the outcome. */
+  getDeletionStatus: {
+    access: 'public',
+    hourlyLimit: 120,
+    input: z.object({user_id: documentIdSchema}),
+    result: declareResult<{is_deleted: boolean}>(),
   },
 } satisfies CallTable;

@@ -37,6 +37,7 @@ export type PayoutQueueReason =
   | 'no_partner'
   | 'agent_stopped'
   | 'kyc_not_approved'
+  | 'recently_recovered'
   | 'agent_owes'
   | 'over_daily_limit'
   | 'migrated';

@@ -1,3 +1,4 @@
+import type {DeletionBlocker} from '../features/deletion';
 import type {StateCode} from '../input/states';
 
 export type Role = 'retailer' | 'distributor' | 'admin';
@@ -81,6 +82,8 @@ export interface User {
   locked_until: number | null;
   status: UserStatus;
   status_set_by_role: Role | null;
+  /** Why a closing account was reopened, until the user dismisses the notice. */
+  deletion_blocker: DeletionBlocker | null;
   /** This and the next let the Dashboard mark news without a query. Each is absent until its first item. */
   unredeemed_coupons?: {id: string; expires_at: number}[];
   /** The tickets with an answer that the user has not opened. */

@@ -63,7 +63,10 @@ export const SCHEDULED_JOBS = {
     schedule: 'everyMinute',
     run: sendDueBillConfirmations,
   },
-  finishDeletions: {schedule: 'everyMinute', run: finishDeletions},
+  finishDeletions: {
+    schedule: 'everyMinute',
+    run: dependencies => finishDeletions(addServiceModules(dependencies)),
+  },
   scanAepsTransactions: {schedule: 'everyMinute', run: scanAepsTransactions},
   expireCoupons: {schedule: 'everyQuarterHour', run: expireCoupons},
   refreshPanApplications: {

@@ -2,7 +2,7 @@ import type {ParsedInput} from '@contract';
 import {type Secret, useSessionStore} from '@store/session.store';
 
 import {callFunction} from './call';
-import {getRefusalDetails, isReplyLost, SecretChangeError} from './errors';
+import {getRefusalDetails, isReplyLost, LostChangeError} from './errors';
 import {createPasswordProof} from './password-proof';
 import {isSignedIn, renewSession, signInWithPassword} from './sign-in';
 
@@ -23,13 +23,11 @@ async function sendSecretChange(
     const isApplied =
       mayBeApplied &&
       (await checkIsApplied().catch(() => {
-        throw new SecretChangeError(secret, 'unconfirmed');
+        throw new LostChangeError(secret, 'unconfirmed');
       }));
     if (isApplied) return;
     useSessionStore.setState({changedSecret: null});
-    throw isReplyLost(error)
-      ? new SecretChangeError(secret, 'unchanged')
-      : error;
+    throw isReplyLost(error) ? new LostChangeError(secret, 'unchanged') : error;
   }
 }
 

@@ -27,14 +27,17 @@ export function isReplyLost(error: unknown): boolean {
   return error instanceof RequestError && error.kind === 'unreachable';
 }
 
-/** A change of `secret` got no reply. A check then found it `unchanged`, or also got no reply. */
-export class SecretChangeError extends Error {
-  readonly secret: Secret;
+/** A change of `subject` got no reply. A check then found it `unchanged`, or also got no reply. */
+export class LostChangeError extends Error {
+  readonly subject: Secret | 'account';
   readonly outcome: 'unchanged' | 'unconfirmed';
 
-  constructor(secret: Secret, outcome: SecretChangeError['outcome']) {
-    super(`Change of ${secret} is ${outcome}`);
-    this.secret = secret;
+  constructor(
+    subject: Secret | 'account',
+    outcome: LostChangeError['outcome'],
+  ) {
+    super(`Change of ${subject} is ${outcome}`);
+    this.subject = subject;
     this.outcome = outcome;
   }
 }

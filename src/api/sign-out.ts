@@ -22,7 +22,11 @@ export async function endSession(
 export function watchAuthState({files, photoCache}: Devices): void {
   onAuthStateChanged(getAuth(), async user => {
     if (user) {
-      useSessionStore.setState({userId: user.uid, signOutReason: null});
+      useSessionStore.setState(({closingUserId}) => ({
+        userId: user.uid,
+        signOutReason: null,
+        closingUserId: closingUserId === user.uid ? closingUserId : null,
+      }));
       return;
     }
     useSessionStore.setState({

@@ -24,6 +24,8 @@ interface SessionState {
   signOutReason: SignOutReason | null;
   /** A change that was sent and not confirmed. If the server then ends the session, it was applied. */
   changedSecret: Secret | null;
+  /** An account whose deletion was requested. After sign-out, the server is asked for the outcome. */
+  closingUserId: string | null;
 }
 
 export const useSessionStore = createDeviceStore<SessionState>(
@@ -37,11 +39,20 @@ export const useSessionStore = createDeviceStore<SessionState>(
     lastActiveAt: 0,
     signOutReason: null,
     changedSecret: null,
+    closingUserId: null,
   },
-  ({userId, isPinVerified, lastActiveAt, lockedUntil, changedSecret}) => ({
+  ({
+    userId,
+    isPinVerified,
+    lastActiveAt,
+    lockedUntil,
+    changedSecret,
+    closingUserId,
+  }) => ({
     userId,
     lockedUntil,
     changedSecret,
+    closingUserId,
     isPinVerified,
     lastActiveAt,
   }),

@@ -73,6 +73,11 @@ const REFUSED_CALLS = [
 /** Callables that omit another user's records from their result instead of refusing. */
 const FILTERED_CALLS = [
   {
+    name: 'getDeletionStatus',
+    callerName: 'otherRetailer',
+    expected: {is_deleted: false},
+  },
+  {
     name: 'findTransactions',
     callerName: 'otherRetailer',
     expected: {transactions: [], next_cursor: null},

@@ -26,6 +26,7 @@ export const INITIAL_IDENTITY_FIELDS = {
   shop_change_status: null,
   has_shared_pan: false,
   recovered_at: null,
+  deletion_blocker: null,
   ...NO_KYC_PHOTOS,
 } satisfies Partial<User>;
 

@@ -35,6 +35,8 @@ export const adminPayouts = {
     kyc_not_approved: 'The agent’s KYC is not approved.',
     agent_owes:
       'The agent owed the company, or a review could take money back.',
+    recently_recovered:
+      'The agent’s mobile was changed, or their password or PIN reset, in the day before. Make sure that it is really them.',
     over_daily_limit: 'It is over the daily limit for instant payouts.',
     migrated: 'It is from before the upgrade. Check that nobody has paid it.',
   },

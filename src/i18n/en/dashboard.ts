@@ -22,6 +22,7 @@ export const dashboard = {
     answers: 'New answers from support: {{total}}',
   },
   blockers: {
+    account_closing: 'Locked',
     account_on_hold: 'On hold',
     kyc_required: 'Locked',
     service_paused: 'Paused',

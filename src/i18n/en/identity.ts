@@ -72,16 +72,20 @@ export const identity = {
       'No support number is listed yet. Ask the person who introduced you to Khidki.',
   },
   passwordSet: 'Your new password is set.',
+  checkingDeletion: 'Checking whether your account was deleted…',
   changed: {
     pin: 'Your PIN was changed. Sign in with your password, then enter the new PIN.',
     password: 'Your password was changed. Sign in with the new password.',
   },
   unchanged: {
+    account: 'Your account has not been deleted yet. Try again.',
     pin: 'Your PIN was not changed, and the old one still works. Try again.',
     password:
       'Your password was not changed, and the old one still works. Try again.',
   },
   unconfirmed: {
+    account:
+      'No answer came, so your account may already be deleted. Khidki tells you when the signal is back. It is safe to try again.',
     pin: 'No answer came, so your PIN may have changed. If Khidki asks you to sign in again, use the new PIN. If not, the old one still works.',
     password:
       'No answer came, so your password may have changed. When you next sign in, try the new password first, then the old one.',

@@ -46,7 +46,18 @@ export const profile = {
     confirm: 'Delete my account',
     closingTitle: 'Your account is closing',
     closingMessage:
-      'It is deleted once your money reaches your bank. If that payment is rejected, the account stays open.',
+      'Services are off. It is deleted once your money reaches your bank. If that payment is rejected, the account stays open.',
+    cancel: 'Cancel deletion',
+    stoppedTitle: 'Your account was not deleted',
+    warningsTitle: 'Before you delete',
+    warnings: {
+      cash_unsettled:
+        'Some cash with customers is not settled in Khidki. You lose that list.',
+      pan_in_progress:
+        'A PAN application is still under way. You will not be able to track it, so give the customer its acknowledgement number.',
+      coupon_unused:
+        'You have an unused coupon. Its value is lost unless you redeem it first.',
+    },
     deleted: 'Your account was deleted.',
   },
   refusals: {
@@ -54,8 +65,10 @@ export const profile = {
     password_proof_required: 'Enter your password again.',
     debt_outstanding: 'You owe the company money. Add money to repay it first.',
     wallet_not_empty: 'Your wallet still holds money.',
+    cash_owed:
+      'You still owe a customer cash. Return it and record that first.',
     items_pending:
-      'A transaction or top-up is still pending. Wait for it to finish.',
+      'A transaction or top-up is still pending or being checked. Wait for it to finish.',
     earnings_unsettled:
       'Your earnings from retailers are not settled. What is due reaches your wallet tonight; what you owe can be paid in Earnings.',
     downline_not_empty:

@@ -53,6 +53,8 @@ export const walletPayout = {
       'Your KYC is not approved, so the company checks each request.',
     agent_owes:
       'You owed the company money, or a transaction was being checked.',
+    recently_recovered:
+      'For your safety, the company checks requests for a day after your number changes or your password or PIN is reset.',
     over_daily_limit: 'It is more than what can go at once in one day.',
     migrated: 'It was requested before instant payment began.',
   },

@@ -24,6 +24,7 @@ export const dashboard: typeof english = {
     answers: 'सहायता से नए जवाब: {{total}}',
   },
   blockers: {
+    account_closing: 'लॉक',
     account_on_hold: 'रोक है',
     kyc_required: 'लॉक',
     service_paused: 'रुकी है',

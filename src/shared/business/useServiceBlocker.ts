@@ -6,7 +6,11 @@ import {useCapabilities} from './useCapabilities';
 import {useWallet} from './useWallet';
 
 export type ServiceBlocker =
-  'kyc_required' | 'account_on_hold' | 'service_unavailable' | 'service_paused';
+  | 'kyc_required'
+  | 'account_closing'
+  | 'account_on_hold'
+  | 'service_unavailable'
+  | 'service_paused';
 
 /** Returns a function that tells why a service cannot be used. The server enforces the same. */
 export function useServiceBlocker(): (
@@ -18,6 +22,7 @@ export function useServiceBlocker(): (
   const wallet = useWallet().data;
   return service => {
     if (kyc_status !== 'approved') return 'kyc_required';
+    if (wallet?.closure) return 'account_closing';
     if (wallet?.is_on_hold) return 'account_on_hold';
     if (capabilities && !capabilities.services.includes(service))
       return 'service_unavailable';

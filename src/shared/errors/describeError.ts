@@ -1,11 +1,11 @@
-import {RequestError, SecretChangeError} from '@api/errors';
+import {RequestError, LostChangeError} from '@api/errors';
 import {i18n} from '@i18n/i18n';
 import {describeRefusal} from '@i18n/messages';
 
 /** The user-facing text for any error: its cause and the next step. */
 export function describeError(error: unknown): string {
-  if (error instanceof SecretChangeError)
-    return i18n.t(`identity.${error.outcome}.${error.secret}`);
+  if (error instanceof LostChangeError)
+    return i18n.t(`identity.${error.outcome}.${error.subject}`);
   if (!(error instanceof RequestError))
     return i18n.t('common.errors.unexpected');
   if (error.refusal) return describeRefusal(error.refusal);

@@ -33,6 +33,7 @@ function createUser(id, name, fields) {
     has_shared_pan: false,
     activation: null,
     recovered_at: null,
+    deletion_blocker: null,
     pin_fail_count: 0,
     pin_epoch: 1,
     sessions_revoked_at: null,

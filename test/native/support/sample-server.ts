@@ -162,7 +162,7 @@ export const CALL_RESULTS = {
     },
   },
   getPanStanding: {is_taken: false, is_restricted: false},
-  listDeletionBlockers: {blockers: []},
+  listDeletionBlockers: {blockers: [], warnings: []},
   searchBillers: {billers: [records.biller], match_count: 1},
   sendPinOtp: {mobile: '9000000001'},
   sendTransfer: {transaction: records.transaction},

@@ -27,6 +27,8 @@ export async function createIdentityRecords(
 
 /** The rows of `CALL_TABLE` for mobiles, invitations and KYC evidence. */
 export const IDENTITY_CALLS = [
+  ['cancelDeletion', 'verified'],
+  ['getDeletionStatus', 'anyone', ({owner}) => ({user_id: owner.id})],
   ['getSupportContact', 'anyone'],
   [
     'sendClaimOtp',

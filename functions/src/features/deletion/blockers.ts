@@ -1,4 +1,9 @@
-import {DELETION_REFUSALS, type DeletionBlocker, type User} from '@contract';
+import {
+  DELETION_REFUSALS,
+  type DeletionBlocker,
+  OPEN_PAYOUT_STATUSES,
+  type User,
+} from '@contract';
 import {countDocuments} from '@server/db/collection';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
@@ -9,6 +14,8 @@ import {
 import {hasOpenDues} from '@server/money/dues';
 import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet} from '@server/money/journal/wallet';
+
+import {listUnfinishedTransactions, mayOweCustomer} from './unfinished-cash';
 
 /** The wallet is read before the queries, so its precondition detects an item that opens or settles meanwhile. */
 export async function listBlockers(
@@ -22,7 +29,8 @@ export async function listBlockers(
       countDocuments(
         payoutsCollection(db)
           .where('user_id', '==', user.id)
-          .where('status', 'in', ['pending', 'claimed']),
+          .where('status', 'in', OPEN_PAYOUT_STATUSES)
+          .where('in_review', '==', false),
       ),
       countDocuments(
         topupsCollection(db)
@@ -40,6 +48,9 @@ export async function listBlockers(
     debt_outstanding: wallet.debt_paise > 0,
     dues_outstanding: await hasOpenDues(commit, user.id),
     wallet_not_empty: wallet.balance_paise > 0,
+    cash_owed: (await listUnfinishedTransactions(db, user.id)).some(
+      mayOweCustomer,
+    ),
     items_pending:
       wallet.open_item_count > openPayoutCount || undecidedTopupCount > 0,
     downline_not_empty: retailerCount > 0,

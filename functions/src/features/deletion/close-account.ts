@@ -1,39 +1,52 @@
+import type {DeletionBlocker} from '@contract';
 import {closeAccount} from '@server/access/close-account';
 import type {Secrets} from '@server/core/dependencies';
+import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {deletionsCollection} from '@server/db/identity.collections';
-import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
+import {listBlockers} from './blockers';
+
+/** Ends the closing of an account, if it is closing. The user is shown `blocker` as the cause. */
+export async function reopenAccount(
+  commit: Commit,
+  userId: string,
+  blocker: DeletionBlocker | null,
+): Promise<void> {
+  const userRef = usersCollection(commit.db).doc(userId);
+  const deletionRef = deletionsCollection(commit.db).doc(userId);
+  const wallet = await readWallet(commit, userId);
+  if (wallet.closure === 'closed') throw new Refusal('session_ended');
+  await commit.preload(userRef, deletionRef);
+  commit.update(userRef, {deletion_blocker: blocker});
+  commit.delete(deletionRef);
+  updateWallet(commit, wallet, {closure: null});
+}
+
+export interface ClosingOutcome {
+  /** False if the account was reopened. */
+  isClosed: boolean;
+  /** The mobile before the account was anonymised. */
+  mobile: string;
+}
+
 /**
- * Closes an account in stage `closing` once nothing is open, and returns whether
- * it did. If money came back, as after a rejected payout, or a debt or earnings arose, the deletion is cancelled.
+ * Closes a closing account once nothing is open or in review; until then it returns `null`.
+ * A blocker that arose meanwhile, such as a rejected payout's refund, reopens the account.
  */
-export async function closeAccountIfSettled(
+export async function finishClosing(
   commit: Commit,
   secrets: Secrets,
   userId: string,
-): Promise<boolean> {
-  const {db} = commit;
-  const deletionRef = deletionsCollection(db).doc(userId);
+): Promise<ClosingOutcome | null> {
   const wallet = await readWallet(commit, userId);
-  const deletion = await commit.get(deletionRef);
-  if (deletion?.stage !== 'closing' || wallet.open_item_count > 0) return false;
+  if (wallet.closure !== 'closing' || wallet.open_item_count > 0) return null;
 
-  if (
-    wallet.balance_paise > 0 ||
-    wallet.debt_paise > 0 ||
-    (await hasUnsettledEarnings(commit, userId))
-  ) {
-    updateWallet(commit, wallet, {closure: null});
-    commit.delete(deletionRef);
-    return false;
-  }
-
-  const userRef = usersCollection(db).doc(userId);
-  const user = await commit.getExisting(userRef);
-  if (user.status === 'deleted') return false;
-  await closeAccount(commit, secrets, user);
-  return true;
+  const user = await commit.getExisting(usersCollection(commit.db).doc(userId));
+  const [blocker] = await listBlockers(commit, user);
+  if (blocker) await reopenAccount(commit, userId, blocker);
+  else await closeAccount(commit, secrets, user);
+  return {isClosed: !blocker, mobile: user.mobile};
 }

@@ -1,38 +1,48 @@
 import {CALLS, type DeletionResult} from '@contract';
+import {retainOtherAdmin} from '@server/access/admins';
+import {closeAccount} from '@server/access/close-account';
 import type {Handler} from '@server/access/handlers';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
+import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {deletionsCollection} from '@server/db/identity.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 
 import {listBlockers} from './blockers';
-import {closeAccountIfSettled} from './close-account';
 import {erasePersonalData} from './erase';
+import {runOutstandingRechecks} from './run-rechecks';
 
 export const deleteAccount: Handler<'deleteAccount'> = async (
   context,
   {client_ref},
 ) => {
-  const {db, caller} = context;
+  const {db, caller, secrets} = context;
   const deletionRef = deletionsCollection(db).doc(caller.id);
+  const userRef = usersCollection(db).doc(caller.id);
+  const isRechecked = await runOutstandingRechecks(context, caller.id);
 
   const isClosed = await commitAtomically(context, async commit => {
     const existing = await commit.get(deletionRef);
     if (existing) return existing.stage !== 'closing';
-    const [blocker] = await listBlockers(commit, caller);
+    const user = await commit.getExisting(userRef);
+    const [blocker] = await listBlockers(commit, user);
     if (blocker) throw new Refusal(blocker);
+    if (!isRechecked) throw new Refusal('partner_unreachable');
+    if (user.role === 'admin') await retainOtherAdmin(commit, user.id);
 
-    updateWallet(commit, await readWallet(commit, caller.id), {
-      closure: 'closing',
-    });
+    commit.update(userRef, {deletion_blocker: null});
     commit.set(deletionRef, {
-      user_id: caller.id,
+      user_id: user.id,
       client_ref,
       stage: 'closing',
       stage_started_at: commit.now,
     });
-    return closeAccountIfSettled(commit, context.secrets, caller.id);
+    const wallet = await readWallet(commit, user.id);
+    const hasOpenPayout = wallet.open_item_count > 0;
+    if (hasOpenPayout) updateWallet(commit, wallet, {closure: 'closing'});
+    else await closeAccount(commit, secrets, user);
+    return !hasOpenPayout;
   });
 
   if (isClosed) await erasePersonalData(context, caller.id);

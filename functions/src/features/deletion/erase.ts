@@ -22,7 +22,6 @@ import {duesCollection} from '@server/db/dues.collections';
 import {retailerEarningsCollection} from '@server/db/earnings.collections';
 import {ledgerCollection} from '@server/db/money.collections';
 import {panApplicationsCollection} from '@server/db/pan.collections';
-import {photosCollection} from '@server/db/photo.collections';
 import {
   ticketMessagesCollection,
   ticketsCollection,
@@ -33,6 +32,8 @@ import {
   payoutsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
+
+import {erasePhotos} from './erase-photos';
 
 const BATCH_SIZE = 400;
 const NAME_FIELDS: PayloadField[] = [
@@ -77,21 +78,17 @@ function getNameRemovals({payload}: Transaction): DocumentData {
 }
 
 async function deletePersonalRecords(
-  db: Firestore,
+  dependencies: ServerDependencies,
   userId: string,
 ): Promise<void> {
+  const {db} = dependencies;
   const ticketsQuery = ticketsCollection(db).where('user_id', '==', userId);
   // Messages go first: a ticket is the only way to find them after an interruption.
   for (const ticket of await fetchAll(ticketsQuery))
     await deleteDocuments(ticketMessagesCollection(db, ticket.id));
   await Promise.all([
     deleteDocuments(ticketsQuery),
-    deleteDocuments(photosCollection(db).where('user_id', '==', userId)),
-    deleteDocuments(
-      photosCollection(db)
-        .where('viewer_ids', 'array-contains', userId)
-        .where('purpose', '==', 'ticket'),
-    ),
+    erasePhotos(dependencies, userId),
     deleteDocuments(
       remitterGrantsCollection(db).where('user_id', '==', userId),
     ),
@@ -156,12 +153,13 @@ async function anonymiseRetainedRecords(
 
 /** Removes a closed account's Auth user and personal data. It is safe to repeat. */
 export async function erasePersonalData(
-  {db, auth}: ServerDependencies,
+  dependencies: ServerDependencies,
   userId: string,
 ): Promise<void> {
+  const {db, auth} = dependencies;
   await auth.deleteUser(userId).catch((error: {code?: string}) => {
     if (error.code !== 'auth/user-not-found') throw error;
   });
-  await deletePersonalRecords(db, userId);
+  await deletePersonalRecords(dependencies, userId);
   await anonymiseRetainedRecords(db, userId);
 }

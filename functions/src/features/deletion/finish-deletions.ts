@@ -1,7 +1,6 @@
 import pMap from 'p-map';
 
 import {MINUTE_MS} from '@contract';
-import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {fetchPages} from '@server/db/collection';
 import {commitAtomically} from '@server/db/commit-atomically';
@@ -9,25 +8,56 @@ import {
   type Deletion,
   deletionsCollection,
 } from '@server/db/identity.collections';
+import {readWallet} from '@server/money/journal/wallet';
+import type {EngineDependencies} from '@server/money/payments/service-module';
+import {runLookup} from '@server/partners/lookup';
 
-import {closeAccountIfSettled} from './close-account';
+import {finishClosing} from './close-account';
 import {erasePersonalData} from './erase';
+import {runOutstandingRechecks} from './run-rechecks';
 
 /** Longer than any call that was authorised before the account closed can run. */
 const FINAL_ERASURE_DELAY_MS = 5 * MINUTE_MS;
 const PAGE_SIZE = 100;
 const CONCURRENCY = 5;
 
+/** The outcome is also sent by SMS, because the user may no longer open the app. */
+async function advanceClosing(
+  dependencies: EngineDependencies,
+  userId: string,
+): Promise<void> {
+  const {
+    secrets,
+    partners: {sms},
+  } = dependencies;
+  const wallet = await commitAtomically(dependencies, commit =>
+    readWallet(commit, userId),
+  );
+  if (wallet.open_item_count > 0) return;
+  if (!(await runOutstandingRechecks(dependencies, userId))) return;
+
+  const outcome = await commitAtomically(dependencies, commit =>
+    finishClosing(commit, secrets, userId),
+  );
+  if (!outcome) return;
+  const {isClosed, mobile} = outcome;
+  if (isClosed) await erasePersonalData(dependencies, userId);
+  if (sms)
+    await runLookup('sms.sendNotice', () =>
+      sms.sendNotice({
+        mobile,
+        purpose: isClosed ? 'account_deleted' : 'deletion_stopped',
+      }),
+    );
+}
+
 async function advanceDeletion(
-  dependencies: ServerDependencies,
+  dependencies: EngineDependencies,
   {user_id, stage, stage_started_at}: Deletion,
 ): Promise<void> {
   const {db, clock} = dependencies;
   if (stage === 'closing') {
-    const isClosed = await commitAtomically(dependencies, commit =>
-      closeAccountIfSettled(commit, dependencies.secrets, user_id),
-    );
-    if (isClosed) await erasePersonalData(dependencies, user_id);
+    await advanceClosing(dependencies, user_id);
   } else if (clock.now() >= stage_started_at + FINAL_ERASURE_DELAY_MS) {
     await erasePersonalData(dependencies, user_id);
     await deletionsCollection(db)
@@ -38,7 +68,7 @@ async function advanceDeletion(
 
 /** Closes accounts whose payouts are paid, and repeats each erasure once, which completes an interrupted one. */
 export async function finishDeletions(
-  dependencies: ServerDependencies,
+  dependencies: EngineDependencies,
 ): Promise<void> {
   const unfinishedQuery = deletionsCollection(dependencies.db).where(
     'stage',

@@ -1,9 +1,12 @@
 import type {deletionCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
+import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 
 import {listBlockers} from './blockers';
+import {reopenAccount} from './close-account';
 import {deleteAccount, findRepeatedDeletion} from './delete-account';
+import {listWarnings} from './warnings';
 
 export const deletionHandlers: Handlers<typeof deletionCalls> = {
   deleteAccount: {findRepeat: findRepeatedDeletion, handle: deleteAccount},
@@ -11,5 +14,14 @@ export const deletionHandlers: Handlers<typeof deletionCalls> = {
     blockers: await commitAtomically(context, commit =>
       listBlockers(commit, context.caller),
     ),
+    warnings: await listWarnings(context, context.caller.id),
   }),
+  cancelDeletion: context =>
+    commitAtomically(context, commit =>
+      reopenAccount(commit, context.caller.id, null),
+    ),
+  async getDeletionStatus({db}, {user_id}) {
+    const user = (await usersCollection(db).doc(user_id).get()).data();
+    return {is_deleted: user?.status === 'deleted'};
+  },
 };

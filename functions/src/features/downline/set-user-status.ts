@@ -1,4 +1,5 @@
 import {canOverrule, type ParsedInput, type User} from '@contract';
+import {retainOtherAdmin} from '@server/access/admins';
 import {recordAudit} from '@server/access/audit';
 import {assertManages} from '@server/access/authorize';
 import type {CallContext, Handler} from '@server/access/handlers';
@@ -37,11 +38,16 @@ async function disableUser(
   context: CallContext,
   input: StatusInput,
 ): Promise<void> {
-  await updateUserAndEndSessions(context, input.user_id, (user, commit) => {
-    assertCanSetStatus(context.caller, user);
-    recordStatusAudit(commit, context.caller, user, input);
-    return {status: 'disabled', status_set_by_role: context.caller.role};
-  });
+  await updateUserAndEndSessions(
+    context,
+    input.user_id,
+    async (user, commit) => {
+      assertCanSetStatus(context.caller, user);
+      if (user.role === 'admin') await retainOtherAdmin(commit, user.id);
+      recordStatusAudit(commit, context.caller, user, input);
+      return {status: 'disabled', status_set_by_role: context.caller.role};
+    },
+  );
   await context.auth.updateUser(input.user_id, {disabled: true});
 }
 

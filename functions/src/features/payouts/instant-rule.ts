@@ -3,6 +3,7 @@ import {
   type HolderNameStatus,
   isAgentStopped,
   isHolderNameAccepted,
+  isRecentlyRecovered,
   type PayoutQueueReason,
   type User,
   type Wallet,
@@ -22,7 +23,7 @@ export interface PayoutFacts {
 
 /** The instant-payout rule: why a payout of `amountPaise` must wait for an admin, or `null` if it is instant. */
 export function findQueueReason(
-  {agent, wallet, nameStatus, partnerId, instantLeftPaise}: PayoutFacts,
+  {agent, wallet, nameStatus, partnerId, instantLeftPaise, now}: PayoutFacts,
   amountPaise: number,
 ): PayoutQueueReason | null {
   if (!isHolderNameAccepted(nameStatus)) return 'name_unconfirmed';
@@ -30,6 +31,7 @@ export function findQueueReason(
   if (isAgentStopped(agent, wallet)) return 'agent_stopped';
   // Until KYC is approved, an agent can change their name to any holder's.
   if (agent.kyc_status !== 'approved') return 'kyc_not_approved';
+  if (isRecentlyRecovered(agent, now)) return 'recently_recovered';
   if (getShortfallPaise(wallet, 0) > 0) return 'agent_owes';
   if (amountPaise > instantLeftPaise) return 'over_daily_limit';
   return null;

@@ -1,3 +1,4 @@
+import {skipToken, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@components/ui';
@@ -14,6 +15,26 @@ export function SignOutNotice() {
   const {t} = useTranslation();
   const signOutReason = useSessionStore(state => state.signOutReason);
   const changedSecret = useSessionStore(state => state.changedSecret);
+  const closingUserId = useSessionStore(state => state.closingUserId);
+  const deletionCheck = useQuery({
+    queryKey: ['closingAccount', closingUserId],
+    queryFn: closingUserId
+      ? () => resolveClosingAccount(closingUserId)
+      : skipToken,
+  });
+
+  if (closingUserId)
+    return (
+      <Banner
+        tone="pending"
+        message={t('identity.checkingDeletion')}
+        actions={
+          deletionCheck.isError
+            ? [{title: t('common.retry'), onPress: deletionCheck.refetch}]
+            : []
+        }
+      />
+    );
   if (changedSecret)
     return (
       <Banner tone="success" message={t(`identity.changed.${changedSecret}`)} />

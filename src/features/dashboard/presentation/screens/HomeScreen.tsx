@@ -6,6 +6,7 @@ import {IconButton, Section, Text} from '@components/ui';
 import {isOlderVersion} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {useProfile} from '@providers/profile.context';
+import {DeletionBanner} from '@shared/business/DeletionBanner';
 import {HoldBanner} from '@shared/business/HoldBanner';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {AppScreen} from '@shared/layout/AppScreen';
@@ -61,6 +62,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
       <InterruptedFormBanners />
       {isAgent && (
         <>
+          <DeletionBanner />
           <KycBanner />
           <HoldBanner />
           <UnresolvedBanners />

@@ -1,26 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
-import {callFunction} from '@api/call';
-import {endSession} from '@api/sign-out';
+import {deleteAccount} from '@api/delete-account';
 import {useProfile} from '@providers/profile.context';
 import {useClientRef} from '@shared/checkout/client-ref';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
-import {useSessionStore} from '@store/session.store';
 
 export function DeleteAccountSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
-  const {shop_name, mobile} = useProfile();
+  const {id, shop_name, mobile} = useProfile();
   const clientRef = useClientRef();
-  const deleteAccount = async (pin: string) => {
-    const {status} = await callFunction('deleteAccount', {
-      client_ref: clientRef,
-      pin,
-    });
-    if (status === 'closing') return;
-    await endSession();
-    // Set separately, because the profile listener may have ended the session first.
-    useSessionStore.setState({signOutReason: 'account_deleted'});
-  };
   return (
     <PinActionSheet
       title={t('profile.deletion.title')}
@@ -30,7 +18,7 @@ export function DeleteAccountSheet({onClose}: {onClose(): void}) {
       ]}
       confirmTitle={t('profile.deletion.confirm')}
       confirmVariant="danger"
-      action={deleteAccount}
+      action={pin => deleteAccount(id, {client_ref: clientRef, pin})}
       onClose={onClose}
     />
   );

@@ -34,6 +34,12 @@ export function DeletionBlockers({
         onPress: () => navigate('Payout', {amountPaise: balancePaise}),
       },
     ],
+    cash_owed: [
+      {
+        title: t('cash.unfinished.title'),
+        onPress: () => navigate('Unfinished'),
+      },
+    ],
     items_pending: [
       {
         title: t('dashboard.tiles.history'),

@@ -1,15 +1,16 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCallQuery} from '@api/useCall';
-import {Button, MessageCard, Skeleton, Text} from '@components/ui';
+import {Button, Skeleton, Text} from '@components/ui';
+import {DeletionBanner} from '@shared/business/DeletionBanner';
 import {useWallet} from '@shared/business/useWallet';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 
 import {DeleteAccountSheet} from '../components/DeleteAccountSheet';
 import {DeletionBlockers} from '../components/DeletionBlockers';
+import {DeletionWarnings} from '../components/DeletionWarnings';
 
 export function DeleteAccountScreen() {
   const {t} = useTranslation();
@@ -24,12 +25,7 @@ export function DeleteAccountScreen() {
   if (wallet?.closure === 'closing') {
     return (
       <AppScreen title={t('profile.deletion.title')}>
-        <MessageCard
-          icon={Hourglass}
-          tone="pending"
-          title={t('profile.deletion.closingTitle')}
-          message={t('profile.deletion.closingMessage')}
-        />
+        <DeletionBanner />
       </AppScreen>
     );
   }
@@ -46,11 +42,14 @@ export function DeleteAccountScreen() {
       }>
       <Text tone="neutral">{t('profile.deletion.explanation')}</Text>
       <QueryView query={blockersQuery} skeleton={<Skeleton rowCount={1} />}>
-        {({blockers}) => (
-          <DeletionBlockers
-            blockers={blockers}
-            balancePaise={wallet?.balance_paise ?? 0}
-          />
+        {({blockers, warnings}) => (
+          <>
+            <DeletionBlockers
+              blockers={blockers}
+              balancePaise={wallet?.balance_paise ?? 0}
+            />
+            <DeletionWarnings warnings={warnings} />
+          </>
         )}
       </QueryView>
       {isConfirming && (
