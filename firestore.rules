@@ -122,7 +122,7 @@ service cloud.firestore {
     }
 
     match /retailerEarnings/{id} {
-      allow read: if isAdmin() || isUser(resource.data.user_id);
+      allow read: if isAdmin() || isApprovedUser(resource.data.user_id);
     }
 
     match /settings/business {

@@ -37,6 +37,7 @@ const SCREENS_BY_ROLE = {
     {link: 'Review queue', text: 'Review queue'},
     {link: 'Payouts', text: 'To pay'},
     {link: 'Tickets', text: 'Answered'},
+    {link: 'Risk alerts', text: 'Nothing to check'},
     {link: 'Users', text: /\d{10}/},
     {link: 'Coupons', text: 'Issue a coupon'},
     {link: 'Find by reference', text: 'Find a transaction', isPreloaded: true},

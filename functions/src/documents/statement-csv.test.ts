@@ -94,3 +94,12 @@ test('preserves commas, quotes and Hindi in a name', async () => {
     name,
   );
 });
+
+test.each(['Sample;=6*7;x', 'Sample\t=6*7'])(
+  'quotes %p, which another delimiter would split',
+  async name => {
+    expect(await renderFile({payload: {beneficiary_name: name}})).toContain(
+      `,"${name}",`,
+    );
+  },
+);

@@ -9,6 +9,7 @@ import {
   type Transaction,
 } from '@contract';
 
+import {stringifyCsv} from './csv';
 import {STATEMENT_LABELS} from './statement-labels';
 import {sumTransactions} from './statement-sums';
 
@@ -101,13 +102,11 @@ export async function renderStatementCsv(
   transactions: readonly Transaction[],
   {shopName, language, isFirstChunk, finalSums}: CsvChunkOptions,
 ): Promise<string> {
-  // Loaded here, so that only the `files` function loads it.
-  const {stringify} = await import('csv-stringify/sync');
   const records = transactions.map(transaction =>
     buildRecord(transaction, language),
   );
   if (finalSums) records.push(buildTotalsRecord(finalSums, language));
-  return stringify(
+  return stringifyCsv(
     records.map(record => ({...record, retailerShop: shopName})),
     {
       bom: isFirstChunk,
@@ -116,8 +115,6 @@ export async function renderStatementCsv(
         key,
         header: STATEMENT_LABELS[language][key],
       })),
-      escape_formulas: true,
-      record_delimiter: 'windows',
     },
   );
 }

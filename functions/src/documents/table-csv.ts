@@ -1,5 +1,7 @@
 import type {DocumentFile} from '@contract';
 
+import {stringifyCsv} from './csv';
+
 export function formatDecimalRupees(amountPaise: number): string {
   return (amountPaise / 100).toFixed(2);
 }
@@ -9,13 +11,7 @@ export async function renderCsvFile(
   name: string,
   rows: string[][],
 ): Promise<DocumentFile> {
-  // Loaded here, so that only the `files` function loads it.
-  const {stringify} = await import('csv-stringify/sync');
-  const csv = stringify(rows, {
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-  });
+  const csv = await stringifyCsv(rows, {bom: true});
   return {
     name,
     mime_type: 'text/csv',

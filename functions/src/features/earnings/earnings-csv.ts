@@ -14,6 +14,7 @@ import {
   earningsTotalsCollection,
   retailerEarningsCollection,
 } from '@server/db/earnings.collections';
+import {stringifyCsv} from '@server/documents/csv';
 import {STATEMENT_LABELS} from '@server/documents/statement-labels';
 
 interface Table {
@@ -66,14 +67,12 @@ async function renderTable(
   {headers, rows}: Table,
   language: Language,
 ): Promise<string> {
-  // Loaded here, so that only the `files` function loads it.
-  const {stringify} = await import('csv-stringify/sync');
   const labels = STATEMENT_LABELS[language];
   const totalRow = {
     cells: headers.map((_, index) => (index === 0 ? labels.total : '')),
     sums: sumEarnings(rows.map(({sums}) => sums)),
   };
-  return stringify(
+  return stringifyCsv(
     [
       [...headers, labels.transactionCount, labels.amount, labels.earnings],
       ...[...rows, totalRow].map(({cells, sums}) => [
@@ -85,8 +84,6 @@ async function renderTable(
     ],
     {
       bom: true,
-      record_delimiter: 'windows',
-      escape_formulas: true,
       // A negative number is not a formula.
       cast: {number: value => ({value: String(value), escape_formulas: false})},
     },

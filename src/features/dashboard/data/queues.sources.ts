@@ -1,5 +1,5 @@
 import type {ListSource} from '@api/sources';
-import type {Payout, Ticket, Transaction} from '@contract';
+import type {Payout, RiskAlert, Ticket, Transaction} from '@contract';
 
 export const OPEN_REVIEWS_SOURCE: ListSource<Transaction> = {
   path: 'transactions',
@@ -18,5 +18,10 @@ export const STUCK_PAYOUTS_SOURCE: ListSource<Payout> = {
 
 export const OPEN_TICKETS_SOURCE: ListSource<Ticket> = {
   path: 'tickets',
+  where: [['status', '==', 'open']],
+};
+
+export const OPEN_RISK_ALERTS_SOURCE: ListSource<RiskAlert> = {
+  path: 'riskAlerts',
   where: [['status', '==', 'open']],
 };

@@ -25,6 +25,8 @@ export type Tile = {
   icon: LucideIcon;
   /** The tile is locked while this service is blocked. */
   service?: Service;
+  /** The tile is locked while the user's own KYC is not approved. */
+  needsKyc?: boolean;
 } & {[Name in RouteName]: {route: Name; params?: RouteParams[Name]}}[RouteName];
 
 export const SERVICE_TILES: Tile[] = [
@@ -78,9 +80,14 @@ const AGENT_TILES: Tile[] = [
 export const BUSINESS_TILES: Record<Role, Tile[]> = {
   retailer: AGENT_TILES,
   distributor: [
-    {name: 'approvals', icon: ClipboardCheck, route: 'Approvals'},
-    {name: 'downline', icon: Users, route: 'Downline'},
-    {name: 'sendMoney', icon: HandCoins, route: 'SendMoney'},
+    {
+      name: 'approvals',
+      icon: ClipboardCheck,
+      route: 'Approvals',
+      needsKyc: true,
+    },
+    {name: 'downline', icon: Users, route: 'Downline', needsKyc: true},
+    {name: 'sendMoney', icon: HandCoins, route: 'SendMoney', needsKyc: true},
     {name: 'dues', icon: NotebookPen, route: 'Dues'},
     ...AGENT_TILES,
   ],

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {IconDisc, Text, Touchable} from '@components/ui';
+import {useProfile} from '@providers/profile.context';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {useAppNavigation} from '@shared/routes';
 
@@ -16,9 +17,11 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getBlocker = useServiceBlocker();
+  const isApproved = useProfile().kyc_status === 'approved';
 
-  const renderTile = ({name, icon, service, route, params}: Tile) => {
-    const blocker = service && getBlocker(service);
+  const renderTile = ({name, icon, service, needsKyc, route, params}: Tile) => {
+    const blocker =
+      needsKyc && !isApproved ? 'kyc_required' : service && getBlocker(service);
     return (
       <View key={name} className="w-1/4">
         <Touchable

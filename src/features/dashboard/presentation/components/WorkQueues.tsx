@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Headset from 'lucide-react-native/icons/headset';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,6 +21,7 @@ import {useAppNavigation} from '@shared/routes';
 
 import {
   OPEN_REVIEWS_SOURCE,
+  OPEN_RISK_ALERTS_SOURCE,
   OPEN_TICKETS_SOURCE,
   STUCK_PAYOUTS_SOURCE,
   UNPAID_PAYOUTS_SOURCE,
@@ -28,7 +30,12 @@ import {
 interface QueueCardProps {
   title: string;
   icon: LucideIcon;
-  route: 'Approvals' | 'AdminReviews' | 'AdminPayouts' | 'AdminTickets';
+  route:
+    | 'Approvals'
+    | 'AdminReviews'
+    | 'AdminPayouts'
+    | 'AdminTickets'
+    | 'AdminRiskAlerts';
   /** An unknown count is never shown as 0. */
   count: number | undefined;
 }
@@ -68,7 +75,7 @@ function useApprovalCount(): number | undefined {
   return addKnownCounts(topupCount, kycCount);
 }
 
-/** The admin's four queues with their live counts. */
+/** The admin's queues with their live counts. */
 export function WorkQueues() {
   const {t} = useTranslation();
   const approvalCount = useApprovalCount();
@@ -77,6 +84,7 @@ export function WorkQueues() {
     useLiveCount(UNPAID_PAYOUTS_SOURCE),
     useLiveCount(STUCK_PAYOUTS_SOURCE),
   );
+  const alertCount = useLiveCount(OPEN_RISK_ALERTS_SOURCE);
   const ticketCount = useLiveCount(OPEN_TICKETS_SOURCE);
   return (
     <Section title={t('admin.queues.title')}>
@@ -106,6 +114,14 @@ export function WorkQueues() {
           icon={Headset}
           route="AdminTickets"
           count={ticketCount}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <QueueCard
+          title={t('admin.risk.title')}
+          icon={ShieldAlert}
+          route="AdminRiskAlerts"
+          count={alertCount}
         />
       </View>
     </Section>

@@ -34,7 +34,7 @@ import {UpdateScreen} from './UpdateScreen';
 
 export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
   const {t} = useTranslation();
-  const {name, shop_name, role} = useProfile();
+  const {name, shop_name, role, kyc_status} = useProfile();
   const isAgent = role !== 'admin';
   const {appVersion} = useDevices();
   const minimumVersion = useBusinessSettings().data?.min_app_version;
@@ -70,7 +70,9 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <DebtSection />
           <NoticeBanner />
           <PauseBanners />
-          {role === 'distributor' && <NetworkSection />}
+          {role === 'distributor' && kyc_status === 'approved' && (
+            <NetworkSection />
+          )}
           <WalletCard />
           <SweepReport />
           <Section title={t('dashboard.services')}>
