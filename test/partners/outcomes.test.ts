@@ -61,6 +61,16 @@ describe.each([
     prepareRequest: prepareBillPaymentRequest,
   },
   {
+    service: 'payout',
+    partnerName: 'payout',
+    receiptField: 'bank_reference',
+    declineReason: 'account_invalid',
+    prepareRequest: () => ({
+      ...buildMoneyRequest(),
+      account: sandbox.payoutAccount,
+    }),
+  },
+  {
     service: 'pan',
     partnerName: 'pan',
     receiptField: 'ack_no',
@@ -70,7 +80,10 @@ describe.each([
 ])(
   '$service',
   ({service, partnerName, receiptField, declineReason, prepareRequest}) => {
-    const partner = SERVICE_MODULES[service].selectPartner(sandbox.partners);
+    const partner =
+      service === 'payout'
+        ? sandbox.partners.payouts
+        : SERVICE_MODULES[service].selectPartner(sandbox.partners);
 
     describeIfConnected(partner)('outcomes', () => {
       let request;

@@ -55,6 +55,11 @@ export const sandbox = {
     accountNo: '000123456789',
     ifsc: 'SBIN0001234',
   },
+  payoutAccount: {
+    holderName: 'SAMPLE AGENT',
+    accountNo: '000011117788',
+    ifsc: 'SBIN0001234',
+  },
   prepaidSubscriber: {
     service: 'recharge',
     number: '8123456789',

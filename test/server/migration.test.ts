@@ -222,6 +222,21 @@ describe('after the migration', () => {
     );
   });
 
+  test("a payout stays manual after its holder's name is approved", async () => {
+    const payout_id = ids.claimedPayout;
+    await callAs('admin', 'releasePayout', {payout_id});
+    await callAs('admin', 'decidePayoutName', {
+      payout_id,
+      expected_status: 'unconfirmed',
+      decision: 'approved',
+    });
+    expect(await server.readDocument(`payouts/${payout_id}`)).toMatchObject({
+      status: 'pending',
+      queue_reason: 'migrated',
+      reference: null,
+    });
+  });
+
   test('a reference stored with its label cannot be claimed again', async () => {
     const request = callAs('agent', 'requestTopup', {
       ...buildDepositInput(),

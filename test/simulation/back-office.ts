@@ -45,8 +45,27 @@ export function decideReview({admins: [admin]}, {id, status}, isSuccess) {
   });
 }
 
+async function correctPayouts({db, network, admins: [admin]}) {
+  for (const {id, status, reference} of await fetchAll(
+    db.collection('payouts').where('in_review', '==', true),
+  )) {
+    if (status === 'sending') continue;
+    const isPaid = network.records.get(reference)?.status === 'success';
+    await ignoreExpectedFailure(
+      admin.call('resolvePayoutReview', {
+        pin: admin.pin,
+        payout_id: id,
+        expected_status: status,
+        resolution: isPaid ? 'mark_success' : 'mark_failed',
+        reason: 'Simulated',
+      }),
+    );
+  }
+}
+
 /** Ends each review of a final status as the partner's record says. Open transactions are left to the schedule. */
 export async function correctContradictions(world) {
+  await correctPayouts(world);
   const reviews = await fetchAll(
     world.db.collection('transactions').where('in_review', '==', true),
   );

@@ -6,6 +6,7 @@ import {
 
 export const MINUTE_JOBS = [
   'requeryTransactions',
+  'requeryPayouts',
   'sumJournal',
   'checkQrTopups',
   'finishDeletions',

@@ -63,6 +63,7 @@ export function createSimulatedPartners(standIns, network, generation) {
     },
     bills: connectPartner(standIns.bills, 'bills'),
     recharge: connectPartner(standIns.recharge, 'recharge'),
+    payouts: connectPartner(standIns.payouts, 'payouts'),
     pan: connectPartner(standIns.pan, 'pan'),
     upiCollection: {
       ...standIns.upiCollection,

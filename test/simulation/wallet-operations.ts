@@ -33,7 +33,7 @@ export function prepareDeposit({world, agent, random}, input, decision) {
   };
 }
 
-/** A payout of `amountPaise`, and an admin's `decision`. */
+/** A payout of `amountPaise`. If it is queued, `decision` is an admin's, or `cancelled` by the agent. */
 export function preparePayout({world, agent, random}, amountPaise, decision) {
   const admin = random.pickItem(world.admins);
   const input = {...buildConfirmation(agent), amount_paise: amountPaise};
@@ -43,10 +43,16 @@ export function preparePayout({world, agent, random}, amountPaise, decision) {
     utr: generateDigits(16),
     reason: 'Simulated',
   };
+  world.model.payouts.addRequest(agent.id, input.client_ref, amountPaise);
   let isClaimed = false;
   return {
     invoke: () => agent.call('requestPayout', input),
-    async invokeSecondStep({id}) {
+    async invokeSecondStep({id, reference}) {
+      if (reference !== null) return;
+      if (decision === 'cancelled') {
+        await agent.call('cancelPayout', {payout_id: id});
+        return;
+      }
       if (!isClaimed) await admin.call('claimPayout', {payout_id: id});
       isClaimed = true;
       await admin.call('finishPayout', {...completion, payout_id: id});
@@ -131,11 +137,24 @@ export const WALLET_OPERATIONS = {
   },
 
   payout: {
-    faultKinds: [],
+    faultKinds: [
+      'partner_timeout_before_acting',
+      'partner_timeout_after_acting',
+      'partner_late_answer',
+      'partner_late_processing',
+      'partner_reversal_after_success',
+      'partner_success_after_failure',
+      'adapter_stalls_past_deadline',
+    ],
     commitCount: 6,
     async prepare(context) {
       const {random} = context;
-      const decision = random.pickItem(['paid', 'paid', 'rejected']);
+      const decision = random.pickItem([
+        'paid',
+        'paid',
+        'rejected',
+        'cancelled',
+      ]);
       return preparePayout(context, pickAmountPaise(random), decision);
     },
   },

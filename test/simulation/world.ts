@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {SAMPLE_COMPANY_SETTINGS} from '@dev/seed/admin.seed';
+import {addOwnPayoutAccount} from '@dev/seed/payouts.seed';
 import {
   addSampleBeneficiary,
   generateRemitterMobile,
@@ -16,6 +17,7 @@ import {saveSlab} from './back-office';
 import {batchConcurrentReads} from './batch-reads';
 import {FaultyNetwork} from './faulty-network';
 import {Model} from './model/model';
+import {INSTANT_PAYOUT_LIMIT_PAISE} from './model/payouts';
 import {INITIAL_SLABS} from './model/prices';
 import {createSimulatedPartners} from './simulated-partners';
 
@@ -58,6 +60,11 @@ function createEmptyWorld() {
       clock.advance(durationMs);
       network.runDueEvents();
     },
+    /** Makes the payouts of `agent` instant. */
+    async addOwnAccount(agent) {
+      await addOwnPayoutAccount(server.db, agent);
+      model.payouts.ownAccountUserIds.add(agent.id);
+    },
     async createUser(options = {}) {
       const user = await server.createUser(options);
       model.distributorIds.set(user.id, options.parentId);
@@ -75,7 +82,10 @@ function createEmptyWorld() {
 async function setUpCompany(admin) {
   await admin.call('updateSettings', {
     pin: admin.pin,
-    changes: SAMPLE_COMPANY_SETTINGS,
+    changes: {
+      ...SAMPLE_COMPANY_SETTINGS,
+      instant_payout_limit_paise: INSTANT_PAYOUT_LIMIT_PAISE,
+    },
   });
   for (const slab of INITIAL_SLABS) await saveSlab(admin, slab);
 }
@@ -86,7 +96,9 @@ async function createAgents(world, parentId, balancesPaise) {
   const agents = [];
   for (const balancePaise of balancesPaise) {
     const agent = await world.createUser({parentId, balancePaise});
-    await addPayoutAccount(world.db, agent);
+    // The first agent of each group has a doubtful holder's name, so their payouts are queued.
+    if (agents.length === 0) await addPayoutAccount(world.db, agent);
+    else await world.addOwnAccount(agent);
     const remitter = await verifySampleRemitter(
       world.db,
       agent,

@@ -55,7 +55,10 @@ export function* checkOrders({model, stored}) {
 }
 
 export function* checkPartnerRecords({network, stored}) {
-  const transactionsByReference = indexBy(stored.transactions, 'reference');
+  const transactionsByReference = indexBy(
+    [...stored.transactions, ...stored.payouts],
+    'reference',
+  );
   for (const [reference, record] of network.records) {
     const transaction = transactionsByReference.get(reference);
     if (

@@ -15,6 +15,7 @@ import {
 } from './check-amounts';
 import {checkCashRecords, listDrawerViolations} from './check-cash';
 import {checkDailyPayments, checkEarningsTotals} from './check-earnings';
+import {checkPayoutLimits, checkPayouts} from './check-payouts';
 import {
   checkOrders,
   checkPanApplications,
@@ -46,6 +47,8 @@ const CHECKS = [
   checkOrders,
   checkPartnerRecords,
   checkPanApplications,
+  checkPayouts,
+  checkPayoutLimits,
   checkAccounts,
   checkWallets,
   checkTotalsByCause,
@@ -71,6 +74,7 @@ export async function readCollections(db) {
 /** Describes every violated invariant of a settled world, whose documents are `stored`. */
 export async function listViolations(world, stored) {
   const {model, network} = world;
+  model.recordInstantPayouts(network.records, stored.payouts);
   const paidOrders = addTerms(
     listPaidOrders(model, network.records, stored.transactions),
     stored.transactionTerms,

@@ -6,6 +6,12 @@ import {
   retireAdapter,
 } from './partner-incidents';
 import {
+  contradictPayouts,
+  holdAgent,
+  overlapSweeps,
+  raceForPayoutLimit,
+} from './payout-incidents';
+import {
   claimDepositAgain,
   correctBeyondWallet,
   editIdleWallet,
@@ -24,6 +30,10 @@ export const INCIDENTS = {
   correction_exceeds_wallet: correctBeyondWallet,
   deposit_claimed_again: claimDepositAgain,
   posting_repeated_in_commit: postTwiceInOneCommit,
+  payouts_contradicted: contradictPayouts,
+  payouts_race_for_limit: raceForPayoutLimit,
+  agent_put_on_hold: holdAgent,
+  sweeps_overlap: overlapSweeps,
   idle_wallet_edited: editIdleWallet,
   paid_share_reversed: reversePaidShare,
   share_after_deletion: earnAfterDeletion,

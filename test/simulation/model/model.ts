@@ -1,5 +1,6 @@
 import {formatMonth} from './calendar';
 import {Drawers} from './drawers';
+import {Payouts} from './payouts';
 import {
   computeCommission,
   computeTerms,
@@ -20,6 +21,7 @@ export class Model {
   /** By retailer id. */
   distributorIds = new Map();
   drawers = new Drawers();
+  payouts = new Payouts();
   /** Holds both versions of a slab while it is being saved. */
   #slabs = new Set(INITIAL_SLABS);
   #runningCalls = new Set();
@@ -82,6 +84,15 @@ export class Model {
   /** `from` and `to` are journal accounts, except that `agent:{uid}` is a wallet less its debt. */
   recordMovement(key, {cause, from, to, amountPaise}) {
     this.movements.set(`${cause}/${key}`, {cause, from, to, amountPaise});
+  }
+
+  /** Adds the instant payouts to `movements`. Call it once the partners' records are final. */
+  recordInstantPayouts(partnerRecords, storedPayouts) {
+    for (const {id, ...movement} of this.payouts.listInstantMovements(
+      partnerRecords,
+      storedPayouts,
+    ))
+      this.recordMovement(id, movement);
   }
 
   #allowSlab(order, slab) {
