@@ -66,6 +66,13 @@ async function listExpectedChanges(
       payout.id,
       isPayoutRefunded(payout) ? 0 : -payout.amount_paise,
     ]),
+    repayment: duesEntries
+      .flat()
+      .filter(({kind}) => kind === 'repaid')
+      .map(({id, lender_id, amount_paise}) => [
+        id,
+        lender_id === wallet.user_id ? amount_paise : -amount_paise,
+      ]),
     coupon: coupons.map(({id, status, value_paise}) => [
       id,
       status === 'redeemed' ? value_paise : 0,

@@ -12,7 +12,10 @@ import {createLeg, type PlannedLeg, sumAccountChange} from '../journal/legs';
 import {type Posting, postJournal} from '../journal/post-journal';
 import {sumJournal} from '../journal/totals';
 import {readWallet} from '../journal/wallet';
-import {postCommissionCredit} from '../tax/post-commission';
+import {
+  postCommissionCredit,
+  postCommissionReversal,
+} from '../tax/post-commission';
 
 const CONCURRENCY = 10;
 
