@@ -42,11 +42,10 @@ export const deletionCalls = {
       warnings: DeletionWarning[];
     }>(),
   },
-  /** First asks the partners about every record that still has a recheck scheduled. */
+  /** Unless it is already blocked, it first asks the partners about every record that still has a recheck scheduled. */
   deleteAccount: {
     access: 'user',
     requiresPin: true,
-    hourlyLimit: 20,
     input: z.object({client_ref: clientRefSchema, pin: pinSchema}),
     result: declareResult<DeletionResult>(),
   },

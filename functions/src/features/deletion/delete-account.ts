@@ -1,10 +1,11 @@
-import {CALLS, type DeletionResult} from '@contract';
+import {CALLS, type DeletionResult, type User} from '@contract';
 import {retainOtherAdmin} from '@server/access/admins';
 import {closeAccount} from '@server/access/close-account';
 import type {Handler} from '@server/access/handlers';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {deletionsCollection} from '@server/db/identity.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
@@ -13,6 +14,11 @@ import {listBlockers} from './blockers';
 import {erasePersonalData} from './erase';
 import {runOutstandingRechecks} from './run-rechecks';
 
+async function assertNoBlocker(commit: Commit, user: User): Promise<void> {
+  const [blocker] = await listBlockers(commit, user);
+  if (blocker) throw new Refusal(blocker);
+}
+
 export const deleteAccount: Handler<'deleteAccount'> = async (
   context,
   {client_ref},
@@ -20,14 +26,17 @@ export const deleteAccount: Handler<'deleteAccount'> = async (
   const {db, caller, secrets} = context;
   const deletionRef = deletionsCollection(db).doc(caller.id);
   const userRef = usersCollection(db).doc(caller.id);
+  // No partner is asked about an account that is blocked anyway.
+  await commitAtomically(context, async commit => {
+    if (!(await commit.get(deletionRef))) await assertNoBlocker(commit, caller);
+  });
   const isRechecked = await runOutstandingRechecks(context, caller.id);
 
   const isClosed = await commitAtomically(context, async commit => {
     const existing = await commit.get(deletionRef);
     if (existing) return existing.stage !== 'closing';
     const user = await commit.getExisting(userRef);
-    const [blocker] = await listBlockers(commit, user);
-    if (blocker) throw new Refusal(blocker);
+    await assertNoBlocker(commit, user);
     if (!isRechecked) throw new Refusal('partner_unreachable');
     if (user.role === 'admin') await retainOtherAdmin(commit, user.id);
 

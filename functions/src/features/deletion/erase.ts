@@ -7,6 +7,7 @@ import {
 
 import type {PayloadField, Transaction} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import {bankBalancesCollection} from '@server/db/bank.collections';
 import {
   billConfirmationsCollection,
   fetchedBillsCollection,
@@ -22,6 +23,7 @@ import {duesCollection} from '@server/db/dues.collections';
 import {retailerEarningsCollection} from '@server/db/earnings.collections';
 import {ledgerCollection} from '@server/db/money.collections';
 import {panApplicationsCollection} from '@server/db/pan.collections';
+import {agentLocationsCollection} from '@server/db/risk.collections';
 import {
   ticketMessagesCollection,
   ticketsCollection,
@@ -30,6 +32,7 @@ import {remitterGrantsCollection} from '@server/db/transfer.collections';
 import {
   payoutAccountsCollection,
   payoutsCollection,
+  sweepsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
 
@@ -97,6 +100,9 @@ async function deletePersonalRecords(
     ),
     deleteDocuments(fetchedBillsCollection(db).where('user_id', '==', userId)),
     payoutAccountsCollection(db).doc(userId).delete(),
+    sweepsCollection(db).doc(userId).delete(),
+    agentLocationsCollection(db).doc(userId).delete(),
+    bankBalancesCollection(db).doc(userId).delete(),
     certificatesCollection(db).doc(userId).delete(),
   ]);
 }

@@ -1,6 +1,7 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
+import {resolveClosingAccount} from '@api/delete-account';
 import {Banner} from '@components/ui';
 import {useSessionStore} from '@store/session.store';
 
