@@ -47,7 +47,7 @@ export interface RouteParams {
   };
   Wallet: undefined;
   Topup: {amountPaise: number} | undefined;
-  TopupDetails: {topupId: string};
+  TopupDetails: {topupId: string; isJustSent?: boolean};
   PayoutDetails: {payoutId: string};
   Payout: {amountPaise: number} | undefined;
   /** With `userId`, the report of one of the distributor's retailers. */

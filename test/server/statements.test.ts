@@ -38,6 +38,21 @@ function executeAt(istTime, order, user = agent) {
 }
 
 describe('the CSV', () => {
+  test('names the shop in its rows and in its file name', async () => {
+    await executeAt(MORNING, WITHDRAWAL);
+    const admin = await server.createUser({role: 'admin', shop_name: 'Office'});
+    const chunk = await admin.call('getStatementCsvChunk', {
+      ...MARCH,
+      user_id: agent.id,
+    });
+    expect(parseChunks(chunk).rows).toMatchObject([
+      {Shop: 'Sample Seva Kendra'},
+    ]);
+    expect(chunk.file.name).toBe(
+      'statement-sample-seva-kendra-2027-03-01-to-2027-03-31.csv',
+    );
+  });
+
   test('covers whole IST days, newest first', async () => {
     await executeAt('2027-03-10T23:59:59.999', WITHDRAWAL);
     const first = await executeAt('2027-03-11T00:00', WITHDRAWAL);

@@ -123,4 +123,23 @@ export const MUTATIONS = [
     original: 'last_paid_day === today',
     replacement: 'false',
   },
+  {
+    name: 'credit-not-added-to-dues',
+    file: 'features/topups/settle-topup.ts',
+    original: "topup.terms === 'credit'",
+    replacement: 'false',
+  },
+  {
+    name: 'tax-omits-earlier-commission',
+    file: 'money/tax/withholding.ts',
+    original: 'Math.min(commissionPaise, unpaidPaise)',
+    replacement:
+      'Math.min(Math.floor((commissionPaise * settings.tds_percent) / 100), unpaidPaise)',
+  },
+  {
+    name: 'reversal-takes-tax-from-principal',
+    file: 'money/tax/transaction-tax.ts',
+    original: 'previous.withheld_paise ?? 0',
+    replacement: '0',
+  },
 ];

@@ -36,6 +36,11 @@ test.each([
   ['coupons', 'redeemed'],
   ['payouts', 'paid'],
   ['debts', 'recovered'],
+  ['dues', 'lent'],
+  ['dues', 'collected'],
+  ['dues', 'repaid'],
+  ['withholdings', 'tax'],
+  ['withholdings', 'deferral'],
 ])('some %s end as %s', (kind, status) => {
   expect(report.statusCounts[kind][status]).toBeGreaterThan(0);
 });

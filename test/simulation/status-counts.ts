@@ -5,7 +5,7 @@ export function addStatusCount(statusCounts, kind, status, count) {
   statusCounts[kind][status] = (statusCounts[kind][status] ?? 0) + count;
 }
 
-/** Record counts as `{[kind]: {[status]: count}}`. `kind` is a collection, a service within `transactions`, or `debts`. */
+/** Record counts as `{[kind]: {[status]: count}}`. `kind` is a collection, a service within `transactions`, `debts`, `dues` or `withholdings`. */
 export function countStatuses(stored) {
   const statusCounts = {};
   for (const name of COLLECTION_NAMES) {
@@ -20,6 +20,12 @@ export function countStatuses(stored) {
       addStatusCount(statusCounts, 'debts', 'incurred', 1);
     if (leg.credit_account.startsWith('receivable:'))
       addStatusCount(statusCounts, 'debts', 'recovered', 1);
+  }
+  for (const {kind} of stored.duesEntries)
+    addStatusCount(statusCounts, 'dues', kind, 1);
+  for (const {ref_type, reason} of stored.ledger) {
+    if (ref_type === 'tax')
+      addStatusCount(statusCounts, 'withholdings', reason, 1);
   }
   return statusCounts;
 }

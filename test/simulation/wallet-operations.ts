@@ -3,6 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {generateDigits} from '@dev/partners/network';
 import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
 
+import {DISTRIBUTOR_FUNDING} from './dues-operations';
+
 const COUPON_VALUE_PAISE = 10_000;
 
 const pickAmountPaise = random => random.getInteger(100, 4000) * 100;
@@ -85,6 +87,8 @@ export const WALLET_OPERATIONS = {
       return prepareDeposit(context, input, decision);
     },
   },
+
+  distributor_funding: DISTRIBUTOR_FUNDING,
 
   qr_topup: {
     faultKinds: [],

@@ -19,6 +19,7 @@ import {FaultyNetwork} from './faulty-network';
 import {Model} from './model/model';
 import {INSTANT_PAYOUT_LIMIT_PAISE} from './model/payouts';
 import {INITIAL_SLABS} from './model/prices';
+import {TAX_SETTINGS} from './model/tax';
 import {createSimulatedPartners} from './simulated-partners';
 
 const START_TIME = '2027-01-28T20:00:00+05:30';
@@ -84,6 +85,7 @@ async function setUpCompany(admin) {
     pin: admin.pin,
     changes: {
       ...SAMPLE_COMPANY_SETTINGS,
+      ...TAX_SETTINGS,
       instant_payout_limit_paise: INSTANT_PAYOUT_LIMIT_PAISE,
     },
   });

@@ -47,6 +47,7 @@ const SCREENS_BY_ROLE = {
 const CONSOLE_SCREENS = [
   {link: 'Commission slabs', text: '₹100 to ₹1,000'},
   {link: 'Books check', text: 'Check everything'},
+  {link: 'TDS by PAN', text: 'No TDS in this quarter'},
   {link: 'Debts', text: 'Nobody owes'},
   {link: 'Shared PANs', text: 'No PAN is shared'},
   {link: 'Audit log', text: 'Audit log'},

@@ -45,8 +45,6 @@ export const dashboard = {
     rateCard: 'Rate card',
     certificate: 'Certificate',
     devices: 'Devices',
-    sendMoney: 'Send money',
-    dues: 'Dues',
     downline: 'Downline',
     approvals: 'Approvals',
     users: 'Users',

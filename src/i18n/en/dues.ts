@@ -1,5 +1,6 @@
 export const dues = {
   title: 'Dues',
+  titleWithTotal: 'Dues {{amount}}',
   toCollect: 'To collect',
   youOweName: 'You owe {{name}}',
   dueAfter: 'Due {{amount}}',

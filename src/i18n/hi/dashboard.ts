@@ -47,8 +47,6 @@ export const dashboard: typeof english = {
     rateCard: 'रेट कार्ड',
     certificate: 'प्रमाणपत्र',
     devices: 'डिवाइस',
-    sendMoney: 'पैसे भेजें',
-    dues: 'उधारी',
     downline: 'डाउनलाइन',
     approvals: 'मंज़ूरी',
     users: 'यूज़र',

@@ -2,6 +2,7 @@ import type {dues as english} from '../en/dues';
 
 export const dues: typeof english = {
   title: 'उधारी',
+  titleWithTotal: 'उधारी {{amount}}',
   toCollect: 'वसूलना है',
   youOweName: '{{name}} को देना है',
   dueAfter: 'बाकी {{amount}}',

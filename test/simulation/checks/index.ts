@@ -6,6 +6,7 @@ import {
   listMovements,
   listPaidOrders,
 } from '../model/expected-books';
+import {computeTaxAccounts, listTaxMovements} from '../model/tax';
 import {
   checkAccounts,
   checkAllowances,
@@ -14,6 +15,7 @@ import {
   checkWallets,
 } from './check-amounts';
 import {checkCashRecords, listDrawerViolations} from './check-cash';
+import {checkDues} from './check-dues';
 import {checkDailyPayments, checkEarningsTotals} from './check-earnings';
 import {checkPayoutLimits, checkPayouts} from './check-payouts';
 import {
@@ -28,6 +30,9 @@ const COLLECTION_NAMES = [
   'wallets',
   'transactions',
   'journal',
+  'ledger',
+  'dues',
+  'duesEntries',
   'journalTotals',
   'transactionTerms',
   'earnings',
@@ -55,6 +60,7 @@ const CHECKS = [
   checkTotalsByPeriod,
   checkAllowances,
   checkCashRecords,
+  checkDues,
   checkEarningsTotals,
   checkDailyPayments,
 ];
@@ -81,6 +87,7 @@ export async function listViolations(world, stored) {
   );
   const movements = [
     ...listMovements(model, paidOrders),
+    ...listTaxMovements(computeTaxAccounts(stored.ledger)),
     ...listEarningsMovements(model, paidOrders, stored.earnings),
   ];
   const balances = computeAccountBalances(model, movements);

@@ -1,3 +1,4 @@
+import {clearDuesAfterMove} from './dues-incidents';
 import {earnAfterDeletion, reversePaidShare} from './earnings-incidents';
 import {
   closePendingWrongly,
@@ -28,6 +29,7 @@ export const INCIDENTS = {
   adapter_removed: removeAdapter,
   stale_failure_after_success: commitStaleFailure,
   correction_exceeds_wallet: correctBeyondWallet,
+  dues_cleared_after_move: clearDuesAfterMove,
   deposit_claimed_again: claimDepositAgain,
   posting_repeated_in_commit: postTwiceInOneCommit,
   payouts_contradicted: contradictPayouts,

@@ -17,6 +17,8 @@ export class Model {
   orders = new Map();
   /** Money that moved outside transactions, by a key that a repeated request shares. */
   movements = new Map();
+  /** `[retailer id, signed paise]`, by the `client_ref` of the call that changed the dues. */
+  duesChanges = new Map();
   deletedUserIds = new Set();
   /** By retailer id. */
   distributorIds = new Map();

@@ -4,8 +4,6 @@ import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Percent from 'lucide-react-native/icons/percent';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -87,8 +85,6 @@ export const BUSINESS_TILES: Record<Role, Tile[]> = {
       needsKyc: true,
     },
     {name: 'downline', icon: Users, route: 'Downline', needsKyc: true},
-    {name: 'sendMoney', icon: HandCoins, route: 'SendMoney', needsKyc: true},
-    {name: 'dues', icon: NotebookPen, route: 'Dues'},
     ...AGENT_TILES,
   ],
   admin: [

@@ -5,22 +5,32 @@ import {useLiveDocument} from '@api/useLive';
 import {Card, Section, Text} from '@components/ui';
 import {getIstMonth, istDay, MINUTE_MS, sumEarningsTotals} from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {getEarningsTotalsSource, RETAILER_ALERTS} from '@shared/network/network.sources';
+import {
+  getEarningsTotalsSource,
+  RETAILER_ALERTS,
+} from '@shared/network/network.sources';
 import {useAppNavigation} from '@shared/routes';
 import {formatKnownRupees} from '@utils/formatKnownRupees';
 import {useNow} from '@utils/useNow';
 
+import {FundingButtons} from './FundingButtons';
 import {PendingDecisionsRow, RetailerAlertRow} from './NetworkAlerts';
 
 function PeriodFigures({title, period}: {title: string; period: string}) {
   const {t} = useTranslation();
-  const totals = useLiveDocument(getEarningsTotalsSource(useProfile().id, period)).data;
+  const totals = useLiveDocument(
+    getEarningsTotalsSource(useProfile().id, period),
+  ).data;
   const sums = totals === undefined ? undefined : sumEarningsTotals(totals);
   return (
     <View role="group" aria-label={title} className="min-w-[45%] grow">
       <Text variant="caption">{title}</Text>
       <Text variant="figure">{formatKnownRupees(sums?.share_paise)}</Text>
-      <Text variant="caption">{t('earnings.volumeOf', {amount: formatKnownRupees(sums?.volume_paise)})}</Text>
+      <Text variant="caption">
+        {t('earnings.volumeOf', {
+          amount: formatKnownRupees(sums?.volume_paise),
+        })}
+      </Text>
     </View>
   );
 }
@@ -34,13 +44,20 @@ export function NetworkSection() {
   return (
     <Section
       title={t('earnings.home.title')}
-      action={{title: t('earnings.title'), onPress: () => navigation.navigate('Earnings')}}>
+      action={{
+        title: t('earnings.title'),
+        onPress: () => navigation.navigate('Earnings'),
+      }}>
       <Card>
         <View className="flex-row flex-wrap gap-3">
           <PeriodFigures title={t('earnings.home.today')} period={today} />
-          <PeriodFigures title={t('earnings.home.thisMonth')} period={getIstMonth(now)} />
+          <PeriodFigures
+            title={t('earnings.home.thisMonth')}
+            period={getIstMonth(now)}
+          />
         </View>
       </Card>
+      <FundingButtons />
       <PendingDecisionsRow />
       {RETAILER_ALERTS.map(alert => (
         <RetailerAlertRow key={alert} alert={alert} today={today} />

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner, Card, DetailRows, Section} from '@components/ui';
+import {Banner, Button, Card, DetailRows, Section} from '@components/ui';
+import {canReceiveMoney} from '@contract';
+import {RetailerDuesRow} from '@shared/dues/DuesRows';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import type {RouteProps} from '@shared/routes';
@@ -13,7 +15,7 @@ import {useLanguage} from '@store/preferences.store';
 import {ActivitySection, VolumeCard} from '../components/RetailerBusiness';
 import {RetailerStatusBanner} from '../components/RetailerStatusBanner';
 
-export function RetailerScreen({route}: RouteProps<'Retailer'>) {
+export function RetailerScreen({navigation, route}: RouteProps<'Retailer'>) {
   const {t} = useTranslation();
   const language = useLanguage();
   const {userId, isJustAdded} = route.params;
@@ -22,6 +24,15 @@ export function RetailerScreen({route}: RouteProps<'Retailer'>) {
     <AppScreen
       title={
         retailer.data ? getUserName(retailer.data) : t('common.roles.retailer')
+      }
+      footer={
+        retailer.data &&
+        canReceiveMoney(retailer.data) && (
+          <Button
+            title={t('dues.send.title')}
+            onPress={() => navigation.navigate('SendAmount', {userId})}
+          />
+        )
       }>
       <QueryView query={retailer}>
         {user =>
@@ -40,6 +51,7 @@ export function RetailerScreen({route}: RouteProps<'Retailer'>) {
               <RetailerStatusBanner user={user} />
               <ActivationBanner user={user} />
               <VolumeCard userId={userId} />
+              <RetailerDuesRow userId={userId} />
               <ActivitySection userId={userId} />
               {user.status !== 'deleted' && (
                 <Section title={t('downline.details')}>

@@ -57,7 +57,8 @@ export function SendAmountScreen({
   const request = useRequestSubmission({
     getSource: (callerId, clientRef) =>
       getTopupSource(getTopupId(callerId, clientRef)),
-    onCreated: topupId => navigation.replace('TopupDetails', {topupId}),
+    onCreated: topupId =>
+      navigation.replace('TopupDetails', {topupId, isJustSent: true}),
   });
 
   const footer = retailer && canReceiveMoney(retailer) && (

@@ -62,14 +62,26 @@ function TopupDetails({topup}: {topup: TopupRequest}) {
   );
 }
 
-export function TopupDetailsScreen({route}: RouteProps<'TopupDetails'>) {
+export function TopupDetailsScreen({
+  navigation,
+  route,
+}: RouteProps<'TopupDetails'>) {
   const {t} = useTranslation();
   const query = useLiveDocument(getTopupSource(route.params.topupId));
   const titleKey = query.data?.is_sent
     ? 'wallet.ledger.reasons.topup'
     : 'wallet.topup.detailsTitle';
   return (
-    <AppScreen title={t(titleKey)}>
+    <AppScreen
+      title={t(titleKey)}
+      footer={
+        route.params.isJustSent && (
+          <Button
+            title={t('common.done')}
+            onPress={() => navigation.popToTop()}
+          />
+        )
+      }>
       <DocumentView query={query}>
         {topup => <TopupDetails topup={topup} />}
       </DocumentView>
