@@ -28,6 +28,7 @@ export * from './micro-atm';
 export * from './pan';
 export * from './partner-steps';
 export * from './profile';
+export * from './queues';
 export * from './receipt';
 export * from './recharge';
 export * from './reports';

@@ -25,7 +25,7 @@ export interface ListState<Item> extends Loadable<Item[]> {
   loadNextPage?(): void;
 }
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   list: ListState<Item>;
   renderItem(item: Item): ReactElement;
   /** Scrolls with the rows. Its children are 12 points apart. */

@@ -79,3 +79,8 @@ export function onSnapshot(target, _options, observer) {
   });
   return () => clearTimeout(timer);
 }
+
+export async function getCountFromServer(target) {
+  const {docs} = await getDocsFromServer(target);
+  return {data: () => ({count: docs.length})};
+}

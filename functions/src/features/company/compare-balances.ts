@@ -12,6 +12,10 @@ import {
 import type {Handler} from '@server/access/handlers';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
+import {
+  bankBalancesCollection,
+  COMPANY_BANK_ACCOUNT_ID,
+} from '@server/db/bank.collections';
 import {companyEntriesCollection} from '@server/db/company.collections';
 import {fetchClosingRows} from '@server/money/books/balances';
 import {readAtSnapshot, type Snapshot} from '@server/money/books/snapshot';
@@ -60,7 +64,9 @@ async function compareBank(
   snapshot: Snapshot,
   currentRows: TotalsRow[],
 ): Promise<BankComparison | null> {
-  const statement = await snapshot.get(snapshot.db.doc('bankBalances/company'));
+  const statement = await snapshot.get(
+    bankBalancesCollection(snapshot.db).doc(COMPANY_BANK_ACCOUNT_ID),
+  );
   if (!statement) return null;
   const {day, closing_paise} = statement;
   const [rows, backdatedPaise] = await Promise.all([

@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
+import {useLiveList} from '@api/useLive';
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type Transaction} from '@contract';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {AppScreen} from '@shared/layout/AppScreen';
-import {PagedList} from '@shared/layout/PagedList';
+import {QueueList} from '@shared/queues/QueueList';
 import {useAppNavigation} from '@shared/routes';
 import {useUserName} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
@@ -37,11 +37,22 @@ function ReviewRow({transaction}: {transaction: Transaction}) {
 
 export function ReviewQueueScreen() {
   const {t} = useTranslation();
-  const queue = usePagedList(REVIEW_QUEUE_SOURCE);
+  const queue = useLiveList(REVIEW_QUEUE_SOURCE);
   return (
     <AppScreen title={t('admin.review.title')} layout="list">
-      <PagedList
-        list={queue}
+      <QueueList
+        queue={queue}
+        searchLabel={t('queues.searchPayments')}
+        getFacts={transaction => ({
+          agentIds: [transaction.user_id],
+          amountPaise: transaction.amount_paise,
+          references: [
+            transaction.reference,
+            transaction.provider_ref,
+            transaction.payload.bank_reference,
+          ],
+          text: t(`services.${transaction.service}`),
+        })}
         renderItem={transaction => <ReviewRow transaction={transaction} />}
         empty={{
           icon: CircleCheck,

@@ -2,7 +2,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
 import {Tabs} from '@components/filters';
 import {ListRow} from '@components/ui';
 import {
@@ -12,7 +11,7 @@ import {
   type RiskAlertStatus,
 } from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
-import {PagedList} from '@shared/layout/PagedList';
+import {QueueTab} from '@shared/queues/QueueTab';
 import {useAppNavigation} from '@shared/routes';
 import {getUserName} from '@shared/users/appearance';
 import {useUser} from '@shared/users/useUser';
@@ -39,15 +38,17 @@ function RiskAlertRow({alert}: {alert: RiskAlert}) {
 export function RiskAlertsScreen() {
   const {t} = useTranslation();
   const [status, setStatus] = useState<RiskAlertStatus>('open');
-  const alerts = usePagedList(getRiskAlertsSource(status));
   const statusOptions = RISK_ALERT_STATUSES.map(value => ({
     value,
     label: t(`admin.risk.statuses.${value}`),
   }));
   return (
     <AppScreen title={t('admin.risk.title')} layout="list">
-      <PagedList
-        list={alerts}
+      <QueueTab
+        source={getRiskAlertsSource(status)}
+        isFinishedWork={status !== 'open'}
+        searchLabel={t('queues.searchAgents')}
+        getFacts={alert => ({agentIds: alert.user_ids})}
         renderItem={alert => <RiskAlertRow alert={alert} />}
         header={
           <Tabs

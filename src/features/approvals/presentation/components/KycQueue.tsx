@@ -1,12 +1,12 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
+import {useLiveList} from '@api/useLive';
 import {formatIst} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getPendingKycSource} from '@shared/approvals/approvals.sources';
 import {useShopChanges} from '@shared/approvals/useShopChanges';
-import {PagedList} from '@shared/layout/PagedList';
+import {QueueList} from '@shared/queues/QueueList';
 import {useAppNavigation} from '@shared/routes';
 import {UserRow} from '@shared/users/UserRow';
 import {useLanguage} from '@store/preferences.store';
@@ -15,15 +15,17 @@ export function KycQueue() {
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const users = usePagedList(getPendingKycSource(useProfile()));
+  const users = useLiveList(getPendingKycSource(useProfile()));
   const shopChanges = useShopChanges();
   const shopChangePill = {
     label: t('identity.shopChange.pill'),
     tone: 'primary',
   } as const;
   return (
-    <PagedList
-      list={{...users, data: users.data && [...shopChanges, ...users.data]}}
+    <QueueList
+      queue={{...users, data: users.data && [...shopChanges, ...users.data]}}
+      searchLabel={t('queues.searchAgents')}
+      getFacts={user => ({agentIds: [user.id], references: [user.pan]})}
       renderItem={user => (
         <UserRow
           user={user}

@@ -1,12 +1,12 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
+import {useLiveList} from '@api/useLive';
 import {ListRow} from '@components/ui';
 import {formatIst, formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getPendingTopupsSource} from '@shared/approvals/approvals.sources';
-import {PagedList} from '@shared/layout/PagedList';
+import {QueueList} from '@shared/queues/QueueList';
 import {TOPUP_ICONS} from '@shared/requests/appearance';
 import {getTopupMethod} from '@shared/requests/topup-state';
 import {useAppNavigation} from '@shared/routes';
@@ -32,10 +32,17 @@ function PendingTopupRow({topup}: {topup: TopupRequest}) {
 
 export function TopupQueue() {
   const {t} = useTranslation();
-  const topups = usePagedList(getPendingTopupsSource(useProfile()));
+  const topups = useLiveList(getPendingTopupsSource(useProfile()));
   return (
-    <PagedList
-      list={topups}
+    <QueueList
+      queue={topups}
+      searchLabel={t('queues.searchPayments')}
+      getFacts={topup => ({
+        agentIds: [topup.user_id],
+        amountPaise: topup.amount_paise,
+        references: [topup.utr, topup.reference],
+        text: topup.requester?.name,
+      })}
       renderItem={topup => <PendingTopupRow topup={topup} />}
       empty={{
         icon: ClipboardCheck,

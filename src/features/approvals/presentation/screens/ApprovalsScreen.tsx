@@ -3,10 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Tabs} from '@components/filters';
-import {
-  formatPendingCount,
-  usePendingCounts,
-} from '@shared/approvals/usePendingCounts';
+import {usePendingCounts} from '@shared/approvals/usePendingCounts';
 import {AppScreen} from '@shared/layout/AppScreen';
 
 import {KycQueue} from '../components/KycQueue';
@@ -24,9 +21,7 @@ export function ApprovalsScreen() {
 
   const getTabLabel = (name: Queue) => {
     const label = t(`approvals.${name}.tab`);
-    return counts[name] === 0
-      ? label
-      : `${label} (${formatPendingCount(counts[name])})`;
+    return counts[name] === 0 ? label : `${label} (${counts[name]})`;
   };
 
   return (

@@ -7,10 +7,12 @@ import {ListRow, Section, Sheet, Text} from '@components/ui';
 import {COMPANY_EXPORTS, type CompanyExport} from '@contract';
 import {formatPeriod} from '@shared/company/periods';
 import {DocumentButtons} from '@shared/documents/DocumentButtons';
+import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
 export function ExportSection({period}: {period: string}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const periodText = formatPeriod(period, useLanguage());
   const [openKind, setOpenKind] = useState<CompanyExport | null>(null);
   return (
@@ -24,6 +26,12 @@ export function ExportSection({period}: {period: string}) {
           onPress={() => setOpenKind(kind)}
         />
       ))}
+      <ListRow
+        icon={FileSpreadsheet}
+        title={t('company.exports.tds.title')}
+        subtitle={t('company.exports.tds.summary')}
+        onPress={() => navigation.navigate('AdminTax')}
+      />
       {openKind && (
         <Sheet
           title={t(`company.exports.${openKind}.title`)}

@@ -1,9 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  formatPendingCount,
-  usePendingCounts,
-} from '@shared/approvals/usePendingCounts';
+import {usePendingCounts} from '@shared/approvals/usePendingCounts';
 
 import {Badge} from './Badge';
 import {HOME_PENDING_LIMIT} from './NetworkAlerts';
@@ -13,7 +10,7 @@ export function ApprovalsBadge() {
   const {t} = useTranslation();
   const {topups, kyc} = usePendingCounts(HOME_PENDING_LIMIT);
   if (topups + kyc === 0) return null;
-  const total = formatPendingCount(topups + kyc, HOME_PENDING_LIMIT);
+  const total = String(topups + kyc);
   return (
     <Badge
       text={total}

@@ -6,8 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {useLiveList} from '@api/useLive';
 import {ListRow} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
-import {formatPendingCount, usePendingCounts} from '@shared/approvals/usePendingCounts';
-import {getRetailerAlertSource, type RetailerAlert} from '@shared/network/network.sources';
+import {usePendingCounts} from '@shared/approvals/usePendingCounts';
+import {
+  getRetailerAlertSource,
+  type RetailerAlert,
+} from '@shared/network/network.sources';
 import {useAppNavigation} from '@shared/routes';
 
 /** These two limits keep a distributor's home within 30 reads, whatever the size of the downline. */
@@ -23,7 +26,7 @@ export function PendingDecisionsRow() {
   const counts = usePendingCounts(HOME_PENDING_LIMIT);
   const summaries = (['topups', 'kyc'] as const)
     .filter(queue => counts[queue] > 0)
-    .map(queue => `${t(`approvals.${queue}.tab`)}: ${formatPendingCount(counts[queue], HOME_PENDING_LIMIT)}`);
+    .map(queue => `${t(`approvals.${queue}.tab`)}: ${counts[queue]}`);
   if (summaries.length === 0) return null;
   return (
     <ListRow
@@ -36,7 +39,13 @@ export function PendingDecisionsRow() {
 }
 
 /** The first retailers to whom `alert` applies. It renders nothing if there are none. */
-export function RetailerAlertRow({alert, today}: {alert: RetailerAlert; today: string}) {
+export function RetailerAlertRow({
+  alert,
+  today,
+}: {
+  alert: RetailerAlert;
+  today: string;
+}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const retailers = useLiveList({
@@ -44,13 +53,20 @@ export function RetailerAlertRow({alert, today}: {alert: RetailerAlert; today: s
     limit: SHOWN_NAME_COUNT + 1,
   }).data;
   if (!retailers?.length) return null;
-  const names = retailers.slice(0, SHOWN_NAME_COUNT).map(({name}) => name).join(', ');
+  const names = retailers
+    .slice(0, SHOWN_NAME_COUNT)
+    .map(({name}) => name)
+    .join(', ');
   return (
     <ListRow
       icon={ALERT_ICONS[alert]}
       iconTone="pending"
       title={t(`earnings.alerts.${alert}.title`)}
-      subtitle={retailers.length > SHOWN_NAME_COUNT ? t('earnings.home.andMore', {names}) : names}
+      subtitle={
+        retailers.length > SHOWN_NAME_COUNT
+          ? t('earnings.home.andMore', {names})
+          : names
+      }
       onPress={() => navigation.navigate('Downline', {alert})}
     />
   );

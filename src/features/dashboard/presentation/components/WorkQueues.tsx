@@ -7,16 +7,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useLiveCount} from '@api/useLiveCount';
 import {IconDisc, Section, Text, Touchable} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
 import {
   getPendingKycSource,
   getPendingTopupsSource,
 } from '@shared/approvals/approvals.sources';
-import {
-  formatPendingCount,
-  useLiveCount,
-} from '@shared/approvals/usePendingCounts';
+import {useShopChanges} from '@shared/approvals/useShopChanges';
 import {useAppNavigation} from '@shared/routes';
 
 import {
@@ -26,6 +24,9 @@ import {
   STUCK_PAYOUTS_SOURCE,
   UNPAID_PAYOUTS_SOURCE,
 } from '../../data/queues.sources';
+
+/** A partner's outage can put thousands of transactions in review. */
+const REVIEW_LISTENER_LIMIT = 100;
 
 interface QueueCardProps {
   title: string;
@@ -42,7 +43,7 @@ interface QueueCardProps {
 
 function QueueCard({title, icon, route, count}: QueueCardProps) {
   const navigation = useAppNavigation();
-  const countText = count === undefined ? '…' : formatPendingCount(count);
+  const countText = count === undefined ? '…' : String(count);
   return (
     <Touchable
       aria-label={`${title}: ${countText}`}
@@ -72,14 +73,15 @@ function useApprovalCount(): number | undefined {
   const profile = useProfile();
   const topupCount = useLiveCount(getPendingTopupsSource(profile));
   const kycCount = useLiveCount(getPendingKycSource(profile));
-  return addKnownCounts(topupCount, kycCount);
+  const shopChangeCount = useShopChanges().length;
+  return addKnownCounts(topupCount, addKnownCounts(kycCount, shopChangeCount));
 }
 
 /** The admin's queues with their live counts. */
 export function WorkQueues() {
   const {t} = useTranslation();
   const approvalCount = useApprovalCount();
-  const reviewCount = useLiveCount(OPEN_REVIEWS_SOURCE);
+  const reviewCount = useLiveCount(OPEN_REVIEWS_SOURCE, REVIEW_LISTENER_LIMIT);
   const payoutCount = addKnownCounts(
     useLiveCount(UNPAID_PAYOUTS_SOURCE),
     useLiveCount(STUCK_PAYOUTS_SOURCE),

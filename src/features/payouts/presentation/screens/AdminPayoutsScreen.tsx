@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
 import {Tabs} from '@components/filters';
 import type {Payout} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
-import {PagedList} from '@shared/layout/PagedList';
+import {QueueTab} from '@shared/queues/QueueTab';
 import {REASON_ICONS} from '@shared/requests/appearance';
 import {useAppNavigation} from '@shared/routes';
 import {useUserName} from '@shared/users/useUser';
@@ -32,7 +31,6 @@ function QueueRow({payout}: {payout: Payout}) {
 export function AdminPayoutsScreen() {
   const {t} = useTranslation();
   const [queue, setQueue] = useState<PayoutQueue>('open');
-  const list = usePagedList(getPayoutQueueSource(queue));
   const tabs = (
     <Tabs
       label={t('wallet.status')}
@@ -46,8 +44,15 @@ export function AdminPayoutsScreen() {
   );
   return (
     <AppScreen title={t('wallet.adminPayouts.title')} layout="list">
-      <PagedList
-        list={list}
+      <QueueTab
+        source={getPayoutQueueSource(queue)}
+        isFinishedWork={queue === 'finished'}
+        searchLabel={t('queues.searchPayments')}
+        getFacts={payout => ({
+          agentIds: [payout.user_id],
+          amountPaise: payout.amount_paise,
+          references: [payout.reference, payout.account_last4],
+        })}
         header={tabs}
         renderItem={payout => <QueueRow payout={payout} />}
         empty={{

@@ -2,11 +2,10 @@ import Headset from 'lucide-react-native/icons/headset';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {usePagedList} from '@api/usePagedList';
 import {Tabs} from '@components/filters';
 import {TICKET_STATUSES, type TicketStatus} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
-import {PagedList} from '@shared/layout/PagedList';
+import {QueueTab} from '@shared/queues/QueueTab';
 
 import {getTicketsByStatusSource} from '../../data/support.sources';
 import {TicketRow} from '../components/TicketRow';
@@ -14,11 +13,16 @@ import {TicketRow} from '../components/TicketRow';
 export function AdminTicketsScreen() {
   const {t} = useTranslation();
   const [status, setStatus] = useState<TicketStatus>('open');
-  const tickets = usePagedList(getTicketsByStatusSource(status));
   return (
     <AppScreen title={t('support.adminTitle')} layout="list">
-      <PagedList
-        list={tickets}
+      <QueueTab
+        source={getTicketsByStatusSource(status)}
+        isFinishedWork={status !== 'open'}
+        searchLabel={t('queues.searchTickets')}
+        getFacts={ticket => ({
+          agentIds: [ticket.user_id],
+          text: ticket.subject,
+        })}
         renderItem={ticket => <TicketRow ticket={ticket} />}
         header={
           <Tabs
