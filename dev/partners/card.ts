@@ -88,6 +88,7 @@ export function createStandInCards({db, network}: StandInContext): CardPartner {
       const {status} = await network.queryStatus(query);
       if (status === 'success')
         throw new Error(`Reference ${query.reference} is already confirmed`);
+      if (status === 'refund_pending') return {status: 'pending'};
       return {status: status === 'failed' ? 'reversed' : status};
     },
   };

@@ -16,6 +16,7 @@ import {createStandInSms} from './sms';
 import {readStandInSteps} from './steps';
 import {createStandInTransfers} from './transfer';
 import {createStandInUpiCollection} from './upi-collection';
+import {standInWebhook} from './webhook';
 
 /** Every stand-in partner. They succeed unless a switch says otherwise. */
 export function createStandInPartners(
@@ -38,5 +39,6 @@ export function createStandInPartners(
     recharge: addReportedBalance(context, createStandInRecharge(context)),
     sms: createStandInSms(context),
     upiCollection: createStandInUpiCollection(context),
+    webhooks: [standInWebhook],
   };
 }

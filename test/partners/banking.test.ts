@@ -35,16 +35,36 @@ const accountSchema = z.object({
 describeIfConnected(banking)('BankingPartner', () => {
   test('getRequiredSteps declares every step', async () => {
     const stepsSchema = z.object({
+      agent_enrolment: z.boolean(),
+      agent_ekyc: z.boolean(),
       agent_daily_fingerprint: z.boolean(),
       aeps_customer_mobile: z.boolean(),
       aeps_otp_above_paise: z.int().nullable(),
       remitter_id_document: z.boolean(),
+      remitter_ekyc: z.boolean(),
+      remitter_limit: z.boolean(),
+      beneficiary_mobile: z.boolean(),
       transfer_otp: z.boolean(),
       agent_location: z.boolean(),
     });
     expect(
       stepsSchema.safeParse(await fetchRequiredSteps()).error,
     ).toBeUndefined();
+  });
+
+  test('each declared step has the interface that serves it', async () => {
+    const steps = await fetchRequiredSteps();
+    const interfacesByStep = {
+      agent_enrolment: banking.enrolment,
+      agent_ekyc: banking.enrolment,
+      remitter_ekyc: banking.transfers?.remitters,
+      remitter_limit: banking.transfers?.remitters,
+    };
+    expect(
+      Object.keys(interfacesByStep).filter(
+        step => steps[step] && !interfacesByStep[step],
+      ),
+    ).toEqual([]);
   });
 });
 

@@ -76,13 +76,14 @@ export function buildMoneyRequest() {
 
 export function buildStatusQuery(
   service,
-  {reference, agent, amountPaise},
+  {reference, agent, amountPaise, fetchReference = null},
   providerRef = null,
 ) {
   return {
     ...buildDeadline(STATUS_TIMEOUT_MS),
     reference,
     providerRef,
+    fetchReference,
     service,
     agentId: agent.id,
     amountPaise,

@@ -1,3 +1,5 @@
+import {computeBillFee} from '@contract';
+
 import {buildMoneyRequest} from './conformance';
 import {sandbox} from './sandbox';
 
@@ -60,11 +62,13 @@ export function buildBillRequest() {
     ...sandbox.billAccount,
     agent,
     ipAddress: origin.ipAddress,
+    payerName: customer.name,
     customerMobile: customer.mobile,
   };
 }
 
 export async function prepareBillPaymentRequest() {
+  const biller = await partners.bills.getBiller(sandbox.billAccount.billerId);
   const {bill} = await partners.bills.fetchBill(buildBillRequest());
   return {
     ...buildMoneyRequest(),
@@ -72,6 +76,7 @@ export async function prepareBillPaymentRequest() {
     amountPaise: bill.duePaise,
     fetchReference: bill.fetchReference,
     customerName: bill.customerName,
+    feePaise: computeBillFee(biller, bill.duePaise),
   };
 }
 

@@ -28,6 +28,8 @@ export const sandbox = {
     mobile: '7123456789',
     pan: 'ABCPD1234Z',
     state: 'MH',
+    /** By `EnrolmentPartner` id. Enrol this agent, and complete the customer's eKYC, beforehand. */
+    partnerCodes: {'sample-bank': 'SAMPLE'},
   },
   origin: {
     ipAddress: '192.0.2.1',
@@ -52,6 +54,7 @@ export const sandbox = {
   },
   beneficiary: {
     name: 'Sample Holder',
+    mobile: '8200000001',
     accountNo: '000123456789',
     ifsc: 'SBIN0001234',
   },
@@ -75,6 +78,7 @@ export const sandbox = {
   /** It must have a bill due at each fetch. */
   billAccount: {
     billerId: 'electricity-1',
+    category: 'electricity',
     parameters: [{name: 'Consumer No.', value: '000123456789'}],
   },
   panApplication: {applicant, documents, correction: null},
@@ -97,6 +101,9 @@ export const sandbox = {
   /** Resolves once the latest SMS to `mobile` has arrived. */
   readDeliveredOtp: mobile => readLatestOtp(db, mobile),
   /** Runs before each test file. The stand-in declares every step, so that all are tested. */
-  setUp: () => setPartnerSwitch(db, 'partner_steps', 'all', AGENT_ID),
+  async setUp() {
+    await setPartnerSwitch(db, 'partner_steps', 'all', AGENT_ID);
+    await setPartnerSwitch(db, 'partner_onboarding', 'all', AGENT_ID);
+  },
   tearDown: () => db.terminate(),
 };

@@ -10,6 +10,7 @@ import {Refusal} from '@server/core/refusal';
 import type {Order} from '@server/money/payments/reserve';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
+import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 import type {TransferRequest} from '@server/partners/transfer.partner';
 
 import {
@@ -18,6 +19,7 @@ import {
   toPartnerParties,
   type TransferParties,
 } from './parties';
+import {assertPartnerAllowsTransfer} from './remitter-ekyc';
 
 interface OtpCheck {
   /** An OTP that the partner issued, and checks itself. */
@@ -45,6 +47,13 @@ export const sendTransferOtp: Handler<'sendTransferOtp'> = async (
   const transfers = requirePartner(context.partners.banking?.transfers);
   const parties = requireParties(
     await fetchPartyRecords(context, input.beneficiary_id),
+  );
+  const steps = await fetchStepsIfEnrolled(context, 'dmt');
+  await assertPartnerAllowsTransfer(
+    context,
+    steps,
+    parties.remitter,
+    input.amount_paise,
   );
   const sendPartnerOtp = transfers.sendTransferOtp?.bind(transfers);
   if (!sendPartnerOtp) {
