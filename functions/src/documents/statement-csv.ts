@@ -12,6 +12,7 @@ import {
 import {stringifyCsv} from './csv';
 import {STATEMENT_LABELS} from './statement-labels';
 import {sumTransactions} from './statement-sums';
+import {formatDecimalRupees} from './table-csv';
 
 const COLUMN_KEYS = [
   'date',
@@ -32,10 +33,6 @@ const COLUMN_KEYS = [
 ] as const;
 
 type CsvRecord = Partial<Record<(typeof COLUMN_KEYS)[number], string>>;
-
-function formatDecimalRupees(amountPaise: number): string {
-  return (amountPaise / 100).toFixed(2);
-}
 
 function buildAmountCells(sums: StatementSums): CsvRecord {
   return {

@@ -40,7 +40,7 @@ export function TopupQueue() {
       getFacts={topup => ({
         agentIds: [topup.user_id],
         amountPaise: topup.amount_paise,
-        references: [topup.utr, topup.reference],
+        references: [topup.utr],
         text: topup.requester?.name,
       })}
       renderItem={topup => <PendingTopupRow topup={topup} />}
