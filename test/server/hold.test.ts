@@ -67,7 +67,8 @@ test('a pending withdrawal settles during a hold', async () => {
 
 test('Support stays open during a hold', async () => {
   await setHold(agent, true);
-  expect(await agent.call('createTicket', buildTicketInput())).toMatchObject({
+  const {id} = await agent.call('createTicket', buildTicketInput());
+  expect(await server.readDocument(`tickets/${id}`)).toMatchObject({
     status: 'open',
   });
 });

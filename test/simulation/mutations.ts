@@ -106,6 +106,18 @@ export const MUTATIONS = [
     replacement: 'false',
   },
   {
+    name: 'payout-not-rechecked',
+    file: 'money/payments/engine-record.ts',
+    original: '[DAY_MS, 3 * DAY_MS]',
+    replacement: '[]',
+  },
+  {
+    name: 'payout-limit-ignored',
+    file: 'features/payouts/instant-rule.ts',
+    original: 'amountPaise > instantLeftPaise',
+    replacement: 'false',
+  },
+  {
     name: 'report-overrides-answer',
     file: 'features/cash/index.ts',
     original: 'transaction.cash_paise !== null',

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {Card, DetailRows, Sheet} from '@components/ui';
+import {Card, DetailRows, Sheet, Text} from '@components/ui';
 import {type CallResult, type ParsedInput} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {SubmitFooter} from '@shared/forms/FormScreen';
@@ -26,7 +26,7 @@ export function AccountOtpSheet({
 }: AccountOtpSheetProps) {
   const {t} = useTranslation();
   const {mobile} = useProfile();
-  const {account_no, ifsc, holder_name, bank_name} = account;
+  const {account_no, ifsc, holder_name, bank_name, is_declared_own} = account;
   const form = useSchemaForm(otpFormSchema, {otp: ''});
   const submission = useFormSubmit(form, async ({otp}) => {
     await callFunction('savePayoutAccount', {
@@ -50,6 +50,11 @@ export function AccountOtpSheet({
             {label: bank_name, value: account_no},
           ]}
         />
+        {account.name_status === 'unconfirmed' && (
+          <Text variant="small">
+            {t('wallet.payout.queueReasons.name_unconfirmed')}
+          </Text>
+        )}
       </Card>
       <OtpField form={form} mobile={mobile} recipient="user" />
       <SubmitFooter
@@ -57,7 +62,13 @@ export function AccountOtpSheet({
         submitTitle={t('wallet.payout.saveAccount')}
       />
       <ResendOtpButton
-        onResend={() => callFunction('verifyPayoutAccount', {account_no, ifsc})}
+        onResend={() =>
+          callFunction('verifyPayoutAccount', {
+            account_no,
+            ifsc,
+            is_declared_own,
+          })
+        }
       />
     </Sheet>
   );

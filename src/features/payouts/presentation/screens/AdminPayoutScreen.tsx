@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Banner} from '@components/ui';
 import {formatRupees, type Payout} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {AppScreen} from '@shared/layout/AppScreen';

@@ -2,10 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
+import {getRefusalDetails} from '@api/errors';
 import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
 import {Banner, Button} from '@components/ui';
-import {payoutAccountSchema} from '@contract';
+import {type ParsedInput, payoutAccountSchema} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
@@ -22,13 +23,20 @@ export function PayoutAccountScreen({navigation}: RouteProps<'PayoutAccount'>) {
   const [verifiedAccount, setVerifiedAccount] =
     useState<VerifiedAccount | null>(null);
   const form = useSchemaForm(payoutAccountSchema, {account_no: '', ifsc: ''});
-  const {submit, error, isSubmitting} = useFormSubmit(form, async account => {
+  const verifyAccount = async (account: ParsedInput<'verifyPayoutAccount'>) => {
     const names = await callFunction('verifyPayoutAccount', account);
     setVerifiedAccount({...account, ...names});
-  });
+  };
+  const {submit, submitWith, error, isSubmitting} = useFormSubmit(
+    form,
+    verifyAccount,
+  );
 
   const returnToPayout = async () => {
-    await refreshCallQuery('getPayoutAccount');
+    await Promise.all([
+      refreshCallQuery('getPayoutAccount'),
+      refreshCallQuery('getPayoutTerms'),
+    ]);
     navigation.popTo('Payout', undefined, {merge: true});
   };
 
@@ -59,6 +67,17 @@ export function PayoutAccountScreen({navigation}: RouteProps<'PayoutAccount'>) {
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
+      {getRefusalDetails(error)?.reason === 'payout_account_not_own' && (
+        <Button
+          variant="secondary"
+          title={t('wallet.payout.declareOwn')}
+          onPress={() =>
+            submitWith(account =>
+              verifyAccount({...account, is_declared_own: true}),
+            )
+          }
+        />
+      )}
       {verifiedAccount && (
         <AccountOtpSheet
           account={verifiedAccount}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {callFunction} from '@api/call';
 import {formatRupees, isPayoutUnclaimed} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {HeroCard} from '@shared/layout/HeroCard';
