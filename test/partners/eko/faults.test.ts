@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 async function sendWithFault(faultName) {
-  shop.eko.setNextFault(faultName);
+  shop.eko.setNextFault('POST', faultName);
   return (await shop.agent.call('sendTransfer', input)).transaction;
 }
 
@@ -73,13 +73,13 @@ test.each(['http_502', 'missing_data'])(
   'a status query answered with %s refunds nothing',
   async faultName => {
     const transfer = await sendWithFault('connection_reset');
-    shop.eko.setNextFault(faultName);
+    shop.eko.setNextFault('GET', faultName);
     expect((await requeryLater(transfer)).status).toBe('pending');
   },
 );
 
 test('a lookup with a malformed answer is refused as unreachable', async () => {
-  shop.eko.setNextFault('html_body');
+  shop.eko.setNextFault('GET', 'missing_data');
   expect((await getRefusal(lookUpSender())).reason).toBe('partner_unreachable');
 });
 

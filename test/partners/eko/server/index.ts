@@ -76,15 +76,15 @@ export async function startEkoServer() {
   const state = new EkoState();
   const events = new EventEmitter();
   const usedTimestamps = new Set();
-  let nextFault = null;
+  const nextFaultsByMethod = new Map();
 
   const app = express().use(express.json());
   app.use((request, response, next) => {
     const errorCode = findAuthenticationError(request, usedTimestamps);
     if (errorCode) return response.status(401).json(buildRejection(errorCode));
     if (request.is('json') === false) return response.sendStatus(415);
-    response.locals.fault = nextFault;
-    nextFault = null;
+    response.locals.fault = nextFaultsByMethod.get(request.method);
+    nextFaultsByMethod.delete(request.method);
     if (response.locals.fault === 'http_503_unprocessed')
       return response.sendStatus(503);
     next();
@@ -111,7 +111,8 @@ export async function startEkoServer() {
       ...CREDENTIALS,
       baseUrl: `http://${DEV_HOST}:${server.address().port}`,
     },
-    setNextFault: name => (nextFault = name),
+    /** A money request is a POST, and a lookup or status query is a GET. */
+    setNextFault: (method, name) => nextFaultsByMethod.set(method, name),
     close() {
       server.close();
       server.closeAllConnections();
