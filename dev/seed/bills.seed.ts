@@ -6,6 +6,8 @@ import {generateDigits} from '../partners/network';
 import type {SampleUser} from './sample-user';
 import type {FeatureSeed} from './seed.types';
 
+const COMPLAINT_DAY_INDEX = 6;
+
 /** A new electricity account, whose bill nobody has paid. */
 export function buildBillAccount(): BillAccount {
   return {
@@ -33,7 +35,17 @@ export async function prepareBillPayment(
 
 export const billsSeed: FeatureSeed = {
   async seedDay({retailer}, dayIndex) {
-    if (dayIndex % 7 === 6)
-      await retailer.call('payBill', await prepareBillPayment(retailer));
+    if (dayIndex % 7 !== 6) return;
+    const {transaction} = await retailer.call(
+      'payBill',
+      await prepareBillPayment(retailer),
+    );
+    if (dayIndex === COMPLAINT_DAY_INDEX) {
+      await retailer.call('raiseBillComplaint', {
+        transaction_id: transaction.id,
+        type: 'account_not_updated',
+        description: 'Sample complaint',
+      });
+    }
   },
 };

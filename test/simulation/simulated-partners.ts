@@ -3,6 +3,18 @@ import {SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
 import {getActiveFault} from './fault-injection';
 import {throwTimeout} from './partner-faults';
 
+export const REFUND_OTP = '1357';
+
+function createRefunds(network) {
+  return {
+    async releaseRefund({reference, otp}) {
+      const isAccepted = otp.code === REFUND_OTP;
+      if (isAccepted) network.setStatus(reference, 'reversed');
+      return {isAccepted};
+    },
+  };
+}
+
 function createMoneyMethods(network, id) {
   return {
     id,
@@ -58,7 +70,10 @@ export function createSimulatedPartners(standIns, network, generation) {
     banking: {
       ...banking,
       aeps: connectPartner(banking.aeps, 'aeps'),
-      transfers: connectPartner(banking.transfers, 'transfers'),
+      transfers: {
+        ...connectPartner(banking.transfers, 'transfers'),
+        refunds: createRefunds(network),
+      },
       cards: createCardPartner(network, `cards-${generation}`),
     },
     bills: connectPartner(standIns.bills, 'bills'),

@@ -3,6 +3,7 @@ import {earnAfterDeletion, reversePaidShare} from './earnings-incidents';
 import {
   closePendingWrongly,
   commitStaleFailure,
+  releaseRefundsByOtp,
   removeAdapter,
   retireAdapter,
 } from './partner-incidents';
@@ -28,6 +29,7 @@ export const INCIDENTS = {
   adapter_retired: retireAdapter,
   adapter_removed: removeAdapter,
   stale_failure_after_success: commitStaleFailure,
+  refunds_released_by_otp: releaseRefundsByOtp,
   correction_exceeds_wallet: correctBeyondWallet,
   dues_cleared_after_move: clearDuesAfterMove,
   deposit_claimed_again: claimDepositAgain,

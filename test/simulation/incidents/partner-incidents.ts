@@ -6,6 +6,7 @@ import {buildTransferInput} from '@dev/seed/transfer.seed';
 import {askPartner, decideReview} from '../back-office';
 import {runWithFault} from '../fault-injection';
 import {prepareRequest, SERVICE_OPERATIONS} from '../service-operations';
+import {REFUND_OTP} from '../simulated-partners';
 
 const ONE_STEP_SERVICES = ['aeps_cw', 'dmt', 'recharge', 'dth', 'bill', 'pan'];
 
@@ -104,6 +105,35 @@ export async function removeAdapter(context) {
     assert.equal(transfer.status, 'pending');
     assert.equal(transfer.review_reason, 'partner_missing');
     await decideReview(world, transfer, true);
+  }
+}
+
+/** The partner holds the refunds of a pending and a successful transfer. Each stays pending until its OTP is accepted. */
+export async function releaseRefundsByOtp(context) {
+  const {world, agent} = context;
+  const transfers = [
+    await sendPending(prepareSmallTransfer(context)),
+    (await prepareSmallTransfer(context).invoke()).transaction,
+  ];
+  for (const transfer of transfers) {
+    world.network.setStatus(transfer.reference, 'refund_pending');
+    await askPartner(world, transfer);
+  }
+
+  for (const {id, status} of await requeryLater(world, transfers)) {
+    assert.equal(status, 'pending');
+    const confirmRefund = otp =>
+      agent.call('confirmRefund', {
+        transaction_id: id,
+        otp,
+        otp_reference: 'SAMPLE',
+      });
+    await assert.rejects(confirmRefund('0000'), /partner_otp_wrong/);
+    const results = await Promise.all(
+      [REFUND_OTP, REFUND_OTP].map(confirmRefund),
+    );
+    for (const {transaction} of results)
+      assert.equal(transaction.status, 'reversed');
   }
 }
 
