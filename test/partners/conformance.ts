@@ -56,7 +56,7 @@ export function setUpConformanceTests(extraSecrets = []) {
 export const describeIfConnected = partner =>
   partner ? describe : describe.skip;
 
-function buildDeadline(timeoutMs) {
+export function buildDeadline(timeoutMs) {
   return {
     signal: AbortSignal.timeout(timeoutMs),
     deadlineAt: Date.now() + timeoutMs,

@@ -10,8 +10,8 @@ import {
 } from '@test/support/test-server';
 
 const server = setUpTestServer();
-const BANK_OPENING = {
-  kind: 'opening_balance',
+const BANK_CREDIT = {
+  kind: 'other_in',
   partner_id: null,
   day: '2027-03-09',
 };
@@ -81,7 +81,7 @@ describe('an entry', () => {
 
 describe("the bank's balance in the books", () => {
   test('has nothing to be compared with before the first statement', async () => {
-    await recordEntry(BANK_OPENING);
+    await recordEntry(BANK_CREDIT);
     expect(await compareBalances()).toMatchObject({
       bank: null,
       bank_books_paise: 500_000,
@@ -90,7 +90,7 @@ describe("the bank's balance in the books", () => {
 
   test("includes money that moved by the statement's day and was recorded later", async () => {
     await saveStatement('2027-03-09');
-    await recordEntry(BANK_OPENING);
+    await recordEntry(BANK_CREDIT);
     await server.runJob('sumJournal');
     expect((await compareBalances()).bank).toMatchObject({
       reported_paise: 700_000,
@@ -100,13 +100,19 @@ describe("the bank's balance in the books", () => {
 
   test("excludes money that moved after the statement's day", async () => {
     await saveStatement('2027-03-08');
-    await recordEntry(BANK_OPENING);
+    await recordEntry(BANK_CREDIT);
     expect((await compareBalances()).bank.books_paise).toBe(0);
+  });
+
+  test('includes an opening balance, whatever its date', async () => {
+    await saveStatement('2027-03-08');
+    await recordEntry({...BANK_CREDIT, kind: 'opening_balance'});
+    expect((await compareBalances()).bank.books_paise).toBe(500_000);
   });
 
   test("excludes an entry that was cancelled after the statement's day", async () => {
     await saveStatement('2027-03-10');
-    const entry = await recordEntry(BANK_OPENING);
+    const entry = await recordEntry(BANK_CREDIT);
     server.clock.advance(DAY_MS);
     await cancelEntry(entry);
     expect((await compareBalances()).bank.books_paise).toBe(0);

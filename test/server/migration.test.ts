@@ -355,3 +355,13 @@ test('a migrated top-up between two agents names each to the other', async () =>
   );
   expect(topup.requester.name).toBe('Sample Agent');
 });
+
+test("an active coupon is listed in its agent's profile", async () => {
+  const coupon = {id: 'active', expires_at: server.clock.now() + DAY_MS};
+  await server.db
+    .doc('coupons/active')
+    .set({...coupon, assigned_to: ids.agent, status: 'active'});
+  await runMigration();
+  const {unredeemed_coupons} = await server.readDocument(`users/${ids.agent}`);
+  expect(unredeemed_coupons).toEqual([coupon]);
+});

@@ -9,6 +9,7 @@ export const company = {
   marginIn: 'Margin, {{period}}',
   todayMargin: "Today's margin",
   volume: 'Volume',
+  volumeByDay: 'Volume by day',
   marginParts: 'Income and costs',
   marginNote:
     'Before GST. Money counts on the day that it moved, and shows here within a minute.',

@@ -11,6 +11,7 @@ export const company: typeof english = {
   marginIn: 'मार्जिन, {{period}}',
   todayMargin: 'आज का मार्जिन',
   volume: 'कारोबार',
+  volumeByDay: 'रोज़ का कारोबार',
   marginParts: 'आमदनी और खर्च',
   marginNote:
     'GST से पहले। पैसा उसी दिन गिना जाता है जिस दिन आया या गया, और एक मिनट में यहाँ दिखता है।',

@@ -67,8 +67,13 @@ interface VolumePoint {
   amountPaise: number;
 }
 
+interface VolumeChartProps {
+  title?: string;
+  points: VolumePoint[];
+}
+
 /** Volume by period, fitted to its container. It renders nothing for fewer than two points. */
-export function VolumeChart({points}: {points: VolumePoint[]}) {
+export function VolumeChart({title, points}: VolumeChartProps) {
   const {t} = useTranslation();
   const [width, setWidth] = useState(0);
   const [first, ...laterLabels] = points.map(point => point.label);
@@ -87,7 +92,10 @@ export function VolumeChart({points}: {points: VolumePoint[]}) {
       accessible
       role="img"
       aria-label={t('reports.chartSummary', {first, last, highest})}>
-      <Text variant="label">{highest}</Text>
+      <View>
+        {title ? <Text variant="strong">{title}</Text> : null}
+        <Text variant="label">{highest}</Text>
+      </View>
       <View
         className="overflow-hidden"
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>

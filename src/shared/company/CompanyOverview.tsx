@@ -53,7 +53,7 @@ export function CompanyOverview({days, period}: CompanyOverviewProps) {
         tiles={tiles}
       />
       {points.some(point => point.amountPaise > 0) && (
-        <VolumeChart points={points} />
+        <VolumeChart title={t('company.volumeByDay')} points={points} />
       )}
     </>
   );

@@ -42,10 +42,14 @@ async function fetchBackdatedBankPaise(
   const changedEntries = await snapshot.getAll(
     companyEntriesCollection(snapshot.db).where('updated_at', '>=', dayEnd),
   );
+  // An opening balance precedes every statement.
+  const entries = changedEntries.filter(
+    entry => entry.kind === 'opening_balance' || entry.day <= day,
+  );
   const sumLaterCredits = (timeField: 'created_at' | 'cancelled_at') =>
     sumAccountChange(
-      changedEntries
-        .filter(entry => entry.day <= day && (entry[timeField] ?? 0) >= dayEnd)
+      entries
+        .filter(entry => (entry[timeField] ?? 0) >= dayEnd)
         .map(getEntryLeg),
       bank,
     );

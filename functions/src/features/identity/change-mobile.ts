@@ -1,4 +1,4 @@
-import type {ParsedInput, User} from '@contract';
+import {formatMaskedNumber, type ParsedInput, type User} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {saveAuthUser} from '@server/access/auth-user';
 import {assertManages} from '@server/access/authorize';
@@ -32,6 +32,8 @@ async function replaceMobile(
       action: 'changeMobile',
       user_id: user.id,
       reason,
+      details: {masked_mobile: formatMaskedNumber(mobile.slice(-4))},
+      previous: {masked_mobile: formatMaskedNumber(current.mobile.slice(-4))},
     });
     return {
       ...(await moveMobileClaim(commit, current, mobile)),

@@ -94,7 +94,10 @@ export const claimPayout: Handler<'claimPayout'> = (
       action: 'claimPayout',
       user_id,
       target_id: payout_id,
-      details: claimed_by ? {previous_claimer_id: claimed_by} : {},
+      details: {
+        amount_paise: payout.amount_paise,
+        ...(claimed_by && {previous_claimer_id: claimed_by}),
+      },
     });
   });
 
@@ -109,6 +112,7 @@ export const releasePayout: Handler<'releasePayout'> = (context, {payout_id}) =>
       action: 'releasePayout',
       user_id: payout.user_id,
       target_id: payout_id,
+      details: {amount_paise: payout.amount_paise},
     });
   });
 

@@ -47,7 +47,7 @@ function describeValue(field: string, value: AuditDetails[string]): string {
     if (field.endsWith('_at'))
       return formatIst(value, 'dateTime', i18n.language as Language);
   }
-  if (field === 'day')
+  if (field === 'day' || field.endsWith('_day'))
     return formatPeriod(String(value), i18n.language as Language);
   const section = VALUE_SECTIONS[field];
   return section
@@ -87,6 +87,7 @@ export function describeDetails(details: AuditDetails): ReceiptRow[] {
   if (slab) return describeSlabChange(slab, previous);
   const earlier = {...details, ...previous};
   return Object.entries(details)
+    .filter(([field, value]) => field !== 'utr' || value !== null)
     .map(([field, value]) => ({
       label: i18n.t(`admin.fields.${field}`, {defaultValue: ''}),
       value: describeChange(

@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
 import {Banner, Button} from '@components/ui';
-import {type CompanySettings, flattenSettings} from '@contract';
+import {
+  addPreviousValues,
+  type CompanySettings,
+  flattenSettings,
+} from '@contract';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
@@ -65,7 +69,12 @@ function SettingsEditor({settings}: {settings: CompanySettings}) {
       {changes && (
         <PinActionSheet
           title={t('admin.settings.save')}
-          rows={describeDetails(flattenSettings(changes))}
+          rows={describeDetails(
+            addPreviousValues(
+              flattenSettings(changes),
+              flattenSettings(settings),
+            ),
+          )}
           action={pin => callFunction('updateSettings', {pin, changes})}
           onSuccess={() => showSaved(changes)}
           onClose={() => setChanges(null)}

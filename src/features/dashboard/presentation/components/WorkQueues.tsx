@@ -48,10 +48,10 @@ function QueueCard({title, icon, route, count}: QueueCardProps) {
     <Touchable
       aria-label={`${title}: ${countText}`}
       onPress={() => navigation.navigate(route)}
-      className="flex-1 gap-3 rounded-2xl border border-border bg-surface p-4">
-      <View className="flex-row items-center justify-between">
-        <IconDisc icon={icon} tone={count ? 'pending' : 'neutral'} />
-        <Text variant="title" tone={count ? 'ink' : 'muted'}>
+      className="grow basis-[30%] gap-1 rounded-2xl border border-border bg-surface p-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+        <IconDisc icon={icon} tone={count ? 'pending' : 'neutral'} size={32} />
+        <Text variant="figure" tone={count ? 'ink' : 'muted'}>
           {countText}
         </Text>
       </View>
@@ -90,7 +90,7 @@ export function WorkQueues() {
   const ticketCount = useLiveCount(OPEN_TICKETS_SOURCE);
   return (
     <Section title={t('admin.queues.title')}>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <QueueCard
           title={t('dashboard.tiles.approvals')}
           icon={ClipboardCheck}
@@ -103,8 +103,6 @@ export function WorkQueues() {
           route="AdminReviews"
           count={reviewCount}
         />
-      </View>
-      <View className="flex-row gap-2">
         <QueueCard
           title={t('admin.payouts.title')}
           icon={BanknoteArrowUp}
@@ -117,8 +115,6 @@ export function WorkQueues() {
           route="AdminTickets"
           count={ticketCount}
         />
-      </View>
-      <View className="flex-row gap-2">
         <QueueCard
           title={t('admin.risk.title')}
           icon={ShieldAlert}
