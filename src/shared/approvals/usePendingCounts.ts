@@ -1,8 +1,11 @@
 import {useLiveCount} from '@api/useLiveCount';
 import {useProfile} from '@providers/profile.context';
 
-import {getPendingKycSource, getPendingTopupsSource} from './approvals.sources';
-import {useShopChanges} from './useShopChanges';
+import {
+  getPendingKycSource,
+  getPendingTopupsSource,
+  getShopChangesSource,
+} from './approvals.sources';
 
 /** Live counts of what the signed-in distributor or admin has to decide; 0 until loaded. */
 export function usePendingCounts(listenerLimit?: number): {
@@ -10,7 +13,8 @@ export function usePendingCounts(listenerLimit?: number): {
   kyc: number;
 } {
   const profile = useProfile();
-  const shopChangeCount = useShopChanges().length;
+  const shopChangeCount =
+    useLiveCount(getShopChangesSource(profile), listenerLimit) ?? 0;
   return {
     topups: useLiveCount(getPendingTopupsSource(profile), listenerLimit) ?? 0,
     kyc:

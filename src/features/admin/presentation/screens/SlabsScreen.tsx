@@ -44,7 +44,7 @@ function SlabRow({slab}: {slab: FullSlab}) {
       <Text variant="caption" tone="neutral">
         {describePrivateRates(slab)
           .map(({label, value}) => `${label} ${value}`)
-          .join(' · ')}
+          .join('\n')}
       </Text>
       {loss && (
         <Text variant="caption" weight="semibold" tone="danger">

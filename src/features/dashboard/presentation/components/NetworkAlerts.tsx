@@ -14,7 +14,7 @@ import {
 import {useAppNavigation} from '@shared/routes';
 
 /** These two limits keep a distributor's home within 30 reads, whatever the size of the downline. */
-export const HOME_PENDING_LIMIT = 4;
+export const HOME_PENDING_LIMIT = 2;
 const SHOWN_NAME_COUNT = 2;
 
 const ALERT_ICONS = {lowBalance: Wallet, inactive: Store};

@@ -23,7 +23,7 @@ function PeriodFigures({title, period}: {title: string; period: string}) {
   ).data;
   const sums = totals === undefined ? undefined : sumEarningsTotals(totals);
   return (
-    <View role="group" aria-label={title} className="min-w-[45%] grow">
+    <View role="group" aria-label={title} className="flex-1">
       <Text variant="caption">{title}</Text>
       <Text variant="figure">{formatKnownRupees(sums?.share_paise)}</Text>
       <Text variant="caption">
@@ -49,7 +49,7 @@ export function NetworkSection() {
         onPress: () => navigation.navigate('Earnings'),
       }}>
       <Card>
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row gap-3">
           <PeriodFigures title={t('earnings.home.today')} period={today} />
           <PeriodFigures
             title={t('earnings.home.thisMonth')}
