@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useLiveDocument} from '@api/useLive';
+import {Button} from '@components/ui';
 import {formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getTopupSource} from '@shared/approvals/approvals.sources';
