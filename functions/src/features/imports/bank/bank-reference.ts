@@ -4,6 +4,8 @@ const RRN = String.raw`(\d{12})`;
 const UTR = String.raw`((?=[A-Z]*\d)[A-Z\d]{12,22})`;
 const WHOLE_UTR = String.raw`((?=[A-Z]+\d)[A-Z\d]{16}(?:[A-Z\d]{6})?)`;
 const IFSC = String.raw`[A-Z]{4}0[A-Z\d]{6}`;
+/** A UPI address, which the payer chooses, can begin with 12 digits. */
+const NOT_ADDRESS = '(?![^/ ]*@)';
 const PART_END = '(?=[-/* ]|$)';
 
 /** HDFC truncates a narration at this length. */
@@ -18,7 +20,7 @@ function compilePatterns(sources: string[]): RegExp[] {
 
 /** Only the bank's own text precedes the reference, so the payer cannot imitate these. */
 const LEADING_POSITIONS = compilePatterns([
-  `(?:MMT/|RECD:|FT )?(?:UPI|IMPS)(?:[-/ ](?:CR|IN|IFI|MOB|P2[AMP]))?[-/ ]?${RRN}`,
+  `(?:MMT/|RECD:|FT )?(?:UPI|IMPS)(?:[-/ ](?:CR|IN|IFI|MOB|P2[AMP]))?[-/ ]?${RRN}${NOT_ADDRESS}`,
   `(?:NEFT|RTGS)(?: CR| UTR NO:)?[-/ ]${UTR}`,
   // SBI, then PNB.
   String.raw`NEFT\*${IFSC}\*${UTR}`,

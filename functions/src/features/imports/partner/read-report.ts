@@ -37,7 +37,7 @@ const HEADER_NAMES = {
     'Txn Id',
     'TID',
   ],
-  amount: ['Transaction Amount', 'Amount', 'Amount Paid'],
+  amount: ['Original Amount', 'Transaction Amount', 'Amount', 'Amount Paid'],
   date: [
     'Requested Timestamp',
     'Transaction Date',
@@ -69,11 +69,12 @@ const REVERSAL_TEXT = /refund|revers/i;
 
 /** The first match applies. Any other text is the cause of a failure. */
 const STATUS_PATTERNS: [DisplayStatus, RegExp][] = [
+  ['pending', /pending/i],
   ['reversed', REVERSAL_TEXT],
   ['failed', /fail|unsuccess|unpaid|\bnot\b/i],
   [
     'pending',
-    /pending|in.?(process|progress)|^processing$|initiated|await|hold/i,
+    /in.?(process|progress)|^processing$|initiated|await|hold/i,
   ],
   ['success', /success|completed|approved|paid|settled/i],
 ];

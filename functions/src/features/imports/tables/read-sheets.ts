@@ -41,7 +41,7 @@ function formatCell(cell: CellObject | undefined): string {
     String(value)
       // SBI wraps text in the middle of a word, and Canara writes `="text"`.
       .replace(/\r?\n /g, '')
-      .replace(/^="(.*)"$/s, '$1'),
+      .replace(/^\s*="(.*)"\s*$/s, '$1'),
   );
 }
 
