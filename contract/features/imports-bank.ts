@@ -29,7 +29,7 @@ export function isAcceptableDoubt(doubt: MatchDoubt): boolean {
 
 export type WaitingTopup = Pick<
   TopupRequest,
-  'id' | 'user_id' | 'amount_paise' | 'utr' | 'created_at'
+  'id' | 'user_id' | 'requester' | 'amount_paise' | 'utr' | 'created_at'
 >;
 export type MatchedTopup = WaitingTopup & {credit: BankCredit};
 export type DoubtfulTopup = MatchedTopup & {doubt: MatchDoubt};

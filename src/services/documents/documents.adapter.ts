@@ -1,3 +1,4 @@
+import {readFile, unlink} from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -30,7 +31,7 @@ async function readBase64(uri: string): Promise<string> {
   });
   if (copy.status === 'error')
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
+  const path = decodeURIComponent(copy.localUri.replace(/^file:\/+/, '/'));
   try {
     return await readFile(path, 'base64');
   } finally {

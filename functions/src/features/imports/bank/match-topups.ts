@@ -4,8 +4,8 @@ import {truncateList} from '../truncate-list';
 import type {Candidate, CreditIndex, MatchableTopup} from './credit-index';
 
 function toWaitingTopup(topup: MatchableTopup): WaitingTopup {
-  const {id, user_id, amount_paise, utr, created_at} = topup;
-  return {id, user_id, amount_paise, utr, created_at};
+  const {id, user_id, requester, amount_paise, utr, created_at} = topup;
+  return {id, user_id, requester, amount_paise, utr, created_at};
 }
 
 /** The credits that paid `approvedTopups`. An approval by hand names none, so it takes its likeliest credit. */

@@ -19,6 +19,7 @@ import {
 const TOPUP_FIELDS: (keyof TopupRequest)[] = [
   'id',
   'user_id',
+  'requester',
   'amount_paise',
   'utr',
   'qr',

@@ -16,8 +16,9 @@ import {formatDay} from '../format-days';
 
 function useTopupTexts(topup: WaitingTopup) {
   const {t} = useTranslation();
+  const requester = useUser(topup.user_id).data ?? topup.requester;
   return {
-    name: useUser(topup.user_id).data?.name ?? t('approvals.topups.agent'),
+    name: requester?.name ?? t('approvals.topups.agent'),
     utr: topup.utr ?? t('approvals.topups.modes.online'),
     time: formatIst(topup.created_at, 'shortDateTime', useLanguage()),
     amount: formatRupees(topup.amount_paise),
