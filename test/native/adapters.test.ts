@@ -10,9 +10,10 @@ const {
   PermissionsAndroid,
   ReactNativeFs,
   RNCGeolocation,
+  RNDocumentPicker,
   RNShare,
 } = NativeModules;
-const {bluetooth, files, location, photos} = createPhoneDevices();
+const {bluetooth, documents, files, location, photos} = createPhoneDevices();
 
 function setApiLevel(apiLevel) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
@@ -212,5 +213,36 @@ describe('Bluetooth', () => {
       transactionId,
     ]);
     expect(onPacket).toHaveBeenCalledWith(Uint8Array.of(0x1b, 0x00, 0xff));
+  });
+});
+
+describe('documents', () => {
+  beforeEach(() => {
+    RNDocumentPicker.pick.mockResolvedValue([
+      {uri: 'content://sample/1', name: 'sample.xls', size: 3},
+    ]);
+    RNDocumentPicker.keepLocalCopy.mockResolvedValue([
+      {status: 'success', localUri: 'file:///cache/a%20b/copy'},
+    ]);
+    ReactNativeFs.readFile.mockResolvedValue('YWJj');
+  });
+
+  it('reads a temporary copy, and deletes it', async () => {
+    expect(await documents.pickDocument(3)).toEqual({
+      status: 'picked',
+      name: 'sample.xls',
+      base64: 'YWJj',
+    });
+    expect(ReactNativeFs.unlink).toHaveBeenCalledWith('/cache/a b/copy');
+  });
+
+  it('does not copy a file above the limit', async () => {
+    expect(await documents.pickDocument(2)).toEqual({status: 'too_large'});
+    expect(RNDocumentPicker.keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  it('reports a closed picker as cancelled', async () => {
+    RNDocumentPicker.pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+    expect(await documents.pickDocument(3)).toEqual({status: 'cancelled'});
   });
 });

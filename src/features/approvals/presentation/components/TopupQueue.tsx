@@ -1,8 +1,9 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {useTranslation} from 'react-i18next';
 
 import {useLiveList} from '@api/useLive';
-import {ListRow} from '@components/ui';
+import {Button, ListRow} from '@components/ui';
 import {formatIst, formatRupees, type TopupRequest} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {getPendingTopupsSource} from '@shared/approvals/approvals.sources';
@@ -32,6 +33,7 @@ function PendingTopupRow({topup}: {topup: TopupRequest}) {
 
 export function TopupQueue() {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const topups = useLiveList(getPendingTopupsSource(useProfile()));
   return (
     <QueueList
@@ -43,6 +45,14 @@ export function TopupQueue() {
         references: [topup.utr],
         text: topup.requester?.name,
       })}
+      header={
+        <Button
+          variant="secondary"
+          icon={FileSpreadsheet}
+          title={t('imports.bank.entry')}
+          onPress={() => navigation.navigate('BankStatement')}
+        />
+      }
       renderItem={topup => <PendingTopupRow topup={topup} />}
       empty={{
         icon: ClipboardCheck,
