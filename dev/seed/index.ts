@@ -10,6 +10,7 @@ import {cashSeed} from './cash.seed';
 import {companySeed} from './company.seed';
 import {duesSeed} from './dues.seed';
 import {earningsSeed} from './earnings.seed';
+import {identitySeed} from './identity.seed';
 import {microAtmSeed} from './micro-atm.seed';
 import {panSeed} from './pan.seed';
 import {payoutsSeed} from './payouts.seed';
@@ -41,6 +42,7 @@ const FEATURE_SEEDS = [
   transferSeed,
   aepsSeed,
   supportSeed,
+  identitySeed,
   cashSeed,
   earningsSeed,
   riskSeed,

@@ -91,10 +91,12 @@ export async function resetPassword(
 ): Promise<boolean> {
   const signIn = () =>
     isPasswordAccepted(signInWithPassword(input.mobile, input.new_password));
+  useSessionStore.setState({isResetUnconfirmed: true});
   await sendSecretChange(
     'password',
     () => callFunction('resetPassword', input),
     signIn,
   );
+  useSessionStore.setState({isResetUnconfirmed: false});
   return signIn().catch(() => false);
 }

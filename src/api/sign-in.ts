@@ -59,6 +59,7 @@ export function unlockSession(): void {
     isLocked: false,
     lockedUntil: null,
     changedSecret: null,
+    isResetUnconfirmed: false,
     lastActiveAt: Date.now(),
   });
   void queryClient.invalidateQueries({

@@ -24,6 +24,8 @@ interface SessionState {
   signOutReason: SignOutReason | null;
   /** A change that was sent and not confirmed. If the server then ends the session, it was applied. */
   changedSecret: Secret | null;
+  /** `changedSecret` was sent while signed out, so the end of a session cannot confirm it. */
+  isResetUnconfirmed: boolean;
   /** An account whose deletion was requested. After sign-out, the server is asked for the outcome. */
   closingUserId: string | null;
 }
@@ -39,6 +41,7 @@ export const useSessionStore = createDeviceStore<SessionState>(
     lastActiveAt: 0,
     signOutReason: null,
     changedSecret: null,
+    isResetUnconfirmed: false,
     closingUserId: null,
   },
   ({
@@ -47,11 +50,13 @@ export const useSessionStore = createDeviceStore<SessionState>(
     lastActiveAt,
     lockedUntil,
     changedSecret,
+    isResetUnconfirmed,
     closingUserId,
   }) => ({
     userId,
     lockedUntil,
     changedSecret,
+    isResetUnconfirmed,
     closingUserId,
     isPinVerified,
     lastActiveAt,

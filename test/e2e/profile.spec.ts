@@ -124,7 +124,7 @@ test(
 );
 
 test(
-  'an account with a zero balance is deleted with the PIN',
+  'an account with a zero balance is deleted with the PIN, even if the reply is lost',
   {tag: '@deletion'},
   async ({app, server}) => {
     const agent = await server.createUser();
@@ -132,6 +132,7 @@ test(
     await app.tap('Continue');
     await app.enterPin(agent.pin);
     await app.auditScreen('deletion-confirm');
+    await app.dropNextReply('deleteAccount');
     await app.tap('Delete my account');
     await app.expectText('Your account was deleted');
     await expect(server.auth.getUser(agent.id)).rejects.toMatchObject({

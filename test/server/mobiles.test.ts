@@ -183,7 +183,9 @@ describe('an invitation after seven days', () => {
 
 describe("an admin's", () => {
   beforeEach(async () => {
-    ({admin, distributor, retailer} = await createNetwork(server));
+    ({admin, distributor, retailer} = await createNetwork(server, {
+      name: 'Sample Agent',
+    }));
   });
 
   const changeMobile = (mobile = NEW_MOBILE) =>

@@ -68,7 +68,7 @@ export const imports = {
     statement_total_differs:
       'Row {{row}} says {{printed}}, but the entries give {{computed}}. A row is missing or edited, so download the file again.',
     pan_wrong:
-      'This is not the PAN on this account. Check it, or ask your distributor.',
+      'This is not the PAN on this account. Check it, or contact support.',
     bank_credit_used: 'That bank row has already paid another top-up.',
   },
 };

@@ -4,7 +4,7 @@ export const profile = {
   account: 'Account',
   contactTitle: 'Contact details',
   contactNote:
-    'Your name, mobile number and PAN are part of your KYC and cannot be edited here.',
+    'Your name, mobile number and PAN are part of your KYC and cannot be edited here. For a new shop name or state on your certificate, send it for approval from Certificate.',
   changePassword: 'Change password',
   changePin: 'Change PIN',
   currentPassword: 'Current password',

@@ -11,6 +11,8 @@ import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useAppNavigation} from '@shared/routes';
 
+import {SupportLink} from './SupportLink';
+
 interface NewPasswordFormProps {
   title: string;
   mobile: string;
@@ -84,6 +86,7 @@ export function NewPasswordForm({
       <ResendOtpButton
         onResend={() => callFunction('sendPasswordOtp', {mobile})}
       />
+      <SupportLink />
     </FormScreen>
   );
 }

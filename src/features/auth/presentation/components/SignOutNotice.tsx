@@ -16,6 +16,7 @@ export function SignOutNotice() {
   const {t} = useTranslation();
   const signOutReason = useSessionStore(state => state.signOutReason);
   const changedSecret = useSessionStore(state => state.changedSecret);
+  const isResetUnconfirmed = useSessionStore(state => state.isResetUnconfirmed);
   const closingUserId = useSessionStore(state => state.closingUserId);
   const deletionCheck = useQuery({
     queryKey: ['closingAccount', closingUserId],
@@ -35,6 +36,10 @@ export function SignOutNotice() {
             : []
         }
       />
+    );
+  if (changedSecret && isResetUnconfirmed)
+    return (
+      <Banner tone="pending" message={t('identity.unconfirmed.password')} />
     );
   if (changedSecret)
     return (

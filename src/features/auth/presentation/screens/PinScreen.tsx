@@ -27,7 +27,7 @@ function PinStep() {
 export function PinScreen() {
   const {t} = useTranslation();
   const isPasswordNew = useSessionStore(
-    state => state.changedSecret === 'password',
+    state => state.changedSecret === 'password' && !state.isResetUnconfirmed,
   );
   const hasPin = useCallQuery('getPinStatus', {}).data?.has_pin ?? false;
   return (
