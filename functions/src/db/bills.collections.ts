@@ -1,4 +1,5 @@
 import type {BillComplaint, FetchedBill} from '@contract';
+import type {EncryptedText} from '@server/core/encryption';
 
 import {defineCollection, type Expiring} from './collection';
 
@@ -47,7 +48,7 @@ export interface BillClaim extends Expiring {
 export interface BillConfirmation extends Expiring {
   id: string;
   user_id: string;
-  mobile: string;
+  encrypted_mobile: EncryptedText;
   attempt_count: number;
   /** `null` while no SMS is due. */
   next_check_at: number | null;

@@ -6,6 +6,7 @@ import {
   type Transaction,
 } from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
+import {decryptText, type EncryptedText} from '@server/core/encryption';
 import {logError} from '@server/core/logging';
 import {
   type BillConfirmation,
@@ -29,12 +30,12 @@ const CONCURRENCY = 25;
 export function createConfirmation(
   commit: Commit,
   {id, user_id}: Transaction,
-  mobile: string,
+  encryptedMobile: EncryptedText,
 ): void {
   commit.set(billConfirmationsCollection(commit.db).doc(id), {
     id,
     user_id,
-    mobile,
+    encrypted_mobile: encryptedMobile,
     attempt_count: 0,
     next_check_at: null,
     delete_at: new Date(commit.now + CONFIRMATION_LIFETIME_MS),
@@ -69,7 +70,7 @@ async function sendConfirmation(
   dependencies: ServerDependencies,
   confirmation: BillConfirmation,
 ): Promise<void> {
-  const {db, clock, partners} = dependencies;
+  const {db, clock, partners, secrets} = dependencies;
   const attemptCount = confirmation.attempt_count + 1;
   const retry = {
     attempt_count: attemptCount,
@@ -85,7 +86,7 @@ async function sendConfirmation(
   );
   await runLookup('sms.sendBillConfirmation', () =>
     sms.sendBillConfirmation({
-      mobile: confirmation.mobile,
+      mobile: decryptText(secrets, confirmation.encrypted_mobile),
       isPaid: transaction.status === 'success',
       billerName: transaction.payload.biller_name ?? '',
       customerRef: transaction.customer_ref,

@@ -6,6 +6,7 @@ import {
   type ParsedInput,
 } from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
+import {encryptText} from '@server/core/encryption';
 import {parseInput} from '@server/core/parse-input';
 import {Refusal} from '@server/core/refusal';
 import {
@@ -75,7 +76,11 @@ async function prepareBillOrder(
         confirmedPaidPaise: input.confirmed_paid_paise ?? 0,
       });
       if (needsConfirmation)
-        createConfirmation(commit, transaction, request.customerMobile);
+        createConfirmation(
+          commit,
+          transaction,
+          encryptText(context.secrets, request.customerMobile),
+        );
     },
     submit: moneyRequest =>
       partner.submit({
