@@ -29,7 +29,7 @@ function RiskAlertRow({alert}: {alert: RiskAlert}) {
       icon={ShieldAlert}
       iconTone={alert.status === 'open' ? 'pending' : 'neutral'}
       title={t(`admin.risk.kinds.${alert.kind}`)}
-      subtitle={agent ? `${getUserName(agent)} · ${time}` : time}
+      subtitle={agent ? `${getUserName(agent)}\n${time}` : time}
       onPress={() => navigation.navigate('AdminRiskAlert', {alertId: alert.id})}
     />
   );

@@ -9,6 +9,7 @@ import {Banner, Button} from '@components/ui';
 import {type ParsedInput, payoutAccountSchema} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
+import {IfscNotice, useIfscLookup} from '@shared/forms/IfscNotice';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
@@ -31,6 +32,7 @@ export function PayoutAccountScreen({navigation}: RouteProps<'PayoutAccount'>) {
     form,
     verifyAccount,
   );
+  const ifscLookup = useIfscLookup(form.watch('ifsc'));
 
   const returnToPayout = async () => {
     await Promise.all([
@@ -66,6 +68,9 @@ export function PayoutAccountScreen({navigation}: RouteProps<'PayoutAccount'>) {
         label={t('common.fields.ifsc')}
         onSubmitEditing={submit}
       />
+      {ifscLookup && !form.formState.errors.ifsc && (
+        <IfscNotice lookup={ifscLookup} />
+      )}
       <ErrorBanner error={error} />
       {getRefusalDetails(error)?.reason === 'payout_account_not_own' && (
         <Button
