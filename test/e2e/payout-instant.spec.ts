@@ -5,6 +5,8 @@ import {createAdmin} from '@test/support/admin';
 import {expect, test} from '@test/support/browser-test';
 import {createStuckPayout} from '@test/support/payouts';
 
+import {confirmWithPin, openUser, submitReason} from './flows/admin';
+
 let agent;
 
 test.beforeEach(async ({server}, {testId}) => {
@@ -18,16 +20,13 @@ test.beforeEach(async ({server}, {testId}) => {
 async function moveFiveThousandRupees(app) {
   await app.tap('₹5,000', 'radio');
   await app.tap('Continue');
-  await app.enterPin(agent.pin);
-  await app.tap('Move ₹5,000');
+  await confirmWithPin(app, agent, 'Move ₹5,000');
 }
 
 async function confirmWithReason(app, admin, title) {
   await app.tap(new RegExp(`^${title}`));
-  await app.fill('Reason', 'Sample reason');
-  await app.tap('Continue');
-  await app.enterPin(admin.pin);
-  await app.tap(title);
+  await submitReason(app, 'Sample reason');
+  await confirmWithPin(app, admin, title);
 }
 
 test.describe('instant payouts', {tag: '@payout'}, () => {
@@ -47,8 +46,7 @@ test.describe('instant payouts', {tag: '@payout'}, () => {
     await app.expectText('Keep in wallet');
     await app.auditScreen('payout-sweep');
     await app.tap('Continue');
-    await app.enterPin(agent.pin);
-    await app.tap('Save evening sweep');
+    await confirmWithPin(app, agent, 'Save evening sweep');
     await expect(app.getButton(/At 8:00 PM, keep ₹5,000/)).toBeVisible();
     await app.expectText('Reaches your bank at once');
     await app.auditScreen('payout-instant-form');
@@ -95,8 +93,7 @@ test.describe('instant payouts', {tag: '@payout'}, () => {
     await app.expectText('Is this the agent’s own account?');
     await app.auditScreen('payout-name');
     await app.tap('Accept the name');
-    await app.enterPin(admin.pin);
-    await app.tap('Accept the name');
+    await confirmWithPin(app, admin, 'Accept the name');
     await app.expectText('Closed on');
     expect(await server.listPartnerRecords(agent)).toMatchObject([
       {status: 'success'},
@@ -127,12 +124,7 @@ test.describe('instant payouts', {tag: '@payout'}, () => {
   }) => {
     const admin = await createAdmin(server);
     await app.signIn(admin);
-    await app.tap('Users');
-    await app
-      .getByRole('searchbox')
-      .or(app.getByRole('textbox'))
-      .fill(agent.mobile);
-    await app.tap(new RegExp(`^${agent.name}`));
+    await openUser(app, agent);
     await confirmWithReason(app, admin, 'Put on hold');
     await app.expectText('Lift the hold');
 

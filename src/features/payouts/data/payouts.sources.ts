@@ -33,7 +33,7 @@ export function getSweepSource(userId: string): DocumentSource<Sweep> {
   return {path: `sweeps/${userId}`, isSaved: true};
 }
 
-/** For admins. Open requests are oldest first, finished ones newest first. */
+/** For admins. Finished payouts are newest first, and the others oldest first. */
 export function getPayoutQueueSource(queue: PayoutQueue): PagedSource<Payout> {
   return {
     path: 'payouts',

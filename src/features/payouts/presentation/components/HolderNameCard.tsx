@@ -37,9 +37,6 @@ function NameDecision({
         {t(`wallet.adminPayouts.name.statuses.${name_status}`)}
       </Text>
       <DetailRows rows={rows} />
-      {isUndecided && (
-        <Text variant="small">{t('wallet.adminPayouts.name.hint')}</Text>
-      )}
       {DECISIONS.filter(option => option !== name_status).map(option => (
         <Button
           key={option}
@@ -48,6 +45,9 @@ function NameDecision({
           onPress={() => setDecision(option)}
         />
       ))}
+      {isUndecided && (
+        <Text variant="small">{t('wallet.adminPayouts.name.hint')}</Text>
+      )}
       {decision && (
         <PinActionSheet
           title={t(`wallet.adminPayouts.name.decisions.${decision}`)}
@@ -61,6 +61,7 @@ function NameDecision({
               decision,
             }).finally(() => refreshCallQuery('getPayoutHolder'))
           }
+          onSuccess={() => refreshCallQuery('getPayoutDestination')}
           onClose={() => setDecision(null)}
         />
       )}

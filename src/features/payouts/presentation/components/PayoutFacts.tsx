@@ -1,3 +1,4 @@
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Payout} from '@contract';
@@ -5,7 +6,12 @@ import {RequestFacts} from '@shared/requests/RequestFacts';
 
 import {formatMaskedAccount} from '../../domain/payout';
 
-export function PayoutFacts({payout}: {payout: Payout}) {
+interface PayoutFactsProps {
+  payout: Payout;
+  extraRows?: ComponentProps<typeof RequestFacts>['rows'];
+}
+
+export function PayoutFacts({payout, extraRows = []}: PayoutFactsProps) {
   const {t} = useTranslation();
   return (
     <RequestFacts
@@ -22,6 +28,7 @@ export function PayoutFacts({payout}: {payout: Payout}) {
           label: t('sweep.sentBy'),
           value: payout.is_sweep ? t('sweep.title') : null,
         },
+        ...extraRows,
       ]}
     />
   );

@@ -73,9 +73,21 @@ function AdminPayout({payout}: {payout: Payout}) {
       ) : (
         <>
           <PayoutProgress payout={payout} />
-          {payout.in_review && <PayoutReview payout={payout} />}
           {payout.reference ? <CheckPayoutButton payoutId={payout.id} /> : null}
-          <PayoutFacts payout={payout} />
+          {payout.in_review && <PayoutReview payout={payout} />}
+          <PayoutFacts
+            payout={payout}
+            extraRows={[
+              {
+                label: t('admin.fields.provider_ref'),
+                value: payout.provider_ref,
+              },
+              {
+                label: t('admin.review.failureCode'),
+                value: payout.failure?.code,
+              },
+            ]}
+          />
         </>
       )}
       {!awaitsName && <HolderNameCard payout={payout} />}
