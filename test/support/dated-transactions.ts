@@ -32,7 +32,7 @@ export function createEngineAt(server, istTime) {
       }),
     execute: (agent, {service, status = 'success', ...order}) =>
       executeTransaction(
-        {...dependencies, caller: agent},
+        {...dependencies, caller: {parent_id: null, ...agent}},
         {
           service,
           clientRef: randomUUID(),

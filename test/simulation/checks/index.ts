@@ -87,7 +87,7 @@ export async function listViolations(world, stored) {
   );
   const movements = [
     ...listMovements(model, paidOrders),
-    ...listTaxMovements(computeTaxAccounts(stored.ledger)),
+    ...listTaxMovements(computeTaxAccounts(model, stored.ledger)),
     ...listEarningsMovements(model, paidOrders, stored.earnings),
   ];
   const balances = computeAccountBalances(model, movements);

@@ -13,6 +13,7 @@ import {
   overlapSweeps,
   raceForPayoutLimit,
 } from './payout-incidents';
+import {reverseTaxedCommission} from './tax-incidents';
 import {
   claimDepositAgain,
   correctBeyondWallet,
@@ -32,6 +33,7 @@ export const INCIDENTS = {
   refunds_released_by_otp: releaseRefundsByOtp,
   correction_exceeds_wallet: correctBeyondWallet,
   dues_cleared_after_move: clearDuesAfterMove,
+  taxed_commission_reversed: reverseTaxedCommission,
   deposit_claimed_again: claimDepositAgain,
   posting_repeated_in_commit: postTwiceInOneCommit,
   payouts_contradicted: contradictPayouts,

@@ -19,6 +19,8 @@ export class Model {
   movements = new Map();
   /** `[retailer id, signed paise]`, by the `client_ref` of the call that changed the dues. */
   duesChanges = new Map();
+  /** Paise of commission from outside the app, by user id. */
+  priorCommissions = new Map();
   deletedUserIds = new Set();
   /** By retailer id. */
   distributorIds = new Map();

@@ -30,14 +30,14 @@ function applyReversal(account, key, amountPaise) {
  * Each agent's commission, tax and deferred commission, by user id. Tax depends on the order in which
  * concurrent commissions commit, so it replays the commission rows of `ledger`. It reads no tax row.
  */
-export function computeTaxAccounts(ledger) {
+export function computeTaxAccounts(model, ledger) {
   const accounts = new Map();
   const rows = ledger
     .filter(({reason}) => reason === 'commission' || reason === 'earnings')
     .sort((left, right) => left.seq - right.seq);
   for (const {user_id, type, reason, ref_id, amount_paise} of rows) {
     const account = accounts.get(user_id) ?? {
-      commissionPaise: 0,
+      commissionPaise: model.priorCommissions.get(user_id) ?? 0,
       taxPaise: 0,
       deferredPaise: 0,
       keptByKey: new Map(),

@@ -30,9 +30,7 @@ import {useUser} from '@shared/users/useUser';
 import {createAmountFormSchema} from '../../domain/amount-form';
 import {RecentFundingSection} from '../components/RecentFundingSection';
 
-const PRESETS_PAISE = [
-  100_000, 200_000, 500_000, 1_000_000, 2_000_000, 5_000_000,
-];
+const PRESETS_PAISE = [100_000, 200_000, 500_000, 1_000_000, 2_000_000];
 
 interface Draft {
   amount_paise: number;
