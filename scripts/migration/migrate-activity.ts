@@ -5,7 +5,10 @@ import type {Commit} from '@server/db/commit';
 import {walletsCollection} from '@server/db/money.collections';
 
 /** Sets the fields by which a distributor finds the retailers with a low balance or no recent transaction. */
-export async function migrateActivity(commit: Commit, userId: string): Promise<void> {
+export async function migrateActivity(
+  commit: Commit,
+  userId: string,
+): Promise<void> {
   const {db} = commit;
   const userRef = usersCollection(db).doc(userId);
   const [user, wallet, [latestSuccess]] = await Promise.all([

@@ -1,11 +1,8 @@
 import {useLiveCount} from '@api/useLiveCount';
 import {useProfile} from '@providers/profile.context';
 
-import {
-  getPendingKycSource,
-  getPendingTopupsSource,
-  getShopChangesSource,
-} from './approvals.sources';
+import {getPendingKycSource, getPendingTopupsSource} from './approvals.sources';
+import {useShopChanges} from './useShopChanges';
 
 /** Live counts of what the signed-in distributor or admin has to decide; 0 until loaded. */
 export function usePendingCounts(listenerLimit?: number): {
@@ -13,8 +10,7 @@ export function usePendingCounts(listenerLimit?: number): {
   kyc: number;
 } {
   const profile = useProfile();
-  const shopChangeCount =
-    useLiveCount(getShopChangesSource(profile), listenerLimit) ?? 0;
+  const shopChangeCount = useShopChanges(listenerLimit).length;
   return {
     topups: useLiveCount(getPendingTopupsSource(profile), listenerLimit) ?? 0,
     kyc:

@@ -1,6 +1,11 @@
 import type {DocumentSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
-import {addDays, type EarningsTotals, getEarningsTotalsId, type UserProfile} from '@contract';
+import {
+  addDays,
+  type EarningsTotals,
+  getEarningsTotalsId,
+  type UserProfile,
+} from '@contract';
 
 /** A retailer is inactive after this many whole days without a successful transaction. */
 export const INACTIVE_DAY_COUNT = 3;
@@ -9,7 +14,11 @@ export const RETAILER_ALERTS = ['lowBalance', 'inactive'] as const;
 export type RetailerAlert = (typeof RETAILER_ALERTS)[number];
 
 /** The distributor's active, approved retailers to whom `alert` applies, most recently active first. */
-export function getRetailerAlertSource(distributorId: string, alert: RetailerAlert, today: string): PagedSource<UserProfile> {
+export function getRetailerAlertSource(
+  distributorId: string,
+  alert: RetailerAlert,
+  today: string,
+): PagedSource<UserProfile> {
   return {
     path: 'users',
     where: [
@@ -25,6 +34,12 @@ export function getRetailerAlertSource(distributorId: string, alert: RetailerAle
 }
 
 /** `period` is an IST day or month. */
-export function getEarningsTotalsSource(distributorId: string, period: string): DocumentSource<EarningsTotals> {
-  return {path: `earningsTotals/${getEarningsTotalsId(distributorId, period)}`, isSaved: true};
+export function getEarningsTotalsSource(
+  distributorId: string,
+  period: string,
+): DocumentSource<EarningsTotals> {
+  return {
+    path: `earningsTotals/${getEarningsTotalsId(distributorId, period)}`,
+    isSaved: true,
+  };
 }

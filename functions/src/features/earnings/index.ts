@@ -8,5 +8,7 @@ import {getEarningsCsv} from './earnings-csv';
 export const earningsHandlers: Handlers<typeof earningsCalls> = {
   getEarningsCsv,
   repayEarnings: (context, {amount_paise}) =>
-    commitAtomically(context, commit => repayBalance(commit, context.caller.id, amount_paise)),
+    commitAtomically(context, commit =>
+      repayBalance(commit, context.caller.id, amount_paise),
+    ),
 };

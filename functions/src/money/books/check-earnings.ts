@@ -16,7 +16,10 @@ import {
   retailerEarningsCollection,
   transactionTermsCollection,
 } from '@server/db/earnings.collections';
-import {journalCollection, ledgerCollection} from '@server/db/money.collections';
+import {
+  journalCollection,
+  ledgerCollection,
+} from '@server/db/money.collections';
 
 import {getSignedPaise} from '../journal/day-movements';
 import {sumAccountChange} from '../journal/legs';
@@ -26,23 +29,33 @@ type DocumentAmount = [path: string, amountPaise: number];
 
 function sumByPath(amounts: DocumentAmount[]): Map<string, number> {
   const sums = new Map<string, number>();
-  for (const [path, amountPaise] of amounts) sums.set(path, (sums.get(path) ?? 0) + amountPaise);
+  for (const [path, amountPaise] of amounts)
+    sums.set(path, (sums.get(path) ?? 0) + amountPaise);
   return sums;
 }
 
 /** Reports each path whose amounts in `expected` and in `actual` have different sums. */
-function compareByPath({report}: WalletAudit, expected: DocumentAmount[], actual: DocumentAmount[]): void {
+function compareByPath(
+  {report}: WalletAudit,
+  expected: DocumentAmount[],
+  actual: DocumentAmount[],
+): void {
   const expectedSums = sumByPath(expected);
   const actualSums = sumByPath(actual);
   for (const path of new Set([...expectedSums.keys(), ...actualSums.keys()])) {
     const expectedPaise = expectedSums.get(path) ?? 0;
     const actualPaise = actualSums.get(path) ?? 0;
-    if (actualPaise !== expectedPaise) report('earnings_entries', path, expectedPaise, actualPaise);
+    if (actualPaise !== expectedPaise)
+      report('earnings_entries', path, expectedPaise, actualPaise);
   }
 }
 
 /** Checks that each of `transactions` has posted the share and partner's rate that its status calls for. */
-async function checkTerms(audit: WalletAudit, transactions: Transaction[], sales: JournalEntry[]): Promise<void> {
+async function checkTerms(
+  audit: WalletAudit,
+  transactions: Transaction[],
+  sales: JournalEntry[],
+): Promise<void> {
   const {snapshot, wallet, startAt} = audit;
   const allTerms = await snapshot.getAll(
     transactionTermsCollection(snapshot.db)
@@ -57,17 +70,29 @@ async function checkTerms(audit: WalletAudit, transactions: Transaction[], sales
   compareByPath(
     audit,
     dueTerms.map(terms => [`transactions/${terms.id}`, terms.share_paise]),
-    entries.map(({ref_id, legs}) => [`transactions/${ref_id}`, -sumAccountChange(legs, distributorShares)]),
+    entries.map(({ref_id, legs}) => [
+      `transactions/${ref_id}`,
+      -sumAccountChange(legs, distributorShares),
+    ]),
   );
   compareByPath(
     audit,
-    dueTerms.map(terms => [`transactions/${terms.id}`, terms.partner_rate_paise]),
-    entries.map(({ref_id, legs}) => [`transactions/${ref_id}`, sumAccountChange(legs, partnerRates)]),
+    dueTerms.map(terms => [
+      `transactions/${terms.id}`,
+      terms.partner_rate_paise,
+    ]),
+    entries.map(({ref_id, legs}) => [
+      `transactions/${ref_id}`,
+      sumAccountChange(legs, partnerRates),
+    ]),
   );
 }
 
 /** Checks what a retailer's distributors see for each day against the counted entries among `sales`. */
-async function checkRetailerDays(audit: WalletAudit, sales: JournalEntry[]): Promise<void> {
+async function checkRetailerDays(
+  audit: WalletAudit,
+  sales: JournalEntry[],
+): Promise<void> {
   const {snapshot, wallet, startAt} = audit;
   const rows = await snapshot.getAll(
     retailerEarningsCollection(snapshot.db)
@@ -75,30 +100,53 @@ async function checkRetailerDays(audit: WalletAudit, sales: JournalEntry[]): Pro
       .where('period', '>=', istDay(startAt))
       .orderBy('period'),
   );
-  const shares = sales.flatMap(({sale, legs, at, is_counted}): DocumentAmount[] => {
-    if (!is_counted || !sale?.distributor_id) return [];
-    const totalsId = getEarningsTotalsId(sale.distributor_id, istDay(at));
-    return [[`retailerEarnings/${totalsId}_${sale.user_id}`, sumAccountChange(legs, `earnings:${sale.distributor_id}`)]];
-  });
+  const shares = sales.flatMap(
+    ({sale, legs, at, is_counted}): DocumentAmount[] => {
+      if (!is_counted || !sale?.distributor_id) return [];
+      const totalsId = getEarningsTotalsId(sale.distributor_id, istDay(at));
+      return [
+        [
+          `retailerEarnings/${totalsId}_${sale.user_id}`,
+          sumAccountChange(legs, `earnings:${sale.distributor_id}`),
+        ],
+      ];
+    },
+  );
   compareByPath(
     audit,
     shares,
-    rows.filter(({period}) => isDayPeriod(period)).map(({id, share_paise}) => [`retailerEarnings/${id}`, share_paise]),
+    rows
+      .filter(({period}) => isDayPeriod(period))
+      .map(({id, share_paise}) => [`retailerEarnings/${id}`, share_paise]),
   );
 }
 
 /** Checks each month from `startAt` against the sum of its days, and against the sum of its retailers. */
-async function checkMonths(audit: WalletAudit, months: EarningsTotals[], days: EarningsTotals[]): Promise<void> {
+async function checkMonths(
+  audit: WalletAudit,
+  months: EarningsTotals[],
+  days: EarningsTotals[],
+): Promise<void> {
   const {snapshot, startAt} = audit;
-  for (const month of months.filter(({period}) => period >= getIstMonth(startAt))) {
+  for (const month of months.filter(
+    ({period}) => period >= getIstMonth(startAt),
+  )) {
     const {user_id, period} = month;
     const path = `earningsTotals/${getEarningsTotalsId(user_id, period)}`;
-    const dayRows = days.filter(day => day.period.startsWith(period)).map(sumEarningsTotals);
+    const dayRows = days
+      .filter(day => day.period.startsWith(period))
+      .map(sumEarningsTotals);
     const retailerRows = await snapshot.getAll(
-      retailerEarningsCollection(snapshot.db).where('user_id', '==', user_id).where('period', '==', period),
+      retailerEarningsCollection(snapshot.db)
+        .where('user_id', '==', user_id)
+        .where('period', '==', period),
     );
     for (const rows of [dayRows, retailerRows])
-      compareByPath(audit, [[path, sumEarnings(rows).share_paise]], [[path, sumEarningsTotals(month).share_paise]]);
+      compareByPath(
+        audit,
+        [[path, sumEarnings(rows).share_paise]],
+        [[path, sumEarningsTotals(month).share_paise]],
+      );
   }
 }
 
@@ -109,12 +157,16 @@ async function checkEarningsAccount(audit: WalletAudit): Promise<void> {
   const userId = wallet.user_id;
   const [account, allTotals] = await Promise.all([
     snapshot.get(earningsCollection(db).doc(userId)),
-    snapshot.getAll(earningsTotalsCollection(db).where('user_id', '==', userId)),
+    snapshot.getAll(
+      earningsTotalsCollection(db).where('user_id', '==', userId),
+    ),
   ]);
   if (!account && allTotals.length === 0) return;
 
   const payments = await snapshot.getAll(
-    ledgerCollection(db).where('user_id', '==', userId).where('reason', '==', 'earnings'),
+    ledgerCollection(db)
+      .where('user_id', '==', userId)
+      .where('reason', '==', 'earnings'),
   );
   const days = allTotals.filter(({period}) => isDayPeriod(period));
   const months = allTotals.filter(({period}) => !isDayPeriod(period));
@@ -123,15 +175,29 @@ async function checkEarningsAccount(audit: WalletAudit): Promise<void> {
     payments.reduce((sum, row) => sum + getSignedPaise(row), 0) -
     (account?.forfeited_paise ?? 0);
   const path = `earnings/${userId}`;
-  compareByPath(audit, [[path, expectedPaise]], [[path, account?.balance_paise ?? 0]]);
+  compareByPath(
+    audit,
+    [[path, expectedPaise]],
+    [[path, account?.balance_paise ?? 0]],
+  );
   await checkMonths(audit, months, days);
 }
 
 /** Checks the user as the source of shares and partners' rates, and as a distributor. */
-export async function checkEarnings(audit: WalletAudit, transactions: Transaction[]): Promise<void> {
+export async function checkEarnings(
+  audit: WalletAudit,
+  transactions: Transaction[],
+): Promise<void> {
   const {snapshot, wallet, startAt} = audit;
   const sales = await snapshot.getAll(
-    journalCollection(snapshot.db).where('sale.user_id', '==', wallet.user_id).where('at', '>=', startAt).orderBy('at'),
+    journalCollection(snapshot.db)
+      .where('sale.user_id', '==', wallet.user_id)
+      .where('at', '>=', startAt)
+      .orderBy('at'),
   );
-  await Promise.all([checkTerms(audit, transactions, sales), checkRetailerDays(audit, sales), checkEarningsAccount(audit)]);
+  await Promise.all([
+    checkTerms(audit, transactions, sales),
+    checkRetailerDays(audit, sales),
+    checkEarningsAccount(audit),
+  ]);
 }

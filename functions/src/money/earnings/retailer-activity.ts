@@ -24,7 +24,10 @@ export async function updateRetailerActivity(
   const wallets = walletsCollection(commit.db);
   const lastSaleTimes = getLastSaleTimes(entries);
   await commit.preload(
-    ...[...lastSaleTimes.keys()].flatMap(id => [users.doc(id), wallets.doc(id)]),
+    ...[...lastSaleTimes.keys()].flatMap(id => [
+      users.doc(id),
+      wallets.doc(id),
+    ]),
   );
 
   for (const [userId, lastSaleAt] of lastSaleTimes) {

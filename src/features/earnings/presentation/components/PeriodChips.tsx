@@ -16,7 +16,8 @@ export function PeriodChips({today, value, onChange}: PeriodChipsProps) {
   const {t} = useTranslation();
   const language = useLanguage();
   const describePeriod = (period: string) => {
-    if (isDayPeriod(period)) return t(period === today ? 'earnings.today' : 'earnings.yesterday');
+    if (isDayPeriod(period))
+      return t(period === today ? 'earnings.today' : 'earnings.yesterday');
     return today.startsWith(period)
       ? t('earnings.thisMonth')
       : formatIst(getIstDayStart(`${period}-01`), 'month', language);
@@ -24,7 +25,10 @@ export function PeriodChips({today, value, onChange}: PeriodChipsProps) {
   return (
     <ChipGroup
       label={t('earnings.period')}
-      options={listEarningsPeriods(today).map(period => ({value: period, label: describePeriod(period)}))}
+      options={listEarningsPeriods(today).map(period => ({
+        value: period,
+        label: describePeriod(period),
+      }))}
       value={value}
       onChange={onChange}
     />

@@ -15,24 +15,41 @@ import {getEarningsAccountSource} from '../../data/earnings.sources';
 export function UnpaidEarningsBanner() {
   const {t} = useTranslation();
   const [repaymentPaise, setRepaymentPaise] = useState<number | null>(null);
-  const account = useLiveDocument(getEarningsAccountSource(useProfile().id)).data;
+  const account = useLiveDocument(
+    getEarningsAccountSource(useProfile().id),
+  ).data;
   const balancePaise = account?.balance_paise ?? 0;
   const amount = formatRupees(Math.abs(balancePaise));
   return (
     <>
-      {balancePaise > 0 && <Banner tone="primary" message={t('earnings.nextPayment', {amount})} />}
+      {balancePaise > 0 && (
+        <Banner tone="primary" message={t('earnings.nextPayment', {amount})} />
+      )}
       {balancePaise < 0 && (
         <Banner
           tone="pending"
           message={t('earnings.overpaid', {amount})}
-          actions={[{title: t('earnings.repay'), onPress: () => setRepaymentPaise(-balancePaise)}]}
+          actions={[
+            {
+              title: t('earnings.repay'),
+              onPress: () => setRepaymentPaise(-balancePaise),
+            },
+          ]}
         />
       )}
       {repaymentPaise !== null && (
         <PinActionSheet
           title={t('earnings.repay')}
-          rows={[{label: t('earnings.reversed'), value: formatRupees(repaymentPaise), isTotal: true}]}
-          action={pin => callFunction('repayEarnings', {pin, amount_paise: repaymentPaise})}
+          rows={[
+            {
+              label: t('earnings.reversed'),
+              value: formatRupees(repaymentPaise),
+              isTotal: true,
+            },
+          ]}
+          action={pin =>
+            callFunction('repayEarnings', {pin, amount_paise: repaymentPaise})
+          }
           onSuccess={() => {
             setRepaymentPaise(null);
             void refreshCallQuery('listDeletionBlockers');

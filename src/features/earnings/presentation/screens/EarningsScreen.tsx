@@ -39,14 +39,20 @@ type EarningsItem = RetailerEarnings | ServiceEarnings;
 
 function EarningsRow({item}: {item: EarningsItem}) {
   const {t} = useTranslation();
-  const volume = t('earnings.volumeOf', {amount: formatRupees(item.volume_paise)});
+  const volume = t('earnings.volumeOf', {
+    amount: formatRupees(item.volume_paise),
+  });
   const description =
     'retailer_id' in item
       ? {
           title: item.name || t('downline.deletedName'),
           subtitle: [item.shop_name, volume].filter(Boolean).join('\n'),
         }
-      : {icon: SERVICE_ICONS[item.id], title: t(`services.${item.id}`), subtitle: volume};
+      : {
+          icon: SERVICE_ICONS[item.id],
+          title: t(`services.${item.id}`),
+          subtitle: volume,
+        };
   return <ListRow {...description} value={formatRupees(item.share_paise)} />;
 }
 
@@ -63,45 +69,79 @@ export function EarningsScreen() {
   const sums = isLoaded ? sumEarningsTotals(totals.data) : undefined;
   const lists = {
     retailer: usePagedList(getRetailerEarningsSource(userId, period)),
-    service: {...totals, data: isLoaded ? listServiceEarnings(totals.data) : undefined},
+    service: {
+      ...totals,
+      data: isLoaded ? listServiceEarnings(totals.data) : undefined,
+    },
   };
 
   return (
     <AppScreen
       title={t('earnings.title')}
       layout="list"
-      headerAction={<IconButton icon={Download} label={t('earnings.export')} onPress={() => setIsExporting(true)} />}>
+      headerAction={
+        <IconButton
+          icon={Download}
+          label={t('earnings.export')}
+          onPress={() => setIsExporting(true)}
+        />
+      }>
       <PagedList<EarningsItem>
         list={lists[group]}
         renderItem={item => <EarningsRow item={item} />}
         header={
           <>
-            <PeriodChips today={istDay(now)} value={period} onChange={setPeriod} />
+            <PeriodChips
+              today={istDay(now)}
+              value={period}
+              onChange={setPeriod}
+            />
             <HeroCard
               label={t('earnings.earned')}
               figure={formatKnownRupees(sums?.share_paise)}
               tiles={[
-                {label: t('earnings.volume'), value: formatKnownRupees(sums?.volume_paise)},
-                {label: t('downline.monthCount'), value: String(sums?.count ?? '…')},
+                {
+                  label: t('earnings.volume'),
+                  value: formatKnownRupees(sums?.volume_paise),
+                },
+                {
+                  label: t('downline.monthCount'),
+                  value: String(sums?.count ?? '…'),
+                },
               ]}
             />
             <UnpaidEarningsBanner />
             <Tabs
               label={t('earnings.title')}
-              options={EARNINGS_GROUPS.map(value => ({value, label: t(`earnings.groups.${value}`)}))}
+              options={EARNINGS_GROUPS.map(value => ({
+                value,
+                label: t(`earnings.groups.${value}`),
+              }))}
               value={group}
               onChange={setGroup}
             />
           </>
         }
-        empty={{icon: Percent, title: t('earnings.emptyTitle'), message: t('earnings.emptyMessage')}}
+        empty={{
+          icon: Percent,
+          title: t('earnings.emptyTitle'),
+          message: t('earnings.emptyMessage'),
+        }}
       />
       {isExporting && (
-        <Sheet title={t('earnings.export')} onClose={() => setIsExporting(false)}>
+        <Sheet
+          title={t('earnings.export')}
+          onClose={() => setIsExporting(false)}>
           <Text tone="neutral">{t(`earnings.exportMessages.${group}`)}</Text>
           <DocumentButtons
             format="CSV"
-            fetchDocument={() => callFunction('getEarningsCsv', {period, group_by: group, language})}
+            fetchDocument={() =>
+              callFunction('getEarningsCsv', {
+                period,
+                group_by: group,
+                language,
+              })
+            }
           />
         </Sheet>
       )}
