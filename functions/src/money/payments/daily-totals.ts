@@ -37,19 +37,16 @@ export function updateDailyTotals(
   next: Transaction,
 ): void {
   const day = istDay(next.created_at);
-  commit.increment(
-    dailyTotalsCollection(commit.db).doc(getDailyTotalsId(next.user_id, day)),
-    {
-      user_id: next.user_id,
-      day,
-      services: {
-        [next.service]: {
-          ...(previous && buildIncrements(previous, -1)),
-          ...buildIncrements(next, 1),
-        },
+  commit.increment(getTotalsRef(commit.db, next.user_id, next.created_at), {
+    user_id: next.user_id,
+    day,
+    services: {
+      [next.service]: {
+        ...(previous && buildIncrements(previous, -1)),
+        ...buildIncrements(next, 1),
       },
     },
-  );
+  });
 }
 
 /** The totals of at most 30 users, from `firstDay` on. */
@@ -63,4 +60,27 @@ export function fetchDailyTotals(
       .where('user_id', 'in', userIds)
       .where('day', '>=', firstDay),
   );
+}
+
+function getTotalsRef(db: Firestore, userId: string, at: number) {
+  return dailyTotalsCollection(db).doc(getDailyTotalsId(userId, istDay(at)));
+}
+
+/** For `Commit.preload`, ahead of `readDayVolume`. */
+export function getDailyTotalsPath(
+  db: Firestore,
+  userId: string,
+  at: number,
+): {path: string} {
+  return getTotalsRef(db, userId, at);
+}
+
+/** The successful and pending paise of the agent, service and day of a transaction, before this commit. */
+export async function readDayVolume(
+  commit: Commit,
+  {user_id, service, created_at}: Transaction,
+): Promise<number> {
+  const totals = await commit.get(getTotalsRef(commit.db, user_id, created_at));
+  const {success, pending} = totals?.services[service] ?? {};
+  return (success?.amount_paise ?? 0) + (pending?.amount_paise ?? 0);
 }
