@@ -9,7 +9,7 @@ export const SINGLE_FIELD_QUERIES = {
   beneficiaries: [['remitter_id']],
   billConfirmations: [['next_check_at'], ['user_id']],
   booksChecks: [['started_at'], ['is_finished']],
-  companyEntries: [['created_at'], ['updated_at']],
+  companyEntries: [['kind'], ['created_at'], ['updated_at']],
   coupons: [['assigned_to', 'status'], ['created_at'], ['assigned_to', 'code']],
   deletions: [['stage']],
   earnings: [['balance_paise']],

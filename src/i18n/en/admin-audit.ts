@@ -64,6 +64,7 @@ export const adminAudit = {
     setAgentHold: 'Hold set or lifted',
     sendToRetailer: 'Money sent to a retailer',
     setNotice: 'Notice to agents changed',
+    setPriorTax: 'Earlier commission and TDS recorded',
     setServicePaused: 'Service paused or restarted',
     setUserStatus: 'Account status changed',
     uncreditedQrPayment: 'QR payment received but not credited',

@@ -66,6 +66,7 @@ export const adminAudit: typeof english = {
     setAgentHold: 'रोक लगाई या हटाई',
     sendToRetailer: 'रिटेलर को पैसे भेजे',
     setNotice: 'एजेंटों की सूचना बदली',
+    setPriorTax: 'पहले का कमीशन और TDS दर्ज हुआ',
     setServicePaused: 'सेवा रोकी या चालू की गई',
     setUserStatus: 'खाते की स्थिति बदली',
     uncreditedQrPayment: 'QR से पैसे आए, पर वॉलेट में नहीं जुड़े',

@@ -16,6 +16,12 @@ export const COMPANY_ENTRIES_SOURCE: PagedSource<CompanyEntry> = {
   orderBy: ['created_at', 'desc'],
 };
 
+export const ANY_OPENING_BALANCE_SOURCE: ListSource<CompanyEntry> = {
+  path: 'companyEntries',
+  where: [['kind', '==', 'opening_balance']],
+  limit: 1,
+};
+
 /** The totals of each day in the month of `period`. */
 export function getJournalDaysSource(
   period: string,

@@ -6,7 +6,7 @@ const NEW_INSTALLATION = {
   settings: DEFAULT_BUSINESS_SETTINGS,
   slabs: [],
   connectedServices: ['aeps_cw', 'aeps_be', 'dmt'],
-  hasCompanyEntry: false,
+  hasOpeningBalance: false,
 };
 
 test('a new installation has every step that an admin can take', () => {
@@ -38,7 +38,7 @@ test('a finished installation has no step', () => {
     },
     slabs: [{service: 'dmt'}],
     connectedServices: ['dmt'],
-    hasCompanyEntry: true,
+    hasOpeningBalance: true,
   };
   expect(listOpenSetupSteps(installation)).toEqual([]);
 });

@@ -19,7 +19,7 @@ export interface Installation {
   settings: BusinessSettings;
   slabs: CommissionSlab[];
   connectedServices: readonly Service[];
-  hasCompanyEntry: boolean;
+  hasOpeningBalance: boolean;
 }
 
 /** Partners seldom pay for enquiries, so those need no slab. */
@@ -35,13 +35,13 @@ export function listServicesWithoutSlabs({
 }
 
 export function listOpenSetupSteps(installation: Installation): SetupStep[] {
-  const {settings, connectedServices, hasCompanyEntry} = installation;
+  const {settings, connectedServices, hasOpeningBalance} = installation;
   const isOpenByStep: Record<SetupStep, boolean> = {
     partners: connectedServices.length === 0,
     account: !settings.company_upi_address && !settings.company_bank_account,
     slabs: listServicesWithoutSlabs(installation).length > 0,
     messaging: !settings.messaging_url,
-    openingBalances: !hasCompanyEntry,
+    openingBalances: !hasOpeningBalance,
   };
   return (Object.keys(SETUP_ROUTES) as SetupStep[]).filter(
     step => isOpenByStep[step],

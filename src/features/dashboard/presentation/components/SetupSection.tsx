@@ -5,7 +5,7 @@ import {useLiveList} from '@api/useLive';
 import {ListRow, Section} from '@components/ui';
 import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {useCapabilities} from '@shared/business/useCapabilities';
-import {COMPANY_ENTRIES_SOURCE} from '@shared/company/company.sources';
+import {ANY_OPENING_BALANCE_SOURCE} from '@shared/company/company.sources';
 import {useAppNavigation} from '@shared/routes';
 import {useSlabs} from '@shared/slabs/useSlabs';
 
@@ -21,13 +21,13 @@ function useInstallation(): Installation | null {
   const settings = useBusinessSettings().data;
   const slabs = useSlabs().data;
   const connectedServices = useCapabilities()?.services;
-  const entries = useLiveList({...COMPANY_ENTRIES_SOURCE, limit: 1}).data;
+  const entries = useLiveList(ANY_OPENING_BALANCE_SOURCE).data;
   if (!settings || !slabs || !connectedServices || !entries) return null;
   return {
     settings,
     slabs,
     connectedServices,
-    hasCompanyEntry: entries.length > 0,
+    hasOpeningBalance: entries.length > 0,
   };
 }
 

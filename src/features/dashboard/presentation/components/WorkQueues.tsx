@@ -48,7 +48,7 @@ function QueueCard({title, icon, route, count}: QueueCardProps) {
     <Touchable
       aria-label={`${title}: ${countText}`}
       onPress={() => navigation.navigate(route)}
-      className="grow basis-[30%] gap-1 rounded-2xl border border-border bg-surface p-3">
+      className="min-w-[30%] grow gap-1 rounded-2xl border border-border bg-surface p-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-1">
         <IconDisc icon={icon} tone={count ? 'pending' : 'neutral'} size={32} />
         <Text variant="figure" tone={count ? 'ink' : 'muted'}>
