@@ -1,9 +1,17 @@
 import {MINUTE_MS} from '@contract';
-import {buildAgentCells, buildAgentNetwork, buildAgentsFile} from '@dev/seed/sample-files';
+import {
+  buildAgentCells,
+  buildAgentNetwork,
+  buildAgentsFile,
+} from '@dev/seed/sample-files';
 import {buildAgentBatches} from '@features/imports/domain/agent-batches';
 import {fetchAll} from '@server/db/collection';
 import {createAdmin} from '@test/support/admin';
-import {callSimultaneously, getRefusal, setUpTestServer} from '@test/support/test-server';
+import {
+  callSimultaneously,
+  getRefusal,
+  setUpTestServer,
+} from '@test/support/test-server';
 
 const AGENT = buildAgentCells(1);
 const OTHER_AGENT = buildAgentCells(2);
@@ -15,11 +23,13 @@ beforeEach(async () => {
   admin = await createAdmin(server);
 });
 
-const previewRows = rows => admin.call('previewAgentImport', buildAgentsFile(rows));
+const previewRows = rows =>
+  admin.call('previewAgentImport', buildAgentsFile(rows));
 
 async function importRows(rows) {
   const {new_agents} = await previewRows(rows);
-  for (const agents of buildAgentBatches(new_agents)) await admin.callWithPin('importAgents', {agents});
+  for (const agents of buildAgentBatches(new_agents))
+    await admin.callWithPin('importAgents', {agents});
 }
 
 async function readUser({mobile}) {
@@ -34,12 +44,30 @@ async function sumBalances() {
 
 describe('dry run', () => {
   test('reads cells as people type them, and creates nobody', async () => {
-    const cells = {...AGENT, name: 'राम लाल', mobile: '+91 83000-00001', pan: 'movps1001z', state: 'jammu & kashmir', role: '', opening_paise: '₹1,25,000.50'};
+    const cells = {
+      ...AGENT,
+      name: 'राम लाल',
+      mobile: '+91 83000-00001',
+      pan: 'movps1001z',
+      state: 'jammu & kashmir',
+      role: '',
+      opening_paise: '₹1,25,000.50',
+    };
     expect(await previewRows([cells])).toMatchObject({
       total_paise: 12_500_050,
-      new_agents: [{name: 'राम लाल', mobile: AGENT.mobile, pan: AGENT.pan, state: 'JK', role: 'retailer'}],
+      new_agents: [
+        {
+          name: 'राम लाल',
+          mobile: AGENT.mobile,
+          pan: AGENT.pan,
+          state: 'JK',
+          role: 'retailer',
+        },
+      ],
     });
-    expect(await server.readDocument(`mobiles/${AGENT.mobile}`)).toBeUndefined();
+    expect(
+      await server.readDocument(`mobiles/${AGENT.mobile}`),
+    ).toBeUndefined();
   });
 
   test('names the row, the column and the cause of each problem', async () => {
@@ -56,17 +84,50 @@ describe('dry run', () => {
       [{mobile: existing.mobile}, 'agent_mobile_registered'],
       [{pan: existing.pan}, 'pan_taken'],
       [{distributor_mobile: existing.mobile}, 'agent_distributor_unknown'],
-      [{distributor_mobile: AGENT.mobile, role: 'distributor'}, 'agent_distributor_nested'],
+      [
+        {distributor_mobile: AGENT.mobile, role: 'distributor'},
+        'agent_distributor_nested',
+      ],
     ];
-    const {problems} = await previewRows([AGENT, ...cases.map(([cells], index) => ({...buildAgentCells(10 + index), ...cells}))]);
-    expect(problems.map(({row_number, column, refusal}) => [row_number, column, refusal.code ?? refusal.reason])).toEqual(
-      cases.map(([cells, cause], index) => [3 + index, Object.keys(cells)[0], cause]),
+    const {problems} = await previewRows([
+      AGENT,
+      ...cases.map(([cells], index) => ({
+        ...buildAgentCells(10 + index),
+        ...cells,
+      })),
+    ]);
+    expect(
+      problems.map(({row_number, column, refusal}) => [
+        row_number,
+        column,
+        refusal.code ?? refusal.reason,
+      ]),
+    ).toEqual(
+      cases.map(([cells, cause], index) => [
+        3 + index,
+        Object.keys(cells)[0],
+        cause,
+      ]),
     );
   });
 
+  test('reads a balance whose commas are not quoted', async () => {
+    const {file_name, base64} = buildAgentsFile([AGENT]);
+    const file = {file_name, base64: btoa(atob(base64).replaceAll('"', ''))};
+    expect(await admin.call('previewAgentImport', file)).toMatchObject({
+      total_paise: 100_000,
+    });
+  });
+
   test('refuses a file that lacks a column', async () => {
-    const base64 = Buffer.from('Name,Shop name,Mobile,Email,PAN,State').toString('base64');
-    expect(await getRefusal(admin.call('previewAgentImport', {file_name: 'agents.csv', base64}))).toMatchObject({
+    const base64 = Buffer.from(
+      'Name,Shop name,Mobile,Email,PAN,State',
+    ).toString('base64');
+    expect(
+      await getRefusal(
+        admin.call('previewAgentImport', {file_name: 'agents.csv', base64}),
+      ),
+    ).toMatchObject({
       reason: 'agents_header_missing',
     });
   });
@@ -74,7 +135,9 @@ describe('dry run', () => {
   test('reports a balance that changed after its import', async () => {
     await importRows([AGENT]);
     const {problems} = await previewRows([{...AGENT, opening_paise: '5'}]);
-    expect(problems).toMatchObject([{refusal: {reason: 'agent_balance_changed', imported_paise: 100_000}}]);
+    expect(problems).toMatchObject([
+      {refusal: {reason: 'agent_balance_changed', imported_paise: 100_000}},
+    ]);
   });
 });
 
@@ -84,15 +147,25 @@ describe('import', () => {
     await importRows([retailerCells, distributorCells]);
     const distributor = await readUser(distributorCells);
     const retailer = await readUser(retailerCells);
-    expect(distributor).toMatchObject({role: 'distributor', referral_code: expect.any(String)});
-    expect(retailer).toMatchObject({parent_id: distributor.id, kyc_status: 'approved'});
+    expect(distributor).toMatchObject({
+      role: 'distributor',
+      referral_code: expect.any(String),
+    });
+    expect(retailer).toMatchObject({
+      parent_id: distributor.id,
+      kyc_status: 'approved',
+    });
     expect(await server.readBalance(retailer)).toBe(100_000);
   });
 
   test('credits once when it is repeated, also simultaneously', async () => {
     const {new_agents: agents} = await previewRows([AGENT]);
-    await callSimultaneously(3, () => admin.callWithPin('importAgents', {agents}));
-    expect(await admin.callWithPin('importAgents', {agents})).toEqual({refusals: [null]});
+    await callSimultaneously(3, () =>
+      admin.callWithPin('importAgents', {agents}),
+    );
+    expect(await admin.callWithPin('importAgents', {agents})).toEqual({
+      refusals: [null],
+    });
     expect(await sumBalances()).toBe(100_000);
   });
 
@@ -104,7 +177,9 @@ describe('import', () => {
 
   test('finishes after a crash that left a mobile leased', async () => {
     const lease_until = server.clock.now() + 2 * MINUTE_MS;
-    await server.db.doc(`mobiles/${AGENT.mobile}`).set({user_id: 'crashed', lease_until});
+    await server.db
+      .doc(`mobiles/${AGENT.mobile}`)
+      .set({user_id: 'crashed', lease_until});
     await importRows([AGENT, OTHER_AGENT]);
     expect(await sumBalances()).toBe(100_000);
     server.clock.advance(2 * MINUTE_MS);
@@ -118,7 +193,12 @@ describe('first sign-in', () => {
     const {mobile} = AGENT;
     await server.callAs(undefined, 'sendPasswordOtp', {mobile});
     const otp = await server.readOtp(mobile);
-    return server.callAs(undefined, 'resetPassword', {mobile, otp, pan, new_password: 'sample-password'});
+    return server.callAs(undefined, 'resetPassword', {
+      mobile,
+      otp,
+      pan,
+      new_password: 'sample-password',
+    });
   }
 
   beforeEach(() => importRows([AGENT]));
@@ -127,12 +207,18 @@ describe('first sign-in', () => {
     ['without a PAN', null, 'invalid_input'],
     ['with another PAN', OTHER_AGENT.pan, 'pan_wrong'],
   ])('is refused %s', async (_, pan, reason) => {
-    expect(await getRefusal(setPassword(pan))).toMatchObject({reason, field: 'pan'});
+    expect(await getRefusal(setPassword(pan))).toMatchObject({
+      reason,
+      field: 'pan',
+    });
   });
 
   test('allows five guesses an hour', async () => {
-    for (let index = 0; index < 5; index++) await getRefusal(setPassword(OTHER_AGENT.pan));
-    expect(await getRefusal(setPassword(AGENT.pan))).toMatchObject({reason: 'rate_limited'});
+    for (let index = 0; index < 5; index++)
+      await getRefusal(setPassword(OTHER_AGENT.pan));
+    expect(await getRefusal(setPassword(AGENT.pan))).toMatchObject({
+      reason: 'rate_limited',
+    });
   });
 
   test('succeeds with the PAN', async () => {

@@ -87,6 +87,10 @@ export async function readAgents(base64: string) {
   const problems: AgentRowProblem[] = [];
   for (const row of table.rows) {
     const cells = mapColumns(column => getCell(row, table.columns[column]));
+    // An unquoted `1,000` in the last column would otherwise be read as 1.
+    const lastIndex = table.header.cells.length - 1;
+    if (table.columns.opening_paise === lastIndex)
+      cells.opening_paise = row.cells.slice(lastIndex).join(',');
     if (isTotalRow(cells)) continue;
     const {data: agent, error} = parseAgent(cells);
     if (agent) agents.push({...agent, row_number: row.number});

@@ -16,6 +16,7 @@ const CREDIT_SIDE = /^(c|cr|credit)\.?$/i;
 const DEBIT_SIDE = /^(d|dr|debit)\.?$/i;
 const SUMMARY_LABEL =
   /^((\w+ )?totals?|opening bal(ance)?|closing bal(ance)?)\b/i;
+const CARRIED_BALANCE_LABEL = /\b(bal(ance)?|[bc]\/f|forward)\b/i;
 const PAGE_LABEL = /^page\b/i;
 
 /** One movement of the bank account. */
@@ -97,10 +98,17 @@ function readBalance(row: SheetRow, columns: Columns): number | null {
   return DEBIT_SIDE.test(side) && paise > 0 ? -paise : paise;
 }
 
-function hasAmount(row: SheetRow, {debit, credit, amount}: Columns): boolean {
-  return [debit, credit, amount].some(index =>
-    parseFigure(getCell(row, index)),
+function listFigures(
+  row: SheetRow,
+  {debit, credit, amount}: Columns,
+): number[] {
+  return [debit, credit, amount].flatMap(
+    index => parseFigure(getCell(row, index)) ?? [],
   );
+}
+
+function hasAmount(row: SheetRow, columns: Columns): boolean {
+  return listFigures(row, columns).some(paise => paise !== 0);
 }
 
 /** Whether a row without a readable date is a movement, rather than a total or a notice. */
@@ -139,9 +147,9 @@ export function parseEntry(
   const amounts = readAmounts(row, columns);
   const balancePaise = readBalance(row, columns);
   if (amounts.creditPaise === 0 && amounts.debitPaise === 0) {
-    // With a balance, the row only brings that balance forward.
-    if (balancePaise !== null) return null;
-    throw createCellRefusal(row, '');
+    if (row.cells.some(cell => CARRIED_BALANCE_LABEL.test(cell))) return null;
+    if (listFigures(row, columns).length === 0)
+      throw createCellRefusal(row, '');
   }
 
   const narration = truncateText(
