@@ -57,6 +57,7 @@ const EXPECTED_REFUSALS = {
 const PIN_CALL_NAMES = [
   'adjustWallet',
   'approveAeps',
+  'approveMatchedTopups',
   'approveTopup',
   'changeMobile',
   'collectDues',
@@ -64,6 +65,7 @@ const PIN_CALL_NAMES = [
   'deleteAccount',
   'deleteSlab',
   'finishPayout',
+  'importAgents',
   'issueCoupon',
   'moveRetailer',
   'payBill',
