@@ -73,11 +73,14 @@ function getPaymentInstruction(
   const state = getCashState(transaction);
   if (transaction.cash_paise === null)
     return buildInstruction('ask_held', 'yes', 'no');
-  if (transaction.awaits_refund_otp)
-    return buildInstruction('wait_for_refund_otp');
-  if (state === 'pending' && transaction.cash_paise === 0)
-    return buildInstruction('wait_for_result', 'collected');
-  if (state === 'pending') return buildInstruction('wait_for_result');
+  if (state === 'pending') {
+    const kind = transaction.awaits_refund_otp
+      ? 'wait_for_refund_otp'
+      : 'wait_for_result';
+    return transaction.cash_paise === 0
+      ? buildInstruction(kind, 'collected')
+      : buildInstruction(kind);
+  }
   if (state === 'owed_to_customer')
     return buildInstruction('return_cash', 'returned');
   if (state !== 'owed_by_customer') return null;

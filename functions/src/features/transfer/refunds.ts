@@ -60,11 +60,11 @@ export const confirmRefund: Handler<'confirmRefund'> = async (
       otp: toPartnerOtp(input),
     }),
   ).catch(() => null);
+  if (release?.isAccepted === false)
+    throw new Refusal('partner_otp_wrong', {field: 'otp'});
 
   // Only a status query credits the wallet. It also finds a release whose response was lost.
   const transaction = await requeryTransaction(context, stored);
-  if (!transaction.awaits_refund_otp) return {transaction};
-  throw release?.isAccepted === false
-    ? new Refusal('partner_otp_wrong', {field: 'otp'})
-    : new Refusal('partner_unreachable');
+  if (transaction.awaits_refund_otp) throw new Refusal('partner_unreachable');
+  return {transaction};
 };

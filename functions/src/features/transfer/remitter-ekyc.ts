@@ -41,7 +41,7 @@ export async function fetchRemitterProfile(
   };
 }
 
-/** Refuses, before any OTP or debit, a transfer that the partner's record of `remitter` rules out. */
+/** Refuses, before an OTP is sent or the wallet is debited, a transfer that the partner's record of `remitter` rules out. */
 export async function assertPartnerAllowsTransfer(
   context: CallContext,
   steps: PartnerSteps,

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {TextField} from '@components/form';
-import {Banner, Button} from '@components/ui';
+import {Banner, Button, Text} from '@components/ui';
 import type {Biller} from '@contract';
+import {useBillSystem} from '@shared/bill-system/useBillSystem';
 
 import {useBillAccountForm} from '../hooks/useBillAccountForm';
 import {BillerFields} from './BillerFields';
@@ -19,6 +20,8 @@ export function BillAccountForm({
   const {t} = useTranslation();
   const {form, fetchBill, skipFetch, runningLookup, error, isNothingDue} =
     useBillAccountForm(biller, mobile);
+  // Beside a mark, the header would cut off the biller's name.
+  const hasMarks = Boolean(useBillSystem()?.marks);
 
   const footer = (
     <>
@@ -48,7 +51,10 @@ export function BillAccountForm({
   );
 
   return (
-    <BillScreen title={biller.name} footer={footer}>
+    <BillScreen
+      title={hasMarks ? t(`bills.categories.${biller.category}`) : biller.name}
+      footer={footer}>
+      {hasMarks && <Text variant="heading">{biller.name}</Text>}
       <BillerFields form={form} fields={biller.fields} autoFocus={!mobile} />
       <TextField
         form={form}
