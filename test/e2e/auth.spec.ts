@@ -71,6 +71,11 @@ test(
       `Locked until ${formatIst(locked_until, 'time', 'en')}`,
     );
     await app.auditScreen('pin-locked');
+
+    // The time is saved on the phone, so it shows although the server does not answer.
+    await app.dropNextRequest('getPinStatus');
+    await app.page.reload();
+    await app.expectText('Locked until');
   },
 );
 

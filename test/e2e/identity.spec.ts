@@ -149,8 +149,6 @@ test(
     const admin = await server.createUser({role: 'admin'});
     const agent = await server.createUser({balancePaise: 50_000});
     await addPayoutAccount(server.db, agent);
-    // A recent reset queues the payout.
-    await server.db.doc(`users/${agent.id}`).update({recovered_at: Date.now()});
     const {id: payout_id} = await requestSamplePayout(agent, 50_000);
     await agent.call('deleteAccount', buildConfirmation(agent));
 

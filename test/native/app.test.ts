@@ -138,6 +138,12 @@ describe('the idle lock', () => {
     expectNoRawText();
   });
 
+  it('asks before signing out', async () => {
+    await returnFromOtherApp(IDLE_LOCK_MS);
+    await fireEventAsync.press(screen.getByText('Sign out'));
+    expect(screen.getByText('Sign out anyway')).toBeOnTheScreen();
+  });
+
   it('keeps touches from the screen below', async () => {
     const backButton = screen.getByRole('button', {name: 'Back'});
     await returnFromOtherApp(IDLE_LOCK_MS);

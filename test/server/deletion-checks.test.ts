@@ -128,10 +128,6 @@ describe('an account that waits for its payout', () => {
   beforeEach(async () => {
     withdrawal = await withdrawCash();
     await addPayoutAccount(server.db, agent);
-    // A recent reset queues the payout.
-    await server.db
-      .doc(`users/${agent.id}`)
-      .update({recovered_at: server.clock.now()});
     payout = await requestSamplePayout(agent, withdrawal.amount_paise);
     await deleteAccount();
   });

@@ -1,6 +1,6 @@
 import {DAY_MS, toAuthEmail} from '@contract';
+import {addOwnPayoutAccount} from '@dev/seed/payouts.seed';
 import {generateSamplePan} from '@dev/seed/sample-user';
-import {addPayoutAccount} from '@dev/seed/wallet.seed';
 import {createNetwork, listAuditRecords} from '@test/support/network';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
@@ -183,9 +183,7 @@ describe('an invitation after seven days', () => {
 
 describe("an admin's", () => {
   beforeEach(async () => {
-    ({admin, distributor, retailer} = await createNetwork(server, {
-      name: 'Sample Agent',
-    }));
+    ({admin, distributor, retailer} = await createNetwork(server));
   });
 
   const changeMobile = (mobile = NEW_MOBILE) =>
@@ -261,7 +259,7 @@ describe("an admin's", () => {
             'getPayoutTerms',
           )
         ).queue_reason;
-      await addPayoutAccount(server.db, retailer);
+      await addOwnPayoutAccount(server.db, retailer);
       await callForRetailer(name, {mobile: NEW_MOBILE});
       expect(await fetchQueueReason()).toBe('recently_recovered');
       server.clock.advance(DAY_MS);

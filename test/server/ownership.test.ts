@@ -60,6 +60,7 @@ const REFUSED_CALLS = [
   ['getPanStanding', 'forbidden', ['otherDistributor']],
   ['rejectShopChange', 'forbidden', ['otherDistributor']],
   ['renewInvitation', 'forbidden', ['otherDistributor']],
+  ['requestShopChange', 'photo_missing', OTHER_AGENTS],
   ['saveKycPhoto', 'photo_missing', ['rejectedDistributor']],
   ['setUserStatus', 'forbidden', ['otherDistributor']],
   ['setUserStatus', 'forbidden', ['otherDistributor'], {status: 'active'}],

@@ -15,9 +15,9 @@ export const requestShopChange: Handler<'requestShopChange'> = (
     const userRef = usersCollection(context.db).doc(context.caller.id);
     const user = await commit.getExisting(userRef);
     if (user.kyc_status !== 'approved') throw new Refusal('kyc_required');
+    await replaceKycPhotos(commit, user, {shop_photo_id: photo_id ?? null});
     if (!hasShopChanged(user)) throw new Refusal('already_decided');
 
-    await replaceKycPhotos(commit, user, {shop_photo_id: photo_id ?? null});
     commit.update(userRef, {
       shop_change_status: 'pending',
       kyc_reason: null,
