@@ -61,7 +61,7 @@ test('null clears an optional setting', async () => {
 
 test('the audit record holds the new bank account', async () => {
   await updateSettings({
-    company_bank_account: {account_no: '0000 1111 2222', ifsc: 'smpl0000001'},
+    company_bank_account: {account_no: '0000 1111 2222', ifsc: 'sbin0001234'},
   });
   const [{details}] = await admin.listAudit();
   expect(details).toEqual({

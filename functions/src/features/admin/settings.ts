@@ -66,9 +66,12 @@ export const setServicePaused: Handler<'setServicePaused'> = (
       const others = current.paused_services.filter(
         paused => paused !== service,
       );
-      const reasons = {...current.pause_reasons};
+      const reasons = Object.fromEntries(
+        Object.entries(current.pause_reasons).filter(
+          ([paused]) => paused !== service,
+        ),
+      );
       if (is_paused && reason) reasons[service] = reason;
-      else delete reasons[service];
       return {
         paused_services: is_paused ? [...others, service] : others,
         pause_reasons: reasons,

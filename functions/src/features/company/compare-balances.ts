@@ -18,13 +18,13 @@ import {
 } from '@server/db/bank.collections';
 import {companyEntriesCollection} from '@server/db/company.collections';
 import {fetchClosingRows} from '@server/money/books/balances';
+import {fetchPartnerIds} from '@server/money/books/partner-ids';
 import {readAtSnapshot, type Snapshot} from '@server/money/books/snapshot';
 import {sumAccountChange} from '@server/money/journal/legs';
 import {runWithDeadline} from '@server/partners/deadline';
 import {listMoneyPartners} from '@server/partners/partners';
 
 import {getEntryLeg} from './entries';
-import {fetchPartnerIds} from './partner-ids';
 
 const BALANCE_TIMEOUT_MS = 15 * SECOND_MS;
 

@@ -11,14 +11,13 @@ import {Refusal} from '@server/core/refusal';
 import {confirmRepeat} from '@server/core/repeated-request';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {companyEntriesCollection} from '@server/db/company.collections';
+import {fetchPartnerIds} from '@server/money/books/partner-ids';
 import {
   createLeg,
   getLegDifference,
   type PlannedLeg,
 } from '@server/money/journal/legs';
 import {postJournal} from '@server/money/journal/post-journal';
-
-import {fetchPartnerIds} from './partner-ids';
 
 const {bank, gstPaid, opening, other, taxWithheld} = COMPANY_ACCOUNTS;
 
