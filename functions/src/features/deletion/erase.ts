@@ -12,8 +12,9 @@ import {
   billConfirmationsCollection,
   fetchedBillsCollection,
 } from '@server/db/bills.collections';
+import {deleteDocuments, updateDocuments} from '@server/db/bulk-writes';
 import {certificatesCollection} from '@server/db/certificate.collections';
-import {fetchAll, fetchSnapshotPages} from '@server/db/collection';
+import {fetchAll} from '@server/db/collection';
 import {
   auditCollection,
   transactionsCollection,
@@ -21,7 +22,6 @@ import {
 } from '@server/db/collections';
 import {duesCollection} from '@server/db/dues.collections';
 import {retailerEarningsCollection} from '@server/db/earnings.collections';
-import {ledgerCollection} from '@server/db/money.collections';
 import {panApplicationsCollection} from '@server/db/pan.collections';
 import {agentLocationsCollection} from '@server/db/risk.collections';
 import {
@@ -35,41 +35,16 @@ import {
   sweepsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
+import {eraseCounterparty} from '@server/money/journal/counterparty';
 
 import {erasePhotos} from './erase-photos';
 
-const BATCH_SIZE = 400;
 const NAME_FIELDS: PayloadField[] = [
   'remitter_name',
   'beneficiary_name',
   'customer_name',
   'applicant_name',
 ];
-
-async function deleteDocuments<Data>(query: Query<Data>): Promise<void> {
-  for await (const snapshots of fetchSnapshotPages(
-    query.select(),
-    BATCH_SIZE,
-  )) {
-    const batch = query.firestore.batch();
-    for (const {ref} of snapshots) batch.delete(ref);
-    await batch.commit();
-  }
-}
-
-async function updateDocuments<Data>(
-  query: Query<Data>,
-  getChanges: (data: Data) => DocumentData,
-): Promise<void> {
-  for await (const snapshots of fetchSnapshotPages(query, BATCH_SIZE)) {
-    const batch = query.firestore.batch();
-    for (const snapshot of snapshots) {
-      const changes = getChanges(snapshot.data());
-      if (Object.keys(changes).length > 0) batch.update(snapshot.ref, changes);
-    }
-    await batch.commit();
-  }
-}
 
 function getNameRemovals({payload}: Transaction): DocumentData {
   return Object.fromEntries(
@@ -133,7 +108,7 @@ async function anonymiseRetainedRecords(
       reason: null,
     }),
     clearFields(topupsCollection(db), 'approver_id', {reason: null}),
-    clearFields(ledgerCollection(db), 'party_id', {party: null}),
+    eraseCounterparty(db, userId),
     clearFields(duesCollection(db), 'user_id', {borrower: null}),
     clearFields(duesCollection(db), 'lender_id', {lender: null}),
     clearFields(payoutsCollection(db), 'user_id', {

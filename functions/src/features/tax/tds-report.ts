@@ -3,24 +3,16 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {
   addTaxSums,
   type FinancialQuarter,
-  getQuarterId,
-  getTaxYear,
-  getWalletTax,
   listQuarterMonths,
   type TaxMonth,
-  type TaxYear,
   type TdsReport,
   type TdsRow,
   type TdsSums,
 } from '@contract';
-import {fetchAll} from '@server/db/collection';
-import {walletsCollection} from '@server/db/money.collections';
-import {type Deductee, fetchDeductees} from '@server/money/tax/deductees';
-
-interface TaxedAccount extends Deductee {
-  id: string;
-  taxYear: TaxYear;
-}
+import {
+  fetchTaxedAccounts,
+  type TaxedAccount,
+} from '@server/money/tax/deductees';
 
 function listMonthSums(accounts: TaxedAccount[], months: string[]): TaxMonth[] {
   return months.flatMap(month =>
@@ -70,28 +62,6 @@ function buildRow(accounts: TaxedAccount[], months: string[]): TdsRow {
     year_commission_paise: sumYearCommission(accounts, months),
     last_withholding: findLastWithholding(latest, months),
   };
-}
-
-async function fetchTaxedAccounts(
-  db: Firestore,
-  quarter: FinancialQuarter,
-): Promise<TaxedAccount[]> {
-  const wallets = await fetchAll(
-    walletsCollection(db).where(
-      'tax.quarter_ids',
-      'array-contains',
-      getQuarterId(quarter),
-    ),
-  );
-  const deductees = await fetchDeductees(
-    db,
-    wallets.map(({user_id}) => user_id),
-  );
-  return wallets.map(wallet => ({
-    id: wallet.user_id,
-    ...(deductees.get(wallet.user_id) ?? {pan: '', name: ''}),
-    taxYear: getTaxYear(getWalletTax(wallet), quarter.year),
-  }));
 }
 
 /** The tax withheld in `quarter`, by PAN. It reads a wallet and a profile for each agent who had any, in three round trips. */

@@ -1,11 +1,20 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
-import {getWalletTax, type User, type Wallet} from '@contract';
-import {defineCollection} from '@server/db/collection';
+import {
+  type FinancialQuarter,
+  getQuarterId,
+  getTaxYear,
+  getWalletTax,
+  type TaxYear,
+  type User,
+  type Wallet,
+} from '@contract';
+import {defineCollection, fetchAll} from '@server/db/collection';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
+import {walletsCollection} from '@server/db/money.collections';
 
-export type Deductee = Pick<User, 'pan' | 'name'>;
+type Deductee = Pick<User, 'pan' | 'name'>;
 
 /** `taxDeductees/{uid}`: what the TDS returns need of a deleted account. Server-only. */
 const deducteesCollection = defineCollection<Deductee>('taxDeductees');
@@ -21,7 +30,7 @@ export function retainDeductee(
 }
 
 /** The PAN and name of each of `userIds` that has them, in a profile or retained after deletion. */
-export async function fetchDeductees(
+async function fetchDeductees(
   db: Firestore,
   userIds: string[],
 ): Promise<Map<string, Deductee>> {
@@ -38,4 +47,32 @@ export async function fetchDeductees(
     }
   }
   return deductees;
+}
+
+export interface TaxedAccount extends Deductee {
+  id: string;
+  taxYear: TaxYear;
+}
+
+/** The accounts from which tax was withheld in `quarter`. */
+export async function fetchTaxedAccounts(
+  db: Firestore,
+  quarter: FinancialQuarter,
+): Promise<TaxedAccount[]> {
+  const wallets = await fetchAll(
+    walletsCollection(db).where(
+      'tax.quarter_ids',
+      'array-contains',
+      getQuarterId(quarter),
+    ),
+  );
+  const deductees = await fetchDeductees(
+    db,
+    wallets.map(({user_id}) => user_id),
+  );
+  return wallets.map(wallet => ({
+    id: wallet.user_id,
+    ...(deductees.get(wallet.user_id) ?? {pan: '', name: ''}),
+    taxYear: getTaxYear(getWalletTax(wallet), quarter.year),
+  }));
 }
