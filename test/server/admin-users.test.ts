@@ -90,6 +90,7 @@ describe('moveRetailer', () => {
     await moveRetailer(retailer, '');
     expect(await distributor.call('listDeletionBlockers', {})).toEqual({
       blockers: [],
+      warnings: [],
     });
   });
 
