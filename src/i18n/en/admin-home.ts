@@ -18,6 +18,10 @@ export const adminHome = {
       title: 'Set the commission slabs',
       message: 'Agents earn nothing on: {{services}}',
     },
+    supportPhone: {
+      title: 'Add a support phone',
+      message: 'People who cannot sign in call it.',
+    },
     messaging: {
       title: 'Add a messaging link',
       message: 'Agents open it from Support.',

@@ -14,6 +14,8 @@ export const identity = {
     message:
       'If someone else registered with it by mistake, an OTP gives you a new account of your own.',
     start: 'It is mine, send OTP',
+    displaced:
+      'Your registration was removed, because someone else proved by OTP that its mobile number is theirs. Register again with your own number.',
   },
   photos: {
     title: 'KYC photos',

@@ -20,6 +20,10 @@ export const adminHome: typeof english = {
       title: 'कमीशन स्लैब तय करें',
       message: 'इन पर एजेंट को कुछ नहीं मिलता: {{services}}',
     },
+    supportPhone: {
+      title: 'सहायता का फ़ोन नंबर जोड़ें',
+      message: 'जो साइन इन नहीं कर पाते, वे इस पर फ़ोन करते हैं।',
+    },
     messaging: {
       title: 'मैसेजिंग लिंक जोड़ें',
       message: 'एजेंट इसे सहायता से खोलते हैं।',

@@ -13,6 +13,7 @@ test('a new installation has every step that an admin can take', () => {
   expect(listOpenSetupSteps(NEW_INSTALLATION)).toEqual([
     'account',
     'slabs',
+    'supportPhone',
     'messaging',
     'openingBalances',
   ]);
@@ -34,6 +35,7 @@ test('a finished installation has no step', () => {
   const installation = {
     settings: {
       company_upi_address: 'sample@example',
+      support_phone: '18000000000',
       messaging_url: 'https://example.com',
     },
     slabs: [{service: 'dmt'}],

@@ -10,6 +10,7 @@ export const SETUP_ROUTES = {
   partners: null,
   account: 'AdminSettings',
   slabs: 'AdminSlabs',
+  supportPhone: 'AdminSettings',
   messaging: 'AdminSettings',
   openingBalances: 'AdminBalances',
 } as const;
@@ -40,6 +41,7 @@ export function listOpenSetupSteps(installation: Installation): SetupStep[] {
     partners: connectedServices.length === 0,
     account: !settings.company_upi_address && !settings.company_bank_account,
     slabs: listServicesWithoutSlabs(installation).length > 0,
+    supportPhone: !settings.support_phone,
     messaging: !settings.messaging_url,
     openingBalances: !hasOpeningBalance,
   };
