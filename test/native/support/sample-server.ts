@@ -76,6 +76,7 @@ export const COLLECTIONS = {
     },
   ],
   slabs: [{...records.slab, id: 'slab'}],
+  sweeps: [],
   tickets: addDistributorCopy(records.ticket),
   'tickets/ticket/messages': [records.ticketMessage],
   topups: [records.manualTopup, records.qrTopup],
