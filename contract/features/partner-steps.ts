@@ -71,6 +71,7 @@ export const PARTNER_STEP_REFUSALS = [
   'remitter_ekyc_required',
   'partner_otp_wrong',
   'refund_not_waiting',
+  'beneficiary_not_registered',
 ] as const;
 
 export const enrolmentCalls = {

@@ -59,6 +59,7 @@ export type TransactionPayload = Partial<Record<PayloadField, string>>;
 /** Why a transaction is in the admin's review queue. */
 export type ReviewReason =
   | 'no_answer'
+  | 'refund_unclaimed'
   | 'partner_missing'
   | 'unknown_reference'
   | 'reversed_after_success'

@@ -8,6 +8,8 @@ export const adminReview = {
     'A transaction comes here after 30 minutes without an answer, or when the partner changes its answer.',
   requery: 'Ask the partner again',
   stillOpen: 'The partner still has no final answer.',
+  refundHeld:
+    "The partner says that it failed, and holds the refund for the sender's OTP.",
   asked: 'The partner agrees with this status.',
   debtNote:
     'Whatever the wallet lacks becomes a debt, which later credits repay.',
@@ -19,6 +21,11 @@ export const adminReview = {
       title: 'No answer',
       message:
         'The partner gave no final answer in 30 minutes. The money may or may not have moved. Khidki asks again every 4 hours.',
+    },
+    refund_unclaimed: {
+      title: 'Refund not claimed',
+      message:
+        "This transfer failed, and after 30 days the partner still holds its refund for the sender's OTP. Ask the partner to release it. Marking it as failed refunds the agent from the company's money.",
     },
     partner_missing: {
       title: 'Partner not connected',

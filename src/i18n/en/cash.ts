@@ -54,7 +54,7 @@ export const cash = {
     wait_for_refund_otp: {
       title: 'Refund needs an OTP',
       message:
-        'The transfer failed. The bank holds {{amount}} until the sender gives an OTP. Until then, hold their cash.',
+        'The transfer failed. The bank holds {{amount}} until the sender gives an OTP. Take their cash if you have not yet, and keep it until then.',
     },
     ask_given: {
       title: 'Did you give {{amount}}?',

@@ -56,6 +56,8 @@ export const partnerSteps = {
     partner_otp_wrong:
       'The OTP is wrong or too old. Check it, or get a new one.',
     refund_not_waiting: 'This transfer is not waiting for a refund OTP.',
+    beneficiary_not_registered:
+      'The bank needs this account again. Go back to the sender and add the same account.',
   },
   invalid: {
     partner_otp_format: 'An OTP has 4 to 8 digits.',

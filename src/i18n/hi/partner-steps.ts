@@ -54,6 +54,8 @@ export const partnerSteps: typeof english = {
       'बैंक को पहले भेजने वाले की eKYC चाहिए। पीछे जाकर उनकी eKYC करें।',
     partner_otp_wrong: 'OTP गलत या पुराना है। इसे जाँचें, या नया मँगाएँ।',
     refund_not_waiting: 'इस ट्रांसफ़र में रिफ़ंड के OTP की ज़रूरत नहीं है।',
+    beneficiary_not_registered:
+      'बैंक को यह खाता दोबारा चाहिए। भेजने वाले की स्क्रीन पर लौटें और यही खाता फिर से जोड़ें।',
   },
   invalid: {
     partner_otp_format: 'OTP में 4 से 8 अंक होते हैं।',
