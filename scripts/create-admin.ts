@@ -3,7 +3,7 @@ import {parseArgs} from 'node:util';
 
 import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
-import {getFirestore} from 'firebase-admin/firestore';
+import {type Firestore, getFirestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 import {
@@ -18,6 +18,8 @@ import {describeInvalidInput} from '@i18n/messages';
 import {createAccount} from '@server/access/accounts';
 import {recordAudit} from '@server/access/audit';
 import {Refusal} from '@server/core/refusal';
+import {fetchAll} from '@server/db/collection';
+import {usersCollection} from '@server/db/collections';
 
 const USAGE = `Creates an admin account, using Application Default Credentials.
 
@@ -65,6 +67,13 @@ async function readPassword(): Promise<string> {
   return password;
 }
 
+/** An admin is created approved. `claimPan` needs the hash key, which this script does not have. */
+async function assertPanUnused(db: Firestore, pan: string): Promise<void> {
+  const holders = await fetchAll(usersCollection(db).where('pan', '==', pan));
+  if (holders.some(({kyc_status}) => kyc_status === 'approved'))
+    throw new Error('--pan: An approved account already has this PAN.');
+}
+
 async function createAdmin(
   projectId: string,
   details: AgentDetails,
@@ -72,8 +81,10 @@ async function createAdmin(
 ): Promise<void> {
   const app = initializeApp({projectId});
   try {
+    const db = getFirestore(app);
+    await assertPanUnused(db, details.pan);
     await createAccount(
-      {db: getFirestore(app), auth: getAuth(app), clock: Date},
+      {db, auth: getAuth(app), clock: Date},
       {
         details,
         password,

@@ -33,6 +33,12 @@ export interface DeletionResult {
   status: 'deleted' | 'closing';
 }
 
+export interface DeletionStatus {
+  is_deleted: boolean;
+  /** The account was deleted because the owner of its mobile claimed the number. */
+  is_mobile_claimed: boolean;
+}
+
 export const deletionCalls = {
   listDeletionBlockers: {
     access: 'user',
@@ -60,6 +66,6 @@ export const deletionCalls = {
     access: 'public',
     hourlyLimit: 120,
     input: z.object({user_id: documentIdSchema}),
-    result: declareResult<{is_deleted: boolean}>(),
+    result: declareResult<DeletionStatus>(),
   },
 } satisfies CallTable;

@@ -26,8 +26,10 @@ async function sendSecretChange(
         throw new LostChangeError(secret, 'unconfirmed');
       }));
     if (isApplied) return;
+    // `changedSecret` stays set, because the lost request may still commit after the check.
+    if (isReplyLost(error)) throw new LostChangeError(secret, 'unchanged');
     useSessionStore.setState({changedSecret: null});
-    throw isReplyLost(error) ? new LostChangeError(secret, 'unchanged') : error;
+    throw error;
   }
 }
 

@@ -1,28 +1,32 @@
-import type {CallInput} from '@contract';
-import {useSessionStore} from '@store/session.store';
+import type {CallInput, DeletionStatus} from '@contract';
+import {type SignOutReason, useSessionStore} from '@store/session.store';
 
 import {callFunction} from './call';
 import {isReplyLost, LostChangeError} from './errors';
 import {endSession} from './sign-out';
 
 /** Set apart from `endSession`, because the profile listener may have ended the session first. */
-function recordDeletion(): void {
+function recordSignOutReason(signOutReason: SignOutReason | null): void {
   useSessionStore.setState({
-    signOutReason: 'account_deleted',
+    signOutReason,
     closingUserId: null,
+    claimableUserId: null,
   });
 }
 
-async function checkIsDeleted(user_id: string): Promise<boolean> {
-  return (await callFunction('getDeletionStatus', {user_id})).is_deleted;
+function fetchDeletionStatus(user_id: string): Promise<DeletionStatus> {
+  return callFunction('getDeletionStatus', {user_id});
 }
 
 /** Call while signed out. Finds out whether the session of `userId` ended because the account was deleted. */
-export async function resolveClosingAccount(userId: string): Promise<boolean> {
-  const isDeleted = await checkIsDeleted(userId);
-  if (isDeleted) recordDeletion();
-  else useSessionStore.setState({closingUserId: null});
-  return isDeleted;
+export async function resolveSignOutReason(
+  userId: string,
+): Promise<DeletionStatus> {
+  const status = await fetchDeletionStatus(userId);
+  if (status.is_mobile_claimed) recordSignOutReason('mobile_claimed');
+  else if (status.is_deleted) recordSignOutReason('account_deleted');
+  else recordSignOutReason(useSessionStore.getState().signOutReason);
+  return status;
 }
 
 /** Deletes the signed-in account and signs out, unless the account has to wait for a payout. */
@@ -37,11 +41,11 @@ export async function deleteAccount(
     if (status === 'closing') return;
   } catch (error) {
     if (!isReplyLost(error)) throw error;
-    const isDeleted = await checkIsDeleted(userId).catch(() => {
+    const {is_deleted} = await fetchDeletionStatus(userId).catch(() => {
       throw new LostChangeError('account', 'unconfirmed');
     });
-    if (!isDeleted) throw new LostChangeError('account', 'unchanged');
+    if (!is_deleted) throw new LostChangeError('account', 'unchanged');
   }
   await endSession();
-  recordDeletion();
+  recordSignOutReason('account_deleted');
 }

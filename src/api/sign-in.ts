@@ -48,11 +48,11 @@ export async function signInWithPassword(
   ).catch(rethrowAuthError);
 }
 
-/** Also repeats the queries that the server refused while the account was locked. */
 export function isSignedIn(): boolean {
   return getAuth().currentUser !== null;
 }
 
+/** Also repeats the queries that the server refused while the account was locked. */
 export function unlockSession(): void {
   useSessionStore.setState({
     isPinVerified: true,

@@ -14,7 +14,7 @@ export async function endSession(
   if (!getAuth().currentUser) return;
   useSessionStore.setState({signOutReason: reason});
   if (reason !== 'session_ended')
-    useSessionStore.setState({changedSecret: null});
+    useSessionStore.setState({changedSecret: null, claimableUserId: null});
   await signOut(getAuth());
 }
 

@@ -1,7 +1,7 @@
 import {createDeviceStore} from './persisted.store';
 
 export type SignOutReason =
-  'session_ended' | 'account_disabled' | 'account_deleted';
+  'session_ended' | 'account_disabled' | 'account_deleted' | 'mobile_claimed';
 
 export type Secret = 'pin' | 'password';
 
@@ -28,6 +28,8 @@ interface SessionState {
   isResetUnconfirmed: boolean;
   /** An account whose deletion was requested. After sign-out, the server is asked for the outcome. */
   closingUserId: string | null;
+  /** An account whose mobile can be claimed. If the server ends its session, the server is asked whether it was. */
+  claimableUserId: string | null;
 }
 
 export const useSessionStore = createDeviceStore<SessionState>(
@@ -43,6 +45,7 @@ export const useSessionStore = createDeviceStore<SessionState>(
     changedSecret: null,
     isResetUnconfirmed: false,
     closingUserId: null,
+    claimableUserId: null,
   },
   ({
     userId,
@@ -52,12 +55,14 @@ export const useSessionStore = createDeviceStore<SessionState>(
     changedSecret,
     isResetUnconfirmed,
     closingUserId,
+    claimableUserId,
   }) => ({
     userId,
     lockedUntil,
     changedSecret,
     isResetUnconfirmed,
     closingUserId,
+    claimableUserId,
     isPinVerified,
     lastActiveAt,
   }),

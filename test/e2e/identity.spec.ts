@@ -98,6 +98,24 @@ test(
 );
 
 test(
+  'an applicant whose mobile is claimed is told to register again',
+  TAG,
+  async ({app, server}) => {
+    const applicant = await server.createUser({kycStatus: 'pending'});
+    const owner = await server.createUser({kycStatus: 'pending'});
+    const {mobile} = applicant;
+    await app.signIn(applicant);
+    await app.expectText('Verify mobile');
+    await owner.call('sendMobileOtp', {mobile});
+    await owner.call('verifyMobile', {
+      mobile,
+      otp: await server.readOtp(mobile),
+    });
+    await app.expectText('Register again with your own number');
+  },
+);
+
+test(
   'after a lost request or reply, the app says which PIN and password work',
   TAG,
   async ({app, server}) => {

@@ -67,3 +67,8 @@ test("an agent's mobile is refused", async () => {
   await server.createUser({mobile: MOBILE});
   expect(runScript().stderr).toContain('An account already has this number');
 });
+
+test("an approved agent's PAN is refused", async () => {
+  const {pan} = await server.createUser();
+  expect(runScript({pan}).stderr).toContain('already has this PAN');
+});

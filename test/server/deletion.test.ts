@@ -166,6 +166,22 @@ test("a distributor's reason for rejecting a top-up is removed", async () => {
   expect(await server.dumpFirestore()).not.toContain(distributor.mobile);
 });
 
+test('the audit of a changed mobile loses its digits', async () => {
+  await admin.call('changeMobile', {
+    pin: admin.pin,
+    user_id: agent.id,
+    mobile: '8200000001',
+    reason: 'Sample reason',
+  });
+  const {pin_epoch} = await server.readDocument(`users/${agent.id}`);
+  await server.callAs(
+    {...agent.claims, pin_epoch},
+    'deleteAccount',
+    buildConfirmation(agent),
+  );
+  expect(await server.dumpFirestore()).not.toContain('masked_mobile');
+});
+
 test("a PAN application in the agent's own name is anonymised", async () => {
   await fundWallet();
   const input = buildPanInput(agent.pin);

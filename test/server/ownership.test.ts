@@ -76,7 +76,7 @@ const FILTERED_CALLS = [
   {
     name: 'getDeletionStatus',
     callerName: 'otherRetailer',
-    expected: {is_deleted: false},
+    expected: {is_deleted: false, is_mobile_claimed: false},
   },
   {
     name: 'findTransactions',

@@ -135,6 +135,16 @@ test('a beneficiary that is deleted during its first transfer is not paid', asyn
   expect((await getRefusal(sendTransfer())).reason).toBe('not_found');
 });
 
+test('a saved beneficiary whose bank has merged is not paid', async () => {
+  await server.db
+    .doc(`beneficiaries/${beneficiary.id}`)
+    .update({ifsc: 'SYNB0000445'});
+  expect(await getRefusal(sendTransfer())).toMatchObject({
+    code: 'ifsc_merged',
+    bank_name: 'Canara Bank',
+  });
+});
+
 describe('a new beneficiary', () => {
   const buildAccount = ifsc => ({account_no: '000123450001', ifsc});
   const addUnchecked = ifsc =>

@@ -2,30 +2,35 @@ import {normalizeLine, personNameSchema, type User} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 
-import {lookUpIfsc} from './ifsc-directory';
+import {findSuccessorBankName, lookUpIfsc} from './ifsc-directory';
 import {requirePartner, runLookup} from './lookup';
 import {toPartnerAgent} from './money.partner';
 import type {BankAccount} from './transfer.partner';
 
 const MAX_ACCOUNT_NAME_LENGTH = 80;
 
-/** The bank of `ifsc`. Refuses on field `ifsc` if there is no such bank, or if it has merged. */
-export function requireBankName(ifsc: string): string {
-  const {bank_name, status} = lookUpIfsc(ifsc);
-  if (!bank_name)
-    throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unknown'});
-  if (status === 'merged')
+export function assertBankNotMerged(ifsc: string): void {
+  const bank_name = findSuccessorBankName(ifsc);
+  if (bank_name)
     throw new Refusal('invalid_input', {
       field: 'ifsc',
       code: 'ifsc_merged',
       bank_name,
     });
+}
+
+/** The bank of `ifsc`. Refuses on field `ifsc` if there is no such bank, or if it has merged. */
+export async function requireBankName(ifsc: string): Promise<string> {
+  assertBankNotMerged(ifsc);
+  const {bank_name} = await lookUpIfsc(ifsc);
+  if (!bank_name)
+    throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unknown'});
   return bank_name;
 }
 
 /** For an account without a successful name check. The list lags, so such a check overrides it. */
-export function assertListedBranch(ifsc: string): void {
-  if (lookUpIfsc(ifsc).status !== 'listed')
+export async function assertListedBranch(ifsc: string): Promise<void> {
+  if ((await lookUpIfsc(ifsc)).status !== 'listed')
     throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unlisted'});
 }
 
@@ -39,7 +44,7 @@ export async function checkAccountName(
   agent: User,
   account: BankAccount,
 ): Promise<string | null> {
-  requireBankName(account.ifsc);
+  await requireBankName(account.ifsc);
   const transfers = requirePartner(partners.banking?.transfers);
   const result = await runLookup('transfers.checkAccountName', () =>
     transfers.checkAccountName({...account, agent: toPartnerAgent(agent)}),
@@ -51,7 +56,7 @@ export async function checkAccountName(
     });
   }
   if (result.status !== 'found') {
-    assertListedBranch(account.ifsc);
+    await assertListedBranch(account.ifsc);
     return null;
   }
   const boundedName = normalizeLine(result.name).slice(

@@ -1,6 +1,5 @@
 import bankNamesByCode from 'ifsc/src/banknames.json';
 import subletsByPrefix from 'ifsc/src/custom-sublets.json';
-import branchesByBankCode from 'ifsc/src/IFSC.json';
 import subletsByIfsc from 'ifsc/src/sublet.json';
 
 import type {IfscLookup} from '@contract';
@@ -11,8 +10,8 @@ const BRANCH_CODE_LENGTH = 6;
 const BANK_NAMES: Record<string, string> = bankNamesByCode;
 const SUBLET_BANK_CODES: Record<string, string> = subletsByIfsc;
 
-/** A branch code of digits only is listed as a number. */
-const BRANCH_CODES: Record<string, (string | number)[]> = branchesByBankCode;
+/** By bank code. A branch code of digits only is listed as a number. */
+type BranchCodes = Record<string, (string | number)[]>;
 
 /** The code of each merged bank, and of the bank that took it over. */
 const SUCCESSOR_BANK_CODES: Record<string, string> = {
@@ -51,15 +50,26 @@ function findSubletBank(ifsc: string): string | undefined {
   );
 }
 
+/** The bank that took over the bank of `ifsc`, or `null` if that bank has not merged. */
+export function findSuccessorBankName(ifsc: string): string | null {
+  const bank = findSubletBank(ifsc) ?? ifsc.slice(0, BANK_CODE_LENGTH);
+  const successorCode = SUCCESSOR_BANK_CODES[bank];
+  return successorCode ? findBankName(successorCode) : null;
+}
+
+/** The list is 1 MB, so it is evaluated at first use instead of at every cold start. */
+async function loadBranchCodes(): Promise<BranchCodes> {
+  return (await import('ifsc/src/IFSC.json')).default;
+}
+
 /** What the bundled copy of the Reserve Bank's list says about a well-formed `ifsc`. */
-export function lookUpIfsc(ifsc: string): IfscLookup {
+export async function lookUpIfsc(ifsc: string): Promise<IfscLookup> {
+  const successorName = findSuccessorBankName(ifsc);
+  if (successorName) return {bank_name: successorName, status: 'merged'};
+
   const sponsorCode = ifsc.slice(0, BANK_CODE_LENGTH);
   const bank = findSubletBank(ifsc) ?? sponsorCode;
-  const successorCode = SUCCESSOR_BANK_CODES[bank];
-  if (successorCode)
-    return {bank_name: findBankName(successorCode), status: 'merged'};
-
-  const branchCodes = BRANCH_CODES[sponsorCode];
+  const branchCodes = (await loadBranchCodes())[sponsorCode];
   const branchCode = ifsc.slice(-BRANCH_CODE_LENGTH);
   const isListed = branchCodes?.includes(
     /^\d+$/.test(branchCode) ? Number(branchCode) : branchCode,

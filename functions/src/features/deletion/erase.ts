@@ -5,7 +5,7 @@ import {
   type Query,
 } from 'firebase-admin/firestore';
 
-import type {PayloadField, Transaction} from '@contract';
+import type {AuditRecord, PayloadField, Transaction} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {bankBalancesCollection} from '@server/db/bank.collections';
 import {
@@ -53,6 +53,13 @@ function getNameRemovals({payload}: Transaction): DocumentData {
       FieldValue.delete(),
     ]),
   );
+}
+
+/** The details of `changeMobile` hold the last four digits of both mobiles. */
+function getAuditRemovals({action}: AuditRecord): Partial<AuditRecord> {
+  return action === 'changeMobile'
+    ? {reason: null, details: {}}
+    : {reason: null};
 }
 
 async function deletePersonalRecords(
@@ -121,7 +128,10 @@ async function anonymiseRetainedRecords(
       name: '',
       shop_name: '',
     }),
-    clearFields(auditCollection(db), 'user_id', {reason: null}),
+    updateDocuments(
+      auditCollection(db).where('user_id', '==', userId),
+      getAuditRemovals,
+    ),
     // A retailer who registered with the referral code while the account was closing.
     clearFields(usersCollection(db), 'parent_id', {parent_id: null}),
   ]);

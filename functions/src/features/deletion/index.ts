@@ -1,7 +1,7 @@
 import type {deletionCalls} from '@contract';
 import type {Handlers} from '@server/access/handlers';
-import {usersCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {deletionsCollection} from '@server/db/identity.collections';
 
 import {listBlockers} from './blockers';
 import {reopenAccount} from './close-account';
@@ -21,7 +21,10 @@ export const deletionHandlers: Handlers<typeof deletionCalls> = {
       reopenAccount(commit, context.caller.id, null),
     ),
   async getDeletionStatus({db}, {user_id}) {
-    const user = (await usersCollection(db).doc(user_id).get()).data();
-    return {is_deleted: user?.status === 'deleted'};
+    const deletion = (await deletionsCollection(db).doc(user_id).get()).data();
+    return {
+      is_deleted: deletion !== undefined && deletion.stage !== 'closing',
+      is_mobile_claimed: deletion?.client_ref === null,
+    };
   },
 };

@@ -103,7 +103,7 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   const {name, account_no, ifsc} = input;
   const transfers = requirePartner(partners.banking?.transfers);
   const remitter = await requireGrantedRemitter(context, input.remitter_id);
-  const bankName = requireBankName(ifsc);
+  const bankName = await requireBankName(ifsc);
   const id = getBeneficiaryId(context, input);
 
   const [beneficiaries, nameCheck] = await Promise.all([
@@ -113,7 +113,7 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   const isVerified = nameCheck.data()?.name === name;
   const existing = beneficiaries.find(beneficiary => beneficiary.id === id);
   if (existing?.verified && !isVerified) return existing;
-  if (!nameCheck.exists) assertListedBranch(ifsc);
+  if (!nameCheck.exists) await assertListedBranch(ifsc);
   if (!existing && beneficiaries.length >= MAX_BENEFICIARY_COUNT)
     throw new Refusal('beneficiary_limit', {limit: MAX_BENEFICIARY_COUNT});
 

@@ -5,6 +5,7 @@ import {
   beneficiariesCollection,
   type Beneficiary,
 } from '@server/db/transfer.collections';
+import {assertBankNotMerged} from '@server/partners/bank-accounts';
 import type {TransferDetails} from '@server/partners/transfer.partner';
 
 import {
@@ -38,13 +39,13 @@ export async function fetchPartyRecords(
   };
 }
 
-/** The beneficiary and their remitter. Refuses unless the caller's shop has access to them. */
+/** The beneficiary and their remitter. Refuses unless the caller's shop has access to them, or if the saved IFSC's bank has merged. */
 export function requireParties(records: PartyRecords): TransferParties {
   if (!records) throw new Refusal('not_found');
-  return {
-    remitter: requireGrant(records.access),
-    beneficiary: records.beneficiary,
-  };
+  const {access, beneficiary} = records;
+  const remitter = requireGrant(access);
+  assertBankNotMerged(beneficiary.ifsc);
+  return {remitter, beneficiary};
 }
 
 export function toPartnerParties({

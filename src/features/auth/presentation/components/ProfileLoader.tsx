@@ -5,9 +5,10 @@ import {getRefusalDetails} from '@api/errors';
 import {endSession} from '@api/sign-out';
 import {useCall} from '@api/useCall';
 import {Button, Screen} from '@components/ui';
-import type {UserProfile} from '@contract';
+import {isMobileProvisional, type UserProfile} from '@contract';
 import {ProfileContext} from '@providers/profile.context';
 import {QueryView} from '@shared/layout/QueryView';
+import {useSessionStore} from '@store/session.store';
 
 import {useLiveProfile} from '../hooks/useLiveProfile';
 
@@ -29,6 +30,12 @@ export function ProfileLoader({
   useEffect(() => {
     if (hasLostAccess) checkSession({});
   }, [hasLostAccess, checkSession]);
+
+  useEffect(() => {
+    if (!profile) return;
+    const claimableUserId = isMobileProvisional(profile) ? profile.id : null;
+    useSessionStore.setState({claimableUserId});
+  }, [profile]);
 
   if (!profile) {
     return (

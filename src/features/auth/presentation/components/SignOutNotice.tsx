@@ -1,7 +1,7 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {resolveClosingAccount} from '@api/delete-account';
+import {resolveSignOutReason} from '@api/delete-account';
 import {Banner} from '@components/ui';
 import {useSessionStore} from '@store/session.store';
 
@@ -9,6 +9,7 @@ const MESSAGE_KEYS = {
   session_ended: 'refusals.session_ended',
   account_disabled: 'refusals.account_disabled',
   account_deleted: 'profile.deletion.deleted',
+  mobile_claimed: 'identity.claim.displaced',
 } as const;
 
 /** Why the last session ended, unless the user ended it. */
@@ -18,11 +19,11 @@ export function SignOutNotice() {
   const changedSecret = useSessionStore(state => state.changedSecret);
   const isResetUnconfirmed = useSessionStore(state => state.isResetUnconfirmed);
   const closingUserId = useSessionStore(state => state.closingUserId);
+  const claimableUserId = useSessionStore(state => state.claimableUserId);
+  const userId = closingUserId ?? claimableUserId;
   const deletionCheck = useQuery({
-    queryKey: ['closingAccount', closingUserId],
-    queryFn: closingUserId
-      ? () => resolveClosingAccount(closingUserId)
-      : skipToken,
+    queryKey: ['signOutReason', userId],
+    queryFn: userId ? () => resolveSignOutReason(userId) : skipToken,
   });
 
   if (closingUserId)
