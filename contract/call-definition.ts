@@ -28,8 +28,11 @@ export interface CallDefinition {
   access: AccessLevel;
   input: z.ZodType;
   result: ResultType<unknown>;
-  /** The server verifies `input.pin` against the lock counter before the handler runs. */
-  requiresPin?: boolean;
+  /**
+   * The server verifies `input.pin` against the lock counter before the handler runs.
+   * With `by_service`, it does so if the descriptor of `input.service` requires a PIN.
+   */
+  requiresPin?: boolean | 'by_service';
   /** Calls allowed per hour, per user (per IP address for `public` calls; see `consumeRateLimit`). */
   hourlyLimit?: number;
   /** The largest request body. Only a call that takes a file needs more than `DEFAULT_MAX_REQUEST_BYTES`. */

@@ -12,30 +12,35 @@ import {
 } from '../input/identifiers';
 import type {PartnerSteps} from '../records/settings';
 import type {TransactionResult} from '../records/transaction';
-import {AEPS_WITHDRAWAL_SERVICE} from '../services/aeps';
+import {
+  AEPS_SERVICES,
+  type AepsService,
+  getWalletEffect,
+  SERVICE_DESCRIPTORS,
+} from '../services';
+import {AEPS_LIMITS} from '../services/aeps';
 import {createAmountSchema, getCredentialFields} from '../services/inputs';
-
-export const AEPS_SERVICES = ['aeps_cw', 'aeps_be', 'aeps_ms'] as const;
-export type AepsService = (typeof AEPS_SERVICES)[number];
 
 export interface AepsBank {
   id: string;
   name: string;
 }
 
-export const MAX_AEPS_PAISE = AEPS_WITHDRAWAL_SERVICE.limits.maxPaise;
+export const MAX_AEPS_PAISE = AEPS_LIMITS.maxPaise;
 
-export const aepsAmountSchema = createAmountSchema(
-  AEPS_WITHDRAWAL_SERVICE.limits,
-  {range: 'aeps_amount_range', step: 'aeps_amount_multiple'},
-);
+export const aepsAmountSchema = createAmountSchema(AEPS_LIMITS, {
+  range: 'aeps_amount_range',
+  step: 'aeps_amount_multiple',
+});
 
-/** Whether the partner requires a customer OTP for a withdrawal of `amountPaise`. */
+/** Whether the partner requires a customer OTP. Only a withdrawal can need one. */
 export function requiresAepsOtp(
   steps: PartnerSteps,
+  service: AepsService,
   amountPaise: number,
 ): boolean {
   return (
+    getWalletEffect(service) === 'credit' &&
     steps.aeps_otp_above_paise !== null &&
     amountPaise > steps.aeps_otp_above_paise
   );
@@ -53,13 +58,25 @@ const fingerprintFields = {
   device: deviceDetailsSchema.nullish(),
 };
 
-const transactionFields = {
-  ...fingerprintFields,
-  ...getCredentialFields(AEPS_WITHDRAWAL_SERVICE),
-  consent: z.literal(true, {error: 'consent_required'}),
-  customer_mobile: mobileSchema.nullish(),
-  otp_reference: partnerReferenceSchema.nullish(),
-};
+function createTransactionSchema(service: AepsService) {
+  const descriptor = SERVICE_DESCRIPTORS[service];
+  return z.object({
+    ...fingerprintFields,
+    ...getCredentialFields(descriptor),
+    consent: z.literal(true, {error: 'consent_required'}),
+    customer_mobile: mobileSchema.nullish(),
+    otp_reference: partnerReferenceSchema.nullish(),
+    service: z.literal(service),
+    amount_paise: descriptor.limits ? aepsAmountSchema : z.literal(0).nullish(),
+  });
+}
+
+// `z.discriminatedUnion` is typed for a non-empty tuple.
+const [firstService, ...otherServices] = AEPS_SERVICES;
+const transactionInput = z.discriminatedUnion('service', [
+  createTransactionSchema(firstService),
+  ...otherServices.map(createTransactionSchema),
+]);
 
 export const AEPS_REFUSALS = [
   'agent_fingerprint_required',
@@ -99,19 +116,8 @@ export const aepsCalls = {
   },
   aepsTxn: {
     access: 'agent',
-    requiresPin: AEPS_WITHDRAWAL_SERVICE.requiresPin,
-    input: z.discriminatedUnion('service', [
-      z.object({
-        ...transactionFields,
-        service: z.literal('aeps_cw'),
-        amount_paise: aepsAmountSchema,
-      }),
-      z.object({
-        ...transactionFields,
-        service: z.enum(['aeps_be', 'aeps_ms']),
-        amount_paise: z.literal(0).nullish(),
-      }),
-    ]),
+    requiresPin: 'by_service',
+    input: transactionInput,
     result: declareResult<TransactionResult>(),
   },
 } satisfies CallTable;

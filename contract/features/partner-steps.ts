@@ -12,8 +12,7 @@ import {
 } from '../input/identifiers';
 import {createLineSchema} from '../input/text';
 import type {TransactionResult} from '../records/transaction';
-import type {Service} from '../services';
-import {AEPS_SERVICES} from './aeps';
+import {AEPS_SERVICES, type Service} from '../services';
 import {birthDateSchema} from './pan-birth-date';
 import {panAddressSchema} from './pan-fields';
 

@@ -4,10 +4,17 @@ import {
   type ServiceDescriptor,
 } from './descriptor';
 
+/** The limits of every AEPS service that takes an amount. */
+export const AEPS_LIMITS = {
+  minPaise: 10_000,
+  maxPaise: 1_000_000,
+  stepPaise: 5000,
+};
+
 export const AEPS_WITHDRAWAL_SERVICE = {
   walletEffect: 'credit',
   requiresPin: false,
-  limits: {minPaise: 10_000, maxPaise: 1_000_000, stepPaise: 5000},
+  limits: AEPS_LIMITS,
   receiptFields: ['customer_name', 'bank_name', ...PARTNER_RECEIPT_FIELDS],
   listRecheckDelaysMs: listNextDayRecheck,
 } as const satisfies ServiceDescriptor;

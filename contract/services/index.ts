@@ -6,10 +6,12 @@ import {PAN_SERVICE} from './pan';
 import {RECHARGE_SERVICE} from './recharge';
 import {TRANSFER_SERVICE} from './transfer';
 
+/** The services of `aepsTxn`, in the order of the form's tabs. */
+export const AEPS_SERVICES = ['aeps_cw', 'aeps_be', 'aeps_ms'] as const;
+export type AepsService = (typeof AEPS_SERVICES)[number];
+
 export const SERVICES = [
-  'aeps_cw',
-  'aeps_be',
-  'aeps_ms',
+  ...AEPS_SERVICES,
   'dmt',
   'matm',
   'recharge',

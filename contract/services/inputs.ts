@@ -10,7 +10,7 @@ export function getCredentialFields(service: {
   requiresPin: true;
 }): typeof PIN_FIELDS;
 export function getCredentialFields(service: {
-  requiresPin: false;
+  requiresPin: boolean;
 }): typeof REFERENCE_FIELDS;
 export function getCredentialFields({requiresPin}: {requiresPin: boolean}) {
   return requiresPin ? PIN_FIELDS : REFERENCE_FIELDS;

@@ -1,7 +1,10 @@
 import {
+  type CallDefinition,
   type CallName,
   type CallResult,
   getCallDefinition,
+  type Service,
+  SERVICE_DESCRIPTORS,
   type User,
 } from '@contract';
 
@@ -30,6 +33,14 @@ interface UntypedStages {
   handle: UntypedStage;
 }
 
+function isPinRequired(
+  {requiresPin = false}: CallDefinition,
+  input: unknown,
+): boolean {
+  if (requiresPin !== 'by_service') return requiresPin;
+  return SERVICE_DESCRIPTORS[(input as {service: Service}).service].requiresPin;
+}
+
 async function verifyCallerPin(
   dependencies: ServerDependencies,
   caller: User | undefined,
@@ -54,7 +65,7 @@ export async function invokeCall<Name extends CallName>(
   if (firstResult) return firstResult as CallResult<Name>;
 
   const definition = getCallDefinition(name);
-  const {access, hourlyLimit, requiresPin} = definition;
+  const {access, hourlyLimit} = definition;
   const caller =
     access === 'public'
       ? undefined
@@ -75,7 +86,8 @@ export async function invokeCall<Name extends CallName>(
 
   const [prefetched] = await Promise.all([
     prefetch?.(context, input),
-    requiresPin && verifyCallerPin(dependencies, caller, input),
+    isPinRequired(definition, input) &&
+      verifyCallerPin(dependencies, caller, input),
   ]);
   const result = await handle(context, input, prefetched);
   return (result ?? null) as CallResult<Name>;

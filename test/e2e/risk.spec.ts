@@ -42,9 +42,9 @@ test(
 
     await app.signIn(admin);
     await app.tap('Risk alerts: 1');
-    await app.expectText('Withdrawal split up');
+    await app.expectText('Cash amount split up');
     await app.auditScreen('risk-alerts');
-    await app.tap(/^Withdrawal split up/);
+    await app.tap(/^Cash amount split up/);
     await app.expectText('₹3,000');
     await app.auditScreen('risk-alert');
     await app.tap(/₹3,000/);

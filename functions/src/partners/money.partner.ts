@@ -119,6 +119,8 @@ export function toStatusQuery(
 export interface MoneyPartner {
   /** Names the partner on its transactions and its journal account. It must never change. */
   readonly id: string;
+  /** The services that `submit` also takes, of those whose `ServiceModule` has `isOptional`. */
+  readonly optionalServices?: readonly Service[];
   /** The current status of a submitted reference. It must have no side effect. */
   queryStatus(query: StatusQuery): Promise<PartnerOutcome>;
   /**

@@ -5,6 +5,9 @@ import {joinClasses} from '@utils/joinClasses';
 
 import type {ChoiceProps} from './ChipGroup';
 
+/** More tabs than this wrap to a second row if their labels do not fit. */
+const MAX_SINGLE_ROW_COUNT = 3;
+
 /** Switches between two to four views of one screen. */
 export function Tabs<Value extends string>({
   label,
@@ -16,7 +19,10 @@ export function Tabs<Value extends string>({
     <View
       role="tablist"
       aria-label={label}
-      className="flex-row rounded-xl bg-border p-0.5">
+      className={joinClasses(
+        'flex-row rounded-xl bg-border p-0.5',
+        options.length > MAX_SINGLE_ROW_COUNT && 'flex-wrap',
+      )}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

@@ -9,7 +9,7 @@ export const adminRisk = {
     'Shared bank accounts, unusual Aadhaar banking and QR payments that do not match appear here.',
   kinds: {
     shared_payout_account: 'Agents share a bank account',
-    split_withdrawal: 'Withdrawal split up',
+    split_withdrawal: 'Cash amount split up',
     repeated_enquiries: 'Enquiries repeated',
     unusual_location: 'Far from the usual place',
     aeps_idle: 'Idle agent asks to restart AEPS',
@@ -21,7 +21,7 @@ export const adminRisk = {
     shared_payout_account:
       'These agents saved the same account for payouts. Check that each is a real, separate shop.',
     split_withdrawal:
-      'Within an hour, one customer made more withdrawals than the amount needed. Each earns commission, so ask the agent why.',
+      'Within an hour, one customer made more transactions than the amount needed. Each earns commission, so ask the agent why.',
     repeated_enquiries:
       'One customer had more than three balance checks or statements in a day. Ask the agent why.',
     unusual_location:

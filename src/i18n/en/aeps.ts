@@ -9,6 +9,8 @@ export const aeps = {
   aadhaar: 'Aadhaar number',
   bank: 'Bank',
   frequentBanks: 'Most used banks',
+  takeCashFirst:
+    'Take and count the cash first. This amount leaves your wallet.',
   customerMobile: "Customer's mobile",
   consent:
     'The customer agrees to use their Aadhaar and fingerprint for this transaction.',
@@ -20,6 +22,7 @@ export const aeps = {
     bank_id: 'To scan, choose the bank.',
     customer_mobile: 'To scan, enter the mobile number.',
     amount_paise: 'To scan, enter a valid amount.',
+    low_balance: 'To scan, add {{amount}} to your wallet.',
     consent: 'To scan, tick the consent box.',
   },
   weakTitle: 'The print is faint',

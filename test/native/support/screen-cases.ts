@@ -116,7 +116,7 @@ export const SCREEN_CASES = {
   AdminUserTax: ['TDS deducted', userParams],
   AdminPriorTax: ['Commission outside the app', {...userParams, year: 2026}],
   AdminDebts: ['Nobody owes'],
-  AdminRiskAlerts: ['Withdrawal split up'],
+  AdminRiskAlerts: ['Cash amount split up'],
   AdminRiskAlert: ['XXXX 2346', {alertId: 'alert'}],
   AdminReviews: ['₹1,000'],
   AdminReferenceSearch: ['reference'],

@@ -28,7 +28,10 @@ async function assertDeclaredSteps(
       code: 'required',
     });
   }
-  if (requiresAepsOtp(steps, input.amount_paise ?? 0) && !input.otp_reference) {
+  if (
+    requiresAepsOtp(steps, input.service, input.amount_paise ?? 0) &&
+    !input.otp_reference
+  ) {
     throw new Refusal('invalid_input', {
       field: 'otp_reference',
       code: 'customer_otp_required',

@@ -11,6 +11,7 @@ import {transactionsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {requeryTransaction} from '@server/money/payments/requery';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
+import {findCurrentPartner} from '@server/money/payments/service-module';
 import {findEnrolmentStep} from '@server/partners/required-steps';
 
 import {findTransactions} from './find-transactions';
@@ -24,7 +25,7 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
     const steps = await partners.banking?.getRequiredSteps(caller.id);
     return {
       services: SERVICES.filter(service =>
-        services[service].selectPartner(partners),
+        findCurrentPartner({partners, services}, service),
       ),
       requires_location: steps?.agent_location ?? false,
       enrolment_step: steps

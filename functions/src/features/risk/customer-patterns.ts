@@ -2,6 +2,7 @@ import {
   DAY_MS,
   formatMaskedNumber,
   HOUR_MS,
+  isEnquiryService,
   isFailedStatus,
   istDay,
   MAX_AEPS_PAISE,
@@ -41,19 +42,19 @@ async function fetchCustomerHistory(
     .reverse();
 }
 
-/** The customer's withdrawals of the last hour, if fewer could have paid their sum. */
-async function findSplitWithdrawals(
+/** The customer's last hour of transactions in the service of `latest`, if fewer could have moved their sum. */
+async function findSplitTransactions(
   commit: Commit,
   latest: Transaction,
 ): Promise<Transaction[]> {
   const history = await fetchCustomerHistory(commit, latest, HOUR_MS);
-  const withdrawals = history.filter(({service}) => service === 'aeps_cw');
-  const totalPaise = withdrawals.reduce(
+  const parts = history.filter(({service}) => service === latest.service);
+  const totalPaise = parts.reduce(
     (sum, {amount_paise}) => sum + amount_paise,
     0,
   );
   const neededCount = Math.ceil(totalPaise / MAX_AEPS_PAISE);
-  return withdrawals.length > neededCount ? withdrawals : [];
+  return parts.length > neededCount ? parts : [];
 }
 
 /** The customer's enquiries of the last 24 hours, if there are more than usual. */
@@ -62,9 +63,7 @@ async function findRepeatedEnquiries(
   latest: Transaction,
 ): Promise<Transaction[]> {
   const history = await fetchCustomerHistory(commit, latest, DAY_MS);
-  const enquiries = history.filter(
-    ({service}) => service === 'aeps_be' || service === 'aeps_ms',
-  );
+  const enquiries = history.filter(({service}) => isEnquiryService(service));
   return enquiries.length > MAX_USUAL_ENQUIRY_COUNT ? enquiries : [];
 }
 
@@ -76,13 +75,13 @@ export async function checkCustomerPattern(
   const {service, status, user_id, customer_ref, created_at, payload} =
     transaction;
   if (isFailedStatus(status)) return;
-  const isWithdrawal = service === 'aeps_cw';
-  const matches = isWithdrawal
-    ? await findSplitWithdrawals(commit, transaction)
+  const movesCash = !isEnquiryService(service);
+  const matches = movesCash
+    ? await findSplitTransactions(commit, transaction)
     : await findRepeatedEnquiries(commit, transaction);
   if (matches.length === 0) return;
   await raiseRiskAlert(commit, {
-    kind: isWithdrawal ? 'split_withdrawal' : 'repeated_enquiries',
+    kind: movesCash ? 'split_withdrawal' : 'repeated_enquiries',
     subject: `${user_id}_${istDay(created_at)}_${customer_ref}`,
     user_ids: [user_id],
     transaction_ids: matches.map(({id}) => id),

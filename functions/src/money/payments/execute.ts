@@ -19,6 +19,7 @@ import {
 
 import type {EngineRecord} from './engine-record';
 import {type Order, reserveTransaction, type TransactionKey} from './reserve';
+import {findCurrentPartner} from './service-module';
 import {fetchServiceTerms, type ServiceTerms} from './service-terms';
 import {callPartnerAndSettle, type PartnerCall} from './settle';
 
@@ -47,16 +48,14 @@ async function reserveOrFindExisting(
   key: TransactionKey,
   request: ServiceRequest,
 ): Promise<{transaction: Transaction; order: SubmittableOrder | null}> {
-  const {db, partners, services} = context;
+  const {db} = context;
   try {
     const [order, {isPaused, slabs}] = await Promise.all([
       request.prepareOrder(),
       request.terms ?? fetchServiceTerms(db, key.service),
     ]);
     if (isPaused) throw new Refusal('service_paused');
-    const partner = requirePartner(
-      services[key.service].selectPartner(partners),
-    );
+    const partner = requirePartner(findCurrentPartner(context, key.service));
     const {transaction, isNew} = await reserveTransaction(
       context,
       key,

@@ -11,6 +11,8 @@ import type {Partners} from '@server/partners/partners';
 /** What a feature supplies for the life of its transactions. Each call adds `prepareOrder` and `submit`. */
 export interface ServiceModule<Partner extends MoneyPartner = MoneyPartner> {
   selectPartner(partners: Partners): Partner | undefined;
+  /** If set, only a partner that lists the service in `optionalServices` gets new transactions. */
+  isOptional?: boolean;
   /** Replaces the plain `partner.queryStatus`. */
   query?(
     dependencies: ServerDependencies,
@@ -24,6 +26,18 @@ export interface ServiceModule<Partner extends MoneyPartner = MoneyPartner> {
 
 export interface EngineDependencies extends ServerDependencies {
   services: Record<Service, ServiceModule>;
+}
+
+/** The partner that takes new transactions of `service`. */
+export function findCurrentPartner(
+  {partners, services}: Pick<EngineDependencies, 'partners' | 'services'>,
+  service: Service,
+): MoneyPartner | undefined {
+  const partner = services[service].selectPartner(partners);
+  const isOffered =
+    !services[service].isOptional ||
+    partner?.optionalServices?.includes(service);
+  return isOffered ? partner : undefined;
 }
 
 /** The current or retired partner that took `transaction`. A migrated one adopts the current partner. */

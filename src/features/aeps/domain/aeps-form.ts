@@ -5,6 +5,7 @@ import {
   aepsAmountSchema,
   type AepsService,
   documentIdSchema,
+  isEnquiryService,
   mobileSchema,
   normalizeCode,
   type PartnerSteps,
@@ -24,10 +25,9 @@ export function createAepsFormSchema(
   steps: PartnerSteps,
 ) {
   return accountFormSchema.extend({
-    amount_paise:
-      service === 'aeps_cw'
-        ? rupeesSchema.pipe(aepsAmountSchema)
-        : z.string().transform(() => 0),
+    amount_paise: isEnquiryService(service)
+      ? z.string().transform(() => 0)
+      : rupeesSchema.pipe(aepsAmountSchema),
     customer_mobile: steps.aeps_customer_mobile
       ? mobileSchema
       : z.string().transform(() => null),

@@ -44,6 +44,7 @@ test.each([
   (expectedStep, needs_agent_fingerprint, customer_mobile, amount_paise) => {
     expect(
       findStepBeforeScan(
+        'aeps_cw',
         {steps: STEPS, needs_agent_fingerprint},
         {customer_mobile, amount_paise},
       ),

@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 
-import {type CallResult, requiresAepsOtp} from '@contract';
+import {type AepsService, type CallResult, requiresAepsOtp} from '@contract';
 
 import type {AepsFormValues} from './aeps-form';
 
@@ -32,11 +32,14 @@ export function findMissingInput(
 
 /** The first declared step that must precede the customer's scan. */
 export function findStepBeforeScan(
+  service: AepsService,
   {steps, needs_agent_fingerprint}: AepsSetup,
   {customer_mobile, amount_paise}: AepsFormValues,
 ): AepsStep | null {
   if (needs_agent_fingerprint) return 'agent_daily_fingerprint';
   if (steps.aeps_customer_mobile && !customer_mobile)
     return 'aeps_customer_mobile';
-  return requiresAepsOtp(steps, amount_paise) ? 'aeps_otp_above_paise' : null;
+  return requiresAepsOtp(steps, service, amount_paise)
+    ? 'aeps_otp_above_paise'
+    : null;
 }

@@ -3,8 +3,15 @@ import {useTranslation} from 'react-i18next';
 
 import {Tabs} from '@components/filters';
 import {Checkbox, TextField} from '@components/form';
-import {AEPS_SERVICES, type AepsService, formatRupees} from '@contract';
+import {
+  AEPS_SERVICES,
+  type AepsService,
+  formatRupees,
+  getShortfallPaise,
+  getWalletEffect,
+} from '@contract';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
+import {useWallet} from '@shared/business/useWallet';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
 import {AmountField} from '@shared/forms/AmountField';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
@@ -38,6 +45,18 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
   const serviceOptions = AEPS_SERVICES.filter(value => !getBlocker(value)).map(
     value => ({value, label: t(`aeps.types.${value}`)}),
   );
+  const walletEffect = getWalletEffect(service);
+  const wallet = useWallet().data;
+  const shortfallPaise =
+    walletEffect === 'debit' && wallet && amountPaise
+      ? getShortfallPaise(wallet, amountPaise)
+      : 0;
+  const blockerText =
+    shortfallPaise > 0
+      ? t('aeps.scanBlockers.low_balance', {
+          amount: formatRupees(shortfallPaise),
+        })
+      : aeps.missingInput && t(`aeps.scanBlockers.${aeps.missingInput}`);
 
   const footer = (
     <ScanFooter
@@ -48,9 +67,7 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
       }
       proof={proof}
       submission={aeps}
-      missingInputText={
-        aeps.missingInput && t(`aeps.scanBlockers.${aeps.missingInput}`)
-      }>
+      missingInputText={blockerText}>
       <Checkbox
         label={t('aeps.consent')}
         isChecked={aeps.hasConsent}
@@ -81,10 +98,11 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
           label={t('aeps.customerMobile')}
         />
       )}
-      {service === 'aeps_cw' && (
+      {walletEffect !== 'none' && (
         <AmountField
           form={form}
           name="amount_paise"
+          hint={walletEffect === 'debit' ? t('aeps.takeCashFirst') : undefined}
           presetsPaise={PRESETS_PAISE}
           isComplete={isAmountComplete}
         />

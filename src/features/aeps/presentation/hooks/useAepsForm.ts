@@ -1,7 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import type {AepsService} from '@contract';
+import {type AepsService, formatMaskedNumber} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useFingerprintProof} from '@shared/scanner/useFingerprintProof';
@@ -32,6 +33,7 @@ export function useAepsForm(
   setup: AepsSetup,
   reloadSetup: ReloadSetup,
 ) {
+  const {t} = useTranslation();
   const schema = createAepsFormSchema(service, setup.steps);
   const form = useSchemaForm(schema, EMPTY_FORM);
   const proof = useFingerprintProof(setup.steps.scanner_options?.customer);
@@ -48,10 +50,11 @@ export function useAepsForm(
   ): Promise<void> => {
     const fingerprint = await proof.captureProof(otp);
     if (!fingerprint) return;
-    const {amount_paise, ...customer} = values;
+    const bank = setup.banks.find(({id}) => id === values.bank_id);
     const request = {
-      ...customer,
+      ...values,
       ...fingerprint,
+      service,
       consent: true,
       otp_reference: otpRequest?.reference,
     } as const;
@@ -60,15 +63,17 @@ export function useAepsForm(
     setOtpRequest(null);
     setIntent({
       service,
-      amountPaise: amount_paise,
+      amountPaise: values.amount_paise,
       customerNumber: values.aadhaar,
-      send: ({client_ref}) =>
-        callFunction(
-          'aepsTxn',
-          service === 'aeps_cw'
-            ? {...request, client_ref, service, amount_paise}
-            : {...request, client_ref, service},
-        ),
+      rows: [
+        {
+          label: t('aeps.aadhaar'),
+          value: formatMaskedNumber(values.aadhaar.slice(-4)),
+        },
+        {label: t('aeps.bank'), value: bank?.name ?? ''},
+      ],
+      send: credentials =>
+        callFunction('aepsTxn', {...request, ...credentials}),
       onResult: () => recordBankUse(values.bank_id),
       stepOpeners: {
         agent_daily_fingerprint: () => resumeAtStep('agent_daily_fingerprint'),
@@ -116,7 +121,11 @@ export function useAepsForm(
   // The partner can add a step, and the agent's verification ends at IST midnight, while this form is open.
   const submission = useFormSubmit(form, async values => {
     const submittedRevision = revisionRef.current;
-    const step = findStepBeforeScan((await reloadSetup()) ?? setup, values);
+    const step = findStepBeforeScan(
+      service,
+      (await reloadSetup()) ?? setup,
+      values,
+    );
     if (revisionRef.current !== submittedRevision) return;
     await (step ? openStep(step, values) : scanAndCheckOut(values));
   });
