@@ -28,6 +28,7 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
   en: {
     services: {
       aeps_cw: 'Aadhaar withdrawal',
+      aeps_cd: 'Aadhaar deposit',
       aeps_be: 'Balance enquiry',
       aeps_ms: 'Mini statement',
       dmt: 'Money transfer',
@@ -45,6 +46,7 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
     },
     customerRefs: {
       aeps_cw: 'Aadhaar',
+      aeps_cd: 'Aadhaar',
       aeps_be: 'Aadhaar',
       aeps_ms: 'Aadhaar',
       dmt: 'Account',
@@ -91,6 +93,7 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
   hi: {
     services: {
       aeps_cw: 'आधार निकासी',
+      aeps_cd: 'आधार जमा',
       aeps_be: 'बैलेंस जाँच',
       aeps_ms: 'मिनी स्टेटमेंट',
       dmt: 'मनी ट्रांसफ़र',
@@ -108,6 +111,7 @@ export const RECEIPT_LABELS: Record<Language, ReceiptLabels> = {
     },
     customerRefs: {
       aeps_cw: 'आधार',
+      aeps_cd: 'आधार',
       aeps_be: 'आधार',
       aeps_ms: 'आधार',
       dmt: 'खाता',

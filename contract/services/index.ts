@@ -1,4 +1,5 @@
 import {AEPS_ENQUIRY_SERVICE, AEPS_WITHDRAWAL_SERVICE} from './aeps';
+import {AEPS_DEPOSIT_SERVICE} from './aeps-deposit';
 import {BILL_SERVICE} from './bills';
 import type {ServiceDescriptor, WalletEffect} from './descriptor';
 import {MICRO_ATM_SERVICE} from './micro-atm';
@@ -7,7 +8,12 @@ import {RECHARGE_SERVICE} from './recharge';
 import {TRANSFER_SERVICE} from './transfer';
 
 /** The services of `aepsTxn`, in the order of the form's tabs. */
-export const AEPS_SERVICES = ['aeps_cw', 'aeps_be', 'aeps_ms'] as const;
+export const AEPS_SERVICES = [
+  'aeps_cw',
+  'aeps_cd',
+  'aeps_be',
+  'aeps_ms',
+] as const;
 export type AepsService = (typeof AEPS_SERVICES)[number];
 
 export const SERVICES = [
@@ -23,6 +29,7 @@ export type Service = (typeof SERVICES)[number];
 
 export const SERVICE_DESCRIPTORS: Record<Service, ServiceDescriptor> = {
   aeps_cw: AEPS_WITHDRAWAL_SERVICE,
+  aeps_cd: AEPS_DEPOSIT_SERVICE,
   aeps_be: AEPS_ENQUIRY_SERVICE,
   aeps_ms: AEPS_ENQUIRY_SERVICE,
   dmt: TRANSFER_SERVICE,

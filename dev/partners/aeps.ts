@@ -96,6 +96,7 @@ export function createStandInAeps({db, network}: StandInContext): AepsPartner {
   return {
     listBanks: async () => BANKS,
     id: 'sample-bank',
+    optionalServices: ['aeps_cd'],
     queryStatus: query => network.queryStatus(query),
     sendCustomerOtp: async () => ({
       otpReference: `SAMPLE${generateDigits(10)}`,

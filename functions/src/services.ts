@@ -9,6 +9,7 @@ import type {EngineDependencies} from './money/payments/service-module';
 
 export const SERVICE_MODULES: EngineDependencies['services'] = {
   aeps_cw: aepsService,
+  aeps_cd: {...aepsService, isOptional: true},
   aeps_be: aepsService,
   aeps_ms: aepsService,
   dmt: transferService,

@@ -1,4 +1,5 @@
 import {FAILURE_REASONS} from '@contract';
+import {findCurrentPartner} from '@server/money/payments/service-module';
 import {SERVICE_MODULES} from '@server/services';
 
 import {
@@ -26,13 +27,13 @@ const RECHARGE_CASE = {
 };
 
 describe.each([
-  {
-    service: 'aeps_cw',
+  ...['aeps_cw', 'aeps_cd'].map(service => ({
+    service,
     partnerName: 'aeps',
     receiptField: 'bank_reference',
     declineReason: 'fingerprint_mismatch',
-    prepareRequest: prepareAepsRequest,
-  },
+    prepareRequest: () => prepareAepsRequest(service),
+  })),
   {
     service: 'dmt',
     partnerName: 'transfer',
@@ -83,7 +84,10 @@ describe.each([
     const partner =
       service === 'payout'
         ? sandbox.partners.payouts
-        : SERVICE_MODULES[service].selectPartner(sandbox.partners);
+        : findCurrentPartner(
+            {partners: sandbox.partners, services: SERVICE_MODULES},
+            service,
+          );
 
     describeIfConnected(partner)('outcomes', () => {
       let request;

@@ -1,4 +1,4 @@
-import {computeBillFee} from '@contract';
+import {computeBillFee, isEnquiryService} from '@contract';
 
 import {buildMoneyRequest} from './conformance';
 import {sandbox} from './sandbox';
@@ -8,12 +8,12 @@ const {agent, customer, origin, partners} = sandbox;
 export const fetchRequiredSteps = () =>
   partners.banking.getRequiredSteps(agent.id);
 
-export async function prepareAepsRequest(service = 'aeps_cw') {
+export async function prepareAepsRequest(service) {
   return {
     ...buildMoneyRequest(),
     ...origin,
     ...sandbox.customerAepsAccount,
-    amountPaise: service === 'aeps_cw' ? sandbox.amountPaise : 0,
+    amountPaise: isEnquiryService(service) ? 0 : sandbox.amountPaise,
     service,
     pidXml: await sandbox.captureFingerprint(),
     customerMobile: customer.mobile,

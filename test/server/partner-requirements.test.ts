@@ -12,6 +12,7 @@ import {
   verifySampleRemitter,
 } from '@dev/seed/transfer.seed';
 import {SERVICES} from '@contract';
+import {buildAepsDepositInput} from '@test/support/aeps-deposit';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
 const OPENING_PAISE = 500_000;
@@ -32,6 +33,7 @@ async function prepareTransfer() {
 /** Each service's callable and a valid input. */
 const CALL_BUILDERS = {
   aeps_cw: () => ['aepsTxn', buildWithdrawalInput()],
+  aeps_cd: () => ['aepsTxn', buildAepsDepositInput(agent.pin)],
   aeps_be: () => ['aepsTxn', {...buildWithdrawalInput(0), service: 'aeps_be'}],
   aeps_ms: () => ['aepsTxn', {...buildWithdrawalInput(0), service: 'aeps_ms'}],
   dmt: async () => ['sendTransfer', await prepareTransfer()],

@@ -7,6 +7,7 @@ import {
   SAMPLE_DTH_SUBSCRIBER,
 } from '@dev/seed/recharge.seed';
 import {buildTransferInput} from '@dev/seed/transfer.seed';
+import {buildAepsDepositInput} from '@test/support/aeps-deposit';
 
 const SERVICE_FAULT_KINDS = [
   'lost_reply',
@@ -70,6 +71,9 @@ export const SERVICE_OPERATIONS = {
   aeps_cw: defineAepsService(
     'aeps_cw',
     random => random.getInteger(2, 60) * 5000,
+  ),
+  aeps_cd: defineService('aeps_cd', 'aepsTxn', ({agent, random}) =>
+    buildAepsDepositInput(agent.pin, random.getInteger(2, 60) * 5000),
   ),
   dmt: defineService('dmt', 'sendTransfer', ({agent, random}) =>
     buildTransferInput(

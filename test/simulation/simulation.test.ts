@@ -23,6 +23,7 @@ test.each(Object.keys(INCIDENTS))('the incident %s takes effect', kind => {
 // Refusals are ignored, so an operation that is always refused would violate no invariant.
 test.each([
   ['transactions/aeps_be', 'success'],
+  ['transactions/aeps_cd', 'success'],
   ['transactions/aeps_cw', 'success'],
   ['transactions/aeps_ms', 'success'],
   ['transactions/bill', 'success'],

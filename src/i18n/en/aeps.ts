@@ -3,6 +3,7 @@ export const aeps = {
   type: 'Type',
   types: {
     aeps_cw: 'Withdraw',
+    aeps_cd: 'Deposit',
     aeps_be: 'Balance',
     aeps_ms: 'Statement',
   },

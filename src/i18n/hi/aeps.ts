@@ -5,6 +5,7 @@ export const aeps: typeof english = {
   type: 'प्रकार',
   types: {
     aeps_cw: 'निकासी',
+    aeps_cd: 'जमा',
     aeps_be: 'बैलेंस',
     aeps_ms: 'स्टेटमेंट',
   },

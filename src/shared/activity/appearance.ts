@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import List from 'lucide-react-native/icons/list';
@@ -14,6 +15,7 @@ import type {DisplayStatus, Service} from '@contract';
 
 export const SERVICE_ICONS: Record<Service, LucideIcon> = {
   aeps_cw: Fingerprint,
+  aeps_cd: HandCoins,
   aeps_be: Landmark,
   aeps_ms: List,
   dmt: Send,

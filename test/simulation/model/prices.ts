@@ -1,10 +1,11 @@
 const MIN_TRANSFER_CHARGE_PAISE = 1000;
-const PAYMENT_SERVICES = ['dmt', 'recharge', 'dth', 'bill', 'pan'];
+const PAYMENT_SERVICES = ['aeps_cd', 'dmt', 'recharge', 'dth', 'bill', 'pan'];
 
 /** The commission, share and partner's rate are paise for a `flat` slab and basis points for a `percent` one. A balance enquiry has no slab. */
 export const INITIAL_SLABS = [
   ['aeps_cw', 10_000, 200_000, 'percent', 35, 3, 48],
   ['aeps_cw', 200_001, 1_000_000, 'flat', 1100, 100, 1450],
+  ['aeps_cd', 10_000, 1_000_000, 'percent', 17, 2, 23],
   ['aeps_ms', 0, 0, 'flat', 75, 10, 100],
   ['dmt', 10_000, 500_000, 'percent', 57, 5, -13],
   ['matm', 10_000, 1_000_000, 'percent', 29, 0, 42],

@@ -85,6 +85,11 @@ export const SERVICE_CALLS = [
     'agents',
     () => ({...buildAepsInput(), service: 'aeps_ms', amount_paise: 0}),
   ],
+  [
+    'aepsTxn',
+    'agents',
+    ({owner}) => ({...buildAepsInput(), service: 'aeps_cd', pin: owner.pin}),
+  ],
 
   ['matmTxn', 'agents', () => buildCardWithdrawalInput()],
   [
