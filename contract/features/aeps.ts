@@ -21,9 +21,17 @@ import {
 import {AEPS_LIMITS} from '../services/aeps';
 import {createAmountSchema, getCredentialFields} from '../services/inputs';
 
+/** How many of a bank's latest attempts, at any shop, it failed to answer. */
+export interface BankOutage {
+  failed_count: number;
+  attempt_count: number;
+}
+
 export interface AepsBank {
   id: string;
   name: string;
+  /** Set by `getAepsSetup`, never by an adapter. */
+  outage?: BankOutage;
 }
 
 export const MAX_AEPS_PAISE = AEPS_LIMITS.maxPaise;

@@ -114,6 +114,8 @@ export interface Transaction extends CashRecord {
   card_decision: 'confirm' | 'reverse' | null;
   /** A transfer has failed, and stays `pending` because the partner holds its refund for the remitter's OTP. */
   awaits_refund_otp?: boolean;
+  /** AEPS only: the customer's bank. */
+  bank_id?: string;
   /** A fetched bill only: the partner's reference of that fetch. */
   fetch_reference?: string;
   /** The partner is never called after this time. */

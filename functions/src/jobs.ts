@@ -1,5 +1,6 @@
 import type {ServerDependencies} from './core/dependencies';
 import {logError, logEvent} from './core/logging';
+import {sumBankHealth} from './features/aeps/bank-health';
 import {sendDueBillConfirmations} from './features/bills/confirmations';
 import {reportOverdueBooksCheck} from './features/books/report-overdue-check';
 import {
@@ -68,6 +69,7 @@ export const SCHEDULED_JOBS = {
     run: dependencies => finishDeletions(addServiceModules(dependencies)),
   },
   scanAepsTransactions: {schedule: 'everyMinute', run: scanAepsTransactions},
+  sumBankHealth: {schedule: 'everyMinute', run: sumBankHealth},
   expireCoupons: {schedule: 'everyQuarterHour', run: expireCoupons},
   refreshPanApplications: {
     schedule: 'everyQuarterHour',

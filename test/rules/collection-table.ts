@@ -18,6 +18,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'agentVerifications',
   'bankBalances',
   'bankCredits',
+  'bankHealth',
   'beneficiaries',
   'billAccounts',
   'billClaims',

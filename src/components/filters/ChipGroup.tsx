@@ -45,6 +45,11 @@ export function ChipGroup<Value extends string>({
             <Text variant="label" tone={isSelected ? 'primary' : 'neutral'}>
               {option.label}
             </Text>
+            {option.warning ? (
+              <Text variant="caption" tone="pending">
+                {option.warning}
+              </Text>
+            ) : null}
           </Touchable>
         );
       })}

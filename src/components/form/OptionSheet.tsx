@@ -16,6 +16,8 @@ export interface Option<Value extends string = string> {
   label: string;
   /** Further words that a search matches. */
   keywords?: string;
+  /** Shown in amber under the label. */
+  warning?: string;
 }
 
 interface OptionSheetProps<Value extends string> {
@@ -68,7 +70,14 @@ export function OptionSheet<Value extends string>({
               onSelect(option.value);
               onClose();
             }}>
-            <Text className="flex-1">{option.label}</Text>
+            <View className="flex-1">
+              <Text>{option.label}</Text>
+              {option.warning ? (
+                <Text variant="caption" tone="pending">
+                  {option.warning}
+                </Text>
+              ) : null}
+            </View>
             {option.value === value && (
               <Check size={20} color={colors.primary.DEFAULT} />
             )}

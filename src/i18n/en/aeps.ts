@@ -12,6 +12,11 @@ export const aeps = {
   frequentBanks: 'Most used banks',
   takeCashFirst:
     'Take and count the cash first. This amount leaves your wallet.',
+  outage: {
+    mark: '{{failed_count}} of the last {{attempt_count}} failed',
+    warning:
+      'This bank is having trouble: {{failed_count}} of the last {{attempt_count}} failed.',
+  },
   customerMobile: "Customer's mobile",
   consent:
     'The customer agrees to use their Aadhaar and fingerprint for this transaction.',

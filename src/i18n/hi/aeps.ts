@@ -13,6 +13,11 @@ export const aeps: typeof english = {
   bank: 'बैंक',
   frequentBanks: 'ज़्यादा इस्तेमाल वाले बैंक',
   takeCashFirst: 'पहले नकद लेकर गिन लें। यह राशि आपके वॉलेट से कटेगी।',
+  outage: {
+    mark: 'पिछले {{attempt_count}} में से {{failed_count}} फ़ेल हुए',
+    warning:
+      'इस बैंक में दिक्कत है: पिछले {{attempt_count}} में से {{failed_count}} फ़ेल हुए।',
+  },
   customerMobile: 'ग्राहक का मोबाइल',
   consent: 'ग्राहक इस लेन-देन के लिए अपने आधार और फ़िंगरप्रिंट के इस्तेमाल पर सहमत है।',
   scan: 'उंगली स्कैन करें',

@@ -10,14 +10,15 @@ import {
   needsAgentFingerprint,
   verifyAgentFingerprint,
 } from './agent-fingerprint';
-import {getAepsBank, listAepsBanks} from './banks';
+import {listBanksWithOutages} from './bank-health';
+import {getAepsBank} from './banks';
 
 export const aepsHandlers: Handlers<typeof aepsCalls> = {
   aepsTxn,
   verifyAgentFingerprint,
 
   async getAepsSetup(context) {
-    const banks = await listAepsBanks(context);
+    const banks = await listBanksWithOutages(context);
     const steps = await requirePartner(
       context.partners.banking,
     ).getRequiredSteps(context.caller.id);

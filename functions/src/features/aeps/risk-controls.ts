@@ -1,6 +1,7 @@
 import {getAepsDailyLimit, type ParsedInput, type Transaction} from '@contract';
 import type {CallContext} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
+import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {aepsEvidenceCollection} from '@server/db/risk.collections';
 import {
@@ -31,7 +32,7 @@ async function assertWithinDailyLimit(
 /** The part of an AEPS order that enforces the agent's daily limit and records the evidence. */
 export function buildRiskControls(
   {db, clock, caller}: CallContext,
-  {location, device}: ParsedInput<'aepsTxn'>,
+  {location, device, bank_id}: ParsedInput<'aepsTxn'>,
 ): Pick<Order, 'preloadRefs' | 'onReserve'> {
   return {
     preloadRefs: [getDailyTotalsPath(db, caller.id, clock.now())],
@@ -41,6 +42,7 @@ export function buildRiskControls(
         transaction,
         getAepsDailyLimit(caller),
       );
+      commit.update(transactionsCollection(db).doc(transaction.id), {bank_id});
       commit.set(aepsEvidenceCollection(db).doc(transaction.id), {
         id: transaction.id,
         user_id: caller.id,

@@ -19,3 +19,13 @@ test('the most used bank comes first', () => {
     'b',
   ]);
 });
+
+test('a frequent bank with an outage comes last', () => {
+  const outage = {failed_count: 3, attempt_count: 3};
+  const banks = [{id: 'a', outage}, {id: 'b'}, {id: 'c'}];
+  expect(selectFrequentBanks(banks, {a: 9}).map(({id}) => id)).toEqual([
+    'b',
+    'c',
+    'a',
+  ]);
+});

@@ -23,12 +23,6 @@ interface AccountFieldsProps<
   onAadhaarChange?(): void;
 }
 
-const toOption = ({id, name}: AepsBank) => ({
-  value: id,
-  label: name,
-  keywords: getBankInitials(name),
-});
-
 /** The Aadhaar number and its bank. */
 export function AccountFields<
   Values extends {aadhaar: string; bank_id: string},
@@ -40,6 +34,12 @@ export function AccountFields<
     control: form.control,
     name: 'bank_id' as FieldPath<Values>,
   }).field;
+  const toOption = ({id, name, outage}: AepsBank) => ({
+    value: id,
+    label: name,
+    keywords: getBankInitials(name),
+    warning: outage && t('aeps.outage.mark', {...outage}),
+  });
   return (
     <>
       <TextField

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Tabs} from '@components/filters';
 import {Checkbox, TextField} from '@components/form';
+import {Banner} from '@components/ui';
 import {
   AEPS_SERVICES,
   type AepsService,
@@ -68,6 +69,12 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
       proof={proof}
       submission={aeps}
       missingInputText={blockerText}>
+      {aeps.outage && (
+        <Banner
+          tone="pending"
+          message={t('aeps.outage.warning', {...aeps.outage})}
+        />
+      )}
       <Checkbox
         label={t('aeps.consent')}
         isChecked={aeps.hasConsent}

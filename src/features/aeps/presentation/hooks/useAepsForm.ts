@@ -12,6 +12,7 @@ import {
   type AepsFormValues,
   createAepsFormSchema,
 } from '../../domain/aeps-form';
+import {findBank} from '../../domain/banks';
 import {
   type AepsSetup,
   type AepsStep,
@@ -36,6 +37,7 @@ export function useAepsForm(
   const {t} = useTranslation();
   const schema = createAepsFormSchema(service, setup.steps);
   const form = useSchemaForm(schema, EMPTY_FORM);
+  const bank = findBank(setup.banks, form.watch('bank_id'));
   const proof = useFingerprintProof(setup.steps.scanner_options?.customer);
   const [hasConsent, setHasConsent] = useState(false);
   const [otpRequest, setOtpRequest] = useState<{
@@ -50,7 +52,6 @@ export function useAepsForm(
   ): Promise<void> => {
     const fingerprint = await proof.captureProof(otp);
     if (!fingerprint) return;
-    const bank = setup.banks.find(({id}) => id === values.bank_id);
     const request = {
       ...values,
       ...fingerprint,
@@ -121,12 +122,12 @@ export function useAepsForm(
   // The partner can add a step, and the agent's verification ends at IST midnight, while this form is open.
   const submission = useFormSubmit(form, async values => {
     const submittedRevision = revisionRef.current;
-    const step = findStepBeforeScan(
-      service,
-      (await reloadSetup()) ?? setup,
-      values,
-    );
+    const currentSetup = (await reloadSetup()) ?? setup;
     if (revisionRef.current !== submittedRevision) return;
+    // The agent has not seen this outage yet. The next tap scans despite it.
+    if (!bank?.outage && findBank(currentSetup.banks, values.bank_id)?.outage)
+      return;
+    const step = findStepBeforeScan(service, currentSetup, values);
     await (step ? openStep(step, values) : scanAndCheckOut(values));
   });
 
@@ -134,6 +135,7 @@ export function useAepsForm(
     ...submission,
     form,
     proof,
+    outage: bank?.outage,
     hasConsent,
     setHasConsent,
     amountPaise: validation.data?.amount_paise,
