@@ -25,14 +25,17 @@ const ES_MODULE_PACKAGES = [
 const SWC_TRANSFORMER = ['@swc/jest', {jsc: {target: 'es2022'}}];
 
 const nodeProject = {
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/node-environment.cjs',
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
   transform: {'\\.(js|tsx?)$': SWC_TRANSFORMER},
   transformIgnorePatterns: [
     `/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
-  setupFiles: ['<rootDir>/test/support/seed-property-tests.ts'],
+  setupFiles: [
+    '<rootDir>/test/support/seed-property-tests.ts',
+    '<rootDir>/test/support/share-harfbuzz.ts',
+  ],
 };
 
 /** Tests that run the functions' code against the emulators. */
@@ -50,6 +53,7 @@ const SOURCE_PACKAGES = [
   '[^/]*react-native[^/]*',
   '@dr.pogodin',
   '@gorhom',
+  '@mhpdev',
 ].join('|');
 
 /** Packages that publish plain ES modules. SWC converts them much faster than Babel. */

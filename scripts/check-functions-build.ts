@@ -95,6 +95,7 @@ async function checkInstalledBuild(directory: string): Promise<void> {
       !loadedPaths.some(loadedPath => loadedPath.includes(packageDirectory)),
       `${name} must load on first use, not at start-up`,
     );
+    await access(path.join(directory, packageDirectory));
   }
   assert.equal(connect.mock.callCount(), 0, 'Start-up opened a connection');
   await access(path.join(directory, 'fonts'));

@@ -9,11 +9,26 @@ import manifest from '../package.json';
 /** The `source` of `firebase.json`. */
 export const PRODUCTION_DIRECTORY = 'functions/lib';
 
+/** The fonts that only PDFs need; a phone has its own. */
+const FONT_PACKAGES = [
+  '@expo-google-fonts/noto-sans-bengali',
+  '@expo-google-fonts/noto-sans-gujarati',
+  '@expo-google-fonts/noto-sans-gurmukhi',
+  '@expo-google-fonts/noto-sans-kannada',
+  '@expo-google-fonts/noto-sans-malayalam',
+  '@expo-google-fonts/noto-sans-oriya',
+  '@expo-google-fonts/noto-sans-tamil',
+  '@expo-google-fonts/noto-sans-telugu',
+] as const;
+
 /** Only calls of the `files` function load these, at first use. */
 export const FILE_PACKAGES = [
+  ...FONT_PACKAGES,
   '@e965/xlsx',
   'any-ascii',
   'csv-stringify',
+  'fontkit',
+  'harfbuzzjs',
   'pdfkit',
 ] as const;
 

@@ -1,13 +1,13 @@
 const {types} = require('node:util');
 
-const {TestEnvironment} = require('jest-environment-node');
+const NodeEnvironment = require('./node-environment.cjs');
 
 // The shared modules check arguments with `instanceof`, and each test file has its own built-in classes.
 Object.defineProperty(Date, Symbol.hasInstance, {value: types.isDate});
 Object.defineProperty(Promise, Symbol.hasInstance, {value: types.isPromise});
 
 /** Jest's Node environment, with access to modules that the worker loads once for all its test files. */
-module.exports = class ServerEnvironment extends TestEnvironment {
+module.exports = class ServerEnvironment extends NodeEnvironment {
   async setup() {
     await super.setup();
     this.global.requireInWorker = require;

@@ -48,6 +48,7 @@ export function drawHeader(pdf: Pdf, title: string): number {
     y: PAGE_MARGIN + 7,
     width: getContentWidth(pdf) - HEADER_BRAND_WIDTH,
     size: 12,
+    minSize: 8,
     weight: 'semibold',
     color: PDF_COLORS.label,
     align: 'right',

@@ -1,13 +1,13 @@
-import path from 'node:path';
 import {buffer} from 'node:stream/consumers';
 
 import type {DocumentFile} from '@contract';
 
-import {FONT_NAMES} from './theme';
+import {type FontProvider, loadFontProvider} from './fonts';
 
 /** A document that is being drawn. Coordinates are points from the top left. */
 export interface Pdf {
   canvas: PDFKit.PDFDocument;
+  getFont: FontProvider;
   toAscii(text: string): string;
 }
 
@@ -29,10 +29,12 @@ export async function renderPdf(
   {fontDirectory, fileName, title, size, layout = 'portrait'}: PdfOptions,
   draw: (pdf: Pdf) => void | Promise<void>,
 ): Promise<DocumentFile> {
-  const [{default: PdfDocument}, {default: toAscii}] = await Promise.all([
-    import('pdfkit'),
-    import('any-ascii'),
-  ]);
+  const [{default: PdfDocument}, {default: toAscii}, getFont] =
+    await Promise.all([
+      import('pdfkit'),
+      import('any-ascii'),
+      loadFontProvider(fontDirectory),
+    ]);
   const canvas = new PdfDocument({
     size,
     layout,
@@ -40,10 +42,7 @@ export async function renderPdf(
     bufferPages: true,
     info: {Title: title, Creator: 'Khidki'},
   });
-  for (const name of Object.values(FONT_NAMES).flatMap(Object.values)) {
-    canvas.registerFont(name, path.join(fontDirectory, `${name}.ttf`));
-  }
-  await draw({canvas, toAscii});
+  await draw({canvas, getFont, toAscii});
   canvas.end();
   return {
     name: `${fileName}.pdf`,

@@ -1,6 +1,21 @@
 import {normalizeLine} from '@contract';
 
-import type {Script} from './theme';
+/** In the order of their Unicode blocks, which are adjacent and equal in size. Assamese uses Bengali. */
+const INDIC_SCRIPTS = [
+  'Devanagari',
+  'Bengali',
+  'Gurmukhi',
+  'Gujarati',
+  'Oriya',
+  'Tamil',
+  'Telugu',
+  'Kannada',
+  'Malayalam',
+] as const;
+const FIRST_INDIC_CODE_POINT = 0x900;
+const INDIC_BLOCK_SIZE = 0x80;
+
+export type Script = 'Latin' | (typeof INDIC_SCRIPTS)[number];
 
 export interface TextRun {
   text: string;
@@ -9,58 +24,42 @@ export interface TextRun {
 
 /** Characters outside the ranges that the embedded fonts cover. */
 const UNSUPPORTED_RUN =
-  /[^\u0900-\u097f\x20-\x7e\xa1-\xac\xae-\u0148\u014a-\u017f\u1e00-\u1e9b\u2010-\u2027\u20b9\u2212]+/gu;
+  /[^\u0900-\u0d7f\x20-\x7e\xa1-\xac\xae-\u0148\u014a-\u017f\u1e00-\u1e9b\u2010-\u2027\u20b9\u2212]+/gu;
 const JOINERS_ONLY = /^\p{Join_Control}+$/u;
-const DEVANAGARI_RUN = /([\u0900-\u097f\p{Join_Control}]+)/u;
-
-/** Bengali to Malayalam. These Unicode blocks have the same internal layout. */
-const INDIC_CHARACTER = /[\u0980-\u0d7f]/gu;
-const INDIC_BLOCK_SIZE = 0x80;
-/** Bengali, Gurmukhi and Gujarati do not pronounce a word's last inherent vowel. */
-const SILENT_FINAL_VOWEL = /[\u0980-\u0aff]/u;
-
-function hasBlockOffset(character: string, first: number, last: number) {
-  const offset = character.charCodeAt(0) % INDIC_BLOCK_SIZE;
-  return offset >= first && offset <= last;
-}
-
-/** Writes the "a" of each consonant that has no vowel sign; any-ascii omits it. */
-function insertInherentVowels(word: string): string {
-  return word.replace(INDIC_CHARACTER, (character, index: number) => {
-    const isConsonant = hasBlockOffset(character, 0x15, 0x39);
-    const next = word[index + 1];
-    const isVowelSuppressed = next
-      ? hasBlockOffset(next, 0x3c, 0x57)
-      : SILENT_FINAL_VOWEL.test(character);
-    return isConsonant && !isVowelSuppressed ? `${character}a` : character;
-  });
-}
+/** Every Indic script uses the dandas and the joiners. */
+const SHARED_CHARACTER = /[।॥\p{Join_Control}]/u;
 
 /**
- * Returns one line that the embedded fonts can draw: words in other scripts are
- * transliterated, and emoji and control characters are removed.
+ * Returns one line that the embedded fonts can draw. Emoji and control characters
+ * are removed, and a script that has no font here goes through `toAscii`.
  */
 export function toDrawableText(
   text: string,
   toAscii: (text: string) => string,
 ): string {
-  const drawable = normalizeLine(text).replace(UNSUPPORTED_RUN, run => {
-    if (JOINERS_ONLY.test(run)) return run;
-    const word = run.replace(/\p{Emoji}|\p{Emoji_Component}/gu, '');
-    const ascii = toAscii(insertInherentVowels(word));
-    const isCaseless = /^\p{Lo}/u.test(word);
-    return isCaseless ? ascii.charAt(0).toUpperCase() + ascii.slice(1) : ascii;
-  });
+  const drawable = normalizeLine(text).replace(UNSUPPORTED_RUN, run =>
+    JOINERS_ONLY.test(run)
+      ? run
+      : toAscii(run.replace(/\p{Emoji}|\p{Emoji_Component}/gu, '')),
+  );
   return normalizeLine(drawable);
+}
+
+function getScript(character: string): Script {
+  const offset = character.charCodeAt(0) - FIRST_INDIC_CODE_POINT;
+  return INDIC_SCRIPTS[Math.floor(offset / INDIC_BLOCK_SIZE)] ?? 'Latin';
 }
 
 /** Splits drawable text into runs that each use one font. */
 export function splitByScript(text: string): TextRun[] {
-  return text
-    .split(DEVANAGARI_RUN)
-    .filter(Boolean)
-    .map(run => ({
-      text: run,
-      script: DEVANAGARI_RUN.test(run) ? 'devanagari' : 'latin',
-    }));
+  const runs: TextRun[] = [];
+  for (const character of text) {
+    const script = getScript(character);
+    const run = runs.at(-1);
+    const isShared =
+      run?.script !== 'Latin' && SHARED_CHARACTER.test(character);
+    if (run && (run.script === script || isShared)) run.text += character;
+    else runs.push({text: character, script});
+  }
+  return runs;
 }

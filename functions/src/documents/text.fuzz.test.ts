@@ -4,7 +4,19 @@ import {splitByScript} from './scripts';
 import {wrapText} from './wrap-text';
 
 const wordArbitrary = fc.string({
-  unit: fc.constantFrom('a', 'Z', '1', '₹', 'क', 'ष', '्', 'ि', '\u200d'),
+  unit: fc.constantFrom(
+    'a',
+    'Z',
+    '1',
+    '₹',
+    'क',
+    'ष',
+    '्',
+    'ि',
+    'ம',
+    '।',
+    '\u200d',
+  ),
   minLength: 1,
   maxLength: 15,
 });

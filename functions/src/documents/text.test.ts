@@ -13,10 +13,9 @@ async function drawAndRead(text, style = {}) {
   return readPdfText(file);
 }
 
-test('draws Latin, Devanagari and a transliterated script in one line', async () => {
-  expect(await drawAndRead('₹1,070 भारत सेवा முருகன்')).toBe(
-    '₹1,070 भारत सेवा Murukan',
-  );
+test('draws Latin and several Indic scripts in one line', async () => {
+  const text = '₹1,070 भारत सेवा முருகன் দাস';
+  expect(await drawAndRead(text)).toBe(text);
 });
 
 test('shrinks text to fit maxLines', async () => {

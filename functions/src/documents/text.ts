@@ -1,9 +1,10 @@
+import type {FontWeight} from './fonts';
 import type {Pdf} from './pdf';
 import {splitByScript, toDrawableText} from './scripts';
-import {FONT_NAMES, type FontWeight, PDF_COLORS} from './theme';
+import {PDF_COLORS} from './theme';
 import {wrapText} from './wrap-text';
 
-/** As multiples of the font size. They leave room for Devanagari vowel signs. */
+/** As multiples of the font size. They leave room for Indic vowel signs. */
 const LINE_HEIGHT = 1.4;
 const BASELINE_OFFSET = 1.05;
 
@@ -27,14 +28,15 @@ export interface TextBox extends TextStyle {
 }
 
 function measureLine(
-  {canvas}: Pdf,
+  {canvas, getFont}: Pdf,
   line: string,
   size: number,
   weight: FontWeight = 'regular',
 ) {
   const runs = splitByScript(line).map(({text, script}) => {
-    const font = FONT_NAMES[script][weight];
-    return {text, font, width: canvas.font(font, size).widthOfString(text)};
+    const font = getFont(script, weight);
+    const width = canvas.font(font, size).widthOfString(text);
+    return {text, script, font, width};
   });
   return {runs, width: runs.reduce((total, run) => total + run.width, 0)};
 }
@@ -71,9 +73,13 @@ export function drawText(pdf: Pdf, text: string, box: TextBox): number {
     const y = box.y + size * (lineIndex * LINE_HEIGHT + BASELINE_OFFSET);
     let x = box.x + (box.width - width) * ALIGNMENT_FACTORS[align];
     for (const run of runs) {
+      // Indic glyphs are reordered and merged, so search and copy need the original text.
+      const isIndic = run.script !== 'Latin';
+      if (isIndic) pdf.canvas.markContent('Span', {actual: run.text});
       pdf.canvas
         .font(run.font, size)
         .text(run.text, x, y, {lineBreak: false, baseline: 'alphabetic'});
+      if (isIndic) pdf.canvas.endMarkedContent();
       x += run.width;
     }
   });

@@ -16,20 +16,3 @@ export const PDF_COLORS = {
 
 /** In points. */
 export const PAGE_MARGIN = 36;
-
-function listFontNames(family: string) {
-  return {
-    regular: `${family}-Regular`,
-    semibold: `${family}-SemiBold`,
-    bold: `${family}-Bold`,
-  };
-}
-
-/** The TTF files in `fontDirectory`, by script and weight. */
-export const FONT_NAMES = {
-  latin: listFontNames('Inter'),
-  devanagari: listFontNames('NotoSansDevanagari'),
-};
-
-export type Script = keyof typeof FONT_NAMES;
-export type FontWeight = keyof typeof FONT_NAMES.latin;

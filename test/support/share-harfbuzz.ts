@@ -1,0 +1,2 @@
+// The real library, as `node-environment.cjs` loaded it.
+jest.doMock('harfbuzzjs', () => globalThis.workerHarfBuzz);
