@@ -69,9 +69,9 @@ test('the Hindi PDF shows a Devanagari name', async () => {
   );
 });
 
-test('a Tamil name is transliterated', async () => {
-  expect(readPdfText(await fetchPdf({name: 'மாதிரி பெயர்'}))).toContain(
-    'Matiri Peyar',
+test('a Tamil name keeps its script', async () => {
+  expect(readPdfText(await fetchPdf({name: 'மாதிரி முருகன்'}))).toContain(
+    'மாதிரி முருகன்',
   );
 });
 
