@@ -152,6 +152,16 @@ test('a balance brought forward is no movement', async () => {
   expect(totals).toMatchObject({credit_count: 1, first_day: '2027-01-09'});
 });
 
+test.each([
+  ['utf8', ''],
+  ['utf8', '\ufeff'],
+  ['utf16le', '\ufeff'],
+])('Hindi text survives %s (row %#)', async (encoding, byteOrderMark) => {
+  const text = `${byteOrderMark}${HEADER}\n09/01/2027,राम,,1,1`;
+  const {entries} = await readContent(Buffer.from(text, encoding));
+  expect(entries[0].narration).toBe('राम');
+});
+
 test('a file without balances has no closing balance', async () => {
   const {totals} = await readLines(
     'Value Date,Narration,Debit,Credit',

@@ -9,11 +9,13 @@ import {assertUnpackedSize} from './unpacked-size';
 const MAX_SHEET_ROW_COUNT = MAX_TABLE_ROW_COUNT + 5000;
 const MAX_COLUMN_COUNT = 100;
 
+const UTF8_CODEPAGE = 65001;
+const UTF16_FIRST_BYTE = 0xff;
+
 const READ_OPTIONS = {
   // Without it, `03/04/2026` becomes 4 March and a long reference becomes a float.
   raw: true,
   dense: true,
-  codepage: 65001,
   cellDates: true,
   cellFormula: false,
   cellHTML: false,
@@ -68,7 +70,11 @@ export async function readSheets(base64: string): Promise<SheetRow[][]> {
   xlsx.set_cptable(codepages);
   try {
     assertUnpackedSize(bytes);
-    const {Sheets, SheetNames} = xlsx.read(bytes, {...READ_OPTIONS});
+    const {Sheets, SheetNames} = xlsx.read(bytes, {
+      ...READ_OPTIONS,
+      // Given a codepage, the library decodes UTF-16 text a second time.
+      codepage: bytes[0] === UTF16_FIRST_BYTE ? undefined : UTF8_CODEPAGE,
+    });
     return SheetNames.map(name => listRows(Sheets[name] ?? {}));
   } catch (error) {
     if (error instanceof Refusal) throw error;
