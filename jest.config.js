@@ -80,9 +80,6 @@ const nativeProject = {
     '/global\\.css$': '<rootDir>/test/native/support/register-styles.ts',
     // Metro uses the source too. Worklets in the CommonJS build capture whole modules.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-    // It has no `main`, and this resolver ignores `exports`.
-    '^@react-native-documents/picker$':
-      '<rootDir>/node_modules/@react-native-documents/picker/src',
     '^firebase/firestore$': '<rootDir>/test/native/support/mock-firestore.ts',
   },
   transform: {
