@@ -32,6 +32,7 @@ export const checkoutCalls = {
     result: declareResult<{
       services: Service[];
       requires_location: boolean;
+      has_bill_marks: boolean;
       enrolment_step: EnrolmentStep | null;
     }>(),
   },

@@ -101,6 +101,7 @@ export const payoutsCalls = {
     result: declareResult<{
       queue_reason: PayoutQueueReason | null;
       instant_left_paise: number;
+      requires_whole_rupees: boolean;
     }>(),
   },
   /** Debits the wallet, then sends the payout to the partner or queues it for an admin. */

@@ -40,6 +40,7 @@ export type PayoutQueueReason =
   | 'recently_recovered'
   | 'agent_owes'
   | 'over_daily_limit'
+  | 'not_whole_rupees'
   | 'migrated';
 
 /** `payouts/{uid}_payout_{client_ref}`: a "Move to bank" request, debited when it is made. */
@@ -92,6 +93,14 @@ export function getPayoutId(userId: string, clientRef: string): string {
 /** ₹100, or the whole balance if that is less. */
 export function getMinPayoutPaise(spendablePaise: number): number {
   return Math.min(MIN_PAYOUT_PAISE, spendablePaise);
+}
+
+/** The most of `amountPaise` that the payout partner can send. */
+export function getSendablePaise(
+  amountPaise: number,
+  requiresWholeRupees: boolean,
+): number {
+  return requiresWholeRupees ? amountPaise - (amountPaise % 100) : amountPaise;
 }
 
 /** Whether the amount is back in the wallet. */

@@ -14,6 +14,7 @@ export const TRANSFER_SERVICE = {
     ...PARTNER_RECEIPT_FIELDS,
   ],
   hasOtpRefunds: true,
+  canSucceed: ({awaits_refund_otp}) => !awaits_refund_otp,
   // A bank can return a NEFT on a later working day.
   listRecheckDelaysMs: ({payload}) =>
     payload.transfer_mode === 'NEFT' ? [DAY_MS, 3 * DAY_MS] : [DAY_MS],

@@ -231,6 +231,7 @@ describe('with a daily limit of ₹3,000', () => {
       expect(await agent.call('getPayoutTerms', {})).toEqual({
         queue_reason: null,
         instant_left_paise,
+        requires_whole_rupees: false,
       });
     },
   );

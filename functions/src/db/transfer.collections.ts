@@ -9,7 +9,9 @@ export interface Beneficiary {
   ifsc: string;
   bank_name: string;
   verified: boolean;
-  /** The partner's own id for this beneficiary, if it keeps one. */
+  /** The transfer partner that last registered it. Without one, it is registered at its next transfer. */
+  partner_id?: string;
+  /** That partner's own id for this beneficiary, if it keeps one. */
   partner_ref: string | null;
   /** Set when a beneficiary with a transfer is deleted, because no other record has the full account number. */
   is_hidden?: true;

@@ -8,6 +8,8 @@ export interface PayoutRequest extends MoneyRequest {
 
 /** Pays agents from the company's funds at the partner. */
 export interface PayoutPartner extends MoneyPartner {
+  /** If true, a sweep leaves the paise in the wallet, and a request with paise waits for an admin. */
+  requiresWholeRupees?: boolean;
   /** A success, here or from `queryStatus`, has the bank's UTR in `payload.bank_reference`. */
   submit(request: PayoutRequest): Promise<PartnerOutcome>;
 }

@@ -26,7 +26,7 @@ export interface RemitterRequest {
 
 /** Who sends how much to whom. */
 export interface TransferDetails extends RemitterRequest {
-  /** `partnerRef` is what `addBeneficiary` returned. */
+  /** `partnerRef` is what this partner's `addBeneficiary` returned. */
   beneficiary: BankAccount & {name: string; partnerRef: string | null};
   amountPaise: number;
 }

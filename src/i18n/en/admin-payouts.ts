@@ -37,6 +37,7 @@ export const adminPayouts = {
       'The agent owed the company, or a review could take money back.',
     recently_recovered:
       'The agent’s mobile was changed, or their password or PIN reset, in the day before. Make sure that it is really them.',
+    not_whole_rupees: 'The payout partner takes only whole rupees.',
     over_daily_limit: 'It is over the daily limit for instant payouts.',
     migrated: 'It is from before the upgrade. Check that nobody has paid it.',
   },

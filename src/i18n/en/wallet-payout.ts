@@ -55,6 +55,7 @@ export const walletPayout = {
       'You owed the company money, or a transaction was being checked.',
     recently_recovered:
       'For your safety, the company checks requests for a day after your number changes or your password or PIN is reset.',
+    not_whole_rupees: 'Only whole rupees can go at once.',
     over_daily_limit: 'It is more than what can go at once in one day.',
     migrated: 'It was requested before instant payment began.',
   },

@@ -22,12 +22,16 @@ export const checkoutHandlers: Handlers<typeof checkoutCalls> = {
   findTransactions,
 
   async getCapabilities({partners, services, caller}) {
-    const steps = await partners.banking?.getRequiredSteps(caller.id);
+    const [steps, billMarks] = await Promise.all([
+      partners.banking?.getRequiredSteps(caller.id),
+      partners.bills?.getMarks?.(),
+    ]);
     return {
       services: SERVICES.filter(service =>
         findCurrentPartner({partners, services}, service),
       ),
       requires_location: steps?.agent_location ?? false,
+      has_bill_marks: Boolean(billMarks),
       enrolment_step: steps
         ? findEnrolmentStep({partners, caller}, steps)
         : null,

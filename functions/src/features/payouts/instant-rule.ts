@@ -1,4 +1,5 @@
 import {
+  getSendablePaise,
   getShortfallPaise,
   type HolderNameStatus,
   isAgentStopped,
@@ -16,6 +17,7 @@ export interface PayoutFacts {
   nameStatus: HolderNameStatus;
   /** `null` without a payout partner. */
   partnerId: string | null;
+  requiresWholeRupees: boolean;
   /** What is left of today's limit for instant payouts. */
   instantLeftPaise: number;
   now: number;
@@ -23,7 +25,15 @@ export interface PayoutFacts {
 
 /** The instant-payout rule: why a payout of `amountPaise` must wait for an admin, or `null` if it is instant. */
 export function findQueueReason(
-  {agent, wallet, nameStatus, partnerId, instantLeftPaise, now}: PayoutFacts,
+  {
+    agent,
+    wallet,
+    nameStatus,
+    partnerId,
+    requiresWholeRupees,
+    instantLeftPaise,
+    now,
+  }: PayoutFacts,
   amountPaise: number,
 ): PayoutQueueReason | null {
   if (!isHolderNameAccepted(nameStatus)) return 'name_unconfirmed';
@@ -34,5 +44,7 @@ export function findQueueReason(
   if (isRecentlyRecovered(agent, now)) return 'recently_recovered';
   if (getShortfallPaise(wallet, 0) > 0) return 'agent_owes';
   if (amountPaise > instantLeftPaise) return 'over_daily_limit';
+  if (amountPaise > getSendablePaise(amountPaise, requiresWholeRupees))
+    return 'not_whole_rupees';
   return null;
 }

@@ -118,5 +118,6 @@ export const getPayoutTerms: Handler<'getPayoutTerms'> = context =>
     return {
       queue_reason: findQueueReason(facts, 0),
       instant_left_paise: facts.instantLeftPaise,
+      requires_whole_rupees: facts.requiresWholeRupees,
     };
   });

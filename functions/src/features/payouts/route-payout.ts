@@ -76,6 +76,7 @@ export async function readPayoutFacts(
     agent: await commit.getExisting(usersCollection(commit.db).doc(userId)),
     nameStatus: await readNameStatus(commit, destination),
     partnerId: partners.payouts?.id ?? null,
+    requiresWholeRupees: partners.payouts?.requiresWholeRupees ?? false,
     instantLeftPaise: await fetchInstantLeftPaise(commit, userId),
     now: commit.now,
   };

@@ -3,6 +3,7 @@ import {
   getIstDayStart,
   getMinPayoutPaise,
   getPayoutId,
+  getSendablePaise,
   getSpendablePaise,
   HOUR_MS,
   istDay,
@@ -20,6 +21,7 @@ import {commitAtomically} from '@server/db/commit-atomically';
 import {pollDueRecords} from '@server/db/poll-due-records';
 import {sweepsCollection} from '@server/db/wallet.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
+import type {Partners} from '@server/partners/partners';
 
 import {readPayoutAccount} from './payout-account';
 import {createPayout} from './request-payout';
@@ -88,9 +90,16 @@ async function recordRun(
 }
 
 /** 0 if the surplus is below the minimum payout. */
-function getSweepPaise(wallet: Wallet, {keep_paise}: Sweep): number {
+function getSweepPaise(
+  {payouts}: Partners,
+  wallet: Wallet,
+  {keep_paise}: Sweep,
+): number {
   const spendablePaise = getSpendablePaise(wallet);
-  const surplusPaise = spendablePaise - keep_paise;
+  const surplusPaise = getSendablePaise(
+    spendablePaise - keep_paise,
+    payouts?.requiresWholeRupees ?? false,
+  );
   return surplusPaise >= getMinPayoutPaise(spendablePaise) ? surplusPaise : 0;
 }
 
@@ -104,7 +113,8 @@ async function createSweepPayout(
   const day = istDay(sweep.next_check_at);
   // A run on a later day would take the balance that the agent is trading with.
   const isMissed = day !== istDay(commit.now);
-  const amountPaise = getSweepPaise(await readWallet(commit, userId), sweep);
+  const wallet = await readWallet(commit, userId);
+  const amountPaise = getSweepPaise(partners, wallet, sweep);
   if (isMissed || amountPaise === 0) {
     await recordRun(commit, sweep, {
       skip_reason: isMissed ? 'missed' : 'nothing_to_move',

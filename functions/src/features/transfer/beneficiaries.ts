@@ -15,10 +15,10 @@ import {
   checkAccountName,
   requireBankName,
 } from '@server/partners/bank-accounts';
-import {requirePartner, runLookup} from '@server/partners/lookup';
-import {toPartnerAgent} from '@server/partners/money.partner';
+import {requirePartner} from '@server/partners/lookup';
 import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
+import {registerBeneficiary} from './beneficiary-registration';
 import {requireGrantedRemitter} from './remitter-access';
 import {fetchBeneficiaries, removeBeneficiary} from './remove-beneficiary';
 
@@ -99,7 +99,7 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   context,
   input,
 ) => {
-  const {db, clock, partners, caller} = context;
+  const {db, clock, partners} = context;
   const {name, account_no, ifsc} = input;
   const transfers = requirePartner(partners.banking?.transfers);
   const remitter = await requireGrantedRemitter(context, input.remitter_id);
@@ -107,33 +107,28 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   const id = getBeneficiaryId(context, input);
 
   const [beneficiaries, nameCheck] = await Promise.all([
-    listBeneficiaries(db, remitter.id),
+    fetchBeneficiaries(db, remitter.id),
     getNameCheckRef(context, id).get(),
   ]);
   const isVerified = nameCheck.data()?.name === name;
   const existing = beneficiaries.find(beneficiary => beneficiary.id === id);
-  if (existing?.verified && !isVerified) return existing;
-  if (!nameCheck.exists) await assertListedBranch(ifsc);
+  // A typed name never replaces one that the bank has verified.
+  const verifiedName = existing?.verified && !isVerified ? existing.name : null;
+  if (verifiedName !== null && existing?.partner_id === transfers.id)
+    return summarizeBeneficiary(existing);
+  if (!nameCheck.exists && !existing) await assertListedBranch(ifsc);
   if (!existing && beneficiaries.length >= MAX_BENEFICIARY_COUNT)
     throw new Refusal('beneficiary_limit', {limit: MAX_BENEFICIARY_COUNT});
 
   const mobile = await resolveDeclaredMobile(context, input.mobile);
-  const {partnerRef} = await runLookup('transfers.addBeneficiary', () =>
-    transfers.addBeneficiary({
-      agent: toPartnerAgent(caller),
-      remitter: {mobile: remitter.mobile, name: remitter.name},
-      beneficiary: {name, accountNo: account_no, ifsc, mobile},
-    }),
-  );
+  const account = {name: verifiedName ?? name, account_no, ifsc};
   const beneficiary: Beneficiary = {
     id,
     remitter_id: remitter.id,
-    name,
-    account_no,
-    ifsc,
+    ...account,
+    ...(await registerBeneficiary(context, remitter, account, mobile)),
     bank_name: bankName,
-    verified: isVerified,
-    partner_ref: partnerRef,
+    verified: isVerified || verifiedName !== null,
     created_at: clock.now(),
   };
   await beneficiariesCollection(db).doc(id).set(beneficiary);

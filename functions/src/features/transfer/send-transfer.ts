@@ -10,6 +10,7 @@ import {requirePartner} from '@server/partners/lookup';
 import {resolveRequestOrigin} from '@server/partners/request-origin';
 import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
+import {ensureBeneficiaryRegistered} from './beneficiary-registration';
 import {
   fetchPartyRecords,
   type PartyRecords,
@@ -39,12 +40,17 @@ export const sendTransfer: PrefetchingHandler<
         const transfers = requirePartner(context.partners.banking?.transfers);
         const steps = await fetchStepsIfEnrolled(context, 'dmt');
         const origin = resolveRequestOrigin(context, steps, input);
-        const parties = requireParties(partyRecords);
+        const storedParties = requireParties(partyRecords);
         await assertPartnerAllowsTransfer(
           context,
           steps,
-          parties.remitter,
+          storedParties.remitter,
           input.amount_paise,
+        );
+        const parties = await ensureBeneficiaryRegistered(
+          context,
+          steps,
+          storedParties,
         );
         const {partnerOtp, onReserve} = await checkTransferOtp(
           context,

@@ -13,6 +13,7 @@ import {toPartnerAgent} from '@server/partners/money.partner';
 import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 import type {TransferRequest} from '@server/partners/transfer.partner';
 
+import {ensureBeneficiaryRegistered} from './beneficiary-registration';
 import {
   fetchPartyRecords,
   requireParties,
@@ -45,15 +46,20 @@ export const sendTransferOtp: Handler<'sendTransferOtp'> = async (
   input,
 ) => {
   const transfers = requirePartner(context.partners.banking?.transfers);
-  const parties = requireParties(
+  const storedParties = requireParties(
     await fetchPartyRecords(context, input.beneficiary_id),
   );
   const steps = await fetchStepsIfEnrolled(context, 'dmt');
   await assertPartnerAllowsTransfer(
     context,
     steps,
-    parties.remitter,
+    storedParties.remitter,
     input.amount_paise,
+  );
+  const parties = await ensureBeneficiaryRegistered(
+    context,
+    steps,
+    storedParties,
   );
   const sendPartnerOtp = transfers.sendTransferOtp?.bind(transfers);
   if (!sendPartnerOtp) {

@@ -12,6 +12,16 @@ const SLOW_REQUERY_INTERVAL_MS = 4 * HOUR_MS;
 /** After this, an unanswered recheck repeats daily. */
 const FREQUENT_RECHECK_WINDOW_MS = 7 * DAY_MS;
 
+/** How long after a transfer its sender can claim a held refund before an admin is asked. */
+const REFUND_CLAIM_WINDOW_MS = 30 * DAY_MS;
+
+export function isRefundClaimWindowOver(
+  {created_at}: EngineRecord,
+  now: number,
+): boolean {
+  return now >= created_at + REFUND_CLAIM_WINDOW_MS;
+}
+
 export function isRequeryWindowOver(
   {created_at}: EngineRecord,
   now: number,

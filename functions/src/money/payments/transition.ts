@@ -9,6 +9,7 @@ import {
   getNextRequeryTime,
   getRecheckRetryTime,
   isRecentlySettled,
+  isRefundClaimWindowOver,
   isRequeryWindowOver,
 } from './check-schedule';
 import {
@@ -31,6 +32,13 @@ export interface TransitionContext {
 }
 
 type Changes = Partial<EngineFields>;
+
+function isOlderThanStatus(
+  transaction: EngineRecord,
+  response: PartnerResponse,
+): boolean {
+  return response.transitionCount !== transaction.transition_count;
+}
 
 /** `reversed` if the agent has seen the wallet move for it. */
 function getFailedStatus(
@@ -72,7 +80,7 @@ function getReviewChanges(reason: ReviewReason): Changes {
   return {in_review: true, review_reason: reason};
 }
 
-/** The record is pending until the partner releases the money. The partner has answered, so it needs no review. */
+/** The record is pending until the partner releases the money. It enters review only if the refund stays unclaimed. */
 function getHeldRefundChanges(
   transaction: EngineRecord,
   response: PartnerResponse,
@@ -86,6 +94,8 @@ function getHeldRefundChanges(
     transition_count: transaction.transition_count + Number(wasFinal),
     settled_at: null,
     in_review: false,
+    ...(isRefundClaimWindowOver(transaction, now) &&
+      getReviewChanges('refund_unclaimed')),
     next_check_at: getNextRequeryTime(transaction, now),
   };
 }
@@ -97,11 +107,9 @@ function getChangesWhileOpen(
   now: number,
 ): Changes {
   const verdict = getVerdict(transaction, response);
-  const isOlderThanStatus =
-    response.transitionCount !== transaction.transition_count;
   if (
     transaction.awaits_refund_otp &&
-    (isOlderThanStatus || verdict === 'undecided')
+    (isOlderThanStatus(transaction, response) || verdict === 'undecided')
   )
     return {next_check_at: getNextRequeryTime(transaction, now)};
   if (verdict === 'refund_held')
@@ -186,9 +194,8 @@ function getChangesAfterClose(
       transition_count: transaction.transition_count + 1,
     };
   }
-  const isOlderThanStatus =
-    response.transitionCount !== transaction.transition_count;
-  if (isOlderThanStatus) return contradiction ? {next_check_at: now} : {};
+  if (isOlderThanStatus(transaction, response))
+    return contradiction ? {next_check_at: now} : {};
   const isOverruled =
     transaction.overruled_reason === contradiction &&
     response.source !== 'admin_query' &&

@@ -4,6 +4,7 @@ import {
   type CallResult,
   formatMaskedNumber,
   getMinPayoutPaise,
+  getSendablePaise,
   type MaskedAccount,
   reasonSchema,
   rupeesSchema,
@@ -55,5 +56,9 @@ export function isInstantAmount(
   terms: PayoutTerms,
   amountPaise: number,
 ): boolean {
-  return terms.queue_reason === null && amountPaise <= terms.instant_left_paise;
+  return (
+    terms.queue_reason === null &&
+    amountPaise <= terms.instant_left_paise &&
+    amountPaise === getSendablePaise(amountPaise, terms.requires_whole_rupees)
+  );
 }

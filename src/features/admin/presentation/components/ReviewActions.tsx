@@ -37,7 +37,14 @@ function RequeryButton({transactionId}: {transactionId: string}) {
       />
       <ErrorBanner error={requery.error} />
       {requery.data?.is_answered === false && (
-        <Banner tone="primary" message={t('admin.review.stillOpen')} />
+        <Banner
+          tone="primary"
+          message={t(
+            requery.data.transaction.awaits_refund_otp
+              ? 'admin.review.refundHeld'
+              : 'admin.review.stillOpen',
+          )}
+        />
       )}
       {requery.data?.is_answered && !requery.data.transaction.in_review && (
         <Banner tone="primary" message={t('admin.review.asked')} />

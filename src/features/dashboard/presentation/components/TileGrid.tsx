@@ -1,9 +1,8 @@
 import {CommonActions} from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {IconDisc, Text, Touchable} from '@components/ui';
+import {Text, Touchable} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {useAppNavigation} from '@shared/routes';
@@ -11,6 +10,7 @@ import {useAppNavigation} from '@shared/routes';
 import type {Tile} from '../tiles';
 import {ApprovalsBadge} from './ApprovalsBadge';
 import {CouponBadge} from './CouponBadge';
+import {TileIcon} from './TileIcon';
 
 /** The app's menu: four tiles to a row. */
 export function TileGrid({tiles}: {tiles: Tile[]}) {
@@ -30,11 +30,7 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
             navigation.dispatch(CommonActions.navigate(route, params))
           }
           className="grow items-center gap-1 py-2">
-          <IconDisc
-            icon={blocker ? Lock : icon}
-            tone={service && !blocker ? 'primary' : 'neutral'}
-            size={48}
-          />
+          <TileIcon icon={icon} service={service} isLocked={Boolean(blocker)} />
           <Text
             variant="caption"
             weight="semibold"
