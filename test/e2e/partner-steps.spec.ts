@@ -112,7 +112,9 @@ test.describe("a real partner's steps", {tag: '@partners'}, () => {
     await setPartnerSwitch(server.db, 'biller_terms', 'fee_list_and_payer');
     await setPartnerSwitch(server.db, 'bill_marks', 'sample');
     await app.signIn(agent);
-    await app.tap('Bills');
+    await expect(app.getByRole('img', 'Sample bill system')).toBeVisible();
+    await app.auditScreen('dashboard-bill-mark');
+    await app.tap(/Bills$/);
     await app.tap('Electricity');
     await app.tap(/^Sample Maharashtra Power 1\b/);
     await app.select('District', 'Sample North');

@@ -6,6 +6,7 @@ import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {
   addSampleBeneficiary,
   buildTransferInput,
+  SAMPLE_BENEFICIARY_ACCOUNT,
   verifySampleRemitter,
 } from '@dev/seed/transfer.seed';
 import {
@@ -123,6 +124,59 @@ test('a beneficiary without a declared mobile is refused at that field', async (
   expect(
     await getRefusal(addSampleBeneficiary(agent, remitter.id)),
   ).toMatchObject({field: 'mobile', code: 'beneficiary_mobile_required'});
+});
+
+describe('a beneficiary that an earlier partner registered', () => {
+  let transfers;
+  beforeEach(() => {
+    const previous = server.partners.banking.transfers;
+    transfers = {
+      ...previous,
+      id: 'sample-new-bank',
+      addBeneficiary: jest.fn(async () => ({partnerRef: 'NEW1'})),
+      submit: jest.fn(previous.submit),
+    };
+    server.partners.banking.transfers = transfers;
+  });
+
+  const addAgain = () =>
+    agent.call('addBeneficiary', {
+      ...SAMPLE_BENEFICIARY_ACCOUNT,
+      remitter_id: remitter.id,
+      name: 'Typed Name',
+      mobile: '8200000001',
+    });
+
+  test("is sent to under the new partner's own id", async () => {
+    await agent.call('sendTransfer', buildTransfer());
+    expect(transfers.submit.mock.calls).toMatchObject([
+      [{beneficiary: {partnerRef: 'NEW1'}}],
+    ]);
+  });
+
+  test('is registered with the new partner once', async () => {
+    await agent.call('sendTransferOtp', buildTransfer());
+    await agent.call('sendTransfer', buildTransfer());
+    expect(transfers.addBeneficiary).toHaveBeenCalledTimes(1);
+  });
+
+  test('is refused if the new partner needs its mobile', async () => {
+    await declareStep('beneficiary_mobile');
+    expect(
+      await getRefusal(agent.call('sendTransfer', buildTransfer())),
+    ).toEqual({reason: 'beneficiary_not_registered'});
+  });
+
+  test('can be sent to once it is added again with its mobile', async () => {
+    await declareStep('beneficiary_mobile');
+    await addAgain();
+    const {transaction} = await agent.call('sendTransfer', buildTransfer());
+    expect(transaction.status).toBe('success');
+  });
+
+  test('keeps its verified name when it is added again', async () => {
+    expect(await addAgain()).toEqual(beneficiary);
+  });
 });
 
 test("the next day's recheck does not restore a dismissed low balance alert", async () => {

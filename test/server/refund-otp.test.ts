@@ -1,10 +1,13 @@
-import {DAY_MS, getCashState, HOUR_MS} from '@contract';
+import {DAY_MS, getCashState, HOUR_MS, listReviewResolutions} from '@contract';
 import {
   addSampleBeneficiary,
   buildTransferInput,
   verifySampleRemitter,
 } from '@dev/seed/transfer.seed';
 import {callPartnerAndSettle} from '@server/money/payments/settle';
+import {createAdmin, resolveReviewAs} from '@test/support/admin';
+import {createNetwork} from '@test/support/network';
+import {setPriorTax} from '@test/support/tax';
 import {
   callSimultaneously,
   getRefusal,
@@ -21,9 +24,9 @@ let transfer;
 
 const readTransfer = () => server.readDocument(`transactions/${transfer.id}`);
 
-async function sendTransfer(outcome) {
+async function sendTransfer(outcome, retailer = undefined) {
   await server.seedSlabs();
-  agent = await server.createUser({balancePaise: OPENING_PAISE});
+  agent = retailer ?? (await server.createUser({balancePaise: OPENING_PAISE}));
   const remitter = await verifySampleRemitter(server.db, agent, MOBILE);
   const {id} = await addSampleBeneficiary(agent, remitter.id);
   await server.setPartnerSwitch(agent, 'next_transfer_outcome', outcome);
@@ -112,16 +115,66 @@ describe('a refund that the partner holds', () => {
   });
 });
 
-describe('a refund that is held after a success', () => {
+describe('a refund that is unclaimed after 30 days', () => {
   beforeEach(async () => {
-    await sendTransfer('success');
+    await sendTransfer('refund_pending');
+    await requeryAfter(30 * DAY_MS);
+  });
+
+  test('enters review, where it can only be marked as failed', async () => {
+    const transaction = await readTransfer();
+    expect(transaction.review_reason).toBe('refund_unclaimed');
+    expect(listReviewResolutions(transaction)).toEqual(['mark_failed']);
+  });
+
+  test("stays refunded after an admin's decision, though the partner still holds it", async () => {
+    await resolveReviewAs(
+      server,
+      await createAdmin(server),
+      transfer,
+      'mark_failed',
+    );
+    await requeryAfter(DAY_MS);
+    expect(await server.readBalance(agent)).toBe(OPENING_PAISE);
+  });
+
+  test('leaves review when the partner releases it', async () => {
+    await server.setPartnerStatus(transfer, 'reversed');
+    await requeryAfter(DAY_MS);
+    expect(await readTransfer()).toMatchObject({
+      status: 'reversed',
+      in_review: false,
+    });
+  });
+});
+
+describe('a refund that is held after a success', () => {
+  let network;
+  beforeEach(async () => {
+    network = await createNetwork(server, {balancePaise: OPENING_PAISE});
+    await setPriorTax(server, network.admin, network.retailer);
+    await sendTransfer('success', network.retailer);
     await server.setPartnerStatus(transfer, 'refund_pending');
     await requeryAfter(DAY_MS);
   });
 
-  test('takes the commission back and credits nothing', async () => {
-    expect(transfer.commission_paise).toBeGreaterThan(0);
+  test('takes back only the commission that was left after tax', async () => {
+    expect(transfer.tax_paise).toBeGreaterThan(0);
     expect(await server.readBalance(agent)).toBe(DEBITED_BALANCE_PAISE);
+  });
+
+  test("takes the distributor's share back", async () => {
+    await server.runJob('sumJournal');
+    expect(
+      await server.readDocument(`earnings/${network.distributor.id}`),
+    ).toMatchObject({balance_paise: 0});
+  });
+
+  test("uses the sender's allowance until the OTP", async () => {
+    const path = `remitters/${transfer.allowance.remitter_id}`;
+    expect((await server.readDocument(path)).used_paise).toBe(100_000);
+    await agent.call('confirmRefund', await prepareRefund());
+    expect((await server.readDocument(path)).used_paise).toBe(0);
   });
 
   test('ignores a success that was requested before the hold', async () => {

@@ -13,6 +13,8 @@ import {
 const shop = setUpEkoShop();
 const getEnrolmentStep = async () =>
   (await shop.agent.call('getCapabilities', {})).enrolment_step;
+const requestEnquiry = service =>
+  shop.agent.call('aepsTxn', {...buildWithdrawal(0), service});
 
 test('enrolment and eKYC leave no one-time step', async () => {
   await completeAgentEkyc(shop);
@@ -74,11 +76,30 @@ describe('after the daily fingerprint', () => {
     );
   });
 
+  test('a balance enquiry arrives in paise', async () => {
+    const {account} = await requestEnquiry('aeps_be');
+    expect(account.balance_paise).toBe(1_245_050);
+  });
+
+  test('an enquiry whose response has no data is not a success', async () => {
+    shop.eko.setNextFault('POST', 'missing_data');
+    const {transaction} = await requestEnquiry('aeps_ms');
+    expect(transaction.status).toBe('pending');
+  });
+
+  test('a withdrawal that Eko rejects without a `tx_status` fails at once', async () => {
+    const {aeps} = shop.server.partners.banking;
+    const {submit} = aeps;
+    aeps.submit = request => submit({...request, bankId: 'XXXX'});
+    const {transaction} = await shop.agent.call(
+      'aepsTxn',
+      buildWithdrawal(100_000),
+    );
+    expect(transaction.status).toBe('failed');
+  });
+
   test('a mini statement arrives in paise', async () => {
-    const {account} = await shop.agent.call('aepsTxn', {
-      ...buildWithdrawal(0),
-      service: 'aeps_ms',
-    });
+    const {account} = await requestEnquiry('aeps_ms');
     expect(account).toMatchObject({
       balance_paise: 1_245_050,
       statement_rows: [{type: 'debit', amount_paise: 1999}],

@@ -35,6 +35,22 @@ test('a second payout reuses the settlement account', async () => {
   expect(ekoAgent.accounts).toHaveLength(1);
 });
 
+test('a request with paise waits for an admin', async () => {
+  expect(await requestSamplePayout(shop.agent, 200_050)).toMatchObject({
+    status: 'pending',
+    queue_reason: 'not_whole_rupees',
+  });
+});
+
+test('a sweep leaves the paise of its surplus in the wallet', async () => {
+  const {server, agent} = shop;
+  const rule = {hour: 20, keep_paise: 500_050};
+  await agent.call('setSweep', {pin: agent.pin, rule});
+  server.clock.set('2027-03-10T20:00:00+05:30');
+  await server.runJob('runSweeps');
+  expect(await readBalance(shop)).toBe(500_100);
+});
+
 test('a callback refunds a payout that the bank has returned', async () => {
   await requestPayout();
   shop.eko.state.transactions[0].tx_status = TX_STATUS.refunded;

@@ -1,4 +1,9 @@
 import {DAY_MS} from '@contract';
+import {SAMPLE_AADHAAR} from '@dev/seed/aeps.seed';
+import {
+  buildEkycInput,
+  SAMPLE_PERSONAL_DETAILS,
+} from '@test/support/ekyc-inputs';
 
 import {
   addBeneficiary,
@@ -52,6 +57,21 @@ test('a beneficiary whom Eko already has keeps their id', async () => {
     partner_ref: '1',
   });
 });
+
+test.each(['R. K. Sharma', 'रमेश कुमार'])(
+  'Eko accepts a sender named %s',
+  async name => {
+    const {status} =
+      await shop.server.partners.banking.transfers.remitters.startEkyc({
+        agent: {partnerCodes: {}},
+        remitter: {mobile: CUSTOMER_MOBILE, name},
+        details: SAMPLE_PERSONAL_DETAILS,
+        aadhaar: SAMPLE_AADHAAR,
+        pidXml: buildEkycInput().pid_xml,
+      });
+    expect(status).toBe('otp_sent');
+  },
+);
 
 test('a wrong transfer OTP fails the transfer', async () => {
   const {failure} = await sendTransfer(TX_STATUS.success, {otp: '00000000'});

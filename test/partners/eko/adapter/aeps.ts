@@ -11,6 +11,8 @@ const PATHS_BY_SERVICE = {
   aeps_ms: 'mini-statement',
 };
 
+const ENQUIRY_SUCCESS_TYPES = [1466, 1527];
+
 function toAccountData({customer_balance, mini_statement_list = []}) {
   return {
     balance_paise: customer_balance ? toPaise(customer_balance) : null,
@@ -82,7 +84,8 @@ export function createAeps(client) {
       if (envelope.status !== 0) return outcome;
 
       const account = toAccountData(envelope.data);
-      if (request.service === 'aeps_cw') return {...outcome, account};
+      if (!ENQUIRY_SUCCESS_TYPES.includes(envelope.response_type_id))
+        return {...outcome, account};
       // An enquiry has no `tx_status`.
       return {status: 'success', providerRef: envelope.data.tid, account};
     },

@@ -11,8 +11,12 @@ const STATUSES_BY_TX_STATUS = {
 const REASONS_BY_REJECTION = {
   97: 'declined',
   208: 'amount_rejected',
+  319: 'provider_down',
   346: 'declined',
   347: 'partner_low_balance',
+  945: 'bank_limit',
+  1297: 'declined',
+  1464: 'declined',
 };
 
 /** Declined transfers share one status, and differ only in this text. */
@@ -31,11 +35,15 @@ function getDeclineReason({status, data}) {
   return match?.[1] ?? 'declined';
 }
 
+function getProviderRef({data}) {
+  return data.tid ? String(data.tid) : undefined;
+}
+
 /** A missing or unlisted `tx_status` is pending. */
 function toOutcome(envelope, buildPayload) {
   const {data} = envelope;
   const status = STATUSES_BY_TX_STATUS[data.tx_status] ?? 'pending';
-  const providerRef = data.tid ? String(data.tid) : undefined;
+  const providerRef = getProviderRef(envelope);
   if (status === 'failed' || status === 'reversed') {
     const reason = getDeclineReason(envelope);
     const code = envelope.status ? String(envelope.status) : undefined;
@@ -51,8 +59,13 @@ function buildBankPayload({bank_ref_num, channel_desc}) {
 
 export function toSubmissionOutcome(envelope, buildPayload = buildBankPayload) {
   const reason = REASONS_BY_REJECTION[envelope.status];
-  if (reason) return {status: 'failed', reason, code: String(envelope.status)};
-  return toOutcome(envelope, buildPayload);
+  if (!reason) return toOutcome(envelope, buildPayload);
+  return {
+    status: 'failed',
+    providerRef: getProviderRef(envelope),
+    reason,
+    code: String(envelope.status),
+  };
 }
 
 /** The `MoneyPartner` members. Eko has one status query and one balance for all its services. */

@@ -4,6 +4,17 @@ import {createMoneyPartner, toSubmissionOutcome} from './outcomes';
 const SETTLEMENT_PATH = '/user/payment/aeps/settlement';
 const SETTLEMENT_SERVICE_CODE = 39;
 const IMPS_MODE = 5;
+const SERVICE_ALREADY_ACTIVE = 1295;
+
+async function activateSettlement(client, {agent, signal}) {
+  const envelope = await client.sendRequest(
+    'PUT',
+    `/admin/network/agent/${getUserCode(agent)}/service/${SETTLEMENT_SERVICE_CODE}/activate`,
+    {},
+    signal,
+  );
+  if (envelope.status !== SERVICE_ALREADY_ACTIVE) assertAccepted(envelope);
+}
 
 async function fetchBankId(client, ifsc) {
   const banks = await client.fetchList('/tools/reference/banks');
@@ -45,9 +56,11 @@ async function ensureRecipient(client, {agent, account, signal}) {
 export function createPayouts(client) {
   return {
     ...createMoneyPartner(client),
+    requiresWholeRupees: true,
     async submit(request) {
       const user_code = getUserCode(request.agent);
       if (!user_code) return {status: 'failed', reason: 'declined'};
+      await activateSettlement(client, request);
       const recipient_id = await ensureRecipient(client, request);
       if (!recipient_id) return {status: 'failed', reason: 'account_invalid'};
 

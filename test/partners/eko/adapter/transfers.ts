@@ -1,3 +1,5 @@
+import toAscii from 'any-ascii';
+
 import {assertAccepted, getUserCode, toPaise, toRupees} from './client';
 import {toAddress} from './enrolment';
 import {createMoneyPartner, toSubmissionOutcome} from './outcomes';
@@ -16,6 +18,13 @@ function sendSenderRequest(client, {agent, remitter}, method, path, fields) {
     `${TRANSFER_PATH}/sender/${remitter.mobile}${path}`,
     {...fields, user_code: getUserCode(agent)},
   );
+}
+
+/** Eko accepts only letters in a sender's name. */
+function toSenderName(name) {
+  return toAscii(name)
+    .replace(/[^a-z]+/gi, ' ')
+    .trim();
 }
 
 function buildTransferFields({remitter, beneficiary, amountPaise}) {
@@ -40,7 +49,7 @@ function createRemitterRegistry(client) {
 
     async startEkyc(request) {
       const sender = await sendSenderRequest(client, request, 'POST', '', {
-        name: request.remitter.name,
+        name: toSenderName(request.remitter.name),
         dob: request.details.birth_date,
         residence_address: JSON.stringify(toAddress(request.details)),
       });

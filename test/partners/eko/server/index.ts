@@ -49,14 +49,14 @@ function findAuthenticationError({headers}, usedTimestamps) {
   if (headers.developer_key !== CREDENTIALS.developerKey) return 2483;
   if (!timestamp || !headers['secret-key']) return 2487;
   if (!/^\d{13}$/.test(timestamp)) return 2486;
-  if (Math.abs(Date.now() - Number(timestamp)) > MAX_CLOCK_SKEW_MS) return 2485;
+  const skewMs = Math.abs(Date.now() - Number(timestamp));
+  if (skewMs > MAX_CLOCK_SKEW_MS || usedTimestamps.has(timestamp)) return 2485;
 
   const key = Buffer.from(CREDENTIALS.accessKey).toString('base64');
   const signature = createHmac('sha256', key)
     .update(timestamp)
     .digest('base64');
-  if (headers['secret-key'] !== signature || usedTimestamps.has(timestamp))
-    return 2484;
+  if (headers['secret-key'] !== signature) return 2484;
   usedTimestamps.add(timestamp);
   return null;
 }
@@ -67,6 +67,8 @@ function findFieldRejection(state, fields, requiredNames) {
   const missingName = requiredNames.find(name => !fields[name]);
   if (missingName)
     return buildRejection(97, {invalid_params: {[missingName]: 'Required'}});
+  if (fields.client_ref_id && !/^.{10,20}$/.test(fields.client_ref_id))
+    return buildRejection(97, {invalid_params: {client_ref_id: 'Length'}});
   if (fields.user_code && !state.agentsByCode.has(fields.user_code))
     return buildRejection(346);
   return null;

@@ -1,6 +1,6 @@
 import {buildList, buildRejection, buildSuccess} from './state';
 
-const BANK = {
+export const BANK = {
   label: 'State Bank of India',
   value: 'SBIN',
   dependent_params: [{name: 'bank_id', value: 108}],
