@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
-import {captureSchema} from '../fingerprint/capture';
+import {BIOMETRICS, captureSchema} from '../fingerprint/capture';
 import {
+  aadhaarOrVirtualIdSchema,
   aadhaarSchema,
   coordinatesSchema,
   deviceDetailsSchema,
@@ -55,7 +56,7 @@ export function requiresAepsOtp(
 }
 
 const accountFields = {
-  aadhaar: aadhaarSchema,
+  aadhaar: aadhaarOrVirtualIdSchema,
   bank_id: documentIdSchema,
   location: coordinatesSchema,
 };
@@ -74,6 +75,11 @@ function createTransactionSchema(service: AepsService) {
     consent: z.literal(true, {error: 'consent_required'}),
     customer_mobile: mobileSchema.nullish(),
     otp_reference: partnerReferenceSchema.nullish(),
+    /** What `pid_xml` holds. The default is a fingerprint. */
+    biometric: z
+      .enum(BIOMETRICS, {error: 'not_in_list'})
+      .nullish()
+      .transform(biometric => biometric ?? 'fingerprint'),
     service: z.literal(service),
     amount_paise: descriptor.limits ? aepsAmountSchema : z.literal(0).nullish(),
   });
@@ -109,7 +115,7 @@ export const aepsCalls = {
   verifyAgentFingerprint: {
     access: 'agent',
     hourlyLimit: 30,
-    input: z.object(fingerprintFields),
+    input: z.object({...fingerprintFields, aadhaar: aadhaarSchema}),
     result: declareResult(),
   },
   sendAepsOtp: {

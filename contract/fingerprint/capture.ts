@@ -1,6 +1,9 @@
 import {XMLParser} from 'fast-xml-parser';
 import {z} from 'zod';
 
+export const BIOMETRICS = ['fingerprint', 'iris'] as const;
+export type Biometric = (typeof BIOMETRICS)[number];
+
 /** Real captures are 5 to 30 KB. */
 export const MAX_CAPTURE_LENGTH = 100_000;
 

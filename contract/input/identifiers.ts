@@ -20,6 +20,16 @@ export const aadhaarSchema = codeSchema
   .regex(/^\d{12}$/, {error: 'aadhaar_length', abort: true})
   .refine(isIssuableAadhaar, {error: 'aadhaar_checksum'});
 
+/** An Aadhaar number, or the 16-digit Virtual ID that replaces it. */
+export const aadhaarOrVirtualIdSchema = codeSchema
+  .regex(/^\d{12,}$/, {error: 'aadhaar_length', abort: true})
+  .regex(/^(\d{12}|\d{16})$/, {error: 'virtual_id_length', abort: true})
+  .refine(digits => digits.length === 16 || isIssuableAadhaar(digits), {
+    error: 'aadhaar_checksum',
+    abort: true,
+  })
+  .refine(hasVerhoeffChecksum, {error: 'virtual_id_checksum'});
+
 export const mobileSchema = codeSchema
   .overwrite(stripDialPrefix)
   .regex(/^\d{10}$/, {error: 'mobile_length', abort: true})

@@ -62,6 +62,8 @@ export interface PartnerSteps {
   aeps_customer_mobile: boolean;
   /** Withdrawals above this amount need a customer OTP; `null` for never. */
   aeps_otp_above_paise: number | null;
+  /** A customer's iris is accepted in place of their fingerprint. */
+  aeps_iris?: boolean;
   remitter_id_document: boolean;
   /** A remitter's fingerprint, birth date and address, once. */
   remitter_ekyc: boolean;

@@ -1,3 +1,4 @@
+import type {Biometric} from '../fingerprint/capture';
 import type {Service} from '../services';
 
 export const TRANSACTION_STATUSES = [
@@ -114,8 +115,9 @@ export interface Transaction extends CashRecord {
   card_decision: 'confirm' | 'reverse' | null;
   /** A transfer has failed, and stays `pending` because the partner holds its refund for the remitter's OTP. */
   awaits_refund_otp?: boolean;
-  /** AEPS only: the customer's bank. */
+  /** AEPS only: the customer's bank, and what was scanned. */
   bank_id?: string;
+  biometric?: Biometric;
   /** A fetched bill only: the partner's reference of that fetch. */
   fetch_reference?: string;
   /** The partner is never called after this time. */

@@ -23,6 +23,11 @@ const getScannerState = defineSwitch('scanner', [
   'cancelled',
 ]);
 
+const getIrisServiceState = defineSwitch('iris_service', [
+  'installed',
+  'missing',
+]);
+
 function createInfoExtras(): Record<string, string> {
   switch (getScannerState()) {
     case 'unplugged':
@@ -57,14 +62,20 @@ function createCaptureExtras(): Record<string, string> | null {
   }
 }
 
-/** A vendor RD service that follows the `scanner` switch. */
+/** A vendor RD service that follows the `scanner` and `iris_service` switches. */
 export const standInScanner: FingerprintModule = {
-  async listServices() {
+  async listServices(action) {
+    if (
+      action === RD_ACTIONS.iris.capture &&
+      getIrisServiceState() === 'missing'
+    )
+      return [];
     if (getScannerState() === 'missing') return [];
     return [{packageName: PACKAGE_NAME, label: 'Sample RD Service'}];
   },
   async startForResult(action) {
-    if (action === RD_ACTIONS.info) return createInfoExtras();
+    if (Object.values(RD_ACTIONS).some(({info}) => info === action))
+      return createInfoExtras();
     await new Promise(resolve => setTimeout(resolve, CAPTURE_DURATION_MS));
     return createCaptureExtras();
   },

@@ -8,6 +8,7 @@ import type {ComponentType} from 'react';
 import type {
   AepsService,
   BillCategory,
+  Biometric,
   CustomerAccountData,
   DuesPair,
   Service,
@@ -25,10 +26,10 @@ export interface RouteParams {
   SignIn: undefined;
   Register: undefined;
   Dashboard: undefined;
-  Aeps: {service: AepsService} | undefined;
+  Aeps: {service?: AepsService; biometric?: Biometric} | undefined;
   Enrolment: {service: Service};
   Transfer: undefined;
-  MicroAtm: undefined;
+  MicroAtm: {amountPaise: number} | undefined;
   Recharge: undefined;
   Dth: undefined;
   Bills: undefined;

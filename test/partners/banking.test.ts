@@ -92,6 +92,18 @@ describeIfConnected(banking?.aeps)('AepsPartner', () => {
     },
   );
 
+  test('an iris scan is accepted, if aeps_iris is declared', async () => {
+    if (!(await fetchRequiredSteps()).aeps_iris) return;
+    const request = {
+      ...(await prepareAepsRequest('aeps_be')),
+      biometric: 'iris',
+      pidXml: await sandbox.captureIris(),
+    };
+    expect((await awaitOutcome(banking.aeps.submit(request))).status).toBe(
+      'success',
+    );
+  });
+
   test('verifyAgent accepts the agent, if agent_daily_fingerprint is declared', async () => {
     if (!(await fetchRequiredSteps()).agent_daily_fingerprint) return;
     const pidXml = await sandbox.captureFingerprint();

@@ -15,6 +15,7 @@ export async function prepareAepsRequest(service) {
     ...sandbox.customerAepsAccount,
     amountPaise: isEnquiryService(service) ? 0 : sandbox.amountPaise,
     service,
+    biometric: 'fingerprint',
     pidXml: await sandbox.captureFingerprint(),
     customerMobile: customer.mobile,
     otpReference: null,

@@ -86,6 +86,8 @@ export const sandbox = {
 
   /** A fresh `PidData` XML. */
   captureFingerprint: async () => createSampleCapture(),
+  /** Used only if `aeps_iris` is declared. */
+  captureIris: async () => createSampleCapture(),
   /** Makes the partner decline the next money request of `partnerName` for `reason`. */
   declineNextRequest: (partnerName, reason) =>
     setPartnerSwitch(db, `next_${partnerName}_outcome`, reason, AGENT_ID),

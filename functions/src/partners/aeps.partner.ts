@@ -1,6 +1,7 @@
 import type {
   AepsBank,
   AepsService,
+  Biometric,
   Coordinates,
   CustomerAccountData,
   DeviceDetails,
@@ -37,8 +38,11 @@ export function toFingerprintProof(
   return {aadhaar, pidXml: pid_xml, location, device, ipAddress};
 }
 
+/** A customer's `aadhaar` has 16 digits if it is a Virtual ID. */
 export interface AepsRequest extends MoneyRequest, FingerprintProof {
   service: AepsService;
+  /** `iris` only if `aeps_iris` is declared. Report either mismatch as `fingerprint_mismatch`. */
+  biometric: Biometric;
   bankId: string;
   customerMobile: string | null;
   /** From `sendCustomerOtp`. The OTP itself is inside `pidXml`. */

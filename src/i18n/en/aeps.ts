@@ -18,10 +18,31 @@ export const aeps = {
       'This bank is having trouble: {{failed_count}} of the last {{attempt_count}} failed.',
   },
   customerMobile: "Customer's mobile",
-  consent:
-    'The customer agrees to use their Aadhaar and fingerprint for this transaction.',
-  scan: 'Scan finger',
-  scanForAmount: 'Scan finger for {{amount}}',
+  virtualIdHint: 'A 16-digit Virtual ID also works.',
+  biometric: 'What to scan',
+  fingerprint: {
+    name: 'Finger',
+    consent:
+      'The customer agrees to use their Aadhaar and fingerprint for this transaction.',
+    scan: 'Scan finger',
+    scanForAmount: 'Scan finger for {{amount}}',
+  },
+  iris: {
+    name: 'Eye (iris)',
+    consent:
+      'The customer agrees to use their Aadhaar and eye scan for this transaction.',
+    scan: 'Scan eye',
+    scanForAmount: 'Scan eye for {{amount}}',
+  },
+  mismatch: {
+    second:
+      'No match again. Dampen a dry finger, and try the ring finger of the other hand.',
+    repeated:
+      'These fingerprints may be too worn to match. The customer can update them at an Aadhaar centre, or go to their branch.',
+    iris: 'The eye did not match. Take off any glasses, open the eye wide, or try the other eye.',
+    useIris: 'Scan the eye instead',
+    useCard: 'Use a card for {{amount}}',
+  },
   scanBlockers: {
     offline: 'To scan, connect to the internet.',
     aadhaar: 'To scan, enter a valid Aadhaar.',
@@ -68,6 +89,10 @@ export const aeps = {
   invalid: {
     aeps_amount_range: 'Enter ₹100 to ₹10,000.',
     aeps_amount_multiple: 'The amount must be a multiple of ₹50.',
+    virtual_id_length:
+      'An Aadhaar number has 12 digits, and a Virtual ID has 16.',
+    virtual_id_checksum: 'This is not a valid Virtual ID. Check each digit.',
+    iris_unavailable: 'The bank does not take eye scans now. Scan a finger.',
     consent_required: "The customer's consent is needed.",
     customer_mobile_required: 'The bank now needs this number too.',
     capture_invalid: 'The scan was incomplete. Scan again.',

@@ -1,5 +1,5 @@
 export const scanner = {
-  problemTitle: 'No fingerprint was taken',
+  problemTitle: 'Nothing was scanned',
   code: '(Scanner code {{code}})',
   problems: {
     needs_android:
@@ -15,6 +15,7 @@ export const scanner = {
     in_use: 'Another app is using the scanner. Close that app.',
     no_finger:
       'No finger was placed in time. Place it when the light comes on.',
+    no_eye: 'No eye was seen in time. Hold the scanner close to the open eye.',
     capture_failed: 'The scan failed. Wipe the glass and scan again.',
     needs_reset:
       'Unplug the scanner, plug it in again and open its RD Service app once.',

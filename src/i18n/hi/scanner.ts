@@ -1,7 +1,7 @@
 import type {scanner as english} from '../en/scanner';
 
 export const scanner: typeof english = {
-  problemTitle: 'फ़िंगरप्रिंट नहीं लिया गया',
+  problemTitle: 'स्कैन नहीं लिया गया',
   code: '(स्कैनर कोड {{code}})',
   problems: {
     needs_android:
@@ -15,6 +15,7 @@ export const scanner: typeof english = {
       'स्कैनर तैयार नहीं है। निकालकर फिर लगाएँ, और USB की अनुमति के लिए OK दबाएँ।',
     in_use: 'कोई दूसरा ऐप स्कैनर इस्तेमाल कर रहा है। उसे बंद करें।',
     no_finger: 'समय पर उंगली नहीं रखी गई। लाइट जलते ही उंगली रखें।',
+    no_eye: 'समय पर आँख नहीं दिखी। स्कैनर को खुली आँख के पास रखें।',
     capture_failed: 'स्कैन नहीं हुआ। शीशा पोंछकर फिर स्कैन करें।',
     needs_reset: 'स्कैनर निकालकर फिर लगाएँ और एक बार RD Service ऐप खोलें।',
     unsupported:

@@ -1,14 +1,22 @@
 import {z} from 'zod';
 
-import {parseScannerXml, type ScannerOptions} from '@contract';
+import {type Biometric, parseScannerXml, type ScannerOptions} from '@contract';
 
 /** Intent actions of a UIDAI registered device (RD) service. */
 export const RD_ACTIONS = {
-  info: 'in.gov.uidai.rdservice.fp.INFO',
-  capture: 'in.gov.uidai.rdservice.fp.CAPTURE',
+  fingerprint: {
+    info: 'in.gov.uidai.rdservice.fp.INFO',
+    capture: 'in.gov.uidai.rdservice.fp.CAPTURE',
+  },
+  iris: {
+    info: 'in.gov.uidai.rdservice.iris.INFO',
+    capture: 'in.gov.uidai.rdservice.iris.CAPTURE',
+  },
 } as const;
 
 export interface PidOptions extends ScannerOptions {
+  /** The default is a fingerprint. */
+  biometric?: Biometric;
   /** The service encrypts it into the capture. */
   otp?: string;
 }
@@ -31,7 +39,10 @@ const pidOptionsSchema = z.object({
 export function buildPidOptions(options: PidOptions = {}): string {
   const {env, fType, wadh, otp} = pidOptionsSchema.parse(options);
   const attributes = [
-    `fCount="1" fType="${fType}" format="0" pidVer="2.0" timeout="20000" posh="UNKNOWN" env="${env}"`,
+    options.biometric === 'iris'
+      ? 'fCount="0" iCount="1" iType="0"'
+      : `fCount="1" fType="${fType}"`,
+    `format="0" pidVer="2.0" timeout="20000" posh="UNKNOWN" env="${env}"`,
     wadh && `wadh="${wadh}"`,
     otp && `otp="${otp}"`,
   ].filter(Boolean);

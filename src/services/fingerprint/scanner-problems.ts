@@ -10,6 +10,7 @@ export type ScannerProblem =
   | 'not_ready'
   | 'in_use'
   | 'no_finger'
+  | 'no_eye'
   | 'capture_failed'
   | 'needs_reset'
   | 'unsupported'

@@ -4,7 +4,7 @@ import {
   createServiceInfo,
 } from '@dev/devices/sample-capture';
 
-import {captureFingerprint, checkScanner} from './scanner';
+import {captureBiometric, checkScanner} from './scanner';
 
 const INFO = 'in.gov.uidai.rdservice.fp.INFO';
 const CAPTURE = 'in.gov.uidai.rdservice.fp.CAPTURE';
@@ -29,11 +29,11 @@ function createModule(services) {
 }
 
 const captureWithExtras = capture =>
-  captureFingerprint(createModule({mantra: {capture}}));
+  captureBiometric(createModule({mantra: {capture}}));
 
 describe.each([
   ['checkScanner', checkScanner],
-  ['captureFingerprint', captureFingerprint],
+  ['captureBiometric', captureBiometric],
 ])('%s without a usable service', (_name, run) => {
   it('reports needs_android without a module', async () => {
     expect(await run(null)).toEqual({
@@ -95,7 +95,7 @@ describe('checkScanner', () => {
   });
 });
 
-describe('captureFingerprint', () => {
+describe('captureBiometric', () => {
   it('returns the XML unchanged', async () => {
     const pidXml = `\n${createSampleCapture(80)} `;
     expect(await captureWithExtras({PID_DATA: pidXml})).toEqual({
@@ -109,7 +109,7 @@ describe('captureFingerprint', () => {
 
   it('sends only CAPTURE when one service is installed', async () => {
     const module = createModule({mantra: {capture: null}});
-    await captureFingerprint(module);
+    await captureBiometric(module);
     const expectedOptions =
       '<PidOptions ver="1.0"><Opts fCount="1" fType="2" format="0" pidVer="2.0" timeout="20000" posh="UNKNOWN" env="P"/></PidOptions>';
     expect(module.startForResult.mock.calls).toEqual([
@@ -125,12 +125,12 @@ describe('captureFingerprint', () => {
         capture: {PID_DATA: createSampleCapture()},
       },
     });
-    expect(await captureFingerprint(module)).toMatchObject({ok: true});
+    expect(await captureBiometric(module)).toMatchObject({ok: true});
   });
 
   it('passes the OTP in the options', async () => {
     const module = createModule({mantra: {capture: null}});
-    await captureFingerprint(module, {otp: '042817'});
+    await captureBiometric(module, {otp: '042817'});
     expect(module.startForResult).toHaveBeenCalledWith(CAPTURE, 'mantra', {
       PID_OPTIONS: expect.stringContaining(' otp="042817"/>'),
     });
@@ -138,7 +138,7 @@ describe('captureFingerprint', () => {
 
   it('does not send an OTP that contains markup', async () => {
     const module = createModule({mantra: {capture: null}});
-    await captureFingerprint(module, {otp: '1" env="S'});
+    await captureBiometric(module, {otp: '1" env="S'});
     expect(module.startForResult).not.toHaveBeenCalled();
   });
 
@@ -187,7 +187,7 @@ describe('with several vendor apps and a last working one', () => {
       mantra: {info: createInfo('READY'), capture: goodCapture},
       morpho: {capture: lastAppCapture},
     });
-    await captureFingerprint(module, {lastPackageName: 'morpho'});
+    await captureBiometric(module, {lastPackageName: 'morpho'});
     return module.startForResult.mock.calls.map(([action, name]) => [
       action,
       name,
@@ -199,10 +199,8 @@ describe('with several vendor apps and a last working one', () => {
       mantra: {info: {DNR: ''}},
       morpho: {capture: {DNC: ''}},
     });
-    expect(
-      await captureFingerprint(module, {lastPackageName: 'morpho'}),
-    ).toEqual(
-      await captureFingerprint(createModule({mantra: {capture: {DNR: ''}}})),
+    expect(await captureBiometric(module, {lastPackageName: 'morpho'})).toEqual(
+      await captureBiometric(createModule({mantra: {capture: {DNR: ''}}})),
     );
   });
 
@@ -222,5 +220,30 @@ describe('with several vendor apps and a last working one', () => {
       [INFO, 'mantra'],
       [CAPTURE, 'mantra'],
     ]);
+  });
+});
+
+describe('an iris capture', () => {
+  const captureIris = module => captureBiometric(module, {biometric: 'iris'});
+
+  it('asks the iris service for one iris and no finger', async () => {
+    const module = createModule({
+      mantra: {capture: {PID_DATA: createSampleCapture()}},
+    });
+    await captureIris(module);
+    expect(module.startForResult).toHaveBeenCalledWith(
+      'in.gov.uidai.rdservice.iris.CAPTURE',
+      'mantra',
+      {
+        PID_OPTIONS: expect.stringContaining('fCount="0" iCount="1"'),
+      },
+    );
+  });
+
+  it('reports a timeout as no_eye', async () => {
+    const capture = {PID_DATA: createFailedCapture('700', 'Timeout')};
+    expect(await captureIris(createModule({mantra: {capture}}))).toMatchObject({
+      problem: 'no_eye',
+    });
   });
 });

@@ -1,4 +1,4 @@
-import {readCapture} from '@contract';
+import {type Biometric, readCapture} from '@contract';
 
 import type {FingerprintModule} from './fingerprint.types';
 import {
@@ -45,6 +45,7 @@ const ATTACHED_SCANNER_PROBLEMS: ScannerProblem[] = [
 /** Problems of a capture on a working scanner. Another service would not help. */
 const CAPTURE_PROBLEMS: ScannerProblem[] = [
   'no_finger',
+  'no_eye',
   'capture_failed',
   'poor_quality',
   'cancelled',
@@ -58,10 +59,11 @@ function findErrorExtra(extras: ResultExtras): string | undefined {
 async function checkService(
   module: FingerprintModule,
   {label, packageName}: VendorService,
+  biometric: Biometric,
 ): Promise<ScannerCheck> {
   try {
     const extras = await module.startForResult(
-      RD_ACTIONS.info,
+      RD_ACTIONS[biometric].info,
       packageName,
       {},
     );
@@ -78,10 +80,11 @@ async function checkService(
 async function findReadyService(
   module: FingerprintModule,
   services: VendorService[],
+  biometric: Biometric,
 ): Promise<ScannerCheck> {
   const failures: ScannerFailure[] = [];
   for (const service of services) {
-    const check = await checkService(module, service);
+    const check = await checkService(module, service, biometric);
     if (check.ok) return check;
     failures.push(check);
   }
@@ -95,12 +98,19 @@ async function findReadyService(
 function parseCaptureResult(
   packageName: string,
   extras: ResultExtras | null,
+  biometric: Biometric,
 ): CaptureResult {
   if (!extras) return createFailure('cancelled');
   const pidXml = extras.PID_DATA ?? '';
   const {ok, code, quality} = readCapture(pidXml);
-  if (!ok) return mapVendorCode(findErrorExtra(extras) ?? code);
-  if (quality === null)
+  if (!ok) {
+    const failure = mapVendorCode(findErrorExtra(extras) ?? code);
+    return biometric === 'iris' && failure.problem === 'no_finger'
+      ? {...failure, problem: 'no_eye'}
+      : failure;
+  }
+  // The quality thresholds apply to fingerprints only.
+  if (quality === null || biometric === 'iris')
     return {ok: true, packageName, pidXml, quality, isWeak: false};
   if (quality < MIN_ACCEPTED_QUALITY) return createFailure('poor_quality');
   return {
@@ -118,39 +128,54 @@ export async function checkScanner(
 ): Promise<ScannerCheck> {
   if (!module) return createFailure('needs_android');
   try {
-    const services = await module.listServices(RD_ACTIONS.info);
-    return await findReadyService(module, services);
+    const services = await module.listServices(RD_ACTIONS.fingerprint.info);
+    return await findReadyService(module, services, 'fingerprint');
   } catch {
     return createFailure('device_error');
   }
 }
 
+/** Whether an iris scanner's service is installed. It opens no vendor app. */
+export async function hasIrisService(
+  module: FingerprintModule | null,
+): Promise<boolean> {
+  const services = await module?.listServices(RD_ACTIONS.iris.capture);
+  return Boolean(services?.length);
+}
+
 async function captureWithService(
   module: FingerprintModule,
   {packageName}: VendorService,
-  pidOptions: PidOptions,
+  pidOptions: PidOptions & {biometric: Biometric},
 ): Promise<CaptureResult> {
-  const extras = await module.startForResult(RD_ACTIONS.capture, packageName, {
-    PID_OPTIONS: buildPidOptions(pidOptions),
-  });
-  return parseCaptureResult(packageName, extras);
+  const {biometric} = pidOptions;
+  const extras = await module.startForResult(
+    RD_ACTIONS[biometric].capture,
+    packageName,
+    {
+      PID_OPTIONS: buildPidOptions(pidOptions),
+    },
+  );
+  return parseCaptureResult(packageName, extras, biometric);
 }
 
 /**
- * Captures one fingerprint. The service of `lastPackageName`, or an only service, is asked
+ * Captures one finger or iris. The service of `lastPackageName`, or an only service, is asked
  * without an INFO round trip; the others open only if its scanner does not work.
  * Send `pidXml` unchanged, once, and never store it. Never rejects.
  */
-export async function captureFingerprint(
+export async function captureBiometric(
   module: FingerprintModule | null,
   {
     lastPackageName,
-    ...pidOptions
+    biometric = 'fingerprint',
+    ...options
   }: PidOptions & {lastPackageName?: string | null} = {},
 ): Promise<CaptureResult> {
   if (!module) return createFailure('needs_android');
+  const pidOptions = {...options, biometric};
   try {
-    const services = await module.listServices(RD_ACTIONS.capture);
+    const services = await module.listServices(RD_ACTIONS[biometric].capture);
     const preferred =
       services.length === 1
         ? services[0]
@@ -166,6 +191,7 @@ export async function captureFingerprint(
     const other = await findReadyService(
       module,
       services.filter(service => service !== preferred),
+      biometric,
     );
     if (other.ok) return await captureWithService(module, other, pidOptions);
     return ATTACHED_SCANNER_PROBLEMS.includes(other.problem)

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useIsOnline} from '@api/online';
 import {Button, Text} from '@components/ui';
-import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 
+import {BIOMETRIC_ICONS} from './biometric-icons';
 import type {FingerprintProofState} from './useFingerprintProof';
 import {ProofNotices} from './ProofNotices';
 
@@ -42,7 +42,7 @@ export function ScanFooter({
       )}
       {children}
       <Button
-        icon={SERVICE_ICONS.aeps_cw}
+        icon={BIOMETRIC_ICONS[proof.biometric]}
         title={title}
         disabled={blocker !== null || proof.locationProblem !== null}
         loading={submission.isSubmitting}

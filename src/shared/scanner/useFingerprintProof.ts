@@ -1,9 +1,14 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import type {Coordinates, DeviceDetails, ScannerOptions} from '@contract';
+import type {
+  Biometric,
+  Coordinates,
+  DeviceDetails,
+  ScannerOptions,
+} from '@contract';
 import {useDevices} from '@providers/devices.context';
-import {captureFingerprint} from '@services/fingerprint/scanner';
+import {captureBiometric} from '@services/fingerprint/scanner';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
 
 import {useLastScannerStore} from './last-scanner.store';
@@ -15,9 +20,10 @@ export interface FingerprintProof {
   device: DeviceDetails;
 }
 
-/** Collects location, device details and one fingerprint. The location is fetched while the agent types. */
+/** Collects location, device details and one scan. The location is fetched while the agent types. */
 export function useFingerprintProof(
   scannerOptions: ScannerOptions | undefined,
+  biometric: Biometric = 'fingerprint',
 ) {
   const devices = useDevices();
   const location = useQuery({
@@ -46,8 +52,9 @@ export function useFingerprintProof(
     const coordinates = await getCoordinates();
     if (!coordinates) return null;
 
-    const capture = await captureFingerprint(devices.fingerprint, {
+    const capture = await captureBiometric(devices.fingerprint, {
       ...scannerOptions,
+      biometric,
       otp,
       lastPackageName: useLastScannerStore.getState().packageName,
     });
@@ -55,7 +62,8 @@ export function useFingerprintProof(
       setScannerFailure(capture);
       return null;
     }
-    useLastScannerStore.setState({packageName: capture.packageName});
+    if (biometric === 'fingerprint')
+      useLastScannerStore.setState({packageName: capture.packageName});
     if (capture.isWeak) {
       const choice = await new Promise(resolve => setWeakScan({resolve}));
       setWeakScan(null);
@@ -70,6 +78,7 @@ export function useFingerprintProof(
   };
 
   return {
+    biometric,
     captureProof,
     getCoordinates,
     scannerFailure,

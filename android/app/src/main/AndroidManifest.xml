@@ -34,6 +34,12 @@
             <action android:name="in.gov.uidai.rdservice.fp.CAPTURE" />
         </intent>
         <intent>
+            <action android:name="in.gov.uidai.rdservice.iris.INFO" />
+        </intent>
+        <intent>
+            <action android:name="in.gov.uidai.rdservice.iris.CAPTURE" />
+        </intent>
+        <intent>
             <action android:name="android.intent.action.VIEW" />
             <data android:scheme="upi" />
         </intent>

@@ -22,6 +22,12 @@ async function assertDeclaredSteps(
   const steps = await fetchStepsIfEnrolled(context, input.service);
   if (await needsAgentFingerprint(context, steps))
     throw new Refusal('agent_fingerprint_required');
+  if (input.biometric === 'iris' && !steps.aeps_iris) {
+    throw new Refusal('invalid_input', {
+      field: 'biometric',
+      code: 'iris_unavailable',
+    });
+  }
   if (steps.aeps_customer_mobile && !input.customer_mobile) {
     throw new Refusal('invalid_input', {
       field: 'customer_mobile',
@@ -63,6 +69,7 @@ export const aepsTxn: Handler<'aepsTxn'> = async (context, input) => {
             ...request,
             service: input.service,
             ...toFingerprintProof(input, context.ipAddress),
+            biometric: input.biometric,
             bankId: bank.id,
             customerMobile: input.customer_mobile ?? null,
             otpReference: input.otp_reference ?? null,

@@ -32,7 +32,7 @@ async function assertWithinDailyLimit(
 /** The part of an AEPS order that enforces the agent's daily limit and records the evidence. */
 export function buildRiskControls(
   {db, clock, caller}: CallContext,
-  {location, device, bank_id}: ParsedInput<'aepsTxn'>,
+  {location, device, bank_id, biometric}: ParsedInput<'aepsTxn'>,
 ): Pick<Order, 'preloadRefs' | 'onReserve'> {
   return {
     preloadRefs: [getDailyTotalsPath(db, caller.id, clock.now())],
@@ -42,7 +42,10 @@ export function buildRiskControls(
         transaction,
         getAepsDailyLimit(caller),
       );
-      commit.update(transactionsCollection(db).doc(transaction.id), {bank_id});
+      commit.update(transactionsCollection(db).doc(transaction.id), {
+        bank_id,
+        biometric,
+      });
       commit.set(aepsEvidenceCollection(db).doc(transaction.id), {
         id: transaction.id,
         user_id: caller.id,

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {
+  aadhaarOrVirtualIdSchema,
   aadhaarSchema,
   aepsAmountSchema,
   type AepsService,
@@ -25,6 +26,7 @@ export function createAepsFormSchema(
   steps: PartnerSteps,
 ) {
   return accountFormSchema.extend({
+    aadhaar: aadhaarOrVirtualIdSchema,
     amount_paise: isEnquiryService(service)
       ? z.string().transform(() => 0)
       : rupeesSchema.pipe(aepsAmountSchema),

@@ -8,7 +8,7 @@ import {Keyboard, View} from 'react-native';
 
 import {ChipGroup} from '@components/filters';
 import {SelectField, TextField} from '@components/form';
-import {aadhaarSchema, type AepsBank} from '@contract';
+import {aadhaarOrVirtualIdSchema, type AepsBank} from '@contract';
 
 import {useBankUsageStore} from '../../data/bank-usage.store';
 import {isAadhaarComplete} from '../../domain/aeps-form';
@@ -20,6 +20,7 @@ interface AccountFieldsProps<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   banks: AepsBank[];
+  aadhaarHint?: string;
   onAadhaarChange?(): void;
 }
 
@@ -27,7 +28,12 @@ interface AccountFieldsProps<
 export function AccountFields<
   Values extends {aadhaar: string; bank_id: string},
   Output,
->({form, banks, onAadhaarChange}: AccountFieldsProps<Values, Output>) {
+>({
+  form,
+  banks,
+  aadhaarHint,
+  onAadhaarChange,
+}: AccountFieldsProps<Values, Output>) {
   const {t} = useTranslation();
   const useCounts = useBankUsageStore(state => state.useCounts);
   const bankField = useController({
@@ -49,10 +55,12 @@ export function AccountFields<
         kind="aadhaar"
         label={t('aeps.aadhaar')}
         placeholder="0000 0000 0000"
+        hint={aadhaarHint}
         isComplete={isAadhaarComplete}
         onChangeText={text => {
           onAadhaarChange?.();
-          if (aadhaarSchema.safeParse(text).success) Keyboard.dismiss();
+          if (aadhaarOrVirtualIdSchema.safeParse(text).success)
+            Keyboard.dismiss();
         }}
       />
       <View className="gap-2">

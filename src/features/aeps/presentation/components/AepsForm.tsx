@@ -2,11 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Tabs} from '@components/filters';
-import {Checkbox, TextField} from '@components/form';
+import {Checkbox, Field, TextField} from '@components/form';
 import {Banner} from '@components/ui';
 import {
   AEPS_SERVICES,
   type AepsService,
+  type Biometric,
+  BIOMETRICS,
   formatRupees,
   getShortfallPaise,
   getWalletEffect,
@@ -17,6 +19,7 @@ import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
 import {AmountField} from '@shared/forms/AmountField';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import {ScanFooter} from '@shared/scanner/ScanFooter';
+import {useIsIrisAvailable} from '@shared/scanner/useIsIrisAvailable';
 
 import {isAmountComplete} from '../../domain/aeps-form';
 import type {AepsSetup} from '../../domain/scan-requirements';
@@ -30,16 +33,27 @@ const PRESETS_PAISE = [50_000, 100_000, 200_000, 300_000, 500_000, 1_000_000];
 
 interface AepsFormProps {
   initialService: AepsService;
+  /** It applies only while iris scans are available. */
+  chosenBiometric: Biometric;
+  onBiometricChange(biometric: Biometric): void;
   setup: AepsSetup;
   reloadSetup: ReloadSetup;
 }
 
 /** The customer's form. Its values stay while the agent's own verification replaces it. */
-export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
+export function AepsForm({
+  initialService,
+  chosenBiometric,
+  onBiometricChange,
+  setup,
+  reloadSetup,
+}: AepsFormProps) {
   const {t} = useTranslation();
   const getBlocker = useServiceBlocker();
   const [service, setService] = useState(initialService);
-  const aeps = useAepsForm(service, setup, reloadSetup);
+  const isIrisAvailable = useIsIrisAvailable();
+  const biometric = isIrisAvailable ? chosenBiometric : 'fingerprint';
+  const aeps = useAepsForm(service, biometric, setup, reloadSetup);
   const {form, proof, amountPaise} = aeps;
   const {banks, steps} = setup;
   const hasCustomerDetails = form.getValues('aadhaar') !== '';
@@ -63,8 +77,10 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
     <ScanFooter
       title={
         amountPaise
-          ? t('aeps.scanForAmount', {amount: formatRupees(amountPaise)})
-          : t('aeps.scan')
+          ? t(`aeps.${biometric}.scanForAmount`, {
+              amount: formatRupees(amountPaise),
+            })
+          : t(`aeps.${biometric}.scan`)
       }
       proof={proof}
       submission={aeps}
@@ -76,7 +92,7 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
         />
       )}
       <Checkbox
-        label={t('aeps.consent')}
+        label={t(`aeps.${biometric}.consent`)}
         isChecked={aeps.hasConsent}
         onChange={aeps.setHasConsent}
       />
@@ -94,6 +110,7 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
       <AccountFields
         form={form}
         banks={banks}
+        aadhaarHint={t('aeps.virtualIdHint')}
         onAadhaarChange={() => aeps.setHasConsent(false)}
       />
       {steps.aeps_customer_mobile && (
@@ -114,6 +131,22 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
           isComplete={isAmountComplete}
         />
       )}
+      {isIrisAvailable && (
+        <Field label={t('aeps.biometric')}>
+          <Tabs
+            label={t('aeps.biometric')}
+            options={BIOMETRICS.map(value => ({
+              value,
+              label: t(`aeps.${value}.name`),
+            }))}
+            value={biometric}
+            onChange={value => {
+              aeps.setHasConsent(false);
+              onBiometricChange(value);
+            }}
+          />
+        </Field>
+      )}
     </ServiceScreen>
   );
 
@@ -131,6 +164,7 @@ export function AepsForm({initialService, setup, reloadSetup}: AepsFormProps) {
       )}
       {aeps.otpPrompt && (
         <CustomerOtpSheet
+          biometric={biometric}
           scannerFailure={proof.scannerFailure}
           {...aeps.otpPrompt}
         />

@@ -2,14 +2,16 @@ import {useTranslation} from 'react-i18next';
 
 import {TextField} from '@components/form';
 import {Banner, Button, Sheet} from '@components/ui';
+import type {Biometric} from '@contract';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
-import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {partnerOtpFormSchema} from '@shared/forms/OtpField';
 import {ResendOtpButton} from '@shared/forms/ResendOtpButton';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {BIOMETRIC_ICONS} from '@shared/scanner/biometric-icons';
 import {describeScannerFailure} from '@shared/scanner/describe-scanner-failure';
 
 interface CustomerOtpSheetProps {
+  biometric: Biometric;
   scannerFailure: ScannerFailure | null;
   onScan(otp: string): Promise<void>;
   onResend(): Promise<void>;
@@ -18,6 +20,7 @@ interface CustomerOtpSheetProps {
 
 /** Takes the customer's OTP before the scan, because the scanner encrypts the two together. */
 export function CustomerOtpSheet({
+  biometric,
   scannerFailure,
   onScan,
   onResend,
@@ -42,8 +45,8 @@ export function CustomerOtpSheet({
         />
       )}
       <Button
-        icon={SERVICE_ICONS.aeps_cw}
-        title={t('aeps.scan')}
+        icon={BIOMETRIC_ICONS[biometric]}
+        title={t(`aeps.${biometric}.scan`)}
         loading={isSubmitting}
         onPress={submit}
       />

@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {type AepsService, formatMaskedNumber} from '@contract';
+import {type AepsService, type Biometric, formatMaskedNumber} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useFingerprintProof} from '@shared/scanner/useFingerprintProof';
@@ -31,6 +31,7 @@ const EMPTY_FORM = {
 /** The AEPS flow up to checkout: form, consent, the declared steps, and the scan. */
 export function useAepsForm(
   service: AepsService,
+  biometric: Biometric,
   setup: AepsSetup,
   reloadSetup: ReloadSetup,
 ) {
@@ -38,7 +39,10 @@ export function useAepsForm(
   const schema = createAepsFormSchema(service, setup.steps);
   const form = useSchemaForm(schema, EMPTY_FORM);
   const bank = findBank(setup.banks, form.watch('bank_id'));
-  const proof = useFingerprintProof(setup.steps.scanner_options?.customer);
+  const proof = useFingerprintProof(
+    setup.steps.scanner_options?.customer,
+    biometric,
+  );
   const [hasConsent, setHasConsent] = useState(false);
   const [otpRequest, setOtpRequest] = useState<{
     values: AepsFormValues;

@@ -11,7 +11,7 @@ import {AepsForm} from '../components/AepsForm';
 import {ApprovalRequest} from '../components/ApprovalRequest';
 import {useAepsSetup} from '../hooks/useAepsSetup';
 
-export function AepsScreen({route}: RouteProps<'Aeps'>) {
+export function AepsScreen({route, navigation}: RouteProps<'Aeps'>) {
   const {t} = useTranslation();
   const hasScanner = useDevices().fingerprint !== null;
   const service = route.params?.service ?? 'aeps_cw';
@@ -41,6 +41,8 @@ export function AepsScreen({route}: RouteProps<'Aeps'>) {
   return (
     <AepsForm
       initialService={service}
+      chosenBiometric={route.params?.biometric ?? 'fingerprint'}
+      onBiometricChange={biometric => navigation.setParams({biometric})}
       setup={query.data}
       reloadSetup={reloadSetup}
     />

@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {Button, ListRow} from '@components/ui';
-import {formatRupees, matmAmountSchema, rupeesSchema} from '@contract';
+import {
+  formatRupees,
+  matmAmountSchema,
+  rupeesSchema,
+  toRupeesText,
+} from '@contract';
 import type {CardReaderDriver} from '@services/card-reader/card-reader.types';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {usePairedDevice} from '@shared/bluetooth/paired-devices.store';
@@ -25,10 +30,17 @@ type Step =
   | {name: 'pairing'; amountPaise?: number}
   | {name: 'withdrawal'; amountPaise: number; attemptIndex: number};
 
-export function MicroAtmForm({driver}: {driver: CardReaderDriver}) {
+interface MicroAtmFormProps {
+  driver: CardReaderDriver;
+  initialPaise: number | undefined;
+}
+
+export function MicroAtmForm({driver, initialPaise}: MicroAtmFormProps) {
   const {t} = useTranslation();
   const reader = usePairedDevice('reader');
-  const form = useSchemaForm(formSchema, {amountPaise: ''});
+  const form = useSchemaForm(formSchema, {
+    amountPaise: initialPaise ? toRupeesText(initialPaise) : '',
+  });
   const [step, setStep] = useState<Step>({name: 'form'});
   const validAmountPaise = formSchema.safeParse(form.watch()).data?.amountPaise;
 

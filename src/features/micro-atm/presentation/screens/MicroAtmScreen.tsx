@@ -8,10 +8,16 @@ import type {RouteProps} from '@shared/routes';
 
 import {MicroAtmForm} from '../components/MicroAtmForm';
 
-export function MicroAtmScreen({navigation}: RouteProps<'MicroAtm'>) {
+export function MicroAtmScreen({navigation, route}: RouteProps<'MicroAtm'>) {
   const {t} = useTranslation();
   const {cardReaderDriver} = useDevices();
-  if (cardReaderDriver) return <MicroAtmForm driver={cardReaderDriver} />;
+  if (cardReaderDriver)
+    return (
+      <MicroAtmForm
+        driver={cardReaderDriver}
+        initialPaise={route.params?.amountPaise}
+      />
+    );
   return (
     <AppScreen title={t('services.matm')}>
       <MessageCard

@@ -68,7 +68,11 @@ export function OwnReceipt({transaction, checkoutResult}: OwnReceiptProps) {
       {(!isFresh || cashActions.answers.length > 0) && (
         <CallSenderButton transaction={transaction} />
       )}
-      <ReceiptDetails transaction={transaction} account={account} />
+      <ReceiptDetails
+        transaction={transaction}
+        isFormOpen={checkoutResult?.transaction.status === 'failed'}
+        account={account}
+      />
     </AppScreen>
   );
 }

@@ -14,12 +14,19 @@ import {ReceiptPdfButtons} from '@shared/documents/ReceiptPdfButtons';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
 import {useAppNavigation} from '@shared/routes';
 
+import {FailureBanner} from './FailureBanner';
+
 interface ReceiptDetailsProps {
   transaction: Transaction;
   account?: CustomerAccountData | null;
+  isFormOpen?: boolean;
 }
 
-export function ReceiptDetails({transaction, account}: ReceiptDetailsProps) {
+export function ReceiptDetails({
+  transaction,
+  account,
+  isFormOpen,
+}: ReceiptDetailsProps) {
   const {t} = useTranslation();
   const profile = useProfile();
   const isOwn = transaction.user_id === profile.id;
@@ -27,7 +34,6 @@ export function ReceiptDetails({transaction, account}: ReceiptDetailsProps) {
     isOwn ? null : {path: `users/${transaction.user_id}`},
   ).data;
   const shopName = isOwn ? profile.shop_name : (otherOwner?.shop_name ?? '');
-  const {failure} = transaction;
   const navigation = useAppNavigation();
   const billSystem = useBillSystem(transaction.service === 'bill');
 
@@ -36,17 +42,7 @@ export function ReceiptDetails({transaction, account}: ReceiptDetailsProps) {
 
   return (
     <>
-      {failure && (
-        <Banner
-          tone="danger"
-          message={
-            t(`receipt.failures.${failure.reason}`) +
-            (failure.code
-              ? ` (${t('receipt.bankCode', {code: failure.code})})`
-              : '')
-          }
-        />
-      )}
+      <FailureBanner transaction={transaction} isFormOpen={isFormOpen} />
       {transaction.in_review && (
         <Banner tone="pending" message={t('receipt.inReview')} />
       )}
