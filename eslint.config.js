@@ -30,6 +30,7 @@ const DEVICE_LIBRARIES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-linear-gradient',
+  'react-native-localize',
   'react-native-share',
   'react-native-view-shot',
   'react-native-webview',

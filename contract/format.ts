@@ -1,13 +1,10 @@
 import dayjs from 'dayjs';
-import 'dayjs/locale/hi.js';
 import utc from 'dayjs/plugin/utc.js';
 
+import {getLabels, type Language} from './locales';
 import {IST_OFFSET_MS} from './time';
 
 dayjs.extend(utc);
-
-export const LANGUAGES = ['en', 'hi'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 const DATE_PATTERNS = {
   time: 'h:mm A',
@@ -25,19 +22,23 @@ export function formatIst(
   style: DateStyle,
   language: Language,
 ): string {
+  // dayjs has no Odia or Assamese locale, so every language brings its own month names.
+  const {months, shortMonths} = getLabels(language);
   return dayjs
     .utc(epochMs + IST_OFFSET_MS)
-    .locale(language)
+    .locale(`${language}-in`, {months, monthsShort: shortMonths})
     .format(DATE_PATTERNS[style]);
 }
 
-/** Formats with Indian digit grouping: `₹1,00,000`, or `₹10.50` with paise. */
+/** Formats with Indian digit grouping, and with ASCII digits in every language: `1,00,000`. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+}
+
+/** Formats as `₹1,00,000`, or `₹10.50` with paise. */
 export function formatRupees(amountPaise: number): string {
   const magnitude = Math.abs(amountPaise);
-  const rupees = String(Math.floor(magnitude / 100)).replace(
-    /(\d)(?=(\d\d)*\d{3}$)/g,
-    '$1,',
-  );
+  const rupees = formatInteger(Math.floor(magnitude / 100));
   const paise = magnitude % 100;
   const fraction = paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`;
   return `${amountPaise < 0 ? '-' : ''}₹${rupees}${fraction}`;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
-import {LANGUAGES} from '../format';
+import {LANGUAGES} from '../locales';
 
 export * from './certificate-text';
 

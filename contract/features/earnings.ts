@@ -2,9 +2,9 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
-import {LANGUAGES} from '../format';
 import {pinSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
+import {LANGUAGES} from '../locales';
 
 export const EARNINGS_GROUPS = ['retailer', 'service'] as const;
 export type EarningsGroup = (typeof EARNINGS_GROUPS)[number];

@@ -2,8 +2,8 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
-import {LANGUAGES} from '../format';
 import {documentIdSchema} from '../input/identifiers';
+import {LANGUAGES} from '../locales';
 
 export const receiptsCalls = {
   /** The receipt of one of the caller's own transactions. */

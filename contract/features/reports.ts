@@ -2,8 +2,9 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
-import {formatIst, type Language, LANGUAGES} from '../format';
+import {formatIst} from '../format';
 import {daySchema, documentIdSchema} from '../input/identifiers';
+import {type Language, LANGUAGES} from '../locales';
 import type {WalletMovements} from '../records/totals';
 import {SERVICES} from '../services';
 import {getIstDayStart} from '../time';

@@ -1,10 +1,6 @@
 import type {BillSystemMark, BillSystemMarks} from '../features/bills';
-import {
-  formatIst,
-  formatMaskedNumber,
-  formatRupees,
-  type Language,
-} from '../format';
+import {formatIst, formatMaskedNumber, formatRupees} from '../format';
+import {getLabels, type Language} from '../locales';
 import {getTotalPaise, getWalletEffect, SERVICE_DESCRIPTORS} from '../services';
 import {
   type CustomerAccountData,
@@ -13,7 +9,6 @@ import {
   isFailedStatus,
   type Transaction,
 } from '../records/transaction';
-import {RECEIPT_LABELS} from './labels';
 
 export interface ReceiptRow {
   label: string;
@@ -49,7 +44,7 @@ function listDetailRows(
   transaction: Transaction,
   language: Language,
 ): ReceiptRow[] {
-  const {fields, customerRefs} = RECEIPT_LABELS[language];
+  const {fields, customerRefs} = getLabels(language).receipt;
   return [
     {
       label: fields.date,
@@ -72,7 +67,7 @@ function listChargeRows(
   language: Language,
 ): ReceiptRow[] {
   if (transaction.charge_paise === 0) return [];
-  const {fields} = RECEIPT_LABELS[language];
+  const {fields} = getLabels(language).receipt;
   return [
     {
       label:
@@ -93,7 +88,7 @@ function listAccountSections(
   }));
   if (account.balance_paise === null) return [statementRows];
   const balanceRow = {
-    label: RECEIPT_LABELS[language].fields.account_balance,
+    label: getLabels(language).receipt.fields.account_balance,
     value: formatRupees(account.balance_paise),
   };
   return [[balanceRow], statementRows];
@@ -103,7 +98,7 @@ function listNotes(
   {transaction, account}: ReceiptSource,
   language: Language,
 ): string[] {
-  const labels = RECEIPT_LABELS[language];
+  const labels = getLabels(language).receipt;
   if (
     isFailedStatus(transaction.status) &&
     getWalletEffect(transaction.service) === 'credit'
@@ -131,7 +126,7 @@ export function describeReceipt(
   language: Language,
 ): ReceiptDescription {
   const {transaction, shopName, account} = source;
-  const labels = RECEIPT_LABELS[language];
+  const labels = getLabels(language).receipt;
   const status = getDisplayStatus(transaction.status);
   return {
     shopName,

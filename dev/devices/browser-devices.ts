@@ -41,6 +41,8 @@ export function createBrowserDevices(): Devices {
       os: 'web',
       app_version: version,
     }),
+    getLanguageCodes: () =>
+      navigator.languages.map(tag => tag.replace(/-.*/, '')),
     openSettings: async () => recordDeviceEvent('Opened app settings'),
     openStore: async () => recordDeviceEvent('Opened the app store'),
     // A browser cannot block screenshots.

@@ -1,7 +1,7 @@
-import {type Language, RECEIPT_LABELS, type RefusalReason} from '@contract';
+import {getLabels, type Language, type RefusalReason} from '@contract';
 
-import * as en from './en';
-import * as hi from './hi';
+import {SECTION_LOADERS} from './locales';
+import type {en} from './locales/en';
 
 type FeatureStrings = typeof en;
 type SharedSection = 'refusals' | 'invalid';
@@ -26,7 +26,13 @@ function mergeSection<Section extends SharedSection>(
   return Object.assign({}, ...sections);
 }
 
-function buildCatalogue(features: FeatureStrings, language: Language) {
+/**
+ * Each feature has one section. Its `refusals` word the server's refusal reasons, and its
+ * `invalid` words the error codes of its schemas.
+ */
+export function buildCatalogue(language: Language) {
+  // English defines the type. i18next falls back to it for the admin sections.
+  const features = SECTION_LOADERS[language]() as FeatureStrings;
   return {
     ...features,
     refusals: mergeSection(features, 'refusals') satisfies Record<
@@ -34,16 +40,7 @@ function buildCatalogue(features: FeatureStrings, language: Language) {
       string
     >,
     invalid: mergeSection(features, 'invalid'),
-    services: RECEIPT_LABELS[language].services,
-    statuses: RECEIPT_LABELS[language].statuses,
+    services: getLabels(language).receipt.services,
+    statuses: getLabels(language).receipt.statuses,
   };
 }
-
-/**
- * Each feature has one file per language. Its `refusals` word the server's refusal
- * reasons, and its `invalid` words the error codes of its schemas.
- */
-export const CATALOGUES = {
-  en: buildCatalogue(en, 'en'),
-  hi: buildCatalogue(hi, 'hi'),
-};

@@ -25,6 +25,8 @@ export interface Devices {
   /** The version name of this build. */
   appVersion: string;
   getDeviceDetails(): Promise<DeviceDetails>;
+  /** Returns the ISO 639 codes of the phone's languages, most preferred first. */
+  getLanguageCodes(): string[];
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Opens the store from which this app is updated. */

@@ -1,6 +1,7 @@
 import {Linking, Platform} from 'react-native';
 import {CaptureProtection} from 'react-native-capture-protection';
 import DeviceInfo from 'react-native-device-info';
+import {getLocales} from 'react-native-localize';
 
 import type {DeviceDetails} from '@contract';
 
@@ -59,6 +60,7 @@ export function createPhoneDevices(): Devices {
     },
     appVersion: DeviceInfo.getVersion(),
     getDeviceDetails,
+    getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
     setScreenProtected,
     openStore: () => Linking.openURL(getStoreUrl()),
     openSettings: () => Linking.openSettings(),

@@ -5,7 +5,7 @@ import {initializeTranslations} from '@i18n/i18n';
 import type {Devices} from '@services/devices';
 import {discardExpiredForms} from '@shared/saved-forms/saved-forms.store';
 import {restoreSavedStores} from '@store/persisted.store';
-import {applySavedLanguage} from '@store/preferences.store';
+import {initializeLanguage} from '@store/preferences.store';
 
 import {migrateSavedData} from './migrate-saved-data';
 
@@ -13,9 +13,13 @@ async function restoreAndWatch(
   devices: Devices,
   connection: Promise<void>,
 ): Promise<void> {
-  await Promise.all([migrateSavedData(), connection]);
-  await Promise.all([restoreSavedStores(), restoreSavedQueries()]);
-  applySavedLanguage();
+  try {
+    await Promise.all([migrateSavedData(), connection]);
+    await Promise.all([restoreSavedStores(), restoreSavedQueries()]);
+  } finally {
+    // Also after a failure, so that its screen is in the phone's language.
+    initializeLanguage(devices.getLanguageCodes());
+  }
   discardExpiredForms(devices.photoCache);
   void devices.photoCache.deletePickerFiles();
   watchNetwork();

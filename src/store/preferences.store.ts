@@ -1,22 +1,62 @@
-import type {Language} from '@contract';
-import {i18n} from '@i18n/i18n';
+import {create} from 'zustand';
+
+import {type Language, LANGUAGES} from '@contract';
+import {switchTranslations} from '@i18n/i18n';
 
 import {createDeviceStore} from './persisted.store';
 
-const usePreferencesStore = createDeviceStore<{language: Language}>(
+/** `language` is `null` until the user chooses one. */
+const usePreferencesStore = createDeviceStore<{language: Language | null}>(
   'preferences',
-  {language: 'en'},
+  {language: null},
 );
 
-export function applySavedLanguage(): void {
-  void i18n.changeLanguage(usePreferencesStore.getState().language);
+interface LanguageState {
+  activeLanguage: Language;
+  availableLanguages: Language[];
+  phoneLanguageCodes: string[];
 }
 
-export function useLanguage(): Language {
-  return usePreferencesStore(state => state.language);
+const useLanguageStore = create<LanguageState>(() => ({
+  activeLanguage: 'en',
+  availableLanguages: LANGUAGES,
+  phoneLanguageCodes: [],
+}));
+
+/** Activates the first that is available of the user's choice, the phone's languages and English. */
+function updateActiveLanguage(): void {
+  const {availableLanguages, phoneLanguageCodes} = useLanguageStore.getState();
+  const isAvailable = (code: string | null): code is Language =>
+    availableLanguages.some(language => language === code);
+  const chosenLanguage = usePreferencesStore.getState().language;
+  const activeLanguage =
+    [chosenLanguage, ...phoneLanguageCodes].find(isAvailable) ?? 'en';
+  if (activeLanguage === useLanguageStore.getState().activeLanguage) return;
+  switchTranslations(activeLanguage);
+  useLanguageStore.setState({activeLanguage});
+}
+
+/** Call it after the saved stores are restored. */
+export function initializeLanguage(phoneLanguageCodes: string[]): void {
+  useLanguageStore.setState({phoneLanguageCodes});
+  updateActiveLanguage();
+}
+
+/** Limits the app to `availableLanguages`, and keeps the user's saved choice. */
+export function setAvailableLanguages(availableLanguages: Language[]): void {
+  useLanguageStore.setState({availableLanguages});
+  updateActiveLanguage();
 }
 
 export function setLanguage(language: Language): void {
   usePreferencesStore.setState({language});
-  applySavedLanguage();
+  updateActiveLanguage();
+}
+
+export function useLanguage(): Language {
+  return useLanguageStore(state => state.activeLanguage);
+}
+
+export function useAvailableLanguages(): Language[] {
+  return useLanguageStore(state => state.availableLanguages);
 }

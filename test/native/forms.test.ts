@@ -36,6 +36,7 @@ describe('signed out', () => {
   });
 
   it('the language can be switched', async () => {
+    await pressText('English');
     await pressText('हिन्दी');
     await expectText('साइन इन करें');
   });

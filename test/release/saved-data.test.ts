@@ -42,7 +42,8 @@ test('the sign-in token is in the Keystore only', () => {
 
 test('the language survives a restart', async () => {
   await phone.tap('Profile');
-  await phone.tap('हिन्दी', 'tab');
+  await phone.tap('Language: English');
+  await phone.tap('हिन्दी', 'radio');
   phone.launch();
   await phone.expectText('खिड़की');
 });

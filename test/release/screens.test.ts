@@ -55,6 +55,11 @@ beforeAll(async () => {
   };
 });
 
+async function chooseLanguage(language) {
+  await phone.tap('Language: English');
+  await phone.tap(language.name, 'radio');
+}
+
 async function expectEveryScreenTranslated(language, routeParams) {
   const navigation = phone.getNavigation();
   const {routeNames, routes} = navigation.getState();
@@ -84,7 +89,7 @@ async function expectEveryScreenTranslated(language, routeParams) {
 describe.each(LANGUAGES)('in $name, no raw key is on any screen', language => {
   test('before sign-in', async () => {
     phone.launch();
-    await phone.tap(language.name, 'tab');
+    await chooseLanguage(language);
     await expectEveryScreenTranslated(language, routeParamsByUser.owner);
   });
 
@@ -95,7 +100,7 @@ describe.each(LANGUAGES)('in $name, no raw key is on any screen', language => {
   ])('of %s', async (_role, userKey) => {
     await phone.signIn(users[userKey]);
     await phone.tap('Profile');
-    await phone.tap(language.name, 'tab');
+    await chooseLanguage(language);
     await expectEveryScreenTranslated(language, routeParamsByUser[userKey]);
   });
 });

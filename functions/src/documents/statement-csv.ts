@@ -2,15 +2,14 @@ import {
   formatIst,
   formatMaskedNumber,
   getDisplayStatus,
+  getLabels,
   istDay,
   type Language,
-  RECEIPT_LABELS,
   type StatementSums,
   type Transaction,
 } from '@contract';
 
 import {stringifyCsv} from './csv';
-import {STATEMENT_LABELS} from './statement-labels';
 import {sumTransactions} from './statement-sums';
 import {formatDecimalRupees} from './table-csv';
 
@@ -56,7 +55,7 @@ function formatProviderReference({payload, provider_ref}: Transaction): string {
 }
 
 function buildRecord(transaction: Transaction, language: Language): CsvRecord {
-  const {services, statuses} = RECEIPT_LABELS[language];
+  const {services, statuses} = getLabels(language).receipt;
   const {created_at, payload} = transaction;
   return {
     date: istDay(created_at),
@@ -78,8 +77,8 @@ function buildRecord(transaction: Transaction, language: Language): CsvRecord {
 
 function buildTotalsRecord(sums: StatementSums, language: Language): CsvRecord {
   return {
-    date: STATEMENT_LABELS[language].total,
-    status: `${RECEIPT_LABELS[language].statuses.success}: ${sums.success_count}`,
+    date: getLabels(language).statement.total,
+    status: `${getLabels(language).receipt.statuses.success}: ${sums.success_count}`,
     ...buildAmountCells(sums),
   };
 }
@@ -110,7 +109,7 @@ export async function renderStatementCsv(
       header: isFirstChunk,
       columns: COLUMN_KEYS.map(key => ({
         key,
-        header: STATEMENT_LABELS[language][key],
+        header: getLabels(language).statement[key],
       })),
     },
   );

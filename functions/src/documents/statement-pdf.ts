@@ -5,8 +5,8 @@ import {
   formatMaskedNumber,
   formatRupees,
   getDisplayStatus,
+  getLabels,
   type Language,
-  RECEIPT_LABELS,
   type StatementRequest,
   type StatementSums,
   type Transaction,
@@ -14,7 +14,6 @@ import {
 
 import {drawHeader, getContentWidth} from './brand';
 import {type Pdf, type PdfOptions, renderPdf} from './pdf';
-import {STATEMENT_LABELS} from './statement-labels';
 import {sumTransactions} from './statement-sums';
 import {drawStatementTable, type TableRow} from './statement-table';
 import {drawText} from './text';
@@ -40,7 +39,7 @@ function formatSums(sums: StatementSums) {
 
 /** An amount that the totals do not count is grey and in brackets. */
 function buildRow(transaction: Transaction, language: Language): TableRow {
-  const {services, statuses} = RECEIPT_LABELS[language];
+  const {services, statuses} = getLabels(language).receipt;
   const cells = {
     date: formatIst(transaction.created_at, 'dateTime', language),
     reference: transaction.reference,
@@ -63,8 +62,8 @@ function drawSubject(
 ): number {
   const {language, service} = request;
   const serviceName = service
-    ? RECEIPT_LABELS[language].services[service]
-    : STATEMENT_LABELS[language].allServices;
+    ? getLabels(language).receipt.services[service]
+    : getLabels(language).statement.allServices;
   const box = {x: PAGE_MARGIN, width: getContentWidth(pdf), maxLines: 2};
   const y = drawText(pdf, shopName, {...box, y: top, size: 14, weight: 'bold'});
   const scope = `${formatDayRange(request, language)} · ${serviceName}`;
@@ -77,10 +76,10 @@ function drawTotalTiles(
   language: Language,
   top: number,
 ): number {
-  const labels = STATEMENT_LABELS[language];
+  const labels = getLabels(language).statement;
   const {amount, charge, commission} = formatSums(sums);
   const tiles: [label: string, value: string][] = [
-    [RECEIPT_LABELS[language].statuses.success, String(sums.success_count)],
+    [getLabels(language).receipt.statuses.success, String(sums.success_count)],
     [labels.amount, amount],
     [labels.charge, charge],
     [labels.commission, commission],
@@ -106,7 +105,7 @@ function drawTotalTiles(
 }
 
 function drawPageFooters(pdf: Pdf, generatedAt: number, language: Language) {
-  const labels = STATEMENT_LABELS[language];
+  const labels = getLabels(language).statement;
   const time = formatIst(generatedAt, 'dateTime', language);
   const pageCount = pdf.canvas.bufferedPageRange().count;
   const box = {
@@ -129,7 +128,7 @@ export function renderStatementPdf(
   options: Pick<PdfOptions, 'fontDirectory' | 'fileName'>,
 ): Promise<DocumentFile> {
   const {language} = content.request;
-  const labels = STATEMENT_LABELS[language];
+  const labels = getLabels(language).statement;
   const sums = sumTransactions(content.transactions);
   const rows: TableRow[] = [
     ...content.transactions.map(transaction => buildRow(transaction, language)),

@@ -4,7 +4,8 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import {colors, fontFamilies, type FontWeight} from '@theme/tokens';
+import {colors, type FontWeight} from '@theme/tokens';
+import {getFontStyle} from '@theme/typography';
 
 const TEXT_COLORS = {
   ink: colors.ink,
@@ -34,9 +35,6 @@ const VARIANTS = {
   {fontSize: number; weight: FontWeight; tone: TextTone}
 >;
 
-/** Devanagari has marks above and below the line, so it needs more height. */
-const LINE_HEIGHT_RATIOS = {latin: 1.35, devanagari: 1.55};
-
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
@@ -61,18 +59,13 @@ export function Text({
 }: TextProps) {
   const preset = VARIANTS[variant];
   const plainText = getPlainText(props.children);
-  const script = /[\u0900-\u097f]/.test(plainText) ? 'devanagari' : 'latin';
   const isFigure = !/[a-z]/i.test(plainText);
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
       style={[
-        {
-          color: TEXT_COLORS[tone ?? preset.tone],
-          fontFamily: fontFamilies[script][weight ?? preset.weight],
-          fontSize: preset.fontSize,
-          lineHeight: Math.round(preset.fontSize * LINE_HEIGHT_RATIOS[script]),
-        },
+        {color: TEXT_COLORS[tone ?? preset.tone]},
+        getFontStyle(plainText, preset.fontSize, weight ?? preset.weight),
         isFigure && {fontVariant: ['tabular-nums']},
         style,
       ]}

@@ -1,4 +1,5 @@
 export const adminHome = {
+  backOffice: 'Back office',
   groups: {
     services: 'Services and agents',
     money: 'Money',

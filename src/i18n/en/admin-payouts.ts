@@ -66,4 +66,14 @@ export const adminPayouts = {
     paid: 'Record {{amount}} as paid',
     rejected: 'Reject and return {{amount}}',
   },
+  refusals: {
+    payout_blocked:
+      'Do not pay this. The agent is disabled, on hold or in debt, a review may take money back, or the account’s name was refused. Reject it, or put it back unpaid.',
+    payout_claimed:
+      'Another admin is paying this. You can take over from {{exclusive_until}}.',
+    payout_not_claimed: 'You do not hold this request. Claim it first.',
+  },
+  invalid: {
+    payout_limit_range: 'The limit can be from ₹0 to ₹5,00,000.',
+  },
 };

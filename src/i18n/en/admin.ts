@@ -54,22 +54,6 @@ export const admin = {
     support_phone: 'Support phone',
     messaging_url: 'Messaging link',
   },
-  rates: {
-    introduction:
-      'What you earn on each successful transaction. It goes to your wallet at once. Amounts not listed earn nothing.',
-    range: '{{min}} to {{max}}',
-    eachEnquiry: 'Each enquiry',
-    gap: '{{range}} earns no commission.',
-    otherOperators: 'Other operators and amounts',
-    share: 'Your share from retailers: {{rate}}',
-    shareIntroduction:
-      "You also get a share of each retailer's successful transaction. It reaches your wallet every night.",
-    noCommission: 'No commission.',
-    transferCharge:
-      'Charge: 1% of the amount, at least ₹10. Your wallet pays it, so collect it from the customer.',
-    panFee:
-      'Fee: {{fee}}. Your wallet pays it, so collect it from the customer.',
-  },
   slabs: {
     title: 'Commission slabs',
     summary: 'What each service pays agents',
@@ -215,6 +199,7 @@ export const admin = {
   risk: adminRisk,
   audit: adminAudit,
   refusals: {
+    last_admin: 'You are the only admin. Add another one first.',
     slab_loss:
       'The company loses {{loss_paise}} on a transaction of {{amount_paise}}. Correct the rates, or accept this loss.',
     slab_overlap:

@@ -5,7 +5,6 @@ export const dashboard = {
   todayVolume: "Today's business",
   services: 'Services',
   manage: 'Your business',
-  backOffice: 'Back office',
   recent: 'Recent transactions',
   emptyTitle: 'No transactions yet',
   emptyMessage: 'Each customer that you serve appears here.',

@@ -73,7 +73,6 @@ export const profile = {
       'Your earnings from retailers are not settled. What is due reaches your wallet tonight; what you owe can be paid in Earnings.',
     downline_not_empty:
       'You still have retailers. Ask support to move them to another distributor.',
-    last_admin: 'You are the only admin. Add another one first.',
   },
   invalid: {
     pin_guessable: 'Too easy to guess. Avoid PINs like 0000 or 1234.',

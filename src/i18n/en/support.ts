@@ -1,6 +1,5 @@
 export const support = {
   title: 'Support',
-  adminTitle: 'Tickets',
   ticket: 'Ticket',
   newTicket: 'New ticket',
   getHelp: 'Get help',
@@ -11,8 +10,6 @@ export const support = {
   chatAppMissing: 'The app for that link is not on this phone.',
   emptyTitle: 'No tickets yet',
   emptyMessage: 'Tell us about any problem. Our reply appears here.',
-  adminEmptyTitle: 'No tickets here',
-  adminEmptyMessage: 'A new ticket or reply from an agent appears under Open.',
   status: 'Status',
   statuses: {open: 'Open', answered: 'Answered', closed: 'Closed'},
   category: 'Category',

@@ -1,4 +1,3 @@
-import {adminPayouts} from './admin-payouts';
 import {walletPayout} from './wallet-payout';
 
 export const wallet = {
@@ -148,18 +147,6 @@ export const wallet = {
       expired: 'Ended on {{date}}',
     },
   },
-  adminCoupons: {
-    title: 'Coupons',
-    issue: 'Issue a coupon',
-    confirm: 'Issue {{amount}} coupon',
-    mobile: 'Agent’s mobile number',
-    unknownAgent: 'No agent has this mobile number.',
-    validity: 'Valid for',
-    days: '{{dayCount}} days',
-    emptyMessage:
-      'A coupon adds its value to one agent’s wallet when they redeem it.',
-  },
-  adminPayouts,
   refusals: {
     payout_account_required: 'Add your bank account first.',
     payout_account_not_own:
@@ -170,11 +157,6 @@ export const wallet = {
     payout_being_paid: 'This request is already being paid.',
     payout_account_unverifiable:
       'This bank did not confirm the name. Try later, or use an account at another bank.',
-    payout_blocked:
-      'Do not pay this. The agent is disabled, on hold or in debt, a review may take money back, or the account’s name was refused. Reject it, or put it back unpaid.',
-    payout_claimed:
-      'Another admin is paying this. You can take over from {{exclusive_until}}.',
-    payout_not_claimed: 'You do not hold this request. Claim it first.',
     photo_quota:
       'You can send {{limit}} photos a day. Remove the photo, or try tomorrow.',
     photo_missing: 'The photo did not reach us. Add it again.',
@@ -187,13 +169,11 @@ export const wallet = {
   },
   invalid: {
     payout_below_minimum: 'Move at least ₹100, or your whole balance.',
-    payout_limit_range: 'The limit can be from ₹0 to ₹5,00,000.',
     payout_over_balance: 'Your wallet has only {{balance}} to move.',
     utr_ambiguous:
       'This has more than one reference. Choose the UTR of this payment.',
     utr_format: 'A UTR has 6 to 22 letters and digits.',
     upi_amount_range:
       'UPI allows ₹1 to ₹1,00,000. For more, use a bank deposit.',
-    coupon_value_range: 'A coupon can be worth at most ₹10,000.',
   },
 };

@@ -1,6 +1,7 @@
 import type {adminHome as english} from '../en/admin-home';
 
 export const adminHome: typeof english = {
+  backOffice: 'बैक ऑफ़िस',
   groups: {
     services: 'सेवाएँ और एजेंट',
     money: 'पैसा',

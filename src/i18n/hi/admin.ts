@@ -55,21 +55,6 @@ export const admin: typeof english = {
     support_phone: 'सहायता का फ़ोन नंबर',
     messaging_url: 'मैसेजिंग लिंक',
   },
-  rates: {
-    introduction:
-      'हर सफल लेन-देन पर आपकी कमाई। यह तुरंत वॉलेट में आती है। जो राशि सूची में नहीं है, उस पर कमीशन नहीं मिलता।',
-    range: '{{min}} से {{max}}',
-    eachEnquiry: 'हर पूछताछ पर',
-    gap: '{{range}} पर कमीशन नहीं मिलता।',
-    otherOperators: 'बाकी ऑपरेटर और राशियाँ',
-    share: 'रिटेलरों से आपका हिस्सा: {{rate}}',
-    shareIntroduction:
-      'रिटेलर के हर सफल लेन-देन पर आपको भी हिस्सा मिलता है। यह हर रात आपके वॉलेट में आता है।',
-    noCommission: 'कोई कमीशन नहीं।',
-    transferCharge:
-      'शुल्क: राशि का 1%, कम से कम ₹10। यह आपके वॉलेट से कटता है, इसलिए ग्राहक से ले लें।',
-    panFee: 'फ़ीस: {{fee}}। यह आपके वॉलेट से कटती है, इसलिए ग्राहक से ले लें।',
-  },
   slabs: {
     title: 'कमीशन स्लैब',
     summary: 'किस सेवा पर एजेंट को कितना मिले',
@@ -212,6 +197,7 @@ export const admin: typeof english = {
   risk: adminRisk,
   audit: adminAudit,
   refusals: {
+    last_admin: 'आप अकेले एडमिन हैं। पहले दूसरा एडमिन जोड़ें।',
     slab_loss:
       '{{amount_paise}} के लेन-देन पर कंपनी को {{loss_paise}} का घाटा होगा। दरें सुधारें, या यह घाटा स्वीकार करें।',
     slab_overlap:

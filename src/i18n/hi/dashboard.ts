@@ -7,7 +7,6 @@ export const dashboard: typeof english = {
   todayVolume: 'आज का कारोबार',
   services: 'सेवाएँ',
   manage: 'आपका कारोबार',
-  backOffice: 'बैक ऑफ़िस',
   recent: 'हाल के लेन-देन',
   emptyTitle: 'अभी कोई लेन-देन नहीं',
   emptyMessage: 'आपका हर लेन-देन यहाँ दिखेगा।',

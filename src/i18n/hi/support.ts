@@ -2,7 +2,6 @@ import type {support as english} from '../en/support';
 
 export const support: typeof english = {
   title: 'सहायता',
-  adminTitle: 'टिकट',
   ticket: 'टिकट',
   newTicket: 'नया टिकट',
   getHelp: 'मदद लें',
@@ -13,8 +12,6 @@ export const support: typeof english = {
   chatAppMissing: 'उस लिंक का ऐप इस फ़ोन में नहीं है।',
   emptyTitle: 'अभी कोई टिकट नहीं',
   emptyMessage: 'कोई भी परेशानी हो तो हमें बताएँ। हमारा जवाब यहीं दिखेगा।',
-  adminEmptyTitle: 'यहाँ कोई टिकट नहीं',
-  adminEmptyMessage: 'एजेंट का नया टिकट या जवाब "खुला" में दिखेगा।',
   status: 'स्थिति',
   statuses: {open: 'खुला', answered: 'जवाब मिला', closed: 'बंद'},
   category: 'श्रेणी',

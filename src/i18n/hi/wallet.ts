@@ -1,5 +1,4 @@
 import type {wallet as english} from '../en/wallet';
-import {adminPayouts} from './admin-payouts';
 import {walletPayout} from './wallet-payout';
 
 export const wallet: typeof english = {
@@ -143,17 +142,6 @@ export const wallet: typeof english = {
       expired: '{{date}} को खत्म',
     },
   },
-  adminCoupons: {
-    title: 'कूपन',
-    issue: 'कूपन जारी करें',
-    confirm: '{{amount}} का कूपन जारी करें',
-    mobile: 'एजेंट का मोबाइल नंबर',
-    unknownAgent: 'इस मोबाइल नंबर का कोई एजेंट नहीं है।',
-    validity: 'कितने दिन मान्य',
-    days: '{{dayCount}} दिन',
-    emptyMessage: 'कूपन भुनाने पर उसकी राशि उस एजेंट के वॉलेट में जुड़ती है।',
-  },
-  adminPayouts,
   refusals: {
     payout_account_required: 'पहले अपना बैंक खाता जोड़ें।',
     payout_account_not_own:
@@ -164,11 +152,6 @@ export const wallet: typeof english = {
     payout_being_paid: 'इस अनुरोध का भुगतान शुरू हो चुका है।',
     payout_account_unverifiable:
       'इस बैंक ने नाम की पुष्टि नहीं की। बाद में कोशिश करें या दूसरे बैंक का खाता डालें।',
-    payout_blocked:
-      'इसका भुगतान न करें। एजेंट का खाता बंद है, उस पर रोक या बकाया है, किसी जाँच में पैसे वापस लिए जा सकते हैं, या खाते का नाम नामंज़ूर है। इसे अस्वीकार करें, या बिना भुगतान वापस रखें।',
-    payout_claimed:
-      'दूसरे एडमिन इसका भुगतान कर रहे हैं। आप {{exclusive_until}} से ज़िम्मा ले सकते हैं।',
-    payout_not_claimed: 'यह अनुरोध आपके ज़िम्मे नहीं है। पहले इसे अपने ज़िम्मे लें।',
     photo_quota: 'एक दिन में {{limit}} फ़ोटो भेज सकते हैं। फ़ोटो हटाएँ या कल कोशिश करें।',
     photo_missing: 'फ़ोटो हम तक नहीं पहुँची। उसे फिर से जोड़ें।',
     utr_used: 'यह UTR दूसरे अनुरोध में लग चुका है। नंबर जाँचें।',
@@ -180,12 +163,10 @@ export const wallet: typeof english = {
   },
   invalid: {
     payout_below_minimum: 'कम से कम ₹100 या पूरा बैलेंस भेजें।',
-    payout_limit_range: 'सीमा ₹0 से ₹5,00,000 तक हो सकती है।',
     payout_over_balance: 'वॉलेट में भेजने के लिए केवल {{balance}} हैं।',
     utr_ambiguous: 'इसमें एक से ज़्यादा रेफ़रेंस हैं। इस भुगतान का UTR चुनें।',
     utr_format: 'UTR में 6 से 22 अक्षर और अंक होते हैं।',
     upi_amount_range:
       'UPI से ₹1 से ₹1,00,000 तक जोड़ सकते हैं। ज़्यादा के लिए बैंक में जमा करें।',
-    coupon_value_range: 'कूपन ज़्यादा से ज़्यादा ₹10,000 का हो सकता है।',
   },
 };

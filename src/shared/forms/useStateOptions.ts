@@ -1,5 +1,5 @@
 import type {Option} from '@components/form';
-import {STATE_CODES, STATE_NAMES} from '@contract';
+import {getLabels, STATE_CODES} from '@contract';
 import {useLanguage} from '@store/preferences.store';
 
 /** The states, labelled in the current language and searchable in English too. */
@@ -7,7 +7,7 @@ export function useStateOptions(): Option[] {
   const language = useLanguage();
   return STATE_CODES.map(code => ({
     value: code,
-    label: STATE_NAMES[code][language],
-    keywords: `${code} ${STATE_NAMES[code].en}`,
+    label: getLabels(language).states[code],
+    keywords: `${code} ${getLabels('en').states[code]}`,
   }));
 }

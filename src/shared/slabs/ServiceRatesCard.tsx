@@ -29,7 +29,7 @@ function OperatorSlabs<Slab extends CommissionSlab>({
         {gap && (
           <Banner
             tone="pending"
-            message={t('admin.rates.gap', {range: describeSlabRange(gap)})}
+            message={t('rateCard.gap', {range: describeSlabRange(gap)})}
           />
         )}
       </Fragment>
@@ -75,7 +75,7 @@ export function ServiceRatesCard<Slab extends CommissionSlab>({
           <Fragment key={operatorId ?? ''}>
             {operatorIds.some(Boolean) && (
               <Text variant="label" tone="ink">
-                {ownSlabs[0]?.operator_name ?? t('admin.rates.otherOperators')}
+                {ownSlabs[0]?.operator_name ?? t('rateCard.otherOperators')}
               </Text>
             )}
             <OperatorSlabs slabs={ownSlabs} renderSlab={renderSlab} />
@@ -83,7 +83,7 @@ export function ServiceRatesCard<Slab extends CommissionSlab>({
         );
       })}
       {slabs.length === 0 && (
-        <Text variant="small">{t('admin.rates.noCommission')}</Text>
+        <Text variant="small">{t('rateCard.noCommission')}</Text>
       )}
       {children}
     </Card>

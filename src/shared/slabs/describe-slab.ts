@@ -2,8 +2,8 @@ import {formatRupees, type Rate, type SlabRange} from '@contract';
 import {i18n} from '@i18n/i18n';
 
 export function describeSlabRange({min_paise, max_paise}: SlabRange): string {
-  if (max_paise === 0) return i18n.t('admin.rates.eachEnquiry');
-  return i18n.t('admin.rates.range', {
+  if (max_paise === 0) return i18n.t('rateCard.eachEnquiry');
+  return i18n.t('rateCard.range', {
     min: formatRupees(min_paise),
     max: formatRupees(max_paise),
   });

@@ -1,8 +1,8 @@
 import type {PillProps} from '@components/ui';
 import {
+  getLabels,
   type Language,
   type ReceiptRow,
-  STATE_NAMES,
   type UserProfile,
 } from '@contract';
 import {i18n} from '@i18n/i18n';
@@ -36,7 +36,7 @@ export function getUserDetailRows(
     {label: i18n.t('common.fields.pan'), value: user.pan},
     {
       label: i18n.t('common.fields.state'),
-      value: STATE_NAMES[user.state][language],
+      value: getLabels(language).states[user.state],
     },
   ].filter(row => row.value);
 }

@@ -19,6 +19,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{languageCode: 'en'}],
+}));
 jest.mock('react-native-config', () => ({
   FIREBASE_API_KEY: 'sample-key',
   FIREBASE_PROJECT_ID: 'demo-khidki',

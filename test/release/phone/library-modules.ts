@@ -64,6 +64,10 @@ export function createLibraryModules({device}) {
       getCurrentState: async () => getNetInfoState(device),
     },
     RNCWebViewModule: createInertModule([]),
+    RNLocalize: {
+      getLocales: () =>
+        device.languageCodes.map(languageCode => ({languageCode})),
+    },
     RNDeviceInfo: {
       ...createInertModule([], {
         appVersion: device.appVersion,

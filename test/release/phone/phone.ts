@@ -23,6 +23,7 @@ const matchesName = (node, name) =>
 
 function createPhone() {
   const device = {
+    languageCodes: ['en'],
     appVersion: version,
     /** `online`, `offline`, or `no_data` for a signal that carries nothing. */
     network: 'online',

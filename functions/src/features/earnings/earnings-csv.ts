@@ -3,9 +3,9 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {
   type EarningsSums,
   getEarningsTotalsId,
+  getLabels,
   type Language,
   listServiceEarnings,
-  RECEIPT_LABELS,
   sumEarnings,
 } from '@contract';
 import type {Handler} from '@server/access/handlers';
@@ -15,7 +15,6 @@ import {
   retailerEarningsCollection,
 } from '@server/db/earnings.collections';
 import {stringifyCsv} from '@server/documents/csv';
-import {STATEMENT_LABELS} from '@server/documents/statement-labels';
 
 interface Table {
   /** The headers of the columns that come before the sums. */
@@ -29,7 +28,7 @@ async function fetchRetailerTable(
   period: string,
   language: Language,
 ): Promise<Table> {
-  const labels = STATEMENT_LABELS[language];
+  const labels = getLabels(language).statement;
   const retailers = await fetchAll(
     retailerEarningsCollection(db)
       .where('user_id', '==', userId)
@@ -55,9 +54,9 @@ async function fetchServiceTable(
     .doc(getEarningsTotalsId(userId, period))
     .get();
   return {
-    headers: [STATEMENT_LABELS[language].service],
+    headers: [getLabels(language).statement.service],
     rows: listServiceEarnings(totals.data()).map(row => ({
-      cells: [RECEIPT_LABELS[language].services[row.id]],
+      cells: [getLabels(language).receipt.services[row.id]],
       sums: row,
     })),
   };
@@ -67,7 +66,7 @@ async function renderTable(
   {headers, rows}: Table,
   language: Language,
 ): Promise<string> {
-  const labels = STATEMENT_LABELS[language];
+  const labels = getLabels(language).statement;
   const totalRow = {
     cells: headers.map((_, index) => (index === 0 ? labels.total : '')),
     sums: sumEarnings(rows.map(({sums}) => sums)),

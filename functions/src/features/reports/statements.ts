@@ -3,6 +3,7 @@ import {FieldPath, type Firestore, type Query} from 'firebase-admin/firestore';
 import {
   DAY_MS,
   getIstDayStart,
+  getLabels,
   MAX_STATEMENT_ROWS,
   splitSearchWords,
   type StatementRequest,
@@ -15,7 +16,6 @@ import {Refusal} from '@server/core/refusal';
 import {countDocuments, fetchAll, fetchExisting} from '@server/db/collection';
 import {transactionsCollection, usersCollection} from '@server/db/collections';
 import {renderStatementCsv} from '@server/documents/statement-csv';
-import {STATEMENT_LABELS} from '@server/documents/statement-labels';
 import {renderStatementPdf} from '@server/documents/statement-pdf';
 import {sumTransactions} from '@server/documents/statement-sums';
 
@@ -60,7 +60,7 @@ async function assertRowLimit(
 }
 
 function getShopName(owner: User, {language}: StatementRequest): string {
-  return owner.shop_name || STATEMENT_LABELS[language].deletedAccount;
+  return owner.shop_name || getLabels(language).statement.deletedAccount;
 }
 
 /** A request that names a user gets that shop's first words in its file name, which tells apart a manager's downloads. */

@@ -2,9 +2,9 @@ import type {TFunction} from 'i18next';
 
 import {
   formatApplicantName,
+  getLabels,
   type Language,
   type ReceiptRow,
-  STATE_NAMES,
 } from '@contract';
 
 import type {InputStep, PanTextField, ParsedPanForm} from '../domain/pan-form';
@@ -49,7 +49,7 @@ export function listReviewSections(
         buildRow('street', applicant.street),
         buildRow('town', applicant.town),
         buildRow('postal_code', applicant.postal_code),
-        buildRow('state', STATE_NAMES[applicant.state][language]),
+        buildRow('state', getLabels(language).states[applicant.state]),
       ],
     },
     {

@@ -11,7 +11,7 @@ import {
   type ReceiptRow,
   type WalletMovement,
 } from '@contract';
-import {i18n} from '@i18n/i18n';
+import {getTranslator} from '@i18n/i18n';
 
 const ALWAYS_SHOWN_MOVEMENTS: WalletMovement[] = [
   'withdrawal',
@@ -113,7 +113,7 @@ export function describeDayClose(
   shopName: string,
   language: Language,
 ): ReceiptDescription {
-  const t = i18n.getFixedT(language);
+  const t = getTranslator(language);
   const date = formatIst(getIstDayStart(dayClose.day), 'date', language);
   const generatedAtRow = {
     label: t('reports.dayClose.asOf'),

@@ -1,4 +1,4 @@
-import {STATE_NAMES} from '@contract';
+import {getLabels} from '@contract';
 
 import {assertAccepted, PARTNER_ID} from './client';
 
@@ -11,7 +11,7 @@ export function toAddress({street, town, district, postal_code, state}) {
     area: town,
     city: town,
     district,
-    state: STATE_NAMES[state].en,
+    state: getLabels('en').states[state],
     pincode: postal_code,
   };
 }

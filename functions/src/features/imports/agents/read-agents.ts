@@ -5,12 +5,13 @@ import {
   type AgentColumn,
   type AgentRow,
   type AgentRowProblem,
+  getLabels,
   importedAgentSchema,
+  LANGUAGES,
   MAX_IMPORTED_AGENT_COUNT,
   normalizeCode,
   rupeesOrZeroSchema,
   STATE_CODES,
-  STATE_NAMES,
 } from '@contract';
 import {Refusal} from '@server/core/refusal';
 
@@ -40,7 +41,10 @@ const AGENTS_LAYOUT: TableLayout<AgentColumn> = {
 
 const STATE_CODES_BY_NAME = new Map(
   STATE_CODES.flatMap(code =>
-    Object.values(STATE_NAMES[code]).map(name => [normalizeCode(name), code]),
+    LANGUAGES.map(language => [
+      normalizeCode(getLabels(language).states[code]),
+      code,
+    ]),
   ),
 );
 

@@ -37,7 +37,7 @@ export function SettingsFields({
         name="instant_payout_limit_paise"
         kind="decimal"
         label={t('admin.fields.instant_payout_limit_paise')}
-        hint={t('wallet.adminPayouts.limitHint')}
+        hint={t('adminPayouts.limitHint')}
       />
       <TextField
         form={form}

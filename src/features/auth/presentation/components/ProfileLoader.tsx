@@ -10,6 +10,7 @@ import {ProfileContext} from '@providers/profile.context';
 import {QueryView} from '@shared/layout/QueryView';
 import {useSessionStore} from '@store/session.store';
 
+import {useAdminLanguages} from '../hooks/useAdminLanguages';
 import {useLiveProfile} from '../hooks/useLiveProfile';
 
 /** Provides the live profile, and notices when the server ends this session. */
@@ -21,6 +22,7 @@ export function ProfileLoader({
   const {t} = useTranslation();
   const query = useLiveProfile();
   const profile = query.data;
+  useAdminLanguages(profile?.role === 'admin');
 
   // Rules give no reason for a denial. A callable does, and its refusal signs out with that reason.
   const {mutate: checkSession} = useCall('getCapabilities');

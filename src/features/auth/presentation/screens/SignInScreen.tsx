@@ -8,8 +8,8 @@ import {TextField} from '@components/form';
 import {Button} from '@components/ui';
 import {currentPasswordSchema, mobileSchema} from '@contract';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
-import {LanguageTabs} from '@shared/forms/LanguageTabs';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
+import {AppLanguageButton} from '@shared/languages/AppLanguageButton';
 import type {RouteProps} from '@shared/routes';
 
 import {BrandedScreen} from '../components/BrandedScreen';
@@ -44,8 +44,8 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
             onPress={() => navigation.navigate('Register')}
           />
           <SupportLink />
-          <View className="w-52 self-center pt-2">
-            <LanguageTabs />
+          <View className="self-center pt-2">
+            <AppLanguageButton />
           </View>
         </>
       }>

@@ -1,5 +1,5 @@
 import {ListRow} from '@components/ui';
-import {type BillerSummary, STATE_NAMES, stateSchema} from '@contract';
+import {type BillerSummary, getLabels, stateSchema} from '@contract';
 import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
@@ -20,7 +20,7 @@ export function BillerRow({
     <ListRow
       icon={BILL_CATEGORY_ICONS[biller.category]}
       title={biller.name}
-      subtitle={state && STATE_NAMES[state][language]}
+      subtitle={state && getLabels(language).states[state]}
       onPress={() => navigation.navigate('BillAccount', {biller, mobile})}
     />
   );

@@ -22,11 +22,11 @@ export function AdminCouponsScreen({navigation}: RouteProps<'AdminCoupons'>) {
   const list = usePagedList(getAllCouponsSource());
   return (
     <AppScreen
-      title={t('wallet.adminCoupons.title')}
+      title={t('adminCoupons.title')}
       layout="list"
       footer={
         <Button
-          title={t('wallet.adminCoupons.issue')}
+          title={t('adminCoupons.issue')}
           onPress={() => navigation.navigate('IssueCoupon')}
         />
       }>
@@ -36,7 +36,7 @@ export function AdminCouponsScreen({navigation}: RouteProps<'AdminCoupons'>) {
         empty={{
           icon: REASON_ICONS.coupon,
           title: t('wallet.coupons.emptyTitle'),
-          message: t('wallet.adminCoupons.emptyMessage'),
+          message: t('adminCoupons.emptyMessage'),
         }}
       />
     </AppScreen>

@@ -52,16 +52,13 @@ export function IssueCouponScreen({navigation}: RouteProps<'IssueCoupon'>) {
   );
 
   return (
-    <AppScreen
-      requiresNetwork
-      title={t('wallet.adminCoupons.issue')}
-      footer={footer}>
+    <AppScreen requiresNetwork title={t('adminCoupons.issue')} footer={footer}>
       <TextField
         form={form}
         name="mobile"
         nextName="value_paise"
         kind="mobile"
-        label={t('wallet.adminCoupons.mobile')}
+        label={t('adminCoupons.mobile')}
       />
       {mobile ? (
         <QueryView query={matches} skeleton={<Skeleton rowCount={1} />}>
@@ -69,10 +66,7 @@ export function IssueCouponScreen({navigation}: RouteProps<'IssueCoupon'>) {
             agent ? (
               <UserRow user={agent} />
             ) : (
-              <Banner
-                tone="danger"
-                message={t('wallet.adminCoupons.unknownAgent')}
-              />
+              <Banner tone="danger" message={t('adminCoupons.unknownAgent')} />
             )
           }
         </QueryView>
@@ -85,12 +79,12 @@ export function IssueCouponScreen({navigation}: RouteProps<'IssueCoupon'>) {
         name="value_paise"
         presetsPaise={PRESETS_PAISE}
       />
-      <Field label={t('wallet.adminCoupons.validity')}>
+      <Field label={t('adminCoupons.validity')}>
         <ChipGroup
-          label={t('wallet.adminCoupons.validity')}
+          label={t('adminCoupons.validity')}
           options={DAY_COUNT_OPTIONS.map(value => ({
             value,
-            label: t('wallet.adminCoupons.days', {dayCount: value}),
+            label: t('adminCoupons.days', {dayCount: value}),
           }))}
           value={dayCount}
           onChange={setDayCount}
@@ -98,15 +92,15 @@ export function IssueCouponScreen({navigation}: RouteProps<'IssueCoupon'>) {
       </Field>
       {agent && valuePaise !== null && (
         <PinActionSheet
-          title={t('wallet.adminCoupons.issue')}
+          title={t('adminCoupons.issue')}
           rows={[
             {label: agent.name, value: agent.mobile},
             {
-              label: t('wallet.adminCoupons.validity'),
-              value: t('wallet.adminCoupons.days', {dayCount}),
+              label: t('adminCoupons.validity'),
+              value: t('adminCoupons.days', {dayCount}),
             },
           ]}
-          confirmTitle={t('wallet.adminCoupons.confirm', {
+          confirmTitle={t('adminCoupons.confirm', {
             amount: formatRupees(valuePaise),
           })}
           action={async pin => {

@@ -89,7 +89,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <WorkQueues />
         </>
       )}
-      <Section title={t(isAgent ? 'dashboard.manage' : 'dashboard.backOffice')}>
+      <Section title={t(isAgent ? 'dashboard.manage' : 'adminHome.backOffice')}>
         <TileGrid tiles={BUSINESS_TILES[role]} />
       </Section>
       {isAgent && <RecentSection />}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/ui';
-import {formatIst, RECEIPT_LABELS} from '@contract';
+import {formatIst, getLabels} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {PrintingStatus} from '@shared/printing/PrintingStatus';
 import {usePrinting} from '@shared/printing/usePrinting';
@@ -10,7 +10,7 @@ export function TestSlipButton() {
   const {t} = useTranslation();
   const {shop_name} = useProfile();
   const printing = usePrinting(language => {
-    const {fields, footer} = RECEIPT_LABELS[language];
+    const {fields, footer} = getLabels(language).receipt;
     return {
       shopName: shop_name,
       title: t('devices.printer.testTitle', {lng: language}),

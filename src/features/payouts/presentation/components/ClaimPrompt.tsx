@@ -13,13 +13,13 @@ export function ClaimPrompt({payout}: {payout: Payout}) {
   const claim = useCall('claimPayout');
   return (
     <>
-      <Banner tone="neutral" message={t('wallet.adminPayouts.claimHint')} />
+      <Banner tone="neutral" message={t('adminPayouts.claimHint')} />
       <ErrorBanner error={claim.error} />
       <Button
         variant={
           payout.queue_reason === 'name_unconfirmed' ? 'secondary' : 'primary'
         }
-        title={t('wallet.adminPayouts.claim')}
+        title={t('adminPayouts.claim')}
         loading={claim.isPending}
         onPress={() => claim.mutate({payout_id: payout.id})}
       />
@@ -44,20 +44,20 @@ export function TakeoverPrompt({
     <>
       <Banner
         tone="pending"
-        message={t('wallet.adminPayouts.claimedBy', {name, time})}
+        message={t('adminPayouts.claimedBy', {name, time})}
         actions={[
           {
-            title: t('wallet.adminPayouts.takeOver'),
+            title: t('adminPayouts.takeOver'),
             onPress: () => setIsConfirming(true),
           },
         ]}
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t('wallet.adminPayouts.takeOver')}
-          message={t('wallet.adminPayouts.takeOverWarning')}
+          title={t('adminPayouts.takeOver')}
+          message={t('adminPayouts.takeOverWarning')}
           confirm={{
-            title: t('wallet.adminPayouts.takeOverConfirm'),
+            title: t('adminPayouts.takeOverConfirm'),
             loading: takeOver.isPending,
             onPress: () =>
               takeOver.mutate({payout_id: payout.id, is_takeover: true}),

@@ -26,13 +26,10 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
   return (
     <>
       {isPayable && wallet && getShortfallPaise(wallet, 0) > 0 && (
-        <Banner tone="danger" message={t('wallet.adminPayouts.debtWarning')} />
+        <Banner tone="danger" message={t('adminPayouts.debtWarning')} />
       )}
       {payout.was_taken_over && (
-        <Banner
-          tone="danger"
-          message={t('wallet.adminPayouts.takeOverWarning')}
-        />
+        <Banner tone="danger" message={t('adminPayouts.takeOverWarning')} />
       )}
       {!isPayable ? (
         <Banner
@@ -40,7 +37,7 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
           message={t(
             payout.is_blocked
               ? 'refusals.payout_blocked'
-              : 'wallet.adminPayouts.stoppedWarning',
+              : 'adminPayouts.stoppedWarning',
           )}
         />
       ) : (
@@ -49,7 +46,7 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
           skeleton={<Skeleton rowCount={1} rowHeight={168} />}>
           {({account_no, holder_name, is_same_name}) => (
             <Card>
-              <Text variant="strong">{t('wallet.adminPayouts.payInto')}</Text>
+              <Text variant="strong">{t('adminPayouts.payInto')}</Text>
               <DetailRows
                 rows={[
                   {label: t('wallet.holderName'), value: holder_name},
@@ -61,7 +58,7 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
               {!is_same_name && (
                 <Banner
                   tone="pending"
-                  message={t('wallet.adminPayouts.nameWarning')}
+                  message={t('adminPayouts.nameWarning')}
                 />
               )}
             </Card>
@@ -74,7 +71,7 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
       />
       <Button
         variant="link"
-        title={t('wallet.adminPayouts.release')}
+        title={t('adminPayouts.release')}
         loading={release.isPending}
         onPress={() => release.mutate({payout_id: payout.id})}
       />

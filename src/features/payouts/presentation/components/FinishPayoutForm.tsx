@@ -62,13 +62,13 @@ export function FinishPayoutForm({
   return (
     <>
       <Tabs
-        label={t('wallet.adminPayouts.outcome')}
+        label={t('adminPayouts.outcome')}
         options={PAYOUT_DECISIONS.map(value => ({
           value,
           label:
             value === 'paid' && isStoppedSinceClaim
-              ? t('wallet.adminPayouts.alreadyPaid')
-              : t(`wallet.adminPayouts.decisions.${value}`),
+              ? t('adminPayouts.alreadyPaid')
+              : t(`adminPayouts.decisions.${value}`),
         }))}
         value={decision}
         onChange={setDecision}
@@ -78,7 +78,7 @@ export function FinishPayoutForm({
         form={form}
         name={name}
         label={t(labelKey)}
-        hint={t(`wallet.adminPayouts.hints.${decision}`)}
+        hint={t(`adminPayouts.hints.${decision}`)}
       />
       <Button
         variant={variant}
@@ -92,7 +92,7 @@ export function FinishPayoutForm({
             {label: payout.bank_name, value: formatMaskedAccount(payout)},
             {label: t(labelKey), value: values[name]},
           ]}
-          confirmTitle={t(`wallet.adminPayouts.confirm.${decision}`, {
+          confirmTitle={t(`adminPayouts.confirm.${decision}`, {
             amount: formatRupees(payout.amount_paise),
           })}
           confirmVariant={variant}

@@ -28,29 +28,29 @@ function NameDecision({
 
   const isUndecided = name_status === 'unconfirmed';
   const rows = [
-    {label: t('wallet.adminPayouts.name.agentName'), value: agentName},
+    {label: t('adminPayouts.name.agentName'), value: agentName},
     {label: t('wallet.holderName'), value: holder_name},
   ];
   return (
     <Card>
       <Text variant="strong">
-        {t(`wallet.adminPayouts.name.statuses.${name_status}`)}
+        {t(`adminPayouts.name.statuses.${name_status}`)}
       </Text>
       <DetailRows rows={rows} />
       {DECISIONS.filter(option => option !== name_status).map(option => (
         <Button
           key={option}
           variant={isUndecided && option === 'approved' ? 'primary' : 'link'}
-          title={t(`wallet.adminPayouts.name.decisions.${option}`)}
+          title={t(`adminPayouts.name.decisions.${option}`)}
           onPress={() => setDecision(option)}
         />
       ))}
       {isUndecided && (
-        <Text variant="small">{t('wallet.adminPayouts.name.hint')}</Text>
+        <Text variant="small">{t('adminPayouts.name.hint')}</Text>
       )}
       {decision && (
         <PinActionSheet
-          title={t(`wallet.adminPayouts.name.decisions.${decision}`)}
+          title={t(`adminPayouts.name.decisions.${decision}`)}
           rows={rows}
           confirmVariant={decision === 'approved' ? 'primary' : 'danger'}
           action={pin =>

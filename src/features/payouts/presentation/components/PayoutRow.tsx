@@ -26,7 +26,7 @@ export function PayoutRow({
       value={formatRupees(payout.amount_paise)}
       pill={{
         label: isOwnClaim
-          ? t('wallet.adminPayouts.yours')
+          ? t('adminPayouts.yours')
           : t(`wallet.payout.states.${payout.status}`),
         tone: STATE_TONES[payout.status],
       }}

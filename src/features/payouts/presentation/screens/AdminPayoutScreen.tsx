@@ -47,8 +47,8 @@ function QueueReasonBanner({
   return (
     <Banner
       tone="neutral"
-      title={t('wallet.adminPayouts.queuedTitle')}
-      message={t(`wallet.adminPayouts.queueReasons.${queue_reason}`)}
+      title={t('adminPayouts.queuedTitle')}
+      message={t(`adminPayouts.queueReasons.${queue_reason}`)}
     />
   );
 }

@@ -36,14 +36,14 @@ export function AdminPayoutsScreen() {
       label={t('wallet.status')}
       options={PAYOUT_QUEUES.map(value => ({
         value,
-        label: t(`wallet.adminPayouts.tabs.${value}`),
+        label: t(`adminPayouts.tabs.${value}`),
       }))}
       value={queue}
       onChange={setQueue}
     />
   );
   return (
-    <AppScreen title={t('wallet.adminPayouts.title')} layout="list">
+    <AppScreen title={t('adminPayouts.title')} layout="list">
       <QueueTab
         source={getPayoutQueueSource(queue)}
         isFinishedWork={queue === 'finished'}
@@ -57,8 +57,8 @@ export function AdminPayoutsScreen() {
         renderItem={payout => <QueueRow payout={payout} />}
         empty={{
           icon: REASON_ICONS.payout,
-          title: t('wallet.adminPayouts.emptyTitle'),
-          message: t('wallet.adminPayouts.emptyMessage'),
+          title: t('adminPayouts.emptyTitle'),
+          message: t('adminPayouts.emptyMessage'),
         }}
       />
     </AppScreen>

@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Banner, Card, DetailRows, ListRow, Section, Text} from '@components/ui';
-import {STATE_NAMES} from '@contract';
+import {getLabels} from '@contract';
 import {useProfile} from '@providers/profile.context';
-import {LanguageTabs} from '@shared/forms/LanguageTabs';
+import {AppLanguageButton} from '@shared/languages/AppLanguageButton';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
@@ -48,13 +48,13 @@ export function ProfileScreen({navigation, route}: RouteProps<'Profile'>) {
             {label: t('common.fields.pan'), value: profile.pan},
             {
               label: t('common.fields.state'),
-              value: STATE_NAMES[profile.state][language],
+              value: getLabels(language).states[profile.state],
             },
           ]}
         />
         {profile.role === 'retailer' && <DistributorRows />}
       </Card>
-      <LanguageTabs />
+      <AppLanguageButton />
       <Section title={t('profile.account')}>
         {route.params && (
           <Banner

@@ -28,10 +28,10 @@ export function RateCardScreen() {
   const shares = useLiveList(isDistributor ? DISTRIBUTOR_RATES_SOURCE : null);
   const settings = useBusinessSettings().data;
   const chargeNotes: Partial<Record<Service, string>> = {
-    dmt: t('admin.rates.transferCharge'),
+    dmt: t('rateCard.transferCharge'),
     pan:
       settings &&
-      t('admin.rates.panFee', {fee: formatRupees(settings.pan_fee_paise)}),
+      t('rateCard.panFee', {fee: formatRupees(settings.pan_fee_paise)}),
   };
 
   const renderSlab = (slab: CommissionSlab) => {
@@ -47,7 +47,7 @@ export function RateCardScreen() {
         <DetailRows rows={rows} />
         {share && (
           <Text variant="caption" tone="primary">
-            {t('admin.rates.share', {rate: describeSlabRate(share)})}
+            {t('rateCard.share', {rate: describeSlabRate(share)})}
           </Text>
         )}
       </View>
@@ -56,9 +56,9 @@ export function RateCardScreen() {
 
   return (
     <AppScreen title={t('dashboard.tiles.rateCard')}>
-      <Text variant="small">{t('admin.rates.introduction')}</Text>
+      <Text variant="small">{t('rateCard.introduction')}</Text>
       {isDistributor && (
-        <Text variant="small">{t('admin.rates.shareIntroduction')}</Text>
+        <Text variant="small">{t('rateCard.shareIntroduction')}</Text>
       )}
       {slabs.data && isDistributor && !shares.data && (
         <ErrorBanner error={shares.error} onRetry={shares.refetch} />

@@ -14,7 +14,7 @@ export function AdminTicketsScreen() {
   const {t} = useTranslation();
   const [status, setStatus] = useState<TicketStatus>('open');
   return (
-    <AppScreen title={t('support.adminTitle')} layout="list">
+    <AppScreen title={t('adminSupport.title')} layout="list">
       <QueueTab
         source={getTicketsByStatusSource(status)}
         isFinishedWork={status !== 'open'}
@@ -37,8 +37,8 @@ export function AdminTicketsScreen() {
         }
         empty={{
           icon: Headset,
-          title: t('support.adminEmptyTitle'),
-          message: t('support.adminEmptyMessage'),
+          title: t('adminSupport.emptyTitle'),
+          message: t('adminSupport.emptyMessage'),
         }}
       />
     </AppScreen>

@@ -1,4 +1,4 @@
-import type {books as english} from '../en/books';
+import type {books as english} from '../en/admin-books';
 
 export const books: typeof english = {
   title: 'हिसाब की जाँच',

@@ -1,0 +1,23 @@
+// Named imports only: a release build then evaluates a language at its first use.
+import {en} from './en';
+import {hi} from './hi';
+
+/** Each language by its ISO 639-1 code, in the picker's order. */
+const LOCALES = {
+  en: {name: 'English', englishName: 'English', loadLabels: () => en},
+  hi: {name: 'हिन्दी', englishName: 'Hindi', loadLabels: () => hi},
+};
+
+export type Language = keyof typeof LOCALES;
+export const LANGUAGES = Object.keys(LOCALES) as Language[];
+
+/** Returns the name of `language` in its own script and in English. */
+export function getLanguageNames(language: Language) {
+  const {name, englishName} = LOCALES[language];
+  return {name, englishName};
+}
+
+/** Returns the wording that the app and the server's documents share. */
+export function getLabels(language: Language): typeof en {
+  return LOCALES[language].loadLabels();
+}

@@ -1,0 +1,4 @@
+import * as agentSections from '../en';
+import * as adminSections from '../en/admin-index';
+
+export const en = {...agentSections, ...adminSections};
