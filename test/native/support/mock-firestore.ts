@@ -7,6 +7,7 @@ const OPERATORS = {
   '<': (actual, expected) => actual < expected,
   '!=': (actual, expected) => actual !== expected,
   '<=': (actual, expected) => actual <= expected,
+  '>': (actual, expected) => actual > expected,
   '>=': (actual, expected) => actual >= expected,
   in: (actual, expected) => expected.includes(actual),
   'array-contains': (actual, expected) => actual.includes(expected),
