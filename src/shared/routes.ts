@@ -16,6 +16,7 @@ import type {
   TransactionStatus,
 } from '@contract';
 
+import type {CustomerVisit} from './checkout/visit';
 import type {RetailerAlert} from './network/network.sources';
 
 /**
@@ -28,7 +29,7 @@ export interface RouteParams {
   Dashboard: undefined;
   Aeps: {service?: AepsService; biometric?: Biometric} | undefined;
   Enrolment: {service: Service};
-  Transfer: undefined;
+  Transfer: {visit: CustomerVisit} | undefined;
   MicroAtm: {amountPaise: number} | undefined;
   Recharge: undefined;
   Dth: undefined;
@@ -45,6 +46,8 @@ export interface RouteParams {
     account?: CustomerAccountData | null;
     /** Set by checkout: the status that the agent was shown while the customer was at the counter. */
     counterStatus?: TransactionStatus;
+    /** Set by a transfer's checkout. It includes this transaction. */
+    visit?: CustomerVisit;
   };
   Wallet: undefined;
   Topup: {amountPaise: number} | undefined;

@@ -64,6 +64,14 @@ export const transfer = {
   modes: {IMPS: 'IMPS · at once', NEFT: 'NEFT · 2 hours'},
   sendTo: 'To',
   account: 'Account',
+  visit: {
+    sendMore: 'Send more',
+    transferCount: 'Transfers so far',
+    cashTotal: 'Total cash',
+    cashTotalHint:
+      'It includes charges, and any cash that you have already taken.',
+    withEarlier: 'With earlier transfers',
+  },
   otpTitle: "Sender's OTP",
   useOtp: 'Use this OTP',
   refusals: {

@@ -65,6 +65,13 @@ export const transfer: typeof english = {
   modes: {IMPS: 'IMPS · तुरंत', NEFT: 'NEFT · 2 घंटे'},
   sendTo: 'किसे',
   account: 'खाता',
+  visit: {
+    sendMore: 'और भेजें',
+    transferCount: 'अब तक के ट्रांसफ़र',
+    cashTotal: 'कुल नकद',
+    cashTotalHint: 'इसमें शुल्क और पहले लिया हुआ नकद भी शामिल है।',
+    withEarlier: 'पिछले ट्रांसफ़र मिलाकर',
+  },
   otpTitle: 'भेजने वाले का OTP',
   useOtp: 'इस OTP से आगे बढ़ें',
   refusals: {

@@ -31,6 +31,19 @@ test('the same recipient and amount within two minutes is a duplicate', () => {
   expect(findDuplicateKind(INTENT, [TRANSACTION], [], NOW)).toBe('recent');
 });
 
+test.each([
+  ['success', null],
+  ['pending', 'open'],
+])(
+  'within a visit, repeating a transaction whose status is %s gives %s',
+  (status, expectedKind) => {
+    const intent = {...INTENT, visit: {transactionIds: [TRANSACTION.id]}};
+    expect(findDuplicateKind(intent, [{...TRANSACTION, status}], [], NOW)).toBe(
+      expectedKind,
+    );
+  },
+);
+
 test('a pending transaction is a duplicate after two minutes too', () => {
   const pending = {...TRANSACTION, status: 'pending', created_at: 0};
   expect(findDuplicateKind(INTENT, [pending], [], NOW)).toBe('open');

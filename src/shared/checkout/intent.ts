@@ -12,6 +12,7 @@ import {
 
 import type {PartnerStep} from './missing-step';
 import type {SavedReference} from './references.store';
+import type {CustomerVisit} from './visit';
 
 /** What a service screen passes to checkout. */
 export interface CheckoutIntent {
@@ -24,6 +25,8 @@ export interface CheckoutIntent {
   customerNumber?: string;
   /** Read back on the PIN sheet, above the amount. */
   rows?: ReceiptRow[];
+  /** The customer's earlier transactions. The receipt adds this one, and offers another. */
+  visit?: CustomerVisit;
   /** Calls the service's callable. `pin` is empty for services that require none. */
   send(credentials: {
     client_ref: string;
@@ -95,9 +98,12 @@ export function findDuplicateKind(
     return 'open';
   if (matches.some(match => match.status === 'success' && isUnfinished(match)))
     return 'unfinished';
+  // Within a visit, the agent has seen each result and has chosen to continue.
   const hasRecentSuccess = matches.some(
-    ({status, created_at}) =>
-      status === 'success' && now - created_at < DUPLICATE_WINDOW_MS,
+    ({id, status, created_at}) =>
+      status === 'success' &&
+      !intent.visit?.transactionIds.includes(id) &&
+      now - created_at < DUPLICATE_WINDOW_MS,
   );
   return hasRecentSuccess ? 'recent' : null;
 }

@@ -22,6 +22,7 @@ import {
 import {recordLastResult, useLastResultStore} from './last-result.store';
 import {useSavedReferences} from './references.store';
 import {type SubmissionStatus, useSubmission} from './useSubmission';
+import {addToVisit} from './visit';
 
 export type CheckoutStep =
   | 'duplicate'
@@ -85,6 +86,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
       transactionId: transaction.id,
       transaction,
       account,
+      visit: intent.visit && addToVisit(intent.visit, transaction),
       counterStatus: isLate ? 'pending' : transaction.status,
     });
   };

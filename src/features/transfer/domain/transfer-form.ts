@@ -10,6 +10,8 @@ import {
 export interface TransferSender {
   remitterId: string;
   mobile: string;
+  /** The transfers that preceded "Send more". */
+  earlierTransactionIds?: string[];
   remainingPaise: number;
   needsTransferOtp: boolean;
   needsBeneficiaryMobile: boolean;

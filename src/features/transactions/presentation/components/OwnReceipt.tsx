@@ -7,6 +7,7 @@ import {
   type TransactionResult,
 } from '@contract';
 import {useCashActions} from '@shared/cash/useCashActions';
+import type {CustomerVisit} from '@shared/checkout/visit';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {CallSenderButton} from '@shared/receipt/CallSenderButton';
 import {useAppNavigation} from '@shared/routes';
@@ -15,15 +16,21 @@ import {CashOutcome} from './CashOutcome';
 import {EnquiryOutcome} from './EnquiryOutcome';
 import {ReceiptDetails} from './ReceiptDetails';
 import {AnswerFooter, CheckoutFooter} from './ReceiptFooter';
+import {SendMoreSection} from './SendMoreSection';
 
 interface OwnReceiptProps {
   transaction: Transaction;
   /** The result with which checkout opened this receipt; `null` for any other receipt. */
   checkoutResult: TransactionResult | null;
+  visit: CustomerVisit | undefined;
 }
 
 /** The receipt as its agent sees it, with the cash and the buttons that record it. */
-export function OwnReceipt({transaction, checkoutResult}: OwnReceiptProps) {
+export function OwnReceipt({
+  transaction,
+  checkoutResult,
+  visit,
+}: OwnReceiptProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const cashActions = useCashActions(transaction);
@@ -65,6 +72,7 @@ export function OwnReceipt({transaction, checkoutResult}: OwnReceiptProps) {
           cashActions={cashActions}
         />
       )}
+      {visit && <SendMoreSection visit={visit} />}
       {(!isFresh || cashActions.answers.length > 0) && (
         <CallSenderButton transaction={transaction} />
       )}

@@ -36,6 +36,7 @@ export function ReceiptScreen({route}: RouteProps<'Receipt'>) {
     };
     return (
       <OwnReceipt
+        visit={route.params.visit}
         transaction={applyCashReport(current.data, report)}
         checkoutResult={callResult ? {transaction: callResult, account} : null}
       />

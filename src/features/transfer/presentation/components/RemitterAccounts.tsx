@@ -19,6 +19,7 @@ import {DeleteBeneficiarySheet} from './DeleteBeneficiarySheet';
 
 interface RemitterAccountsProps {
   mobile: string;
+  earlierTransactionIds: string[];
   remitter: RemitterSummary;
   steps: PartnerSteps;
 }
@@ -26,6 +27,7 @@ interface RemitterAccountsProps {
 /** The remitter's allowance and beneficiaries. Choosing one opens the amount. */
 export function RemitterAccounts({
   mobile,
+  earlierTransactionIds,
   remitter,
   steps,
 }: RemitterAccountsProps) {
@@ -37,6 +39,7 @@ export function RemitterAccounts({
   const sender: TransferSender = {
     remitterId: remitter.id,
     mobile,
+    earlierTransactionIds,
     remainingPaise: remitter.remaining_paise,
     needsTransferOtp: steps.transfer_otp,
     needsBeneficiaryMobile: steps.beneficiary_mobile,

@@ -73,7 +73,7 @@ export function RemitterEkycForm({
       />
       <PersonalDetailsFields form={form} />
       <ScanFooter
-        title={t('aeps.scan')}
+        title={t('aeps.fingerprint.scan')}
         proof={proof}
         submission={submission}
         missingInputText={hasConsent ? null : t('partnerSteps.consentMissing')}>

@@ -16,10 +16,15 @@ function getOtpCause({is_registered, has_lapsed}: RemitterLookup): OtpCause {
 interface RemitterViewProps {
   mobile: string;
   lookup: RemitterLookup;
+  earlierTransactionIds: string[];
 }
 
 /** The remitter's accounts or the OTP step that opens them, and the registration of a mobile's new holder. */
-export function RemitterView({mobile, lookup}: RemitterViewProps) {
+export function RemitterView({
+  mobile,
+  lookup,
+  earlierTransactionIds,
+}: RemitterViewProps) {
   const {t} = useTranslation();
   const {remitter, is_registered, steps} = lookup;
   const [isNewHolder, setIsNewHolder] = useState(false);
@@ -50,7 +55,12 @@ export function RemitterView({mobile, lookup}: RemitterViewProps) {
         <RemitterEkycForm remitter={remitter} steps={steps} />
       )}
       {remitter && !remitter.needs_ekyc && (
-        <RemitterAccounts mobile={mobile} remitter={remitter} steps={steps} />
+        <RemitterAccounts
+          mobile={mobile}
+          earlierTransactionIds={earlierTransactionIds}
+          remitter={remitter}
+          steps={steps}
+        />
       )}
       {!remitter && (
         <RemitterOtpStep

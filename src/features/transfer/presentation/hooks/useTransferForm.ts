@@ -46,6 +46,10 @@ export function useTransferForm(
       amountPaise,
       chargePaise: computeTransferCharge(amountPaise),
       customerNumber: beneficiary.account_last4,
+      visit: {
+        mobile: sender.mobile,
+        transactionIds: sender.earlierTransactionIds ?? [],
+      },
       rows: [
         {label: t('transfer.sendTo'), value: beneficiary.name},
         {

@@ -5,6 +5,7 @@ import {Field} from '@components/form';
 import {Banner, Button, DetailRows} from '@components/ui';
 import {computeTransferCharge, formatRupees, TRANSFER_MODES} from '@contract';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
+import {useVisitTotal} from '@shared/checkout/useVisitTotal';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {AmountField} from '@shared/forms/AmountField';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
@@ -17,19 +18,26 @@ import {useTransferForm} from '../hooks/useTransferForm';
 
 const PRESETS_PAISE = [50_000, 100_000, 200_000, 300_000, 500_000];
 
-function ChargeRows({amountPaise}: {amountPaise: number}) {
+interface ChargeRowsProps {
+  amountPaise: number;
+  /** The cash for the transfers that preceded "Send more". */
+  earlierCashPaise: number;
+}
+
+function ChargeRows({amountPaise, earlierCashPaise}: ChargeRowsProps) {
   const {t} = useTranslation();
   const chargePaise = computeTransferCharge(amountPaise);
+  const cashPaise = amountPaise + chargePaise;
+  const rows = [
+    {label: t('checkout.charge'), value: formatRupees(chargePaise)},
+    {label: t('checkout.cashToCollect'), value: formatRupees(cashPaise)},
+  ];
+  const totalRow = {
+    label: t('transfer.visit.withEarlier'),
+    value: formatRupees(earlierCashPaise + cashPaise),
+  };
   return (
-    <DetailRows
-      rows={[
-        {label: t('checkout.charge'), value: formatRupees(chargePaise)},
-        {
-          label: t('checkout.cashToCollect'),
-          value: formatRupees(amountPaise + chargePaise),
-        },
-      ]}
-    />
+    <DetailRows rows={earlierCashPaise > 0 ? [...rows, totalRow] : rows} />
   );
 }
 
@@ -37,13 +45,17 @@ export function TransferAmountScreen({route}: RouteProps<'TransferAmount'>) {
   const {t} = useTranslation();
   const {sender, beneficiary} = route.params;
   const transfer = useTransferForm(sender, beneficiary);
+  const visitTotal = useVisitTotal(sender.earlierTransactionIds);
   const remaining = formatRupees(sender.remainingPaise);
 
   const footer = (
     <>
       <ErrorBanner error={transfer.error} />
       {transfer.amountPaise !== undefined && (
-        <ChargeRows amountPaise={transfer.amountPaise} />
+        <ChargeRows
+          amountPaise={transfer.amountPaise}
+          earlierCashPaise={visitTotal.cashPaise}
+        />
       )}
       <Button
         title={t('common.continue')}

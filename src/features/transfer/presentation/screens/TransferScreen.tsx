@@ -9,22 +9,27 @@ import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 import {QueryView} from '@shared/layout/QueryView';
 import {ServiceScreen} from '@shared/layout/ServiceScreen';
+import {TransferTotalCard} from '@shared/receipt/TransferTotalCard';
+import type {RouteProps} from '@shared/routes';
 
 import {RemitterView} from '../components/RemitterView';
 
 const mobileFormSchema = z.object({mobile: mobileSchema});
 
 /** Looks the remitter up as soon as the mobile number is complete. */
-export function TransferScreen() {
+export function TransferScreen({route}: RouteProps<'Transfer'>) {
   const {t} = useTranslation();
-  const form = useSchemaForm(mobileFormSchema, {mobile: ''});
+  const visit = route.params?.visit;
+  const form = useSchemaForm(mobileFormSchema, {mobile: visit?.mobile ?? ''});
   const input = mobileFormSchema.safeParse(form.watch()).data ?? null;
   const lookup = useCallQuery('lookUpRemitter', input);
+  const earlierTransactionIds =
+    visit && visit.mobile === input?.mobile ? visit.transactionIds : [];
 
   return (
     <ServiceScreen service="dmt" title={t('services.dmt')}>
       <TextField
-        autoFocus
+        autoFocus={!visit}
         form={form}
         name="mobile"
         kind="mobile"
@@ -34,13 +39,20 @@ export function TransferScreen() {
           mobileSchema.safeParse(text).success && Keyboard.dismiss()
         }
       />
+      <TransferTotalCard transactionIds={earlierTransactionIds} />
       <ErrorBanner
         error={lookup.data && lookup.error}
         onRetry={lookup.refetch}
       />
       {input && (
         <QueryView key={input.mobile} query={lookup}>
-          {data => <RemitterView mobile={input.mobile} lookup={data} />}
+          {data => (
+            <RemitterView
+              mobile={input.mobile}
+              lookup={data}
+              earlierTransactionIds={earlierTransactionIds}
+            />
+          )}
         </QueryView>
       )}
     </ServiceScreen>
