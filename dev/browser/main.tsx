@@ -1,5 +1,6 @@
 import './fonts.css';
 import './preview.css';
+import './system-fonts.css';
 
 import {browserLocalPersistence} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
@@ -28,7 +29,8 @@ declare global {
 }
 
 // A phone has its fonts offline; a browser would fetch each at its first use.
-document.fonts.forEach(font => font.load());
+// Those of `system-fonts.css` are too many to fetch on every page.
+document.fonts.forEach(font => font.family !== 'Roboto' && font.load());
 
 const devices = createBrowserDevices();
 const waitForStartup = startApp(devices, () => {

@@ -1,8 +1,16 @@
 import {expect} from '@playwright/test';
 import axe from 'axe-core';
 
+import {LANGUAGES} from '@contract';
+
 const NARROW_VIEWPORT = {width: 320, height: 640};
 const SCREENSHOT_DELAY_MS = 350;
+
+const {SCREENSHOTS, TEXT_SCALE} = process.env;
+const SCREENSHOT_LANGUAGES = (
+  SCREENSHOTS === '1' ? 'hi,en' : SCREENSHOTS
+)?.split(',');
+const MAX_TEXT_SIZE_PX = 64;
 
 const AXE_OPTIONS = {
   resultTypes: ['violations'],
@@ -55,22 +63,51 @@ async function listSeriousViolations(page) {
     .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`);
 }
 
-async function saveScreenshots(page, name, viewports) {
-  for (const language of ['hi', 'en']) {
-    await page.evaluate(value => window.khidkiDev.setLanguage(value), language);
+/** Imitates a phone's font size setting, which react-native-web ignores. */
+function buildTextScaleCss(textScale) {
+  const sizes = Array.from({length: MAX_TEXT_SIZE_PX}, (_, index) => index + 1);
+  const rules = ['font-size', 'line-height'].flatMap(property =>
+    sizes.map(
+      size =>
+        `#phone [style*="${property}: ${size}px"] {${property}: ${size * textScale}px !important}`,
+    ),
+  );
+  return rules.join('\n');
+}
+
+async function switchLanguage(page, language) {
+  await page.evaluate(value => window.khidkiDev.setLanguage(value), language);
+  await page.evaluate(waitForLayout);
+  await page.evaluate(() => document.fonts.ready);
+}
+
+async function auditLanguages(page, name, viewports) {
+  const style = await page.addStyleTag({
+    content: buildTextScaleCss(Number(TEXT_SCALE ?? 1)),
+  });
+  for (const language of SCREENSHOT_LANGUAGES) {
+    expect(LANGUAGES, 'each language in SCREENSHOTS').toContain(language);
+    await switchLanguage(page, language);
     for (const viewport of viewports) {
+      const variantName = `${name}.${language}.${viewport.width}`;
       await page.setViewportSize(viewport);
       await page.waitForTimeout(SCREENSHOT_DELAY_MS);
-      await page.screenshot({
-        path: `build/screenshots/${name}.${language}.${viewport.width}.png`,
-      });
+      await page.screenshot({path: `build/screenshots/${variantName}.png`});
+      expect
+        .soft(
+          await page.evaluate(listOverflowingTexts),
+          `overflow of ${variantName}`,
+        )
+        .toEqual([]);
     }
   }
+  await style.evaluate(element => element.remove());
+  await switchLanguage(page, 'en');
 }
 
 /**
- * Fails on a serious accessibility finding, or on text that overflows a narrow phone.
- * With `SCREENSHOTS=1`, it also saves the screen at both sizes in both languages.
+ * Fails on a serious accessibility finding, or on text that overflows a narrow phone. For each
+ * language in `SCREENSHOTS`, it also saves the screen and checks overflow, at both sizes and `TEXT_SCALE`.
  */
 export async function auditScreen(page, name) {
   const viewport = page.viewportSize();
@@ -85,6 +122,6 @@ export async function auditScreen(page, name) {
     .toEqual([]);
   await page.setViewportSize(viewport);
 
-  if (process.env.SCREENSHOTS)
-    await saveScreenshots(page, name, [NARROW_VIEWPORT, viewport]);
+  if (SCREENSHOTS)
+    await auditLanguages(page, name, [NARROW_VIEWPORT, viewport]);
 }

@@ -2,7 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {version} from '../../../package.json';
 import {getNetInfoState} from './library-modules';
-import {startProcess} from './runtime';
+import {readUnevaluatedCode, startProcess} from './runtime';
 import {
   getAccessibleName,
   listScreenProps,
@@ -21,7 +21,7 @@ const matchesName = (node, name) =>
     ? name.test(getAccessibleName(node))
     : getAccessibleName(node) === name;
 
-function createPhone() {
+export function createPhone() {
   const device = {
     languageCodes: ['en'],
     appVersion: version,
@@ -72,6 +72,8 @@ function createPhone() {
     errors,
     waitUntil,
     readScreen: () => readScreen(appProcess.viewTree.root),
+    readUnevaluatedCode: () =>
+      readUnevaluatedCode(appProcess.evaluatedModuleIds),
     getNavigation: () =>
       listScreenProps(appProcess.viewTree.root)[0].navigation,
     getRouteName: () =>

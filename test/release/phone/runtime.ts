@@ -9,14 +9,19 @@ import {createNetworkingModules} from './networking';
 import {createStorageModules} from './storage-modules';
 import {createViewTree} from './view-tree';
 
-const BUNDLE_PATH = process.env.KHIDKI_RELEASE_BUNDLE;
 const ERROR_LOG_LEVEL = 3;
 const FRAME_MS = 16;
 const ROOT_TAG = 1;
+/** `__d(factory,id,dependencies);` */
+const MODULE_DEFINITION = /^__d\([^]*?\},(\d+),(?:\[[\w,]*\]|\{"0".*\})\);\n/gm;
 
-const bundle = new vm.Script(readFileSync(BUNDLE_PATH, 'utf8'), {
-  filename: BUNDLE_PATH,
-});
+let compiledBundle;
+
+function compileBundle() {
+  const filename = process.env.KHIDKI_RELEASE_BUNDLE;
+  compiledBundle ??= new vm.Script(readFileSync(filename, 'utf8'), {filename});
+  return compiledBundle;
+}
 
 /** What V8 has and this version of Hermes lacks. */
 const MISSING_IN_HERMES = [
@@ -67,6 +72,33 @@ function createWorkletHost() {
         name === 'getStaticFeatureFlag' ? flagGetter : () => ({}),
     },
   );
+}
+
+/** Returns the ids of the evaluated modules, which it collects by wrapping Metro's `__d`. */
+function trackEvaluatedModules(context) {
+  const moduleIds = new Set();
+  let defineModule;
+  const defineTrackedModule = (factory, moduleId, dependencies) => {
+    const trackedFactory = (...parameters) => {
+      moduleIds.add(moduleId);
+      factory(...parameters);
+    };
+    defineModule(trackedFactory, moduleId, dependencies);
+  };
+  Object.defineProperty(context, '__d', {
+    get: () => defineTrackedModule,
+    set: value => (defineModule = value),
+  });
+  return moduleIds;
+}
+
+/** Returns the code of the bundle's modules that are not in `evaluatedModuleIds`. */
+export function readUnevaluatedCode(evaluatedModuleIds) {
+  const source = readFileSync(process.env.KHIDKI_RELEASE_BUNDLE, 'utf8');
+  return [...source.matchAll(MODULE_DEFINITION)]
+    .filter(([, moduleId]) => !evaluatedModuleIds.has(Number(moduleId)))
+    .map(([code]) => code)
+    .join('');
 }
 
 /** Starts one process of the app on `device`. Every logged or thrown error goes to `reportError`. */
@@ -120,11 +152,18 @@ export function startProcess(device, reportError) {
   for (const name of MISSING_IN_HERMES)
     vm.runInContext(`delete ${name}`, context);
 
-  bundle.runInContext(context);
+  const evaluatedModuleIds = trackEvaluatedModules(context);
+  compileBundle().runInContext(context);
   context.RN$AppRegistry.runApplication(appName, {
     rootTag: ROOT_TAG,
     initialProps: {},
     fabric: true,
   });
-  return {viewTree, emit, dropConnections, kill: () => lifetime.abort()};
+  return {
+    viewTree,
+    evaluatedModuleIds,
+    emit,
+    dropConnections,
+    kill: () => lifetime.abort(),
+  };
 }
