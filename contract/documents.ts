@@ -1,7 +1,7 @@
-/** A file that a callable generates, and that the app saves or shares. */
+/** A generated file that the app saves or shares. */
 export interface DocumentFile {
   /** A file name with its extension. */
   name: string;
-  mime_type: 'application/pdf' | 'text/csv';
+  mime_type: 'application/pdf' | 'image/png' | 'text/csv';
   base64: string;
 }

@@ -56,6 +56,7 @@ export * from './money/financial-year';
 export * from './money/journal-sums';
 export * from './money/slab-rates';
 export * from './receipt/describe';
+export * from './receipt/speech';
 export * from './records/earnings';
 export * from './records/format-1-cash';
 export * from './records/journal';

@@ -63,7 +63,16 @@ const receipt: ReceiptLabels = {
     'If your account was debited, your bank must refund it within 5 days.',
   refundOtpNote:
     'This transfer failed. For your refund, come to this shop with your mobile.',
-  footer: 'Served with Khidki',
+  footer: 'A service of {{company}}',
+  spoken: {
+    withdrawn: '{{amount}} withdrawn.',
+    paid: '{{service}} of {{amount}} was successful.',
+    enquired: '{{service}} is done.',
+    pending: '{{service}} is pending. The result has not come yet.',
+    failed: '{{service}} failed.',
+    reversed: '{{service}} was reversed.',
+    test: 'The result will be spoken in this voice.',
+  },
 };
 
 export const en = {

@@ -63,7 +63,16 @@ export const hi: typeof en = {
     bankRefundNote: 'अगर खाते से पैसे कटे हैं, तो आपके बैंक को 5 दिन में लौटाने होंगे।',
     refundOtpNote:
       'यह ट्रांसफ़र असफल रहा। रिफ़ंड के लिए अपना मोबाइल लेकर इस दुकान पर आएँ।',
-    footer: 'खिड़की की सेवा',
+    footer: '{{company}} की सेवा',
+    spoken: {
+      withdrawn: '{{amount}} निकाले गए।',
+      paid: '{{service}}। {{amount}} का लेन-देन सफल रहा।',
+      enquired: '{{service}} का काम हो गया।',
+      pending: '{{service}} का नतीजा अभी नहीं आया है।',
+      failed: '{{service}}। यह लेन-देन नहीं हो पाया।',
+      reversed: '{{service}}। यह लेन-देन वापस हो गया।',
+      test: 'नतीजा इसी आवाज़ में सुनाया जाएगा।',
+    },
   },
   certificate: {
     title: 'सत्यापन प्रमाणपत्र',

@@ -1,6 +1,7 @@
 import type {BillSystemMark, BillSystemMarks} from '../features/bills';
 import {formatIst, formatMaskedNumber, formatRupees} from '../format';
 import {getLabels, type Language} from '../locales';
+import {DEFAULT_BUSINESS_SETTINGS} from '../records/settings';
 import {getTotalPaise, getWalletEffect, SERVICE_DESCRIPTORS} from '../services';
 import {
   type CustomerAccountData,
@@ -9,6 +10,7 @@ import {
   isFailedStatus,
   type Transaction,
 } from '../records/transaction';
+import {fillTemplate} from './fill-template';
 
 export interface ReceiptRow {
   label: string;
@@ -29,13 +31,14 @@ export interface ReceiptDescription {
   /** Free text lines after the rows. */
   notes: string[];
   footer: string;
-  /** Drawn on the screen, the image and the PDF; a slip has text only. */
+  /** Drawn on the screen, the image and the PDF; a slip omits it. */
   mark?: BillSystemMark;
 }
 
 export interface ReceiptSource {
   transaction: Transaction;
   shopName: string;
+  companyName?: string;
   account?: CustomerAccountData | null;
   billMarks?: BillSystemMarks | null;
 }
@@ -120,6 +123,16 @@ function selectMark({
   return status === 'success' ? billMarks?.assurance : billMarks?.brand;
 }
 
+/** Returns the last line of a receipt, which names the company that runs the network. */
+export function describeReceiptFooter(
+  language: Language,
+  companyName = DEFAULT_BUSINESS_SETTINGS.company_name,
+): string {
+  return fillTemplate(getLabels(language).receipt.footer, {
+    company: companyName,
+  });
+}
+
 /** Describes the customer's receipt. It never includes commission or the wallet. */
 export function describeReceipt(
   source: ReceiptSource,
@@ -142,7 +155,7 @@ export function describeReceipt(
       listChargeRows(transaction, language),
     ].filter(rows => rows.length > 0),
     notes: listNotes(source, language),
-    footer: labels.footer,
+    footer: describeReceiptFooter(language, source.companyName),
     mark: selectMark(source),
   };
 }

@@ -20,4 +20,13 @@ export interface ReceiptLabels {
   bankRefundNote: string;
   refundOtpNote: string;
   footer: string;
+  /** Sentences that the phone speaks to the customer. */
+  spoken: Record<
+    | 'withdrawn'
+    | 'paid'
+    | 'enquired'
+    | Exclude<DisplayStatus, 'success'>
+    | 'test',
+    string
+  >;
 }

@@ -13,6 +13,7 @@ import {addPeripherals, standInRadio} from './stand-in-radio';
 import {standInReader} from './stand-in-reader';
 import {standInReaderDriver} from './stand-in-reader-driver';
 import {standInScanner} from './stand-in-scanner';
+import {standInSpeech} from './stand-in-speech';
 import {defineSwitch} from './switches';
 
 const getDriverState = defineSwitch('card_reader_driver', [
@@ -33,6 +34,7 @@ export function createBrowserDevices(): Devices {
     photoCache: browserPhotoCache,
     documents: browserDocuments,
     files: browserFiles,
+    speech: standInSpeech,
     views: browserViews,
     appVersion: version,
     getDeviceDetails: async () => ({

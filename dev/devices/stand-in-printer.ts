@@ -1,5 +1,6 @@
+import {decodePictureSlip, isPictureSlip} from './decode-picture-slip';
 import {decodeSlip} from './decode-slip';
-import {recordDeviceEvent} from './events';
+import {PICTURE_EVENT_PREFIX, recordDeviceEvent} from './events';
 import type {StandInPeripheral} from './stand-in-radio';
 import {defineSwitch} from './switches';
 
@@ -25,7 +26,11 @@ export const standInPrinter: StandInPeripheral = {
     const receivedBytes: number[] = [];
     let idleTimer: ReturnType<typeof setTimeout>;
     const recordSlip = () =>
-      recordDeviceEvent(decodeSlip(receivedBytes).join('\n').trimEnd());
+      recordDeviceEvent(
+        isPictureSlip(receivedBytes)
+          ? PICTURE_EVENT_PREFIX + decodePictureSlip(receivedBytes)
+          : decodeSlip(receivedBytes).join('\n').trimEnd(),
+      );
     return packet => {
       receivedBytes.push(...packet);
       clearTimeout(idleTimer);

@@ -12,9 +12,10 @@ import type {StandInContext} from './network';
 
 export interface SmsMessage {
   mobile: string;
-  purpose: OtpPurpose | NoticePurpose | 'partner';
-  /** Empty in a notice. */
+  purpose: OtpPurpose | NoticePurpose | 'partner' | 'receipt';
+  /** Empty in a notice or a receipt. */
   code: string;
+  text?: string;
   sent_at: number;
 }
 
@@ -41,6 +42,18 @@ export function createStandInSms({db, clock}: StandInContext): SmsPartner {
   return {
     async sendBillConfirmation(message) {
       await billSmsCollection(db).add(message);
+    },
+    async sendReceipt({mobile, text}) {
+      // Its own document, so that it never replaces an unread OTP.
+      await smsCollection(db)
+        .doc(`${mobile}-receipt`)
+        .set({
+          mobile,
+          purpose: 'receipt',
+          code: '',
+          text,
+          sent_at: clock.now(),
+        });
     },
     sendOtp: deliverMessage,
     sendNotice: notice => deliverMessage({...notice, code: ''}),

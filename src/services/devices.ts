@@ -7,6 +7,7 @@ import type {FileService} from './files/files.types';
 import type {FingerprintModule} from './fingerprint/fingerprint.types';
 import type {LocationService} from './location/location.types';
 import type {PhotoCache, PhotoPicker} from './photos/photos.types';
+import type {SpeechEngine} from './speech/speech.types';
 import type {NativeViews} from './views/views.types';
 
 /** Everything that the app needs from the phone. The entry file passes it to `App`. */
@@ -21,6 +22,7 @@ export interface Devices {
   photoCache: PhotoCache;
   documents: DocumentPicker;
   files: FileService;
+  speech: SpeechEngine;
   views: NativeViews;
   /** The version name of this build. */
   appVersion: string;

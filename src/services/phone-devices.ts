@@ -13,6 +13,7 @@ import {nativeFingerprintService} from './fingerprint/specs/NativeFingerprintSer
 import {createPhoneLocation} from './location/location.adapter';
 import {phonePhotoCache} from './photos/photo-cache.adapter';
 import {phonePhotos} from './photos/photos.adapter';
+import {phoneSpeech} from './speech/speech.adapter';
 import {AndroidDayDialog} from './views/day-dialog.adapter';
 import {IosDayModal} from './views/day-modal.adapter';
 import {Gradient} from './views/gradient.adapter';
@@ -53,6 +54,7 @@ export function createPhoneDevices(): Devices {
     photoCache: phonePhotoCache,
     documents: phoneDocuments,
     files: phoneFiles,
+    speech: phoneSpeech,
     views: {
       Gradient,
       DayPicker: Platform.OS === 'android' ? AndroidDayDialog : IosDayModal,

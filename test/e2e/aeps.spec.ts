@@ -29,7 +29,8 @@ test('a withdrawal says to give the cash and credits amount and commission', asy
 
 test('the receipt is shared as a PNG', async ({app}) => {
   await submitWithdrawal(app);
-  const {content} = await app.download('Share');
+  await app.tap('Share');
+  const {content} = await app.download('Share picture');
   expect(content.subarray(1, 4).toString()).toBe('PNG');
 });
 

@@ -36,7 +36,8 @@ test("a chosen day's drawer and wallet figures add up", async ({
 test("today's day close is shared as an image", async ({app, server}) => {
   await app.signIn(await server.createUser());
   await app.tap('Day close');
-  const {name} = await app.download('Share');
+  await app.tap('Share');
+  const {name} = await app.download('Share picture');
   expect(name).toMatch(/^day-close-\d{4}-\d\d-\d\d\.png$/);
 });
 

@@ -35,11 +35,12 @@ test.describe('PAN form', {tag: '@pan'}, () => {
     await app.auditScreen('pan-pin');
     await payPanFee(app, agent);
     await app.expectText('Collect ₹107');
+    await app.auditScreen('pan-receipt');
+    await app.tap('Share');
     const {content} = await app.download('Download PDF');
     expect(readPdfText(content)).toMatch(
       /₹107.*Sample Applicant.*Form 93 Acknowledgement \d{15}/,
     );
-    await app.auditScreen('pan-receipt');
   });
 
   test('a correction is submitted as CR-01', async ({app}) => {

@@ -12,6 +12,7 @@ const REFUSED_CALLS = [
   ['undoCashAnswer', 'not_found', OTHER_USERS],
   ['checkTransaction', 'not_found', OTHER_USERS],
   ['getReceiptPdf', 'not_found', OTHER_USERS],
+  ['sendReceiptSms', 'not_found', OTHER_USERS],
   ['checkPanApplication', 'not_found', OTHER_USERS],
   ['finishMatmTxn', 'not_found', OTHER_AGENTS],
   ['getBillComplaint', 'not_found', OTHER_USERS],

@@ -39,6 +39,7 @@ const PEAK_HOURLY_CALLS = {
   submitPan: 15,
   getPhoto: 240,
   getReceiptPdf: 120,
+  sendReceiptSms: 120,
   getStatementPdf: 30,
   getStatementCsvChunk: 150,
   getCertificatePdf: 5,

@@ -1,6 +1,7 @@
 import {formatRupees} from '@contract';
 
-import {useDeviceEvents} from '../../devices/events';
+import {PICTURE_EVENT_PREFIX, useDeviceEvents} from '../../devices/events';
+import {useUtterances} from '../../devices/stand-in-speech';
 import {setSwitch, useDeviceSwitches} from '../../devices/switches';
 import type {Ports} from '../../environment';
 import type {PartnerRecord} from '../../partners/network';
@@ -23,6 +24,7 @@ export function DevPanel({ports}: {ports: Ports}) {
     useDevState(ports);
   const deviceSwitches = useDeviceSwitches();
   const lastDeviceEvent = useDeviceEvents(state => state.events.at(-1));
+  const {utterances} = useUtterances();
 
   return (
     <>
@@ -33,9 +35,9 @@ export function DevPanel({ports}: {ports: Ports}) {
       <h2>SMS inbox</h2>
       <ul>
         {messages.length === 0 && <li>No messages</li>}
-        {messages.map(({mobile, purpose, code}) => (
-          <li key={mobile}>
-            {mobile} · {purpose} <b>{code}</b>
+        {messages.map(({mobile, purpose, code, text}) => (
+          <li key={`${mobile}/${purpose}`}>
+            {mobile} · {purpose} <b>{code}</b> {text}
           </li>
         ))}
       </ul>
@@ -86,7 +88,23 @@ export function DevPanel({ports}: {ports: Ports}) {
           onChange={value => setSwitch(name, value)}
         />
       ))}
-      <pre data-testid="device-event">{lastDeviceEvent}</pre>
+      <pre data-testid="device-event">
+        {lastDeviceEvent?.startsWith(PICTURE_EVENT_PREFIX) ? (
+          <img alt="Printed slip" width={256} src={lastDeviceEvent} />
+        ) : (
+          lastDeviceEvent
+        )}
+      </pre>
+
+      <h2>Spoken aloud</h2>
+      <ul>
+        {utterances.length === 0 && <li>Silence</li>}
+        {utterances.map((utterance, index) => (
+          <li key={index} data-testid="utterance">
+            {utterance}
+          </li>
+        ))}
+      </ul>
     </>
   );
 }

@@ -130,6 +130,8 @@ export function renderCertificatePdf(
       );
       drawCentered(pdf, title, brandBottom + 16, {
         size: 34,
+        minSize: 20,
+        maxLines: 1,
         weight: 'bold',
         color: PDF_COLORS.deep,
       });

@@ -21,6 +21,7 @@ import {PAGE_MARGIN, PDF_COLORS} from './theme';
 
 const TILE = {height: 46, padding: 8, gap: 8};
 const SECTION_GAP = 14;
+const PAGE_NUMBER_WIDTH = 48;
 
 interface StatementContent {
   shopName: string;
@@ -90,14 +91,17 @@ function drawTotalTiles(
   tiles.forEach(([label, value], index) => {
     const x = PAGE_MARGIN + index * (width + TILE.gap);
     pdf.canvas.roundedRect(x, top, width, TILE.height, 6).fill(PDF_COLORS.tint);
-    const box = {x: x + TILE.padding, width: width - 2 * TILE.padding};
+    const box = {
+      x: x + TILE.padding,
+      width: width - 2 * TILE.padding,
+      maxLines: 1,
+      minSize: 6,
+    };
     const y = drawText(pdf, label, {...box, y: top + TILE.padding, size: 8});
     drawText(pdf, value, {
       ...box,
       y,
       size: 14,
-      minSize: 8,
-      maxLines: 1,
       weight: 'bold',
     });
   });
@@ -117,7 +121,11 @@ function drawPageFooters(pdf: Pdf, generatedAt: number, language: Language) {
   };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     pdf.canvas.switchToPage(pageIndex);
-    drawText(pdf, `${labels.footer} ${labels.generatedAt} ${time}`, box);
+    drawText(pdf, `${labels.footer} ${labels.generatedAt} ${time}`, {
+      ...box,
+      width: box.width - PAGE_NUMBER_WIDTH,
+      maxLines: 2,
+    });
     drawText(pdf, `${pageIndex + 1} / ${pageCount}`, {...box, align: 'right'});
   }
 }

@@ -1,3 +1,5 @@
+import type {Language} from '@contract';
+
 export const OTP_PURPOSES = [
   'remitter_access',
   'transfer',
@@ -31,6 +33,15 @@ export const NOTICE_PURPOSES = [
 export type NoticePurpose = (typeof NOTICE_PURPOSES)[number];
 
 export interface SmsPartner {
+  /**
+   * Delivers a customer's receipt under the template registered for `language`.
+   * It must not store or log `mobile`.
+   */
+  sendReceipt(message: {
+    mobile: string;
+    language: Language;
+    text: string;
+  }): Promise<void>;
   /** Tells a customer the result of their bill payment. After an error it is repeated twice. */
   sendBillConfirmation(message: BillConfirmationMessage): Promise<void>;
   /**

@@ -1,6 +1,8 @@
 export const documents = {
   saveFile: 'Download {{fileFormat}}',
   shareFile: 'Share {{fileFormat}}',
+  savePicture: 'Download picture',
+  sharePicture: 'Share picture',
   savedToDownloads: 'Saved in Downloads: {{name}}',
   savedToFiles: 'Saved in the Files app: {{name}}',
   saveFailed:

@@ -6,6 +6,25 @@ export const receipt = {
   sameCustomer: 'Same customer',
   bankCode: 'Code {{code}}',
   inReview: 'Our back office is following this up with the provider.',
+  nextCustomer: 'Next customer',
+  language: 'Receipt language',
+  keepLanguage: 'Use this language for every receipt',
+  sms: {
+    title: 'Send by SMS',
+    mobile: "Customer's mobile",
+    hint: 'The number is not saved. The SMS never shows a balance.',
+    send: 'Send SMS',
+    sent: 'SMS sent to {{mobile}}.',
+  },
+  speech: {
+    title: 'Receipts and voice',
+    hint: 'Choose the language that your customers read and hear.',
+    enable: 'Speak each result aloud',
+    speak: 'Speak the result',
+    test: 'Test the voice',
+    noVoice:
+      "This phone cannot speak {{languageName}}. Add that voice in the phone's settings, under Text-to-speech.",
+  },
   enquiry: {
     balance: "The customer's bank balance",
     done: {title: 'Enquiry done', message: 'The bank sent no balance.'},

@@ -3,6 +3,8 @@ import type {documents as english} from '../en/documents';
 export const documents: typeof english = {
   saveFile: '{{fileFormat}} डाउनलोड',
   shareFile: '{{fileFormat}} भेजें',
+  savePicture: 'फ़ोटो डाउनलोड',
+  sharePicture: 'फ़ोटो भेजें',
   savedToDownloads: 'डाउनलोड फ़ोल्डर में सेव हुई: {{name}}',
   savedToFiles: 'फ़ाइल्स ऐप में सेव हुई: {{name}}',
   saveFailed:

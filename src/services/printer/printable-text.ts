@@ -1,10 +1,20 @@
-import {normalizeLine, normalizeTyped} from '@contract';
+import {
+  normalizeLine,
+  normalizeTyped,
+  type ReceiptDescription,
+} from '@contract';
 
-import {romanizeText} from './romanize';
+/** The blocks of scripts other than Latin, without punctuation, symbols and emoji. */
+const NON_LATIN_CHARACTER = /[\u0370-\u1cff\u2e80-\ud7ff]/;
+
+/** Whether `receipt` has a script that a thermal printer has no font for. */
+export function needsPictureSlip(receipt: ReceiptDescription): boolean {
+  return NON_LATIN_CHARACTER.test(JSON.stringify({...receipt, mark: null}));
+}
 
 /** Converts `text` to one line of printable ASCII, so that it can never act as a printer command. */
 export function toPrintableText(text: string): string {
-  return romanizeText(normalizeTyped(normalizeLine(text)))
+  return normalizeTyped(normalizeLine(text))
     .replace(/[₹₨]/g, 'Rs.')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')

@@ -1,12 +1,9 @@
-import type {ReceiptDescription} from '@contract';
 import type {
   BluetoothRadio,
   GattProfile,
 } from '@services/bluetooth/bluetooth.types';
 import {openLink} from '@services/bluetooth/open-link';
 import {sleep} from '@services/bluetooth/timing';
-
-import {encodeSlip} from './encode-slip';
 
 /** Lets the last packets leave the phone's buffer, which a disconnect discards. */
 const FLUSH_DELAY_MS = 500;
@@ -31,13 +28,12 @@ export const PRINTER_PROFILES: GattProfile[] = [
   },
 ];
 
-/** Connects, prints `receipt` and disconnects. Rejects with a `BluetoothError`. */
+/** Connects, sends the ESC/POS `bytes` and disconnects. Rejects with a `BluetoothError`. */
 export async function printSlip(
   radio: BluetoothRadio,
   deviceId: string,
-  receipt: ReceiptDescription,
+  bytes: Uint8Array,
 ): Promise<void> {
-  const bytes = encodeSlip(receipt);
   const link = await openLink(radio, deviceId, PRINTER_PROFILES);
   try {
     await link.write(bytes);

@@ -1,11 +1,11 @@
 import {callFunction} from '@api/call';
-import {useLanguage} from '@store/preferences.store';
+import {useDefaultReceiptLanguage} from '@shared/receipt/receipt-preferences.store';
 
 import {DocumentButtons} from './DocumentButtons';
 
-/** The receipt of one of the user's own transactions, as a PDF in the app's language. */
+/** The receipt of one of the user's own transactions, as a PDF. */
 export function ReceiptPdfButtons({transactionId}: {transactionId: string}) {
-  const language = useLanguage();
+  const [language] = useDefaultReceiptLanguage();
   return (
     <DocumentButtons
       format="PDF"

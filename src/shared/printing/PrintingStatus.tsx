@@ -5,18 +5,20 @@ import {PRINTER_PROFILES} from '@services/printer/printer';
 import {BluetoothErrorBanner} from '@shared/bluetooth/BluetoothErrorBanner';
 import {PairingSheet} from '@shared/bluetooth/PairingSheet';
 
+import {SlipCapture} from './SlipCapture';
 import type {PrintingState} from './usePrinting';
 
-/** The result of the latest print job, and the pairing sheet while a printer is being chosen. */
+/** The views of a print job: the pairing sheet, the picture being captured, and the result. */
 export function PrintingStatus({printing}: {printing: PrintingState}) {
   const {t} = useTranslation();
-  const {job, isPairing, setIsPairing} = printing;
+  const {job, captureRequest, isPairing, setIsPairing} = printing;
   const pairAnotherPrinter = () => {
     job.reset();
     setIsPairing(true);
   };
   return (
     <>
+      {captureRequest && <SlipCapture {...captureRequest} />}
       {job.isSuccess && (
         <Banner tone="primary" message={t('devices.printer.sent')} />
       )}

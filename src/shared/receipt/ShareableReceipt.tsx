@@ -1,41 +1,44 @@
-import {useMutation} from '@tanstack/react-query';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useRef} from 'react';
+import {type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@components/ui';
-import type {Language, ReceiptDescription} from '@contract';
-import {useDevices} from '@providers/devices.context';
+import {Button, Sheet} from '@components/ui';
+import type {DocumentFile, ReceiptDescription} from '@contract';
 import {captureViewAsPng} from '@services/capture/capture';
-import {ErrorBanner} from '@shared/errors/ErrorBanner';
+import {DocumentRow} from '@shared/documents/DocumentRow';
 import {PrintingStatus} from '@shared/printing/PrintingStatus';
 import {usePrinting} from '@shared/printing/usePrinting';
-import {useLanguage} from '@store/preferences.store';
 
 import {ReceiptCard} from './ReceiptCard';
 
 interface ShareableReceiptProps {
-  describe(language: Language): ReceiptDescription;
-  /** The shared image's name, without an extension. */
+  receipt: ReceiptDescription;
+  /** The picture's name, without an extension. */
   fileName: string;
+  /** Rows of the Share sheet, after the picture's. */
+  shareOptions?: ReactNode;
+  /** Shown between the buttons and the receipt. */
+  children?: ReactNode;
 }
 
 /** Any receipt, with Share and Print above it so that they need no scrolling. */
-export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
+export function ShareableReceipt({
+  receipt,
+  fileName,
+  shareOptions,
+  children,
+}: ShareableReceiptProps) {
   const {t} = useTranslation();
-  const {files} = useDevices();
   const cardRef = useRef<View>(null);
-  const printing = usePrinting(describe);
-  const share = useMutation({
-    mutationFn: async () =>
-      files.shareFile({
-        name: `${fileName}.png`,
-        mimeType: 'image/png',
-        encoding: 'base64',
-        data: await captureViewAsPng(cardRef),
-      }),
+  const [isSharing, setIsSharing] = useState(false);
+  const printing = usePrinting(() => receipt);
+  const capturePicture = async (): Promise<DocumentFile> => ({
+    name: `${fileName}.png`,
+    mime_type: 'image/png',
+    base64: await captureViewAsPng(cardRef),
   });
   return (
     <View className="gap-3">
@@ -45,8 +48,7 @@ export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
           className="flex-1"
           icon={Share2}
           title={t('common.share')}
-          loading={share.isPending}
-          onPress={share.mutate}
+          onPress={() => setIsSharing(true)}
         />
         <Button
           variant="secondary"
@@ -58,8 +60,19 @@ export function ShareableReceipt({describe, fileName}: ShareableReceiptProps) {
         />
       </View>
       <PrintingStatus printing={printing} />
-      <ErrorBanner error={share.error} />
-      <ReceiptCard ref={cardRef} receipt={describe(useLanguage())} />
+      {children}
+      <ReceiptCard ref={cardRef} receipt={receipt} />
+      {isSharing && (
+        <Sheet title={t('common.share')} onClose={() => setIsSharing(false)}>
+          <DocumentRow
+            icon={ImageIcon}
+            shareTitle={t('documents.sharePicture')}
+            saveLabel={t('documents.savePicture')}
+            fetchDocument={capturePicture}
+          />
+          {shareOptions}
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -117,5 +117,9 @@ Object.assign(NativeModules, {
     'setGenericPasswordForOptions',
   ]),
   RNShare: createNativeModule(['isBase64File', 'open']),
+  RNSpeech: {
+    ...createNativeModule(['speakWithOptions', 'stop']),
+    getAvailableVoices: jest.fn(async () => [{language: 'en-IN'}]),
+  },
   RNViewShot: createNativeModule(['captureRef']),
 });

@@ -95,5 +95,9 @@ export function createLibraryModules({device}) {
       getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
     },
     RNShare: createInertModule([]),
+    RNSpeech: {
+      ...createInertModule(['speakWithOptions', 'stop']),
+      getAvailableVoices: async () => [{language: 'en-IN'}],
+    },
   };
 }

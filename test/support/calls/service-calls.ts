@@ -71,6 +71,15 @@ export const SERVICE_CALLS = [
     ({transaction}) => ({text: transaction.reference}),
   ],
   [
+    'sendReceiptSms',
+    'verified',
+    ({transaction}) => ({
+      transaction_id: transaction.id,
+      language: 'en',
+      mobile: '8123456789',
+    }),
+  ],
+  [
     'getReceiptPdf',
     'verified',
     ({transaction}) => ({transaction_id: transaction.id, language: 'en'}),

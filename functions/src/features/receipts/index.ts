@@ -1,25 +1,43 @@
-import {describeReceipt, type receiptsCalls} from '@contract';
-import type {Handlers} from '@server/access/handlers';
+import {describeReceipt, type receiptsCalls, type Transaction} from '@contract';
+import type {CallContext, Handlers} from '@server/access/handlers';
+import {getOwnTransactionRef} from '@server/access/own-transaction';
 import {Refusal} from '@server/core/refusal';
-import {transactionsCollection} from '@server/db/collections';
+import {fetchBusinessSettings} from '@server/db/settings';
 import {renderReceiptPdf} from '@server/documents/receipt-pdf';
 
+import {sendReceiptSms} from './receipt-sms';
+
+async function fetchOwnTransaction(
+  context: CallContext,
+  transactionId: string,
+): Promise<Transaction> {
+  const snapshot = await getOwnTransactionRef(context, transactionId).get();
+  const transaction = snapshot.data();
+  if (!transaction) throw new Refusal('not_found');
+  return transaction;
+}
+
 export const receiptsHandlers: Handlers<typeof receiptsCalls> = {
-  async getReceiptPdf(
-    {db, caller, partners, fontDirectory},
-    {transaction_id, language},
-  ) {
-    const transaction = (
-      await transactionsCollection(db).doc(transaction_id).get()
-    ).data();
-    if (transaction?.user_id !== caller.id) throw new Refusal('not_found');
-    const billMarks = await partners.bills?.getMarks?.();
-    return renderReceiptPdf(
-      describeReceipt(
-        {transaction, shopName: caller.shop_name, billMarks},
-        language,
-      ),
-      {fontDirectory, fileName: `receipt-${transaction.reference}`},
-    );
+  async getReceiptPdf(context, {transaction_id, language}) {
+    const {db, caller, partners, fontDirectory} = context;
+    const [transaction, settings] = await Promise.all([
+      fetchOwnTransaction(context, transaction_id),
+      fetchBusinessSettings(db),
+    ]);
+    const source = {
+      transaction,
+      shopName: caller.shop_name,
+      companyName: settings.company_name,
+      billMarks: await partners.bills?.getMarks?.(),
+    };
+    return renderReceiptPdf(describeReceipt(source, language), {
+      fontDirectory,
+      fileName: `receipt-${transaction.reference}`,
+    });
+  },
+
+  async sendReceiptSms(context, {transaction_id, ...recipient}) {
+    const transaction = await fetchOwnTransaction(context, transaction_id);
+    await sendReceiptSms(context, transaction, recipient);
   },
 };

@@ -1,19 +1,24 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/ui';
-import {formatIst, getLabels} from '@contract';
+import {describeReceiptFooter, formatIst, getLabels} from '@contract';
+import {getTranslator} from '@i18n/i18n';
 import {useProfile} from '@providers/profile.context';
+import {useBusinessSettings} from '@shared/business/useBusinessSettings';
 import {PrintingStatus} from '@shared/printing/PrintingStatus';
 import {usePrinting} from '@shared/printing/usePrinting';
+import {useDefaultReceiptLanguage} from '@shared/receipt/receipt-preferences.store';
 
 export function TestSlipButton() {
   const {t} = useTranslation();
   const {shop_name} = useProfile();
-  const printing = usePrinting(language => {
-    const {fields, footer} = getLabels(language).receipt;
+  const companyName = useBusinessSettings().data?.company_name;
+  const [language] = useDefaultReceiptLanguage();
+  const printing = usePrinting(() => {
+    const {fields} = getLabels(language).receipt;
     return {
       shopName: shop_name,
-      title: t('devices.printer.testTitle', {lng: language}),
+      title: getTranslator(language)('devices.printer.testTitle'),
       amount: null,
       status: null,
       sections: [
@@ -25,7 +30,7 @@ export function TestSlipButton() {
         ],
       ],
       notes: [],
-      footer,
+      footer: describeReceiptFooter(language, companyName),
     };
   });
   return (

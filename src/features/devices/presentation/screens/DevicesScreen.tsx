@@ -9,6 +9,7 @@ import {AppScreen} from '@shared/layout/AppScreen';
 import {DeviceCard} from '../components/DeviceCard';
 import {PairedDeviceCard} from '../components/PairedDeviceCard';
 import {ScannerCard} from '../components/ScannerCard';
+import {SpeechCard} from '../components/SpeechCard';
 import {TestSlipButton} from '../components/TestSlipButton';
 
 export function DevicesScreen() {
@@ -36,6 +37,7 @@ export function DevicesScreen() {
         profiles={PRINTER_PROFILES}>
         <TestSlipButton />
       </PairedDeviceCard>
+      <SpeechCard />
     </AppScreen>
   );
 }

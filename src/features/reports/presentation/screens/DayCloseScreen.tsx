@@ -13,6 +13,7 @@ import {StaleDataBanner} from '@shared/layout/StaleDataBanner';
 import {DayButton} from '@shared/periods/DayButton';
 import {useToday} from '@shared/periods/useToday';
 import {ShareableReceipt} from '@shared/receipt/ShareableReceipt';
+import {useLanguage} from '@store/preferences.store';
 
 import {DrawerCard} from '../components/DrawerCard';
 import {describeDayClose} from '../describe-day-close';
@@ -20,6 +21,7 @@ import {useDayClose} from '../hooks/useDayClose';
 
 export function DayCloseScreen() {
   const {t} = useTranslation();
+  const language = useLanguage();
   const {shop_name} = useProfile();
   const today = useToday();
   const [day, setDay] = useState(today);
@@ -60,9 +62,7 @@ export function DayCloseScreen() {
             <DrawerCard dayClose={dayClose} />
             <ShareableReceipt
               fileName={`day-close-${dayClose.day}`}
-              describe={language =>
-                describeDayClose(dayClose, shop_name, language)
-              }
+              receipt={describeDayClose(dayClose, shop_name, language)}
             />
           </>
         )}

@@ -78,6 +78,7 @@ export function OwnReceipt({
       )}
       <ReceiptDetails
         transaction={transaction}
+        isFresh={isFresh}
         isFormOpen={checkoutResult?.transaction.status === 'failed'}
         account={account}
       />

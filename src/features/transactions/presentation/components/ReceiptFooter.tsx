@@ -5,6 +5,8 @@ import {Button, type ButtonProps} from '@components/ui';
 import {getWalletEffect, type TransactionResult} from '@contract';
 import {useAppNavigation} from '@shared/routes';
 
+import {NextCustomerButton} from './NextCustomerButton';
+
 /** The label of the button that returns to the form, which checkout keeps in these cases only. */
 function getReturnTitleKey({
   transaction: {service, status},
@@ -22,21 +24,23 @@ export function CheckoutFooter({result}: {result: TransactionResult}) {
   const navigation = useAppNavigation();
   const returnTitleKey = getReturnTitleKey(result);
   return (
-    <View className="flex-row gap-2">
-      <Button
-        className="flex-auto"
-        variant={returnTitleKey ? 'secondary' : 'primary'}
-        title={t('common.done')}
-        onPress={navigation.popToTop}
-      />
+    <>
       {returnTitleKey && (
+        <Button title={t(returnTitleKey)} onPress={navigation.goBack} />
+      )}
+      <View className="flex-row gap-2">
         <Button
           className="flex-auto"
-          title={t(returnTitleKey)}
-          onPress={navigation.goBack}
+          variant="secondary"
+          title={t('common.done')}
+          onPress={navigation.popToTop}
         />
-      )}
-    </View>
+        <NextCustomerButton
+          service={result.transaction.service}
+          variant={returnTitleKey ? 'secondary' : 'primary'}
+        />
+      </View>
+    </>
   );
 }
 
