@@ -10,7 +10,7 @@ import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 
 import {IDLE_LOCK_MS} from '@config/app.config';
 import {MINUTE_MS} from '@contract';
-import {VolumeChart} from '@features/reports/presentation/components/VolumeChart';
+import {VolumeChart} from '@shared/charts/VolumeChart';
 import {useSessionStore} from '@store/session.store';
 import {colors} from '@theme/tokens';
 

@@ -65,6 +65,7 @@ export const COLLECTIONS = {
   })),
   ledger: addDistributorCopy(records.ledgerEntry),
   panApplications: addDistributorCopy(records.panApplication),
+  partnerAlerts: [],
   payouts: [records.payout],
   riskAlerts: [riskAlert],
   settings: [
