@@ -27,8 +27,8 @@ export interface Dues extends DuesPair {
   updated_at: number;
 }
 
-/** `collected` was paid outside the app. `repaid` moved between the two wallets. */
-export type DuesEntryKind = 'lent' | 'collected' | 'repaid';
+/** `collected` was paid outside the app. `repaid` moved between the two wallets. `restored` undoes a `collected` entry. */
+export type DuesEntryKind = 'lent' | 'collected' | 'repaid' | 'restored';
 
 /** `duesEntries/{id}`: one change to a pair's dues. Append-only. */
 export interface DuesEntry extends DuesPair {
@@ -55,14 +55,19 @@ export function getLoanEntryId(topupId: string): string {
   return `${topupId}_lent`;
 }
 
+/** The id of the entry that `undoCollection` creates. */
+export function getRestorationEntryId(collectionEntryId: string): string {
+  return `${collectionEntryId}_restored`;
+}
+
 export function getDuesChangePaise({
   kind,
   amount_paise,
 }: Pick<DuesEntry, 'kind' | 'amount_paise'>): number {
-  return kind === 'lent' ? amount_paise : -amount_paise;
+  return kind === 'lent' || kind === 'restored' ? amount_paise : -amount_paise;
 }
 
-export const DUES_REFUSALS = ['exceeds_dues'] as const;
+export const DUES_REFUSALS = ['exceeds_dues', 'collection_final'] as const;
 
 const paymentSchema = z.object({
   client_ref: clientRefSchema,
@@ -76,6 +81,13 @@ export const duesCalls = {
     access: 'distributor',
     requiresPin: true,
     input: paymentSchema.extend({user_id: documentIdSchema}),
+    result: declareResult<DuesEntry>(),
+  },
+  /** Adds a collection back to the dues, on the IST day on which the caller recorded it. */
+  undoCollection: {
+    access: 'distributor',
+    requiresPin: true,
+    input: z.object({pin: pinSchema, entry_id: documentIdSchema}),
     result: declareResult<DuesEntry>(),
   },
   /** Pays `lender_id` from the caller's wallet. */

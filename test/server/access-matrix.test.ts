@@ -88,6 +88,7 @@ const PIN_CALL_NAMES = [
   'setServicePaused',
   'setSweep',
   'submitPan',
+  'undoCollection',
   'updateSettings',
   'verifyPin',
 ];

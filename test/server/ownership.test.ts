@@ -48,6 +48,7 @@ const REFUSED_CALLS = [
   ['approveTopup', 'forbidden', ['otherDistributor', 'admin']],
   ['sendToRetailer', 'forbidden', ['otherDistributor']],
   ['collectDues', 'not_found', ['otherDistributor']],
+  ['undoCollection', 'not_found', ['otherDistributor']],
   ['repayDues', 'not_found', OTHER_AGENTS],
   ['redeemCoupon', 'not_found', OTHER_AGENTS],
   ['savePayoutAccount', 'otp_expired', OTHER_USERS],

@@ -34,16 +34,15 @@ export async function addDuesEntry(
     getWalletPath(db, lender_id),
   );
 
-  const isLoan = change.kind === 'lent';
   const dues = await commit.get(duesRef);
-  if (!dues && !isLoan) throw new Refusal('not_found');
+  if (!dues && change.kind !== 'lent') throw new Refusal('not_found');
   const {due_paise = 0, last_seq = 0} = dues ?? {};
   const changePaise = getDuesChangePaise(change);
   if (due_paise + changePaise < 0)
     throw new Refusal('exceeds_dues', {due_paise});
 
   const lenderWallet = await readWallet(commit, lender_id);
-  if (isLoan && lenderWallet.closure !== null)
+  if (changePaise > 0 && lenderWallet.closure !== null)
     throw new Refusal('account_closing');
   updateWallet(commit, lenderWallet, {
     lent_paise: (lenderWallet.lent_paise ?? 0) + changePaise,
@@ -69,7 +68,7 @@ export async function addDuesEntry(
   return entry;
 }
 
-/** Whether the user owes dues or is owed any. A loan writes both wallets, so the wallet's precondition detects a concurrent one. */
+/** Whether the user owes dues or is owed any. Each increase writes both wallets, so the wallet's precondition detects a concurrent one. */
 export async function hasOpenDues(
   commit: Commit,
   userId: string,

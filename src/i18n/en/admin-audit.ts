@@ -38,6 +38,7 @@ export const adminAudit = {
     closeRiskAlert: 'Risk alert checked',
     closeTicket: 'Ticket closed',
     collectDues: 'Dues collected',
+    undoCollection: 'Collection of dues undone',
     contradictedQrApproval: 'Partner disagrees with an approved QR top-up',
     comparePartnerReport: "Partner's report compared",
     createAdmin: 'Admin created',

@@ -12,13 +12,15 @@ export const dues = {
     lent: 'Given on credit',
     collected: 'Collected',
     repaid: 'Repaid from wallet',
+    restored: 'Collection undone',
   },
   lender: {
     figure: 'Owes you',
     action: 'Collected',
     explanation:
-      'Enter what they paid you in cash or by bank. No wallet changes, and this cannot be undone.',
+      'Enter what they paid you in cash or by bank. No wallet changes. You can undo it until midnight.',
     confirm: 'Mark {{amount}} collected',
+    undo: 'Undo {{amount}} collected',
   },
   borrower: {
     figure: 'You owe',
@@ -47,6 +49,7 @@ export const dues = {
     },
   },
   refusals: {
+    collection_final: 'This collection can no longer be undone.',
     exceeds_dues: 'Only {{due_paise}} is due now.',
     dues_outstanding:
       'Dues between you and another agent are still open. Clear them first.',

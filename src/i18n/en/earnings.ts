@@ -8,7 +8,7 @@ export const earnings = {
   yesterday: 'Yesterday',
   thisMonth: 'This month',
   groups: {retailer: 'By retailer', service: 'By service'},
-  nextPayment: '{{amount}} reaches your wallet tonight.',
+  nextPayment: '{{amount}} reaches your wallet tonight, less any TDS.',
   overpaid:
     '{{amount}} that you were paid was for transactions that were later reversed. It comes off your next earnings.',
   repay: 'Pay from wallet',

@@ -40,6 +40,7 @@ export const adminAudit: typeof english = {
     closeRiskAlert: 'जोखिम का अलर्ट जाँचा',
     closeTicket: 'टिकट बंद हुआ',
     collectDues: 'उधारी वसूल हुई',
+    undoCollection: 'उधारी की वसूली रद्द हुई',
     contradictedQrApproval: 'मंज़ूर QR टॉप-अप पर पार्टनर की जानकारी अलग है',
     comparePartnerReport: 'पार्टनर की रिपोर्ट मिलाई',
     createAdmin: 'एडमिन बनाया गया',

@@ -14,13 +14,15 @@ export const dues: typeof english = {
     lent: 'उधार दिया गया',
     collected: 'वसूल हुआ',
     repaid: 'वॉलेट से चुकाया',
+    restored: 'वसूली रद्द हुई',
   },
   lender: {
     figure: 'इनसे लेना है',
     action: 'वसूल हुआ',
     explanation:
-      'नकद या बैंक से मिली राशि भरें। किसी का वॉलेट नहीं बदलेगा, और यह एंट्री वापस नहीं होगी।',
+      'नकद या बैंक से मिली राशि भरें। किसी का वॉलेट नहीं बदलेगा। यह एंट्री आज रात 12 बजे तक रद्द हो सकती है।',
     confirm: '{{amount}} की वसूली दर्ज करें',
+    undo: '{{amount}} की वसूली रद्द करें',
   },
   borrower: {
     figure: 'आपको देना है',
@@ -49,6 +51,7 @@ export const dues: typeof english = {
     },
   },
   refusals: {
+    collection_final: 'यह वसूली अब रद्द नहीं हो सकती।',
     exceeds_dues: 'अब सिर्फ़ {{due_paise}} की उधारी बाकी है।',
     dues_outstanding: 'आपके और दूसरे एजेंट के बीच उधारी बाकी है। पहले उसे चुकता करें।',
     retailer_unavailable:

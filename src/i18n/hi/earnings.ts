@@ -10,7 +10,7 @@ export const earnings: typeof english = {
   yesterday: 'कल',
   thisMonth: 'इस महीने',
   groups: {retailer: 'रिटेलर के हिसाब से', service: 'सेवा के हिसाब से'},
-  nextPayment: '{{amount}} आज रात आपके वॉलेट में आएँगे।',
+  nextPayment: '{{amount}} आज रात आपके वॉलेट में आएँगे। TDS लागू हो तो इसी में से कटेगा।',
   overpaid:
     'आपको मिले {{amount}} उन लेन-देन के थे जो बाद में वापस हो गए। यह आपकी अगली कमाई से कटेगा।',
   repay: 'वॉलेट से चुकाएँ',

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 
 import {HOUR_MS} from '@contract';
 import {prepareBillPayment} from '@dev/seed/bills.seed';
-import {sendOnCredit} from '@dev/seed/dues.seed';
 import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {buildPanInput} from '@dev/seed/pan.seed';
 import {addOwnPayoutAccount} from '@dev/seed/payouts.seed';
@@ -30,6 +29,7 @@ import {createStuckPayout} from '../payouts';
 import {raiseSampleAlert} from '../risk-alerts';
 import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
 import {buildCompanyEntryInput} from './company-calls';
+import {createDuesRecords} from './dues-calls';
 import {createIdentityRecords} from './identity-calls';
 import {createPartnerRecords} from './partner-calls';
 import {startWriteRecorder} from './write-recorder';
@@ -180,8 +180,8 @@ async function createCredentials(server, owner) {
 
 /** The records that `CALL_TABLE` refers to. It advances the manual clock by one hour. */
 export async function createFixtureRecords(server, users) {
-  await sendOnCredit({...users, retailer: users.owner}, 50_000);
   return {
+    ...(await createDuesRecords(users)),
     ...(await createTransferRecords(server, users.owner)),
     ...(await createWalletRecords(server, users)),
     ...(await createServiceRecords(users.owner)),

@@ -3,9 +3,21 @@ import {
   buildRepaymentInput,
   buildSendInput,
   buildTermsRequestInput,
+  sendOnCredit,
 } from '@dev/seed/dues.seed';
 
 const getPair = ({distributor, owner}) => ({distributor, retailer: owner});
+
+export async function createDuesRecords(users) {
+  const pair = getPair(users);
+  await sendOnCredit(pair, 50_000);
+  return {
+    collectedEntry: await pair.distributor.call(
+      'collectDues',
+      buildCollectionInput(pair, 10_000),
+    ),
+  };
+}
 
 /** The rows of `CALL_TABLE` for money between a distributor and a retailer. */
 export const DUES_CALLS = [
@@ -18,6 +30,14 @@ export const DUES_CALLS = [
     'collectDues',
     'distributors',
     fixture => buildCollectionInput(getPair(fixture), 10_000),
+  ],
+  [
+    'undoCollection',
+    'distributors',
+    ({distributor, collectedEntry}) => ({
+      pin: distributor.pin,
+      entry_id: collectedEntry.id,
+    }),
   ],
   [
     'repayDues',

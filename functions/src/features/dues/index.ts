@@ -11,6 +11,8 @@ import {createLeg} from '@server/money/journal/legs';
 import {postJournal} from '@server/money/journal/post-journal';
 import {assertNoDebt} from '@server/money/journal/wallet';
 
+import {undoCollection} from './undo-collection';
+
 /** Records `payment` once. `onRecord` adds to the same commit, and does not run for a repeat. */
 function recordPayment(
   dependencies: ServerDependencies,
@@ -73,6 +75,8 @@ export const duesHandlers: Handlers<typeof duesCalls> = {
       },
       recordCollectionAudit,
     ),
+
+  undoCollection,
 
   repayDues: (context, {client_ref, lender_id, amount_paise}) =>
     recordPayment(
