@@ -3,6 +3,7 @@ import DeviceInfo from 'react-native-device-info';
 
 import {prepareToScan} from '@services/bluetooth/prepare-radio';
 import {createPhoneDevices} from '@services/phone-devices';
+import {speakText} from '@services/speech/speak-text';
 
 const {
   BlePlx,
@@ -12,8 +13,10 @@ const {
   RNCGeolocation,
   RNDocumentPicker,
   RNShare,
+  RNSpeech,
 } = NativeModules;
-const {bluetooth, documents, files, location, photos} = createPhoneDevices();
+const {bluetooth, documents, files, location, photos, speech} =
+  createPhoneDevices();
 
 function setApiLevel(apiLevel) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
@@ -244,5 +247,15 @@ describe('documents', () => {
   it('reports a closed picker as cancelled', async () => {
     RNDocumentPicker.pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
     expect(await documents.pickDocument(3)).toEqual({status: 'cancelled'});
+  });
+});
+
+describe('speech', () => {
+  it("speaks in the language's voice at Android's normal rate", async () => {
+    await speakText(speech, 'Sample', 'en');
+    expect(RNSpeech.speakWithOptions.mock.lastCall).toMatchObject([
+      'Sample',
+      {language: 'en-IN', rate: 1},
+    ]);
   });
 });

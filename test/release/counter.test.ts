@@ -23,7 +23,7 @@ test('a new agent registers, chooses a PIN and sees the KYC banner', async () =>
   await phone.expectText('KYC is pending');
 });
 
-test('an Aadhaar withdrawal says to give the cash, and credits the wallet', async () => {
+test('an Aadhaar withdrawal says to give the cash, is spoken, and credits the wallet', async () => {
   const agent = await server.createUser({balancePaise: 50_000});
   await phone.signIn(agent);
 
@@ -33,6 +33,7 @@ test('an Aadhaar withdrawal says to give the cash, and credits the wallet', asyn
   await phone.tap('Done');
   await phone.expectText('₹1,504');
   expect(await server.readBalance(agent)).toBe(150_400);
+  expect(phone.device.spokenText).toBe('₹1,000 withdrawn.');
 });
 
 describe('after a transfer', () => {

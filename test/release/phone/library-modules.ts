@@ -96,7 +96,8 @@ export function createLibraryModules({device}) {
     },
     RNShare: createInertModule([]),
     RNSpeech: {
-      ...createInertModule(['speakWithOptions', 'stop']),
+      ...createInertModule(['stop']),
+      speakWithOptions: async text => (device.spokenText = text),
       getAvailableVoices: async () => [{language: 'en-IN'}],
     },
   };

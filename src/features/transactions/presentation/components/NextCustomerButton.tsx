@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button, type ButtonProps} from '@components/ui';
@@ -25,15 +26,18 @@ export function NextCustomerButton({
 }: Pick<ButtonProps, 'variant'> & {service: Service}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const name = hasOwnRoute(service) ? FORM_ROUTES[service] : 'Aeps';
+  // One action, so that a form which asks before it closes holds back all of it.
+  const openEmptyForm = () =>
+    navigation.dispatch(({routes}) =>
+      CommonActions.reset({index: 1, routes: [...routes.slice(0, 1), {name}]}),
+    );
   return (
     <Button
       className="flex-auto"
       variant={variant}
       title={t('receipt.nextCustomer')}
-      onPress={() => {
-        navigation.popToTop();
-        navigation.navigate(hasOwnRoute(service) ? FORM_ROUTES[service] : 'Aeps');
-      }}
+      onPress={openEmptyForm}
     />
   );
 }
