@@ -31,6 +31,7 @@ export const adminPayouts = {
     name_unconfirmed: 'The name at the bank needs an admin’s decision.',
     name_rejected: 'An admin decided that the account is not the agent’s.',
     no_partner: 'No payout partner is connected.',
+    partner_unavailable: 'The company’s balance at the payout partner was low.',
     agent_stopped: 'The agent was disabled or on hold.',
     kyc_not_approved: 'The agent’s KYC is not approved.',
     agent_owes:

@@ -28,7 +28,7 @@ export const walletPayout = {
     pending:
       'The amount has left your wallet. The company will pay it into your account.',
     claimed: 'The company is paying it into your account.',
-    paid: 'Paid into your account. Find it in your bank statement by the UTR.',
+    paid: 'Paid into your account.',
     sending:
       'The bank has not answered yet. Do not send it again. We keep asking, and if it fails the amount returns to your wallet.',
     rejected: 'The amount is back in your wallet.',
@@ -36,6 +36,9 @@ export const walletPayout = {
     failed: 'It did not reach your account. The amount is back in your wallet.',
     reversed: 'The bank sent it back. The amount is back in your wallet.',
   },
+  findByUtr: 'Find it in your bank statement by the UTR.',
+  refundedTitle: '{{amount}} did not reach your bank',
+  viewRequest: 'See the request',
   failureAdvice: {
     account:
       'Your bank did not accept this account. Ask your bank, or change the account.',
@@ -48,6 +51,7 @@ export const walletPayout = {
       'The name at the bank is not exactly yours, so the company checks it once.',
     name_rejected: 'The company decided that this account is not yours.',
     no_partner: 'The company pays every request by hand at present.',
+    partner_unavailable: 'Instant payment is not working right now.',
     agent_stopped: 'Your account was on hold or disabled.',
     kyc_not_approved:
       'Your KYC is not approved, so the company checks each request.',
@@ -63,6 +67,7 @@ export const walletPayout = {
   instantLeft:
     'Up to {{amount}} more today. A larger amount waits for the company.',
   queuedTitle: 'This will wait for the company',
+  limitUsed: 'Nothing more can go at once today.',
   arrival: 'Reaches you',
   arrivals: {instant: 'At once', queued: 'When the company pays it'},
   declareOwn: 'It is mine: let the company check',

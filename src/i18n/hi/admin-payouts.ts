@@ -33,6 +33,7 @@ export const adminPayouts: typeof english = {
     name_unconfirmed: 'बैंक में दर्ज नाम पर एडमिन का फ़ैसला चाहिए।',
     name_rejected: 'एडमिन ने तय किया कि खाता एजेंट का नहीं है।',
     no_partner: 'कोई भुगतान पार्टनर जुड़ा नहीं है।',
+    partner_unavailable: 'भुगतान पार्टनर के पास कंपनी का बैलेंस कम था।',
     agent_stopped: 'एजेंट का खाता बंद था या उस पर रोक थी।',
     kyc_not_approved: 'एजेंट की KYC मंज़ूर नहीं है।',
     agent_owes: 'एजेंट पर कंपनी का बकाया था, या किसी जाँच में पैसे वापस लिए जा सकते थे।',

@@ -7,8 +7,10 @@ function describePayoutCause({
   queue_reason,
   failure,
   in_review,
+  utr,
 }: Payout): string | null {
   if (in_review) return i18n.t('wallet.payout.inReview');
+  if (status === 'paid') return utr && i18n.t('wallet.payout.findByUtr');
   if (failure) {
     const advice = failure.reason === 'account_invalid' ? 'account' : 'other';
     return i18n.t(`wallet.payout.failureAdvice.${advice}`);
