@@ -68,6 +68,8 @@ const SLOW_API_CALLS: CallName[] = [
   'checkPanApplication',
   'decidePayoutName',
   'finishMatmTxn',
+  'paySavedBill',
+  'rechargeSavedAccount',
   'requestPayout',
 ];
 

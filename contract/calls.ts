@@ -27,6 +27,7 @@ import {receiptsCalls} from './features/receipts';
 import {rechargeCalls} from './features/recharge';
 import {reportsCalls} from './features/reports';
 import {riskCalls} from './features/risk';
+import {savedAccountsCalls} from './features/saved-accounts';
 import {supportCalls} from './features/support';
 import {sweepCalls} from './features/sweep';
 import {taxCalls} from './features/tax';
@@ -61,6 +62,7 @@ export const CALLS = {
   ...rechargeCalls,
   ...reportsCalls,
   ...riskCalls,
+  ...savedAccountsCalls,
   ...supportCalls,
   ...sweepCalls,
   ...taxCalls,

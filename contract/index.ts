@@ -30,6 +30,7 @@ export * from './features/receipts';
 export * from './features/recharge';
 export * from './features/reports';
 export * from './features/risk';
+export * from './features/saved-accounts';
 export * from './features/support';
 export * from './features/sweep';
 export * from './features/tax';

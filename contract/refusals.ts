@@ -17,6 +17,7 @@ import {PAYOUTS_REFUSALS} from './features/payouts';
 import {PHOTOS_REFUSALS} from './features/photos';
 import {PROFILE_REFUSALS} from './features/profile';
 import {REPORTS_REFUSALS} from './features/reports';
+import {SAVED_ACCOUNTS_REFUSALS} from './features/saved-accounts';
 import {SUPPORT_REFUSALS} from './features/support';
 import {TAX_REFUSALS} from './features/tax';
 import {TOPUPS_REFUSALS} from './features/topups';
@@ -60,6 +61,7 @@ export const REFUSAL_REASONS = [
   ...PHOTOS_REFUSALS,
   ...PROFILE_REFUSALS,
   ...REPORTS_REFUSALS,
+  ...SAVED_ACCOUNTS_REFUSALS,
   ...SUPPORT_REFUSALS,
   ...TAX_REFUSALS,
   ...TOPUPS_REFUSALS,

@@ -14,6 +14,7 @@ import {
   type Biller,
   type BillerSummary,
 } from './billers';
+import {saveConsentFields, savedAccountInput} from './saved-accounts';
 
 export * from './bill-complaints';
 export * from './billers';
@@ -108,6 +109,16 @@ const accountInput = z.object({
 });
 export type BillAccount = z.output<typeof accountInput>;
 
+const paymentFields = {
+  ...getCredentialFields(BILL_SERVICE),
+  bill_id: documentIdSchema.nullish(),
+  amount_paise: cashAmountSchema,
+  /** The convenience fee that the agent was shown; absent for none. */
+  charge_paise: paiseSchema.nullish(),
+  /** The total of `unmatched_payments`, after the agent has confirmed that the amount is due despite them. */
+  confirmed_paid_paise: paiseSchema.nullish(),
+};
+
 export const BILLS_REFUSALS = [
   'biller_unavailable',
   'bill_account_unknown',
@@ -168,14 +179,28 @@ export const billsCalls = {
     access: 'agent',
     requiresPin: BILL_SERVICE.requiresPin,
     input: accountInput.extend({
-      ...getCredentialFields(BILL_SERVICE),
-      bill_id: documentIdSchema.nullish(),
-      amount_paise: cashAmountSchema,
-      /** The convenience fee that the agent was shown; absent for none. */
-      charge_paise: paiseSchema.nullish(),
-      /** The total of `unmatched_payments`, after the agent has confirmed that the amount is due despite them. */
-      confirmed_paid_paise: paiseSchema.nullish(),
+      ...paymentFields,
+      ...saveConsentFields,
     }),
+    result: declareResult<TransactionResult>(),
+  },
+  /** `payable` is `null` when nothing is due, and its `bill` is `null` if the biller has no fetch. */
+  fetchSavedBill: {
+    access: 'agent',
+    hourlyLimit: 300,
+    input: savedAccountInput,
+    result: declareResult<{
+      payable: {
+        biller: Biller;
+        bill: FetchedBill | null;
+        history: BillHistory;
+      } | null;
+    }>(),
+  },
+  paySavedBill: {
+    access: 'agent',
+    requiresPin: BILL_SERVICE.requiresPin,
+    input: savedAccountInput.extend(paymentFields),
     result: declareResult<TransactionResult>(),
   },
 } satisfies CallTable;

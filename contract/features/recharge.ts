@@ -7,6 +7,7 @@ import {rawTextSchema} from '../input/text';
 import type {TransactionResult} from '../records/transaction';
 import {createAmountSchema, getCredentialFields} from '../services/inputs';
 import {RECHARGE_SERVICE} from '../services/recharge';
+import {saveConsentFields, savedAccountInput} from './saved-accounts';
 
 const RECHARGE_SERVICES = ['recharge', 'dth'] as const;
 export type RechargeService = (typeof RECHARGE_SERVICES)[number];
@@ -54,6 +55,15 @@ const subscriberInput = z.object({
 });
 export type RechargeSubscriber = z.output<typeof subscriberInput>;
 
+const savedSubscriberInput = savedAccountInput.extend({
+  service: z.enum(RECHARGE_SERVICES),
+});
+
+const paymentFields = {
+  ...getCredentialFields(RECHARGE_SERVICE),
+  amount_paise: rechargeAmountSchema,
+};
+
 export const rechargeCalls = {
   getRechargeCatalogue: {
     access: 'agent',
@@ -76,10 +86,19 @@ export const rechargeCalls = {
   recharge: {
     access: 'agent',
     requiresPin: RECHARGE_SERVICE.requiresPin,
-    input: subscriberInput.extend({
-      ...getCredentialFields(RECHARGE_SERVICE),
-      amount_paise: rechargeAmountSchema,
-    }),
+    input: subscriberInput.extend({...paymentFields, ...saveConsentFields}),
+    result: declareResult<TransactionResult>(),
+  },
+  listSavedAccountPlans: {
+    access: 'agent',
+    hourlyLimit: 600,
+    input: savedSubscriberInput,
+    result: declareResult<{plans: RechargePlan[]}>(),
+  },
+  rechargeSavedAccount: {
+    access: 'agent',
+    requiresPin: RECHARGE_SERVICE.requiresPin,
+    input: savedSubscriberInput.extend(paymentFields),
     result: declareResult<TransactionResult>(),
   },
 } satisfies CallTable;

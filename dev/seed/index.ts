@@ -17,6 +17,7 @@ import {payoutsSeed} from './payouts.seed';
 import {rechargeSeed} from './recharge.seed';
 import {riskSeed} from './risk.seed';
 import {createSampleUser} from './sample-user';
+import {savedAccountsSeed} from './saved-accounts.seed';
 import type {SeedContext} from './seed.types';
 import {seedSlabs} from './slabs';
 import {supportSeed} from './support.seed';
@@ -39,6 +40,7 @@ const FEATURE_SEEDS = [
   microAtmSeed,
   billsSeed,
   rechargeSeed,
+  savedAccountsSeed,
   transferSeed,
   aepsSeed,
   supportSeed,

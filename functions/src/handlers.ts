@@ -28,6 +28,7 @@ import {receiptsHandlers} from './features/receipts';
 import {rechargeHandlers} from './features/recharge';
 import {reportsHandlers} from './features/reports';
 import {riskHandlers} from './features/risk';
+import {savedAccountsHandlers} from './features/saved-accounts';
 import {supportHandlers} from './features/support';
 import {taxHandlers} from './features/tax';
 import {topupsHandlers} from './features/topups';
@@ -62,6 +63,7 @@ export const HANDLERS: Handlers<typeof CALLS> = {
   ...rechargeHandlers,
   ...reportsHandlers,
   ...riskHandlers,
+  ...savedAccountsHandlers,
   ...supportHandlers,
   ...taxHandlers,
   ...topupsHandlers,

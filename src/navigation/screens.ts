@@ -22,6 +22,7 @@ import {profileScreens} from '@features/profile';
 import {rateCardScreens} from '@features/rate-card';
 import {rechargeScreens} from '@features/recharge';
 import {reportsScreens} from '@features/reports';
+import {savedAccountsScreens} from '@features/saved-accounts';
 import {supportAdminScreens, supportScreens} from '@features/support';
 import {taxAdminScreens, taxScreens} from '@features/tax';
 import {topupsScreens} from '@features/topups';
@@ -47,6 +48,7 @@ const AGENT_SCREENS: ScreenMap = {
   ...microAtmScreens,
   ...rechargeScreens,
   ...billsScreens,
+  ...savedAccountsScreens,
   ...panScreens,
   ...cashScreens,
   Wallet: WalletRoute,

@@ -11,6 +11,9 @@ import type {
   Biometric,
   CustomerAccountData,
   DuesPair,
+  RechargeService,
+  SavedAccount,
+  SavedAccountService,
   Service,
   Transaction,
   TransactionStatus,
@@ -37,6 +40,9 @@ export interface RouteParams {
   /** `mobile` prefills the chosen biller's form. */
   Billers: {category: BillCategory; mobile?: string};
   BillComplaint: {transactionId: string};
+  SavedAccounts: {service: SavedAccountService};
+  SavedBill: {account: SavedAccount};
+  SavedRecharge: {service: RechargeService; account: SavedAccount};
   Pan: undefined;
   Transactions: undefined;
   Receipt: {

@@ -39,6 +39,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'photoQuotas',
   'photos',
   'rateLimits',
+  'savedAccounts',
   'referralCodes',
   'remitterGrants',
   'remitters',

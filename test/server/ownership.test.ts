@@ -18,6 +18,10 @@ const REFUSED_CALLS = [
   ['getBillComplaint', 'not_found', OTHER_USERS],
   ['raiseBillComplaint', 'not_found', OTHER_USERS],
   ['payBill', 'bill_fetch_required', OTHER_AGENTS],
+  ['fetchSavedBill', 'not_found', OTHER_AGENTS],
+  ['paySavedBill', 'not_found', OTHER_AGENTS],
+  ['listSavedAccountPlans', 'not_found', OTHER_AGENTS],
+  ['rechargeSavedAccount', 'not_found', OTHER_AGENTS],
   ['getStatementCsvChunk', 'forbidden', NON_MANAGERS],
   ['getStatementPdf', 'forbidden', NON_MANAGERS],
 
@@ -95,6 +99,7 @@ const FILTERED_CALLS = [
     callerName: 'otherRetailer',
     expected: expect.objectContaining({remitter: null}),
   },
+  {name: 'removeSavedAccount', callerName: 'otherRetailer', expected: null},
   {name: 'getDownlineVolumes', callerName: 'otherDistributor', expected: {}},
 ];
 

@@ -7,6 +7,7 @@ import {BillComplaintScreen} from './presentation/screens/BillComplaintScreen';
 import {BillersScreen} from './presentation/screens/BillersScreen';
 import {BillPaymentScreen} from './presentation/screens/BillPaymentScreen';
 import {BillsScreen} from './presentation/screens/BillsScreen';
+import {SavedBillScreen} from './presentation/screens/SavedBillScreen';
 
 declare module '@shared/routes' {
   interface RouteParams {
@@ -20,5 +21,6 @@ export const billsScreens: ScreenMap = {
   Billers: BillersScreen,
   BillAccount: BillAccountScreen,
   BillPayment: BillPaymentScreen,
+  SavedBill: SavedBillScreen,
   BillComplaint: BillComplaintScreen,
 };

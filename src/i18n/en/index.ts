@@ -25,6 +25,7 @@ export * from './rate-card';
 export * from './receipt';
 export * from './recharge';
 export * from './reports';
+export * from './saved-accounts';
 export * from './scanner';
 export * from './support';
 export * from './sweep';

@@ -12,6 +12,7 @@ import {DUES_COLLECTIONS} from './sample-dues';
 import {EARNINGS_COLLECTIONS} from './sample-earnings';
 import * as records from './sample-records';
 import {riskAlert} from './sample-risk';
+import {SAVED_ACCOUNT_CALL_RESULTS} from './sample-saved-accounts';
 import {tdsReport} from './sample-tax';
 
 const {createdAt} = records;
@@ -101,6 +102,7 @@ export const COLLECTIONS = {
 /** Results by callable name. */
 export const CALL_RESULTS = {
   ...COMPANY_CALL_RESULTS,
+  ...SAVED_ACCOUNT_CALL_RESULTS,
   checkTopup: records.qrTopup,
   getAepsSetup: {
     banks: [{id: '607094', name: 'Sample Bank'}],

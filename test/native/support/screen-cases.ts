@@ -2,6 +2,7 @@ import {addPrivateRates} from '@contract';
 
 import {duesPair} from './sample-dues';
 import * as records from './sample-records';
+import {savedAccount} from './sample-saved-accounts';
 
 const sender = {
   remitterId: 'remitter',
@@ -71,6 +72,9 @@ export const SCREEN_CASES = {
     '₹840',
     {biller: records.biller, account, bill, history: billHistory},
   ],
+  SavedAccounts: ['XXXX 7890', {service: 'bill'}],
+  SavedBill: ['Pay bill', {account: savedAccount}],
+  SavedRecharge: ['Recharge ₹299', {service: 'dth', account: savedAccount}],
   Pan: ['Sample Customer'],
   PanForm: ['name', {kind: 'new', draftId: 'sample-draft'}],
   PanApplication: ['Sample Customer', {application: records.panApplication}],

@@ -32,6 +32,7 @@ import {buildCompanyEntryInput} from './company-calls';
 import {createDuesRecords} from './dues-calls';
 import {createIdentityRecords} from './identity-calls';
 import {createPartnerRecords} from './partner-calls';
+import {createSavedAccountRecords} from './saved-account-calls';
 import {startWriteRecorder} from './write-recorder';
 
 export const REMITTER_MOBILE = '8200000001';
@@ -185,6 +186,7 @@ export async function createFixtureRecords(server, users) {
     ...(await createTransferRecords(server, users.owner)),
     ...(await createWalletRecords(server, users)),
     ...(await createServiceRecords(users.owner)),
+    ...(await createSavedAccountRecords(server, users.owner)),
     ...(await createIdentityRecords(server, users)),
     riskAlertId: await raiseSampleAlert(server, users.owner),
     ...(await createCredentials(server, users.owner)),

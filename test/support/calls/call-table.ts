@@ -8,6 +8,7 @@ import {IMPORT_CALLS} from './import-calls';
 import {PARTNER_CALLS} from './partner-calls';
 import {PAYOUT_CALLS} from './payout-calls';
 import {RISK_CALLS} from './risk-calls';
+import {SAVED_ACCOUNT_CALLS} from './saved-account-calls';
 import {SERVICE_CALLS} from './service-calls';
 import {TAX_CALLS} from './tax-calls';
 
@@ -28,6 +29,7 @@ const DEFAULT_CALLER_NAMES = {
 export const CALL_TABLE = [
   ...ACCOUNT_CALLS,
   ...SERVICE_CALLS,
+  ...SAVED_ACCOUNT_CALLS,
   ...PARTNER_CALLS,
   ...BACK_OFFICE_CALLS,
   ...EARNINGS_CALLS,

@@ -15,9 +15,11 @@ import {toPartnerAgent} from '@server/partners/money.partner';
 
 export interface ResolvedAccount {
   biller: Biller;
+  /** The input, normalised. */
+  details: BillAccount;
   request: BillRequest;
   customerNumber: string;
-  /** Identifies the biller and the exact field values, which are never stored. */
+  /** Identifies the biller and the exact field values. */
   digest: string;
   /** Identifies the account, however its fields were typed. */
   accountId: string;
@@ -64,6 +66,7 @@ export async function resolveAccount(
   });
   return {
     biller,
+    details: {...account, biller_id: biller.id},
     request: {
       agent: toPartnerAgent(context.caller),
       ipAddress: context.ipAddress,

@@ -1,7 +1,13 @@
 import {randomUUID} from 'node:crypto';
 
-import {type Biller, daySchema, type FetchedBill, MINUTE_MS} from '@contract';
-import type {Handler} from '@server/access/handlers';
+import {
+  type Biller,
+  type CallResult,
+  daySchema,
+  type FetchedBill,
+  MINUTE_MS,
+} from '@contract';
+import type {CallContext, Handler} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
 import {Refusal} from '@server/core/refusal';
 import {
@@ -13,7 +19,7 @@ import {sanitizePartnerText} from '@server/money/payments/payload';
 import type {PartnerBill} from '@server/partners/bills.partner';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 
-import {resolveAccount} from './account';
+import {resolveAccount, type ResolvedAccount} from './account';
 import {readBillHistory} from './attempts';
 
 const FETCH_LIFETIME_MS = 15 * MINUTE_MS;
@@ -29,12 +35,11 @@ function toFetchedBill(bill: PartnerBill, biller: Biller): FetchedBill {
   };
 }
 
-export const fetchBill: Handler<'fetchBill'> = async (context, input) => {
+export async function fetchAccountBill(
+  context: CallContext,
+  {biller, request, digest, accountId}: ResolvedAccount,
+): Promise<CallResult<'fetchBill'>> {
   const partner = requirePartner(context.partners.bills);
-  const {biller, request, digest, accountId} = await resolveAccount(
-    context,
-    input,
-  );
   if (biller.fetch_mode === 'unsupported')
     throw new Refusal('bill_fetch_unsupported');
 
@@ -73,4 +78,7 @@ export const fetchBill: Handler<'fetchBill'> = async (context, input) => {
     commit.set(fetchedBillsCollection(commit.db).doc(bill.id), stored);
     return {bill, history};
   });
-};
+}
+
+export const fetchBill: Handler<'fetchBill'> = async (context, input) =>
+  fetchAccountBill(context, await resolveAccount(context, input));

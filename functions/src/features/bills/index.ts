@@ -6,6 +6,7 @@ import {getBillComplaint, raiseBillComplaint} from './complaints';
 import {fetchBill} from './fetch-bill';
 import {getBillHistory} from './get-bill-history';
 import {payBill} from './pay-bill';
+import {fetchSavedBill, paySavedBill} from './saved-bills';
 import {searchBillers} from './search-billers';
 
 export const billsHandlers: Handlers<typeof billsCalls> = {
@@ -14,6 +15,8 @@ export const billsHandlers: Handlers<typeof billsCalls> = {
   fetchBill,
   getBillHistory,
   payBill,
+  fetchSavedBill,
+  paySavedBill,
   raiseBillComplaint,
   getBillComplaint,
   getBillSystem: async ({partners: {bills}}) => ({

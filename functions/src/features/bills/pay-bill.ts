@@ -6,6 +6,7 @@ import {
   type ParsedInput,
 } from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
+import {type SaveMode, savePaidAccount} from '@server/access/saved-accounts';
 import {encryptText} from '@server/core/encryption';
 import {parseInput} from '@server/core/parse-input';
 import {Refusal} from '@server/core/refusal';
@@ -38,12 +39,13 @@ async function readFetchedBill(
   return bill;
 }
 
-async function prepareBillOrder(
+export async function prepareBillOrder(
   context: CallContext,
   input: ParsedInput<'payBill'>,
+  saveMode: SaveMode,
 ): Promise<SubmittableOrder> {
   const partner = requirePartner(context.partners.bills);
-  const {biller, request, customerNumber, digest, accountId} =
+  const {biller, details, request, customerNumber, digest, accountId} =
     await resolveAccount(context, input);
   const bill = input.bill_id
     ? await readFetchedBill(context, input.bill_id, digest)
@@ -90,6 +92,14 @@ async function prepareBillOrder(
         customerName: bill?.customer_name ?? null,
         feePaise,
       }),
+    onFirstResult: transaction =>
+      savePaidAccount(context, transaction, {
+        mode: saveMode,
+        service: 'bill',
+        identity: accountId,
+        details,
+        numbers: [customerNumber, details.customer_mobile],
+      }),
   };
 }
 
@@ -103,7 +113,8 @@ export const payBill: Handler<'payBill'> = async (context, input) => {
       input.bill_id ?? null,
       input.amount_paise,
     ],
-    prepareOrder: () => prepareBillOrder(context, input),
+    prepareOrder: () =>
+      prepareBillOrder(context, input, input.save_account ? 'create' : 'none'),
   });
   return {transaction};
 };

@@ -5,7 +5,12 @@ import {
   type Query,
 } from 'firebase-admin/firestore';
 
-import type {AuditRecord, PayloadField, Transaction} from '@contract';
+import {
+  type AuditRecord,
+  type PayloadField,
+  SAVED_ACCOUNT_SERVICES,
+  type Transaction,
+} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {bankBalancesCollection} from '@server/db/bank.collections';
 import {
@@ -24,6 +29,7 @@ import {duesCollection} from '@server/db/dues.collections';
 import {retailerEarningsCollection} from '@server/db/earnings.collections';
 import {panApplicationsCollection} from '@server/db/pan.collections';
 import {agentLocationsCollection} from '@server/db/risk.collections';
+import {getSavedAccountsRef} from '@server/db/saved-accounts';
 import {
   ticketMessagesCollection,
   ticketsCollection,
@@ -82,6 +88,9 @@ async function deletePersonalRecords(
     ),
     deleteDocuments(fetchedBillsCollection(db).where('user_id', '==', userId)),
     payoutAccountsCollection(db).doc(userId).delete(),
+    ...SAVED_ACCOUNT_SERVICES.map(service =>
+      getSavedAccountsRef(db, userId, service).delete(),
+    ),
     sweepsCollection(db).doc(userId).delete(),
     agentLocationsCollection(db).doc(userId).delete(),
     bankBalancesCollection(db).doc(userId).delete(),

@@ -1,12 +1,29 @@
 import {rechargeAmountSchema, type rechargeCalls} from '@contract';
-import type {Handlers} from '@server/access/handlers';
+import type {Handler, Handlers} from '@server/access/handlers';
+import {runWithSavedDetails} from '@server/access/saved-accounts';
 import {executeTransaction} from '@server/money/payments/execute';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 
+import {prepareRechargeOrder} from './recharge-order';
 import {getRechargeCatalogue, resolveSubscriber} from './subscriber';
 
 const MAX_PLAN_COUNT = 300;
+
+const listRechargePlans: Handler<'listRechargePlans'> = async (
+  context,
+  input,
+) => {
+  const partner = requirePartner(context.partners.recharge);
+  const {subscriber} = await resolveSubscriber(context, input);
+  const plans = await runLookup('recharge.listPlans', () =>
+    partner.listPlans({...subscriber, agent: toPartnerAgent(context.caller)}),
+  );
+  const payablePlans = plans.filter(
+    plan => rechargeAmountSchema.safeParse(plan.amount_paise).success,
+  );
+  return {plans: payablePlans.slice(0, MAX_PLAN_COUNT)};
+};
 
 export const rechargeHandlers: Handlers<typeof rechargeCalls> = {
   getRechargeCatalogue,
@@ -19,17 +36,12 @@ export const rechargeHandlers: Handlers<typeof rechargeCalls> = {
     return {detection};
   },
 
-  async listRechargePlans(context, input) {
-    const partner = requirePartner(context.partners.recharge);
-    const {subscriber} = await resolveSubscriber(context, input);
-    const plans = await runLookup('recharge.listPlans', () =>
-      partner.listPlans({...subscriber, agent: toPartnerAgent(context.caller)}),
-    );
-    const payablePlans = plans.filter(
-      plan => rechargeAmountSchema.safeParse(plan.amount_paise).success,
-    );
-    return {plans: payablePlans.slice(0, MAX_PLAN_COUNT)};
-  },
+  listRechargePlans,
+
+  listSavedAccountPlans: (context, {service, account_id}) =>
+    runWithSavedDetails(context, service, account_id, details =>
+      listRechargePlans(context, details),
+    ),
 
   async recharge(context, input) {
     const transaction = await executeTransaction(context, {
@@ -41,17 +53,28 @@ export const rechargeHandlers: Handlers<typeof rechargeCalls> = {
         input.circle_id ?? null,
         input.amount_paise,
       ],
-      async prepareOrder() {
-        const partner = requirePartner(context.partners.recharge);
-        const {subscriber, payload} = await resolveSubscriber(context, input);
-        return {
-          amountPaise: input.amount_paise,
-          operatorId: subscriber.operatorId,
-          customerNumber: subscriber.number,
-          payload,
-          submit: request => partner.submit({...request, ...subscriber}),
-        };
-      },
+      prepareOrder: () =>
+        prepareRechargeOrder(
+          context,
+          input,
+          input.save_account ? 'create' : 'none',
+        ),
+    });
+    return {transaction};
+  },
+
+  async rechargeSavedAccount(
+    context,
+    {service, account_id, client_ref, amount_paise},
+  ) {
+    const transaction = await executeTransaction(context, {
+      service,
+      clientRef: client_ref,
+      businessFields: [account_id, amount_paise],
+      prepareOrder: () =>
+        runWithSavedDetails(context, service, account_id, details =>
+          prepareRechargeOrder(context, {...details, amount_paise}, 'refresh'),
+        ),
     });
     return {transaction};
   },

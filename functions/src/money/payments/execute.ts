@@ -7,6 +7,7 @@ import {
 import type {CallContext} from '@server/access/handlers';
 import {computeKeyedHash} from '@server/core/crypto';
 import type {Clock} from '@server/core/dependencies';
+import {logError} from '@server/core/logging';
 import {Refusal} from '@server/core/refusal';
 import {confirmRepeat} from '@server/core/repeated-request';
 import {transactionsCollection} from '@server/db/collections';
@@ -29,6 +30,8 @@ export interface SubmittableOrder extends Omit<
 > {
   /** The partner call. The engine runs it at most once, after the reserve commit. */
   submit(request: MoneyRequest): Promise<PartnerOutcome>;
+  /** Runs after the partner call has been settled, and not for a repeat. Its error does not fail the call. */
+  onFirstResult?(transaction: Transaction): Promise<void>;
 }
 
 export interface ServiceRequest {
@@ -117,7 +120,7 @@ export async function executeTransaction(
   if (!order)
     return confirmRepeat(transaction, {request_digest: requestDigest});
 
-  return callPartnerAndSettle(
+  const result = await callPartnerAndSettle(
     context,
     transaction,
     'call',
@@ -125,4 +128,10 @@ export async function executeTransaction(
       order.submit(moneyRequest),
     ),
   );
+  await order
+    .onFirstResult?.(result)
+    .catch(error =>
+      logError('result_hook_failed', error, {reference: result.reference}),
+    );
+  return result;
 }

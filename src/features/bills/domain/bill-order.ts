@@ -6,16 +6,18 @@ import {
   createBillAmountSchema,
   exceedsBillRemainder,
   type FetchedBill,
+  getBillCustomerNumber,
   MAX_CASH_PAYMENT_PAISE,
   type ReceiptRow,
   rupeesSchema,
+  type SavedAccount,
   sumBillPayments,
 } from '@contract';
 
 /** Everything that a payment needs except its amount. */
 export interface BillOrder {
   biller: Biller;
-  account: BillAccount;
+  account: BillAccount | SavedAccount;
   /** `null` for a payment without a fetch. */
   bill: FetchedBill | null;
   history: BillHistory;
@@ -32,8 +34,25 @@ export function getInitialValues(fields: BillerField[], mobile = '') {
   };
 }
 
-/** The biller's field names with the values entered for them. */
+export function isSavedAccount(
+  account: BillOrder['account'],
+): account is SavedAccount {
+  return 'masked_number' in account;
+}
+
+/** The value that identifies the account; masked if it is a saved one. */
+export function getCustomerNumber({biller, account}: BillOrder): string {
+  return isSavedAccount(account)
+    ? account.masked_number
+    : getBillCustomerNumber(biller, account);
+}
+
+/** The biller's field names with the values entered for them. A saved account has only its masked number. */
 export function listAccountRows({biller, account}: BillOrder): ReceiptRow[] {
+  if (isSavedAccount(account)) {
+    const field = biller.fields.find(({options}) => !options);
+    return [{label: field?.name ?? '', value: account.masked_number}];
+  }
   return biller.fields
     .map(({name, options}, index) => {
       const value = account.values[index] ?? '';
@@ -53,6 +72,16 @@ export function getPayablePaise(
   history: BillHistory,
 ): number {
   return history.remaining_paise ?? bill.due_paise;
+}
+
+/** The payable amount, or without a bill a saved account's last amount. */
+export function getInitialPaise({
+  bill,
+  history,
+  account,
+}: BillOrder): number | null {
+  if (bill) return getPayablePaise(bill, history);
+  return isSavedAccount(account) ? account.last_amount_paise : null;
 }
 
 /** Typed rupees to the paise that may be paid for `order`. */

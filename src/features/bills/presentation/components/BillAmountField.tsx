@@ -7,6 +7,7 @@ import {formatRupees, toRupeesText} from '@contract';
 import {
   type BillOrder,
   computeUnmatchedRemainder,
+  getInitialPaise,
 } from '../../domain/bill-order';
 import type {BillAmountForm} from '../hooks/useBillPayment';
 
@@ -28,7 +29,9 @@ export function BillAmountField({
   return (
     <>
       <TextField
-        autoFocus={!bill && history.unmatched_payments.length === 0}
+        autoFocus={
+          !getInitialPaise(order) && history.unmatched_payments.length === 0
+        }
         form={form}
         name="amount_paise"
         kind="amount"

@@ -5,12 +5,7 @@ import {z} from 'zod';
 import {callFunction} from '@api/call';
 import {getRefusalDetails} from '@api/errors';
 import {refreshCallQuery} from '@api/useCall';
-import {
-  computeBillFee,
-  getBillCustomerNumber,
-  sumBillPayments,
-  toRupeesText,
-} from '@contract';
+import {computeBillFee, sumBillPayments, toRupeesText} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -18,7 +13,9 @@ import {recordBillerUse} from '../../data/recent-billers.store';
 import {
   type BillOrder,
   createOrderAmountSchema,
-  getPayablePaise,
+  getCustomerNumber,
+  getInitialPaise,
+  isSavedAccount,
   listAccountRows,
 } from '../../domain/bill-order';
 import {useBiller} from './useBiller';
@@ -39,13 +36,15 @@ export function useBillPayment(order: BillOrder) {
   const currentBiller = useBiller(biller.id).data ?? biller;
   const [intent, setIntent] = useState<CheckoutIntent | null>(null);
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const [hasSaveConsent, setHasSaveConsent] = useState(false);
+  const initialPaise = getInitialPaise(order);
   const form = useSchemaForm(
     z.object({amount_paise: createOrderAmountSchema(order)}),
-    {amount_paise: bill ? toRupeesText(getPayablePaise(bill, history)) : ''},
+    {amount_paise: initialPaise ? toRupeesText(initialPaise) : ''},
   );
 
   const submit = form.handleSubmit(({amount_paise}) => {
-    const customerNumber = getBillCustomerNumber(biller, account);
+    const customerNumber = getCustomerNumber(order);
     const identifierRows = listAccountRows(order).filter(
       ({value}) => value === customerNumber,
     );
@@ -58,16 +57,24 @@ export function useBillPayment(order: BillOrder) {
       chargeLabel: t('bills.convenienceFee'),
       customerNumber,
       rows: [{label: t('bills.biller'), value: biller.name}, ...identifierRows],
-      send: credentials =>
-        callFunction('payBill', {
-          ...account,
+      send(credentials) {
+        const payment = {
           ...credentials,
           bill_id: bill?.id,
           amount_paise,
           charge_paise: feePaise || null,
           confirmed_paid_paise:
             sumBillPayments(history.unmatched_payments) || null,
-        }).catch(reloadChangedFee),
+        };
+        const request = isSavedAccount(account)
+          ? callFunction('paySavedBill', {...payment, account_id: account.id})
+          : callFunction('payBill', {
+              ...payment,
+              ...account,
+              save_account: hasSaveConsent,
+            });
+        return request.catch(reloadChangedFee);
+      },
       onResult: () => recordBillerUse(biller),
     });
   });
@@ -75,6 +82,8 @@ export function useBillPayment(order: BillOrder) {
   return {
     form,
     submit,
+    hasSaveConsent,
+    setHasSaveConsent,
     intent,
     /** Whether the agent said that `intent` is due despite the unmatched payments. */
     isConfirmed,

@@ -1,3 +1,4 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow, Section} from '@components/ui';
@@ -14,6 +15,11 @@ export function BillsScreen({navigation}: RouteProps<'Bills'>) {
   const recentBillers = useRecentBillersStore(state => state.billers);
   return (
     <BillScreen title={t('services.bill')}>
+      <ListRow
+        icon={Bookmark}
+        title={t('savedAccounts.title')}
+        onPress={() => navigation.navigate('SavedAccounts', {service: 'bill'})}
+      />
       {recentBillers.length > 0 && (
         <Section title={t('bills.recent')}>
           {recentBillers.map(biller => (

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {TextField} from '@components/form';
+import {Checkbox, TextField} from '@components/form';
 import {Button} from '@components/ui';
 import {formatRupees, type RechargeService} from '@contract';
 import {CheckoutSheet} from '@shared/checkout/CheckoutSheet';
@@ -10,6 +10,7 @@ import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RechargeForm} from '../hooks/useRechargeForm';
 import {type RechargeTarget, useRechargeOrder} from '../hooks/useRechargeOrder';
 import {PlanSection} from './PlanSection';
+import {SavedAccountsLink} from './SavedAccountsLink';
 
 interface RechargeLayoutProps {
   service: RechargeService;
@@ -45,6 +46,11 @@ export function RechargeLayout({
       <ServiceScreen
         service={service}
         title={t(`services.${service}`)}
+        headerAction={
+          order.isSavedAccount ? undefined : (
+            <SavedAccountsLink service={service} />
+          )
+        }
         footer={
           <Button
             title={submitTitle}
@@ -60,6 +66,9 @@ export function RechargeLayout({
           label={t('common.amount')}
           hint={amountHint}
         />
+        {order.saveConsent && (
+          <Checkbox label={t('savedAccounts.consent')} {...order.saveConsent} />
+        )}
         {target && (
           <PlanSection
             plans={plans}

@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   type ReceiptRow,
   type RechargePlan,
+  type RechargeService,
   type RechargeSubscriber,
   toRupeesText,
 } from '@contract';
@@ -15,9 +16,18 @@ import {useDebouncedValue} from '@utils/useDebouncedValue';
 
 import {type RechargeForm, typedAmountSchema} from './useRechargeForm';
 
+const PLANS_OPTIONS = {staleTime: 5 * MINUTE_MS};
+
+interface SavedSubscriber {
+  service: RechargeService;
+  account_id: string;
+  /** Masked. */
+  number: string;
+}
+
 /** A fully identified subscriber, with the rows that the PIN sheet reads back. */
 export interface RechargeTarget {
-  subscriber: RechargeSubscriber;
+  subscriber: RechargeSubscriber | SavedSubscriber;
   rows: ReceiptRow[];
 }
 
@@ -28,15 +38,28 @@ export function useRechargeOrder(
 ) {
   const {t} = useTranslation();
   const [intent, setIntent] = useState<CheckoutIntent | null>(null);
+  const savedSubscriber =
+    target && 'account_id' in target.subscriber ? target.subscriber : null;
+  const typedSubscriber =
+    target && 'operator_id' in target.subscriber ? target.subscriber : null;
+  // Consent applies only to the number for which it was given.
+  const [consentedNumber, setConsentedNumber] = useState<string | null>(null);
+  const hasSaveConsent = consentedNumber === typedSubscriber?.number;
 
   // A subscriber id of variable length is valid after every keystroke.
   const debouncedNumber = useDebouncedValue(form.watch('number'));
   const isTyping = debouncedNumber !== form.watch('number');
-  const plansQuery = useCallQuery(
+  const typedPlansQuery = useCallQuery(
     'listRechargePlans',
-    target && !isTyping ? target.subscriber : null,
-    {staleTime: 5 * MINUTE_MS},
+    isTyping ? null : typedSubscriber,
+    PLANS_OPTIONS,
   );
+  const savedPlansQuery = useCallQuery(
+    'listSavedAccountPlans',
+    savedSubscriber,
+    PLANS_OPTIONS,
+  );
+  const plansQuery = savedSubscriber ? savedPlansQuery : typedPlansQuery;
   const plans = plansQuery.data?.plans;
   const findPlan = (pricePaise: number | undefined) =>
     plans?.find(plan => plan.amount_paise === pricePaise);
@@ -52,8 +75,16 @@ export function useRechargeOrder(
       rows: validity
         ? [...rows, {label: t('recharge.validity'), value: validity}]
         : rows,
-      send: credentials =>
-        callFunction('recharge', {...subscriber, ...credentials, amount_paise}),
+      send(credentials) {
+        const payment = {...credentials, amount_paise};
+        return 'account_id' in subscriber
+          ? callFunction('rechargeSavedAccount', {...subscriber, ...payment})
+          : callFunction('recharge', {
+              ...subscriber,
+              ...payment,
+              save_account: hasSaveConsent,
+            });
+      },
     });
   });
   const amountPaise = typedAmountSchema.safeParse(
@@ -61,6 +92,13 @@ export function useRechargeOrder(
   ).data;
 
   return {
+    isSavedAccount: savedSubscriber !== null,
+    /** `null` unless a typed subscriber is complete. */
+    saveConsent: typedSubscriber && {
+      isChecked: hasSaveConsent,
+      onChange: (isChecked: boolean) =>
+        setConsentedNumber(isChecked ? typedSubscriber.number : null),
+    },
     plans,
     hasPlansError: plansQuery.isError,
     reloadPlans: plansQuery.refetch,

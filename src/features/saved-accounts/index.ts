@@ -1,0 +1,7 @@
+import type {ScreenMap} from '@shared/routes';
+
+import {SavedAccountsScreen} from './presentation/screens/SavedAccountsScreen';
+
+export const savedAccountsScreens: ScreenMap = {
+  SavedAccounts: SavedAccountsScreen,
+};
