@@ -27,6 +27,9 @@ import {walletSeed} from './wallet.seed';
 
 const HISTORY_DAY_COUNT = 21;
 
+/** A month, so that a bill that is paid before the history is due again. */
+const ACCOUNT_AGE_MS = 31 * DAY_MS;
+
 /** Keeps today's sample transactions outside the app's duplicate warning. */
 const LATEST_HISTORY_AGE_MS = 10 * MINUTE_MS;
 
@@ -92,7 +95,7 @@ async function seedAccounts(
 
 /** Fills empty emulators with the sample accounts, slabs and three weeks of history. */
 export async function seedDevData(): Promise<void> {
-  let clockLagMs = HISTORY_DAY_COUNT * DAY_MS;
+  let clockLagMs = ACCOUNT_AGE_MS;
   const dependencies = createDevDependencies({
     clock: {now: () => Date.now() - clockLagMs},
   });

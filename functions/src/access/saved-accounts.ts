@@ -2,6 +2,7 @@ import {
   formatMaskedNumber,
   isFailedStatus,
   normalizeCode,
+  type RefusalDetails,
   type SavedAccount,
   type SavedAccountService,
   type Transaction,
@@ -100,8 +101,8 @@ export async function runWithSavedDetails<
     // The amount is the only input that the agent can correct.
     const isOutdated =
       error instanceof Refusal &&
-      error.details.reason === 'invalid_input' &&
-      error.details.field !== 'amount_paise';
+      error.reason === 'invalid_input' &&
+      (error.details as RefusalDetails).field !== 'amount_paise';
     throw isOutdated ? new Refusal('saved_account_outdated') : error;
   }
 }
