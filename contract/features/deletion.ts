@@ -20,10 +20,11 @@ export const DELETION_REFUSALS = [
 ] as const;
 export type DeletionBlocker = (typeof DELETION_REFUSALS)[number];
 
-/** What the user loses by the deletion. None of these prevents it. */
+/** What the user may lose by the deletion. None of these prevents it. */
 export const DELETION_WARNINGS = [
   'cash_unsettled',
   'pan_in_progress',
+  'payout_recent',
   'coupon_unused',
 ] as const;
 export type DeletionWarning = (typeof DELETION_WARNINGS)[number];

@@ -22,7 +22,7 @@ export const adminPayouts = {
   nameWarning:
     'The name at the bank is not exactly the agent’s. Pay only if it is the same person or shop.',
   stoppedWarning:
-    'The agent is now disabled or on hold. Do not pay. Record a UTR only if you had already paid.',
+    'The agent is now disabled or on hold, or the account’s name was refused. Do not pay. Record a UTR only if you had already paid.',
   alreadyPaid: 'I had already paid',
   limitHint:
     'In rupees. A payout that goes over it waits for an admin. 0 turns instant payouts off.',
@@ -49,7 +49,7 @@ export const adminPayouts = {
       approved: 'This name is accepted',
       rejected: 'This name is refused',
     },
-    hint: 'You decide once. If you accept, this and later payouts to this name go at once, within the other rules. If you refuse, the amount returns to the wallet.',
+    hint: 'You decide once. If you accept, this and later payouts to this name go at once, within the other rules. If you refuse, unclaimed requests return to the wallet, except those from before the upgrade.',
     decisions: {approved: 'Accept the name', rejected: 'Refuse the name'},
   },
   payInto: 'Pay into this account',

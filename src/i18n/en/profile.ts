@@ -55,6 +55,8 @@ export const profile = {
         'Some cash with customers is not settled in Khidki. You lose that list.',
       pan_in_progress:
         'A PAN application is still under way. You will not be able to track it, so give the customer its acknowledgement number.',
+      payout_recent:
+        'Money that you moved to your bank in the last 3 days can still come back. Check that it is in your bank account first.',
       coupon_unused:
         'You have an unused coupon. Its value is lost unless you redeem it first.',
     },

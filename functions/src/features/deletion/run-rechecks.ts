@@ -13,7 +13,7 @@ import {requeryPayout} from '@server/money/payouts/requery-payouts';
 
 const CONCURRENCY = 25;
 
-function fetchScheduledRecords<Data>(
+export function fetchScheduledRecords<Data>(
   query: Query<Data>,
   userId: string,
 ): Promise<Data[]> {

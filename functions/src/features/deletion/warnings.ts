@@ -7,21 +7,26 @@ import {
 import type {ServerDependencies} from '@server/core/dependencies';
 import {countDocuments, fetchAll} from '@server/db/collection';
 import {panApplicationsCollection} from '@server/db/pan.collections';
-import {couponsCollection} from '@server/db/wallet.collections';
+import {
+  couponsCollection,
+  payoutsCollection,
+} from '@server/db/wallet.collections';
 
+import {fetchScheduledRecords} from './run-rechecks';
 import {listUnfinishedTransactions, mayOweCustomer} from './unfinished-cash';
 
 export async function listWarnings(
   {db, clock}: ServerDependencies,
   userId: string,
 ): Promise<DeletionWarning[]> {
-  const [transactions, applicationCount, coupons] = await Promise.all([
+  const [transactions, applicationCount, payouts, coupons] = await Promise.all([
     listUnfinishedTransactions(db, userId),
     countDocuments(
       panApplicationsCollection(db)
         .where('user_id', '==', userId)
         .where('status', 'in', ['submitted', 'processing']),
     ),
+    fetchScheduledRecords(payoutsCollection(db), userId),
     fetchAll(
       couponsCollection(db)
         .where('assigned_to', '==', userId)
@@ -34,6 +39,7 @@ export async function listWarnings(
         getCashState(transaction) !== 'pending' && !mayOweCustomer(transaction),
     ),
     pan_in_progress: applicationCount > 0,
+    payout_recent: payouts.some(({status}) => status === 'paid'),
     coupon_unused: coupons.some(
       coupon => getCouponStatus(coupon, clock.now()) === 'active',
     ),

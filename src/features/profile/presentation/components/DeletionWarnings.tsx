@@ -7,6 +7,7 @@ import {useAppNavigation} from '@shared/routes';
 const LINKS = {
   cash_unsettled: {titleKey: 'cash.unfinished.title', route: 'Unfinished'},
   pan_in_progress: {titleKey: 'dashboard.tiles.pan', route: 'Pan'},
+  payout_recent: {titleKey: 'dashboard.tiles.wallet', route: 'Wallet'},
   coupon_unused: {titleKey: 'dashboard.tiles.wallet', route: 'Wallet'},
 } as const;
 
