@@ -62,6 +62,8 @@ export interface User {
   shop_photo_id: string | null;
   /** An approved agent's request to certify edited shop details. `kyc_reason` explains a rejection. */
   shop_change_status: 'pending' | 'rejected' | null;
+  /** Whether only an admin can decide the latest shop change. Stored so that a distributor's query can count the others. */
+  is_shop_change_for_admin?: boolean;
   /** The migration found another approved account with this PAN. */
   has_shared_pan: boolean;
   /** Set by an invitation or an admin's reset, until the user has a PIN. */

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {getCountFromServer} from 'firebase/firestore';
 
@@ -17,7 +18,7 @@ async function fetchCount<Data>(source: ListSource<Data>): Promise<number> {
 /**
  * The number of documents in `source`; `undefined` until loaded. Firestore has no live count, so
  * a listener follows the documents. If it reaches `listenerLimit`, the server counts instead:
- * whenever the followed documents change, and once a minute.
+ * whenever the screen gains focus or the followed documents change, and once a minute.
  */
 export function useLiveCount<Data extends {id: string}>(
   source: ListSource<Data>,
@@ -32,6 +33,7 @@ export function useLiveCount<Data extends {id: string}>(
     queryFn: isAtLimit ? () => fetchCount(source) : skipToken,
     placeholderData: keepPreviousData,
     refetchInterval: MINUTE_MS,
+    subscribed: useIsFocused(),
   });
   return isAtLimit ? serverCount : ids?.length;
 }

@@ -8,7 +8,7 @@ function startTapCount() {
   document.addEventListener('pointerdown', () => window.tapCount++, true);
 }
 
-test('@distributor money is sent on credit in 9 taps, and collected in part after a lost reply', async ({
+test('@distributor money is sent on credit in 9 taps, and a collection survives a lost reply and is undone', async ({
   app,
   server,
 }) => {
@@ -46,6 +46,13 @@ test('@distributor money is sent on credit in 9 taps, and collected in part afte
   await app.tap('Mark ₹2,000 collected');
   await app.expectText('Due ₹3,000');
   await expect(app.getByTestId('hero-figure')).toHaveText('₹3,000');
+  await app.auditScreen('dues-undo');
+
+  await app.tap('Undo ₹2,000 collected');
+  await app.enterPin(distributor.pin);
+  await app.tap('Undo ₹2,000 collected');
+  await app.expectText('Collection undone');
+  await expect(app.getByTestId('hero-figure')).toHaveText('₹5,000');
 });
 
 test('@distributor a retailer repays dues from the wallet, and asks for more credit without a UTR', async ({

@@ -28,6 +28,8 @@ const collectDues = amountPaise =>
   distributor.call('collectDues', buildCollectionInput(network, amountPaise));
 const repayDues = amountPaise =>
   retailer.call('repayDues', buildRepaymentInput(network, amountPaise));
+const undoCollection = ({id}) =>
+  distributor.call('undoCollection', {pin: distributor.pin, entry_id: id});
 const readDuePaise = async () =>
   (await server.readDocument(duesPath)).due_paise;
 const readBalances = () =>
@@ -43,6 +45,43 @@ test('a collection lowers the dues and moves no wallet', async () => {
   await collectDues(200_000);
   expect(await readDuePaise()).toBe(300_000);
   expect(await readBalances()).toEqual([500_000, 500_000]);
+});
+
+test('simultaneous undos restore a collection once', async () => {
+  const entry = await collectDues(200_000);
+  const {refusals} = await callSimultaneously(3, () => undoCollection(entry));
+  expect(refusals).toEqual([]);
+  expect(await readDuePaise()).toBe(500_000);
+});
+
+test("yesterday's collection cannot be undone", async () => {
+  const entry = await collectDues(200_000);
+  server.clock.advance(DAY_MS);
+  expect(await getRefusal(undoCollection(entry))).toEqual({
+    reason: 'collection_final',
+  });
+});
+
+test('a collection from a deleted retailer cannot be undone', async () => {
+  const entry = await collectDues(500_000);
+  await admin.call('adjustWallet', {
+    ...buildConfirmation(admin),
+    user_id: retailer.id,
+    type: 'debit',
+    amount_paise: 500_000,
+    reason: 'Sample reason',
+  });
+  await retailer.call('deleteAccount', buildConfirmation(retailer));
+  expect(await getRefusal(undoCollection(entry))).toEqual({
+    reason: 'collection_final',
+  });
+});
+
+test('a lender cannot undo a repayment', async () => {
+  const entry = await repayDues(200_000);
+  expect(await getRefusal(undoCollection(entry))).toEqual({
+    reason: 'not_found',
+  });
 });
 
 test('a repayment moves the amount once for simultaneous repeats', async () => {

@@ -179,6 +179,14 @@ describe('a shop that is renamed after approval', () => {
     );
   });
 
+  test("is for an admin only after an admin's approval", async () => {
+    expect((await readUser(retailer)).is_shop_change_for_admin).toBe(false);
+    await approveKyc(admin);
+    await server.db.doc(`users/${retailer.id}`).update({shop_name: 'Third'});
+    await retailer.call('requestShopChange', {});
+    expect((await readUser(retailer)).is_shop_change_for_admin).toBe(true);
+  });
+
   test('keeps its KYC if the change is rejected', async () => {
     await distributor.call('rejectShopChange', {
       user_id: retailer.id,

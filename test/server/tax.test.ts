@@ -3,6 +3,7 @@ import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {buildConfirmation} from '@dev/seed/wallet.seed';
 import {getCommissionParts} from '@features/tax/domain/commission-parts';
 import {createAdmin, resolveReviewAs} from '@test/support/admin';
+import {readPdfText} from '@test/support/pdf-text';
 import {parseStatement} from '@test/support/statement-csv';
 import {
   changePartnerAnswer,
@@ -145,6 +146,15 @@ describe('after the reversal of a commission that was all withheld', () => {
     expect(
       parseStatement(Buffer.from(file.base64, 'base64')).totalsRow,
     ).toMatchObject({Commission: '0.00', 'TDS deducted': '10.00'});
+  });
+
+  test("keeps its tax on the statement's PDF", async () => {
+    const file = await agent.call('getStatementPdf', {
+      from_day: DAY,
+      to_day: DAY,
+      language: 'en',
+    });
+    expect(readPdfText(file)).toMatch(/TDS deducted\s*₹10\b/);
   });
 });
 

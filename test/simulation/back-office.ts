@@ -7,11 +7,12 @@ import {ignoreExpectedFailure} from './fault-injection';
 /** Saves one of the model's slabs, and accepts its loss. */
 export function saveSlab(
   admin,
-  {service, minPaise, maxPaise, type, rate, shareRate, partnerRate},
+  {service, operatorId, minPaise, maxPaise, type, rate, shareRate, partnerRate},
 ) {
   const divisor = type === 'flat' ? 1 : 100;
   const slab = {
     service,
+    operator_id: operatorId,
     min_paise: minPaise,
     max_paise: maxPaise,
     type,

@@ -31,6 +31,7 @@ export function prepareRequest({world, agent}, service, callName, input) {
     userId: agent.id,
     clientRef: input.client_ref,
     service,
+    operatorId: input.operator_id,
     amountPaise: input.amount_paise ?? input.fee_paise,
     remitterId: agent.remitterId,
   });

@@ -40,6 +40,7 @@ test.each([
   ['dues', 'lent'],
   ['dues', 'collected'],
   ['dues', 'repaid'],
+  ['dues', 'restored'],
   ['withholdings', 'tax'],
   ['withholdings', 'deferral'],
 ])('some %s end as %s', (kind, status) => {

@@ -65,7 +65,7 @@ export const SINGLE_FIELD_QUERIES = {
     ['kyc_status'],
     ['has_shared_pan', 'kyc_status'],
     ['shop_change_status', 'status'],
-    ['shop_change_status', 'status', 'parent_id'],
+    ['shop_change_status', 'status', 'parent_id', 'is_shop_change_for_admin'],
     ['parent_id'],
     ['referral_code'],
     ['role', 'status'],

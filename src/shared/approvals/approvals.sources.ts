@@ -2,8 +2,6 @@ import type {DocumentSource, ListSource} from '@api/sources';
 import type {PagedSource} from '@api/usePagedList';
 import type {TopupRequest, UserProfile} from '@contract';
 
-const MAX_SHOP_CHANGE_COUNT = 50;
-
 type Manager = Pick<UserProfile, 'id' | 'role'>;
 
 /** The top-ups that were paid to `manager` (for an admin, to the company), oldest first. */
@@ -35,7 +33,7 @@ export function getPendingKycSource({
   return {path: 'users', where, orderBy: ['kyc_submitted_at', 'asc']};
 }
 
-/** The approved agents of `manager` who asked to certify edited shop details. */
+/** The approved agents whose request to certify edited shop details `manager` can decide. */
 export function getShopChangesSource({
   id,
   role,
@@ -44,8 +42,12 @@ export function getShopChangesSource({
     ['shop_change_status', '==', 'pending'],
     ['status', '==', 'active'],
   ];
-  if (role !== 'admin') where.push(['parent_id', '==', id]);
-  return {path: 'users', where, limit: MAX_SHOP_CHANGE_COUNT};
+  if (role !== 'admin')
+    where.push(
+      ['parent_id', '==', id],
+      ['is_shop_change_for_admin', '==', false],
+    );
+  return {path: 'users', where};
 }
 
 export function getTopupSource(topupId: string): DocumentSource<TopupRequest> {

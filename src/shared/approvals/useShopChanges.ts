@@ -1,16 +1,13 @@
 import {useLiveList} from '@api/useLive';
-import {canOverrule, type UserProfile} from '@contract';
+import type {UserProfile} from '@contract';
 import {useProfile} from '@providers/profile.context';
 
 import {getShopChangesSource} from './approvals.sources';
 
-/** The agents whose shop change the signed-in user can decide, among the first `limit`; empty until loaded. */
-export function useShopChanges(limit?: number): UserProfile[] {
-  const profile = useProfile();
-  const source = getShopChangesSource(profile);
-  const users =
-    useLiveList({...source, limit: limit ?? source.limit}).data ?? [];
-  return users.filter(user =>
-    canOverrule(profile.role, user.kyc_decided_by_role),
-  );
+const MAX_SHOP_CHANGE_COUNT = 50;
+
+/** The agents whose shop change the signed-in user can decide; empty until loaded. */
+export function useShopChanges(): UserProfile[] {
+  const source = getShopChangesSource(useProfile());
+  return useLiveList({...source, limit: MAX_SHOP_CHANGE_COUNT}).data ?? [];
 }

@@ -40,6 +40,23 @@ export async function reversePaidShare({world}) {
   assert.equal(balance_paise, 0);
 }
 
+/** A paid share is reversed, and the distributor sends its repayment twice at once. */
+export async function repayReversedShare({world}) {
+  const {distributor, prepareRecharge} = await createDownline(world);
+  const readEarnings = () => world.readDocument(`earnings/${distributor.id}`);
+  const {transaction} = await prepareRecharge().invoke();
+  await world.runJob('payEarnings');
+  world.network.setStatus(transaction.reference, 'reversed');
+  await askPartner(world, transaction);
+  await world.runJob('sumJournal');
+
+  const amount_paise = -(await readEarnings()).balance_paise;
+  const repayEarnings = () =>
+    distributor.call('repayEarnings', {pin: distributor.pin, amount_paise});
+  await Promise.all([repayEarnings(), repayEarnings()]);
+  assert.equal((await readEarnings()).balance_paise, 0);
+}
+
 /** A pending recharge succeeds after its retailer has moved and its distributor is deleted. */
 export async function earnAfterDeletion({world}) {
   const {distributor, agent, prepareRecharge} = await createDownline(world);

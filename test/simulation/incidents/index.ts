@@ -1,5 +1,9 @@
 import {clearDuesAfterMove} from './dues-incidents';
-import {earnAfterDeletion, reversePaidShare} from './earnings-incidents';
+import {
+  earnAfterDeletion,
+  repayReversedShare,
+  reversePaidShare,
+} from './earnings-incidents';
 import {
   closePendingWrongly,
   commitStaleFailure,
@@ -42,5 +46,6 @@ export const INCIDENTS = {
   sweeps_overlap: overlapSweeps,
   idle_wallet_edited: editIdleWallet,
   paid_share_reversed: reversePaidShare,
+  reversed_share_repaid: repayReversedShare,
   share_after_deletion: earnAfterDeletion,
 };

@@ -4,8 +4,8 @@ import {Payouts} from './payouts';
 import {
   computeCommission,
   computeTerms,
-  coversOrder,
   INITIAL_SLABS,
+  selectSlabs,
 } from './prices';
 
 /**
@@ -35,12 +35,13 @@ export class Model {
     this.#clock = clock;
   }
 
-  addOrder({userId, clientRef, service, amountPaise, remitterId}) {
+  addOrder({userId, clientRef, service, operatorId, amountPaise, remitterId}) {
     const order = {
       id: `${userId}_${clientRef}`,
       userId,
       clientRef,
       service,
+      operatorId,
       amountPaise,
       remitterId,
       /** The commissions and months that were in effect at some time during its calls. */
@@ -74,7 +75,7 @@ export class Model {
   }
 
   findSlab(order) {
-    return [...this.#slabs].find(slab => coversOrder(slab, order));
+    return selectSlabs(this.#slabs, order)[0];
   }
 
   /** Runs `saveSlab(next)`. Edits of one slab must not overlap. */
@@ -100,7 +101,7 @@ export class Model {
   }
 
   #allowSlab(order, slab) {
-    if (!coversOrder(slab, order)) return;
+    if (!selectSlabs(this.#slabs, order).includes(slab)) return;
     order.commissions.add(computeCommission(order, slab));
     order.candidateTerms.push(computeTerms(order, slab));
   }

@@ -2,7 +2,7 @@ const MIN_TRANSFER_CHARGE_PAISE = 1000;
 const PAYMENT_SERVICES = ['aeps_cd', 'dmt', 'recharge', 'dth', 'bill', 'pan'];
 
 /** The commission, share and partner's rate are paise for a `flat` slab and basis points for a `percent` one. A balance enquiry has no slab. */
-export const INITIAL_SLABS = [
+const SERVICE_SLABS = [
   ['aeps_cw', 10_000, 200_000, 'percent', 35, 3, 48],
   ['aeps_cw', 200_001, 1_000_000, 'flat', 1100, 100, 1450],
   ['aeps_cd', 10_000, 1_000_000, 'percent', 17, 2, 23],
@@ -25,17 +25,45 @@ export const INITIAL_SLABS = [
   partnerRate,
 }));
 
+/** Every simulated recharge is for Jio, so Airtel's slab must never apply. */
+const OPERATOR_SLABS = [
+  ['jio', 50_001, 80_000],
+  ['airtel', 1000, 100_000],
+].map(([operatorId, minPaise, maxPaise]) => ({
+  service: 'recharge',
+  operatorId,
+  minPaise,
+  maxPaise,
+  type: 'percent',
+  rate: 95,
+  shareRate: 11,
+  partnerRate: 130,
+}));
+
+export const INITIAL_SLABS = [...SERVICE_SLABS, ...OPERATOR_SLABS];
+
 /** Whether the wallet pays for `order`. */
 export function isPayment({service}) {
   return PAYMENT_SERVICES.includes(service);
 }
 
-export function coversOrder(slab, {service, amountPaise}) {
+function coversOrder(slab, {service, amountPaise}) {
   return (
     slab.service === service &&
     slab.minPaise <= amountPaise &&
     amountPaise <= slab.maxPaise
   );
+}
+
+/** The versions of the slab that prices `order`: its operator's own, or else the service's. */
+export function selectSlabs(slabs, order) {
+  const covering = [...slabs].filter(slab => coversOrder(slab, order));
+  const operatorSlabs = covering.filter(
+    slab => slab.operatorId === order.operatorId,
+  );
+  return operatorSlabs.length > 0
+    ? operatorSlabs
+    : covering.filter(slab => !slab.operatorId);
 }
 
 export function computeCharge({service, amountPaise}) {

@@ -1,4 +1,4 @@
-import {hasShopChanged} from '@contract';
+import {canOverrule, hasShopChanged} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import {assertCanDecideKyc} from '@server/access/authorize';
 import type {Handler} from '@server/access/handlers';
@@ -20,6 +20,10 @@ export const requestShopChange: Handler<'requestShopChange'> = (
 
     commit.update(userRef, {
       shop_change_status: 'pending',
+      is_shop_change_for_admin: !canOverrule(
+        'distributor',
+        user.kyc_decided_by_role,
+      ),
       kyc_reason: null,
       kyc_submitted_at: commit.now,
     });

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {usePendingCounts} from '@shared/approvals/usePendingCounts';
 
 import {Badge} from './Badge';
-import {HOME_PENDING_LIMIT} from './NetworkAlerts';
+import {HOME_PENDING_LIMITS} from './NetworkAlerts';
 
 /** The number of pending top-ups and KYC, over the corner of a tile's icon. */
 export function ApprovalsBadge() {
   const {t} = useTranslation();
-  const {topups, kyc} = usePendingCounts(HOME_PENDING_LIMIT);
+  const {topups, kyc} = usePendingCounts(HOME_PENDING_LIMITS);
   if (topups + kyc === 0) return null;
   const total = String(topups + kyc);
   return (

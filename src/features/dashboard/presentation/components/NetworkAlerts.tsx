@@ -13,8 +13,8 @@ import {
 } from '@shared/network/network.sources';
 import {useAppNavigation} from '@shared/routes';
 
-/** These two limits keep a distributor's home within 30 reads, whatever the size of the downline. */
-export const HOME_PENDING_LIMIT = 2;
+/** These limits keep a distributor's home within 30 reads, whatever the size of the downline. */
+export const HOME_PENDING_LIMITS = {topups: 2, kyc: 2, shopChanges: 1};
 const SHOWN_NAME_COUNT = 2;
 
 const ALERT_ICONS = {lowBalance: Wallet, inactive: Store};
@@ -23,7 +23,7 @@ const ALERT_ICONS = {lowBalance: Wallet, inactive: Store};
 export function PendingDecisionsRow() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const counts = usePendingCounts(HOME_PENDING_LIMIT);
+  const counts = usePendingCounts(HOME_PENDING_LIMITS);
   const summaries = (['topups', 'kyc'] as const)
     .filter(queue => counts[queue] > 0)
     .map(queue => `${t(`approvals.${queue}.tab`)}: ${counts[queue]}`);

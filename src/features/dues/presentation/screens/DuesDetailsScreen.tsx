@@ -1,17 +1,21 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {usePagedList} from '@api/usePagedList';
 import {Button} from '@components/ui';
-import {formatRupees} from '@contract';
+import {type DuesEntry, formatRupees, istDay, MINUTE_MS} from '@contract';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {PagedList} from '@shared/layout/PagedList';
 import {REASON_ICONS} from '@shared/requests/appearance';
 import type {RouteProps} from '@shared/routes';
 import {PartyRow} from '@shared/users/PartyRow';
+import {useNow} from '@utils/useNow';
 
 import {getDuesEntriesSource} from '../../data/dues-entries.sources';
+import {isUndoableCollection} from '../../domain/undoable-collection';
 import {DuesEntryRow} from '../components/DuesEntryRow';
+import {UndoCollectionSheet} from '../components/UndoCollectionSheet';
 import {useDues} from '../hooks/useDues';
 
 /** The figure and the history that both sides see. */
@@ -24,6 +28,10 @@ export function DuesDetailsScreen({
   const {query, side, party} = useDues(pair);
   const entries = usePagedList(getDuesEntriesSource(pair));
   const duePaise = query.data?.due_paise ?? 0;
+  const today = istDay(useNow(MINUTE_MS));
+  const [entryToUndo, setEntryToUndo] = useState<DuesEntry | null>(null);
+  const canUndo = (entry: DuesEntry) =>
+    side === 'lender' && isUndoableCollection(entry, entries.data ?? [], today);
   return (
     <AppScreen
       title={t('dues.title')}
@@ -49,9 +57,20 @@ export function DuesDetailsScreen({
             </>
           )
         }
-        renderItem={entry => <DuesEntryRow entry={entry} />}
+        renderItem={entry => (
+          <DuesEntryRow
+            entry={entry}
+            onUndo={canUndo(entry) ? () => setEntryToUndo(entry) : undefined}
+          />
+        )}
         empty={{icon: REASON_ICONS.repayment, title: t('dues.emptyTitle')}}
       />
+      {entryToUndo && (
+        <UndoCollectionSheet
+          entry={entryToUndo}
+          onClose={() => setEntryToUndo(null)}
+        />
+      )}
     </AppScreen>
   );
 }

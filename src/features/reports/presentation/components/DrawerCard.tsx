@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {type DayClose, formatRupees} from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 
+import {sumDayEarnings} from '../../domain/day-earnings';
+
 function getLabelKey(netPaise: number) {
   if (netPaise === 0) return 'drawerChange';
   return netPaise > 0 ? 'drawerUp' : 'drawerDown';
@@ -19,7 +21,7 @@ export function DrawerCard({dayClose}: {dayClose: DayClose}) {
       tiles={[
         {
           label: t('reports.dayClose.earnings'),
-          value: formatRupees(dayClose.movements.commission ?? 0),
+          value: formatRupees(sumDayEarnings(dayClose.movements)),
         },
         {
           label: t('reports.dayClose.closing'),
