@@ -2,7 +2,6 @@ import './global.css';
 
 import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {queryClient} from '@api/query-client';
@@ -21,19 +20,17 @@ interface AppProps {
 /** The whole app. The entry file chooses the devices and the Firebase project. */
 export function App({devices, waitForStartup}: AppProps) {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar barStyle="dark-content" />
-        <DevicesContext value={devices}>
-          <QueryClientProvider client={queryClient}>
-            <ErrorBoundary>
-              <StartupGate waitForStartup={waitForStartup}>
-                <RootNavigator />
-              </StartupGate>
-            </ErrorBoundary>
-          </QueryClientProvider>
-        </DevicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar barStyle="dark-content" />
+      <DevicesContext value={devices}>
+        <QueryClientProvider client={queryClient}>
+          <ErrorBoundary>
+            <StartupGate waitForStartup={waitForStartup}>
+              <RootNavigator />
+            </StartupGate>
+          </ErrorBoundary>
+        </QueryClientProvider>
+      </DevicesContext>
+    </SafeAreaProvider>
   );
 }

@@ -1,7 +1,8 @@
 import {connectAuthEmulator, getAuth} from 'firebase/auth';
-import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
+import {connectFirestoreEmulator} from 'firebase/firestore';
 
 import {type FirebaseSettings, getPasswordCheckAuth} from '@api/firebase';
+import {getDatabase} from '@api/firestore-connection';
 
 import {DEV_FIREBASE_SETTINGS, DEV_HOST, type Ports} from './environment';
 import {getFunctionsUrl} from './send-dev-command';
@@ -18,5 +19,5 @@ export function connectEmulators(ports: Ports): void {
       disableWarnings: true,
     });
   }
-  connectFirestoreEmulator(getFirestore(), DEV_HOST, ports.firestore);
+  connectFirestoreEmulator(getDatabase(), DEV_HOST, ports.firestore);
 }

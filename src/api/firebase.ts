@@ -6,7 +6,6 @@ import {
   inMemoryPersistence,
   type Persistence,
 } from 'firebase/auth';
-import {initializeFirestore} from 'firebase/firestore';
 
 import type {FunctionName} from '@contract';
 
@@ -30,8 +29,6 @@ export function initializeFirebase(
   initializeAuth(initializeApp(settings, PASSWORD_CHECK_APP_NAME), {
     persistence: inMemoryPersistence,
   });
-  // React Native's networking does not stream responses.
-  initializeFirestore(app, {experimentalForceLongPolling: true});
 }
 
 /** The address of the function `functionName`. */

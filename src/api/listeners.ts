@@ -1,11 +1,7 @@
-import {
-  doc,
-  getFirestore,
-  onSnapshot,
-  type Unsubscribe,
-} from 'firebase/firestore';
+import {doc, onSnapshot, type Unsubscribe} from 'firebase/firestore';
 
 import {RequestError} from './errors';
+import {getDatabase} from './firestore-connection';
 import {
   buildQuery,
   type DocumentSource,
@@ -30,7 +26,7 @@ export function listenToDocument<Data>(
   source: DocumentSource<Data>,
   {onData, onError}: Observer<Data | null>,
 ): Unsubscribe {
-  return onSnapshot(doc(getFirestore(), source.path), LISTEN_OPTIONS, {
+  return onSnapshot(doc(getDatabase(), source.path), LISTEN_OPTIONS, {
     next(snapshot) {
       if (!snapshot.metadata.fromCache)
         onData(snapshot.exists() ? readSnapshot<Data>(snapshot) : null);

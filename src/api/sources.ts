@@ -4,7 +4,6 @@ import {
   type DocumentSnapshot,
   endAt,
   type FirestoreError,
-  getFirestore,
   limit,
   orderBy,
   type OrderByDirection,
@@ -16,6 +15,7 @@ import {
 } from 'firebase/firestore';
 
 import {RequestError} from './errors';
+import {getDatabase} from './firestore-connection';
 
 interface Source<Data> {
   /** The path of a document or of a collection. */
@@ -47,7 +47,7 @@ export interface ListSource<Data> extends Source<Data> {
 
 export function buildQuery<Data>(source: ListSource<Data>): Query {
   return query(
-    collection(getFirestore(), source.path),
+    collection(getDatabase(), source.path),
     ...(source.where ?? []).map(condition => where(...condition)),
     ...(source.orderBy
       ? [orderBy(...source.orderBy), orderBy(documentId(), source.orderBy[1])]

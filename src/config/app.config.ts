@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '@contract';
+import {MINUTE_MS, SECOND_MS} from '@contract/time';
 
 /** Inactivity after which the app asks for the PIN. */
 export const IDLE_LOCK_MS = 5 * MINUTE_MS;

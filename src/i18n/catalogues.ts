@@ -1,4 +1,5 @@
-import {getLabels, type Language, type RefusalReason} from '@contract';
+import type {RefusalReason} from '@contract';
+import {getLabels, type Language} from '@contract/locales';
 
 import {SECTION_LOADERS} from './locales';
 import type {en} from './locales/en';

@@ -1,7 +1,8 @@
 import {createInstance, type TFunction} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
-import {formatInteger, type Language} from '@contract';
+import type {Language} from '@contract';
+import {formatInteger} from '@contract/format';
 
 import {buildCatalogue} from './catalogues';
 

@@ -1,4 +1,4 @@
-import {Splash} from '@components/ui';
+import {SheetHost, Splash} from '@components/ui';
 import {
   authScreens,
   LockOverlay,
@@ -27,6 +27,7 @@ export function RootNavigator() {
               <ScreenStack
                 screens={SCREENS_BY_ROLE[role]}
                 initialRoute="Dashboard"
+                Wrapper={SheetHost}
               />
             )}
           </ProfileLoader>

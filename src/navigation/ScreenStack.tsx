@@ -1,7 +1,6 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType} from 'react';
+import {type ComponentType, Fragment, type ReactNode} from 'react';
 
 import type {RouteName, ScreenMap} from '@shared/routes';
 
@@ -9,17 +8,21 @@ import {navigationRef} from './navigation-ref';
 
 const Stack = createNativeStackNavigator();
 
-/** A stack of `screens`. Sheets render above it, inside its contexts. */
+interface ScreenStackProps {
+  screens: ScreenMap;
+  initialRoute: RouteName;
+  /** Wraps the stack, inside the navigation context. */
+  Wrapper?: ComponentType<{children: ReactNode}>;
+}
+
 export function ScreenStack({
   screens,
   initialRoute,
-}: {
-  screens: ScreenMap;
-  initialRoute: RouteName;
-}) {
+  Wrapper = Fragment,
+}: ScreenStackProps) {
   return (
     <NavigationContainer ref={navigationRef} documentTitle={{enabled: false}}>
-      <BottomSheetModalProvider>
+      <Wrapper>
         <Stack.Navigator
           initialRouteName={initialRoute}
           screenOptions={{headerShown: false}}>
@@ -31,7 +34,7 @@ export function ScreenStack({
             />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </Wrapper>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,6 @@
 import Config from 'react-native-config';
 
-import {FUNCTIONS_REGION} from '@contract';
+import {FUNCTIONS_REGION} from '@contract/call-routing';
 
 function readSetting(key: string): string {
   const value = Config[key]?.trim();

@@ -1,6 +1,14 @@
 import {Linking, Platform} from 'react-native';
 import {CaptureProtection} from 'react-native-capture-protection';
-import DeviceInfo from 'react-native-device-info';
+import {
+  getBrand,
+  getBundleId,
+  getModel,
+  getSystemName,
+  getSystemVersion,
+  getUniqueId,
+  getVersion,
+} from 'react-native-device-info';
 import {getLocales} from 'react-native-localize';
 
 import type {DeviceDetails} from '@contract';
@@ -21,16 +29,16 @@ import {WebPage} from './views/web-page.adapter';
 
 async function getDeviceDetails(): Promise<DeviceDetails> {
   return {
-    id: await DeviceInfo.getUniqueId(),
-    model: `${DeviceInfo.getBrand()} ${DeviceInfo.getModel()}`,
-    os: `${DeviceInfo.getSystemName()} ${DeviceInfo.getSystemVersion()}`,
-    app_version: DeviceInfo.getVersion(),
+    id: await getUniqueId(),
+    model: `${getBrand()} ${getModel()}`,
+    os: `${getSystemName()} ${getSystemVersion()}`,
+    app_version: getVersion(),
   };
 }
 
 function getStoreUrl(): string {
   return Platform.OS === 'android'
-    ? `https://play.google.com/store/apps/details?id=${DeviceInfo.getBundleId()}`
+    ? `https://play.google.com/store/apps/details?id=${getBundleId()}`
     : 'itms-apps://apps.apple.com';
 }
 
@@ -60,7 +68,9 @@ export function createPhoneDevices(): Devices {
       DayPicker: Platform.OS === 'android' ? AndroidDayDialog : IosDayModal,
       WebPage,
     },
-    appVersion: DeviceInfo.getVersion(),
+    get appVersion() {
+      return getVersion();
+    },
     getDeviceDetails,
     getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
     setScreenProtected,

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-import {type Language, LANGUAGES} from '@contract';
+import {type Language, LANGUAGES} from '@contract/locales';
 import {switchTranslations} from '@i18n/i18n';
 
 import {createDeviceStore} from './persisted.store';

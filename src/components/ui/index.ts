@@ -14,7 +14,9 @@ export * from './ProgressBar';
 export * from './Screen';
 export * from './Section';
 export * from './Sheet';
-export * from './Skeleton';
+export * from './SheetHost';
+// `export *` would evaluate Reanimated at start-up.
+export {Skeleton} from './Skeleton';
 export * from './Splash';
 export * from './Text';
 export * from './Touchable';

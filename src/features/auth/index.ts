@@ -1,3 +1,4 @@
+import {withSheetHost} from '@components/ui';
 import type {ScreenMap} from '@shared/routes';
 
 import {RegisterScreen} from './presentation/screens/RegisterScreen';
@@ -14,8 +15,9 @@ declare module '@shared/routes' {
   }
 }
 
+/** Each screen hosts its own sheets, so that start-up does not load their libraries. */
 export const authScreens: ScreenMap = {
   SignIn: SignInScreen,
-  Register: RegisterScreen,
-  ResetPassword: ResetPasswordScreen,
+  Register: withSheetHost(RegisterScreen),
+  ResetPassword: withSheetHost(ResetPasswordScreen),
 };

@@ -5,7 +5,7 @@ import {
   ScanMode,
   State,
 } from 'react-native-ble-plx';
-import DeviceInfo from 'react-native-device-info';
+import {isLocationEnabled} from 'react-native-device-info';
 
 import type {
   BluetoothRadio,
@@ -67,7 +67,7 @@ function wrapCharacteristic(
 /** The phone's radio, on react-native-ble-plx. */
 export const phoneRadio: BluetoothRadio = {
   androidApiLevel: Platform.OS === 'android' ? Platform.Version : null,
-  isLocationEnabled: () => DeviceInfo.isLocationEnabled(),
+  isLocationEnabled: () => isLocationEnabled(),
 
   async requestPermissions(permissions) {
     const results = await PermissionsAndroid.requestMultiple(permissions);

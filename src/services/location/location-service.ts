@@ -1,5 +1,5 @@
 import type {Coordinates} from '@contract';
-import {MINUTE_MS, SECOND_MS} from '@contract';
+import {MINUTE_MS, SECOND_MS} from '@contract/time';
 
 import type {LocationResult, LocationService} from './location.types';
 

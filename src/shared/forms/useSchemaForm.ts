@@ -13,13 +13,19 @@ import {getRefusalDetails} from '@api/errors';
 import {TRANSLATED_ERROR_TYPE} from '@i18n/messages';
 import {describeError} from '@shared/errors/describeError';
 
-/** A form over `schema`. A field validates after its first blur, then on each change. */
+/**
+ * A form over `schema`. A field validates after its first blur, then on each change.
+ * A function that returns the schema defers loading zod until then.
+ */
 export function useSchemaForm<Input extends FieldValues, Output>(
-  schema: z.ZodType<Output, Input>,
+  schema: z.ZodType<Output, Input> | (() => z.ZodType<Output, Input>),
   defaultValues: NoInfer<DefaultValues<Input>>,
 ) {
   return useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: (...parameters) =>
+      zodResolver(typeof schema === 'function' ? schema() : schema)(
+        ...parameters,
+      ),
     defaultValues,
     mode: 'onTouched',
   });

@@ -1,12 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Languages from 'lucide-react-native/icons/languages';
 import {useState} from 'react';
 
-import {Text, Touchable} from '@components/ui';
-import {getLanguageNames, type Language} from '@contract';
-import {colors} from '@theme/tokens';
+import type {Language} from '@contract';
 
 import {LanguageSheet} from './LanguageSheet';
+import {LanguageTrigger} from './LanguageTrigger';
 
 interface LanguageButtonProps {
   label: string;
@@ -15,22 +12,16 @@ interface LanguageButtonProps {
   onSelect(language: Language): void;
 }
 
-/** Opens a `LanguageSheet`. The icon identifies it to a user who cannot read the current language. */
+/** Opens a `LanguageSheet`. */
 export function LanguageButton({label, ...sheetProps}: LanguageButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const {name} = getLanguageNames(sheetProps.value);
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${name}`}
-        className="min-h-12 flex-row items-center gap-2 rounded-xl border border-border bg-surface px-4"
-        onPress={() => setIsOpen(true)}>
-        <Languages size={20} color={colors.primary.DEFAULT} />
-        <Text variant="strong" className="grow">
-          {name}
-        </Text>
-        <ChevronDown size={20} color={colors.muted} />
-      </Touchable>
+      <LanguageTrigger
+        label={label}
+        value={sheetProps.value}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <LanguageSheet
           {...sheetProps}

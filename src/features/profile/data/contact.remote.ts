@@ -1,5 +1,6 @@
-import {doc, getFirestore, runTransaction} from 'firebase/firestore';
+import {doc, runTransaction} from 'firebase/firestore';
 
+import {getDatabase} from '@api/firestore-connection';
 import {assertOnline} from '@api/online';
 import {rethrowReadError} from '@api/sources';
 import {
@@ -14,13 +15,13 @@ export async function saveContactDetails(
   details: ContactDetails,
 ): Promise<void> {
   assertOnline();
-  const userRef = doc(getFirestore(), 'users', profile.id);
+  const userRef = doc(getDatabase(), 'users', profile.id);
   const changes = {
     ...details,
     search_tokens: buildUserSearchTokens({...profile, ...details}),
   };
   await runTransaction(
-    getFirestore(),
+    getDatabase(),
     async transaction => transaction.update(userRef, changes),
     {maxAttempts: 1},
   ).catch(rethrowReadError);
