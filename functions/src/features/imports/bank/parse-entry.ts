@@ -7,7 +7,7 @@ import {
 } from '../tables/parse-cells';
 import type {SheetRow} from '../tables/read-sheets';
 import {findBankReference} from './bank-reference';
-import type {StatementTable} from './statement-layout';
+import {hasTwoAmountColumns, type StatementTable} from './statement-layout';
 
 const MAX_NARRATION_LENGTH = 300;
 
@@ -17,7 +17,8 @@ const DEBIT_SIDE = /^(d|dr|debit)\.?$/i;
 const SUMMARY_LABEL =
   /^((\w+ )?totals?|opening bal(ance)?|closing bal(ance)?)\b/i;
 const CARRIED_BALANCE_LABEL = /\b(bal(ance)?|[bc]\/f|forward)\b/i;
-const PAGE_LABEL = /^page\b/i;
+const PAGE_LABEL = /^(\d\d?:[\d:]+( ?[AP]M)? )?page\b/i;
+const DATE_PREFIX = /^\d\d?([-/][\w/-]{0,7}| [a-z]{3} \d{1,3})$/i;
 
 /** One movement of the bank account. */
 export interface StatementEntry {
@@ -50,11 +51,7 @@ function joinNarration(
   if (surplusCount <= 0 || columns.narration === undefined) return row;
   const cells = [...row.cells];
   const parts = cells.splice(columns.narration, surplusCount + 1);
-  cells.splice(
-    columns.narration,
-    0,
-    parts.join(',').replace(/^="(.*)"$/, '$1'),
-  );
+  cells.splice(columns.narration, 0, parts.join(','));
   return {...row, cells};
 }
 
@@ -67,7 +64,7 @@ function readAmount(row: SheetRow, columnIndex: number | undefined): number {
 }
 
 function readAmounts(row: SheetRow, columns: Columns): Amounts {
-  if ('credit' in columns && 'debit' in columns)
+  if (hasTwoAmountColumns(columns))
     return {
       creditPaise: readAmount(row, columns.credit),
       debitPaise: readAmount(row, columns.debit),
@@ -92,9 +89,11 @@ function readBalance(row: SheetRow, columns: Columns): number | null {
   const paise = parseFigure(text);
   if (paise === null) throw createCellRefusal(row, text);
   const nextIndex = columns.balance + 1;
+  const isAmountSide =
+    nextIndex === columns.side && !hasTwoAmountColumns(columns);
   const side =
     SIDE_SUFFIX.exec(text)?.[1] ??
-    (nextIndex === columns.side ? '' : getCell(row, nextIndex));
+    (isAmountSide ? '' : getCell(row, nextIndex));
   return DEBIT_SIDE.test(side) && paise > 0 ? -paise : paise;
 }
 
@@ -122,6 +121,19 @@ function isUndatedMovement(row: SheetRow, columns: Columns): boolean {
   );
 }
 
+/** Whether `row` ends inside its date, as the last row of a truncated file can. */
+function hasTruncatedDate(row: SheetRow, columns: Columns): boolean {
+  return (
+    row.cells.length - 1 === columns.date &&
+    DATE_PREFIX.test(getCell(row, columns.date))
+  );
+}
+
+/** A summary's "as on" date can stand in the date column, after its label. */
+function isDatedSummary(row: SheetRow, columns: Columns): boolean {
+  return columns.narration !== 0 && SUMMARY_LABEL.test(getCell(row, 0));
+}
+
 /** Bank of Baroda's page footer begins with the date of printing. */
 function isPageFooter(row: SheetRow, columns: Columns): boolean {
   const narration = getCell(row, columns.narration);
@@ -142,7 +154,9 @@ export function parseEntry(
   const day = parseDay(dateText);
   if (!day && isUndatedMovement(row, columns))
     throw createCellRefusal(row, dateText);
-  if (!day || isPageFooter(sheetRow, columns)) return null;
+  if (!day && hasTruncatedDate(row, columns)) throw createCellRefusal(row, '');
+  if (!day || isPageFooter(sheetRow, columns) || isDatedSummary(row, columns))
+    return null;
 
   const amounts = readAmounts(row, columns);
   const balancePaise = readBalance(row, columns);

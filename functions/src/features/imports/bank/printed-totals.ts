@@ -3,6 +3,7 @@ import {Refusal} from '@server/core/refusal';
 
 import {groupByKey} from '../group-by';
 import {getCell, normalizeLabel} from '../tables/find-table';
+import {parseDay} from '../tables/parse-cells';
 import type {SheetRow} from '../tables/read-sheets';
 import {parseFigure} from './parse-entry';
 import type {StatementTable} from './statement-layout';
@@ -20,8 +21,11 @@ const TOTAL_LABELS: [TotalName, RegExp][] = [
 ];
 
 /** Its figures are in the debit and credit columns. */
-const COLUMN_TOTAL_LABEL = /^(grand|transaction)?totals?$/;
-const AS_ON_DATE = /as on \S+ ?/i;
+const COLUMN_TOTAL_LABEL = /^(grand|page|transaction)?totals?$/;
+
+/** What can stand between a label and its figure: an "as on" date, a colon or a currency. */
+const FIGURE_SEPARATOR =
+  /as on (?:\d\d? [a-z]+ \d+|\S+)(?: \d\d?:[\d:]+)?|:|\bINR\b|\bRs\b\.?/i;
 
 interface PrintedTotal {
   name: TotalName;
@@ -36,32 +40,37 @@ function parseTotal(
   row: SheetRow,
   texts: string[],
 ): PrintedTotal[] {
-  const paise = texts
-    .map(text => parseFigure(text.replace(AS_ON_DATE, '').trim()))
-    .find(figure => figure !== null);
+  const paise = texts.map(parseFigure).find(figure => figure !== null);
   if (paise === undefined) return [];
   const value = Math.abs(name.endsWith('_count') ? paise / 100 : paise);
   return [{name, rowNumber: row.number, value}];
 }
 
-/** A figure follows its label after a colon, or is to its right, or is below it. */
+/** The labels and figures in `cell`. */
+function splitCell(cell: string): string[] {
+  if (parseDay(cell)) return [];
+  return cell
+    .split(FIGURE_SEPARATOR)
+    .map(part => part.trim())
+    .filter(part => /\w/.test(part));
+}
+
+/** A figure follows its label in the same cell, or is to its right, or is below it. */
 function listLabelledTotals(
   row: SheetRow,
   nextRow: SheetRow | undefined,
 ): PrintedTotal[] {
   return row.cells.flatMap((cell, index) => {
-    const [label = '', afterColon = ''] = cell.split(':');
-    const normalized = normalizeLabel(label.replace(AS_ON_DATE, ''));
+    const [label = '', afterLabel = ''] = splitCell(cell);
+    const normalized = normalizeLabel(label);
     const [name] =
       TOTAL_LABELS.find(([, pattern]) => pattern.test(normalized)) ?? [];
     if (!name) return [];
 
-    const rightCells = row.cells
-      .slice(index + 1)
-      .filter(text => /\w/.test(text));
+    const rightCells = row.cells.slice(index + 1).flatMap(splitCell);
     // An unquoted figure is split at its commas, and an unused amount column may hold zero.
     const beside = parseTotal(name, row, [
-      afterColon,
+      afterLabel,
       rightCells.join(','),
       rightCells.find(text => parseFigure(text) !== 0) ?? '',
     ]);
@@ -82,16 +91,10 @@ function listColumnTotals(
   ];
 }
 
-/** Compares `totals` with those printed in `summaryRows`. Only this detects rows lost from either end of a file. */
-export function assertPrintedTotals(
-  summaryRows: SheetRow[],
-  table: StatementTable,
+function assertTotalsAgree(
+  printedTotals: PrintedTotal[],
   totals: BankStatementTotals,
 ): void {
-  const printedTotals = summaryRows.flatMap((row, index) => [
-    ...listLabelledTotals(row, summaryRows[index + 1]),
-    ...listColumnTotals(row, table),
-  ]);
   for (const [name, printed] of groupByKey(
     printedTotals,
     total => total.name,
@@ -111,4 +114,22 @@ export function assertPrintedTotals(
       computed: formatValue(computed),
     });
   }
+}
+
+/** Compares `totals` with those printed in `summaryRows`. Only this detects rows lost from either end of a file. */
+export function assertPrintedTotals(
+  summaryRows: SheetRow[],
+  table: StatementTable,
+  totals: BankStatementTotals,
+): void {
+  assertTotalsAgree(
+    summaryRows.flatMap((row, index) =>
+      listLabelledTotals(row, summaryRows[index + 1]),
+    ),
+    totals,
+  );
+  assertTotalsAgree(
+    summaryRows.flatMap(row => listColumnTotals(row, table)),
+    totals,
+  );
 }

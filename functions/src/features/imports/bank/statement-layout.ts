@@ -73,11 +73,17 @@ const HEADER_NAMES = {
 export type StatementColumn = keyof typeof HEADER_NAMES;
 export type StatementTable = Table<StatementColumn>;
 
+export function hasTwoAmountColumns(
+  columns: StatementTable['columns'],
+): boolean {
+  return 'debit' in columns && 'credit' in columns;
+}
+
 /** Banks give either a debit and a credit column, or one amount with its side. */
 export const STATEMENT_LAYOUT: TableLayout<StatementColumn> = {
   headerNames: HEADER_NAMES,
   hasRequiredColumns: columns =>
     'date' in columns &&
     'narration' in columns &&
-    ('amount' in columns || ('debit' in columns && 'credit' in columns)),
+    ('amount' in columns || hasTwoAmountColumns(columns)),
 };

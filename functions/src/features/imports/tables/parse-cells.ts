@@ -56,13 +56,20 @@ export function createCellRefusal(row: SheetRow, text: string): Refusal {
       });
 }
 
+/** An amount that was a cell, unlike one in a sentence: after a delimiter, between two, or beside another. */
+const AMOUNT_CELL_PATTERNS = [
+  /(?<![\d,])[,;|][ ",;|]{0,30}(INR |₹)?\d[\d,]{0,20}\.\d/,
+  /(?<!\d)[,;]\d+[,;]|\d{3}[,;]\d+[,;]/,
+  /\.\d\d?[ ",;|-]{1,30}\d[\d,]{0,20}\.\d/,
+];
+
 /** The table library puts all that follows an unclosed quote in one cell. That is harmless only in a notice. */
 export function assertQuotesClosed(row: SheetRow): void {
   const hasHiddenRows = row.cells.some(
     cell =>
       cell.startsWith('"') &&
       /\d[-/. ](\d\d?|[a-z]{3})[-/. ]\d\d/i.test(cell) &&
-      /\d\.\d\d(?![.\d])|[,;]\d+[,;]/.test(cell),
+      AMOUNT_CELL_PATTERNS.some(pattern => pattern.test(cell)),
   );
   if (hasHiddenRows)
     throw new Refusal('file_quote_unclosed', {row: row.number});

@@ -39,12 +39,29 @@ function formatCell(cell: CellObject | undefined): string {
   // Removes the floating-point error of a computed cell.
   if (typeof value === 'number' && !Number.isInteger(value))
     return String(Number(value.toFixed(6)));
-  return normalizeLine(
-    String(value)
-      // SBI wraps text in the middle of a word, and Canara writes `="text"`.
-      .replace(/\r?\n /g, '')
-      .replace(/^\s*="(.*)"\s*$/s, '$1'),
-  );
+  // SBI wraps text in the middle of a word.
+  return normalizeLine(String(value).replace(/\r?\n /g, ''));
+}
+
+/** Canara writes `="1,000.00"`. Those are not CSV quotes, so the text is split at its commas. */
+function unwrapTextFormulas(cells: string[]): string[] {
+  const texts: string[] = [];
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] ?? '';
+    const endIndex = cell.startsWith('="')
+      ? cells.findIndex(
+          (part, partIndex) => partIndex >= index && part.endsWith('"'),
+        )
+      : -1;
+    if (endIndex < 0) {
+      texts.push(cell);
+      continue;
+    }
+    const formula = cells.slice(index, endIndex + 1).join(',');
+    texts.push(formula.slice(2, -1).trim());
+    index = endIndex;
+  }
+  return texts;
 }
 
 function listRows(sheet: WorkSheet): SheetRow[] {
@@ -52,7 +69,9 @@ function listRows(sheet: WorkSheet): SheetRow[] {
   if (data.length > MAX_SHEET_ROW_COUNT)
     throw new Refusal('file_too_many_rows', {max_count: MAX_TABLE_ROW_COUNT});
   return data.flatMap((row = [], index) => {
-    const cells = Array.from(row.slice(0, MAX_COLUMN_COUNT), formatCell);
+    const cells = unwrapTextFormulas(
+      Array.from(row.slice(0, MAX_COLUMN_COUNT), formatCell),
+    );
     while (cells.at(-1) === '') cells.pop();
     return cells.length > 0 ? [{number: index + 1, cells}] : [];
   });

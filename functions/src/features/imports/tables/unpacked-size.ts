@@ -7,6 +7,8 @@ const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
 const DEFLATE_METHOD = 8;
+/** A streaming writer declares this in place of a size, even for a small entry. */
+const ZIP64_SIZE_MARKER = 0xffffffff;
 
 /** The local header and data of each entry in the central directory of `zip`. Offsets follow the ZIP specification, 4.3. */
 function* listZipEntries(zip: Buffer): Generator<Buffer> {
@@ -30,6 +32,7 @@ function measureEntry(entry: Buffer): number {
     const {length} = inflateRawSync(entry.subarray(dataOffset), {
       maxOutputLength: MAX_UNPACKED_BYTES,
     });
+    if (declaredSize === ZIP64_SIZE_MARKER) return length;
     return Math.max(length, declaredSize);
   } catch (error) {
     if ((error as {code?: string}).code === 'ERR_BUFFER_TOO_LARGE')
