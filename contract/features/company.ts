@@ -55,7 +55,7 @@ export interface BankComparison {
   day: string;
   reported_paise: number;
   books_paise: number;
-  /** Top-ups approved after `day`. The statement may already hold their deposits. */
+  /** Top-ups approved after `day` without a statement. `reported_paise` may include their deposits, and `books_paise` does not. */
   later_topups_paise: number;
 }
 

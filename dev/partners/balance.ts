@@ -14,6 +14,17 @@ const readReportedBalance = definePartnerSwitch('reported_balance', [
   'timeout',
 ]);
 
+/** The journal's current net debit of `account`. */
+export async function fetchAccountBalance(
+  {db, clock}: Pick<StandInContext, 'db' | 'clock'>,
+  account: string,
+): Promise<number> {
+  const rows = await readAtSnapshot(db, snapshot =>
+    fetchClosingRows(snapshot, istDay(clock.now())),
+  );
+  return getNetDebit(rows, account);
+}
+
 /** A stand-in knows neither its rates nor the company's payments to it, so it reports the journal's balance, as the switch alters it. */
 export function addReportedBalance<Partner extends MoneyPartner>(
   {db, clock}: StandInContext,
@@ -24,11 +35,12 @@ export function addReportedBalance<Partner extends MoneyPartner>(
     async fetchBalance() {
       const scripted = await readReportedBalance(db);
       if (scripted === 'timeout') throw new Error('Stand-in balance timeout');
-      const rows = await readAtSnapshot(db, snapshot =>
-        fetchClosingRows(snapshot, istDay(clock.now())),
+      const booksPaise = await fetchAccountBalance(
+        {db, clock},
+        `partner:${partner.id}`,
       );
       const shortfallPaise = scripted === 'short' ? SHORTFALL_PAISE : 0;
-      return getNetDebit(rows, `partner:${partner.id}`) - shortfallPaise;
+      return booksPaise - shortfallPaise;
     },
   };
 }

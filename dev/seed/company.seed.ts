@@ -15,6 +15,7 @@ const SAMPLE_ENTRIES: [
   ['bank_to_partner', 'sample-bills', 10_000_000],
   ['bank_to_partner', 'sample-recharge', 5_000_000],
   ['bank_to_partner', 'sample-pan', 1_000_000],
+  ['bank_to_partner', 'sample-payouts', 5_000_000],
 ];
 
 /** It runs after the other seeds, so that the totals cover all of their entries. */

@@ -1,8 +1,9 @@
-import type {TableFile} from '@contract';
+import {COMPANY_ACCOUNTS, type TableFile} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {fetchAll} from '@server/db/collection';
 import {topupsCollection} from '@server/db/wallet.collections';
 
+import {fetchAccountBalance} from '../partners/balance';
 import {partnerRecordsCollection} from '../partners/network';
 import {
   buildAgentNetwork,
@@ -28,11 +29,16 @@ async function buildWaitingStatement(
     .map(buildTopupCredit)
     .sort((left, right) => left.at - right.at);
   const at = clock.now();
-  return buildStatementFile([
+  const movements = [
     ...credits,
     {at, narration: 'CASH DEPOSIT BY - SAMPLE PAYER', amountPaise: 123_400},
     {at, narration: 'SAMPLE BANK CHARGES', amountPaise: -11_800},
-  ]);
+  ];
+  if (!isCompany) return buildStatementFile(movements);
+  return buildStatementFile(
+    movements,
+    await fetchAccountBalance({db, clock}, COMPANY_ACCOUNTS.bank),
+  );
 }
 
 async function buildPartnerReport({

@@ -1,6 +1,8 @@
 import {DAY_MS} from '@contract';
 import {setPartnerSwitch} from '@dev/partners/switches';
+import {buildStatementFile, buildTopupCredit} from '@dev/seed/sample-files';
 import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
+import {SAMPLE_DOWNLOADS} from '@dev/server/sample-downloads';
 import {createAdmin} from '@test/support/admin';
 import {buildCompanyEntryInput} from '@test/support/calls/company-calls';
 import {
@@ -32,6 +34,17 @@ const comparePartner = async partnerId =>
   );
 const saveStatement = day =>
   server.db.doc('bankBalances/company').set({closing_paise: 700_000, day});
+
+async function approveStatement(file) {
+  const {matched} = await admin.call('previewBankStatement', file);
+  await admin.call('approveMatchedTopups', {
+    ...buildConfirmation(admin),
+    matches: matched.map(({id, credit}) => ({
+      topup_id: id,
+      credit_id: credit.id,
+    })),
+  });
+}
 
 describe('an entry', () => {
   test.each([
@@ -118,7 +131,30 @@ describe("the bank's balance in the books", () => {
     expect((await compareBalances()).bank.books_paise).toBe(0);
   });
 
-  test("names the top-ups that were approved after the statement's day", async () => {
+  test("includes the top-ups that yesterday's statement approved today", async () => {
+    const agent = await server.createUser();
+    const topup = await agent.call('requestTopup', buildDepositInput());
+    server.clock.advance(DAY_MS);
+    await approveStatement(buildStatementFile([buildTopupCredit(topup)], 0));
+    expect((await compareBalances()).bank).toMatchObject({
+      reported_paise: topup.amount_paise,
+      books_paise: topup.amount_paise,
+      later_topups_paise: 0,
+    });
+  });
+
+  test("differs from the dev panel's sample statement only by its unclaimed credit and its debit", async () => {
+    await recordEntry(BANK_CREDIT);
+    const agent = await server.createUser();
+    await agent.call('requestTopup', buildDepositInput());
+    await approveStatement(
+      await SAMPLE_DOWNLOADS.company_statement(server.dependencies),
+    );
+    const {reported_paise, books_paise} = (await compareBalances()).bank;
+    expect(reported_paise - books_paise).toBe(123_400 - 11_800);
+  });
+
+  test("names the top-ups that were approved by hand after the statement's day", async () => {
     await saveStatement('2027-03-09');
     const agent = await server.createUser();
     const topup = await agent.call('requestTopup', buildDepositInput());

@@ -23,6 +23,12 @@ export const bankBalancesCollection =
   defineCollection<BankBalance>('bankBalances');
 
 /** `bankCredits/{bank account id}_{credit id}`: makes one statement row pay one top-up. */
-export const bankCreditsCollection = defineCollection<{topup_id: string}>(
-  'bankCredits',
-);
+interface CreditAssignment {
+  bank_account_id: string;
+  topup_id: string;
+  amount_paise: number;
+  approved_at: number;
+}
+
+export const bankCreditsCollection =
+  defineCollection<CreditAssignment>('bankCredits');

@@ -74,7 +74,7 @@ export const company = {
     bankAdvice:
       'Look for deposits that nobody has claimed, and for payments that are not recorded below.',
     laterTopups:
-      'Top-ups of {{amount}} were approved after that day. Any that were deposited by then are in the statement only.',
+      'Top-ups of {{amount}} were approved after that day, without a statement. Any that were deposited by then are in the statement only.',
     partnerAdvice:
       'Look for pending transactions, and for money sent or received that is not recorded below.',
     unsupported:

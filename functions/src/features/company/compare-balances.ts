@@ -14,6 +14,7 @@ import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {
   bankBalancesCollection,
+  bankCreditsCollection,
   COMPANY_BANK_ACCOUNT_ID,
 } from '@server/db/bank.collections';
 import {companyEntriesCollection} from '@server/db/company.collections';
@@ -57,6 +58,19 @@ async function fetchBackdatedBankPaise(
   return sumLaterCredits('cancelled_at') - sumLaterCredits('created_at');
 }
 
+/** The top-ups that were approved after `day` from a statement's rows, which the latest closing balance includes. */
+async function fetchLaterMatchedPaise(
+  snapshot: Snapshot,
+  day: string,
+): Promise<number> {
+  const assignments = await snapshot.getAll(
+    bankCreditsCollection(snapshot.db)
+      .where('bank_account_id', '==', COMPANY_BANK_ACCOUNT_ID)
+      .where('approved_at', '>=', getIstDayStart(addDays(day, 1))),
+  );
+  return assignments.reduce((sum, {amount_paise}) => sum + amount_paise, 0);
+}
+
 function sumDeposits(rows: TotalsRow[]): number {
   return getNetDebit(
     rows.filter(row => row.cause === 'topup'),
@@ -73,15 +87,17 @@ async function compareBank(
   );
   if (!statement) return null;
   const {day, closing_paise} = statement;
-  const [rows, backdatedPaise] = await Promise.all([
+  const [rows, backdatedPaise, matchedPaise] = await Promise.all([
     fetchClosingRows(snapshot, day),
     fetchBackdatedBankPaise(snapshot, day),
+    fetchLaterMatchedPaise(snapshot, day),
   ]);
   return {
     day,
     reported_paise: closing_paise,
-    books_paise: getNetDebit(rows, bank) + backdatedPaise,
-    later_topups_paise: sumDeposits(currentRows) - sumDeposits(rows),
+    books_paise: getNetDebit(rows, bank) + backdatedPaise + matchedPaise,
+    later_topups_paise:
+      sumDeposits(currentRows) - sumDeposits(rows) - matchedPaise,
   };
 }
 

@@ -22,9 +22,10 @@ function approveMatch(
   clientRef: string,
   {topup_id, credit_id, utr}: TopupMatch,
 ): Promise<void> {
+  const bankAccountId = getBankAccountId(context.caller);
   return commitAtomically(context, async commit => {
     const creditRef = bankCreditsCollection(commit.db).doc(
-      `${getBankAccountId(context.caller)}_${credit_id}`,
+      `${bankAccountId}_${credit_id}`,
     );
     const assignment = await commit.get(creditRef);
     if (assignment?.topup_id === topup_id) return;
@@ -40,7 +41,12 @@ function approveMatch(
     // The request may quote only a part of the bank's reference, which leaves the whole unclaimed.
     if (utr) await claimUtr(commit, utr, {ref_type: 'topup', ref_id: topup_id});
     updateTopup(commit, topup, {bank_credit_id: credit_id});
-    commit.set(creditRef, {topup_id});
+    commit.set(creditRef, {
+      bank_account_id: bankAccountId,
+      topup_id,
+      amount_paise: topup.amount_paise,
+      approved_at: commit.now,
+    });
   });
 }
 
