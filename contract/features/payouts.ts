@@ -192,7 +192,7 @@ export const payoutsCalls = {
       finishInput.extend({
         decision: z.literal('paid'),
         utr: utrSchema,
-        /** The admin paid before the agent was disabled or put on hold. */
+        /** The admin paid before the agent was disabled or put on hold, or the holder's name was rejected. */
         is_already_paid: z.boolean().nullish(),
       }),
       finishInput.extend({

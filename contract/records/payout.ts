@@ -35,6 +35,7 @@ export type PayoutQueueReason =
   | 'name_unconfirmed'
   | 'name_rejected'
   | 'no_partner'
+  | 'partner_unavailable'
   | 'agent_stopped'
   | 'kyc_not_approved'
   | 'recently_recovered'

@@ -4,6 +4,11 @@ import type {JournalCause} from './journal';
 import type {Party} from './party';
 import {EMPTY_WALLET_TAX, type WalletTax} from './tax';
 
+export interface PayoutRefundNotice {
+  payout_id: string;
+  expires_at: number;
+}
+
 /** `wallets/{uid}`. */
 export interface Wallet {
   user_id: string;
@@ -28,6 +33,8 @@ export interface Wallet {
   is_on_hold: boolean;
   /** The latest run of the evening sweep, which the Dashboard reports. It holds no amount, because the distributor can read it. */
   last_sweep: SweepRun | null;
+  /** The latest payouts that were returned or rejected, which the Dashboard reports. Absent before the first. */
+  payout_refund_notices?: PayoutRefundNotice[];
   /** Set by account deletion. A wallet with a closure opens no new item. */
   closure: 'closing' | 'closed' | null;
   /** Recent `client_ref`s that the app was told never arrived; a late arrival is refused. */

@@ -29,27 +29,27 @@ export function assertClaimer(admin: User, payout: Payout): void {
   if (payout.claimed_by !== admin.id) throw new Refusal('payout_not_claimed');
 }
 
-/** Whether the agent of `payout` is now disabled or on hold. */
-export async function readIsAgentStopped(
+/** Whether the agent of a queued `payout` is now disabled or on hold, or its holder's name is rejected. */
+export async function readIsPayoutStopped(
   commit: Commit,
-  {user_id}: Payout,
+  {id, user_id}: Payout,
 ): Promise<boolean> {
-  const agent = await commit.getExisting(
-    usersCollection(commit.db).doc(user_id),
+  const {db} = commit;
+  const agent = await commit.getExisting(usersCollection(db).doc(user_id));
+  const destination = await commit.getExisting(
+    payoutDestinationsCollection(db).doc(id),
   );
-  return isAgentStopped(agent, await readWallet(commit, user_id));
+  return (
+    isAgentStopped(agent, await readWallet(commit, user_id)) ||
+    (await readNameStatus(commit, destination)) === 'rejected'
+  );
 }
 
 async function readIsBlocked(commit: Commit, payout: Payout): Promise<boolean> {
   const wallet = await readWallet(commit, payout.user_id);
   updateWallet(commit, wallet, {});
-  const destination = await commit.getExisting(
-    payoutDestinationsCollection(commit.db).doc(payout.id),
-  );
   return (
-    getShortfallPaise(wallet, 0) > 0 ||
-    (await readIsAgentStopped(commit, payout)) ||
-    (await readNameStatus(commit, destination)) === 'rejected'
+    getShortfallPaise(wallet, 0) > 0 || readIsPayoutStopped(commit, payout)
   );
 }
 
@@ -126,7 +126,7 @@ export const getPayoutDestination: Handler<'getPayoutDestination'> = (
       payoutsCollection(db).doc(payout_id),
     );
     assertClaimer(caller, payout);
-    if (payout.is_blocked || (await readIsAgentStopped(commit, payout)))
+    if (payout.is_blocked || (await readIsPayoutStopped(commit, payout)))
       throw new Refusal('payout_blocked');
     const destination = await commit.getExisting(
       payoutDestinationsCollection(db).doc(payout_id),

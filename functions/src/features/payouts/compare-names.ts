@@ -43,19 +43,36 @@ function splitWords(name: string): string[] {
   return words.map(word => applyRules(word, SPELLING_RULES));
 }
 
-/** A leading SRI may be a title or a part of the name, so both readings count. */
-function listReadings(name: string): string[][] {
-  return [name, name.toUpperCase().replace(TITLE, '')]
-    .map(splitWords)
-    .filter(words => words.length > 0);
+/**
+ * The words of `holderName` with and without its title, because a leading SRI or MS may be
+ * a part of the name. A title and one word, such as MR KUMAR, name too many people.
+ */
+function listHolderReadings(holderName: string): string[][] {
+  const words = splitWords(holderName);
+  const untitledWords = splitWords(holderName.toUpperCase().replace(TITLE, ''));
+  return untitledWords.length > 1 ? [words, untitledWords] : [words];
 }
 
-/** Only the surname may move to the front: any other order can name a relative. */
-function listSpellings(name: string): string[] {
-  return listReadings(name).flatMap(words => [
-    words.join(''),
-    [words.at(-1), ...words.slice(0, -1)].join(''),
-  ]);
+/** Removes the spacing, except around an initial: V ARUN is not VARUN. */
+function joinWords(words: string[]): string {
+  return words.map(word => (word.length === 1 ? ` ${word} ` : word)).join('');
+}
+
+/** Whether `reordered` is `words` with the last word moved to the front. */
+function isSurnameFirst(reordered: string[], words: string[]): boolean {
+  return (
+    reordered[0] === words.at(-1) &&
+    joinWords(reordered.slice(1)) === joinWords(words.slice(0, -1))
+  );
+}
+
+/** Only the surname may move: any other order can name a relative. */
+function isSameName(first: string[], second: string[]): boolean {
+  return (
+    joinWords(first) === joinWords(second) ||
+    isSurnameFirst(first, second) ||
+    isSurnameFirst(second, first)
+  );
 }
 
 function isWordWithin(part: string, word: string): boolean {
@@ -97,10 +114,10 @@ export function matchHolderName(
   holderName: string,
   agent: Pick<User, 'name' | 'shop_name'>,
 ): NameMatch {
-  const agentSpellings = listSpellings(agent.name);
+  const agentWords = splitWords(agent.name);
   if (
-    listSpellings(holderName).some(spelling =>
-      agentSpellings.includes(spelling),
+    listHolderReadings(holderName).some(holderWords =>
+      isSameName(holderWords, agentWords),
     )
   )
     return 'same';

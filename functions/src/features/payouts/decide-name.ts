@@ -54,7 +54,10 @@ export const getPayoutHolder: Handler<'getPayoutHolder'> = (
     return {holder: {holder_name: destination.holder_name, name_status}};
   });
 
-/** Refunds a payout that waited for its holder's name, or routes it again. Returns `null` if there is nothing to send. */
+/**
+ * Refunds a queued payout whose holder's name is rejected, or routes one again that waited for
+ * the name. Returns `null` if there is nothing to send.
+ */
 function applyNameStatus(
   context: CallContext,
   {id}: Payout,
@@ -62,10 +65,7 @@ function applyNameStatus(
   const {db, partners} = context;
   return commitAtomically(context, async commit => {
     const payout = await commit.getExisting(payoutsCollection(db).doc(id));
-    if (
-      !isPayoutUnclaimed(payout) ||
-      payout.queue_reason !== 'name_unconfirmed'
-    )
+    if (!isPayoutUnclaimed(payout) || payout.queue_reason === 'migrated')
       return null;
     const destination = await commit.getExisting(
       payoutDestinationsCollection(db).doc(id),
@@ -78,6 +78,7 @@ function applyNameStatus(
       });
       return null;
     }
+    if (payout.queue_reason !== 'name_unconfirmed') return null;
     const route = routePayout(commit, facts, payout.amount_paise);
     if (route.status === 'sending') await deleteDestination(commit, payout);
     return {

@@ -12,7 +12,7 @@ import {
 import {claimUtr} from '@server/money/utr';
 import {updatePayout} from '@server/money/payouts/settle-payout';
 
-import {assertClaimer, readIsAgentStopped} from './claim-payout';
+import {assertClaimer, readIsPayoutStopped} from './claim-payout';
 
 /** Gives a queued payout its final status, and deletes the copy of its account. */
 export async function closeQueuedPayout(
@@ -63,7 +63,7 @@ export const finishPayout: Handler<'finishPayout'> = (context, input) => {
       return confirmRepeat(payout, {status: decision, utr});
     assertClaimer(caller, payout);
     if (decision === 'paid') {
-      const isStopped = await readIsAgentStopped(commit, payout);
+      const isStopped = await readIsPayoutStopped(commit, payout);
       if (payout.is_blocked || (isStopped && !is_already_paid))
         throw new Refusal('payout_blocked');
     }

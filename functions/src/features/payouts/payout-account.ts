@@ -112,7 +112,11 @@ export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
   const ref = payoutAccountsCollection(db).doc(caller.id);
   const saved = await fetchSavedAccount(context);
   // A retry after a lost reply finds its OTP already consumed.
-  if (saved?.account_no === account.account_no && saved.ifsc === account.ifsc)
+  if (
+    saved?.account_no === account.account_no &&
+    saved.ifsc === account.ifsc &&
+    saved.holder_name === account.holder_name
+  )
     return;
 
   await consumeOtp(context, getOtpScope(caller, account), otp);

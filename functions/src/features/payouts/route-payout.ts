@@ -17,6 +17,7 @@ import {
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
 import {REQUERY_INTERVAL_MS} from '@server/money/payments/check-schedule';
 import {createSubmitCall} from '@server/money/payments/execute';
+import {readIsBalanceLow} from '@server/money/payments/partner-alerts';
 import {generateReference} from '@server/money/payments/reserve';
 import {
   callPartnerAndSettlePayout,
@@ -71,11 +72,14 @@ export async function readPayoutFacts(
   destination: PayoutDestination,
 ): Promise<PayoutFacts> {
   const userId = destination.user_id;
+  const partnerId = partners.payouts?.id ?? null;
   return {
     wallet: await readWallet(commit, userId),
     agent: await commit.getExisting(usersCollection(commit.db).doc(userId)),
     nameStatus: await readNameStatus(commit, destination),
-    partnerId: partners.payouts?.id ?? null,
+    partnerId,
+    isPartnerBalanceLow:
+      partnerId !== null && (await readIsBalanceLow(commit, partnerId)),
     requiresWholeRupees: partners.payouts?.requiresWholeRupees ?? false,
     instantLeftPaise: await fetchInstantLeftPaise(commit, userId),
     now: commit.now,

@@ -23,8 +23,8 @@ export function getWalletMovement({
   type,
   ref_type,
 }: LedgerEntry): WalletMovement {
-  if (ref_type === 'payout') return 'payout';
   if (reason === 'debt' || reason === 'recovery') return 'adjustment';
+  if (ref_type === 'payout') return 'payout';
   if (reason === 'reversal') return type === 'credit' ? 'refund' : 'adjustment';
   if (reason === 'txn') return type === 'credit' ? 'withdrawal' : 'payment';
   return reason;

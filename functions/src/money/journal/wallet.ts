@@ -76,6 +76,7 @@ export function updateWallet(
       | 'tax'
       | 'is_on_hold'
       | 'last_sweep'
+      | 'payout_refund_notices'
       | 'closure'
       | 'cancelled_refs'
     >

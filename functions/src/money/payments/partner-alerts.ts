@@ -2,6 +2,9 @@ import {MINUTE_MS, type PartnerAlert} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {logError} from '@server/core/logging';
 import {defineCollection} from '@server/db/collection';
+import type {Commit} from '@server/db/commit';
+
+const LOW_BALANCE_DURATION_MS = 30 * MINUTE_MS;
 
 export const partnerAlertsCollection =
   defineCollection<PartnerAlert>('partnerAlerts');
@@ -24,4 +27,18 @@ export async function reportLowBalance(
   } catch (error) {
     logError('partner_alert_failed', error, logFields);
   }
+}
+
+/** Whether `partnerId` recently declined for the company's low balance, and no admin has dismissed the alert. */
+export async function readIsBalanceLow(
+  commit: Commit,
+  partnerId: string,
+): Promise<boolean> {
+  const alert = await commit.get(
+    partnerAlertsCollection(commit.db).doc(partnerId),
+  );
+  return (
+    alert !== undefined &&
+    commit.now < alert.declined_at + LOW_BALANCE_DURATION_MS
+  );
 }

@@ -9,6 +9,7 @@ import {
   findTransactionPartner,
   type ServiceModule,
 } from '../payments/service-module';
+import type {PartnerCall} from '../payments/settle';
 import {callPartnerAndSettlePayout, toEngineRecord} from './settle-payout';
 
 const PAYOUT_MODULE: ServiceModule = {selectPartner: ({payouts}) => payouts};
@@ -19,26 +20,30 @@ const STATUS_GROUPS: PayoutStatus[][] = [
   ['paid', 'failed', 'reversed'],
 ];
 
-/** Asks the partner that took an instant payout for its status, and settles with the response. */
+/** The status query for an instant payout, to the partner that took it. */
+export function createPayoutQuery(
+  {partners}: ServerDependencies,
+  payout: Payout,
+): PartnerCall {
+  const record = toEngineRecord(payout);
+  const partner = findTransactionPartner(partners, PAYOUT_MODULE, record);
+  return async deadline =>
+    partner
+      ? partner.queryStatus(toStatusQuery(record, deadline))
+      : reportMissingPartner(record);
+}
+
+/** Asks for the status of an instant payout, and settles with the response. */
 export function requeryPayout(
   dependencies: ServerDependencies,
   payout: Payout,
   source: 'requery' | 'admin_query' = 'requery',
 ): Promise<Payout> {
-  const record = toEngineRecord(payout);
-  const partner = findTransactionPartner(
-    dependencies.partners,
-    PAYOUT_MODULE,
-    record,
-  );
   return callPartnerAndSettlePayout(
     dependencies,
     payout,
     source,
-    async deadline =>
-      partner
-        ? partner.queryStatus(toStatusQuery(record, deadline))
-        : reportMissingPartner(record),
+    createPayoutQuery(dependencies, payout),
   );
 }
 

@@ -20,7 +20,7 @@ import {
 } from '../journal/wallet';
 import {SEND_WINDOW_MS} from '../payments/check-schedule';
 import type {EngineFields, EngineRecord} from '../payments/engine-record';
-import type {PartnerResponse} from '../payments/partner-response';
+import {getVerdict, type PartnerResponse} from '../payments/partner-response';
 import {
   type CallSource,
   fetchPartnerResponse,
@@ -29,6 +29,7 @@ import {
 import {getTransitionChanges} from '../payments/transition';
 import {addUtrClaim} from '../utr';
 import {postPayoutChange} from './payout-legs';
+import {recordRefundNotice} from './refund-notices';
 
 const STATUSES_BY_ENGINE_STATUS: Record<TransactionStatus, PayoutStatus> = {
   initiated: 'sending',
@@ -90,12 +91,14 @@ export async function updatePayout(
 ): Promise<Payout> {
   const next = {...previous, ...changes};
   commit.update(payoutsCollection(commit.db).doc(next.id), changes);
+  const wallet = await readWallet(commit, next.user_id);
   updateWalletCounters(
     commit,
-    await readWallet(commit, next.user_id),
+    wallet,
     getItemShare(previous),
     getItemShare(next),
   );
+  recordRefundNotice(commit, wallet, previous, next);
   await postPayoutChange(commit, previous, next);
   return next;
 }
@@ -139,7 +142,14 @@ export async function callPartnerAndSettlePayout(
     source,
     callPartner,
   );
+  // A query can overtake the submission. Its denial must not count against a `provider_ref` that was stored meanwhile.
+  const isEarlyDenial =
+    response.outcome.status === 'unknown_reference' &&
+    getVerdict(record, response) === 'undecided';
+  const outcome = isEarlyDenial
+    ? {status: 'pending' as const}
+    : response.outcome;
   return commitQueued(dependencies, getWalletPath(db, payout.user_id), commit =>
-    settlePayout(commit, payout, response),
+    settlePayout(commit, payout, {...response, outcome}),
   );
 }

@@ -40,13 +40,17 @@ export function createFinishFormSchema(decision: PayoutDecision) {
   });
 }
 
-/** The round amounts that the wallet covers, then the whole balance. */
-export function listPayoutPresets(balancePaise: number): number[] {
+/** The round amounts that the wallet covers, then the whole balance, less any paise that would queue it. */
+export function listPayoutPresets(
+  balancePaise: number,
+  requiresWholeRupees: boolean,
+): number[] {
   if (balancePaise === 0) return [];
-  return [
-    ...ROUND_AMOUNTS_PAISE.filter(paise => paise < balancePaise),
-    balancePaise,
-  ];
+  const maxPaise = Math.max(
+    getSendablePaise(balancePaise, requiresWholeRupees),
+    getMinPayoutPaise(balancePaise),
+  );
+  return [...ROUND_AMOUNTS_PAISE.filter(paise => paise < maxPaise), maxPaise];
 }
 
 export type PayoutTerms = CallResult<'getPayoutTerms'>;

@@ -20,6 +20,7 @@ import {NetworkSection} from '../components/NetworkSection';
 import {NoticeBanner} from '../components/NoticeBanner';
 import {PartnerAlerts} from '../components/PartnerAlerts';
 import {PauseBanners} from '../components/PauseBanners';
+import {PayoutRefundBanners} from '../components/PayoutRefundBanners';
 import {RecentSection} from '../components/RecentSection';
 import {SetupSection} from '../components/SetupSection';
 import {SupportButton} from '../components/SupportButton';
@@ -68,6 +69,7 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
           <UnresolvedBanners />
           <UnfinishedEntry />
           <DebtSection />
+          <PayoutRefundBanners />
           <NoticeBanner />
           <PauseBanners />
           {role === 'distributor' && kyc_status === 'approved' && (

@@ -9,6 +9,7 @@ import {QueryView} from '@shared/layout/QueryView';
 import {getUserWalletSource} from '@shared/users/users.sources';
 import {useUser} from '@shared/users/useUser';
 
+import {usePayoutHolder} from '../../data/usePayoutHolder';
 import {FinishPayoutForm} from './FinishPayoutForm';
 
 /** What only the claimer sees: the full account, and the ways to finish or release the payout. */
@@ -16,7 +17,10 @@ export function ClaimedPayout({payout}: {payout: Payout}) {
   const {t} = useTranslation();
   const agent = useUser(payout.user_id).data;
   const wallet = useLiveDocument(getUserWalletSource(payout.user_id)).data;
-  const isStopped = Boolean(agent && wallet && isAgentStopped(agent, wallet));
+  const holder = usePayoutHolder(payout).data?.holder;
+  const isStopped =
+    holder?.name_status === 'rejected' ||
+    Boolean(agent && wallet && isAgentStopped(agent, wallet));
   const isPayable = !payout.is_blocked && !isStopped;
   const destination = useCallQuery(
     'getPayoutDestination',

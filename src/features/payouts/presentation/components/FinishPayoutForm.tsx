@@ -36,7 +36,7 @@ const DECISION_FIELDS = {
 
 interface FinishPayoutFormProps {
   payout: Payout;
-  /** The agent was disabled or put on hold after the claim, so only an earlier payment may be recorded. */
+  /** After the claim, the agent was stopped or the holder's name rejected, so only an earlier payment may be recorded. */
   isStoppedSinceClaim: boolean;
 }
 

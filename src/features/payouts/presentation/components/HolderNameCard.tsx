@@ -2,12 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {refreshCallQuery, useCallQuery} from '@api/useCall';
+import {refreshCallQuery} from '@api/useCall';
 import {Button, Card, DetailRows, Skeleton, Text} from '@components/ui';
 import type {CallResult, Payout} from '@contract';
 import {PinActionSheet} from '@shared/checkout/PinActionSheet';
 import {QueryView} from '@shared/layout/QueryView';
 import {useUserName} from '@shared/users/useUser';
+
+import {usePayoutHolder} from '../../data/usePayoutHolder';
 
 const DECISIONS = ['approved', 'rejected'] as const;
 type Decision = (typeof DECISIONS)[number];
@@ -71,11 +73,7 @@ function NameDecision({
 
 /** Takes, or changes, the decision on a holder's name that is not plainly the agent's. */
 export function HolderNameCard({payout}: {payout: Payout}) {
-  const query = useCallQuery(
-    'getPayoutHolder',
-    {payout_id: payout.id},
-    {revision: payout.queue_reason},
-  );
+  const query = usePayoutHolder(payout);
   return (
     <QueryView query={query} skeleton={<Skeleton rowCount={1} />}>
       {({holder}) => holder && <NameDecision payout={payout} holder={holder} />}

@@ -119,7 +119,10 @@ export function PayoutForm({
           amount: formatRupees(balancePaise),
         })}
         errorValues={{balance: formatRupees(balancePaise)}}
-        presetsPaise={listPayoutPresets(balancePaise)}
+        presetsPaise={listPayoutPresets(
+          balancePaise,
+          terms?.requires_whole_rupees ?? false,
+        )}
       />
       {terms && !wallet.is_on_hold && <PayoutTermsBanner terms={terms} />}
       <SweepRow />

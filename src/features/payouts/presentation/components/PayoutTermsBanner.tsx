@@ -25,7 +25,9 @@ export function PayoutTermsBanner({terms}: {terms: PayoutTerms}) {
       tone="pending"
       title={t('wallet.payout.queuedTitle')}
       message={t(
-        `wallet.payout.queueReasons.${queue_reason ?? 'over_daily_limit'}`,
+        queue_reason
+          ? `wallet.payout.queueReasons.${queue_reason}`
+          : 'wallet.payout.limitUsed',
       )}
     />
   );
