@@ -128,6 +128,10 @@ test.describe('move to bank', {tag: '@payout'}, () => {
 
     await app.signIn(agent);
     await expect(app.getByTestId('hero-figure')).toHaveText('₹12,500');
+    await app.expectText('₹5,000 did not reach your bank');
+    await app.auditScreen('dashboard-payout-refund');
+    await app.tap('Got it');
+    await app.expectNoText('did not reach your bank');
     await app.tap('Wallet');
     await app.tap(/^Reversal/);
     await app.expectText('Reason: Account is frozen');

@@ -1,32 +1,30 @@
 import {setPartnerSwitch} from '@dev/partners/switches';
 import {computeKeyedHash} from '@server/core/crypto';
-import {getRefusal, setUpTestServer} from '@test/support/test-server';
+import {setUpFormat1Server} from '@test/support/format-1';
+import {getRefusal} from '@test/support/test-server';
 
-import {migrateDatabase} from '../../scripts/migration/migrate-database';
 import {billAccount, documents} from './fixtures/format-1.json';
 
 const FETCH_PATH = Object.keys(documents).find(path =>
   path.startsWith('fetchedBills/'),
 );
 
-const server = setUpTestServer();
+const {server, runMigration, callAs} = setUpFormat1Server();
 
 async function fetchAfterMigration() {
-  await migrateDatabase({...server, isDryRun: false, log: jest.fn()});
+  await runMigration();
   const agent = await server.createUser();
   return agent.call('fetchBill', billAccount);
 }
 
-beforeEach(async () => {
-  server.clock.set('2027-03-10T13:00:00+05:30');
-  await Promise.all(
-    Object.entries(documents).map(([path, data]) =>
-      server.db.doc(path).set(data),
-    ),
-  );
-});
-
 describe('a bill payment from format 1 @bills', () => {
+  test('keeps its bill paid', async () => {
+    await runMigration();
+    expect(
+      (await getRefusal(callAs('agent', 'fetchBill', billAccount))).reason,
+    ).toBe('bill_already_paid');
+  });
+
   test('refuses its bill even if the TTL policy has deleted its fetch', async () => {
     await server.db.doc(FETCH_PATH).delete();
     expect((await getRefusal(fetchAfterMigration())).reason).toBe(

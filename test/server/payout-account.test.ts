@@ -55,6 +55,14 @@ test.each([{account_no: '000011115555'}, {holder_name: 'Sample Agent'}])(
   },
 );
 
+test('saving an account again takes the name that its bank has corrected', async () => {
+  await server.setPartnerSwitch(agent, 'next_name_check', 'agent_name');
+  await addPayoutAccount(server.db, agent);
+  expect(await agent.call('getPayoutTerms', {})).toMatchObject({
+    queue_reason: null,
+  });
+});
+
 test('an account in an unrelated name is refused', async () => {
   await server.db
     .doc(`users/${agent.id}`)

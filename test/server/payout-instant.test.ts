@@ -6,7 +6,11 @@ import {
   requestSamplePayout,
 } from '@dev/seed/wallet.seed';
 import {createAdmin} from '@test/support/admin';
-import {createStuckPayout, requestScriptedPayout} from '@test/support/payouts';
+import {
+  createStuckPayout,
+  requestScriptedPayout,
+  resolvePayoutReview,
+} from '@test/support/payouts';
 import {
   callSimultaneously,
   getRefusal,
@@ -29,16 +33,6 @@ async function requeryAfter(durationMs, {id}) {
   server.clock.advance(durationMs);
   await server.runJob('requeryPayouts');
   return server.readDocument(`payouts/${id}`);
-}
-
-async function resolveReview({id, status}, resolution) {
-  const admin = await createAdmin(server);
-  await admin.callWithPin('resolvePayoutReview', {
-    payout_id: id,
-    expected_status: status,
-    resolution,
-    reason: 'Sample reason',
-  });
 }
 
 test("a successful payout has the bank's UTR and leaves nothing open", async () => {
@@ -149,7 +143,8 @@ test.each([
 ])(
   '%s of an unanswered payout leaves %i paise',
   async (resolution, balance_paise) => {
-    await resolveReview(
+    await resolvePayoutReview(
+      server,
       await createStuckPayout(server, agent, 200_000),
       resolution,
     );
@@ -164,7 +159,9 @@ test('a resolution is refused once the partner has answered', async () => {
   const payout = await createStuckPayout(server, agent, 200_000);
   await server.setPartnerStatus(payout, 'success');
   await agent.call('checkPayout', {payout_id: payout.id});
-  expect(await getRefusal(resolveReview(payout, 'mark_failed'))).toEqual({
+  expect(
+    await getRefusal(resolvePayoutReview(server, payout, 'mark_failed')),
+  ).toEqual({
     reason: 'transaction_changed',
   });
 });
@@ -187,7 +184,11 @@ describe('a refunded payout that the partner later paid', () => {
 
   test('becomes a debt if the refund was spent', async () => {
     await requestSamplePayout(agent, 500_000);
-    await resolveReview(await requeryAfter(DAY_MS, payout), 'mark_success');
+    await resolvePayoutReview(
+      server,
+      await requeryAfter(DAY_MS, payout),
+      'mark_success',
+    );
     expect(await readWallet()).toMatchObject({
       debt_paise: 200_000,
       held_paise: 0,

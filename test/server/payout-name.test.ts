@@ -1,6 +1,7 @@
-import {HOUR_MS} from '@contract';
+import {DAY_MS, HOUR_MS} from '@contract';
 import {
   addPayoutAccount,
+  buildConfirmation,
   requestSamplePayout,
   SAMPLE_PAYOUT_ACCOUNT,
 } from '@dev/seed/wallet.seed';
@@ -81,6 +82,41 @@ test('an approval does not cover another holder', async () => {
   await addOtherHolderAccount();
   expect(await requestAnotherPayout()).toMatchObject({
     queue_reason: 'name_unconfirmed',
+  });
+});
+
+test('a payout whose name is rejected after its claim cannot be paid', async () => {
+  await admin.call('claimPayout', {payout_id});
+  await decideName('rejected');
+  const payment = admin.call('finishPayout', {
+    ...buildConfirmation(admin),
+    payout_id,
+    decision: 'paid',
+    utr: '412345678901',
+  });
+  expect(await getRefusal(payment)).toEqual({reason: 'payout_blocked'});
+});
+
+describe('a payout that is requested in the day after a recovery', () => {
+  beforeEach(async () => {
+    await server.db
+      .doc(`users/${agent.id}`)
+      .update({recovered_at: server.clock.now()});
+    payout_id = (await requestAnotherPayout()).id;
+  });
+
+  test('keeps that warning when its name is approved a day later', async () => {
+    server.clock.advance(DAY_MS);
+    await decideName('approved');
+    expect(await readPayout()).toMatchObject({
+      status: 'pending',
+      queue_reason: 'recently_recovered',
+    });
+  });
+
+  test('is refunded when its name is rejected', async () => {
+    await decideName('rejected');
+    expect(await readPayout()).toMatchObject({status: 'rejected'});
   });
 });
 

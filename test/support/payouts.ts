@@ -2,6 +2,8 @@ import {MINUTE_MS} from '@contract';
 import {requestSamplePayout} from '@dev/seed/wallet.seed';
 import {requeryPayout} from '@server/money/payouts/requery-payouts';
 
+import {createAdmin} from './admin';
+
 /** An instant payout to which the partner responds with `outcome`. */
 export async function requestScriptedPayout(
   server,
@@ -23,4 +25,15 @@ export async function createStuckPayout(server, agent, amountPaise) {
   );
   const clock = {now: () => payout.sent_at + 30 * MINUTE_MS};
   return requeryPayout({...server.dependencies, clock}, payout);
+}
+
+/** Ends the review of a payout as a new admin. */
+export async function resolvePayoutReview(server, {id, status}, resolution) {
+  const admin = await createAdmin(server);
+  await admin.callWithPin('resolvePayoutReview', {
+    payout_id: id,
+    expected_status: status,
+    resolution,
+    reason: 'Sample reason',
+  });
 }
