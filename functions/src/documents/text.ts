@@ -54,6 +54,27 @@ function layOutText(pdf: Pdf, text: string, style: TextStyle) {
   return {lines, size, height: lines.length * size * LINE_HEIGHT};
 }
 
+/**
+ * Tags what `draw` draws with `text` for search and copy, because Indic glyphs are
+ * reordered and merged. Poppler places a tag by the transform and font size in which
+ * it ends, and pdfkit discards both after each text, so they are set around the tag.
+ */
+function markActualText(
+  {canvas}: Pdf,
+  text: string,
+  size: number,
+  draw: () => void,
+): void {
+  const flipVertically = () =>
+    canvas.save().transform(1, 0, 0, -1, 0, canvas.page.height);
+  flipVertically().markContent('Span', {actual: text});
+  flipVertically();
+  draw();
+  canvas.restore();
+  const [anyFontId] = Object.keys(canvas.page.fonts);
+  canvas.addContent(`/${anyFontId} ${size} Tf`).endMarkedContent().restore();
+}
+
 /** The height that `drawText` would use. */
 export function measureTextHeight(
   pdf: Pdf,
@@ -73,13 +94,12 @@ export function drawText(pdf: Pdf, text: string, box: TextBox): number {
     const y = box.y + size * (lineIndex * LINE_HEIGHT + BASELINE_OFFSET);
     let x = box.x + (box.width - width) * ALIGNMENT_FACTORS[align];
     for (const run of runs) {
-      // Indic glyphs are reordered and merged, so search and copy need the original text.
-      const isIndic = run.script !== 'Latin';
-      if (isIndic) pdf.canvas.markContent('Span', {actual: run.text});
-      pdf.canvas
-        .font(run.font, size)
-        .text(run.text, x, y, {lineBreak: false, baseline: 'alphabetic'});
-      if (isIndic) pdf.canvas.endMarkedContent();
+      const drawRun = () =>
+        pdf.canvas
+          .font(run.font, size)
+          .text(run.text, x, y, {lineBreak: false, baseline: 'alphabetic'});
+      if (run.script === 'Latin') drawRun();
+      else markActualText(pdf, run.text, size, drawRun);
       x += run.width;
     }
   });
