@@ -21,6 +21,7 @@ const SERVER_LAYERS = [
 
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
+  '@mhpdev/react-native-speech',
   '@react-native-async-storage/*',
   '@react-native-community/*',
   'react-native-ble-plx',

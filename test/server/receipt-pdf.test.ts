@@ -29,6 +29,13 @@ test('the PDF holds exactly the receipt description', async () => {
   );
 });
 
+test("the PDF carries the company's name", async () => {
+  await server.db
+    .doc('settings/business')
+    .set({company_name: 'Sample Pay'}, {merge: true});
+  expect(readPdfText(await fetchPdf())).toContain('A service of Sample Pay');
+});
+
 test('the PDF follows the requested language', async () => {
   expect(readPdfText(await fetchPdf('hi'))).toContain('₹1,000 सफल');
 });

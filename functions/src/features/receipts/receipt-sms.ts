@@ -20,7 +20,7 @@ const HOURLY_SENDS_PER_MOBILE = 10;
  * Every message has the same lines, so one registered template serves a language.
  * It holds no text that an agent typed, which could be a link under the company's sender id.
  */
-function composeText(
+export function composeReceiptText(
   transaction: Transaction,
   companyName: string,
   language: Language,
@@ -62,7 +62,7 @@ export async function sendReceiptSms(
     });
   });
   const {company_name} = await fetchBusinessSettings(db);
-  const text = composeText(transaction, company_name, language);
+  const text = composeReceiptText(transaction, company_name, language);
   await runLookup('sms.sendReceipt', () =>
     sms.sendReceipt({mobile, language, text}),
   );
