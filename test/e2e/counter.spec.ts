@@ -26,14 +26,14 @@ test.describe('a faster counter', {tag: '@counter'}, () => {
     await app.auditScreen('aeps-deposit');
 
     await recordBankOutcomes(server, Array(3).fill('bank_down'));
-    await app.tap('Scan finger for ₹1,000');
+    await app.tap('Scan to deposit ₹1,000');
     await app.expectText('This bank is having trouble: 3 of the last 3 failed');
     await expect(
       app.getByRole('radiogroup', 'Most used banks').getByRole('radio').last(),
     ).toHaveText(/State Bank of India.*3 of the last 3 failed/);
     await app.auditScreen('aeps-outage');
 
-    await app.tap('Scan finger for ₹1,000');
+    await app.tap('Scan to deposit ₹1,000');
     await payWithPin(app, agent, '₹1,000');
     await app.expectText('Collect ₹1,000');
     await expect(app.getByTestId('receipt')).toContainText('Aadhaar deposit');
@@ -98,7 +98,7 @@ test.describe('a faster counter', {tag: '@counter'}, () => {
 
     const tapCount = await countTaps(app, async () => {
       await app.tap('Recharge');
-      await app.tap('Saved');
+      await app.tap('Saved accounts');
       await app.tap(/^81XXXX6789/);
       await app.expectText('Search plans');
       await expect(app.getField('Amount')).toHaveValue('21');
@@ -111,7 +111,7 @@ test.describe('a faster counter', {tag: '@counter'}, () => {
     await app.tap('Done');
 
     await app.tap('Recharge');
-    await app.tap('Saved');
+    await app.tap('Saved accounts');
     await app.tap('Remove 81XXXX6789');
     await app.tap('Remove');
     await app.expectText('Nothing is saved yet');

@@ -10,6 +10,7 @@ export const aeps = {
   aadhaar: 'Aadhaar number',
   bank: 'Bank',
   frequentBanks: 'Most used banks',
+  scanToDeposit: 'Scan to deposit {{amount}}',
   takeCashFirst:
     'Take and count the cash first. This amount leaves your wallet.',
   outage: {

@@ -1,6 +1,5 @@
 export const savedAccounts = {
   title: 'Saved accounts',
-  open: 'Saved',
   consent:
     'The customer agrees to save these details at this shop for next time.',
   searchHint: 'Name or last 4 digits',

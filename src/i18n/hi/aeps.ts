@@ -12,6 +12,7 @@ export const aeps: typeof english = {
   aadhaar: 'आधार नंबर',
   bank: 'बैंक',
   frequentBanks: 'ज़्यादा इस्तेमाल वाले बैंक',
+  scanToDeposit: '{{amount}} जमा के लिए स्कैन करें',
   takeCashFirst: 'पहले नकद लेकर गिन लें। यह राशि आपके वॉलेट से कटेगी।',
   outage: {
     mark: 'पिछले {{attempt_count}} में से {{failed_count}} फ़ेल हुए',

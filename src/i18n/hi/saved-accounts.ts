@@ -2,7 +2,6 @@ import type {savedAccounts as english} from '../en/saved-accounts';
 
 export const savedAccounts: typeof english = {
   title: 'सेव किए खाते',
-  open: 'सेव किए',
   consent: 'ग्राहक अगली बार के लिए यह जानकारी इस दुकान पर सेव करने को सहमत है।',
   searchHint: 'नाम या आखिरी 4 अंक',
   number: 'नंबर',

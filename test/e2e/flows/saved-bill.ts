@@ -1,4 +1,5 @@
 import {DAY_MS} from '@contract';
+import {createStandInPartners} from '@dev/partners';
 import {createSampleUser} from '@dev/seed/sample-user';
 import {saveSampleBill} from '@dev/seed/saved-accounts.seed';
 
@@ -8,7 +9,11 @@ import {payWithPin} from './pin-payment';
 export async function createAgentWithSavedBill(server) {
   const clock = {now: () => Date.now() - 31 * DAY_MS};
   const agent = await createSampleUser(
-    {...server.dependencies, clock},
+    {
+      ...server.dependencies,
+      clock,
+      partners: createStandInPartners(server.db, clock),
+    },
     {balancePaise: 500_000},
   );
   await saveSampleBill(agent);

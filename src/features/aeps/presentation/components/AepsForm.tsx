@@ -72,12 +72,16 @@ export function AepsForm({
           amount: formatRupees(shortfallPaise),
         })
       : aeps.missingInput && t(`aeps.scanBlockers.${aeps.missingInput}`);
+  const amountTitleKey =
+    walletEffect === 'debit'
+      ? 'aeps.scanToDeposit'
+      : (`aeps.${biometric}.scanForAmount` as const);
 
   const footer = (
     <ScanFooter
       title={
         amountPaise
-          ? t(`aeps.${biometric}.scanForAmount`, {
+          ? t(amountTitleKey, {
               amount: formatRupees(amountPaise),
             })
           : t(`aeps.${biometric}.scan`)
@@ -110,7 +114,7 @@ export function AepsForm({
       <AccountFields
         form={form}
         banks={banks}
-        aadhaarHint={t('aeps.virtualIdHint')}
+        aadhaarHint={hasCustomerDetails ? undefined : t('aeps.virtualIdHint')}
         onAadhaarChange={() => aeps.setHasConsent(false)}
       />
       {steps.aeps_customer_mobile && (

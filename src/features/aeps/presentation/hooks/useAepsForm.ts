@@ -60,6 +60,7 @@ export function useAepsForm(
       ...values,
       ...fingerprint,
       service,
+      biometric,
       consent: true,
       otp_reference: otpRequest?.reference,
     } as const;

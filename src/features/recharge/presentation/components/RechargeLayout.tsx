@@ -10,7 +10,7 @@ import {ServiceScreen} from '@shared/layout/ServiceScreen';
 import type {RechargeForm} from '../hooks/useRechargeForm';
 import {type RechargeTarget, useRechargeOrder} from '../hooks/useRechargeOrder';
 import {PlanSection} from './PlanSection';
-import {SavedAccountsLink} from './SavedAccountsLink';
+import {SavedAccountsButton} from './SavedAccountsButton';
 
 interface RechargeLayoutProps {
   service: RechargeService;
@@ -48,7 +48,7 @@ export function RechargeLayout({
         title={t(`services.${service}`)}
         headerAction={
           order.isSavedAccount ? undefined : (
-            <SavedAccountsLink service={service} />
+            <SavedAccountsButton service={service} />
           )
         }
         footer={

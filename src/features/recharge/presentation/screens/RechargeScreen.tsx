@@ -16,7 +16,7 @@ import {
 } from '../components/ConnectionFields';
 import {DetectionNotice} from '../components/DetectionNotice';
 import {RechargeLayout} from '../components/RechargeLayout';
-import {SavedAccountsLink} from '../components/SavedAccountsLink';
+import {SavedAccountsButton} from '../components/SavedAccountsButton';
 import {useCatalogue} from '../hooks/useCatalogue';
 import {useOperatorSelection} from '../hooks/useOperatorSelection';
 import {useRechargeForm} from '../hooks/useRechargeForm';
@@ -50,7 +50,7 @@ export function RechargeScreen({navigation}: RouteProps<'Recharge'>) {
       <AppScreen
         requiresNetwork
         title={t('services.recharge')}
-        headerAction={<SavedAccountsLink service="bill" />}
+        headerAction={<SavedAccountsButton service="bill" />}
         footer={
           !billBlocker && (
             <Button title={t('recharge.findBill')} onPress={findPostpaidBill} />

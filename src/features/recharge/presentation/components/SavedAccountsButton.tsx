@@ -1,16 +1,17 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@components/ui';
+import {IconButton} from '@components/ui';
 import type {SavedAccountService} from '@contract';
 import {useAppNavigation} from '@shared/routes';
 
-export function SavedAccountsLink({service}: {service: SavedAccountService}) {
+export function SavedAccountsButton({service}: {service: SavedAccountService}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Button
-      variant="link"
-      title={t('savedAccounts.open')}
+    <IconButton
+      icon={Bookmark}
+      label={t('savedAccounts.title')}
       onPress={() => navigation.navigate('SavedAccounts', {service})}
     />
   );
