@@ -25,10 +25,10 @@ test('a distributor is refused by every admin callable', async () => {
     });
 });
 
-test('every admin callable except the re-query needs the PIN', () => {
+test('every admin callable except the re-query and the operator list needs the PIN', () => {
   expect(
     Object.keys(adminCalls).filter(name => !adminCalls[name].requiresPin),
-  ).toEqual(['requeryTransaction']);
+  ).toEqual(['requeryTransaction', 'listSlabOperators']);
 });
 
 test('the first change keeps the defaults of the other fields', async () => {

@@ -1,4 +1,5 @@
 import {addPayoutAccount} from '@dev/seed/wallet.seed';
+import {listAuditRecords} from '@test/support/network';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
 const OTHER_ACCOUNT = {account_no: '000011119876', ifsc: 'HDFC0001234'};
@@ -23,6 +24,15 @@ test('the agent gets only the last four digits back', async () => {
       ifsc: 'SBIN0001234',
       account_last4: '4321',
     },
+  });
+});
+
+test('a change is audited with the last digits of both accounts', async () => {
+  await addPayoutAccount(server.db, agent, OTHER_ACCOUNT);
+  const records = await listAuditRecords(server, agent);
+  expect(records.map(({details}) => details)).toContainEqual({
+    previous_masked_account_no: 'XXXX 4321',
+    masked_account_no: 'XXXX 9876',
   });
 });
 

@@ -22,6 +22,7 @@ export const admin = {
     terms: 'Terms',
     wallet_change_paise: "Agent's wallet",
     balance_paise: 'Wallet balance',
+    masked_account_no: 'Account number',
     masked_mobile: 'Mobile',
     role: 'Role',
     transaction_status: 'Status',

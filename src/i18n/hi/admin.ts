@@ -23,6 +23,7 @@ export const admin: typeof english = {
     terms: 'शर्त',
     wallet_change_paise: 'एजेंट का वॉलेट',
     balance_paise: 'वॉलेट बैलेंस',
+    masked_account_no: 'खाता नंबर',
     masked_mobile: 'मोबाइल',
     role: 'भूमिका',
     transaction_status: 'स्थिति',

@@ -1,4 +1,4 @@
-import type {MaskedAccount, User} from '@contract';
+import {formatMaskedNumber, type MaskedAccount, type User} from '@contract';
 import {recordAudit} from '@server/access/audit';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {consumeOtp, issueOtp, type OtpScope} from '@server/access/otp';
@@ -104,6 +104,11 @@ export const verifyPayoutAccount: Handler<'verifyPayoutAccount'> = async (
   return {holder_name, name_status, bank_name: requireBankName(ifsc)};
 };
 
+/** The audit log outlives a deleted account, so it holds only the last digits. */
+function getAuditDetails({account_no}: Pick<PayoutAccount, 'account_no'>) {
+  return {masked_account_no: formatMaskedNumber(account_no.slice(-4))};
+}
+
 export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
   context,
   {otp, ...account},
@@ -137,6 +142,8 @@ export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
       actor_id: caller.id,
       action: 'savePayoutAccount',
       user_id: caller.id,
+      details: getAuditDetails(account),
+      previous: previous && getAuditDetails(previous),
     });
   });
 };
