@@ -15,3 +15,7 @@ test('formats a time in IST', () => {
     '1 Feb 2027, 12:05 AM',
   );
 });
+
+test('names the month in the given language', () => {
+  expect(formatIst(Date.parse('2027-08-15'), 'month', 'hi')).toBe('अगस्त 2027');
+});

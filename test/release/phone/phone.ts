@@ -2,7 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {version} from '../../../package.json';
 import {getNetInfoState} from './library-modules';
-import {readUnevaluatedCode, startProcess} from './runtime';
+import {countEvaluatedBytes, startProcess} from './runtime';
 import {
   getAccessibleName,
   listScreenProps,
@@ -72,8 +72,8 @@ export function createPhone() {
     errors,
     waitUntil,
     readScreen: () => readScreen(appProcess.viewTree.root),
-    readUnevaluatedCode: () =>
-      readUnevaluatedCode(appProcess.evaluatedModuleIds),
+    countEvaluatedBytes: () =>
+      countEvaluatedBytes(appProcess.evaluatedModuleIds),
     getNavigation: () =>
       listScreenProps(appProcess.viewTree.root)[0].navigation,
     getRouteName: () =>

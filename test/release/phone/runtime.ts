@@ -92,13 +92,13 @@ function trackEvaluatedModules(context) {
   return moduleIds;
 }
 
-/** Returns the code of the bundle's modules that are not in `evaluatedModuleIds`. */
-export function readUnevaluatedCode(evaluatedModuleIds) {
+/** Returns the bundle's size without the modules that are not in `evaluatedModuleIds`. */
+export function countEvaluatedBytes(evaluatedModuleIds) {
   const source = readFileSync(process.env.KHIDKI_RELEASE_BUNDLE, 'utf8');
-  return [...source.matchAll(MODULE_DEFINITION)]
-    .filter(([, moduleId]) => !evaluatedModuleIds.has(Number(moduleId)))
-    .map(([code]) => code)
-    .join('');
+  const evaluatedSource = source.replace(MODULE_DEFINITION, (code, moduleId) =>
+    evaluatedModuleIds.has(Number(moduleId)) ? code : '',
+  );
+  return Buffer.byteLength(evaluatedSource);
 }
 
 /** Starts one process of the app on `device`. Every logged or thrown error goes to `reportError`. */

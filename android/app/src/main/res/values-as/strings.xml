@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">খিড়কী</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">ಖಿಡ್ಕಿ</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">ଖିଡ଼କି</string>
+</resources>

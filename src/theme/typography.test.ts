@@ -1,0 +1,20 @@
+import {getFontStyle} from './typography';
+
+test.each([
+  ['Give ₹500', 'Inter-Bold'],
+  ['₹500 दें।', 'NotoSansDevanagari-Bold'],
+])('%s uses the bundled %s', (text, expectedFamily) => {
+  expect(getFontStyle(text, 20, 'bold').fontFamily).toBe(expectedFamily);
+});
+
+test("Bengali with a danda uses the phone's font", () => {
+  expect(getFontStyle('₹500 দিন।', 20, 'bold')).toEqual({
+    fontSize: 20,
+    lineHeight: 31,
+    fontWeight: '700',
+  });
+});
+
+test('mixed text gets the line height of its tallest script', () => {
+  expect(getFontStyle('नमस्ते, లక్ష్మి', 20, 'regular').lineHeight).toBe(34);
+});

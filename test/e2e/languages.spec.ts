@@ -1,0 +1,39 @@
+import {getLanguageNames, LANGUAGES} from '@contract';
+import {expect, test} from '@test/support/browser-test';
+
+test("the app starts in the phone's language @languages", async ({app}) => {
+  await app.page.addInitScript(() =>
+    Object.defineProperty(navigator, 'languages', {
+      value: ['ur-IN', 'hi-IN', 'en-IN'],
+    }),
+  );
+  await app.page.goto('/');
+  await expect(app.getButton('साइन इन करें')).toBeVisible();
+});
+
+test('a language chosen before sign-in survives a restart @languages', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.tap('Language: English');
+  for (const language of LANGUAGES)
+    await expect(
+      app.getByRole('radio', getLanguageNames(language).name),
+    ).toBeInViewport();
+  await app.auditScreen('language-picker');
+  await app.tap('हिन्दी', 'radio');
+  await expect.poll(app.dumpStorage).toMatch(/language\W+hi\b/);
+  await app.page.reload();
+  await expect(app.getButton('साइन इन करें')).toBeVisible();
+});
+
+test('an admin is offered English and Hindi only @languages', async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await server.createUser({role: 'admin'}));
+  await app.tap('Profile');
+  await app.tap('Language: English');
+  const options = app.getByRole('radiogroup', 'Language').getByRole('radio');
+  await expect(options).toHaveText([/English/, /हिन्दी/]);
+});
