@@ -28,7 +28,7 @@ test('a distributor is refused by every admin callable', async () => {
 test('every admin callable except the re-query and the operator list needs the PIN', () => {
   expect(
     Object.keys(adminCalls).filter(name => !adminCalls[name].requiresPin),
-  ).toEqual(['requeryTransaction', 'listSlabOperators']);
+  ).toEqual(['listSlabOperators', 'requeryTransaction']);
 });
 
 test('the first change keeps the defaults of the other fields', async () => {
