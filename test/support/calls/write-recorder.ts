@@ -1,5 +1,7 @@
 import {WriteBatch} from 'firebase-admin/firestore';
 
+import {spyOnMethods} from '../spy-on-methods';
+
 const BATCH_METHODS = ['create', 'set', 'update', 'delete'];
 const AUTH_METHODS = [
   'createUser',
@@ -24,20 +26,6 @@ function isBookkeeping({method, ref, data}) {
     method === 'update' &&
     Object.keys(data).every(field => BOOKKEEPING_FIELDS.includes(field))
   );
-}
-
-/** Logs the calls to `methods` of `target`. The benchmark runs outside Jest, so `jest.spyOn` is unavailable. */
-function spyOnMethods(target, methods) {
-  const calls = [];
-  const originals = {};
-  for (const method of methods) {
-    originals[method] = target[method];
-    target[method] = function (...parameters) {
-      calls.push({method, parameters});
-      return originals[method].apply(this, parameters);
-    };
-  }
-  return {calls, restore: () => Object.assign(target, originals)};
 }
 
 /** Records Firestore and Auth writes from now on. The Admin SDK sends every Firestore write through a `WriteBatch`. */
