@@ -1,11 +1,13 @@
 // Named imports only: a release build then evaluates a language at its first use.
 import {en} from './en';
 import {hi} from './hi';
+import {ta} from './ta.json';
 
 /** Each language by its ISO 639-1 code, in the picker's order. */
 const LOCALES = {
   en: {name: 'English', englishName: 'English', loadLabels: () => en},
   hi: {name: 'हिन्दी', englishName: 'Hindi', loadLabels: () => hi},
+  ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
 };
 
 export type Language = keyof typeof LOCALES;
