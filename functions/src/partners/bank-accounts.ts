@@ -20,17 +20,17 @@ export function assertBankNotMerged(ifsc: string): void {
 }
 
 /** The bank of `ifsc`. Refuses on field `ifsc` if there is no such bank, or if it has merged. */
-export function requireBankName(ifsc: string): string {
+export async function requireBankName(ifsc: string): Promise<string> {
   assertBankNotMerged(ifsc);
-  const {bank_name} = lookUpIfsc(ifsc);
+  const {bank_name} = await lookUpIfsc(ifsc);
   if (!bank_name)
     throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unknown'});
   return bank_name;
 }
 
 /** For an account without a successful name check. The list lags, so such a check overrides it. */
-export function assertListedBranch(ifsc: string): void {
-  if (lookUpIfsc(ifsc).status !== 'listed')
+export async function assertListedBranch(ifsc: string): Promise<void> {
+  if ((await lookUpIfsc(ifsc)).status !== 'listed')
     throw new Refusal('invalid_input', {field: 'ifsc', code: 'ifsc_unlisted'});
 }
 
@@ -44,7 +44,7 @@ export async function checkAccountName(
   agent: User,
   account: BankAccount,
 ): Promise<string | null> {
-  requireBankName(account.ifsc);
+  await requireBankName(account.ifsc);
   const transfers = requirePartner(partners.banking?.transfers);
   const result = await runLookup('transfers.checkAccountName', () =>
     transfers.checkAccountName({...account, agent: toPartnerAgent(agent)}),
@@ -56,7 +56,7 @@ export async function checkAccountName(
     });
   }
   if (result.status !== 'found') {
-    assertListedBranch(account.ifsc);
+    await assertListedBranch(account.ifsc);
     return null;
   }
   const boundedName = normalizeLine(result.name).slice(

@@ -11,6 +11,6 @@ test.each([
   ['SBBJ0010004', 'merged', 'State Bank of India'],
   ['SBIN0999999', 'unlisted', 'State Bank of India'],
   ['QQQQ0001234', 'unlisted', null],
-])('%s is %s, with bank name %s', (ifsc, status, bank_name) => {
-  expect(lookUpIfsc(ifsc)).toEqual({status, bank_name});
+])('%s is %s, with bank name %s', async (ifsc, status, bank_name) => {
+  expect(await lookUpIfsc(ifsc)).toEqual({status, bank_name});
 });

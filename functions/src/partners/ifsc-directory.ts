@@ -58,18 +58,18 @@ export function findSuccessorBankName(ifsc: string): string | null {
 }
 
 /** The list is 1 MB, so it is evaluated at first use instead of at every cold start. */
-function loadBranchCodes(): BranchCodes {
-  return require('ifsc/src/IFSC.json');
+async function loadBranchCodes(): Promise<BranchCodes> {
+  return (await import('ifsc/src/IFSC.json', {with: {type: 'json'}})).default;
 }
 
 /** What the bundled copy of the Reserve Bank's list says about a well-formed `ifsc`. */
-export function lookUpIfsc(ifsc: string): IfscLookup {
+export async function lookUpIfsc(ifsc: string): Promise<IfscLookup> {
   const successorName = findSuccessorBankName(ifsc);
   if (successorName) return {bank_name: successorName, status: 'merged'};
 
   const sponsorCode = ifsc.slice(0, BANK_CODE_LENGTH);
   const bank = findSubletBank(ifsc) ?? sponsorCode;
-  const branchCodes = loadBranchCodes()[sponsorCode];
+  const branchCodes = (await loadBranchCodes())[sponsorCode];
   const branchCode = ifsc.slice(-BRANCH_CODE_LENGTH);
   const isListed = branchCodes?.includes(
     /^\d+$/.test(branchCode) ? Number(branchCode) : branchCode,

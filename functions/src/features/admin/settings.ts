@@ -31,7 +31,7 @@ async function assertBranchExists(
   context: CallContext,
   {account_no, ifsc}: NonNullable<BusinessSettings['company_bank_account']>,
 ): Promise<void> {
-  if (lookUpIfsc(ifsc).status === 'listed') return;
+  if ((await lookUpIfsc(ifsc)).status === 'listed') return;
   await checkAccountName(context, context.caller, {
     accountNo: account_no,
     ifsc,

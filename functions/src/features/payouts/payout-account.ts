@@ -101,7 +101,7 @@ export const verifyPayoutAccount: Handler<'verifyPayoutAccount'> = async (
     getOtpScope(caller, {account_no, ifsc, holder_name}),
     caller.id,
   );
-  return {holder_name, name_status, bank_name: requireBankName(ifsc)};
+  return {holder_name, name_status, bank_name: await requireBankName(ifsc)};
 };
 
 /** The audit log outlives a deleted account, so it holds only the last digits. */
@@ -135,7 +135,7 @@ export const savePayoutAccount: Handler<'savePayoutAccount'> = async (
       ...account,
       name_decisions: previous?.name_decisions ?? [],
       user_id: caller.id,
-      bank_name: requireBankName(account.ifsc),
+      bank_name: await requireBankName(account.ifsc),
     });
     await reportSharedAccount(commit, {...account, user_id: caller.id});
     recordAudit(commit, {

@@ -103,7 +103,7 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   const {name, account_no, ifsc} = input;
   const transfers = requirePartner(partners.banking?.transfers);
   const remitter = await requireGrantedRemitter(context, input.remitter_id);
-  const bankName = requireBankName(ifsc);
+  const bankName = await requireBankName(ifsc);
   const id = getBeneficiaryId(context, input);
 
   const [beneficiaries, nameCheck] = await Promise.all([
@@ -116,7 +116,7 @@ export const addBeneficiary: Handler<'addBeneficiary'> = async (
   const verifiedName = existing?.verified && !isVerified ? existing.name : null;
   if (verifiedName !== null && existing?.partner_id === transfers.id)
     return summarizeBeneficiary(existing);
-  if (!nameCheck.exists && !existing) assertListedBranch(ifsc);
+  if (!nameCheck.exists && !existing) await assertListedBranch(ifsc);
   if (!existing && beneficiaries.length >= MAX_BENEFICIARY_COUNT)
     throw new Refusal('beneficiary_limit', {limit: MAX_BENEFICIARY_COUNT});
 

@@ -21,7 +21,7 @@ export const transferHandlers: Handlers<
   sendRemitterOtp,
   verifyRemitter,
   getRemitterMobile,
-  lookUpIfsc: async (_context, {ifsc}) => lookUpIfsc(ifsc),
+  lookUpIfsc: (_context, {ifsc}) => lookUpIfsc(ifsc),
   checkBeneficiaryName,
   addBeneficiary,
   deleteBeneficiary,
