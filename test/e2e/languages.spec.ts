@@ -1,12 +1,15 @@
 import {getLanguageNames, LANGUAGES} from '@contract';
 import {expect, test} from '@test/support/browser-test';
 
-test("the app starts in the phone's language @languages", async ({app}) => {
-  await app.page.addInitScript(() =>
-    Object.defineProperty(navigator, 'languages', {
-      value: ['ur-IN', 'hi-IN', 'en-IN'],
-    }),
+function setPhoneLanguages(app, languageTags) {
+  return app.page.addInitScript(
+    value => Object.defineProperty(navigator, 'languages', {value}),
+    languageTags,
   );
+}
+
+test("the app starts in the phone's language @languages", async ({app}) => {
+  await setPhoneLanguages(app, ['ur-IN', 'hi-IN', 'en-IN']);
   await app.page.goto('/');
   await expect(app.getButton('साइन इन करें')).toBeVisible();
 });
@@ -27,10 +30,13 @@ test('a language chosen before sign-in survives a restart @languages', async ({
   await expect(app.getButton('साइन इन करें')).toBeVisible();
 });
 
-test('an admin is offered English and Hindi only @languages', async ({
+test('an admin on a Tamil phone gets English, and is offered Hindi only @languages', async ({
   app,
   server,
 }) => {
+  await setPhoneLanguages(app, ['ta-IN']);
+  await app.page.goto('/');
+  await app.expectText('தமிழ்');
   await app.signIn(await server.createUser({role: 'admin'}));
   await app.tap('Profile');
   await app.tap('Language: English');

@@ -19,19 +19,26 @@ const AXE_OPTIONS = {
   rules: {'scrollable-region-focusable': {enabled: false}},
 };
 
-/** Runs in the page: the visible text that is wider than its box or the window. */
-function listOverflowingTexts() {
+/** Runs in the page: the visible text that is wider than its box, the window or, with `checksParent`, its parent. */
+function listOverflowingTexts({checksParent = false} = {}) {
   const isInHorizontalList = element =>
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' ||
       isInHorizontalList(element.parentElement));
   const isOverflowing = element => {
-    const {left, right} = element.getBoundingClientRect();
+    const {left, right, width} = element.getBoundingClientRect();
     const isClipped =
       element.scrollWidth > element.clientWidth + 1 &&
       getComputedStyle(element).textOverflow !== 'ellipsis';
     const isOutsideWindow = left < -1 || right > window.innerWidth + 1;
-    return isClipped || (isOutsideWindow && !isInHorizontalList(element));
+    const isWiderThanParent =
+      checksParent &&
+      width > element.parentElement.getBoundingClientRect().width + 1;
+    return (
+      isClipped ||
+      isWiderThanParent ||
+      (isOutsideWindow && !isInHorizontalList(element))
+    );
   };
   return [
     ...document.querySelectorAll('#phone [dir="auto"]:not(input, textarea)'),
@@ -95,7 +102,7 @@ async function auditLanguages(page, name, viewports) {
       await page.screenshot({path: `build/screenshots/${variantName}.png`});
       expect
         .soft(
-          await page.evaluate(listOverflowingTexts),
+          await page.evaluate(listOverflowingTexts, {checksParent: true}),
           `overflow of ${variantName}`,
         )
         .toEqual([]);

@@ -25,7 +25,7 @@ export function LanguageSheet({
       <View
         role="radiogroup"
         aria-label={title}
-        className="flex-row flex-wrap gap-2">
+        className="flex-row flex-wrap justify-between gap-y-2">
         {languages.map(language => {
           const {name, englishName} = getLanguageNames(language);
           const isSelected = language === value;
@@ -36,7 +36,7 @@ export function LanguageSheet({
               aria-label={name}
               aria-checked={isSelected}
               className={joinClasses(
-                'min-h-16 min-w-[48%] grow justify-center rounded-xl border px-3 py-1',
+                'min-h-16 min-w-[48.5%] justify-center rounded-xl border px-3 py-1',
                 isSelected ? 'border-primary bg-primary-tint' : 'border-border',
               )}
               onPress={() => {

@@ -9,14 +9,17 @@ const CARD_SHADOW = {boxShadow: '0 8px 24px rgba(15, 23, 42, 0.06)'};
 /** The logo and wordmark over a raised card; for sign-in and the lock. */
 export function BrandedScreen({
   children,
+  headerAction,
   links,
 }: {
   children: ReactNode;
+  headerAction?: ReactNode;
   links?: ReactNode;
 }) {
   const {t} = useTranslation();
   return (
     <Screen>
+      {headerAction && <View className="-mb-4 self-end">{headerAction}</View>}
       <View className="grow justify-center gap-4">
         <View className="flex-row items-center justify-center gap-3 py-2">
           <Logo />

@@ -41,6 +41,13 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   return (
     <>
       <BrandedScreen
+        headerAction={
+          <LanguageTrigger
+            label={t('common.language')}
+            value={language}
+            onPress={() => setIsChoosingLanguage(true)}
+          />
+        }
         links={
           <>
             <Button
@@ -49,13 +56,6 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
               onPress={() => navigation.navigate('Register')}
             />
             <SupportLink />
-            <View className="self-center pt-2">
-              <LanguageTrigger
-                label={t('common.language')}
-                value={language}
-                onPress={() => setIsChoosingLanguage(true)}
-              />
-            </View>
           </>
         }>
         {!error && <SignOutNotice />}

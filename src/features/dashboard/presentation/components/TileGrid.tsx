@@ -6,24 +6,29 @@ import {Text, Touchable} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {useAppNavigation} from '@shared/routes';
+import {useLanguage} from '@store/preferences.store';
 
 import type {Tile} from '../tiles';
 import {ApprovalsBadge} from './ApprovalsBadge';
 import {CouponBadge} from './CouponBadge';
 import {TileIcon} from './TileIcon';
 
-/** The app's menu: four tiles to a row. */
+/** A single word of these can be wider than a quarter of a small phone. */
+const WIDE_LANGUAGES = ['kn', 'ml', 'ta', 'te'];
+
+/** The app's menu: four tiles to a row, or three in a wide language. */
 export function TileGrid({tiles}: {tiles: Tile[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getBlocker = useServiceBlocker();
   const isApproved = useProfile().kyc_status === 'approved';
+  const isWide = WIDE_LANGUAGES.includes(useLanguage());
 
   const renderTile = ({name, icon, service, needsKyc, route, params}: Tile) => {
     const blocker =
       needsKyc && !isApproved ? 'kyc_required' : service && getBlocker(service);
     return (
-      <View key={name} className="w-1/4">
+      <View key={name} className={isWide ? 'w-1/3' : 'w-1/4'}>
         <Touchable
           disabled={Boolean(blocker)}
           onPress={() =>
