@@ -1,6 +1,6 @@
 import {
   isFailedStatus,
-  isOpenStatus,
+  isUnsettled,
   type Transaction,
   type TransactionStatus,
 } from '../records/transaction';
@@ -25,9 +25,9 @@ export type CashState =
 
 /** Compares the cash that the status calls for with the cash that is recorded. */
 export function getCashState(transaction: Transaction): CashState {
-  const {service, status, in_review, cash_paise} = transaction;
+  const {service, status, cash_paise} = transaction;
   if (getWalletEffect(service) === 'none') return 'settled';
-  if (isOpenStatus(status) || in_review) return 'pending';
+  if (isUnsettled(transaction)) return 'pending';
   if (cash_paise === null) return 'unknown';
   const duePaise = getExpectedCashPaise(transaction, status) - cash_paise;
   if (duePaise === 0) return 'settled';

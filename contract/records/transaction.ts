@@ -147,6 +147,11 @@ export function isOpenStatus(status: TransactionStatus): boolean {
   return status === 'initiated' || status === 'pending';
 }
 
+/** Whether the transaction has no result yet, or its result is in review. */
+export function isUnsettled({status, in_review}: Transaction): boolean {
+  return isOpenStatus(status) || in_review;
+}
+
 export function isFailedStatus(
   status: string,
 ): status is 'failed' | 'reversed' {

@@ -1,14 +1,12 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 
 import {
-  getDailyTotalsId,
   getExpectedCashPaise,
   getMigratedCashFields,
-  istDay,
   type Transaction,
 } from '@contract';
 import type {Commit} from '@server/db/commit';
-import {dayBooksCollection} from '@server/db/money.collections';
+import {addDayCash} from '@server/money/cash/day-cash';
 
 /** Gives a transaction its cash record, and adds that cash to the days on which it moved. */
 export async function migrateCash(
@@ -20,17 +18,9 @@ export async function migrateCash(
   commit.update(ref, fields);
   if (fields.cash_paise === null || fields.cash_at === null) return;
 
-  const addCash = (time: number, changePaise: number) => {
-    if (changePaise === 0) return;
-    commit.increment(
-      dayBooksCollection(commit.db).doc(
-        getDailyTotalsId(transaction.user_id, istDay(time)),
-      ),
-      changePaise > 0
-        ? {cash_in_paise: changePaise}
-        : {cash_out_paise: -changePaise},
-    );
-  };
+  const userId = transaction.user_id;
+  const addCash = (at: number, changePaise: number) =>
+    addDayCash(commit, {userId, at, changePaise, operation: 'record'});
   const collectedPaise =
     transaction.status === 'failed'
       ? Math.max(0, fields.cash_paise)

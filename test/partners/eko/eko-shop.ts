@@ -51,7 +51,7 @@ export function buildWithdrawal(amountPaise) {
 }
 
 /** Calls `name`, and returns its `otp_reference` with the OTP that `mobile` received. */
-export async function requestOtp(
+export async function fetchPartnerOtp(
   {agent, eko},
   name,
   input,
@@ -72,7 +72,12 @@ export async function completeAgentEkyc(shop) {
   const ekoAgent = await enrolAgent(shop);
   ekoAgent.isActive = true;
   const proof = buildAgentProof();
-  const otp = await requestOtp(shop, 'sendAgentEkycOtp', proof, agent.mobile);
+  const otp = await fetchPartnerOtp(
+    shop,
+    'sendAgentEkycOtp',
+    proof,
+    agent.mobile,
+  );
   const reference = await agent.call('verifyAgentEkycOtp', {...proof, ...otp});
   await agent.call('completeAgentEkyc', {...proof, ...reference});
   return ekoAgent;
@@ -83,7 +88,7 @@ export async function registerSender(shop) {
   const {server, agent} = shop;
   await enrolAgent(shop);
   const {id} = await verifySampleRemitter(server.db, agent, CUSTOMER_MOBILE);
-  const otp = await requestOtp(shop, 'startRemitterEkyc', {
+  const otp = await fetchPartnerOtp(shop, 'startRemitterEkyc', {
     ...buildEkycInput(),
     remitter_id: id,
     details: SAMPLE_PERSONAL_DETAILS,
@@ -105,7 +110,7 @@ export function addBeneficiary({agent}, remitterId) {
 export async function prepareTransfer(shop) {
   const {id} = await addBeneficiary(shop, await registerSender(shop));
   const input = buildTransferInput(shop.agent, id);
-  return {...input, ...(await requestOtp(shop, 'sendTransferOtp', input))};
+  return {...input, ...(await fetchPartnerOtp(shop, 'sendTransferOtp', input))};
 }
 
 /** Eko's callback about its latest transaction. */

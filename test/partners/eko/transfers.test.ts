@@ -14,7 +14,7 @@ import {
   readBalance,
   readTransaction,
   registerSender,
-  requestOtp,
+  fetchPartnerOtp,
   setUpEkoShop,
 } from './eko-shop';
 import {TX_STATUS} from './server/state';
@@ -89,7 +89,7 @@ test("a held refund reaches the wallet only after the sender's OTP", async () =>
   const input = {
     transaction_id: (await sendTransfer(TX_STATUS.refundPending)).id,
   };
-  const otp = await requestOtp(shop, 'sendRefundOtp', input);
+  const otp = await fetchPartnerOtp(shop, 'sendRefundOtp', input);
   expect(await readBalance(shop)).toBe(DEBITED_BALANCE_PAISE);
 
   await shop.agent.call('confirmRefund', {...input, ...otp});

@@ -156,7 +156,7 @@ async function createServiceRecords(owner) {
 
 /** A password proof, and one unused OTP for each purpose. */
 async function createCredentials(server, owner) {
-  const requestOtp = async (name, input, mobile = owner.mobile) => {
+  const fetchPartnerOtp = async (name, input, mobile = owner.mobile) => {
     await owner.call(name, input);
     return server.readOtp(mobile);
   };
@@ -169,9 +169,13 @@ async function createCredentials(server, owner) {
       holder_name,
       otp: await server.readOtp(owner.mobile),
     },
-    passwordOtp: await requestOtp('sendPasswordOtp', {mobile: owner.mobile}),
-    pinOtp: await requestOtp('sendPinOtp', {password_proof: passwordProof}),
-    remitterOtp: await requestOtp(
+    passwordOtp: await fetchPartnerOtp('sendPasswordOtp', {
+      mobile: owner.mobile,
+    }),
+    pinOtp: await fetchPartnerOtp('sendPinOtp', {
+      password_proof: passwordProof,
+    }),
+    remitterOtp: await fetchPartnerOtp(
       'sendRemitterOtp',
       {mobile: NEW_MOBILE},
       NEW_MOBILE,

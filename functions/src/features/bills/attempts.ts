@@ -1,4 +1,9 @@
-import {type BillHistory, DAY_MS, type Transaction} from '@contract';
+import {
+  type BillHistory,
+  DAY_MS,
+  isUnsettled,
+  type Transaction,
+} from '@contract';
 import {Refusal} from '@server/core/refusal';
 import {
   billAccountsCollection,
@@ -10,7 +15,6 @@ import {
 import {transactionsCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
 import {readWallet} from '@server/money/journal/wallet';
-import {isUnsettled} from '@server/money/payments/settle';
 
 import {
   assertPaymentAllowed,

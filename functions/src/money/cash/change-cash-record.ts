@@ -1,7 +1,5 @@
 import {
   type CashRecord,
-  getDailyTotalsId,
-  istDay,
   isUnfinished,
   type Transaction,
   type TransactionResult,
@@ -9,21 +7,12 @@ import {
 import type {CallContext} from '@server/access/handlers';
 import {getOwnTransactionRef} from '@server/access/own-transaction';
 import {commitAtomically} from '@server/db/commit-atomically';
-import {dayBooksCollection} from '@server/db/money.collections';
 
 import {getWalletPath, readWallet} from '../journal/wallet';
 import {getNextUpdateTime} from '../payments/settle';
+import {addDayCash, type CashOperation} from './day-cash';
 
 type CashFields = CashRecord & Pick<Transaction, 'previous_cash'>;
-type CashOperation = 'record' | 'undo';
-
-/** An undo lowers the sum that its answer raised. */
-function getDayBookIncrements(changePaise: number, operation: CashOperation) {
-  const isCashIn = operation === 'undo' ? changePaise < 0 : changePaise > 0;
-  return isCashIn
-    ? {cash_in_paise: changePaise}
-    : {cash_out_paise: -changePaise};
-}
 
 /**
  * The only way that a cash record changes. The difference counts on today's drawer, so a past
@@ -49,14 +38,12 @@ export function changeCashRecord(
       needs_follow_up: isUnfinished({...previous, ...fields}),
       updated_at: getNextUpdateTime(commit, previous),
     });
-    const changePaise = (fields.cash_paise ?? 0) - (previous.cash_paise ?? 0);
-    if (changePaise !== 0)
-      commit.increment(
-        dayBooksCollection(db).doc(
-          getDailyTotalsId(caller.id, istDay(commit.now)),
-        ),
-        getDayBookIncrements(changePaise, operation),
-      );
+    addDayCash(commit, {
+      userId: caller.id,
+      at: commit.now,
+      changePaise: (fields.cash_paise ?? 0) - (previous.cash_paise ?? 0),
+      operation,
+    });
     return {transaction: await commit.getExisting(ref)};
   });
 }

@@ -3,6 +3,7 @@ import {
   getHeldPaise,
   isOpenStatus,
   isUnfinished,
+  isUnsettled,
   type Transaction,
 } from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
@@ -37,11 +38,6 @@ import {
 } from './service-module';
 import {postTransactionChange} from './transaction-legs';
 import {getTransitionChanges} from './transition';
-
-/** Whether `transaction` counts toward its wallet's `open_item_count`. */
-export function isUnsettled({status, in_review}: Transaction): boolean {
-  return isOpenStatus(status) || in_review;
-}
 
 /** Phones keep the copy with the later `updated_at`, so each change raises it. */
 export function getNextUpdateTime(
