@@ -99,6 +99,14 @@ describe('after the app is killed in a form with a photo', () => {
     expect([...phone.device.files.values()]).toEqual([SAMPLE_PHOTO_BASE64]);
   });
 
+  test('a new form of the same kind does not replace it', async () => {
+    phone.getNavigation().navigate('NewTicket', {});
+    await phone.fill('Subject', 'Printer paper');
+    await waitUntilSaved('Printer paper');
+    expect(dumpPlainStorage()).toContain('Scanner cable');
+    expect([...phone.device.files.values()]).toEqual([SAMPLE_PHOTO_BASE64]);
+  });
+
   test.each([
     ['sent', ['Resume', 'Send ticket']],
     ['discarded', ['Discard']],

@@ -15,16 +15,24 @@ const RAW_KEY = /(?<![\w@/.])[a-z][A-Za-z]+(\.[A-Za-z_]+)+(?![\w@])|\{\{/g;
 
 const LANGUAGES = [
   {
+    code: 'en',
     name: 'English',
     script: /[A-Za-z]/,
     loading: 'Loading',
     loadFailed: 'Could not load',
+    forgotPin: 'Forgot PIN',
+    sendOtp: 'Send OTP',
+    update: 'Update Khidki',
   },
   {
+    code: 'hi',
     name: 'हिन्दी',
     script: /\p{Script=Devanagari}/u,
     loading: 'लोड हो रहा है',
     loadFailed: 'लोड नहीं हो सका',
+    forgotPin: 'PIN भूल गए',
+    sendOtp: 'OTP भेजें',
+    update: 'खिड़की अपडेट करें',
   },
 ];
 
@@ -60,6 +68,16 @@ async function chooseLanguage(language) {
   await phone.tap(language.name, 'radio');
 }
 
+function expectScreenTranslated(language, screenName) {
+  const text = phone.readScreen();
+  expect({screenName, rawKeys: text.match(RAW_KEY)}).toEqual({
+    screenName,
+    rawKeys: null,
+  });
+  expect(text).toMatch(language.script);
+  expect(text).not.toContain(language.loadFailed);
+}
+
 async function expectEveryScreenTranslated(language, routeParams) {
   const navigation = phone.getNavigation();
   const {routeNames, routes} = navigation.getState();
@@ -70,14 +88,7 @@ async function expectEveryScreenTranslated(language, routeParams) {
       () => phone.getRouteName() === route,
     );
     await phone.expectNoText(language.loading);
-
-    const text = phone.readScreen();
-    expect({route, rawKeys: text.match(RAW_KEY)}).toEqual({
-      route,
-      rawKeys: null,
-    });
-    expect(text).toMatch(language.script);
-    expect(text).not.toContain(language.loadFailed);
+    expectScreenTranslated(language, route);
     navigation.popTo(routes[0].name);
     await phone.waitUntil(
       'the first screen',
@@ -104,3 +115,50 @@ describe.each(LANGUAGES)('in $name, no raw key is on any screen', language => {
     await expectEveryScreenTranslated(language, routeParamsByUser[userKey]);
   });
 });
+
+describe.each(LANGUAGES)(
+  'in $name, no raw key is on a screen that has no route:',
+  language => {
+    /** Restarts the app on a phone that is set to `language`, and waits for the PIN pad. */
+    async function restartInLanguage() {
+      phone.device.languageCodes = [language.code];
+      phone.launch();
+      await phone.expectText(language.forgotPin);
+    }
+
+    test('the PIN after the password', async () => {
+      await phone.submitPassword(users.owner);
+      await phone.expectText('Forgot PIN');
+      await restartInLanguage();
+      expectScreenTranslated(language, 'PIN');
+    });
+
+    test('the lock', async () => {
+      await phone.signIn(users.owner);
+      await restartInLanguage();
+      expectScreenTranslated(language, 'lock');
+    });
+
+    test('Forgot PIN', async () => {
+      await phone.signIn(users.owner);
+      await restartInLanguage();
+      await phone.tap(language.forgotPin);
+      await phone.expectText(language.sendOtp);
+      expectScreenTranslated(language, 'Forgot PIN');
+    });
+
+    test('Update', async () => {
+      // Other test files share the settings, and their app's version is above this minimum.
+      await server.db
+        .doc('settings/business')
+        .set({min_app_version: '1.0.0'}, {merge: true});
+      await phone.signIn(users.owner);
+      phone.device.appVersion = '0.9.0';
+      await restartInLanguage();
+      await phone.enterPin(users.owner.pin);
+      await phone.expectText(language.update);
+      await phone.expectNoText(language.forgotPin);
+      expectScreenTranslated(language, 'Update');
+    });
+  },
+);

@@ -7,7 +7,14 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
+import {appStorage} from './storage';
+
 const RETRY_DELAYS_MS = [100, 400, 1500];
+
+/** The iOS Keychain outlives an uninstall and `appStorage` does not, so a marker there identifies this installation's values. */
+function getMarkerKey(key: string): string {
+  return `secure.${key}`;
+}
 
 /** A busy Keystore fails in the same way as one that has lost its key. */
 async function retryKeystoreCall<Result>(
@@ -23,14 +30,22 @@ async function retryKeystoreCall<Result>(
   return call();
 }
 
+async function readValue(key: string): Promise<string | null> {
+  if (!(await appStorage.getItem(getMarkerKey(key)))) {
+    await resetGenericPassword({service: key});
+    return null;
+  }
+  const entry = await retryKeystoreCall(() =>
+    getGenericPassword({service: key}),
+  );
+  return entry ? entry.password : null;
+}
+
 /** Values encrypted by the Android Keystore or the iOS Keychain. They never leave this phone. */
 export const secureStorage = {
   /** A value whose key the Keystore has lost counts as absent, so the user can sign in again. */
-  async getItem(key: string): Promise<string | null> {
-    const entry = await retryKeystoreCall(() =>
-      getGenericPassword({service: key}),
-    ).catch(() => null);
-    return entry ? entry.password : null;
+  getItem(key: string): Promise<string | null> {
+    return readValue(key).catch(() => null);
   },
   async setItem(key: string, value: string): Promise<void> {
     await retryKeystoreCall(() =>
@@ -40,8 +55,10 @@ export const secureStorage = {
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       }),
     );
+    await appStorage.setItem(getMarkerKey(key), 'saved');
   },
   async removeItem(key: string): Promise<void> {
+    await appStorage.removeItem(getMarkerKey(key));
     await resetGenericPassword({service: key});
   },
 };

@@ -11,6 +11,8 @@ export type FormFields = Record<string, string>;
 
 /** A form with photo fields that was neither sent nor discarded. Its photos are in the `PhotoCache`. */
 export interface SavedForm {
+  /** Contains no dot, because it prefixes the names of the photos. */
+  id: string;
   kind: SavedFormKind;
   /** The route that reopens the form. */
   route: {name: string; params?: object};
@@ -28,12 +30,12 @@ const useSavedFormsStore = createUserStore<{forms: SavedForm[]}>(
   ({forms}) => ({forms: forms.map(form => ({...form, isOpen: false}))}),
 );
 
-function listOtherForms(kind: SavedFormKind): SavedForm[] {
-  return useSavedFormsStore.getState().forms.filter(form => form.kind !== kind);
+function listOtherForms(formId: string): SavedForm[] {
+  return useSavedFormsStore.getState().forms.filter(({id}) => id !== formId);
 }
 
-export function getPhotoName(kind: SavedFormKind, field: string): string {
-  return `${kind}.${field}.`;
+export function getPhotoName(formId: string, field: string): string {
+  return `${formId}.${field}.`;
 }
 
 /** The forms that the app was stopped in. */
@@ -42,28 +44,25 @@ export function useInterruptedForms(): SavedForm[] {
 }
 
 export function saveForm(form: SavedForm): void {
-  useSavedFormsStore.setState({forms: [...listOtherForms(form.kind), form]});
+  useSavedFormsStore.setState({forms: [...listOtherForms(form.id), form]});
 }
 
-export function markFormInterrupted(kind: SavedFormKind): void {
+export function markFormInterrupted(formId: string): void {
   useSavedFormsStore.setState(({forms}) => ({
     forms: forms.map(form =>
-      form.kind === kind ? {...form, isOpen: false} : form,
+      form.id === formId ? {...form, isOpen: false} : form,
     ),
   }));
 }
 
-export function discardSavedForm(
-  photoCache: PhotoCache,
-  kind: SavedFormKind,
-): void {
-  useSavedFormsStore.setState({forms: listOtherForms(kind)});
-  void photoCache.deletePhotos(`${kind}.`);
+export function discardSavedForm(photoCache: PhotoCache, formId: string): void {
+  useSavedFormsStore.setState({forms: listOtherForms(formId)});
+  void photoCache.deletePhotos(`${formId}.`);
 }
 
 export function discardExpiredForms(photoCache: PhotoCache): void {
-  for (const {kind, savedAt, isOpen} of useSavedFormsStore.getState().forms) {
+  for (const {id, savedAt, isOpen} of useSavedFormsStore.getState().forms) {
     if (!isOpen && Date.now() - savedAt >= FORM_LIFETIME_MS)
-      discardSavedForm(photoCache, kind);
+      discardSavedForm(photoCache, id);
   }
 }

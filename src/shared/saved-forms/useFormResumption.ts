@@ -9,14 +9,18 @@ import {getPhotoName, type SavedForm} from './saved-forms.store';
 export function useFormResumption(): (form: SavedForm) => Promise<void> {
   const {photoCache} = useDevices();
   const navigation = useAppNavigation();
-  return async ({kind, route, text, photoFields}) => {
+  return async ({id, route, text, photoFields}) => {
     const resumedFields = {...text};
     for (const field of photoFields)
       resumedFields[field] = await photoCache.readPhoto(
-        getPhotoName(kind, field),
+        getPhotoName(id, field),
       );
     navigation.dispatch(
-      CommonActions.navigate(route.name, {...route.params, resumedFields}),
+      CommonActions.navigate(route.name, {
+        ...route.params,
+        resumedFormId: id,
+        resumedFields,
+      }),
     );
   };
 }

@@ -21,15 +21,21 @@ interface FormContent {
   photos: FormFields;
 }
 
+/** The route parameters that `useFormResumption` adds. */
+interface ResumptionParams {
+  resumedFormId?: string;
+  resumedFields?: FormFields;
+}
+
 function savePhotoChanges(
   photoCache: PhotoCache,
-  kind: SavedFormKind,
+  formId: string,
   previous: FormFields,
   next: FormFields,
 ): void {
   for (const [field, base64] of Object.entries(next)) {
     if (base64 === previous[field]) continue;
-    const name = getPhotoName(kind, field);
+    const name = getPhotoName(formId, field);
     if (base64) void photoCache.savePhoto(name, base64);
     else void photoCache.deletePhotos(name);
   }
@@ -37,21 +43,25 @@ function savePhotoChanges(
 
 /** The fields of the form that this screen was opened to resume; `undefined` for a new form. */
 export function useResumedFields(): FormFields | undefined {
-  const params: {resumedFields?: FormFields} = useRoute().params ?? {};
+  const params: ResumptionParams = useRoute().params ?? {};
   return params.resumedFields;
 }
 
 /**
  * Saves `content` until the user leaves the screen, because Android may kill the app
  * behind the camera. Pass `null` while there is nothing worth resuming.
+ * Each visit to a screen is a separate form, unless it resumes one or has the same `draftId`.
  */
 export function useSavedForm(
   kind: SavedFormKind,
   content: FormContent | null,
+  draftId?: string,
 ): void {
   const {photoCache} = useDevices();
   const navigation = useAppNavigation();
   const {key, name, params} = useRoute();
+  const {resumedFormId}: ResumptionParams = params ?? {};
+  const id = draftId ?? resumedFormId ?? key;
   const state = useRef({saved: null as FormContent | null}).current;
 
   useEffect(() => {
@@ -62,8 +72,9 @@ export function useSavedForm(
     )
       return;
     state.saved = content;
-    if (!content) return discardSavedForm(photoCache, kind);
+    if (!content) return discardSavedForm(photoCache, id);
     saveForm({
+      id,
       kind,
       route: {name, params: {...params, resumedFields: undefined}},
       text: content.text,
@@ -71,7 +82,7 @@ export function useSavedForm(
       savedAt: Date.now(),
       isOpen: true,
     });
-    savePhotoChanges(photoCache, kind, saved?.photos ?? {}, content.photos);
+    savePhotoChanges(photoCache, id, saved?.photos ?? {}, content.photos);
   });
 
   useEffect(
@@ -81,9 +92,9 @@ export function useSavedForm(
       const isOnStack = navigation
         .getState()
         .routes.some(route => route.key === key);
-      if (isOnStack) markFormInterrupted(kind);
-      else discardSavedForm(photoCache, kind);
+      if (isOnStack) markFormInterrupted(id);
+      else discardSavedForm(photoCache, id);
     },
-    [navigation, photoCache, kind, key, state],
+    [navigation, photoCache, id, key, state],
   );
 }

@@ -137,11 +137,14 @@ export function createPhone() {
       await phone.enterPin(pin);
       await phone.expectText(name);
     },
-    async signIn(user) {
+    async submitPassword({mobile, password}) {
       phone.launch();
-      await phone.fill('Mobile number', user.mobile);
-      await phone.fill('Password', user.password);
+      await phone.fill('Mobile number', mobile);
+      await phone.fill('Password', password);
       await phone.tap('Sign in');
+    },
+    async signIn(user) {
+      await phone.submitPassword(user);
       await phone.unlock(user);
     },
   };

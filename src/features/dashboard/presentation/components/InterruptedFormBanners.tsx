@@ -22,7 +22,7 @@ export function InterruptedFormBanners() {
 
   return useInterruptedForms().map(form => (
     <Banner
-      key={form.kind}
+      key={form.id}
       tone="primary"
       title={t(`dashboard.interrupted.${form.kind}`)}
       message={t('dashboard.interrupted.message')}
@@ -33,7 +33,7 @@ export function InterruptedFormBanners() {
         },
         {
           title: t('common.discard'),
-          onPress: () => discardSavedForm(photoCache, form.kind),
+          onPress: () => discardSavedForm(photoCache, form.id),
         },
       ]}
     />

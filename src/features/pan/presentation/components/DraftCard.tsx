@@ -70,7 +70,8 @@ export function DraftCard({draft}: {draft: PanDraft}) {
             variant: 'danger',
             onPress() {
               deletePanDraft(draftId);
-              if (interruptedForm) discardSavedForm(photoCache, 'pan');
+              if (interruptedForm)
+                discardSavedForm(photoCache, interruptedForm.id);
             },
           }}
           onClose={() => setIsConfirming(false)}

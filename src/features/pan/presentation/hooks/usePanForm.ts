@@ -28,7 +28,7 @@ export function usePanForm(kind: PanKind, draftId: string) {
   const photos = Object.fromEntries(
     listPanDocumentKinds(kind).map(name => [name, values[name] ?? '']),
   );
-  useSavedForm('pan', isUnsent ? {text: {}, photos} : null);
+  useSavedForm('pan', isUnsent ? {text: {}, photos} : null, draftId);
 
   return {
     values,
