@@ -1,12 +1,14 @@
 // Named imports only: a release build then evaluates a language at its first use.
 import {en} from './en';
 import {hi} from './hi';
+import {mr} from './mr.json';
 import {ta} from './ta.json';
 
 /** Each language by its ISO 639-1 code, in the picker's order. */
 const LOCALES = {
   en: {name: 'English', englishName: 'English', loadLabels: () => en},
   hi: {name: 'हिन्दी', englishName: 'Hindi', loadLabels: () => hi},
+  mr: {name: 'मराठी', englishName: 'Marathi', loadLabels: () => mr},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
 };
 

@@ -3,6 +3,7 @@ import type {Language} from '@contract';
 // Named imports only: a release build then evaluates a language at its first use.
 import {en} from './en';
 import {hi} from './hi';
+import {mr} from './mr.json';
 import {ta} from './ta.json';
 
 /** The languages that also have the sections of `admin-index.ts`. */
@@ -11,5 +12,6 @@ export const ADMIN_LANGUAGES: Language[] = ['en', 'hi'];
 export const SECTION_LOADERS: Record<Language, () => object> = {
   en: () => en,
   hi: () => hi,
+  mr: () => mr,
   ta: () => ta,
 };
