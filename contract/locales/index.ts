@@ -1,4 +1,5 @@
 // Named imports only: a release build then evaluates a language at its first use.
+import {bn} from './bn.json';
 import {en} from './en';
 import {hi} from './hi';
 import {mr} from './mr.json';
@@ -8,6 +9,7 @@ import {ta} from './ta.json';
 const LOCALES = {
   en: {name: 'English', englishName: 'English', loadLabels: () => en},
   hi: {name: 'हिन्दी', englishName: 'Hindi', loadLabels: () => hi},
+  bn: {name: 'বাংলা', englishName: 'Bengali', loadLabels: () => bn},
   mr: {name: 'मराठी', englishName: 'Marathi', loadLabels: () => mr},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
 };

@@ -1,6 +1,7 @@
 import type {Language} from '@contract';
 
 // Named imports only: a release build then evaluates a language at its first use.
+import {bn} from './bn.json';
 import {en} from './en';
 import {hi} from './hi';
 import {mr} from './mr.json';
@@ -12,6 +13,7 @@ export const ADMIN_LANGUAGES: Language[] = ['en', 'hi'];
 export const SECTION_LOADERS: Record<Language, () => object> = {
   en: () => en,
   hi: () => hi,
+  bn: () => bn,
   mr: () => mr,
   ta: () => ta,
 };
