@@ -85,7 +85,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
           loading={isSubmitting}
           onPress={submit}
         />
-        <View className="-my-2 flex-row justify-between gap-3">
+        <View className="-my-2 flex-row flex-wrap justify-around gap-x-3">
           <Button
             variant="link"
             className="shrink"

@@ -1,6 +1,6 @@
 import {CommonActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Text, Touchable} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
@@ -16,13 +16,14 @@ import {TileIcon} from './TileIcon';
 /** A single word of these can be wider than a quarter of a small phone. */
 const WIDE_LANGUAGES = ['kn', 'ml', 'ta', 'te'];
 
-/** The app's menu: four tiles to a row, or three in a wide language. */
+/** The app's menu: four tiles to a row, or three in a wide language or with large text. */
 export function TileGrid({tiles}: {tiles: Tile[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getBlocker = useServiceBlocker();
   const isApproved = useProfile().kyc_status === 'approved';
-  const isWide = WIDE_LANGUAGES.includes(useLanguage());
+  const {fontScale} = useWindowDimensions();
+  const isWide = WIDE_LANGUAGES.includes(useLanguage()) || fontScale > 1;
 
   const renderTile = ({name, icon, service, needsKyc, route, params}: Tile) => {
     const blocker =
