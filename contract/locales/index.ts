@@ -2,6 +2,7 @@
 import {bn} from './bn.json';
 import {en} from './en';
 import {hi} from './hi';
+import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {ta} from './ta.json';
 
@@ -12,6 +13,7 @@ const LOCALES = {
   bn: {name: 'বাংলা', englishName: 'Bengali', loadLabels: () => bn},
   mr: {name: 'मराठी', englishName: 'Marathi', loadLabels: () => mr},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
+  ml: {name: 'മലയാളം', englishName: 'Malayalam', loadLabels: () => ml},
 };
 
 export type Language = keyof typeof LOCALES;

@@ -4,6 +4,7 @@ import type {Language} from '@contract';
 import {bn} from './bn.json';
 import {en} from './en';
 import {hi} from './hi';
+import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {ta} from './ta.json';
 
@@ -16,4 +17,5 @@ export const SECTION_LOADERS: Record<Language, () => object> = {
   bn: () => bn,
   mr: () => mr,
   ta: () => ta,
+  ml: () => ml,
 };
