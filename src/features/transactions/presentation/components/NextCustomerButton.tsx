@@ -30,7 +30,10 @@ export function NextCustomerButton({
   // One action, so that a form which asks before it closes holds back all of it.
   const openEmptyForm = () =>
     navigation.dispatch(({routes}) =>
-      CommonActions.reset({index: 1, routes: [...routes.slice(0, 1), {name}]}),
+      CommonActions.reset({
+        index: 1,
+        routes: [{key: routes[0]?.key, name: 'Dashboard'}, {name}],
+      }),
     );
   return (
     <Button
