@@ -1,4 +1,5 @@
 // Named imports only: a release build then evaluates a language at its first use.
+import {as} from './as.json';
 import {bn} from './bn.json';
 import {en} from './en';
 import {hi} from './hi';
@@ -14,6 +15,7 @@ const LOCALES = {
   mr: {name: 'मराठी', englishName: 'Marathi', loadLabels: () => mr},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
   ml: {name: 'മലയാളം', englishName: 'Malayalam', loadLabels: () => ml},
+  as: {name: 'অসমীয়া', englishName: 'Assamese', loadLabels: () => as},
 };
 
 export type Language = keyof typeof LOCALES;

@@ -1,6 +1,7 @@
 import type {Language} from '@contract';
 
 // Named imports only: a release build then evaluates a language at its first use.
+import {as} from './as.json';
 import {bn} from './bn.json';
 import {en} from './en';
 import {hi} from './hi';
@@ -18,4 +19,5 @@ export const SECTION_LOADERS: Record<Language, () => object> = {
   mr: () => mr,
   ta: () => ta,
   ml: () => ml,
+  as: () => as,
 };
