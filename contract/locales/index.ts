@@ -6,6 +6,7 @@ import {hi} from './hi';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {ta} from './ta.json';
+import {te} from './te.json';
 
 /** Each language by its ISO 639-1 code, in the picker's order. */
 const LOCALES = {
@@ -13,6 +14,7 @@ const LOCALES = {
   hi: {name: 'हिन्दी', englishName: 'Hindi', loadLabels: () => hi},
   bn: {name: 'বাংলা', englishName: 'Bengali', loadLabels: () => bn},
   mr: {name: 'मराठी', englishName: 'Marathi', loadLabels: () => mr},
+  te: {name: 'తెలుగు', englishName: 'Telugu', loadLabels: () => te},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
   ml: {name: 'മലയാളം', englishName: 'Malayalam', loadLabels: () => ml},
   as: {name: 'অসমীয়া', englishName: 'Assamese', loadLabels: () => as},

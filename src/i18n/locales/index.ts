@@ -8,6 +8,7 @@ import {hi} from './hi';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {ta} from './ta.json';
+import {te} from './te.json';
 
 /** The languages that also have the sections of `admin-index.ts`. */
 export const ADMIN_LANGUAGES: Language[] = ['en', 'hi'];
@@ -17,6 +18,7 @@ export const SECTION_LOADERS: Record<Language, () => object> = {
   hi: () => hi,
   bn: () => bn,
   mr: () => mr,
+  te: () => te,
   ta: () => ta,
   ml: () => ml,
   as: () => as,
