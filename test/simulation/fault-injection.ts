@@ -14,11 +14,16 @@ const faultStorage = new AsyncLocalStorage();
 
 class SimulatedCrash extends Error {}
 
+function isExpectedFailure(error) {
+  if (error.name === 'AggregateError')
+    return error.errors.every(isExpectedFailure);
+  return error instanceof Refusal || error instanceof SimulatedCrash;
+}
+
 /** Resolves with `undefined` for a refusal or a simulated crash. Any other error is a defect. */
 export function ignoreExpectedFailure(promise) {
   return promise.catch(error => {
-    if (!(error instanceof Refusal || error instanceof SimulatedCrash))
-      throw error;
+    if (!isExpectedFailure(error)) throw error;
   });
 }
 
