@@ -1,11 +1,7 @@
-import {
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  getFirestore,
-} from 'firebase/firestore';
+import {doc, getDocFromServer, getDocsFromServer} from 'firebase/firestore';
 
 import {fetchPage} from '@api/fetch-page';
+import {getDatabase} from '@api/firestore-connection';
 import {buildQuery} from '@api/sources';
 import {SEARCH_PAGE_SIZE} from '@contract';
 
@@ -13,9 +9,9 @@ import {CALLERS} from './callers';
 import {isAllowed, setUpRulesProject} from './rules-project';
 import {listSourceFiles} from './source-files';
 
-jest.mock('firebase/firestore', () => ({
-  ...jest.requireActual('firebase/firestore'),
-  getFirestore: jest.fn(),
+jest.mock('@api/firestore-connection', () => ({
+  ...jest.requireActual('@api/firestore-connection'),
+  getDatabase: jest.fn(),
 }));
 
 const ADMIN = ['admin'];
@@ -179,7 +175,7 @@ const {
 
 function fetchSource(source) {
   const isDocumentPath = source.path.split('/').length % 2 === 0;
-  if (isDocumentPath) return getDocFromServer(doc(getFirestore(), source.path));
+  if (isDocumentPath) return getDocFromServer(doc(getDatabase(), source.path));
   return source.containsAll
     ? fetchPage(source, null)
     : getDocsFromServer(buildQuery(source));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import {deleteField, doc, getFirestore, updateDoc} from 'firebase/firestore';
+import {deleteField, doc, updateDoc} from 'firebase/firestore';
 
+import {getDatabase} from '@api/firestore-connection';
 import {
   contactDetailsSchema,
   HOUR_MS,
@@ -13,9 +14,9 @@ import {saveContactDetails} from '@features/profile/data/contact.remote';
 import {CALLERS} from './callers';
 import {isAllowed, setUpRulesProject} from './rules-project';
 
-jest.mock('firebase/firestore', () => ({
-  ...jest.requireActual('firebase/firestore'),
-  getFirestore: jest.fn(),
+jest.mock('@api/firestore-connection', () => ({
+  ...jest.requireActual('@api/firestore-connection'),
+  getDatabase: jest.fn(),
 }));
 
 const WRITABLE_FIELDS = ['shop_name', 'email', 'state', 'search_tokens'];
@@ -35,7 +36,7 @@ function canSave(edits, profile = OWNER) {
 
 /** Writes `changes` without the app's validation. */
 function canUpdate(changes) {
-  return isAllowed(updateDoc(doc(getFirestore(), ownerRef.path), changes));
+  return isAllowed(updateDoc(doc(getDatabase(), ownerRef.path), changes));
 }
 
 /** `length` code points from `firstCodePoint`, in words of 12, so that no two search tokens are equal. */

@@ -7,9 +7,9 @@ import {PAGE_SIZE} from '@config/app.config';
 
 import {setUpRulesProject} from './rules-project';
 
-jest.mock('firebase/firestore', () => ({
-  ...jest.requireActual('firebase/firestore'),
-  getFirestore: jest.fn(),
+jest.mock('@api/firestore-connection', () => ({
+  ...jest.requireActual('@api/firestore-connection'),
+  getDatabase: jest.fn(),
 }));
 
 const {

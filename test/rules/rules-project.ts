@@ -3,7 +3,9 @@ import {readFileSync} from 'node:fs';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {createTestDependencies} from '@test/support/test-dependencies';
-import {getFirestore, setLogLevel} from 'firebase/firestore';
+import {setLogLevel} from 'firebase/firestore';
+
+import {getDatabase} from '@api/firestore-connection';
 
 import {CALLERS} from './callers';
 import {buildOwnedDocument, COLLECTIONS} from './collection-table';
@@ -79,9 +81,9 @@ export function setUpRulesProject() {
         .map(({name}) => name);
     },
 
-    /** Makes the app's own data code run as one caller. The test file must mock `getFirestore`. */
+    /** Makes the app's own data code run as one caller. The test file must mock `getDatabase`. */
     signInAs(callerName) {
-      getFirestore.mockReturnValue(
+      getDatabase.mockReturnValue(
         clients.find(({name}) => name === callerName).firestore,
       );
     },
