@@ -23,3 +23,18 @@ test.each(LANGUAGES)('in %s, only a success names the amount', language => {
     ),
   ).toEqual(['success']);
 });
+
+test.each(['success', 'failed'])(
+  'status %s in review is spoken as pending',
+  status => {
+    const transaction = {
+      service: 'aeps_cw',
+      status,
+      amount_paise: 110_000,
+      in_review: true,
+    };
+    expect(describeSpokenResult(transaction, 'en')).toBe(
+      'Aadhaar withdrawal is pending. The result has not come yet.',
+    );
+  },
+);

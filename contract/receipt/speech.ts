@@ -1,6 +1,10 @@
 import {formatRupees} from '../format';
 import {getLabels, type Language} from '../locales';
-import {getDisplayStatus, type Transaction} from '../records/transaction';
+import {
+  type DisplayStatus,
+  getDisplayStatus,
+  type Transaction,
+} from '../records/transaction';
 import {getWalletEffect} from '../services';
 import {fillTemplate} from './fill-template';
 
@@ -10,16 +14,24 @@ const SUCCESS_SENTENCE_KEYS = {
   none: 'enquired',
 } as const;
 
+/** A result in review can still change, so it is spoken as pending. */
+export function getSpokenStatus({
+  status,
+  in_review,
+}: Transaction): DisplayStatus {
+  return in_review ? 'pending' : getDisplayStatus(status);
+}
+
 /**
  * Returns the sentence that tells a customer the result. Only a success names the
  * amount, because a voice of the wrong language reads out nothing but the digits.
  */
 export function describeSpokenResult(
-  transaction: Pick<Transaction, 'service' | 'status' | 'amount_paise'>,
+  transaction: Transaction,
   language: Language,
 ): string {
   const {services, spoken} = getLabels(language).receipt;
-  const status = getDisplayStatus(transaction.status);
+  const status = getSpokenStatus(transaction);
   const sentenceKey =
     status === 'success'
       ? SUCCESS_SENTENCE_KEYS[getWalletEffect(transaction.service)]

@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 
 import {
   describeSpokenResult,
-  getDisplayStatus,
+  getSpokenStatus,
   type Language,
   type Transaction,
 } from '@contract';
@@ -27,7 +27,7 @@ export function useResultAnnouncement(
   const lastResultKeyRef = useRef<string>(null);
 
   useEffect(() => {
-    const resultKey = `${transaction.id}/${getDisplayStatus(transaction.status)}`;
+    const resultKey = `${transaction.id}/${getSpokenStatus(transaction)}`;
     if (resultKey === lastResultKeyRef.current) return;
     lastResultKeyRef.current = resultKey;
 
