@@ -48,6 +48,9 @@ test.describe('a withdrawal that succeeds while its receipt is open @cash', () =
     await app.dropNextRequest('acknowledgeTransaction');
     await app.tap('I gave ₹1,000');
     await app.expectText('Could not reach Khidki');
+    await expect(
+      app.getByRole('heading', 'Did you give ₹1,000?'),
+    ).toBeVisible();
     await app.tap('Back');
     await app.expectText('Did you give ₹1,000?');
   });

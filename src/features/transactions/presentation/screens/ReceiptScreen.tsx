@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {Skeleton} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
-import {applyCashReport} from '@shared/cash/cash-reports.store';
 import {useCurrentTransaction} from '@shared/cash/useCurrentTransaction';
 import {useResultDelivery} from '@shared/checkout/useResultDelivery';
 import {AppScreen} from '@shared/layout/AppScreen';
@@ -26,18 +25,13 @@ export function ReceiptScreen({route}: RouteProps<'Receipt'>) {
     [initial, counterStatus],
   );
   useResultDelivery(callResult);
-  const current = useCurrentTransaction(transactionId, initial);
+  const current = useCurrentTransaction(transactionId, initial, callResult);
 
   if (useProfile().id === current.data?.user_id) {
-    // This screen is what the cash report will describe, so it does not wait for that report.
-    const report = callResult && {
-      status: callResult.status,
-      seenAt: callResult.updated_at,
-    };
     return (
       <OwnReceipt
         visit={route.params.visit}
-        transaction={applyCashReport(current.data, report)}
+        transaction={current.data}
         checkoutResult={callResult ? {transaction: callResult, account} : null}
       />
     );
