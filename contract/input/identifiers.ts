@@ -4,6 +4,8 @@ import {extractIfsc} from './ifsc';
 import {codeSchema, normalizeTyped, rawTextSchema} from './text';
 import {hasVerhoeffChecksum} from './verhoeff';
 
+export const VIRTUAL_ID_LENGTH = 16;
+
 function isIssuableAadhaar(digits: string): boolean {
   const isPalindrome = digits === [...digits].reverse().join('');
   return /^[2-9]/.test(digits) && !isPalindrome && hasVerhoeffChecksum(digits);
@@ -20,11 +22,16 @@ export const aadhaarSchema = codeSchema
   .regex(/^\d{12}$/, {error: 'aadhaar_length', abort: true})
   .refine(isIssuableAadhaar, {error: 'aadhaar_checksum'});
 
+/** Whether `digits` has the length of a Virtual ID. */
+export function isVirtualId(digits: string): boolean {
+  return digits.length === VIRTUAL_ID_LENGTH;
+}
+
 /** An Aadhaar number, or the 16-digit Virtual ID that replaces it. */
 export const aadhaarOrVirtualIdSchema = codeSchema
   .regex(/^\d{12,}$/, {error: 'aadhaar_length', abort: true})
   .regex(/^(\d{12}|\d{16})$/, {error: 'virtual_id_length', abort: true})
-  .refine(digits => digits.length === 16 || isIssuableAadhaar(digits), {
+  .refine(digits => isVirtualId(digits) || isIssuableAadhaar(digits), {
     error: 'aadhaar_checksum',
     abort: true,
   })

@@ -57,6 +57,7 @@ const receipt: ReceiptLabels = {
     convenience_fee: 'Convenience fee',
     total: 'Total',
     account_balance: 'Account balance',
+    virtual_id: 'Virtual ID',
   },
   emptyStatement: 'The bank sent no recent entries.',
   bankRefundNote:

@@ -58,6 +58,7 @@ export const hi: typeof en = {
       convenience_fee: 'सुविधा शुल्क',
       total: 'कुल',
       account_balance: 'खाते का बैलेंस',
+      virtual_id: 'वर्चुअल ID',
     },
     emptyStatement: 'बैंक ने कोई हाल की एंट्री नहीं भेजी।',
     bankRefundNote: 'अगर खाते से पैसे कटे हैं, तो आपके बैंक को 5 दिन में लौटाने होंगे।',

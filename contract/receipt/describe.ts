@@ -54,7 +54,9 @@ function listDetailRows(
       value: formatIst(transaction.created_at, 'dateTime', language),
     },
     {
-      label: customerRefs[transaction.service],
+      label: transaction.is_virtual_id
+        ? fields.virtual_id
+        : customerRefs[transaction.service],
       value: formatMaskedNumber(transaction.customer_ref),
     },
     ...SERVICE_DESCRIPTORS[transaction.service].receiptFields.flatMap(field => {

@@ -8,7 +8,8 @@ type ReceiptField =
   | 'charge'
   | 'convenience_fee'
   | 'total'
-  | 'account_balance';
+  | 'account_balance'
+  | 'virtual_id';
 
 export interface ReceiptLabels {
   services: Record<Service, string>;

@@ -118,6 +118,8 @@ export interface Transaction extends CashRecord {
   /** AEPS only: the customer's bank, and what was scanned. */
   bank_id?: string;
   biometric?: Biometric;
+  /** AEPS only: whether `customer_ref` is the end of a Virtual ID. */
+  is_virtual_id?: boolean;
   /** A fetched bill only: the partner's reference of that fetch. */
   fetch_reference?: string;
   /** The partner is never called after this time. */

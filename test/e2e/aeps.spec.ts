@@ -63,6 +63,26 @@ test(
   },
 );
 
+test.describe('a Virtual ID at its twelfth digit @counter', () => {
+  test.beforeEach(({app}) => app.tap('Use a 16-digit Virtual ID', 'checkbox'));
+
+  test('keeps the focus though it starts with a valid Aadhaar number', async ({
+    app,
+  }) => {
+    const field = app.getByRole('textbox', 'Virtual ID');
+    await field.pressSequentially('2341234123461');
+    await expect(field).toHaveValue('2341 2341 2346 1');
+  });
+
+  test('shows no Aadhaar checksum error', async ({app, page}) => {
+    const field = app.getByRole('textbox', 'Virtual ID');
+    await field.pressSequentially('234123412341');
+    await expect(field).toHaveValue('2341 2341 2341');
+    await app.auditScreen('aeps-virtual-id');
+    await expect(page.getByText('not a valid Aadhaar number')).toBeHidden();
+  });
+});
+
 test(
   'another Aadhaar number clears the consent',
   {tag: '@cash'},

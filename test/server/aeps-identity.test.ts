@@ -1,3 +1,4 @@
+import {describeReceipt} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
@@ -26,6 +27,15 @@ describe('a Virtual ID', () => {
     const {transaction} = await callWith({aadhaar: VIRTUAL_ID});
     expect(transaction.customer_ref).toBe('2341');
     expect(await server.dumpFirestore()).not.toContain(VIRTUAL_ID);
+  });
+
+  test('is named on the receipt', async () => {
+    const {transaction} = await callWith({aadhaar: VIRTUAL_ID});
+    const {sections} = describeReceipt({transaction, shopName: ''}, 'en');
+    expect(sections.flat()).toContainEqual({
+      label: 'Virtual ID',
+      value: expect.stringMatching(/2341$/),
+    });
   });
 
   test("can request the customer's OTP", async () => {

@@ -19,7 +19,8 @@ export const aeps = {
       'This bank is having trouble: {{failed_count}} of the last {{attempt_count}} failed.',
   },
   customerMobile: "Customer's mobile",
-  virtualIdHint: 'A 16-digit Virtual ID also works.',
+  virtualId: 'Virtual ID',
+  useVirtualId: 'Use a 16-digit Virtual ID',
   biometric: 'What to scan',
   fingerprint: {
     name: 'Finger',

@@ -20,7 +20,8 @@ export const aeps: typeof english = {
       'इस बैंक में दिक्कत है: पिछले {{attempt_count}} में से {{failed_count}} फ़ेल हुए।',
   },
   customerMobile: 'ग्राहक का मोबाइल',
-  virtualIdHint: '16 अंकों की वर्चुअल ID भी चलेगी।',
+  virtualId: 'वर्चुअल ID',
+  useVirtualId: '16 अंकों की वर्चुअल ID डालें',
   biometric: 'क्या स्कैन करें',
   fingerprint: {
     name: 'उंगली',

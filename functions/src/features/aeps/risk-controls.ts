@@ -1,4 +1,9 @@
-import {getAepsDailyLimit, type ParsedInput, type Transaction} from '@contract';
+import {
+  getAepsDailyLimit,
+  isVirtualId,
+  type ParsedInput,
+  type Transaction,
+} from '@contract';
 import type {CallContext} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {transactionsCollection} from '@server/db/collections';
@@ -32,7 +37,7 @@ async function assertWithinDailyLimit(
 /** The part of an AEPS order that enforces the agent's daily limit and records the evidence. */
 export function buildRiskControls(
   {db, clock, caller}: CallContext,
-  {location, device, bank_id, biometric}: ParsedInput<'aepsTxn'>,
+  {aadhaar, location, device, bank_id, biometric}: ParsedInput<'aepsTxn'>,
 ): Pick<Order, 'preloadRefs' | 'onReserve'> {
   return {
     preloadRefs: [getDailyTotalsPath(db, caller.id, clock.now())],
@@ -45,6 +50,7 @@ export function buildRiskControls(
       commit.update(transactionsCollection(db).doc(transaction.id), {
         bank_id,
         biometric,
+        is_virtual_id: isVirtualId(aadhaar),
       });
       commit.set(aepsEvidenceCollection(db).doc(transaction.id), {
         id: transaction.id,

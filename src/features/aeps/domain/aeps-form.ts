@@ -11,6 +11,7 @@ import {
   normalizeCode,
   type PartnerSteps,
   rupeesSchema,
+  VIRTUAL_ID_LENGTH,
 } from '@contract';
 
 const AADHAAR_LENGTH = 12;
@@ -40,6 +41,10 @@ export type AepsFormValues = z.output<ReturnType<typeof createAepsFormSchema>>;
 
 export function isAadhaarComplete(text: string): boolean {
   return normalizeCode(text).length >= AADHAAR_LENGTH;
+}
+
+export function isVirtualIdComplete(text: string): boolean {
+  return normalizeCode(text).length >= VIRTUAL_ID_LENGTH;
 }
 
 /** Whether typing more digits can no longer make `text` a valid amount, so its error may be shown. */

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   type FieldPath,
   useController,
@@ -7,12 +8,26 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
 import {ChipGroup} from '@components/filters';
-import {SelectField, TextField} from '@components/form';
+import {Checkbox, SelectField, TextField} from '@components/form';
 import {aadhaarOrVirtualIdSchema, type AepsBank} from '@contract';
 
 import {useBankUsageStore} from '../../data/bank-usage.store';
-import {isAadhaarComplete} from '../../domain/aeps-form';
+import {isAadhaarComplete, isVirtualIdComplete} from '../../domain/aeps-form';
 import {getBankInitials, selectFrequentBanks} from '../../domain/banks';
+
+/** The agent chooses one, because a Virtual ID's first 12 digits can be a valid Aadhaar number. */
+const NUMBER_FORMATS = {
+  aadhaar: {
+    labelKey: 'aeps.aadhaar',
+    placeholder: '0000 0000 0000',
+    isComplete: isAadhaarComplete,
+  },
+  virtualId: {
+    labelKey: 'aeps.virtualId',
+    placeholder: '0000 0000 0000 0000',
+    isComplete: isVirtualIdComplete,
+  },
+} as const;
 
 interface AccountFieldsProps<
   Values extends {aadhaar: string; bank_id: string},
@@ -20,7 +35,8 @@ interface AccountFieldsProps<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   banks: AepsBank[];
-  aadhaarHint?: string;
+  /** Shows the Virtual ID checkbox, which also stays while it is checked. */
+  offersVirtualId?: boolean;
   onAadhaarChange?(): void;
 }
 
@@ -31,10 +47,13 @@ export function AccountFields<
 >({
   form,
   banks,
-  aadhaarHint,
+  offersVirtualId,
   onAadhaarChange,
 }: AccountFieldsProps<Values, Output>) {
   const {t} = useTranslation();
+  const [expectsVirtualId, setExpectsVirtualId] = useState(false);
+  const {labelKey, placeholder, isComplete} =
+    NUMBER_FORMATS[expectsVirtualId ? 'virtualId' : 'aadhaar'];
   const useCounts = useBankUsageStore(state => state.useCounts);
   const bankField = useController({
     control: form.control,
@@ -53,16 +72,25 @@ export function AccountFields<
         form={form}
         name={'aadhaar' as FieldPath<Values>}
         kind="aadhaar"
-        label={t('aeps.aadhaar')}
-        placeholder="0000 0000 0000"
-        hint={aadhaarHint}
-        isComplete={isAadhaarComplete}
+        label={t(labelKey)}
+        placeholder={placeholder}
+        isComplete={isComplete}
         onChangeText={text => {
           onAadhaarChange?.();
-          if (aadhaarOrVirtualIdSchema.safeParse(text).success)
+          if (
+            isComplete(text) &&
+            aadhaarOrVirtualIdSchema.safeParse(text).success
+          )
             Keyboard.dismiss();
         }}
       />
+      {(offersVirtualId || expectsVirtualId) && (
+        <Checkbox
+          label={t('aeps.useVirtualId')}
+          isChecked={expectsVirtualId}
+          onChange={setExpectsVirtualId}
+        />
+      )}
       <View className="gap-2">
         <SelectField
           form={form}

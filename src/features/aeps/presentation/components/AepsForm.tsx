@@ -114,7 +114,7 @@ export function AepsForm({
       <AccountFields
         form={form}
         banks={banks}
-        aadhaarHint={hasCustomerDetails ? undefined : t('aeps.virtualIdHint')}
+        offersVirtualId={!hasCustomerDetails}
         onAadhaarChange={() => aeps.setHasConsent(false)}
       />
       {steps.aeps_customer_mobile && (

@@ -2,7 +2,12 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
-import {type AepsService, type Biometric, formatMaskedNumber} from '@contract';
+import {
+  type AepsService,
+  type Biometric,
+  formatMaskedNumber,
+  isVirtualId,
+} from '@contract';
 import type {CheckoutIntent} from '@shared/checkout/intent';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 import {useFingerprintProof} from '@shared/scanner/useFingerprintProof';
@@ -73,7 +78,9 @@ export function useAepsForm(
       customerNumber: values.aadhaar,
       rows: [
         {
-          label: t('aeps.aadhaar'),
+          label: t(
+            isVirtualId(values.aadhaar) ? 'aeps.virtualId' : 'aeps.aadhaar',
+          ),
           value: formatMaskedNumber(values.aadhaar.slice(-4)),
         },
         {label: t('aeps.bank'), value: bank?.name ?? ''},
