@@ -5,6 +5,7 @@ import {en} from './en';
 import {hi} from './hi';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
+import {or} from './or.json';
 import {ta} from './ta.json';
 import {te} from './te.json';
 
@@ -17,6 +18,7 @@ const LOCALES = {
   te: {name: 'తెలుగు', englishName: 'Telugu', loadLabels: () => te},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
   ml: {name: 'മലയാളം', englishName: 'Malayalam', loadLabels: () => ml},
+  or: {name: 'ଓଡ଼ିଆ', englishName: 'Odia', loadLabels: () => or},
   as: {name: 'অসমীয়া', englishName: 'Assamese', loadLabels: () => as},
 };
 

@@ -7,6 +7,7 @@ import {en} from './en';
 import {hi} from './hi';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
+import {or} from './or.json';
 import {ta} from './ta.json';
 import {te} from './te.json';
 
@@ -21,5 +22,6 @@ export const SECTION_LOADERS: Record<Language, () => object> = {
   te: () => te,
   ta: () => ta,
   ml: () => ml,
+  or: () => or,
   as: () => as,
 };
