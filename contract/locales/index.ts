@@ -2,10 +2,12 @@
 import {as} from './as.json';
 import {bn} from './bn.json';
 import {en} from './en';
+import {gu} from './gu.json';
 import {hi} from './hi';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {or} from './or.json';
+import {pa} from './pa.json';
 import {ta} from './ta.json';
 import {te} from './te.json';
 
@@ -17,8 +19,10 @@ const LOCALES = {
   mr: {name: 'मराठी', englishName: 'Marathi', loadLabels: () => mr},
   te: {name: 'తెలుగు', englishName: 'Telugu', loadLabels: () => te},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
+  gu: {name: 'ગુજરાતી', englishName: 'Gujarati', loadLabels: () => gu},
   ml: {name: 'മലയാളം', englishName: 'Malayalam', loadLabels: () => ml},
   or: {name: 'ଓଡ଼ିଆ', englishName: 'Odia', loadLabels: () => or},
+  pa: {name: 'ਪੰਜਾਬੀ', englishName: 'Punjabi', loadLabels: () => pa},
   as: {name: 'অসমীয়া', englishName: 'Assamese', loadLabels: () => as},
 };
 

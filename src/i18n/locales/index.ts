@@ -4,10 +4,12 @@ import type {Language} from '@contract';
 import {as} from './as.json';
 import {bn} from './bn.json';
 import {en} from './en';
+import {gu} from './gu.json';
 import {hi} from './hi';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {or} from './or.json';
+import {pa} from './pa.json';
 import {ta} from './ta.json';
 import {te} from './te.json';
 
@@ -21,7 +23,9 @@ export const SECTION_LOADERS: Record<Language, () => object> = {
   mr: () => mr,
   te: () => te,
   ta: () => ta,
+  gu: () => gu,
   ml: () => ml,
   or: () => or,
+  pa: () => pa,
   as: () => as,
 };
