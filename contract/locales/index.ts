@@ -4,6 +4,7 @@ import {bn} from './bn.json';
 import {en} from './en';
 import {gu} from './gu.json';
 import {hi} from './hi';
+import {kn} from './kn.json';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {or} from './or.json';
@@ -20,6 +21,7 @@ const LOCALES = {
   te: {name: 'తెలుగు', englishName: 'Telugu', loadLabels: () => te},
   ta: {name: 'தமிழ்', englishName: 'Tamil', loadLabels: () => ta},
   gu: {name: 'ગુજરાતી', englishName: 'Gujarati', loadLabels: () => gu},
+  kn: {name: 'ಕನ್ನಡ', englishName: 'Kannada', loadLabels: () => kn},
   ml: {name: 'മലയാളം', englishName: 'Malayalam', loadLabels: () => ml},
   or: {name: 'ଓଡ଼ିଆ', englishName: 'Odia', loadLabels: () => or},
   pa: {name: 'ਪੰਜਾਬੀ', englishName: 'Punjabi', loadLabels: () => pa},

@@ -6,6 +6,7 @@ import {bn} from './bn.json';
 import {en} from './en';
 import {gu} from './gu.json';
 import {hi} from './hi';
+import {kn} from './kn.json';
 import {ml} from './ml.json';
 import {mr} from './mr.json';
 import {or} from './or.json';
@@ -24,6 +25,7 @@ export const SECTION_LOADERS: Record<Language, () => object> = {
   te: () => te,
   ta: () => ta,
   gu: () => gu,
+  kn: () => kn,
   ml: () => ml,
   or: () => or,
   pa: () => pa,
