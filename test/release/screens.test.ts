@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@contract';
 import {DEV_PROJECT_ID} from '@dev/environment';
 import {
+  createAgentRecords,
   createFixtureRecords,
   createFixtureUsers,
 } from '@test/support/calls/call-fixture';
@@ -41,23 +42,35 @@ const server = {...setUpReleaseServer({clock}), projectId: DEV_PROJECT_ID};
 const phone = setUpPhone();
 let users, routeParamsByUser;
 
-async function createRouteParams(owner) {
-  // `createFixtureRecords` advances the clock by an hour, to the present.
+async function createRecordsUntilNow(createRecords, owner) {
+  // `createRecords` advances the clock by an hour.
   clock.set(new Date(Date.now() - HOUR_MS).toISOString());
-  const records = await createFixtureRecords(server, {...users, owner});
-  return buildRouteParams({server, ...users, owner, ...records});
+  return {owner, ...(await createRecords(server, {...users, owner}))};
 }
 
 beforeAll(async () => {
   users = await createFixtureUsers(server);
-  const retailerParams = await createRouteParams(users.owner);
-  const {Retailer, TopupReview} = retailerParams;
+  const fixture = {
+    server,
+    ...users,
+    ...(await createRecordsUntilNow(createFixtureRecords, users.owner)),
+  };
+  const retailerParams = await buildRouteParams(fixture);
+  const distributorParams = await buildRouteParams({
+    ...fixture,
+    ...(await createRecordsUntilNow(createAgentRecords, users.distributor)),
+  });
+  const {DuesDetails, DuesPayment, Retailer, SendAmount, TopupReview} =
+    retailerParams;
   routeParamsByUser = {
     owner: retailerParams,
     admin: retailerParams,
     distributor: {
-      ...(await createRouteParams(users.distributor)),
+      ...distributorParams,
+      DuesDetails,
+      DuesPayment,
       Retailer,
+      SendAmount,
       TopupReview,
     },
   };

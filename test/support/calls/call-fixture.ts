@@ -156,7 +156,7 @@ async function createServiceRecords(owner) {
 
 /** A password proof, and one unused OTP for each purpose. */
 async function createCredentials(server, owner) {
-  const fetchPartnerOtp = async (name, input, mobile = owner.mobile) => {
+  const fetchOtp = async (name, input, mobile = owner.mobile) => {
     await owner.call(name, input);
     return server.readOtp(mobile);
   };
@@ -169,13 +169,13 @@ async function createCredentials(server, owner) {
       holder_name,
       otp: await server.readOtp(owner.mobile),
     },
-    passwordOtp: await fetchPartnerOtp('sendPasswordOtp', {
+    passwordOtp: await fetchOtp('sendPasswordOtp', {
       mobile: owner.mobile,
     }),
-    pinOtp: await fetchPartnerOtp('sendPinOtp', {
+    pinOtp: await fetchOtp('sendPinOtp', {
       password_proof: passwordProof,
     }),
-    remitterOtp: await fetchPartnerOtp(
+    remitterOtp: await fetchOtp(
       'sendRemitterOtp',
       {mobile: NEW_MOBILE},
       NEW_MOBILE,
@@ -183,14 +183,21 @@ async function createCredentials(server, owner) {
   };
 }
 
-/** The records that `CALL_TABLE` refers to. It advances the manual clock by one hour. */
-export async function createFixtureRecords(server, users) {
+/** The records of the business of `users.owner`, who may be a distributor. It advances the manual clock by one hour. */
+export async function createAgentRecords(server, users) {
   return {
-    ...(await createDuesRecords(users)),
     ...(await createTransferRecords(server, users.owner)),
     ...(await createWalletRecords(server, users)),
     ...(await createServiceRecords(users.owner)),
     ...(await createSavedAccountRecords(server, users.owner)),
+  };
+}
+
+/** The records that `CALL_TABLE` refers to. It advances the manual clock by one hour. */
+export async function createFixtureRecords(server, users) {
+  return {
+    ...(await createDuesRecords(users)),
+    ...(await createAgentRecords(server, users)),
     ...(await createIdentityRecords(server, users)),
     riskAlertId: await raiseSampleAlert(server, users.owner),
     ...(await createCredentials(server, users.owner)),
