@@ -15,10 +15,11 @@ async function writeJson(filePath: string, content: unknown): Promise<void> {
 export async function writeCliConfig(
   directory: string,
   ports: Ports,
+  rulesPath = 'firestore.rules',
 ): Promise<NodeJS.ProcessEnv> {
   const getAddress = (port: number) => ({host: DEV_HOST, port});
   await writeJson(path.join(directory, 'firebase.json'), {
-    firestore: {rules: path.resolve('firestore.rules')},
+    firestore: {rules: path.resolve(rulesPath)},
     functions: {source: 'functions'},
     emulators: {
       auth: getAddress(ports.auth),

@@ -23,6 +23,8 @@ export interface EmulatorOptions {
   functions: 'off' | 'sequential' | 'parallel';
   /** The entry file of the functions. The default is the dev entry. */
   entryPath?: string;
+  /** The security rules with which each project starts. The default is `firestore.rules`. */
+  rulesPath?: string;
 }
 
 /** Holds the generated configuration, the functions bundle and the logs. */
@@ -70,7 +72,7 @@ async function runTask(
   await assertPortsFree(ports);
   const directory = getEmulatorDirectory(ports);
   await rm(directory, {recursive: true, force: true});
-  const env = await writeCliConfig(directory, ports);
+  const env = await writeCliConfig(directory, ports, options.rulesPath);
   const bundler =
     functions === 'off'
       ? null

@@ -11,6 +11,7 @@ import {assertIndexesDeclared} from './index-usage';
 import {serveFunctions} from './serve-functions';
 import {createServerHelpers} from './server-helpers';
 import {createTestDependencies} from './test-dependencies';
+import {loadSecurityRules} from './test-emulators';
 
 /** Chromium and the Firestore SDK log every refused or dropped request as an error. */
 const NETWORK_ERROR =
@@ -54,6 +55,7 @@ export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   async server({}, provide) {
     const server = createBrowserTestServer();
+    await loadSecurityRules(server.projectId);
     const [{functionsUrl, close}] = await Promise.all([
       serveFunctions(server.dependencies),
       server.seedSlabs(),

@@ -5,8 +5,8 @@ import {createInterface} from 'node:readline';
 
 import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 
-import {TEST_PORTS} from './ports';
 import {servePreviewBuild} from './serve-preview-build';
+import {TEST_EMULATOR_OPTIONS} from './test-emulators';
 
 const FAILURE_LINE_COUNT = 30;
 /** How Jest and Playwright start the report of a failure. */
@@ -53,7 +53,7 @@ const unitStage = runStage('unit', 'jest', [
 ]);
 const preview = servePreviewBuild();
 
-runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
+runWithEmulators(TEST_EMULATOR_OPTIONS, async () => {
   const serverResult = await runStage('server', 'jest', [
     '--selectProjects',
     'server',

@@ -1,10 +1,10 @@
 import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 
-import {TEST_PORTS} from './ports';
 import {runCommand} from './run-command';
 import {servePreviewBuild} from './serve-preview-build';
+import {TEST_EMULATOR_OPTIONS} from './test-emulators';
 
-runWithEmulators({ports: TEST_PORTS, functions: 'off'}, async () => {
+runWithEmulators(TEST_EMULATOR_OPTIONS, async () => {
   await servePreviewBuild();
   return runCommand('playwright', ['test']);
 });

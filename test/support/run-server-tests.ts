@@ -1,9 +1,9 @@
 import {runWithEmulators} from '@dev/emulators/run-with-emulators';
 
-import {TEST_PORTS} from './ports';
 import {runCommand} from './run-command';
+import {TEST_EMULATOR_OPTIONS} from './test-emulators';
 
 // Handlers run in the test process, so simultaneous calls really are concurrent.
-runWithEmulators({ports: TEST_PORTS, functions: 'off'}, () =>
+runWithEmulators(TEST_EMULATOR_OPTIONS, () =>
   runCommand('jest', ['--selectProjects', 'server', '--maxWorkers=2']),
 );

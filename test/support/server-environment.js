@@ -2,6 +2,8 @@ const {types} = require('node:util');
 
 const NodeEnvironment = require('./node-environment.cjs');
 
+const SHARED_STACK_TRACE_LIMIT = 8;
+
 // The shared modules check arguments with `instanceof`, and each test file has its own built-in classes.
 Object.defineProperty(Date, Symbol.hasInstance, {value: types.isDate});
 Object.defineProperty(Promise, Symbol.hasInstance, {value: types.isPromise});
@@ -11,5 +13,7 @@ module.exports = class ServerEnvironment extends NodeEnvironment {
   async setup() {
     await super.setup();
     this.global.requireInWorker = require;
+    // Jest raises it to 100, and the shared Firestore SDK formats a stack trace for each request.
+    Error.stackTraceLimit = SHARED_STACK_TRACE_LIMIT;
   }
 };

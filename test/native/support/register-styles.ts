@@ -1,16 +1,7 @@
-/** Stands for `global.css`: compiles it for Android and loads it into NativeWind, as Metro does. */
-import {execFileSync} from 'node:child_process';
+/** Stands for `global.css`: loads its Android build into NativeWind, as Metro does. */
 import {registerCSS, setupAllComponents} from 'react-native-css-interop/test';
 
-const css = execFileSync(
-  process.execPath,
-  [require.resolve('tailwindcss/lib/cli.js'), '--input', 'global.css'],
-  {
-    env: {...process.env, NATIVEWIND_OS: 'android'},
-    encoding: 'utf8',
-    stdio: 'pipe',
-  },
-);
+const css = globalThis.getAndroidCss();
 
 setupAllComponents();
 
