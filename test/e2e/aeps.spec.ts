@@ -64,7 +64,10 @@ test(
 );
 
 test.describe('a Virtual ID at its twelfth digit @counter', () => {
-  test.beforeEach(({app}) => app.tap('Use a 16-digit Virtual ID', 'checkbox'));
+  test.beforeEach(async ({app}) => {
+    await app.tap('Aadhaar cash');
+    await app.tap('Use a 16-digit Virtual ID', 'checkbox');
+  });
 
   test('keeps the focus though it starts with a valid Aadhaar number', async ({
     app,
