@@ -74,13 +74,13 @@ test.describe('a Virtual ID at its twelfth digit @counter', () => {
   }) => {
     const field = app.getByRole('textbox', 'Virtual ID');
     await field.pressSequentially('2341234123461');
-    await expect(field).toHaveValue('2341 2341 2346 1');
+    await expect(field).toHaveValue('2341234123461');
   });
 
   test('shows no Aadhaar checksum error', async ({app, page}) => {
     const field = app.getByRole('textbox', 'Virtual ID');
     await field.pressSequentially('234123412341');
-    await expect(field).toHaveValue('2341 2341 2341');
+    await expect(field).toHaveValue('234123412341');
     await app.auditScreen('aeps-virtual-id');
     await expect(page.getByText('not a valid Aadhaar number')).toBeHidden();
   });
