@@ -20,6 +20,14 @@ body {
 #phone textarea {
   outline: none;
 }
+/* A phone falls back to its own fonts for the scripts that Inter lacks. */
+#phone :is(input, textarea)[style*='Inter-Regular'] {
+  font-family: 'Inter-Regular', Roboto !important;
+}
+/* React Native's default; a browser shrinks icons beside long text. */
+#phone svg {
+  flex-shrink: 0;
+}
 #panel {
   display: none;
   width: 440px;

@@ -1,4 +1,4 @@
-import {getFontStyle} from './typography';
+import {getFontStyle, getMaxFontScale} from './typography';
 
 test.each([
   ['Give ₹500', 'Inter-Bold'],
@@ -17,4 +17,12 @@ test("Bengali with a danda uses the phone's font", () => {
 
 test('mixed text gets the line height of its tallest script', () => {
   expect(getFontStyle('नमस्ते, లక్ష్మి', 20, 'regular').lineHeight).toBe(34);
+});
+
+test.each([
+  [12, 1.6],
+  [20, 1.3],
+  [36, 1],
+])('font size %d scales by at most %d', (fontSize, expectedScale) => {
+  expect(getMaxFontScale(fontSize)).toBe(expectedScale);
 });

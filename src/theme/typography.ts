@@ -49,3 +49,11 @@ export function getFontStyle(
       : {fontWeight: SYSTEM_FONT_WEIGHTS[weight]}),
   };
 }
+
+const MAX_FONT_SCALE = 1.6;
+const MAX_SCALED_FONT_SIZE = 26;
+
+/** Large text enlarges small sizes most, so that a big amount stays on one line. */
+export function getMaxFontScale(fontSize: number): number {
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+}

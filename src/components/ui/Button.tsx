@@ -50,7 +50,7 @@ export function Button({
       disabled={disabled || loading || isSubmitDisabled}
       onPress={() => onPress()}
       className={joinClasses(
-        'flex-row items-center justify-center gap-2 rounded-xl py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2',
         container,
         className,
       )}>

@@ -10,9 +10,26 @@ import {Pill, type PillProps} from './Pill';
 import {Text, type TextTone} from './Text';
 import type {Tone} from './tones';
 import {Touchable} from './Touchable';
+import {useTextLayout} from './useTextLayout';
 
 const CONTENT_CLASSES =
   'min-h-[68px] flex-1 flex-row items-center gap-3 px-3 py-2';
+
+const SIDE_BY_SIDE_LAYOUT = {
+  containerClasses: 'flex-1 flex-row items-center gap-3',
+  leadingClasses: 'flex-1',
+  trailingClasses: 'items-end gap-0.5',
+  titleLineCount: 2,
+  subtitleLineCount: 3,
+};
+
+const STACKED_LAYOUT = {
+  containerClasses: 'flex-1 gap-1',
+  leadingClasses: 'w-full',
+  trailingClasses: 'flex-row flex-wrap items-center justify-between gap-x-2',
+  titleLineCount: 4,
+  subtitleLineCount: 6,
+};
 
 export interface ListRowProps {
   title: string;
@@ -43,30 +60,42 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const hasTrailingText = Boolean(value || valueCaption || pill);
+  const {isNarrow, isStacked} = useTextLayout();
+  const layout = isStacked ? STACKED_LAYOUT : SIDE_BY_SIDE_LAYOUT;
+  const hasRoomForIcon = !(isNarrow && hasTrailingText);
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={iconTone} />}
-      <View className="flex-1">
-        <Text variant="label" tone="ink" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" numberOfLines={3}>
-            {subtitle}
+      {icon && hasRoomForIcon && <IconDisc icon={icon} tone={iconTone} />}
+      <View className={layout.containerClasses}>
+        <View className={layout.leadingClasses}>
+          <Text
+            variant="label"
+            tone="ink"
+            numberOfLines={layout.titleLineCount}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {hasTrailingText && (
-        <View className="items-end gap-0.5">
-          {value ? (
-            <Text variant="strong" tone={valueTone}>
-              {value}
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={layout.subtitleLineCount}>
+              {subtitle}
             </Text>
           ) : null}
-          {valueCaption ? <Text variant="caption">{valueCaption}</Text> : null}
-          {pill && <Pill {...pill} />}
         </View>
-      )}
+        {hasTrailingText && (
+          <View className={layout.trailingClasses}>
+            {value ? (
+              <Text variant="strong" tone={valueTone}>
+                {value}
+              </Text>
+            ) : null}
+            {valueCaption ? (
+              <Text variant="caption" className="max-w-full">
+                {valueCaption}
+              </Text>
+            ) : null}
+            {pill && <Pill {...pill} />}
+          </View>
+        )}
+      </View>
       {onPress && !hasTrailingText && !accessory && (
         <ChevronRight size={20} color={colors.muted} />
       )}

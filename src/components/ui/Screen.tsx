@@ -11,7 +11,7 @@ import {Text} from './Text';
 export interface ScreenProps {
   title?: string;
   onBack?(): void;
-  /** A control at the right of the header. */
+  /** A control at the right of the header. A wide one wraps under the title. */
   headerAction?: ReactNode;
   /** A full-width strip under the header. */
   strip?: ReactNode;
@@ -42,7 +42,7 @@ export function Screen({
       className="flex-1 bg-page"
       style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
       {title ? (
-        <View className="min-h-16 flex-row items-center gap-3 px-5 py-2">
+        <View className="min-h-16 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-5 py-2">
           {onBack && (
             <IconButton
               icon={ArrowLeft}
@@ -53,8 +53,9 @@ export function Screen({
           <Text
             role="heading"
             variant="figure"
-            numberOfLines={2}
-            className="flex-1">
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.1}
+            className="min-w-28 flex-1">
             {title}
           </Text>
           {headerAction}

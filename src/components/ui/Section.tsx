@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({title, action, children}: SectionProps) {
   return (
     <View className="gap-2 pt-2">
-      <View className="flex-row items-center justify-between gap-3 pb-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-3 pb-1">
         <Text role="heading" variant="heading" className="shrink">
           {title}
         </Text>

@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 
 import {colors, type FontWeight} from '@theme/tokens';
-import {getFontStyle} from '@theme/typography';
+import {getFontStyle, getMaxFontScale} from '@theme/typography';
 
 const TEXT_COLORS = {
   ink: colors.ink,
@@ -62,7 +62,7 @@ export function Text({
   const isFigure = !/[a-z]/i.test(plainText);
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={getMaxFontScale(preset.fontSize)}
       style={[
         {color: TEXT_COLORS[tone ?? preset.tone]},
         getFontStyle(plainText, preset.fontSize, weight ?? preset.weight),

@@ -21,3 +21,4 @@ export * from './Splash';
 export * from './Text';
 export * from './Touchable';
 export * from './tones';
+export {useTextLayout} from './useTextLayout';

@@ -11,7 +11,6 @@ import {
 } from '@contract';
 import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
-import {useIsNarrowWindow} from '@utils/useIsNarrowWindow';
 
 import {SERVICE_ICONS, STATUS_TONES} from './appearance';
 
@@ -35,14 +34,13 @@ export function ActivitySummaryRow({
   onPress,
 }: ActivitySummaryRowProps) {
   const {t} = useTranslation();
-  const isNarrowWindow = useIsNarrowWindow();
   const {service, amount_paise} = transaction;
   const status = getDisplayStatus(transaction.status);
   const effect = status === 'success' ? getWalletEffect(service) : 'none';
   const time = formatIst(transaction.created_at, 'dateTime', useLanguage());
   return (
     <ListRow
-      icon={isNarrowWindow ? undefined : SERVICE_ICONS[service]}
+      icon={SERVICE_ICONS[service]}
       title={t(`services.${service}`)}
       subtitle={[
         agentName,

@@ -1,9 +1,10 @@
 import {View} from 'react-native';
 
-import {DetailRows, Text} from '@components/ui';
+import {DetailRows, Text, useTextLayout} from '@components/ui';
 import type {ReceiptRow} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {colors} from '@theme/tokens';
+import {joinClasses} from '@utils/joinClasses';
 
 const GRADIENT_COLORS = [colors.ink, colors.primary.deep];
 const CARD_STYLE = {borderRadius: 24, padding: 16, gap: 12};
@@ -23,6 +24,7 @@ interface HeroCardProps {
 /** The one dark card of a screen, for its main figure. */
 export function HeroCard({label, figure, tiles, rows}: HeroCardProps) {
   const {Gradient} = useDevices().views;
+  const {isStacked} = useTextLayout();
   return (
     <Gradient colors={GRADIENT_COLORS} style={CARD_STYLE}>
       <View className="px-1">
@@ -41,12 +43,17 @@ export function HeroCard({label, figure, tiles, rows}: HeroCardProps) {
         </Text>
       </View>
       {tiles && (
-        <View className="flex-row gap-2">
+        <View className={joinClasses('gap-2', !isStacked && 'flex-row')}>
           {tiles.map(tile => (
             <View
               key={tile.label}
-              className="flex-1 justify-between rounded-xl bg-white/10 px-2.5 py-2">
-              <Text variant="caption" tone="faint">
+              className={joinClasses(
+                'justify-between rounded-xl bg-white/10 px-2.5 py-2',
+                isStacked
+                  ? 'flex-row flex-wrap items-center gap-x-2'
+                  : 'flex-1',
+              )}>
+              <Text variant="caption" tone="faint" className="max-w-full">
                 {tile.label}
               </Text>
               <Text variant="strong" tone="white">

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Tabs} from '@components/filters';
 import {Checkbox, Field, TextField} from '@components/form';
-import {Banner} from '@components/ui';
+import {Banner, useTextLayout} from '@components/ui';
 import {
   AEPS_SERVICES,
   type AepsService,
@@ -49,6 +49,7 @@ export function AepsForm({
   reloadSetup,
 }: AepsFormProps) {
   const {t} = useTranslation();
+  const {isStacked} = useTextLayout();
   const getBlocker = useServiceBlocker();
   const [service, setService] = useState(initialService);
   const isIrisAvailable = useIsIrisAvailable();
@@ -77,6 +78,15 @@ export function AepsForm({
       ? 'aeps.scanToDeposit'
       : (`aeps.${biometric}.scanForAmount` as const);
 
+  // In a stacked layout it scrolls with the form, because the footer would cover the fields.
+  const consentCheckbox = (
+    <Checkbox
+      label={t(`aeps.${biometric}.consent`)}
+      isChecked={aeps.hasConsent}
+      onChange={aeps.setHasConsent}
+    />
+  );
+
   const footer = (
     <ScanFooter
       title={
@@ -95,11 +105,7 @@ export function AepsForm({
           message={t('aeps.outage.warning', {...aeps.outage})}
         />
       )}
-      <Checkbox
-        label={t(`aeps.${biometric}.consent`)}
-        isChecked={aeps.hasConsent}
-        onChange={aeps.setHasConsent}
-      />
+      {!isStacked && consentCheckbox}
     </ScanFooter>
   );
 
@@ -151,6 +157,7 @@ export function AepsForm({
           />
         </Field>
       )}
+      {isStacked && consentCheckbox}
     </ServiceScreen>
   );
 

@@ -39,7 +39,7 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
     <BrandedScreen
       links={
         <>
-          <View className="flex-row justify-evenly">
+          <View className="flex-row flex-wrap justify-evenly gap-x-4">
             {canResetPin && !isAccountLocked && (
               <Button
                 variant="link"

@@ -1,35 +1,32 @@
 import {CommonActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
-import {Text, Touchable} from '@components/ui';
+import {Text, Touchable, useTextLayout} from '@components/ui';
 import {useProfile} from '@providers/profile.context';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {useAppNavigation} from '@shared/routes';
-import {useLanguage} from '@store/preferences.store';
 
 import type {Tile} from '../tiles';
 import {ApprovalsBadge} from './ApprovalsBadge';
 import {CouponBadge} from './CouponBadge';
 import {TileIcon} from './TileIcon';
 
-/** A single word of these can be wider than a quarter of a small phone. */
-const WIDE_LANGUAGES = ['kn', 'ml', 'ta', 'te'];
+const WIDTH_CLASS_BY_COLUMN_COUNT = {2: 'w-1/2', 3: 'w-1/3', 4: 'w-1/4'};
 
-/** The app's menu: four tiles to a row, or three in a wide language or with large text. */
+/** The app's menu: four tiles to a row, or fewer in a wide language or with large text. */
 export function TileGrid({tiles}: {tiles: Tile[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getBlocker = useServiceBlocker();
   const isApproved = useProfile().kyc_status === 'approved';
-  const {fontScale} = useWindowDimensions();
-  const isWide = WIDE_LANGUAGES.includes(useLanguage()) || fontScale > 1;
+  const {tileColumnCount} = useTextLayout();
 
   const renderTile = ({name, icon, service, needsKyc, route, params}: Tile) => {
     const blocker =
       needsKyc && !isApproved ? 'kyc_required' : service && getBlocker(service);
     return (
-      <View key={name} className={isWide ? 'w-1/3' : 'w-1/4'}>
+      <View key={name} className={WIDTH_CLASS_BY_COLUMN_COUNT[tileColumnCount]}>
         <Touchable
           disabled={Boolean(blocker)}
           onPress={() =>
@@ -41,12 +38,11 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
             variant="caption"
             weight="semibold"
             tone="neutral"
-            maxFontSizeMultiplier={1.2}
             className="text-center">
             {t(`dashboard.tiles.${name}`)}
           </Text>
           {blocker && (
-            <Text variant="caption" className="-mt-1">
+            <Text variant="caption" className="-mt-1 text-center">
               {t(`dashboard.blockers.${blocker}`)}
             </Text>
           )}

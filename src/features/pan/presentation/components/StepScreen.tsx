@@ -39,8 +39,8 @@ export function StepScreen({kind, step, footer, children}: StepScreenProps) {
             />
           ))}
         </View>
-        <View className="flex-row items-center gap-3">
-          <Text role="heading" variant="heading" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text role="heading" variant="heading" className="shrink">
             {t(`pan.steps.${step}`)}
           </Text>
           <Text variant="caption">

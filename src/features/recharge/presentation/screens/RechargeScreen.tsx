@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Banner, Button, Text} from '@components/ui';
+import {Banner, Button, Text, useTextLayout} from '@components/ui';
 import {mobileSchema} from '@contract';
 import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 import {AppScreen} from '@shared/layout/AppScreen';
@@ -24,6 +24,7 @@ import type {RechargeTarget} from '../hooks/useRechargeOrder';
 
 export function RechargeScreen({navigation}: RouteProps<'Recharge'>) {
   const {t} = useTranslation();
+  const {isStacked} = useTextLayout();
   const [connectionType, setConnectionType] =
     useState<ConnectionType>('prepaid');
   const billBlocker = useServiceBlocker()('bill');
@@ -93,8 +94,8 @@ export function RechargeScreen({navigation}: RouteProps<'Recharge'>) {
       isCatalogueLoaded={catalogue.isLoaded}>
       {connectionFields}
       <CatalogueView catalogue={catalogue}>
-        <View className="flex-row gap-2">
-          <View className="flex-[3]">
+        <View className={isStacked ? 'gap-4' : 'flex-row gap-2'}>
+          <View className={isStacked ? 'w-full' : 'flex-[3]'}>
             <CatalogueSelect
               label={t('recharge.operator')}
               items={catalogue.operators}
@@ -103,7 +104,7 @@ export function RechargeScreen({navigation}: RouteProps<'Recharge'>) {
               onChange={selection.chooseOperator}
             />
           </View>
-          <View className="flex-[4]">
+          <View className={isStacked ? 'w-full' : 'flex-[4]'}>
             <CatalogueSelect
               label={t('recharge.circle')}
               items={catalogue.circles}

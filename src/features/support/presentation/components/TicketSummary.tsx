@@ -21,7 +21,7 @@ export function TicketSummary({ticket}: {ticket: Ticket}) {
     <View className="gap-2">
       <Card>
         <Text variant="heading">{ticket.subject}</Text>
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-3">
           <Text variant="small">
             {t(`support.categories.${ticket.category}`)}
           </Text>

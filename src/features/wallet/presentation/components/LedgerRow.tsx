@@ -6,7 +6,6 @@ import {SERVICE_ICONS} from '@shared/activity/appearance';
 import {REASON_ICONS} from '@shared/requests/appearance';
 import {formatParty} from '@shared/users/party-names';
 import {useLanguage} from '@store/preferences.store';
-import {useIsNarrowWindow} from '@utils/useIsNarrowWindow';
 
 /** One ledger entry, with the balance after it. */
 export function LedgerRow({
@@ -17,7 +16,6 @@ export function LedgerRow({
   onPress?(): void;
 }) {
   const {t} = useTranslation();
-  const isNarrowWindow = useIsNarrowWindow();
   const {reason, service} = entry;
   const isCredit = entry.type === 'credit';
   const time = formatIst(entry.at, 'shortDateTime', useLanguage());
@@ -35,7 +33,7 @@ export function LedgerRow({
         };
   return (
     <ListRow
-      icon={isNarrowWindow ? undefined : icon}
+      icon={icon}
       title={title}
       subtitle={
         entry.party === undefined
