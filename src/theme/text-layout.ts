@@ -11,6 +11,7 @@ const MIN_WIDTHS = {
 };
 
 export interface TextLayout {
+  isWideLanguage: boolean;
   /** A list row has no room for an icon as well as a value. */
   isNarrow: boolean;
   /** Two columns of text would break words, so one goes under the other. */
@@ -28,11 +29,11 @@ export function getTextLayout(
   {width, fontScale}: {width: number; fontScale: number},
   language: string,
 ): TextLayout {
-  const languageScale = WIDE_LANGUAGES.includes(language)
-    ? WIDE_LANGUAGE_SCALE
-    : 1;
+  const isWideLanguage = WIDE_LANGUAGES.includes(language);
+  const languageScale = isWideLanguage ? WIDE_LANGUAGE_SCALE : 1;
   const effectiveWidth = width / fontScale / languageScale;
   return {
+    isWideLanguage,
     isNarrow: effectiveWidth < MIN_WIDTHS.rowIcon,
     isStacked: effectiveWidth < MIN_WIDTHS.sideBySide,
     tileColumnCount: getTileColumnCount(effectiveWidth),

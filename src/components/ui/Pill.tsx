@@ -15,14 +15,14 @@ export function Pill({label, tone}: PillProps) {
   return (
     <View
       className={joinClasses(
-        'flex-row items-center gap-1.5 rounded-full px-2 py-0.5',
+        'max-w-full flex-row items-center gap-1.5 rounded-full px-2 py-0.5',
         TONES[tone].tint,
       )}>
       <View
         className="h-1.5 w-1.5 rounded-full"
         style={{backgroundColor: TONES[tone].color}}
       />
-      <Text variant="caption" weight="semibold" tone={tone}>
+      <Text variant="caption" weight="semibold" tone={tone} className="shrink">
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 export * from './Banner';
 export * from './Button';
 export * from './Card';
+export {Columns} from './Columns';
 export * from './ConfirmSheet';
 export * from './DetailRows';
 export * from './ErrorBoundary';

@@ -17,8 +17,8 @@ export function ReceiptCard({
   return (
     <View ref={ref} testID="receipt" collapsable={false} className="bg-page">
       <Card>
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1 items-start gap-1">
+        <View className="flex-row flex-wrap items-start justify-end gap-3">
+          <View className="min-w-28 flex-1 items-start gap-1">
             <Text variant="strong">{receipt.shopName}</Text>
             <Text variant="small">{receipt.title}</Text>
             {receipt.mark && <MarkImage mark={receipt.mark} height={40} />}
@@ -26,7 +26,7 @@ export function ReceiptCard({
           <View className="items-end gap-1.5">
             {receipt.amount ? (
               <View className="rounded-xl bg-ink px-3 py-1.5">
-                <Text variant="figure" tone="white">
+                <Text variant="figure" tone="white" maxFontSizeMultiplier={1.1}>
                   {receipt.amount}
                 </Text>
               </View>

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Button} from '@components/ui';
+import {Button, Columns} from '@components/ui';
 
 interface DecisionButtonsProps {
   isApproving?: boolean;
@@ -16,7 +15,7 @@ export function DecisionButtons({
 }: DecisionButtonsProps) {
   const {t} = useTranslation();
   return (
-    <View className="flex-row gap-2">
+    <Columns>
       <Button
         variant="secondary"
         className="flex-1"
@@ -30,6 +29,6 @@ export function DecisionButtons({
         loading={isApproving}
         onPress={onApprove}
       />
-    </View>
+    </Columns>
   );
 }

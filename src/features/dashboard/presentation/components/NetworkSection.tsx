@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useLiveDocument} from '@api/useLive';
-import {Card, Section, Text} from '@components/ui';
+import {Card, Columns, Section, Text} from '@components/ui';
 import {getIstMonth, istDay, MINUTE_MS, sumEarningsTotals} from '@contract';
 import {useProfile} from '@providers/profile.context';
 import {
@@ -49,13 +49,13 @@ export function NetworkSection() {
         onPress: () => navigation.navigate('Earnings'),
       }}>
       <Card>
-        <View className="flex-row gap-3">
+        <Columns>
           <PeriodFigures title={t('earnings.home.today')} period={today} />
           <PeriodFigures
             title={t('earnings.home.thisMonth')}
             period={getIstMonth(now)}
           />
-        </View>
+        </Columns>
       </Card>
       <FundingButtons />
       <PendingDecisionsRow />

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {callFunction} from '@api/call';
-import {Banner, Button} from '@components/ui';
+import {Banner, Button, Columns} from '@components/ui';
 import {
   canReceiveMoney,
   formatRupees,
@@ -62,7 +61,7 @@ export function SendAmountScreen({
   const footer = retailer && canReceiveMoney(retailer) && (
     <>
       <LostReplyBanner status={request.lostReplyStatus} />
-      <View className="flex-row gap-2">
+      <Columns>
         {TOPUP_TERMS.map(terms => (
           <Button
             key={terms}
@@ -71,7 +70,7 @@ export function SendAmountScreen({
             onPress={form.handleSubmit(values => setDraft({...values, terms}))}
           />
         ))}
-      </View>
+      </Columns>
     </>
   );
 

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Text, TONES} from '@components/ui';
+import {Text, TONES, useTextLayout} from '@components/ui';
 import {colors} from '@theme/tokens';
 
 const ICONS = {
@@ -33,17 +33,19 @@ export function OutcomeCard({
   children,
 }: OutcomeCardProps) {
   const Icon = ICONS[tone];
+  const {isWideLanguage} = useTextLayout();
+  const fitsHeroSize = !isWideLanguage && title.length <= MAX_HERO_LENGTH;
   return (
     <View
       testID="outcome"
       aria-live="assertive"
-      className="gap-3 rounded-3xl p-5"
+      className="gap-3 rounded-3xl px-4 py-5"
       style={{backgroundColor: TONES[tone].color}}>
       <View className="items-center gap-1">
         <Icon size={36} color={colors.surface} />
         <Text
           role="heading"
-          variant={title.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
+          variant={fitsHeroSize ? 'hero' : 'title'}
           tone="white"
           className="text-center">
           {title}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, type ButtonProps} from '@components/ui';
+import {Button, type ButtonProps, Columns} from '@components/ui';
 import {getWalletEffect, type TransactionResult} from '@contract';
 import {useAppNavigation} from '@shared/routes';
 
@@ -28,7 +28,7 @@ export function CheckoutFooter({result}: {result: TransactionResult}) {
       {returnTitleKey && (
         <Button title={t(returnTitleKey)} onPress={navigation.goBack} />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           className="flex-auto"
           variant="secondary"
@@ -54,7 +54,7 @@ export function AnswerFooter({answers, onCustomerLeft}: AnswerFooterProps) {
   const {t} = useTranslation();
   const isQuestion = answers.length > 1;
   return (
-    <View className="flex-row gap-2">
+    <Columns>
       {onCustomerLeft && !isQuestion && (
         <Button
           className="flex-1"
@@ -71,6 +71,6 @@ export function AnswerFooter({answers, onCustomerLeft}: AnswerFooterProps) {
           {...answer}
         />
       ))}
-    </View>
+    </Columns>
   );
 }
