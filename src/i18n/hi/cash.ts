@@ -35,7 +35,8 @@ export const cash: typeof english = {
     },
     recover_cash: {
       title: '{{amount}} वापस लें',
-      message: 'आपके नकद देने के बाद नतीजा बदल गया। ग्राहक को यह आपको लौटाना है।',
+      message:
+        'आपके नकद देने के बाद नतीजा बदल गया। यह रकम आपको ग्राहक से वापस लेनी है।',
     },
     wait_for_result: {
       title: 'रुकें',
@@ -65,7 +66,7 @@ export const cash: typeof english = {
     },
   },
   headlines: {
-    give_cash: 'इस ग्राहक को {{amount}} देने हैं',
+    give_cash: 'इस ग्राहक को आपसे {{amount}} मिलने हैं',
     withhold_cash: '{{amount}} की निकासी नहीं हुई। नकद न दें',
     wait_to_give: '{{amount}} अभी लंबित है',
     collect_cash: 'ग्राहक से {{amount}} लें',

@@ -78,7 +78,7 @@ export const reports: typeof english = {
       withdrawals: 'लंबित निकासी ({{total}})',
     },
     notes: {
-      owed_paise: 'ग्राहकों को {{amount}} देने बाकी हैं।',
+      owed_paise: 'ग्राहकों को आपसे {{amount}} मिलने बाकी हैं।',
       owed_by_customers_paise: 'ग्राहकों से {{amount}} वापस लें।',
       unknown_cash_paise:
         '{{amount}} अभी गिने नहीं गए। अधूरे लेन-देन खोलकर बताएँ कि नकद लिया-दिया या नहीं।',
