@@ -29,7 +29,7 @@ export function BalanceHeader() {
       </QueryView>
       <WalletNotices />
       <OwedDuesRows />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           className="flex-auto"
           title={t('wallet.topup.title')}
