@@ -1,3 +1,5 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
 import {
   type BillHistory,
   DAY_MS,
@@ -142,6 +144,21 @@ async function consumeFetch(
     fetch_reference: bill.fetch_reference,
   });
   return bill;
+}
+
+/** For `Commit.preload`, ahead of `reserveBillPayment`. */
+export function listReservationRefs(
+  db: Firestore,
+  accountId: string,
+  bill: StoredBill | null,
+): {path: string}[] {
+  const accountRef = billAccountsCollection(db).doc(accountId);
+  if (!bill) return [accountRef];
+  return [
+    accountRef,
+    fetchedBillsCollection(db).doc(bill.id),
+    billClaimsCollection(db).doc(bill.claim_id),
+  ];
 }
 
 interface BillReservation {

@@ -1,3 +1,4 @@
+import {billConfirmationsCollection} from '@server/db/bills.collections';
 import type {ServiceModule} from '@server/money/payments/service-module';
 import type {BillsPartner} from '@server/partners/bills.partner';
 import {toStatusQuery} from '@server/partners/money.partner';
@@ -11,5 +12,6 @@ export const billService: ServiceModule<BillsPartner> = {
       ...toStatusQuery(transaction, deadline),
       fetchReference: transaction.fetch_reference ?? null,
     }),
+  listPreloadRefs: (db, id) => [billConfirmationsCollection(db).doc(id)],
   onSettled: queueConfirmation,
 };

@@ -21,7 +21,7 @@ import {
 import {requirePartner} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';
-import {reserveBillPayment} from './attempts';
+import {listReservationRefs, reserveBillPayment} from './attempts';
 import {createConfirmation} from './confirmations';
 
 /** The caller's own unexpired fetch of the account with `accountDigest`. */
@@ -71,6 +71,7 @@ export async function prepareBillOrder(
       customer_name: bill?.customer_name ?? undefined,
       bill_number: bill?.bill_number ?? undefined,
     },
+    preloadRefs: listReservationRefs(context.db, accountId, bill),
     onReserve: async (commit, transaction) => {
       await reserveBillPayment(commit, transaction, {
         accountId,

@@ -26,5 +26,6 @@ async function syncPanApplication(
 
 export const panService: ServiceModule<PanPartner> = {
   selectPartner: partners => partners.pan,
+  listPreloadRefs: (db, id) => [panApplicationsCollection(db).doc(id)],
   onSettled: syncPanApplication,
 };

@@ -1,3 +1,5 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
 import type {Service, Transaction} from '@contract';
 import type {ServerDependencies} from '@server/core/dependencies';
 import type {Commit} from '@server/db/commit';
@@ -20,6 +22,8 @@ export interface ServiceModule<Partner extends MoneyPartner = MoneyPartner> {
     transaction: Transaction,
     deadline: Deadline,
   ): Promise<PartnerOutcome>;
+  /** The documents that `onSettled` reads, so that they share the commit's first round trip. */
+  listPreloadRefs?(db: Firestore, transactionId: string): {path: string}[];
   /** Runs in each commit that changes the outcome, to move the feature's own records with it. */
   onSettled?(commit: Commit, transaction: Transaction): Promise<void>;
 }

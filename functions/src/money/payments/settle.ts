@@ -61,19 +61,21 @@ function getItemShare(transaction: Transaction): WalletItemShare {
 export async function settleTransaction(
   {partners, services}: EngineDependencies,
   commit: Commit,
-  {id, user_id}: Pick<Transaction, 'id' | 'user_id'>,
+  transaction: Pick<Transaction, 'id' | 'user_id' | 'service'>,
   response: PartnerResponse,
 ): Promise<Transaction> {
+  const {id, user_id} = transaction;
+  const service = services[transaction.service];
   const ref = transactionsCollection(commit.db).doc(id);
   await commit.preload(
     ref,
     transactionTermsCollection(commit.db).doc(id),
     getWalletPath(commit.db, user_id),
     getBusinessSettingsRef(commit.db),
+    ...(service.listPreloadRefs?.(commit.db, id) ?? []),
   );
   const wallet = await readWallet(commit, user_id);
   const stored = await commit.getExisting(ref);
-  const service = services[stored.service];
   const partner_id =
     stored.partner_id ??
     findTransactionPartner(partners, service, stored)?.id ??
