@@ -15,15 +15,22 @@ const agentVerificationsCollection = defineCollection<Expiring & {day: string}>(
   'agentVerifications',
 );
 
-export async function needsAgentFingerprint(
-  {db, clock, caller}: CallContext,
-  steps: PartnerSteps,
-): Promise<boolean> {
-  if (!steps.agent_daily_fingerprint) return false;
+export async function isAgentVerifiedToday({
+  db,
+  clock,
+  caller,
+}: CallContext): Promise<boolean> {
   const verification = (
     await agentVerificationsCollection(db).doc(caller.id).get()
   ).data();
-  return verification?.day !== istDay(clock.now());
+  return verification?.day === istDay(clock.now());
+}
+
+export function needsAgentFingerprint(
+  steps: PartnerSteps,
+  isAgentVerified: boolean,
+): boolean {
+  return steps.agent_daily_fingerprint && !isAgentVerified;
 }
 
 export const verifyAgentFingerprint: Handler<'verifyAgentFingerprint'> = async (

@@ -7,6 +7,7 @@ import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
 import {aepsTxn} from './aeps-txn';
 import {
+  isAgentVerifiedToday,
   needsAgentFingerprint,
   verifyAgentFingerprint,
 } from './agent-fingerprint';
@@ -22,11 +23,15 @@ export const aepsHandlers: Handlers<typeof aepsCalls> = {
     const steps = await requirePartner(
       context.partners.banking,
     ).getRequiredSteps(context.caller.id);
+    const [needsApproval, isAgentVerified] = await Promise.all([
+      needsAepsApproval(context),
+      isAgentVerifiedToday(context),
+    ]);
     return {
       banks,
       steps,
-      needs_approval: await needsAepsApproval(context),
-      needs_agent_fingerprint: await needsAgentFingerprint(context, steps),
+      needs_approval: needsApproval,
+      needs_agent_fingerprint: needsAgentFingerprint(steps, isAgentVerified),
     };
   },
 

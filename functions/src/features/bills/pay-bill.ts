@@ -5,7 +5,7 @@ import {
   createBillAmountSchema,
   type ParsedInput,
 } from '@contract';
-import type {CallContext, Handler} from '@server/access/handlers';
+import type {CallContext, PrefetchingHandler} from '@server/access/handlers';
 import {type SaveMode, savePaidAccount} from '@server/access/saved-accounts';
 import {encryptText} from '@server/core/encryption';
 import {parseInput} from '@server/core/parse-input';
@@ -18,6 +18,10 @@ import {
   executeTransaction,
   type SubmittableOrder,
 } from '@server/money/payments/execute';
+import {
+  fetchServiceTerms,
+  type ServiceTerms,
+} from '@server/money/payments/service-terms';
 import {requirePartner} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';
@@ -104,18 +108,27 @@ export async function prepareBillOrder(
   };
 }
 
-export const payBill: Handler<'payBill'> = async (context, input) => {
-  const transaction = await executeTransaction(context, {
-    service: 'bill',
-    clientRef: input.client_ref,
-    businessFields: [
-      input.biller_id,
-      input.values,
-      input.bill_id ?? null,
-      input.amount_paise,
-    ],
-    prepareOrder: () =>
-      prepareBillOrder(context, input, input.save_account ? 'create' : 'none'),
-  });
-  return {transaction};
+export const payBill: PrefetchingHandler<'payBill', ServiceTerms> = {
+  prefetch: ({db}) => fetchServiceTerms(db, 'bill'),
+
+  async handle(context, input, terms) {
+    const transaction = await executeTransaction(context, {
+      service: 'bill',
+      clientRef: input.client_ref,
+      businessFields: [
+        input.biller_id,
+        input.values,
+        input.bill_id ?? null,
+        input.amount_paise,
+      ],
+      terms,
+      prepareOrder: () =>
+        prepareBillOrder(
+          context,
+          input,
+          input.save_account ? 'create' : 'none',
+        ),
+    });
+    return {transaction};
+  },
 };

@@ -1,6 +1,10 @@
-import type {Handler} from '@server/access/handlers';
+import type {Handler, PrefetchingHandler} from '@server/access/handlers';
 import {runWithSavedDetails} from '@server/access/saved-accounts';
 import {executeTransaction} from '@server/money/payments/execute';
+import {
+  fetchServiceTerms,
+  type ServiceTerms,
+} from '@server/money/payments/service-terms';
 
 import {resolveAccount} from './account';
 import {fetchAccountBill} from './fetch-bill';
@@ -22,19 +26,24 @@ export const fetchSavedBill: Handler<'fetchSavedBill'> = (
     return {payable: result.bill ? {biller, ...result} : null};
   });
 
-export const paySavedBill: Handler<'paySavedBill'> = async (context, input) => {
-  const transaction = await executeTransaction(context, {
-    service: 'bill',
-    clientRef: input.client_ref,
-    businessFields: [
-      input.account_id,
-      input.bill_id ?? null,
-      input.amount_paise,
-    ],
-    prepareOrder: () =>
-      runWithSavedDetails(context, 'bill', input.account_id, details =>
-        prepareBillOrder(context, {...input, ...details}, 'refresh'),
-      ),
-  });
-  return {transaction};
+export const paySavedBill: PrefetchingHandler<'paySavedBill', ServiceTerms> = {
+  prefetch: ({db}) => fetchServiceTerms(db, 'bill'),
+
+  async handle(context, input, terms) {
+    const transaction = await executeTransaction(context, {
+      service: 'bill',
+      clientRef: input.client_ref,
+      businessFields: [
+        input.account_id,
+        input.bill_id ?? null,
+        input.amount_paise,
+      ],
+      terms,
+      prepareOrder: () =>
+        runWithSavedDetails(context, 'bill', input.account_id, details =>
+          prepareBillOrder(context, {...input, ...details}, 'refresh'),
+        ),
+    });
+    return {transaction};
+  },
 };

@@ -6,11 +6,14 @@ import {
   type ParsedInput,
   type Transaction,
 } from '@contract';
-import type {Handler} from '@server/access/handlers';
+import type {PrefetchingHandler} from '@server/access/handlers';
 import {Refusal} from '@server/core/refusal';
 import {panApplicationsCollection} from '@server/db/pan.collections';
-import {fetchBusinessSettings} from '@server/db/settings';
 import {executeTransaction} from '@server/money/payments/execute';
+import {
+  fetchServiceTerms,
+  type ServiceTerms,
+} from '@server/money/payments/service-terms';
 import {requirePartner} from '@server/partners/lookup';
 
 function buildApplication(
@@ -34,36 +37,41 @@ function buildApplication(
   };
 }
 
-export const submitPan: Handler<'submitPan'> = async (context, input) => {
-  const {kind, applicant, documents} = input;
-  const {aadhaar, ...details} = applicant;
-  const correction = input.kind === 'correction' ? input.correction : null;
+export const submitPan: PrefetchingHandler<'submitPan', ServiceTerms> = {
+  prefetch: ({db}) => fetchServiceTerms(db, 'pan'),
 
-  const transaction = await executeTransaction(context, {
-    service: 'pan',
-    clientRef: input.client_ref,
-    businessFields: [details, aadhaar.slice(-4), correction, input.fee_paise],
-    async prepareOrder() {
-      const agency = requirePartner(context.partners.pan);
-      const {pan_fee_paise} = await fetchBusinessSettings(context.db);
-      if (input.fee_paise !== pan_fee_paise)
-        throw new Refusal('pan_fee_changed', {fee_paise: pan_fee_paise});
-      return {
-        amountPaise: pan_fee_paise,
-        customerNumber: aadhaar,
-        payload: {
-          applicant_name: formatApplicantName(applicant),
-          pan_form: PAN_FORM_NAMES[kind],
-        },
-        onReserve: (commit, reserved) =>
-          commit.set(
-            panApplicationsCollection(commit.db).doc(reserved.id),
-            buildApplication(reserved, input),
-          ),
-        submit: request =>
-          agency.submit({...request, applicant, correction, documents}),
-      };
-    },
-  });
-  return {transaction};
+  async handle(context, input, terms) {
+    const {kind, applicant, documents} = input;
+    const {aadhaar, ...details} = applicant;
+    const correction = input.kind === 'correction' ? input.correction : null;
+
+    const transaction = await executeTransaction(context, {
+      service: 'pan',
+      clientRef: input.client_ref,
+      businessFields: [details, aadhaar.slice(-4), correction, input.fee_paise],
+      terms,
+      async prepareOrder() {
+        const agency = requirePartner(context.partners.pan);
+        const {pan_fee_paise} = terms.settings;
+        if (input.fee_paise !== pan_fee_paise)
+          throw new Refusal('pan_fee_changed', {fee_paise: pan_fee_paise});
+        return {
+          amountPaise: pan_fee_paise,
+          customerNumber: aadhaar,
+          payload: {
+            applicant_name: formatApplicantName(applicant),
+            pan_form: PAN_FORM_NAMES[kind],
+          },
+          onReserve: (commit, reserved) =>
+            commit.set(
+              panApplicationsCollection(commit.db).doc(reserved.id),
+              buildApplication(reserved, input),
+            ),
+          submit: request =>
+            agency.submit({...request, applicant, correction, documents}),
+        };
+      },
+    });
+    return {transaction};
+  },
 };

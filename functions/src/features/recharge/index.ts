@@ -1,7 +1,15 @@
 import {rechargeAmountSchema, type rechargeCalls} from '@contract';
-import type {Handler, Handlers} from '@server/access/handlers';
+import type {
+  Handler,
+  Handlers,
+  PrefetchingHandler,
+} from '@server/access/handlers';
 import {runWithSavedDetails} from '@server/access/saved-accounts';
 import {executeTransaction} from '@server/money/payments/execute';
+import {
+  fetchServiceTerms,
+  type ServiceTerms,
+} from '@server/money/payments/service-terms';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 
@@ -25,6 +33,56 @@ const listRechargePlans: Handler<'listRechargePlans'> = async (
   return {plans: payablePlans.slice(0, MAX_PLAN_COUNT)};
 };
 
+const recharge: PrefetchingHandler<'recharge', ServiceTerms> = {
+  prefetch: ({db}, {service}) => fetchServiceTerms(db, service),
+
+  async handle(context, input, terms) {
+    const transaction = await executeTransaction(context, {
+      service: input.service,
+      clientRef: input.client_ref,
+      businessFields: [
+        input.number,
+        input.operator_id,
+        input.circle_id ?? null,
+        input.amount_paise,
+      ],
+      terms,
+      prepareOrder: () =>
+        prepareRechargeOrder(
+          context,
+          input,
+          input.save_account ? 'create' : 'none',
+        ),
+    });
+    return {transaction};
+  },
+};
+
+const rechargeSavedAccount: PrefetchingHandler<
+  'rechargeSavedAccount',
+  ServiceTerms
+> = {
+  prefetch: ({db}, {service}) => fetchServiceTerms(db, service),
+
+  async handle(
+    context,
+    {service, account_id, client_ref, amount_paise},
+    terms,
+  ) {
+    const transaction = await executeTransaction(context, {
+      service,
+      clientRef: client_ref,
+      businessFields: [account_id, amount_paise],
+      terms,
+      prepareOrder: () =>
+        runWithSavedDetails(context, service, account_id, details =>
+          prepareRechargeOrder(context, {...details, amount_paise}, 'refresh'),
+        ),
+    });
+    return {transaction};
+  },
+};
+
 export const rechargeHandlers: Handlers<typeof rechargeCalls> = {
   getRechargeCatalogue,
 
@@ -43,39 +101,6 @@ export const rechargeHandlers: Handlers<typeof rechargeCalls> = {
       listRechargePlans(context, details),
     ),
 
-  async recharge(context, input) {
-    const transaction = await executeTransaction(context, {
-      service: input.service,
-      clientRef: input.client_ref,
-      businessFields: [
-        input.number,
-        input.operator_id,
-        input.circle_id ?? null,
-        input.amount_paise,
-      ],
-      prepareOrder: () =>
-        prepareRechargeOrder(
-          context,
-          input,
-          input.save_account ? 'create' : 'none',
-        ),
-    });
-    return {transaction};
-  },
-
-  async rechargeSavedAccount(
-    context,
-    {service, account_id, client_ref, amount_paise},
-  ) {
-    const transaction = await executeTransaction(context, {
-      service,
-      clientRef: client_ref,
-      businessFields: [account_id, amount_paise],
-      prepareOrder: () =>
-        runWithSavedDetails(context, service, account_id, details =>
-          prepareRechargeOrder(context, {...details, amount_paise}, 'refresh'),
-        ),
-    });
-    return {transaction};
-  },
+  recharge,
+  rechargeSavedAccount,
 };

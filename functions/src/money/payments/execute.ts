@@ -53,11 +53,12 @@ async function reserveOrFindExisting(
 ): Promise<{transaction: Transaction; order: SubmittableOrder | null}> {
   const {db} = context;
   try {
-    const [order, {isPaused, slabs}] = await Promise.all([
+    const [order, {settings, slabs}] = await Promise.all([
       request.prepareOrder(),
       request.terms ?? fetchServiceTerms(db, key.service),
     ]);
-    if (isPaused) throw new Refusal('service_paused');
+    if (settings.paused_services.includes(key.service))
+      throw new Refusal('service_paused');
     const partner = requirePartner(findCurrentPartner(context, key.service));
     const {transaction, isNew} = await reserveTransaction(
       context,

@@ -1,12 +1,12 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
-import type {FullSlab, Service} from '@contract';
+import type {BusinessSettings, FullSlab, Service} from '@contract';
 import {fetchBusinessSettings} from '@server/db/settings';
 import {fetchFullSlabs} from '@server/db/slabs';
 
-/** What an admin has set for one service. */
+/** The business settings, and the slabs of one service. */
 export interface ServiceTerms {
-  isPaused: boolean;
+  settings: BusinessSettings;
   slabs: FullSlab[];
 }
 
@@ -18,5 +18,5 @@ export async function fetchServiceTerms(
     fetchBusinessSettings(db),
     fetchFullSlabs(db, service),
   ]);
-  return {isPaused: settings.paused_services.includes(service), slabs};
+  return {settings, slabs};
 }
