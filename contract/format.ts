@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
 import {getLabels, type Language} from './locales';
-import {IST_OFFSET_MS} from './time';
+import {getIstDayStart, isDayPeriod, IST_OFFSET_MS} from './time';
 
 dayjs.extend(utc);
 
@@ -28,6 +28,18 @@ export function formatIst(
     .utc(epochMs + IST_OFFSET_MS)
     .locale(`${language}-in`, {months, monthsShort: shortMonths})
     .format(DATE_PATTERNS[style]);
+}
+
+/** Formats `day` (`YYYY-MM-DD`) as `9 Mar 2027`. */
+export function formatDay(day: string, language: Language): string {
+  return formatIst(getIstDayStart(day), 'date', language);
+}
+
+/** Formats an IST day as `9 Mar 2027`, and a month as `March 2027`. */
+export function formatPeriod(period: string, language: Language): string {
+  return isDayPeriod(period)
+    ? formatDay(period, language)
+    : formatIst(getIstDayStart(`${period}-01`), 'month', language);
 }
 
 /** Formats with Indian digit grouping, and with ASCII digits in every language: `1,00,000`. */

@@ -13,7 +13,7 @@ export function istDay(epochMs: number): string {
 
 /** The IST calendar month (`YYYY-MM`) that contains `epochMs`. */
 export function getIstMonth(epochMs: number): string {
-  return istDay(epochMs).slice(0, 7);
+  return getMonth(istDay(epochMs));
 }
 
 /** Epoch milliseconds of 00:00 IST on `day` (`YYYY-MM-DD`). */
@@ -24,4 +24,14 @@ export function getIstDayStart(day: string): number {
 /** The day that is `dayCount` days after `day`; negative counts go back. */
 export function addDays(day: string, dayCount: number): string {
   return istDay(getIstDayStart(day) + dayCount * DAY_MS);
+}
+
+/** A period is an IST day (`YYYY-MM-DD`) or month (`YYYY-MM`). */
+export function isDayPeriod(period: string): boolean {
+  return period.length === 'YYYY-MM-DD'.length;
+}
+
+/** The month (`YYYY-MM`) that contains `period`. */
+export function getMonth(period: string): string {
+  return period.slice(0, 'YYYY-MM'.length);
 }

@@ -2,12 +2,11 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
-import {formatIst} from '../format';
+import {formatDay} from '../format';
 import {daySchema, documentIdSchema} from '../input/identifiers';
 import {type Language, LANGUAGES} from '../locales';
 import type {WalletMovements} from '../records/totals';
 import {SERVICES} from '../services';
-import {getIstDayStart} from '../time';
 
 /** The most transactions that one statement holds, by format. */
 export const MAX_STATEMENT_ROWS = {CSV: 50_000, PDF: 2000} as const;
@@ -21,7 +20,7 @@ export interface DayRange {
 /** `1 Mar 2027 – 9 Mar 2027`, or one date for a range of one day. */
 export function formatDayRange(range: DayRange, language: Language): string {
   return [...new Set([range.from_day, range.to_day])]
-    .map(day => formatIst(getIstDayStart(day), 'date', language))
+    .map(day => formatDay(day, language))
     .join(' – ');
 }
 

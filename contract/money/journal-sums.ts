@@ -1,4 +1,5 @@
 import type {AccountTotals, JournalTotals} from '../records/journal';
+import {getMonth} from '../time';
 
 /** One account's sums for one cause. */
 export interface TotalsRow extends AccountTotals {
@@ -65,7 +66,7 @@ export interface MonthTotals {
 
 /** The first and last `period` that a day of the month of `period` can have, for a range query. */
 export function getMonthBounds(period: string): [first: string, last: string] {
-  const month = period.slice(0, 7);
+  const month = getMonth(period);
   return [`${month}-01`, `${month}-31`];
 }
 

@@ -42,10 +42,6 @@ export interface RetailerEarnings extends EarningsSums {
 
 export type ServiceEarnings = EarningsSums & {id: Service};
 
-export function isDayPeriod(period: string): boolean {
-  return period.length === 'YYYY-MM-DD'.length;
-}
-
 export function getEarningsTotalsId(userId: string, period: string): string {
   return `${userId}_${period}`;
 }

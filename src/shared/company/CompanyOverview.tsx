@@ -1,19 +1,21 @@
 import {useTranslation} from 'react-i18next';
 
 import {
+  formatPeriod,
   formatRupees,
   getMarginPaise,
+  getMonth,
   getVolumePaise,
+  isDayPeriod,
   type JournalTotals,
   listPeriodRows,
 } from '@contract';
 import {VolumeChart} from '@shared/charts/VolumeChart';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {listDays} from '@shared/periods/day-ranges';
+import {getLatestDay} from '@shared/periods/periods';
 import {useToday} from '@shared/periods/useToday';
 import {useLanguage} from '@store/preferences.store';
-
-import {formatPeriod, getLatestDay, getMonth, isMonth} from './periods';
 
 interface CompanyOverviewProps {
   /** The totals of each day in the month of `period`. */
@@ -37,9 +39,9 @@ export function CompanyOverview({days, period}: CompanyOverviewProps) {
       value: formatRupees(getMarginPaise(listPeriodRows(days, today))),
     });
 
-  const chartDays = isMonth(period)
-    ? listDays({from_day: `${period}-01`, to_day: getLatestDay(period, today)})
-    : [];
+  const chartDays = isDayPeriod(period)
+    ? []
+    : listDays({from_day: `${period}-01`, to_day: getLatestDay(period, today)});
   const points = chartDays.map(day => ({
     label: formatPeriod(day, language),
     amountPaise: getVolumePaise(listPeriodRows(days, day)),

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Text, Touchable} from '@components/ui';
-import {formatIst, getIstDayStart} from '@contract';
+import {formatDay} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {useLanguage} from '@store/preferences.store';
 import {colors} from '@theme/tokens';
@@ -21,7 +21,7 @@ export function DayButton({label, day, maxDay, onChange}: DayButtonProps) {
   const {t} = useTranslation();
   const {DayPicker} = useDevices().views;
   const [isOpen, setIsOpen] = useState(false);
-  const date = formatIst(getIstDayStart(day), 'date', useLanguage());
+  const date = formatDay(day, useLanguage());
   return (
     <View className="flex-1">
       <Touchable

@@ -4,6 +4,7 @@ import {
   type DayRange,
   getFinancialYear,
   getIstDayStart,
+  getMonth,
 } from '@contract';
 
 /** Bounds the documents that one report reads. */
@@ -19,7 +20,7 @@ export const RANGE_PRESETS = [
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
 export function getMonthStartDay(day: string): string {
-  return `${day.slice(0, 7)}-01`;
+  return `${getMonth(day)}-01`;
 }
 
 function getFinancialYearStartDay(day: string): string {

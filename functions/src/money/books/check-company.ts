@@ -4,6 +4,7 @@ import {
   ALL_TIME_TOTALS_ID,
   type BooksCheckScope,
   type BooksViolation,
+  getMonth,
   listPeriodRows,
   listTotalsRows,
   sumRows,
@@ -98,7 +99,7 @@ async function checkSumsOfDays(snapshot: Snapshot): Promise<BooksViolation[]> {
     snapshot.get(allTimeRef),
   ]);
   const monthIds = new Set(
-    [...days, ...months].map(({period}) => period.slice(0, 7)),
+    [...days, ...months].map(({period}) => getMonth(period)),
   );
   return [
     ...[...monthIds].flatMap(month =>

@@ -3,6 +3,7 @@ import {
   type AuditDetails,
   type CommissionSlab,
   formatIst,
+  formatPeriod,
   formatRupees,
   type FullSlab,
   getPreviousValues,
@@ -12,7 +13,6 @@ import {
 } from '@contract';
 import {i18n} from '@i18n/i18n';
 import {formatWalletChange} from '@shared/business/format-wallet-change';
-import {formatPeriod} from '@shared/company/periods';
 
 import {describeSlabRows} from './describe-slab-rates';
 

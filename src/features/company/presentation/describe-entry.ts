@@ -1,6 +1,10 @@
-import type {CompanyEntry, Language, ReceiptRow} from '@contract';
+import {
+  type CompanyEntry,
+  formatPeriod,
+  type Language,
+  type ReceiptRow,
+} from '@contract';
 import {i18n} from '@i18n/i18n';
-import {formatPeriod} from '@shared/company/periods';
 
 import {describeAmount} from './describe-figures';
 

@@ -2,13 +2,13 @@ import type {TFunction} from 'i18next';
 
 import {
   formatApplicantName,
+  formatDay,
   getLabels,
   type Language,
   type ReceiptRow,
 } from '@contract';
 
 import type {InputStep, PanTextField, ParsedPanForm} from '../domain/pan-form';
-import {formatBirthDate} from './format-birth-date';
 
 interface ReviewSection {
   step: InputStep;
@@ -30,7 +30,7 @@ export function listReviewSections(
       step: 'identity',
       rows: [
         {label: t('common.fields.name'), value: formatApplicantName(applicant)},
-        buildRow('birth_date', formatBirthDate(applicant.birth_date, language)),
+        buildRow('birth_date', formatDay(applicant.birth_date, language)),
         buildRow('gender', t(`pan.genders.${applicant.gender}`)),
       ],
     },

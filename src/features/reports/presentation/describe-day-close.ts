@@ -2,9 +2,9 @@ import type {TFunction} from 'i18next';
 
 import {
   type DayClose,
+  formatDay,
   formatIst,
   formatRupees,
-  getIstDayStart,
   istDay,
   type Language,
   type ReceiptDescription,
@@ -114,7 +114,7 @@ export function describeDayClose(
   language: Language,
 ): ReceiptDescription {
   const t = getTranslator(language);
-  const date = formatIst(getIstDayStart(dayClose.day), 'date', language);
+  const date = formatDay(dayClose.day, language);
   const generatedAtRow = {
     label: t('reports.dayClose.asOf'),
     value: formatIst(dayClose.generated_at, 'shortDateTime', language),

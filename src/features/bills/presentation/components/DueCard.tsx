@@ -4,9 +4,8 @@ import {Banner} from '@components/ui';
 import {
   type BillHistory,
   type FetchedBill,
-  formatIst,
+  formatDay,
   formatRupees,
-  getIstDayStart,
   istDay,
   MINUTE_MS,
   sumBillPayments,
@@ -28,8 +27,7 @@ export function DueCard({
   const {t} = useTranslation();
   const language = useLanguage();
   const today = istDay(useNow(MINUTE_MS));
-  const dueDate =
-    bill.due_date && formatIst(getIstDayStart(bill.due_date), 'date', language);
+  const dueDate = bill.due_date && formatDay(bill.due_date, language);
   const rows = [
     {label: t('bills.customer'), value: bill.customer_name},
     {label: t('bills.dueDate'), value: dueDate},

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import {
   type BalanceComparison,
+  formatPeriod,
   formatRupees,
   type PartnerComparison,
 } from '@contract';
-import {formatPeriod} from '@shared/company/periods';
 import {useLanguage} from '@store/preferences.store';
 
 import {describeAmount} from '../describe-figures';

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '@components/ui';
-import {type CompanyEntry, formatRupees} from '@contract';
-import {formatPeriod} from '@shared/company/periods';
+import {type CompanyEntry, formatPeriod, formatRupees} from '@contract';
 import {useLanguage} from '@store/preferences.store';
 
 interface EntryRowProps {

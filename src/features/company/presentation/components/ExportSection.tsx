@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
 import {ListRow, Section, Sheet, Text} from '@components/ui';
-import {COMPANY_EXPORTS, type CompanyExport} from '@contract';
-import {formatPeriod} from '@shared/company/periods';
+import {COMPANY_EXPORTS, type CompanyExport, formatPeriod} from '@contract';
 import {DocumentButtons} from '@shared/documents/DocumentButtons';
 import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';

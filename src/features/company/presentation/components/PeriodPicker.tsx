@@ -5,14 +5,9 @@ import {View} from 'react-native';
 
 import {Tabs} from '@components/filters';
 import {IconButton, Text} from '@components/ui';
-import {
-  formatPeriod,
-  getLatestDay,
-  getMonth,
-  isMonth,
-  shiftPeriod,
-} from '@shared/company/periods';
+import {formatPeriod, getMonth, isDayPeriod} from '@contract';
 import {DayButton} from '@shared/periods/DayButton';
+import {getLatestDay, shiftPeriod} from '@shared/periods/periods';
 import {useLanguage} from '@store/preferences.store';
 
 const LENGTHS = ['month', 'day'] as const;
@@ -26,7 +21,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({period, today, onChange}: PeriodPickerProps) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const length = isMonth(period) ? 'month' : 'day';
+  const length = isDayPeriod(period) ? 'day' : 'month';
   const changeLength = (nextLength: typeof length) => {
     if (nextLength === length) return;
     onChange(

@@ -2,9 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button, Section, Skeleton} from '@components/ui';
-import {listClosingRows, listPeriodRows, type MonthTotals} from '@contract';
+import {
+  formatPeriod,
+  getMonth,
+  listClosingRows,
+  listPeriodRows,
+  type MonthTotals,
+} from '@contract';
 import {CompanyOverview} from '@shared/company/CompanyOverview';
-import {formatPeriod, getMonth} from '@shared/company/periods';
 import {AppScreen} from '@shared/layout/AppScreen';
 import {QueryView} from '@shared/layout/QueryView';
 import {useToday} from '@shared/periods/useToday';

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveList} from '@api/useLive';
 import {Section, Skeleton} from '@components/ui';
+import {getMonth} from '@contract';
 import {getJournalDaysSource} from '@shared/company/company.sources';
 import {CompanyOverview} from '@shared/company/CompanyOverview';
-import {getMonth} from '@shared/company/periods';
 import {QueryView} from '@shared/layout/QueryView';
 import {useToday} from '@shared/periods/useToday';
 import {useAppNavigation} from '@shared/routes';

@@ -1,11 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  formatIst,
-  formatRupees,
-  getIstDayStart,
-  type UserProfile,
-} from '@contract';
+import {formatDay, formatRupees, type UserProfile} from '@contract';
 import {useAppNavigation} from '@shared/routes';
 import {UserRow} from '@shared/users/UserRow';
 import {useLanguage} from '@store/preferences.store';
@@ -27,7 +22,7 @@ export function RetailerRow({
   const {balancePaise, volumePaise} = useRetailerFigures(user.id);
   const activity = isInactive
     ? t('earnings.inactiveSince', {
-        date: formatIst(getIstDayStart(user.last_active_day), 'date', language),
+        date: formatDay(user.last_active_day, language),
       })
     : t('earnings.monthVolume', {amount: formatKnownRupees(volumePaise)});
   return (

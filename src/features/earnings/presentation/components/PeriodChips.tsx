@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ChipGroup} from '@components/filters';
-import {formatIst, getIstDayStart, isDayPeriod} from '@contract';
+import {formatPeriod, isDayPeriod} from '@contract';
 import {useLanguage} from '@store/preferences.store';
 
 import {listEarningsPeriods} from '../../domain/periods';
@@ -20,7 +20,7 @@ export function PeriodChips({today, value, onChange}: PeriodChipsProps) {
       return t(period === today ? 'earnings.today' : 'earnings.yesterday');
     return today.startsWith(period)
       ? t('earnings.thisMonth')
-      : formatIst(getIstDayStart(`${period}-01`), 'month', language);
+      : formatPeriod(period, language);
   };
   return (
     <ChipGroup

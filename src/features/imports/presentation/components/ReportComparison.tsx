@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner, ListRow} from '@components/ui';
 import {
+  formatDay,
+  formatDayRange,
   formatIst,
   formatRupees,
   getDisplayStatus,
@@ -12,7 +14,6 @@ import {HeroCard} from '@shared/layout/HeroCard';
 import {useAppNavigation} from '@shared/routes';
 import {useLanguage} from '@store/preferences.store';
 
-import {formatDay, formatDayRange} from '../format-days';
 import type {TableFileState} from '../hooks/useTableFile';
 import {FileResultScreen} from './FileResultScreen';
 
@@ -97,7 +98,10 @@ export function ReportComparison({
         rows={[
           {
             label: t('imports.dates'),
-            value: formatDayRange(comparison, language),
+            value: formatDayRange(
+              {from_day: comparison.first_day, to_day: comparison.last_day},
+              language,
+            ),
           },
           {
             label: t('adminImports.report.rowCount'),

@@ -4,6 +4,7 @@ import {Banner, Card, DetailRows, ListRow, Text} from '@components/ui';
 import {
   type BankCredit,
   type DoubtfulTopup,
+  formatDay,
   formatIst,
   formatRupees,
   isAcceptableDoubt,
@@ -11,8 +12,6 @@ import {
 } from '@contract';
 import {useUser} from '@shared/users/useUser';
 import {useLanguage} from '@store/preferences.store';
-
-import {formatDay} from '../format-days';
 
 function useTopupTexts(topup: WaitingTopup) {
   const {t} = useTranslation();

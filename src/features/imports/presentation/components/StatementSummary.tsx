@@ -1,16 +1,24 @@
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@components/ui';
-import {type BankStatementTotals, formatRupees} from '@contract';
+import {
+  type BankStatementTotals,
+  formatDayRange,
+  formatRupees,
+} from '@contract';
 import {HeroCard} from '@shared/layout/HeroCard';
 import {useLanguage} from '@store/preferences.store';
-
-import {formatDayRange} from '../format-days';
 
 export function StatementSummary({totals}: {totals: BankStatementTotals}) {
   const {t} = useTranslation();
   const rows = [
-    {label: t('imports.dates'), value: formatDayRange(totals, useLanguage())},
+    {
+      label: t('imports.dates'),
+      value: formatDayRange(
+        {from_day: totals.first_day, to_day: totals.last_day},
+        useLanguage(),
+      ),
+    },
     {
       label: t('imports.bank.debits', {total: totals.debit_count}),
       value: formatRupees(totals.debit_paise),

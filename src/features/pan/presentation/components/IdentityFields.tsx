@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {ChipGroup} from '@components/filters';
 import {Field} from '@components/form';
-import {birthDateSchema, PAN_GENDERS} from '@contract';
+import {birthDateSchema, formatDay, PAN_GENDERS} from '@contract';
 import {describeFieldError} from '@i18n/messages';
 import {useLanguage} from '@store/preferences.store';
 
-import {formatBirthDate} from '../format-birth-date';
 import {PanField, type StepFieldsProps} from './PanField';
 
 export function IdentityFields({form}: StepFieldsProps) {
@@ -42,11 +41,7 @@ export function IdentityFields({form}: StepFieldsProps) {
         form={form}
         name="birth_date"
         kind="digits"
-        hint={
-          birthDay
-            ? formatBirthDate(birthDay, language)
-            : t('pan.birthDateHint')
-        }
+        hint={birthDay ? formatDay(birthDay, language) : t('pan.birthDateHint')}
       />
       <Field
         label={t('pan.fields.gender')}

@@ -12,10 +12,9 @@ import {
 } from '@components/ui';
 import {
   formatFinancialYear,
-  formatIst,
+  formatPeriod,
   formatRupees,
   getFinancialYear,
-  getIstDayStart,
   getTaxYear,
   MINUTE_MS,
   sumTaxYear,
@@ -67,7 +66,7 @@ function MonthsSection({months}: Pick<TaxYear, 'months'>) {
       {entries.map(([month, sums]) => (
         <ListRow
           key={month}
-          title={formatIst(getIstDayStart(`${month}-01`), 'month', language)}
+          title={formatPeriod(month, language)}
           value={formatRupees(sums.commission_paise)}
           valueCaption={t('tax.taxAmount', {
             amount: formatRupees(sums.tax_paise),

@@ -4,9 +4,8 @@ import {callFunction} from '@api/call';
 import {refreshCallQuery} from '@api/useCall';
 import {
   type FinancialQuarter,
-  formatIst,
+  formatPeriod,
   formatRupees,
-  getIstDayStart,
   getIstMonth,
   listQuarterMonths,
   type TdsReport,
@@ -46,7 +45,7 @@ export function TdsSummary({quarter, report: {totals, rows}}: TdsSummaryProps) {
           {label: t('adminTax.panCount'), value: String(rows.length)},
         ]}
         rows={months.map((month, index) => ({
-          label: formatIst(getIstDayStart(`${month}-01`), 'month', language),
+          label: formatPeriod(month, language),
           value: formatRupees(totals.monthly_tax_paise[index] ?? 0),
         }))}
       />
