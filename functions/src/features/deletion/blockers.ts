@@ -11,11 +11,12 @@ import {
   payoutsCollection,
   topupsCollection,
 } from '@server/db/wallet.collections';
+import {fetchUnfinishedTransactions} from '@server/money/cash/unfinished-transactions';
 import {hasOpenDues} from '@server/money/dues';
 import {hasUnsettledEarnings} from '@server/money/earnings/unsettled-earnings';
 import {readWallet} from '@server/money/journal/wallet';
 
-import {listUnfinishedTransactions, mayOweCustomer} from './unfinished-cash';
+import {mayOweCustomer} from './unfinished-cash';
 
 /** The wallet is read before the queries, so its precondition detects an item that opens or settles meanwhile. */
 export async function listBlockers(
@@ -48,7 +49,7 @@ export async function listBlockers(
     debt_outstanding: wallet.debt_paise > 0,
     dues_outstanding: await hasOpenDues(commit, user.id),
     wallet_not_empty: wallet.balance_paise > 0,
-    cash_owed: (await listUnfinishedTransactions(db, user.id)).some(
+    cash_owed: (await fetchUnfinishedTransactions(db, user.id)).some(
       mayOweCustomer,
     ),
     items_pending:

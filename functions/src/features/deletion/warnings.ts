@@ -11,16 +11,17 @@ import {
   couponsCollection,
   payoutsCollection,
 } from '@server/db/wallet.collections';
+import {fetchUnfinishedTransactions} from '@server/money/cash/unfinished-transactions';
 
 import {fetchScheduledRecords} from './run-rechecks';
-import {listUnfinishedTransactions, mayOweCustomer} from './unfinished-cash';
+import {mayOweCustomer} from './unfinished-cash';
 
 export async function listWarnings(
   {db, clock}: ServerDependencies,
   userId: string,
 ): Promise<DeletionWarning[]> {
   const [transactions, applicationCount, payouts, coupons] = await Promise.all([
-    listUnfinishedTransactions(db, userId),
+    fetchUnfinishedTransactions(db, userId),
     countDocuments(
       panApplicationsCollection(db)
         .where('user_id', '==', userId)

@@ -1,5 +1,3 @@
-import type {Firestore} from 'firebase-admin/firestore';
-
 import {
   type CashState,
   getCashState,
@@ -11,22 +9,9 @@ import {
   type Transaction,
 } from '@contract';
 import type {Handler} from '@server/access/handlers';
-import {fetchAll} from '@server/db/collection';
-import {transactionsCollection} from '@server/db/collections';
 import {fetchDaySums} from '@server/money/cash/day-sums';
+import {fetchUnfinishedTransactions} from '@server/money/cash/unfinished-transactions';
 import {fetchBalanceBefore} from '@server/money/journal/ledger-history';
-
-function fetchUnfinished(
-  db: Firestore,
-  userId: string,
-): Promise<Transaction[]> {
-  return fetchAll(
-    transactionsCollection(db)
-      .where('user_id', '==', userId)
-      .where('needs_follow_up', '==', true)
-      .orderBy('created_at', 'desc'),
-  );
-}
 
 function summarizeUnfinished(unfinished: Transaction[]) {
   const filterByState = (state: CashState) =>
@@ -54,7 +39,9 @@ export const getDayClose: Handler<'getDayClose'> = async (
     await Promise.all([
       fetchBalanceBefore(db, caller.id, getIstDayStart(day)),
       fetchDaySums(db, caller.id, day),
-      day >= istDay(clock.now()) ? fetchUnfinished(db, caller.id) : [],
+      day >= istDay(clock.now())
+        ? fetchUnfinishedTransactions(db, caller.id)
+        : [],
     ]);
   return {
     day,
