@@ -10,14 +10,13 @@ import {requirePartner} from '@server/partners/lookup';
 import {resolveRequestOrigin} from '@server/partners/request-origin';
 import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 
-import {ensureBeneficiaryRegistered} from './beneficiary-registration';
 import {
   fetchPartyRecords,
   type PartyRecords,
   requireParties,
   toPartnerParties,
 } from './parties';
-import {assertPartnerAllowsTransfer} from './remitter-ekyc';
+import {prepareParties} from './prepare-parties';
 import {checkTransferOtp} from './transfer-otp';
 
 export const sendTransfer: PrefetchingHandler<
@@ -41,16 +40,11 @@ export const sendTransfer: PrefetchingHandler<
         const steps = await fetchStepsIfEnrolled(context, 'dmt');
         const origin = resolveRequestOrigin(context, steps, input);
         const storedParties = requireParties(partyRecords);
-        await assertPartnerAllowsTransfer(
-          context,
-          steps,
-          storedParties.remitter,
-          input.amount_paise,
-        );
-        const parties = await ensureBeneficiaryRegistered(
+        const parties = await prepareParties(
           context,
           steps,
           storedParties,
+          input.amount_paise,
         );
         const {partnerOtp, onReserve} = await checkTransferOtp(
           context,

@@ -13,14 +13,13 @@ import {toPartnerAgent} from '@server/partners/money.partner';
 import {fetchStepsIfEnrolled} from '@server/partners/required-steps';
 import type {TransferRequest} from '@server/partners/transfer.partner';
 
-import {ensureBeneficiaryRegistered} from './beneficiary-registration';
 import {
   fetchPartyRecords,
   requireParties,
   toPartnerParties,
   type TransferParties,
 } from './parties';
-import {assertPartnerAllowsTransfer} from './remitter-ekyc';
+import {prepareParties} from './prepare-parties';
 
 interface OtpCheck {
   /** An OTP that the partner issued, and checks itself. */
@@ -50,16 +49,11 @@ export const sendTransferOtp: Handler<'sendTransferOtp'> = async (
     await fetchPartyRecords(context, input.beneficiary_id),
   );
   const steps = await fetchStepsIfEnrolled(context, 'dmt');
-  await assertPartnerAllowsTransfer(
-    context,
-    steps,
-    storedParties.remitter,
-    input.amount_paise,
-  );
-  const parties = await ensureBeneficiaryRegistered(
+  const parties = await prepareParties(
     context,
     steps,
     storedParties,
+    input.amount_paise,
   );
   const sendPartnerOtp = transfers.sendTransferOtp?.bind(transfers);
   if (!sendPartnerOtp) {
