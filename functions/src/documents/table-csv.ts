@@ -9,9 +9,13 @@ export function formatDecimalRupees(amountPaise: number): string {
 /** Renders `rows` as a CSV file that Excel opens without altering a value. */
 export async function renderCsvFile(
   name: string,
-  rows: string[][],
+  rows: (string | number)[][],
 ): Promise<DocumentFile> {
-  const csv = await stringifyCsv(rows, {bom: true});
+  const csv = await stringifyCsv(rows, {
+    bom: true,
+    // A negative number is not a formula.
+    cast: {number: value => ({value: String(value), escape_formulas: false})},
+  });
   return {
     name,
     mime_type: 'text/csv',

@@ -14,7 +14,7 @@ import {
   earningsTotalsCollection,
   retailerEarningsCollection,
 } from '@server/db/earnings.collections';
-import {stringifyCsv} from '@server/documents/csv';
+import {renderCsvFile} from '@server/documents/table-csv';
 
 interface Table {
   /** The headers of the columns that come before the sums. */
@@ -62,31 +62,24 @@ async function fetchServiceTable(
   };
 }
 
-async function renderTable(
+function listCells(
   {headers, rows}: Table,
   language: Language,
-): Promise<string> {
+): (string | number)[][] {
   const labels = getLabels(language).statement;
   const totalRow = {
     cells: headers.map((_, index) => (index === 0 ? labels.total : '')),
     sums: sumEarnings(rows.map(({sums}) => sums)),
   };
-  return stringifyCsv(
-    [
-      [...headers, labels.transactionCount, labels.amount, labels.earnings],
-      ...[...rows, totalRow].map(({cells, sums}) => [
-        ...cells,
-        sums.count,
-        sums.volume_paise / 100,
-        sums.share_paise / 100,
-      ]),
-    ],
-    {
-      bom: true,
-      // A negative number is not a formula.
-      cast: {number: value => ({value: String(value), escape_formulas: false})},
-    },
-  );
+  return [
+    [...headers, labels.transactionCount, labels.amount, labels.earnings],
+    ...[...rows, totalRow].map(({cells, sums}) => [
+      ...cells,
+      sums.count,
+      sums.volume_paise / 100,
+      sums.share_paise / 100,
+    ]),
+  ];
 }
 
 export const getEarningsCsv: Handler<'getEarningsCsv'> = async (
@@ -95,13 +88,9 @@ export const getEarningsCsv: Handler<'getEarningsCsv'> = async (
 ) => {
   const fetchTable =
     group_by === 'retailer' ? fetchRetailerTable : fetchServiceTable;
-  const csv = await renderTable(
-    await fetchTable(db, caller.id, period, language),
-    language,
+  const table = await fetchTable(db, caller.id, period, language);
+  return renderCsvFile(
+    `earnings-by-${group_by}-${period}.csv`,
+    listCells(table, language),
   );
-  return {
-    name: `earnings-by-${group_by}-${period}.csv`,
-    mime_type: 'text/csv',
-    base64: Buffer.from(csv).toString('base64'),
-  };
 };
