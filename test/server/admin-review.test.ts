@@ -159,7 +159,7 @@ describe('an unanswered ₹1,000 transfer with a ₹10 charge and ₹3 commissio
       submit: async () => ({status: 'pending'}),
     };
     transaction = await executeTransaction(
-      {...server.dependencies, caller: agent},
+      {...server.dependencies, caller: {parent_id: null, ...agent}},
       {
         service: 'dmt',
         clientRef: randomUUID(),

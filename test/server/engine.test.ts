@@ -34,7 +34,7 @@ function executeDebit({clientRef = randomUUID(), ...overrides} = {}) {
     ...overrides,
   };
   return executeTransaction(
-    {...server.dependencies, caller: agent},
+    {...server.dependencies, caller: {parent_id: null, ...agent}},
     {
       service: 'dmt',
       clientRef,
