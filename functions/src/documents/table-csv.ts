@@ -2,8 +2,16 @@ import type {DocumentFile} from '@contract';
 
 import {stringifyCsv} from './csv';
 
+const NEGATIVE_NUMBER = /^-\d+(\.\d+)?$/;
+
 export function formatDecimalRupees(amountPaise: number): string {
   return (amountPaise / 100).toFixed(2);
+}
+
+/** A negative number starts like a formula, and must stay a number. */
+function castCell(cell: string | number) {
+  const value = String(cell);
+  return {value, escape_formulas: !NEGATIVE_NUMBER.test(value)};
 }
 
 /** Renders `rows` as a CSV file that Excel opens without altering a value. */
@@ -13,8 +21,7 @@ export async function renderCsvFile(
 ): Promise<DocumentFile> {
   const csv = await stringifyCsv(rows, {
     bom: true,
-    // A negative number is not a formula.
-    cast: {number: value => ({value: String(value), escape_formulas: false})},
+    cast: {number: castCell, string: castCell},
   });
   return {
     name,
