@@ -33,7 +33,7 @@ const SCREENS_BY_ROLE = {
   ],
   admin: [
     {link: 'Open the books', text: 'Income and costs'},
-    {link: 'Approvals', text: 'Top-ups'},
+    {link: 'Approvals', text: 'Top-ups', isPreloaded: true},
     {link: 'Review queue', text: 'Review queue'},
     {link: 'Payouts', text: 'To pay'},
     {link: 'Tickets', text: 'Answered'},
