@@ -57,7 +57,7 @@ runWithEmulators(TEST_EMULATOR_OPTIONS, async () => {
   const serverResult = await runStage('server', 'jest', [
     '--selectProjects',
     'server',
-    '--maxWorkers=50%',
+    '--maxWorkers=75%',
   ]);
   // The browsers fill every core, and would starve the server tests' many round trips.
   await preview;
