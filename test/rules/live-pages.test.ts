@@ -1,19 +1,21 @@
 import {InfiniteQueryObserver} from '@tanstack/react-query';
 
 import {followPages} from '@api/follow-pages';
+import {listenToList} from '@api/listeners';
 import {queryClient} from '@api/query-client';
 import {createSourceLoader} from '@api/source-loader';
 import {PAGE_SIZE} from '@config/app.config';
 
 import {setUpRulesProject} from './rules-project';
 
+jest.mock('@api/listeners');
 jest.mock('@api/firestore-connection', () => ({
   ...jest.requireActual('@api/firestore-connection'),
   getDatabase: jest.fn(),
 }));
 
 const {
-  signInAs,
+  reconnectAs,
   dependencies: {db},
 } = setUpRulesProject();
 
@@ -25,9 +27,9 @@ const SOURCE = {
   where: [['assigned_to', '==', 'pagedAgent']],
   orderBy: ['created_at', 'desc'],
 };
-const TEST_TIMEOUT_MS = 30_000;
-jest.setTimeout(TEST_TIMEOUT_MS);
 
+const listeners = new Set();
+const onErrorChange = jest.fn();
 let loader, observer, stopFollowing;
 
 const listItems = () =>
@@ -45,26 +47,29 @@ const buildCoupon = (id, created_at) => ({
 });
 const redeemCoupon = id => db.doc(`coupons/${id}`).update({status: 'redeemed'});
 
-function waitUntil(condition) {
-  return new Promise(resolve => {
-    const checkCondition = () => {
-      if (!condition()) return;
-      unsubscribe();
-      resolve();
-    };
-    const unsubscribe = queryClient.getQueryCache().subscribe(checkCondition);
-    checkCondition();
-  });
+/**
+ * Gives each listener its current snapshot, from a new connection. The emulator's gRPC
+ * stream sometimes stalls if a write arrives while it has listeners.
+ */
+async function deliverSnapshots(callerName = 'admin') {
+  reconnectAs(callerName);
+  for (const {source, onData, onError} of [...listeners]) {
+    let unsubscribe;
+    await new Promise(resolve => {
+      unsubscribe = jest.requireActual('@api/listeners').listenToList(source, {
+        onData: documents => resolve(onData(documents)),
+        onError: error => resolve(onError(error)),
+      });
+    });
+    unsubscribe();
+  }
 }
 
-function waitForSnapshots(snapshotCount) {
-  return new Promise(resolve =>
-    jest.spyOn(loader, 'selectItems').mockImplementation(coupons => {
-      if (loader.selectItems.mock.calls.length === snapshotCount) resolve();
-      return coupons;
-    }),
-  );
-}
+listenToList.mockImplementation((source, callbacks) => {
+  const listener = {source, ...callbacks};
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+});
 
 beforeEach(async () => {
   const batch = db.batch().delete(db.doc('coupons/newest'));
@@ -72,7 +77,7 @@ beforeEach(async () => {
     batch.set(db.doc(`coupons/${id}`), buildCoupon(id, IDS.length - index));
   await batch.commit();
 
-  signInAs('admin');
+  reconnectAs('admin');
   loader = createSourceLoader(SOURCE);
   observer = new InfiniteQueryObserver(queryClient, {
     queryKey: loader.queryKey,
@@ -81,11 +86,8 @@ beforeEach(async () => {
     getNextPageParam: page => page.nextCursor,
   });
   await observer.refetch();
-  // The emulator can miss a write that arrives while it is adding a listener.
-  const listenersAdded = waitForSnapshots(2);
-  stopFollowing = followPages(loader, jest.fn());
+  stopFollowing = followPages(loader, onErrorChange);
   await observer.fetchNextPage();
-  await listenersAdded;
   jest.spyOn(loader, 'fetchPage');
 });
 
@@ -96,7 +98,7 @@ afterEach(() => {
 
 test('a change on a later page arrives without a page being fetched', async () => {
   await redeemCoupon(SECOND_PAGE_ID);
-  await waitUntil(() => listRedeemedIds().length > 0);
+  await deliverSnapshots();
 
   expect(listRedeemedIds()).toEqual([SECOND_PAGE_ID]);
   expect(loader.fetchPage).not.toHaveBeenCalled();
@@ -104,7 +106,7 @@ test('a change on a later page arrives without a page being fetched', async () =
 
 test('a new first item displaces no loaded item', async () => {
   await db.doc('coupons/newest').set(buildCoupon('newest', IDS.length + 1));
-  await waitUntil(() => listIds().includes('newest'));
+  await deliverSnapshots();
 
   expect(listIds()).toEqual(['newest', ...LOADED_IDS]);
 });
@@ -112,7 +114,7 @@ test('a new first item displaces no loaded item', async () => {
 test('paging continues without a gap after the item at the cursor is deleted', async () => {
   const deletedId = LOADED_IDS.at(-1);
   await db.doc(`coupons/${deletedId}`).delete();
-  await waitUntil(() => !listIds().includes(deletedId));
+  await deliverSnapshots();
 
   await observer.fetchNextPage();
 
@@ -120,15 +122,9 @@ test('paging continues without a gap after the item at the cursor is deleted', a
 });
 
 test('a change that arrives while the next page loads is kept', async () => {
-  const changeReceived = new Promise(resolve =>
-    loader.selectItems.mockImplementation(coupons => {
-      if (coupons.some(({status}) => status === 'redeemed')) resolve();
-      return coupons;
-    }),
-  );
   loader.fetchPage.mockImplementationOnce(async () => {
     await redeemCoupon(SECOND_PAGE_ID);
-    await changeReceived;
+    await deliverSnapshots();
     return {items: [], nextCursor: null};
   });
 
@@ -138,13 +134,9 @@ test('a change that arrives while the next page loads is kept', async () => {
 });
 
 test('a listener that the rules deny reports its error', async () => {
-  stopFollowing();
-  signInAs('otherRetailer');
+  await deliverSnapshots('otherRetailer');
 
-  const error = await new Promise(resolve => {
-    stopFollowing = followPages(loader, resolve);
-  });
-
+  const [error] = onErrorChange.mock.lastCall;
   expect(error.refusal).toEqual({reason: 'forbidden'});
 });
 

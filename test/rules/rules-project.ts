@@ -46,6 +46,13 @@ export function setUpRulesProject() {
   const clients = [];
   let environment;
 
+  function createClient({uid, claims}) {
+    const context = uid
+      ? environment.authenticatedContext(uid, claims)
+      : environment.unauthenticatedContext();
+    return context.firestore();
+  }
+
   beforeAll(async () => {
     // The SDK logs each denied write.
     setLogLevel('silent');
@@ -54,12 +61,8 @@ export function setUpRulesProject() {
       firestore: {rules: readFileSync('firestore.rules', 'utf8')},
     });
     await seedDocuments(dependencies.db);
-    for (const {name, uid, claims, targetId} of Object.values(CALLERS)) {
-      const context = uid
-        ? environment.authenticatedContext(uid, claims)
-        : environment.unauthenticatedContext();
-      clients.push({name, targetId, firestore: context.firestore()});
-    }
+    for (const caller of Object.values(CALLERS))
+      clients.push({...caller, firestore: createClient(caller)});
   });
   afterAll(() =>
     Promise.all([environment.cleanup(), dependencies.db.terminate()]),
@@ -79,6 +82,13 @@ export function setUpRulesProject() {
       return clients
         .filter((_, index) => decisions[index])
         .map(({name}) => name);
+    },
+
+    /** As `signInAs`, on a connection that has made no request yet. */
+    reconnectAs(callerName) {
+      getDatabase.mockReturnValue(
+        createClient(clients.find(({name}) => name === callerName)),
+      );
     },
 
     /** Makes the app's own data code run as one caller. The test file must mock `getDatabase`. */
