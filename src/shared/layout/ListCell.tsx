@@ -1,19 +1,19 @@
 import {useLayoutEffect, useRef} from 'react';
 import {View, type ViewProps} from 'react-native';
 
-/** A FlashList cell that drops a layout event after it has unmounted. The list would throw on its stale index. */
+/**
+ * A FlashList cell that gives a late layout event to its current handler, and drops
+ * it after unmounting. The list would throw on the index of an earlier handler.
+ */
 export function ListCell({onLayout, ...props}: ViewProps) {
-  const isMounted = useRef(false);
+  const currentHandler = useRef(onLayout);
   useLayoutEffect(() => {
-    isMounted.current = true;
+    currentHandler.current = onLayout;
     return () => {
-      isMounted.current = false;
+      currentHandler.current = undefined;
     };
-  }, []);
+  }, [onLayout]);
   return (
-    <View
-      {...props}
-      onLayout={event => isMounted.current && onLayout?.(event)}
-    />
+    <View {...props} onLayout={event => currentHandler.current?.(event)} />
   );
 }
