@@ -121,7 +121,7 @@ test('register ignores server-owned fields in its input', async () => {
 
 test.each([
   ['in a commit', 'closeTicket', 'update'],
-  ['outside a commit', 'removeSavedAccount', 'delete'],
+  ['outside a commit', 'dismissPartnerAlert', 'delete'],
   ['to Auth', 'resetCredentials', 'updateUser'],
 ])('the write recorder detects a write %s', async (_, name, expectedMethod) => {
   const {callerName, buildInput} = getCallRow(name);
