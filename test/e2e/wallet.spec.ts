@@ -15,7 +15,7 @@ test('a ledger entry opens its receipt', async ({app, server}) => {
   await app.auditScreen('wallet-ledger');
   await app.tap(/^Commission/);
   await app.expectText(transaction.reference);
-  await app.getButton('Share PDF').scrollIntoViewIfNeeded();
+  await app.getButton('Share').scrollIntoViewIfNeeded();
   await app.auditScreen('receipt-actions');
 });
 
