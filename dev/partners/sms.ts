@@ -45,15 +45,13 @@ export function createStandInSms({db, clock}: StandInContext): SmsPartner {
     },
     async sendReceipt({mobile, text}) {
       // Its own document, so that it never replaces an unread OTP.
-      await smsCollection(db)
-        .doc(`${mobile}-receipt`)
-        .set({
-          mobile,
-          purpose: 'receipt',
-          code: '',
-          text,
-          sent_at: clock.now(),
-        });
+      await smsCollection(db).doc(`${mobile}-receipt`).set({
+        mobile,
+        purpose: 'receipt',
+        code: '',
+        text,
+        sent_at: clock.now(),
+      });
     },
     sendOtp: deliverMessage,
     sendNotice: notice => deliverMessage({...notice, code: ''}),

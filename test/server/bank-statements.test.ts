@@ -5,7 +5,11 @@ import {buildStatementFile} from '@dev/seed/sample-files';
 import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
 import {ensureCompanyUpiAddress} from '@test/support/company-upi';
 import {createNetwork, listAuditRecords} from '@test/support/network';
-import {callSimultaneously, getRefusal, setUpTestServer} from '@test/support/test-server';
+import {
+  callSimultaneously,
+  getRefusal,
+  setUpTestServer,
+} from '@test/support/test-server';
 
 const UTR = '700912345678';
 const OTHER_UTR = '700900000002';
@@ -20,26 +24,45 @@ beforeEach(async () => {
 });
 
 const requestDeposit = (utr, payee = 'company') =>
-  retailer.call('requestTopup', {...buildDepositInput(AMOUNT_PAISE), utr, payee});
+  retailer.call('requestTopup', {
+    ...buildDepositInput(AMOUNT_PAISE),
+    utr,
+    payee,
+  });
 
-function buildCredit({narration = `UPI/${UTR}/note`, amountPaise = AMOUNT_PAISE, ageDays = 0}) {
+function buildCredit({
+  narration = `UPI/${UTR}/note`,
+  amountPaise = AMOUNT_PAISE,
+  ageDays = 0,
+}) {
   return {narration, amountPaise, at: server.clock.now() - ageDays * DAY_MS};
 }
 
 const previewCredits = (credits = [{}], manager = admin) =>
-  manager.call('previewBankStatement', buildStatementFile(credits.map(buildCredit)));
+  manager.call(
+    'previewBankStatement',
+    buildStatementFile(credits.map(buildCredit)),
+  );
 
 /** Returns the refusal reason of each top-up, or `null` for an approved one. */
 async function approveMatches(topups, manager = admin) {
   const {refusals} = await manager.call('approveMatchedTopups', {
     ...buildConfirmation(manager),
-    matches: topups.map(({id, credit}) => ({topup_id: id, credit_id: credit.id, utr: credit.reference})),
+    matches: topups.map(({id, credit}) => ({
+      topup_id: id,
+      credit_id: credit.id,
+      utr: credit.reference,
+    })),
   });
   return refusals.map(refusal => refusal?.reason ?? null);
 }
 
 const approveByHand = ({id}) =>
-  admin.call('approveTopup', {...buildConfirmation(admin), topup_id: id, decision: 'approved'});
+  admin.call('approveTopup', {
+    ...buildConfirmation(admin),
+    topup_id: id,
+    decision: 'approved',
+  });
 
 describe('preview', () => {
   test('sorts top-ups and credits into matched, not found and unclaimed', async () => {
@@ -57,20 +80,33 @@ describe('preview', () => {
     ['amount_differs', UTR, [{amountPaise: AMOUNT_PAISE + 1}]],
     ['date_far', UTR, [{ageDays: 4}]],
     ['reference_repeated', UTR, [{}, {}]],
-    ['reference_repeated', UTR, [{}, {narration: `REV-${UTR}`, amountPaise: -AMOUNT_PAISE}]],
+    [
+      'reference_repeated',
+      UTR,
+      [{}, {narration: `REV-${UTR}`, amountPaise: -AMOUNT_PAISE}],
+    ],
     ['reference_partial', UTR.slice(4), [{}]],
-    ['reference_partial', 'N27009000001', [{narration: 'NEFT/SBINN27009000001/TEST'}]],
+    [
+      'reference_partial',
+      'N27009000001',
+      [{narration: 'NEFT/SBINN27009000001/TEST'}],
+    ],
     ['reference_in_note', OTHER_UTR, [{narration: `UPI/${UTR}/${OTHER_UTR}`}]],
     ['no_reference', 'SLIP1234', [CASH]],
   ])('only suggests a credit with %s (row %#)', async (doubt, utr, credits) => {
     await requestDeposit(utr);
-    expect(await previewCredits(credits)).toMatchObject({matched: [], doubtful: [{doubt}]});
+    expect(await previewCredits(credits)).toMatchObject({
+      matched: [],
+      doubtful: [{doubt}],
+    });
   });
 
   test("matches only the bank's reference when the note holds a second", async () => {
     await requestDeposit(OTHER_UTR);
     await requestDeposit(UTR);
-    expect(await previewCredits([{narration: `UPI/${UTR}/${OTHER_UTR}`}])).toMatchObject({
+    expect(
+      await previewCredits([{narration: `UPI/${UTR}/${OTHER_UTR}`}]),
+    ).toMatchObject({
       matched: [{utr: UTR}],
       doubtful: [{utr: OTHER_UTR, doubt: 'credit_used'}],
     });
@@ -78,18 +114,38 @@ describe('preview', () => {
 
   test.each([
     ['a short form', UTR.slice(4), UTR, {}],
-    ["the note's reference", OTHER_UTR, UTR, {narration: `UPI/${UTR}/${OTHER_UTR}`}],
+    [
+      "the note's reference",
+      OTHER_UTR,
+      UTR,
+      {narration: `UPI/${UTR}/${OTHER_UTR}`},
+    ],
     ['a cash slip', 'SLIP1234', 'SLIP5678', CASH],
-  ])('does not reuse a credit after an approval by hand of %s', async (_, firstUtr, secondUtr, credit) => {
-    await approveByHand(await requestDeposit(firstUtr));
-    await requestDeposit(secondUtr);
-    expect(await previewCredits([credit])).toMatchObject({matched: [], doubtful: [{doubt: 'credit_used'}], unclaimed: []});
-  });
+  ])(
+    'does not reuse a credit after an approval by hand of %s',
+    async (_, firstUtr, secondUtr, credit) => {
+      await approveByHand(await requestDeposit(firstUtr));
+      await requestDeposit(secondUtr);
+      expect(await previewCredits([credit])).toMatchObject({
+        matched: [],
+        doubtful: [{doubt: 'credit_used'}],
+        unclaimed: [],
+      });
+    },
+  );
 
   test("lists neither another payee's top-up nor one for cash", async () => {
     await requestDeposit(UTR);
-    await retailer.call('requestTopup', {...buildDepositInput(AMOUNT_PAISE), utr: null, terms: 'cash'});
-    expect(await previewCredits([{}, CASH], distributor)).toMatchObject({matched: [], doubtful: [], not_found: []});
+    await retailer.call('requestTopup', {
+      ...buildDepositInput(AMOUNT_PAISE),
+      utr: null,
+      terms: 'cash',
+    });
+    expect(await previewCredits([{}, CASH], distributor)).toMatchObject({
+      matched: [],
+      doubtful: [],
+      not_found: [],
+    });
   });
 
   test('stores no text of the file', async () => {
@@ -102,17 +158,24 @@ describe('approval', () => {
   test('credits and audits once, however often it is sent', async () => {
     await requestDeposit(UTR);
     const {matched} = await previewCredits();
-    const {results} = await callSimultaneously(3, () => approveMatches(matched));
+    const {results} = await callSimultaneously(3, () =>
+      approveMatches(matched),
+    );
     expect(results).toEqual([[null], [null], [null]]);
     expect(await server.readBalance(retailer)).toBe(AMOUNT_PAISE);
-    expect(await listAuditRecords(server, retailer)).toMatchObject([{action: 'approveTopup'}]);
+    expect(await listAuditRecords(server, retailer)).toMatchObject([
+      {action: 'approveTopup'},
+    ]);
   });
 
   test('pays only one of two top-ups from one cash credit', async () => {
     await requestDeposit('SLIP1234');
     await requestDeposit('SLIP5678');
     const {doubtful} = await previewCredits([CASH]);
-    expect((await approveMatches(doubtful)).sort()).toEqual(['bank_credit_used', null]);
+    expect((await approveMatches(doubtful)).sort()).toEqual([
+      'bank_credit_used',
+      null,
+    ]);
   });
 
   test('leaves an overlapping file only its new cash credit', async () => {
@@ -128,22 +191,39 @@ describe('approval', () => {
   test('of a short form claims the whole reference', async () => {
     await requestDeposit(UTR.slice(4));
     await approveMatches((await previewCredits()).doubtful);
-    expect(await getRefusal(requestDeposit(UTR))).toMatchObject({reason: 'utr_used'});
+    expect(await getRefusal(requestDeposit(UTR))).toMatchObject({
+      reason: 'utr_used',
+    });
   });
 
   test("gives a QR top-up the credit's reference", async () => {
     await ensureCompanyUpiAddress(server.db);
-    const {id, qr} = await retailer.call('requestTopup', {client_ref: randomUUID(), mode: 'online', amount_paise: AMOUNT_PAISE});
-    const {doubtful} = await previewCredits([{narration: `UPI/${UTR}/${qr.reference}`}]);
+    const {id, qr} = await retailer.call('requestTopup', {
+      client_ref: randomUUID(),
+      mode: 'online',
+      amount_paise: AMOUNT_PAISE,
+    });
+    const {doubtful} = await previewCredits([
+      {narration: `UPI/${UTR}/${qr.reference}`},
+    ]);
     await approveMatches(doubtful);
-    expect(await server.readDocument(`topups/${id}`)).toMatchObject({status: 'approved', utr: UTR});
+    expect(await server.readDocument(`topups/${id}`)).toMatchObject({
+      status: 'approved',
+      utr: UTR,
+    });
   });
 
   test('by a distributor refuses only what their wallet cannot pay', async () => {
     await requestDeposit(UTR, 'distributor');
     await requestDeposit(OTHER_UTR, 'distributor');
-    const {matched} = await previewCredits([{}, {narration: `UPI/${OTHER_UTR}`}], distributor);
-    expect(await approveMatches(matched, distributor)).toEqual([null, 'low_balance']);
+    const {matched} = await previewCredits(
+      [{}, {narration: `UPI/${OTHER_UTR}`}],
+      distributor,
+    );
+    expect(await approveMatches(matched, distributor)).toEqual([
+      null,
+      'low_balance',
+    ]);
   });
 
   test("of another payee's top-up is refused", async () => {
@@ -158,7 +238,9 @@ describe('closing balance', () => {
 
   test("is recorded under the uploader's own account", async () => {
     const {closing_paise} = await previewCredits([{}], distributor);
-    expect(await server.readDocument(`bankBalances/${distributor.id}`)).toEqual({closing_paise, day: istDay(server.clock.now())});
+    expect(await server.readDocument(`bankBalances/${distributor.id}`)).toEqual(
+      {closing_paise, day: istDay(server.clock.now())},
+    );
     expect(await readCompanyBalance()).toBeUndefined();
   });
 

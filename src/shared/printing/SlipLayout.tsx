@@ -12,7 +12,9 @@ function SlipText(props: TextProps) {
 }
 
 function CenteredText(props: TextProps) {
-  return props.children ? <SlipText className="text-center" {...props} /> : null;
+  return props.children ? (
+    <SlipText className="text-center" {...props} />
+  ) : null;
 }
 
 function Rule() {

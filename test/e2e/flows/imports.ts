@@ -2,7 +2,10 @@ import {confirmWithPin} from './admin';
 
 /** Taps `buttonName` and picks `file` (`{file_name, base64}`). */
 export async function chooseFile(app, file, buttonName = 'Choose file') {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(buttonName)]);
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.tap(buttonName),
+  ]);
   await chooser.setFiles({
     name: file.file_name,
     mimeType: 'application/octet-stream',

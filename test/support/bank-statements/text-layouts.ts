@@ -1,4 +1,20 @@
-import {AMOUNT, BALANCE, createDayCell, createFigureCell, DASH_DAY, formatLakhs, formatPlain, listFigureCells, NAMED_DAY, NARRATION, SBI_DAY, SERIAL, SHORT_DAY, SIDE, SLASH_DAY} from './cells';
+import {
+  AMOUNT,
+  BALANCE,
+  createDayCell,
+  createFigureCell,
+  DASH_DAY,
+  formatLakhs,
+  formatPlain,
+  listFigureCells,
+  NAMED_DAY,
+  NARRATION,
+  SBI_DAY,
+  SERIAL,
+  SHORT_DAY,
+  SIDE,
+  SLASH_DAY,
+} from './cells';
 
 const SBI_FOOTER = [[], ['**This is a computer generated statement']];
 
@@ -7,63 +23,145 @@ export const TEXT_LAYOUTS = {
   'HDFC Delimited': {
     format: 'unquoted',
     titleRows: [[]],
-    header: '  Date|Narration|Value Dat|Debit Amount|Credit Amount|Chq/Ref Number|Closing Balance',
-    cells: [SHORT_DAY, NARRATION, SHORT_DAY, createFigureCell('debit', formatPlain, '0.00'), createFigureCell('credit', formatPlain, '0.00'), '0000000000000000', createFigureCell('balance', formatPlain)],
+    header:
+      '  Date|Narration|Value Dat|Debit Amount|Credit Amount|Chq/Ref Number|Closing Balance',
+    cells: [
+      SHORT_DAY,
+      NARRATION,
+      SHORT_DAY,
+      createFigureCell('debit', formatPlain, '0.00'),
+      createFigureCell('credit', formatPlain, '0.00'),
+      '0000000000000000',
+      createFigureCell('balance', formatPlain),
+    ],
   },
   'SBI retail, older': {
     format: 'tabs',
     titleRowCount: 19,
-    header: 'Txn Date|Value Date|Description|Ref No./Cheque No.|        Debit|Credit|Balance',
-    cells: [SBI_DAY, SBI_DAY, NARRATION, 'TRANSFER FROM 4890000000001', ...listFigureCells(formatLakhs, ' ')],
+    header:
+      'Txn Date|Value Date|Description|Ref No./Cheque No.|        Debit|Credit|Balance',
+    cells: [
+      SBI_DAY,
+      SBI_DAY,
+      NARRATION,
+      'TRANSFER FROM 4890000000001',
+      ...listFigureCells(formatLakhs, ' '),
+    ],
     footer: SBI_FOOTER,
   },
   'SBI corporate': {
     format: 'tabs',
-    header: 'Txn Date|Value Date|Description|Ref No./Cheque No.|Branch Code|Debit|Credit|Balance',
-    cells: [SBI_DAY, SBI_DAY, NARRATION, '', '99922', ...listFigureCells(formatLakhs, ' ')],
+    header:
+      'Txn Date|Value Date|Description|Ref No./Cheque No.|Branch Code|Debit|Credit|Balance',
+    cells: [
+      SBI_DAY,
+      SBI_DAY,
+      NARRATION,
+      '',
+      '99922',
+      ...listFigureCells(formatLakhs, ' '),
+    ],
     footer: SBI_FOOTER,
   },
   'Axis savings': {
     format: 'unquoted',
     titleRowCount: 18,
     header: 'Tran Date|CHQNO|PARTICULARS|DR|CR|BAL|SOL',
-    cells: [DASH_DAY, '-', NARRATION, ...listFigureCells(formatPlain, ' '), '100'],
-    footer: [['"Unless you notify the bank by 15-05-2026, this is correct.'], ['Legend :']],
+    cells: [
+      DASH_DAY,
+      '-',
+      NARRATION,
+      ...listFigureCells(formatPlain, ' '),
+      '100',
+    ],
+    footer: [
+      ['"Unless you notify the bank by 15-05-2026, this is correct.'],
+      ['Legend :'],
+    ],
   },
   'Axis corporate': {
     format: 'csv',
     titleRowCount: 39,
-    header: 'Tran Date|Value Date|CHQNO|Transaction Particulars|Debit|Credit|Balance|Branch Name',
+    header:
+      'Tran Date|Value Date|CHQNO|Transaction Particulars|Debit|Credit|Balance|Branch Name',
     leadingRows: [['', '', '', 'OPENING BALANCE', '', '', '45000.00']],
-    cells: [DASH_DAY, DASH_DAY, '', NARRATION, ...listFigureCells(formatPlain), 'TESTPUR'],
+    cells: [
+      DASH_DAY,
+      DASH_DAY,
+      '',
+      NARRATION,
+      ...listFigureCells(formatPlain),
+      'TESTPUR',
+    ],
     footer: [['', '', '', 'TRANSACTION TOTAL', '20000.00', '125500.50']],
   },
   Kotak: {
     format: 'csv',
     titleRowCount: 13,
-    header: 'Sl. No.|Transaction Date|Value Date|Description|Chq / Ref No.|Amount|Dr / Cr|Balance|Dr / Cr',
-    cells: [SERIAL, createDayCell('DD-MM-YYYY HH:mm'), DASH_DAY, NARRATION, 'UPI-700987654321', AMOUNT, SIDE, BALANCE, 'CR'],
-    footer: [['Closing balance', 'as on 14/04/2026   INR 1,50,500.50'], ['Call us on 1800 000 000']],
+    header:
+      'Sl. No.|Transaction Date|Value Date|Description|Chq / Ref No.|Amount|Dr / Cr|Balance|Dr / Cr',
+    cells: [
+      SERIAL,
+      createDayCell('DD-MM-YYYY HH:mm'),
+      DASH_DAY,
+      NARRATION,
+      'UPI-700987654321',
+      AMOUNT,
+      SIDE,
+      BALANCE,
+      'CR',
+    ],
+    footer: [
+      ['Closing balance', 'as on 14/04/2026   INR 1,50,500.50'],
+      ['Call us on 1800 000 000'],
+    ],
   },
   Canara: {
     format: 'unquoted',
-    titleRows: [['Opening Balance', '"Rs.45,000.00"'], ['Closing Balance', '"Rs.1,50,500.50"']],
-    header: 'Txn Date|Value Date|Cheque No.|Description|Branch Code|Debit|Credit|Balance',
-    cells: [createDayCell('="DD-MM-YYYY HH:mm:ss"'), createDayCell('="DD MMM YYYY"'), '=""', ({narration}) => `="${narration}"`, '="33"', ...listFigureCells(formatPlain)],
+    titleRows: [
+      ['Opening Balance', '"Rs.45,000.00"'],
+      ['Closing Balance', '"Rs.1,50,500.50"'],
+    ],
+    header:
+      'Txn Date|Value Date|Cheque No.|Description|Branch Code|Debit|Credit|Balance',
+    cells: [
+      createDayCell('="DD-MM-YYYY HH:mm:ss"'),
+      createDayCell('="DD MMM YYYY"'),
+      '=""',
+      ({narration}) => `="${narration}"`,
+      '="33"',
+      ...listFigureCells(formatPlain),
+    ],
   },
   PNB: {
     format: 'csv',
     titleRowCount: 15,
     isNewestFirst: true,
-    header: 'Txn No.|Txn Date|Description|Branch Name|Cheque No.|Dr Amount|Cr Amount|Balance',
-    cells: ['S100', SLASH_DAY, NARRATION, '-', '', ...listFigureCells(formatLakhs, '', ' Cr.')],
+    header:
+      'Txn No.|Txn Date|Description|Branch Name|Cheque No.|Dr Amount|Cr Amount|Balance',
+    cells: [
+      'S100',
+      SLASH_DAY,
+      NARRATION,
+      '-',
+      '',
+      ...listFigureCells(formatLakhs, '', ' Cr.'),
+    ],
     footer: [['***Generated through PNB ONE ***']],
   },
   KVB: {
     format: 'csv',
     titleRowCount: 13,
-    header: 'Transaction Date|Value Date|Branch|Cheque No.|Description|Debit|Credit|Balance',
-    cells: [DASH_DAY, DASH_DAY, '1100', '', NARRATION, ...listFigureCells(formatLakhs)],
+    header:
+      'Transaction Date|Value Date|Branch|Cheque No.|Description|Debit|Credit|Balance',
+    cells: [
+      DASH_DAY,
+      DASH_DAY,
+      '1100',
+      '',
+      NARRATION,
+      ...listFigureCells(formatLakhs),
+    ],
   },
   IOB: {
     format: 'csv',
@@ -73,8 +171,15 @@ export const TEXT_LAYOUTS = {
   },
   Yes: {
     format: 'csv',
-    header: 'Transaction Date|Value Date|Description|Reference Number|Withdrawals|Deposits|Running Balance',
-    cells: [createDayCell('YYYY-MM-DD'), SLASH_DAY, NARRATION, '', ...listFigureCells(formatLakhs)],
+    header:
+      'Transaction Date|Value Date|Description|Reference Number|Withdrawals|Deposits|Running Balance',
+    cells: [
+      createDayCell('YYYY-MM-DD'),
+      SLASH_DAY,
+      NARRATION,
+      '',
+      ...listFigureCells(formatLakhs),
+    ],
   },
   'Bank of India': {
     format: 'html',
@@ -84,6 +189,11 @@ export const TEXT_LAYOUTS = {
   'one amount with a suffix': {
     format: 'csv',
     header: 'Date|Remarks|Amount|Balance',
-    cells: [SLASH_DAY, NARRATION, ({amount, side}) => `${formatLakhs(amount)} ${side}`, BALANCE],
+    cells: [
+      SLASH_DAY,
+      NARRATION,
+      ({amount, side}) => `${formatLakhs(amount)} ${side}`,
+      BALANCE,
+    ],
   },
 };

@@ -31,12 +31,23 @@ export const LAYOUT_TOTALS = {
 
 export function writeWorkbook(bookType, ...sheets) {
   const workbook = xlsx.utils.book_new();
-  for (const rows of sheets) xlsx.utils.book_append_sheet(workbook, xlsx.utils.aoa_to_sheet(rows, {UTC: true}));
-  return xlsx.write(workbook, {type: 'buffer', bookType, bookSST: true, compression: true});
+  for (const rows of sheets)
+    xlsx.utils.book_append_sheet(
+      workbook,
+      xlsx.utils.aoa_to_sheet(rows, {UTC: true}),
+    );
+  return xlsx.write(workbook, {
+    type: 'buffer',
+    bookType,
+    bookSST: true,
+    compression: true,
+  });
 }
 
 function writeHtmlTable(rows) {
-  const lines = rows.map(cells => `<tr><td>${cells.join('</td><td>')}</td></tr>`);
+  const lines = rows.map(
+    cells => `<tr><td>${cells.join('</td><td>')}</td></tr>`,
+  );
   return `<table>${lines.join('')}</table>`;
 }
 
@@ -45,19 +56,29 @@ const WRITERS = {
   xlsx: rows => writeWorkbook('xlsx', rows),
   csv: rows => stringify(rows),
   tabs: rows => rows.map(cells => cells.join('\t')).join('\n'),
-  unquoted: rows => rows.map((cells, index) => cells.join('  ,') + (index % 2 ? '\r\n' : '\n')).join(''),
-  html: ([title, ...rows]) => `<html><body>${writeHtmlTable([title])}${writeHtmlTable(rows)}</body></html>`,
+  unquoted: rows =>
+    rows
+      .map((cells, index) => cells.join('  ,') + (index % 2 ? '\r\n' : '\n'))
+      .join(''),
+  html: ([title, ...rows]) =>
+    `<html><body>${writeHtmlTable([title])}${writeHtmlTable(rows)}</body></html>`,
 };
 
 /** A made-up statement. `layout.header` separates names with `|`, and `layout.cells` has a constant or a function for each. */
-export function writeStatement(layout, selectMovements = movements => movements) {
+export function writeStatement(
+  layout,
+  selectMovements = movements => movements,
+) {
   const {titleRowCount = 1, leadingRows = [], footer = []} = layout;
   const rows = selectMovements(MOVEMENTS).map(movement =>
-    layout.cells.map(cell => (typeof cell === 'function' ? cell(movement) : cell)),
+    layout.cells.map(cell =>
+      typeof cell === 'function' ? cell(movement) : cell,
+    ),
   );
   return Buffer.from(
     WRITERS[layout.format]([
-      ...(layout.titleRows ?? Array(titleRowCount).fill(['Account Name :', 'TEST CO'])),
+      ...(layout.titleRows ??
+        Array(titleRowCount).fill(['Account Name :', 'TEST CO'])),
       layout.header.split('|'),
       ...leadingRows,
       ...(layout.isNewestFirst ? rows.reverse() : rows),

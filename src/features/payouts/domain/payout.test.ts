@@ -6,6 +6,11 @@ test.each([
   [750_050, true, [500_000, 750_000]],
   [500_050, true, [500_000]],
   [5_050, true, [5_050]],
-])('a balance of %i paise with requiresWholeRupees %s has the presets %j', (balancePaise, requiresWholeRupees, expected) => {
-  expect(listPayoutPresets(balancePaise, requiresWholeRupees)).toEqual(expected);
-});
+])(
+  'a balance of %i paise with requiresWholeRupees %s has the presets %j',
+  (balancePaise, requiresWholeRupees, expected) => {
+    expect(listPayoutPresets(balancePaise, requiresWholeRupees)).toEqual(
+      expected,
+    );
+  },
+);

@@ -6,9 +6,13 @@ const SHORT_NEFT = 'ABCDN27009000001';
 const RTGS = 'ABCDR52027010900000001';
 /** A second reference, which the payer wrote. */
 const NOTE = '700900000002';
-const TRUNCATED_NEFT = `NEFT CR-ABCD0000001-${'A'.repeat(83)}-${NEFT}`.slice(0, 120);
+const TRUNCATED_NEFT = `NEFT CR-ABCD0000001-${'A'.repeat(83)}-${NEFT}`.slice(
+  0,
+  120,
+);
 
-const findReference = (narration, reference = '', utr = '') => findBankReference({narration, reference, utr});
+const findReference = (narration, reference = '', utr = '') =>
+  findBankReference({narration, reference, utr});
 
 /** Each case is the narration and, after `|`, the reference column. */
 const CASES = {
@@ -46,7 +50,10 @@ const CASES = {
     `NEFT CR-${NEFT}-ABCD0000001-TEST AGENT`,
     `NEFT_IN:00${NEFT}ABCD0000001//${NEFT}/TEST AGENT`,
   ],
-  [SHORT_NEFT]: [`NEFT CR-ABCD0000001-TEST AGENT-TEST CO-${SHORT_NEFT}`, `NEFT/${SHORT_NEFT}/TEST AGENT`],
+  [SHORT_NEFT]: [
+    `NEFT CR-ABCD0000001-TEST AGENT-TEST CO-${SHORT_NEFT}`,
+    `NEFT/${SHORT_NEFT}/TEST AGENT`,
+  ],
   [RTGS]: [
     `RTGS CR-ABCD0000001-TEST AGENT-TEST CO-${RTGS}|${RTGS}`,
     `RTGS-${RTGS}-TEST AGENT`,

@@ -72,10 +72,7 @@ const STATUS_PATTERNS: [DisplayStatus, RegExp][] = [
   ['pending', /pending/i],
   ['reversed', REVERSAL_TEXT],
   ['failed', /fail|unsuccess|unpaid|\bnot\b/i],
-  [
-    'pending',
-    /in.?(process|progress)|^processing$|initiated|await|hold/i,
-  ],
+  ['pending', /in.?(process|progress)|^processing$|initiated|await|hold/i],
   ['success', /success|completed|approved|paid|settled/i],
 ];
 

@@ -2,7 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import {useLiveDocument} from '@api/useLive';
 import {Banner} from '@components/ui';
-import {formatRupees, isPayoutRefunded, MINUTE_MS, type PayoutRefundNotice} from '@contract';
+import {
+  formatRupees,
+  isPayoutRefunded,
+  MINUTE_MS,
+  type PayoutRefundNotice,
+} from '@contract';
 import {useWallet} from '@shared/business/useWallet';
 import {getPayoutSource} from '@shared/requests/requests.sources';
 import {useAppNavigation} from '@shared/routes';
@@ -10,7 +15,13 @@ import {useNow} from '@utils/useNow';
 
 import {useHiddenRefundsStore} from '../../data/hidden-refunds.store';
 
-function PayoutRefundBanner({payoutId, onHide}: {payoutId: string; onHide(): void}) {
+function PayoutRefundBanner({
+  payoutId,
+  onHide,
+}: {
+  payoutId: string;
+  onHide(): void;
+}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const payout = useLiveDocument(getPayoutSource(payoutId)).data;
@@ -18,7 +29,9 @@ function PayoutRefundBanner({payoutId, onHide}: {payoutId: string; onHide(): voi
   return (
     <Banner
       tone="pending"
-      title={t('wallet.payout.refundedTitle', {amount: formatRupees(payout.amount_paise)})}
+      title={t('wallet.payout.refundedTitle', {
+        amount: formatRupees(payout.amount_paise),
+      })}
       message={t(`wallet.payout.explanations.${payout.status}`)}
       actions={[
         {
@@ -35,12 +48,17 @@ function VisibleRefundBanners({notices}: {notices: PayoutRefundNotice[]}) {
   const now = useNow(MINUTE_MS);
   const hiddenIds = useHiddenRefundsStore(state => state.payoutIds);
   return notices
-    .filter(({payout_id, expires_at}) => now < expires_at && !hiddenIds.includes(payout_id))
+    .filter(
+      ({payout_id, expires_at}) =>
+        now < expires_at && !hiddenIds.includes(payout_id),
+    )
     .map(({payout_id}) => (
       <PayoutRefundBanner
         key={payout_id}
         payoutId={payout_id}
-        onHide={() => useHiddenRefundsStore.setState({payoutIds: [...hiddenIds, payout_id]})}
+        onHide={() =>
+          useHiddenRefundsStore.setState({payoutIds: [...hiddenIds, payout_id]})
+        }
       />
     ));
 }
