@@ -1,5 +1,6 @@
 import {DAY_MS, MAX_PIN_FAILURES, MINUTE_MS, PIN_LOCK_MS} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
+import {buildConfirmation} from '@dev/seed/wallet.seed';
 import {expect, test} from '@test/support/browser-test';
 
 import {confirmWithPin, submitReason} from './flows/admin';
@@ -20,13 +21,25 @@ test(
     await app.page.reload();
     await app.expectText('Account locked');
 
+    // The saved wallet lacks this credit, so ₹100 proves the restarted listener's first snapshot.
+    const admin = await server.createUser({role: 'admin'});
+    await admin.call('adjustWallet', {
+      ...buildConfirmation(admin),
+      user_id: agent.id,
+      type: 'credit',
+      amount_paise: 10_000,
+      allows_debt: false,
+      reason: 'Sample reason',
+    });
+
     await server.db.doc(`users/${agent.id}`).update({locked_until: Date.now()});
     await app.page.clock.setSystemTime(Date.now() + PIN_LOCK_MS + MINUTE_MS);
     await app.enterPin(agent.pin);
     await expect(app.getByTestId('lock')).toBeHidden();
+    await expect(app.getByTestId('hero-figure')).toHaveText('₹100');
     await app.expectText('No transactions yet');
     await agent.call('aepsTxn', buildWithdrawalInput());
-    await expect(app.getByTestId('hero-figure')).toHaveText('₹1,004');
+    await expect(app.getByTestId('hero-figure')).toHaveText('₹1,104');
   },
 );
 
