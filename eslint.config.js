@@ -107,7 +107,7 @@ module.exports = typescript.config(
     },
   },
   {
-    files: ['**/*.js'],
+    files: ['**/*.{js,cjs}'],
     languageOptions: {globals: globals.node},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
