@@ -89,7 +89,7 @@ export function createAppDriver(
     async restartAndUnlock({pin}) {
       await page.reload();
       await app.enterPin(pin);
-      await expect(app.getByTestId('lock')).toBeHidden();
+      await app.getByTestId('lock').waitFor({state: 'hidden'});
     },
     setDeviceSwitch: (name, value) =>
       page.evaluate(pair => window.khidkiDev.setSwitch(...pair), [name, value]),
