@@ -10,6 +10,7 @@ import {useSessionStore} from '@store/session.store';
 import {getRefusalDetails, RequestError} from './errors';
 import {assertOnline} from './online';
 import {queryClient} from './query-client';
+import {waitForSignOutCleanup} from './sign-out';
 
 /** Rethrows a Firebase Auth error as a `RequestError`. A wrong password is a field error with `wrongPasswordCode`. */
 export function rethrowAuthError(
@@ -77,6 +78,7 @@ export async function renewSession(
   useSessionStore.setState({isRenewing: true});
   try {
     const {token} = await requestToken();
+    await waitForSignOutCleanup();
     await signInWithCustomToken(getAuth(), token).catch(rethrowAuthError);
     unlockSession();
   } finally {

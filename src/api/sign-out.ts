@@ -6,6 +6,13 @@ import {type SignOutReason, useSessionStore} from '@store/session.store';
 
 import {queryClient} from './query-client';
 
+let latestCleanup = Promise.resolve();
+
+/** A sign-out's cleanup would also clear the data of a session that starts before it ends. */
+export async function waitForSignOutCleanup(): Promise<void> {
+  await Promise.allSettled([latestCleanup]);
+}
+
 /** Signs out. Sign in then shows `reason`, if the server ended the session. */
 export async function endSession(
   reason: SignOutReason | null = null,
@@ -35,8 +42,8 @@ export function watchAuthState({files, photoCache}: Devices): void {
       isLocked: true,
       lockedUntil: null,
     });
-    await clearUserStorage();
-    queryClient.clear();
+    latestCleanup = clearUserStorage().then(() => queryClient.clear());
+    await latestCleanup;
     await Promise.all([
       files.deleteSharedFiles(),
       photoCache.deletePhotos(''),
