@@ -25,6 +25,12 @@ export async function endSession(
   await signOut(getAuth());
 }
 
+/** Sign in is already showing. Its queries restart, because a removed one would load for ever. */
+function clearQueries(): void {
+  queryClient.removeQueries({type: 'inactive'});
+  void queryClient.resetQueries();
+}
+
 /** Mirrors Firebase Auth into the session store, and wipes the user's data on any sign-out. */
 export function watchAuthState({files, photoCache}: Devices): void {
   onAuthStateChanged(getAuth(), async user => {
@@ -42,7 +48,7 @@ export function watchAuthState({files, photoCache}: Devices): void {
       isLocked: true,
       lockedUntil: null,
     });
-    latestCleanup = clearUserStorage().then(() => queryClient.clear());
+    latestCleanup = clearUserStorage().then(clearQueries);
     await latestCleanup;
     await Promise.all([
       files.deleteSharedFiles(),
