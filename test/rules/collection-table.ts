@@ -26,6 +26,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'billConfirmations',
   'certificateCounters',
   'commitMarkers',
+  'creditReferences',
   'dayBooks',
   'deletions',
   'fetchedBills',

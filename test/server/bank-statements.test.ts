@@ -23,12 +23,21 @@ beforeEach(async () => {
   ({admin, distributor, retailer} = await createNetwork(server));
 });
 
-const requestDeposit = (utr, payee = 'company') =>
+const requestDeposit = (utr, payee = 'company', amountPaise = AMOUNT_PAISE) =>
   retailer.call('requestTopup', {
-    ...buildDepositInput(AMOUNT_PAISE),
+    ...buildDepositInput(amountPaise),
     utr,
     payee,
   });
+
+async function requestQr() {
+  await ensureCompanyUpiAddress(server.db);
+  return retailer.call('requestTopup', {
+    client_ref: randomUUID(),
+    mode: 'online',
+    amount_paise: AMOUNT_PAISE,
+  });
+}
 
 function buildCredit({
   narration = `UPI/${UTR}/note`,
@@ -57,11 +66,12 @@ async function approveMatches(topups, manager = admin) {
   return refusals.map(refusal => refusal?.reason ?? null);
 }
 
-const approveByHand = ({id}) =>
+const approveByHand = ({id}, utr) =>
   admin.call('approveTopup', {
     ...buildConfirmation(admin),
     topup_id: id,
     decision: 'approved',
+    utr,
   });
 
 describe('preview', () => {
@@ -197,12 +207,7 @@ describe('approval', () => {
   });
 
   test("gives a QR top-up the credit's reference", async () => {
-    await ensureCompanyUpiAddress(server.db);
-    const {id, qr} = await retailer.call('requestTopup', {
-      client_ref: randomUUID(),
-      mode: 'online',
-      amount_paise: AMOUNT_PAISE,
-    });
+    const {id, qr} = await requestQr();
     const {doubtful} = await previewCredits([
       {narration: `UPI/${UTR}/${qr.reference}`},
     ]);
@@ -230,6 +235,78 @@ describe('approval', () => {
     await requestDeposit(UTR);
     const {matched} = await previewCredits();
     expect(await approveMatches(matched, distributor)).toEqual(['forbidden']);
+  });
+});
+
+describe("an approval by hand that quotes a row's second reference", () => {
+  const NOTED = {narration: `UPI/${UTR}/${OTHER_UTR}`};
+  const UTR_USED = {reason: 'utr_used', field: 'utr'};
+
+  async function approveFromStatement(utr, credit) {
+    await requestDeposit(utr);
+    const {matched, doubtful} = await previewCredits([credit]);
+    await approveMatches([...matched, ...doubtful]);
+  }
+
+  test.each([
+    ['a UPI row', UTR, NOTED],
+    ['a cash row', 'SLIP1234', {narration: `BY CASH SLIP1234 ${OTHER_UTR}`}],
+  ])('is refused once %s has paid a top-up', async (_, utr, credit) => {
+    await approveFromStatement(utr, credit);
+    const topup = await requestDeposit(OTHER_UTR);
+    expect(await getRefusal(approveByHand(topup))).toEqual(UTR_USED);
+    expect(await server.readBalance(retailer)).toBe(AMOUNT_PAISE);
+  });
+
+  test('is refused for a QR top-up', async () => {
+    await approveFromStatement(UTR, NOTED);
+    const approval = approveByHand(await requestQr(), OTHER_UTR);
+    expect(await getRefusal(approval)).toEqual(UTR_USED);
+  });
+
+  test("is refused while another request has the row's own UTR", async () => {
+    await requestDeposit(UTR);
+    await previewCredits([NOTED]);
+    const topup = await requestDeposit(OTHER_UTR);
+    expect(await getRefusal(approveByHand(topup))).toEqual(UTR_USED);
+  });
+
+  test('is refused for a row that 2.0.0 matched, once it is uploaded again', async () => {
+    await approveFromStatement(UTR, NOTED);
+    await server.db.recursiveDelete(server.db.collection('creditReferences'));
+    await previewCredits([NOTED]);
+    const topup = await requestDeposit(OTHER_UTR);
+    expect(await getRefusal(approveByHand(topup))).toEqual(UTR_USED);
+  });
+
+  test('succeeds while no other top-up has the row', async () => {
+    const topup = await requestDeposit(OTHER_UTR);
+    await previewCredits([NOTED]);
+    expect(await approveByHand(topup)).toMatchObject({status: 'approved'});
+  });
+
+  test('succeeds for another amount', async () => {
+    await approveFromStatement(UTR, NOTED);
+    const topup = await requestDeposit(OTHER_UTR, 'company', 2 * AMOUNT_PAISE);
+    expect(await approveByHand(topup)).toMatchObject({status: 'approved'});
+  });
+
+  test("succeeds if the row is in another payee's statement", async () => {
+    await requestDeposit(UTR, 'distributor');
+    await previewCredits([NOTED], distributor);
+    const topup = await requestDeposit(OTHER_UTR);
+    expect(await approveByHand(topup)).toMatchObject({status: 'approved'});
+  });
+
+  test('can be replaced by a match with a row of its own', async () => {
+    await approveFromStatement(UTR, NOTED);
+    await approveFromStatement(OTHER_UTR, {narration: `UPI/${OTHER_UTR}`});
+    expect(await server.readBalance(retailer)).toBe(2 * AMOUNT_PAISE);
+  });
+
+  test('is detected without storing that reference', async () => {
+    await approveFromStatement(UTR, NOTED);
+    expect(await server.dumpFirestore()).not.toContain(OTHER_UTR);
   });
 });
 

@@ -12,6 +12,14 @@ export function getBankAccountId({
   return role === 'admin' ? COMPANY_BANK_ACCOUNT_ID : id;
 }
 
+/** The id of a statement's credit in `bankCredits` and `creditReferences`. */
+export function getCreditDocumentId(
+  uploader: Pick<User, 'id' | 'role'>,
+  creditId: string,
+): string {
+  return `${getBankAccountId(uploader)}_${creditId}`;
+}
+
 /** `bankBalances/{bank account id}`: the closing balance of the account's newest statement. */
 export interface BankBalance {
   closing_paise: number;
@@ -32,3 +40,15 @@ interface CreditAssignment {
 
 export const bankCreditsCollection =
   defineCollection<CreditAssignment>('bankCredits');
+
+/** `creditReferences/{bank account id}_{credit id}`: finds a statement row by any reference in its text. */
+interface CreditReferences {
+  id: string;
+  /** The bank's own reference. */
+  reference: string | null;
+  /** Keyed hashes of the other references, because a narration can contain a mobile or an account number. */
+  secondary_hashes: string[];
+}
+
+export const creditReferencesCollection =
+  defineCollection<CreditReferences>('creditReferences');

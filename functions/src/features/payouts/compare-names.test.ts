@@ -32,6 +32,7 @@ test.each([
   ['Raj Kumar', 'RAJ KUMARI'],
   ['Ramesh Kumar', 'SUNITA W/O RAMESH KUMAR'],
   ['Ramesh Suresh Patil', 'SURESH RAMESH PATIL'],
+  ['Ramesh Suresh Patil', 'PATIL SURESH RAMESH'],
   ['Varun', 'V ARUN'],
   ['Tarun', 'ARUN T'],
   ['Kamala', 'KAMAL A'],
@@ -49,6 +50,15 @@ test.each([
   ['सुरेश Kumar', 'KUMAR'],
 ])('agent "%s" and holder "%s" need an admin', (name, holderName) => {
   expect(compareNames(name, holderName)).toBe('uncertain');
+});
+
+// Many banks store the surname first, and two words do not show which of them it is.
+test.each([
+  ['Ramesh Patil', 'PATIL RAMESH'],
+  ['Kondapalli Srinivas', 'SRINIVAS KONDAPALLI'],
+  ['Ram Mohan', 'MOHAN RAM'],
+])('agent "%s" is the same as the swapped "%s"', (name, holderName) => {
+  expect(compareNames(name, holderName)).toBe('same');
 });
 
 test('a match with only the editable shop name needs an admin', () => {

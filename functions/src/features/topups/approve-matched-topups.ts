@@ -5,6 +5,7 @@ import {runBatch} from '@server/core/run-batch';
 import {
   bankCreditsCollection,
   getBankAccountId,
+  getCreditDocumentId,
 } from '@server/db/bank.collections';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {claimUtr} from '@server/money/utr';
@@ -22,10 +23,9 @@ function approveMatch(
   clientRef: string,
   {topup_id, credit_id, utr}: TopupMatch,
 ): Promise<void> {
-  const bankAccountId = getBankAccountId(context.caller);
   return commitAtomically(context, async commit => {
     const creditRef = bankCreditsCollection(commit.db).doc(
-      `${bankAccountId}_${credit_id}`,
+      getCreditDocumentId(context.caller, credit_id),
     );
     const assignment = await commit.get(creditRef);
     if (assignment?.topup_id === topup_id) return;
@@ -37,12 +37,13 @@ function approveMatch(
       decision: 'approved',
       reason: null,
       utr,
+      isMatched: true,
     });
     // The request may quote only a part of the bank's reference, which leaves the whole unclaimed.
     if (utr) await claimUtr(commit, utr, {ref_type: 'topup', ref_id: topup_id});
     updateTopup(commit, topup, {bank_credit_id: credit_id});
     commit.set(creditRef, {
-      bank_account_id: bankAccountId,
+      bank_account_id: getBankAccountId(context.caller),
       topup_id,
       amount_paise: topup.amount_paise,
       approved_at: commit.now,

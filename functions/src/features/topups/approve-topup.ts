@@ -6,15 +6,22 @@ import {confirmRepeat} from '@server/core/repeated-request';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {topupsCollection} from '@server/db/wallet.collections';
+import {assertNoUsedCreditQuoted} from '@server/money/credit-references';
 
 import {creditTopup, rejectTopup, replaceTopupUtr} from './settle-topup';
 
+interface TopupDecision extends Omit<ParsedInput<'approveTopup'>, 'pin'> {
+  /** An unused statement row pays the top-up, so its UTR in another row's text proves nothing. */
+  isMatched?: boolean;
+}
+
 /** Applies the caller's decision on one request. */
 export async function decideTopup(
-  {db, caller}: CallContext,
+  context: CallContext,
   commit: Commit,
-  input: Omit<ParsedInput<'approveTopup'>, 'pin'>,
+  input: TopupDecision,
 ): Promise<TopupRequest> {
+  const {db, caller} = context;
   const {client_ref, decision, reason, utr} = input;
   const topup = await commit.getExisting(
     topupsCollection(db).doc(input.topup_id),
@@ -44,6 +51,8 @@ export async function decideTopup(
     topup.mode === 'online' && utr
       ? await replaceTopupUtr(commit, topup, utr)
       : topup;
+  if (!input.isMatched)
+    await assertNoUsedCreditQuoted(context, commit, identified);
   return creditTopup(commit, identified, fields);
 }
 

@@ -1,4 +1,4 @@
-import {findBankReference} from './bank-reference';
+import {findBankReference, listSecondaryReferences} from './bank-reference';
 
 const RRN = '700912345678';
 const NEFT = 'ABCDN52027010900000001';
@@ -83,4 +83,14 @@ test.each([
 
 test('a UTR column outranks the narration', () => {
   expect(findReference(`UPI/${NOTE}`, '', NEFT)).toBe(NEFT);
+});
+
+test.each([
+  [`UPI/${RRN}/note,0000${RRN}`, []],
+  [`UPI/${RRN}/${NOTE}`, [NOTE]],
+  [`UPI/${RRN}/paid 7009 0000 0002`, [NOTE]],
+  [`UPI/${RRN}/slip1234`, ['SLIP1234']],
+  [`UPI/TEST AGENT/${RRN}/note,UPI-700987654321`, ['700987654321']],
+])('the secondary references of %s are %j', (text, expected) => {
+  expect(listSecondaryReferences(text, RRN)).toEqual(expected);
 });

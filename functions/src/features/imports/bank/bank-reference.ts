@@ -1,3 +1,6 @@
+import {listUtrCandidates} from '@contract';
+import {isSameUtr} from '@server/money/utr-keys';
+
 /** The reference of UPI and IMPS. */
 const RRN = String.raw`(\d{12})`;
 /** The reference of NEFT and RTGS. An IFSC is shorter. */
@@ -74,5 +77,18 @@ export function findBankReference(cells: {
     matchReference(COLUMN_FORMATS, column) ??
     matchReference(INNER_POSITIONS, narration) ??
     (narration.includes(column) ? matchReference(SYSTEM_FORMATS, column) : null)
+  );
+}
+
+/** Each part of a row's `text` that a top-up could quote as its UTR, other than `bankReference`. */
+export function listSecondaryReferences(
+  text: string,
+  bankReference: string | null,
+): string[] {
+  const words = text.split(/[^A-Z\d]+/i).filter(word => /\d/.test(word));
+  // The whole text yields a reference whose digits are grouped.
+  const references = new Set([text, ...words].flatMap(listUtrCandidates));
+  return [...references].filter(
+    reference => !bankReference || !isSameUtr(reference, bankReference),
   );
 }

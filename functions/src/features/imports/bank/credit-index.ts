@@ -9,10 +9,11 @@ import {
 } from '@contract';
 import {computeKeyedHash} from '@server/core/crypto';
 import type {Secrets} from '@server/core/dependencies';
+import type {QuotableCredit} from '@server/money/credit-references';
 import {listUtrKeys} from '@server/money/utr-keys';
 
 import {groupByKey} from '../group-by';
-import {isSystemReference} from './bank-reference';
+import {isSystemReference, listSecondaryReferences} from './bank-reference';
 import type {StatementEntry} from './parse-entry';
 
 /** A credit is near a request if their days are at most this far apart. */
@@ -31,6 +32,7 @@ interface IndexedCredit {
   credit: BankCredit;
   /** The narration and the reference column, normalised. */
   searchText: string;
+  referenceCell: string;
 }
 
 function getSearchText({narration, referenceCell}: StatementEntry): string {
@@ -70,6 +72,7 @@ function listCredits(
           reference,
         },
         searchText: getSearchText(entry),
+        referenceCell: entry.referenceCell,
       };
     });
 }
@@ -96,18 +99,19 @@ function findWeakLink(
 export class CreditIndex {
   /** Oldest first. */
   readonly credits: BankCredit[];
+  private readonly indexedCredits: IndexedCredit[];
   private readonly creditsByReference: Map<string, BankCredit[]>;
   private readonly creditsByDayAndAmount: Map<string, IndexedCredit[]>;
   private readonly debitsByAmount: Map<number, {searchText: string}[]>;
 
   constructor(secrets: Secrets, entries: StatementEntry[]) {
-    const indexedCredits = listCredits(secrets, entries);
-    this.credits = indexedCredits.map(({credit}) => credit);
+    this.indexedCredits = listCredits(secrets, entries);
+    this.credits = this.indexedCredits.map(({credit}) => credit);
     this.creditsByReference = groupByKey(this.credits, credit =>
       getReferenceKey(credit.reference),
     );
     this.creditsByDayAndAmount = groupByKey(
-      indexedCredits,
+      this.indexedCredits,
       ({credit}) => `${credit.day},${credit.amount_paise}`,
     );
     this.debitsByAmount = groupByKey(
@@ -139,6 +143,29 @@ export class CreditIndex {
       });
     const quoted = candidates.filter(({doubt}) => doubt !== 'no_reference');
     return quoted.length > 0 ? quoted : candidates;
+  }
+
+  /** The credits that paid, or may pay, one of `topups`, and that have a secondary reference. */
+  listQuotableCredits(topups: MatchableTopup[]): QuotableCredit[] {
+    const linkedIds = new Set(
+      topups.flatMap(
+        topup =>
+          topup.bank_credit_id ??
+          this.listCandidates(topup).map(({credit}) => credit.id),
+      ),
+    );
+    return this.indexedCredits
+      .filter(({credit}) => linkedIds.has(credit.id))
+      .map(({credit, referenceCell}) => ({
+        id: credit.id,
+        amountPaise: credit.amount_paise,
+        reference: credit.reference,
+        secondaryReferences: listSecondaryReferences(
+          `${credit.narration},${referenceCell}`,
+          credit.reference,
+        ),
+      }))
+      .filter(credit => credit.secondaryReferences.length > 0);
   }
 
   /** `credits` share the number of the top-up's UTR, but two banks can use one number. */

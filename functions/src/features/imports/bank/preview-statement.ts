@@ -1,4 +1,10 @@
-import {addDays, getIstDayStart, istDay, type TopupRequest} from '@contract';
+import {
+  addDays,
+  getIstDayStart,
+  istDay,
+  splitIntoBatches,
+  type TopupRequest,
+} from '@contract';
 import type {CallContext, Handler} from '@server/access/handlers';
 import {
   bankBalancesCollection,
@@ -7,6 +13,7 @@ import {
 import {createConverter, fetchAll} from '@server/db/collection';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {topupsCollection} from '@server/db/wallet.collections';
+import {recordCreditReferences} from '@server/money/credit-references';
 
 import {CreditIndex, NEAR_DAY_COUNT} from './credit-index';
 import {matchTopups} from './match-topups';
@@ -15,6 +22,8 @@ import {
   getPreviousBalance,
   readStatement,
 } from './read-statement';
+
+const CREDITS_PER_COMMIT = 400;
 
 const TOPUP_FIELDS: (keyof TopupRequest)[] = [
   'id',
@@ -96,5 +105,10 @@ export const previewBankStatement: Handler<'previewBankStatement'> = async (
   );
   await recordClosingBalance(context, statement);
   const index = new CreditIndex(context.secrets, statement.entries);
+  const credits = index.listQuotableCredits([...pending, ...approved]);
+  for (const batch of splitIntoBatches(credits, CREDITS_PER_COMMIT))
+    await commitAtomically(context, commit =>
+      recordCreditReferences(context, commit, batch),
+    );
   return {...statement.totals, ...matchTopups(index, pending, approved)};
 };
