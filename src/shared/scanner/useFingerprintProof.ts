@@ -8,10 +8,9 @@ import type {
   ScannerOptions,
 } from '@contract';
 import {useDevices} from '@providers/devices.context';
-import {captureBiometric} from '@services/fingerprint/scanner';
 import type {ScannerFailure} from '@services/fingerprint/scanner-problems';
 
-import {useLastScannerStore} from './last-scanner.store';
+import {captureWithLastScanner} from './last-scanner.store';
 
 /** The fields that every fingerprint callable takes. */
 export interface FingerprintProof {
@@ -52,18 +51,15 @@ export function useFingerprintProof(
     const coordinates = await getCoordinates();
     if (!coordinates) return null;
 
-    const capture = await captureBiometric(devices.fingerprint, {
+    const capture = await captureWithLastScanner(devices.fingerprint, {
       ...scannerOptions,
       biometric,
       otp,
-      lastPackageName: useLastScannerStore.getState().packageName,
     });
     if (!capture.ok) {
       setScannerFailure(capture);
       return null;
     }
-    if (biometric === 'fingerprint')
-      useLastScannerStore.setState({packageName: capture.packageName});
     if (capture.isWeak) {
       const choice = await new Promise(resolve => setWeakScan({resolve}));
       setWeakScan(null);
