@@ -22,3 +22,8 @@ export function readFirebaseSettings() {
     functionsUrl: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
   };
 }
+
+/** The app's number in the App Store; `null` if `.env` had none. */
+export function readAppStoreId(): string | null {
+  return Config.APP_STORE_ID?.trim() || null;
+}

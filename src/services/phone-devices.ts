@@ -14,6 +14,7 @@ import {getLocales} from 'react-native-localize';
 import type {DeviceDetails} from '@contract';
 
 import {phoneRadio} from './bluetooth/bluetooth.adapter';
+import {readAppStoreId} from './build-settings';
 import type {Devices} from './devices';
 import {phoneDocuments} from './documents/documents.adapter';
 import {phoneFiles} from './files/files.adapter';
@@ -27,6 +28,8 @@ import {IosDayModal} from './views/day-modal.adapter';
 import {Gradient} from './views/gradient.adapter';
 import {WebPage} from './views/web-page.adapter';
 
+const APP_STORE_URL = 'itms-apps://apps.apple.com';
+
 async function getDeviceDetails(): Promise<DeviceDetails> {
   return {
     id: await getUniqueId(),
@@ -37,9 +40,10 @@ async function getDeviceDetails(): Promise<DeviceDetails> {
 }
 
 function getStoreUrl(): string {
-  return Platform.OS === 'android'
-    ? `https://play.google.com/store/apps/details?id=${getBundleId()}`
-    : 'itms-apps://apps.apple.com';
+  if (Platform.OS === 'android')
+    return `https://play.google.com/store/apps/details?id=${getBundleId()}`;
+  const appStoreId = readAppStoreId();
+  return appStoreId ? `${APP_STORE_URL}/app/id${appStoreId}` : APP_STORE_URL;
 }
 
 /** On Android, `MainActivity` also hides overlays while this is on. */
