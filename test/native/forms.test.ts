@@ -1,23 +1,32 @@
 import {act, screen} from '@testing-library/react-native';
-import {Linking, NativeModules} from 'react-native';
+import {Linking, NativeModules, Platform} from 'react-native';
+import Config from 'react-native-config';
 
 import {
   createFailedCapture,
   createSampleCapture,
 } from '@dev/devices/sample-capture';
+import {createPhoneDevices} from '@services/phone-devices';
 import {setLanguage} from '@store/preferences.store';
 
-import {mockFirebaseFetch, rejectNextRequest} from './support/mock-fetch';
+import {
+  listCallInputs,
+  mockFirebaseFetch,
+  rejectNextRequest,
+} from './support/mock-fetch';
 import {
   closeApp,
+  enterPin,
   expectText,
   fillField,
   launchApp,
   openScreen,
   pressBackButton,
   pressText,
+  recreateActivity,
   signIn,
   submitPassword,
+  waitUntilLoaded,
 } from './support/phone-app';
 import {COLLECTIONS} from './support/sample-server';
 
@@ -85,6 +94,65 @@ describe('a scan that fails shows how to fix it', () => {
   });
 });
 
+describe('a form with a photo field', () => {
+  beforeEach(async () => {
+    await signIn('retailer');
+    await openScreen('NewTicket', {});
+    await fillField('Subject', 'Scanner cable');
+  });
+
+  it('can be resumed after Android destroys only the activity', async () => {
+    await recreateActivity();
+    await pressText('Resume');
+    expect(await screen.findByDisplayValue('Scanner cable')).toBeOnTheScreen();
+  });
+
+  it('is not offered again after the agent discards it', async () => {
+    await pressBackButton();
+    await pressText('Discard');
+    await waitUntilLoaded();
+    expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
+  });
+});
+
+describe("an admin's change to a user is sent after its form and the PIN", () => {
+  async function submitChange(title, fields) {
+    await signIn('admin');
+    await openScreen('AdminUser', {userId: 'retailer'});
+    await pressText(title);
+    await screen.findByLabelText('Reason');
+    for (const [label, text] of Object.entries(fields))
+      await fillField(label, text);
+    await pressText('Continue');
+    await enterPin();
+    fetch.mockResolvedValueOnce(Response.json({result: {}}));
+    await pressText(title);
+  }
+
+  const COMMON_INPUT = {
+    user_id: 'retailer',
+    reason: 'Asked by phone',
+    pin: '2580',
+  };
+
+  it('a new mobile', async () => {
+    await submitChange('Change mobile number', {
+      'New mobile number': '9000000009',
+      Reason: COMMON_INPUT.reason,
+    });
+    await expectText('The number was changed.');
+    expect(listCallInputs('changeMobile')).toEqual([
+      {...COMMON_INPUT, mobile: '9000000009'},
+    ]);
+  });
+
+  it('a move to the company', async () => {
+    await submitChange('Change distributor', {Reason: COMMON_INPUT.reason});
+    await expectText('The distributor was changed.');
+    expect(listCallInputs('moveRetailer')).toMatchObject([COMMON_INPUT]);
+  });
+});
+
 describe('below the minimum version', () => {
   const [settings] = COLLECTIONS.settings;
   beforeEach(() => void (settings.min_app_version = '99.0.0'));
@@ -96,6 +164,17 @@ describe('below the minimum version', () => {
     expect(screen.queryByText('Aadhaar cash')).not.toBeOnTheScreen();
     expect(Linking.openURL).toHaveBeenCalledWith(
       expect.stringContaining('play.google.com'),
+    );
+  });
+
+  it("an iPhone opens the app's own page in the store", async () => {
+    Config.APP_STORE_ID = '1234567890';
+    const {openStore} = createPhoneDevices();
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    await openStore();
+    platform.restore();
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      'itms-apps://apps.apple.com/app/id1234567890',
     );
   });
 
