@@ -5,6 +5,7 @@ import type {DocumentFile} from '../documents';
 import {formatDay} from '../format';
 import {daySchema, documentIdSchema} from '../input/identifiers';
 import {type Language, LANGUAGES} from '../locales';
+import type {UnfinishedSummary} from '../money/cash';
 import type {WalletMovements} from '../records/totals';
 import {SERVICES} from '../services';
 
@@ -69,14 +70,11 @@ export interface StatementChunk {
   next_cursor: StatementCursor | null;
 }
 
-export interface PendingCash {
-  count: number;
-  /** Amounts plus charges. */
-  total_paise: number;
-}
-
-/** One IST day of a drawer and a wallet, by the day on which the cash or the money moved. */
-export interface DayClose {
+/**
+ * One IST day of a drawer and a wallet, by the day on which the cash or the money moved.
+ * The unfinished figures are zero for a past day, which never changes.
+ */
+export interface DayClose extends UnfinishedSummary {
   day: string;
   generated_at: number;
   cash_in_paise: number;
@@ -86,12 +84,6 @@ export interface DayClose {
   /** They sum to `closing_paise - opening_paise`. */
   movements: WalletMovements;
   closing_paise: number;
-  /** This and the next three are the unfinished transactions. They are zero for a past day, which never changes. */
-  pending: {payments: PendingCash; withdrawals: PendingCash};
-  /** Owed to customers. */
-  owed_paise: number;
-  owed_by_customers_paise: number;
-  unknown_cash_paise: number;
 }
 
 export const REPORTS_REFUSALS = ['statement_too_long'] as const;
@@ -114,7 +106,11 @@ export const reportsCalls = {
   getDayClose: {
     access: 'user',
     hourlyLimit: 1200,
-    input: z.object({day: daySchema}),
+    input: z.object({
+      day: daySchema,
+      /** Leaves the unfinished figures at zero, for a caller that holds those transactions. */
+      omit_unfinished: z.boolean().optional(),
+    }),
     result: declareResult<DayClose>(),
   },
 } satisfies CallTable;

@@ -44,3 +44,36 @@ export function sumTotalPaise(transactions: Transaction[]): number {
     0,
   );
 }
+
+export interface PendingCash {
+  count: number;
+  /** Amounts plus charges. */
+  total_paise: number;
+}
+
+export interface UnfinishedSummary {
+  pending: {payments: PendingCash; withdrawals: PendingCash};
+  /** Owed to customers. */
+  owed_paise: number;
+  owed_by_customers_paise: number;
+  unknown_cash_paise: number;
+}
+
+export function summarizeUnfinished(
+  unfinished: Transaction[],
+): UnfinishedSummary {
+  const filterByState = (state: CashState) =>
+    unfinished.filter(transaction => getCashState(transaction) === state);
+  const sumPending = (walletEffect: 'debit' | 'credit'): PendingCash => {
+    const pending = filterByState('pending').filter(
+      ({service}) => getWalletEffect(service) === walletEffect,
+    );
+    return {count: pending.length, total_paise: sumTotalPaise(pending)};
+  };
+  return {
+    pending: {payments: sumPending('debit'), withdrawals: sumPending('credit')},
+    owed_paise: sumTotalPaise(filterByState('owed_to_customer')),
+    owed_by_customers_paise: sumTotalPaise(filterByState('owed_by_customer')),
+    unknown_cash_paise: sumTotalPaise(filterByState('unknown')),
+  };
+}

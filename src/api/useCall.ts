@@ -1,6 +1,7 @@
 import {
   hashKey,
   notifyManager,
+  type QueryFunctionContext,
   skipToken,
   useMutation,
   useQuery,
@@ -32,7 +33,7 @@ interface CallQueryOptions<Name extends CallName> {
   staleTime?: number;
   /**
    * Live data that changes whenever the result may have. Each new value repeats the
-   * call, and the previous result shows meanwhile. Do not combine it with `isSaved`.
+   * call, and the previous result shows meanwhile.
    */
   revision?: unknown;
   /** Replaces the direct call, for example to batch it with others. */
@@ -45,15 +46,36 @@ export function useCallQuery<Name extends CallName>(
   input: CallInput<Name> | null,
   {isSaved, staleTime = 0, revision, sendCall}: CallQueryOptions<Name> = {},
 ) {
-  const callKey = [getQueryScope(isSaved), name, input];
+  const getCallKey = (isInSavedScope?: boolean) => [
+    getQueryScope(isInSavedScope),
+    name,
+    input,
+  ];
+  const hasRevision = revision !== undefined;
   const isSameCall = (queryKey: readonly unknown[] = []) =>
-    hashKey(queryKey.slice(0, callKey.length)) === hashKey(callKey);
+    hashKey(queryKey.slice(1, 3)) === hashKey([name, input]);
+  // Each revision is a query in memory, so the latest result is saved under the key without one.
+  const savedKey = isSaved && hasRevision ? getCallKey(true) : null;
+  const savedState =
+    savedKey && queryClient.getQueryState<CallResult<Name>>(savedKey);
+
+  async function fetchResult(
+    callInput: CallInput<Name>,
+    context: QueryFunctionContext,
+  ) {
+    const result = await (sendCall?.() ?? callFunction(name, callInput));
+    // A sign-out aborts the query, and its result must then not be saved.
+    if (savedKey && !context.signal.aborted)
+      queryClient.setQueryData(savedKey, result);
+    return result;
+  }
+
   return useQuery<CallResult<Name>>({
-    queryKey: revision === undefined ? callKey : [...callKey, revision],
+    queryKey: hasRevision ? [...getCallKey(), revision] : getCallKey(isSaved),
     queryFn:
-      input === null
-        ? skipToken
-        : (sendCall ?? (() => callFunction(name, input))),
+      input === null ? skipToken : context => fetchResult(input, context),
+    initialData: savedState?.data,
+    initialDataUpdatedAt: savedState?.dataUpdatedAt,
     placeholderData: (previousData, previousQuery) =>
       isSameCall(previousQuery?.queryKey) ? previousData : undefined,
     staleTime,

@@ -1,3 +1,4 @@
+import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {expect, test} from '@test/support/browser-test';
 
 import {getDeviceEvent} from './flows/card-withdrawal';
@@ -33,6 +34,29 @@ test("a chosen day's drawer and wallet figures add up", async ({
   await app.auditScreen('day-close-end');
 });
 
+test("today's day close follows a withdrawal from pending to the drawer", async ({
+  app,
+  server,
+}) => {
+  const agent = await server.createUser();
+  await app.signIn(agent);
+  await app.tap('Day close');
+  const receipt = app.getByTestId('receipt');
+  await expect(receipt).toContainText('Change in drawer₹0');
+
+  await server.setPartnerSwitch(agent, 'next_aeps_outcome', 'pending');
+  await agent.call('aepsTxn', buildWithdrawalInput(100_000));
+  await expect(receipt).toContainText(/\(1\)₹1,000/);
+
+  const {id} = await server.settleLatest(agent, 'success');
+  await agent.call('acknowledgeTransaction', {
+    transaction_id: id,
+    status: 'success',
+  });
+  await expect(receipt).toContainText('Change in drawer-₹1,000');
+  await expect(receipt).not.toContainText('(1)');
+});
+
 test("today's day close is shared as an image", async ({app, server}) => {
   await app.signIn(await server.createUser());
   await app.tap('Day close');
@@ -62,4 +86,21 @@ test('offline, saved figures are marked as not refreshed', async ({
   await app.expectText('Could not refresh.');
   await expect(app.getByTestId('receipt')).toContainText('Closing wallet₹500');
   await app.auditScreen('day-close-offline');
+});
+
+test('offline, saved figures survive a later transaction', async ({
+  app,
+  server,
+}) => {
+  const agent = await server.createUser({balancePaise: 50_000});
+  await app.signIn(agent);
+  await app.tap('Day close');
+  await app.expectText('Opening wallet');
+  await app.tap('Back');
+  await agent.call('aepsTxn', buildWithdrawalInput(100_000));
+  await app.expectText('Did you give ₹1,000?');
+  await app.setOffline(true);
+  await app.tap('Day close');
+  await app.expectText('Could not refresh.');
+  await expect(app.getByTestId('receipt')).toContainText('Closing wallet₹500');
 });

@@ -1,5 +1,6 @@
 import {addPayoutAccount, buildConfirmation} from '@dev/seed/wallet.seed';
 import {createAdmin} from '@test/support/admin';
+import {countServerReads} from '@test/support/count-operations';
 import {
   createEngineAt,
   TRANSFER,
@@ -95,6 +96,17 @@ test('pending transactions include those of earlier days', async () => {
     payments: {count: 1, total_paise: 101_000},
     withdrawals: {count: 1, total_paise: 250_000},
   });
+});
+
+test('with omit_unfinished, unfinished transactions add no read', async () => {
+  const countReads = () =>
+    countServerReads(() =>
+      agent.call('getDayClose', {day: '2027-03-10', omit_unfinished: true}),
+    );
+  const initialReadCount = await countReads();
+  await today.execute(agent, WITHDRAWAL);
+  await today.execute(agent, {...TRANSFER, status: 'pending'});
+  expect(await countReads()).toBe(initialReadCount);
 });
 
 test("a late reversal moves the wallet on the refund's day", async () => {
