@@ -1,7 +1,7 @@
 import type {ListSource} from '@api/sources';
 import type {Transaction} from '@contract';
 
-const RECENT_COUNT = 5;
+export const RECENT_COUNT = 5;
 
 /** A user's last five transactions, newest first. */
 export function getRecentTransactionsSource(

@@ -1,16 +1,16 @@
 import type {DocumentSource} from '@api/sources';
-import {updateLiveDocument, useLiveDocument, useLiveList} from '@api/useLive';
+import {updateLiveDocument, useLiveDocument} from '@api/useLive';
 import type {Transaction, TransactionResult} from '@contract';
-import {useProfile} from '@providers/profile.context';
 
-import {getRecentTransactionsSource} from './recent.sources';
+import {RECENT_COUNT} from './recent.sources';
+import {useSavedHistoryStore} from './saved-history.store';
 
-/** The signed-in user's last five transactions, live. */
-export function useRecentTransactions() {
-  return useLiveList({
-    ...getRecentTransactionsSource(useProfile().id),
-    isSaved: true,
-  });
+/** The signed-in user's last five transactions, from the saved history; `data` is `undefined` until that has loaded. */
+export function useRecentTransactions(): {data: Transaction[] | undefined} {
+  const {transactions, savedAt} = useSavedHistoryStore();
+  return {
+    data: savedAt === 0 ? undefined : transactions.slice(0, RECENT_COUNT),
+  };
 }
 
 export function getTransactionSource(id: string): DocumentSource<Transaction> {

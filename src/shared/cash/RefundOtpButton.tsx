@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {callFunction} from '@api/call';
 import {useCall} from '@api/useCall';
 import {Button} from '@components/ui';
+import {addToSavedHistory} from '@shared/activity/saved-history.store';
 import {updateLiveTransaction} from '@shared/activity/useActivity';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {PartnerOtpSheet} from '@shared/forms/PartnerOtpSheet';
@@ -30,9 +31,13 @@ export function RefundOtpButton({transactionId}: {transactionId: string}) {
           title={t('partnerSteps.refund.otpTitle')}
           hint={t('partnerSteps.senderOtpHint')}
           onSubmit={async otp => {
-            updateLiveTransaction(
-              await callFunction('confirmRefund', {...input, ...sentOtp, otp}),
-            );
+            const reply = await callFunction('confirmRefund', {
+              ...input,
+              ...sentOtp,
+              otp,
+            });
+            updateLiveTransaction(reply);
+            addToSavedHistory(reply.transaction);
             setSentOtp(null);
           }}
           onResend={() => callFunction('sendRefundOtp', input).then(setSentOtp)}

@@ -7,10 +7,11 @@ import {useLocalCash} from './useLocalCash';
 
 /**
  * The later of the live transaction and `knownCopy`, with this phone's cash report and answer applied.
+ * A `null` `transactionId` starts no listener.
  * `shownResult` is a checkout's result that is on screen. It counts as reported before its report is queued.
  */
 export function useCurrentTransaction(
-  transactionId: string,
+  transactionId: string | null,
   knownCopy: Transaction | undefined,
   shownResult?: Transaction,
 ): LiveResult<Transaction | null> {

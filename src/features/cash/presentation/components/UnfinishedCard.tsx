@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Button, Card, Text} from '@components/ui';
 import type {Transaction} from '@contract';
 import {ActivityRow} from '@shared/activity/ActivityRow';
+import {useSavedHistoryStore} from '@shared/activity/saved-history.store';
 import {getCashInstruction} from '@shared/cash/cash-instruction';
 import {describeCash} from '@shared/cash/describe-cash';
 import {RefundOtpButton} from '@shared/cash/RefundOtpButton';
@@ -17,8 +18,15 @@ import {useLanguage} from '@store/preferences.store';
 export function UnfinishedCard({knownCopy}: {knownCopy: Transaction}) {
   const {t} = useTranslation();
   const [minHeight, setMinHeight] = useState(0);
+  const savedCopy = useSavedHistoryStore(({transactions}) =>
+    transactions.find(({id}) => id === knownCopy.id),
+  );
+  // The saved history is live, so only a transaction that is too old for it needs a listener.
   const transaction =
-    useCurrentTransaction(knownCopy.id, knownCopy).data ?? knownCopy;
+    useCurrentTransaction(
+      savedCopy ? null : knownCopy.id,
+      savedCopy ?? knownCopy,
+    ).data ?? knownCopy;
   const {answers, undo, error} = useCashActions(transaction);
   const buttons = undo ? [undo, ...answers] : answers;
   return (

@@ -11,10 +11,10 @@ export function RecentSection() {
   const {t} = useTranslation();
   const recent = useRecentTransactions();
   // The Dashboard stays mounted under every other screen.
-  useHistorySync();
+  const sync = useHistorySync();
   return (
     <Section title={t('dashboard.recent')}>
-      <QueryView query={recent}>
+      <QueryView query={{...recent, ...sync}}>
         {transactions =>
           transactions.length === 0 ? (
             <MessageCard
