@@ -22,13 +22,14 @@ const ES_MODULE_PACKAGES = [
   'unicode-trie',
 ];
 
-const SWC_TRANSFORMER = ['@swc/jest', {jsc: {target: 'es2022'}}];
+/** Reading a global is slow in Jest's sandbox, so each module receives these as parameters. */
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object'];
 
 const nodeProject = {
   testEnvironment: '<rootDir>/test/support/node-environment.cjs',
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
-  transform: {'\\.(js|tsx?)$': SWC_TRANSFORMER},
+  transform: {'\\.(js|tsx?)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
   transformIgnorePatterns: [
     `/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
@@ -48,33 +49,44 @@ const emulatorProject = {
   ],
 };
 
-/** Packages that publish JSX, Flow, TypeScript or worklets, which need the Babel config. */
-const SOURCE_PACKAGES = [
+/** Packages that publish ES modules, JSX, Flow or TypeScript. */
+const NATIVE_PACKAGES = [
   '[^/]*react-native[^/]*',
+  '@?firebase',
   '@dr.pogodin',
   '@gorhom',
   '@mhpdev',
-].join('|');
-
-/** Packages that publish plain ES modules. SWC converts them much faster than Babel. */
-const COMPILED_PACKAGES = [
-  '@?firebase',
   '@react-navigation',
   '@shopify/flash-list',
   'gifted-charts-core',
-  'lucide-react-native',
   'standard-navigation',
   'uuid',
 ].join('|');
 
-/** The Android app under React Native's preset and the real Babel config. */
+/** Compiles Flow, JSX and class fields as the Babel config does, in a fraction of the time. */
+const LIBRARY_TRANSFORMER = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: {syntax: 'flow', jsx: true, enums: true, components: true},
+      transform: {
+        react: {runtime: 'automatic', importSource: 'react-native-css-interop'},
+        useDefineForClassFields: false,
+      },
+    },
+  },
+];
+
+/** The Android app under React Native's preset. Its source goes through the real Babel config. */
 const nativeProject = {
   displayName: 'native',
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
+  sandboxInjectedGlobals,
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/test/native/support/phone-environment.js',
-  testMatch: ['<rootDir>/test/native/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
   moduleNameMapper: {
     '/global\\.css$': '<rootDir>/test/native/support/register-styles.ts',
@@ -83,15 +95,20 @@ const nativeProject = {
     '^firebase/firestore$': '<rootDir>/test/native/support/mock-firestore.ts',
   },
   transform: {
-    [`/node_modules/(${COMPILED_PACKAGES})/.*\\.m?js$`]: SWC_TRANSFORMER,
+    // The sheet's animated styles need the worklets plugin.
+    '/node_modules/@gorhom/bottom-sheet/': 'babel-jest',
+    // It declares a variable named `module`, which only Babel renames.
+    '/node_modules/react-native-get-random-values/': 'babel-jest',
+    '/node_modules/.*\\.m?js$': LIBRARY_TRANSFORMER,
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${SOURCE_PACKAGES}|${COMPILED_PACKAGES})/)`,
+    `/node_modules/(?!(${NATIVE_PACKAGES})/)`,
     '/react-native-css-interop/dist/css-to-rn/',
   ],
   setupFiles: [
     '@testing-library/react-native/dont-cleanup-after-each',
     '<rootDir>/test/native/support/mock-native-modules.ts',
+    '<rootDir>/test/native/support/reduce-render-cost.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/native/support/fail-on-console.ts'],
 };
@@ -102,6 +119,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
+      sandboxInjectedGlobals,
       testMatch: [
         '<rootDir>/{contract,src,functions/src,dev,scripts}/**/*.test.ts',
         '<rootDir>/test/devices/**/*.test.ts',

@@ -9,7 +9,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {AppRegistry, DeviceEventEmitter} from 'react-native';
+import ReactNative, {AppRegistry, DeviceEventEmitter} from 'react-native';
 
 import {queryClient} from '@api/query-client';
 import {endSession} from '@api/sign-out';
@@ -25,7 +25,10 @@ configure({asyncUtilTimeout: 30_000});
 // Garbage collection timers would keep Jest from exiting.
 queryClient.setQueryDefaults([], {gcTime: Infinity});
 
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+const registerComponent = jest.fn(AppRegistry.registerComponent);
+jest
+  .spyOn(ReactNative, 'AppRegistry', 'get')
+  .mockReturnValue({...AppRegistry, registerComponent});
 jest.requireActual('../../../index');
 const [registeredName, getRoot] = registerComponent.mock.lastCall;
 const Root = getRoot();

@@ -1,9 +1,12 @@
 /** Stands for `global.css`: loads its Android build into NativeWind, as Metro does. */
-import {registerCSS, setupAllComponents} from 'react-native-css-interop/test';
+import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
+import {injectData, setupAllComponents} from 'react-native-css-interop/test';
 
-const css = globalThis.getAndroidCss();
+const styles = cssToReactNativeRuntime(globalThis.getAndroidCss(), {
+  inlineRem: 16,
+});
 
 setupAllComponents();
 
 // NativeWind's test entry clears the registered styles before each test.
-beforeEach(() => registerCSS(css, {inlineRem: 16}));
+beforeEach(() => injectData(styles));
