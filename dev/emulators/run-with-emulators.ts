@@ -25,6 +25,8 @@ export interface EmulatorOptions {
   entryPath?: string;
   /** The security rules with which each project starts. The default is `firestore.rules`. */
   rulesPath?: string;
+  /** Options of the Firestore emulator's JVM. By default it has none. */
+  javaOptions?: readonly string[];
 }
 
 /** Holds the generated configuration, the functions bundle and the logs. */
@@ -73,6 +75,8 @@ async function runTask(
   const directory = getEmulatorDirectory(ports);
   await rm(directory, {recursive: true, force: true});
   const env = await writeCliConfig(directory, ports, options.rulesPath);
+  if (options.javaOptions)
+    env.JAVA_TOOL_OPTIONS = options.javaOptions.join(' ');
   const bundler =
     functions === 'off'
       ? null
