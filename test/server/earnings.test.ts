@@ -1,5 +1,3 @@
-import {WriteBatch} from 'firebase-admin/firestore';
-
 import {DAY_MS} from '@contract';
 import {
   moveToCompany,
@@ -9,6 +7,7 @@ import {
   SHARE_PAISE,
 } from '@test/support/earnings';
 import {createNetwork} from '@test/support/network';
+import {listWrittenPaths} from '@test/support/spy-on-writes';
 import {
   callSimultaneously,
   getRefusal,
@@ -53,11 +52,8 @@ async function exportRows(group_by, period = '2027-03') {
 }
 
 test("a retailer's transaction writes no document of the distributor", async () => {
-  const spies = ['create', 'set', 'update'].map(method =>
-    jest.spyOn(WriteBatch.prototype, method),
-  );
-  const {id} = await sendRecharge(retailer);
-  const paths = spies.flatMap(spy => spy.mock.calls.map(([ref]) => ref.path));
+  const paths = await listWrittenPaths(() => sendRecharge(retailer));
+  const [{id}] = await server.listTransactions(retailer);
   expect(paths).toContain(`transactionTerms/${id}`);
   expect(paths.filter(path => path.includes(distributor.id))).toEqual([]);
 });

@@ -1,18 +1,12 @@
-import {Firestore, Query, WriteBatch} from 'firebase-admin/firestore';
+import {Firestore, Query} from 'firebase-admin/firestore';
 
 import {spyOnMethods} from './spy-on-methods';
+import {listWrittenPaths} from './spy-on-writes';
 
 /** The number of document writes that `task` causes, the stand-ins' own apart. */
 export async function countServerWrites(task) {
-  const spy = spyOnMethods(WriteBatch.prototype, [
-    'create',
-    'set',
-    'update',
-    'delete',
-  ]);
-  await task().finally(spy.restore);
-  return spy.calls.filter(({parameters: [ref]}) => !ref.path.startsWith('dev'))
-    .length;
+  const paths = await listWrittenPaths(task);
+  return paths.filter(path => !path.startsWith('dev')).length;
 }
 
 /** The number of reads that Firestore bills for `task`. A query without a result costs one. */

@@ -1,8 +1,6 @@
-import {WriteBatch} from 'firebase-admin/firestore';
-
 import {spyOnMethods} from '../spy-on-methods';
+import {spyOnWrites} from '../spy-on-writes';
 
-const BATCH_METHODS = ['create', 'set', 'update', 'delete'];
 const AUTH_METHODS = [
   'createUser',
   'updateUser',
@@ -28,24 +26,19 @@ function isBookkeeping({method, ref, data}) {
   );
 }
 
-/** Records Firestore and Auth writes from now on. The Admin SDK sends every Firestore write through a `WriteBatch`. */
+/** Records Firestore and Auth writes from now on. */
 export function startWriteRecorder({db, auth}, snapshots) {
   const baseline = new Map(
     snapshots.map(snapshot => [snapshot.ref.path, snapshot.data()]),
   );
-  const batchSpy = spyOnMethods(WriteBatch.prototype, BATCH_METHODS);
+  const firestoreSpy = spyOnWrites();
   const authSpy = spyOnMethods(auth, AUTH_METHODS);
-  const listFirestoreWrites = () =>
-    batchSpy.calls.map(({method, parameters: [ref, data]}) => ({
-      method,
-      ref,
-      data,
-    }));
 
   return {
     /** The writes since the last rollback, without rate-limit counters, failure counters and commit markers. */
     listWrites: () => [
-      ...listFirestoreWrites()
+      ...firestoreSpy
+        .listWrites()
         .filter(write => !isBookkeeping(write))
         .map(({method, ref, data}) => ({method, path: ref.path, data})),
       ...authSpy.calls.map(({method}) => ({method})),
@@ -53,19 +46,19 @@ export function startWriteRecorder({db, auth}, snapshots) {
 
     /** Restores each written document to its state in `snapshots`. Auth is not restored. */
     async rollBack() {
-      const paths = new Set(listFirestoreWrites().map(({ref}) => ref.path));
+      const paths = new Set(firestoreSpy.listWrites().map(({ref}) => ref.path));
       const batch = db.batch();
       for (const path of paths) {
         if (baseline.has(path)) batch.set(db.doc(path), baseline.get(path));
         else batch.delete(db.doc(path));
       }
       if (paths.size > 0) await batch.commit();
-      batchSpy.calls.length = 0;
+      firestoreSpy.clearWrites();
       authSpy.calls.length = 0;
     },
 
     stop() {
-      batchSpy.restore();
+      firestoreSpy.restore();
       authSpy.restore();
     },
   };
