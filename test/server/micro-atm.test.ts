@@ -1,67 +1,21 @@
-import {DAY_MS, MINUTE_MS} from '@contract';
 import {SAMPLE_CARD, SAMPLE_ISSUER_RESPONSE} from '@dev/devices/sample-card';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
-import {buildCardWithdrawalInput} from '@dev/seed/micro-atm.seed';
 import {CARD_ANSWER_TIMEOUT_MS} from '@server/features/micro-atm/card-decision';
-import {createAdmin, resolveReviewAs} from '@test/support/admin';
+import {
+  AUTHORIZED,
+  CONFIRMED,
+  REVERSED,
+  setUpCardWithdrawal,
+} from '@test/support/card-withdrawal';
 import {
   callSimultaneously,
   getRefusal,
   setUpTestServer,
 } from '@test/support/test-server';
 
-const AUTHORIZED = {
-  status: 'pending',
-  decision: null,
-  partnerStatus: 'pending',
-  balancePaise: 0,
-};
-const CONFIRMED = {
-  status: 'success',
-  decision: 'confirm',
-  partnerStatus: 'success',
-  balancePaise: 100_320,
-};
-const REVERSED = {
-  status: 'failed',
-  decision: 'reverse',
-  partnerStatus: 'reversed',
-  balancePaise: 0,
-};
-
 const server = setUpTestServer();
-let agent;
-let input;
-
-beforeEach(async () => {
-  input = buildCardWithdrawalInput();
-  [agent] = await Promise.all([server.createUser(), server.seedSlabs()]);
-});
-
-const authorizeWithdrawal = (overrides = {}) =>
-  agent.call('matmTxn', {...input, ...overrides});
-
-const sendCardAnswer = (answer, caller = agent) =>
-  caller.call('finishMatmTxn', {
-    client_ref: input.client_ref,
-    card_answer: answer,
-  });
-
-function runScheduleAfter(durationMs) {
-  server.clock.advance(durationMs);
-  return server.runJob('requeryTransactions');
-}
-
-async function readState() {
-  const [transaction] = await server.listTransactions(agent);
-  const [partnerRecord] = await server.listPartnerRecords(agent);
-  return {
-    status: transaction.status,
-    decision: transaction.card_decision,
-    partnerStatus: partnerRecord?.status,
-    balancePaise: await server.readBalance(agent),
-  };
-}
+const {withdrawal, authorizeWithdrawal, sendCardAnswer, readState} =
+  setUpCardWithdrawal(server);
 
 describe('matmTxn', () => {
   test('an authorisation stays pending and credits nothing', async () => {
@@ -71,7 +25,11 @@ describe('matmTxn', () => {
   });
 
   test('a declined authorisation fails with its cause', async () => {
-    await server.setPartnerSwitch(agent, 'next_card_outcome', 'card_pin_wrong');
+    await server.setPartnerSwitch(
+      withdrawal.agent,
+      'next_card_outcome',
+      'card_pin_wrong',
+    );
     expect(await authorizeWithdrawal()).toMatchObject({
       issuer_response: null,
       transaction: {status: 'failed', failure: {reason: 'card_pin_wrong'}},
@@ -80,7 +38,7 @@ describe('matmTxn', () => {
 
   test('simultaneous calls with one client_ref authorise once', async () => {
     await callSimultaneously(6, () => authorizeWithdrawal());
-    expect(await server.listPartnerRecords(agent)).toMatchObject([
+    expect(await server.listPartnerRecords(withdrawal.agent)).toMatchObject([
       {submit_count: 1},
     ]);
   });
@@ -136,7 +94,11 @@ describe('finishMatmTxn', () => {
   });
 
   test('an approval is reversed if the authorisation reply never arrived', async () => {
-    await server.setPartnerSwitch(agent, 'next_card_outcome', 'timeout_after');
+    await server.setPartnerSwitch(
+      withdrawal.agent,
+      'next_card_outcome',
+      'timeout_after',
+    );
     await authorizeWithdrawal();
     await sendCardAnswer('approved');
     expect(await readState()).toEqual(REVERSED);
@@ -145,7 +107,7 @@ describe('finishMatmTxn', () => {
   test('a retry with another answer sends the recorded decision', async () => {
     await authorizeWithdrawal();
     await server.setPartnerSwitch(
-      agent,
+      withdrawal.agent,
       'next_card_decision',
       'timeout_before',
     );
@@ -174,136 +136,12 @@ describe('finishMatmTxn', () => {
   });
 
   test('a transaction of another service is not found', async () => {
-    await agent.call('aepsTxn', {
+    await withdrawal.agent.call('aepsTxn', {
       ...buildWithdrawalInput(),
-      client_ref: input.client_ref,
+      client_ref: withdrawal.input.client_ref,
     });
     expect(await getRefusal(sendCardAnswer('approved'))).toMatchObject({
       reason: 'not_found',
     });
   });
-});
-
-describe('re-query', () => {
-  test('a status of success does not credit an unconfirmed withdrawal', async () => {
-    const {transaction} = await authorizeWithdrawal();
-    await server.setPartnerStatus(transaction, 'success');
-    await agent.call('checkTransaction', {transaction_id: transaction.id});
-    await runScheduleAfter(MINUTE_MS);
-    expect(await readState()).toEqual({
-      ...AUTHORIZED,
-      partnerStatus: 'success',
-    });
-  });
-
-  test('a withdrawal with no card answer is reversed after the timeout', async () => {
-    await authorizeWithdrawal();
-    await runScheduleAfter(CARD_ANSWER_TIMEOUT_MS - 1);
-    expect(await readState()).toEqual(AUTHORIZED);
-    await runScheduleAfter(1);
-    expect(await readState()).toEqual(REVERSED);
-  });
-
-  test.each([
-    ['approved', 'timeout_before', CONFIRMED],
-    ['approved', 'timeout_after', CONFIRMED],
-    ['declined', 'timeout_before', REVERSED],
-  ])(
-    'the schedule finishes answer %s after %s',
-    async (answer, delivery, expected) => {
-      await authorizeWithdrawal();
-      await server.setPartnerSwitch(agent, 'next_card_decision', delivery);
-      await sendCardAnswer(answer);
-      expect(await readState()).toMatchObject({
-        status: 'pending',
-        balancePaise: 0,
-      });
-      await runScheduleAfter(CARD_ANSWER_TIMEOUT_MS);
-      expect(await readState()).toEqual(expected);
-    },
-  );
-
-  test('a reversal that overtakes its authorisation is sent again', async () => {
-    const {cards} = server.partners.banking;
-    const {authorize} = cards;
-    jest.spyOn(cards, 'authorize').mockImplementation(async request => {
-      await sendCardAnswer('interrupted');
-      return authorize(request);
-    });
-    expect(await authorizeWithdrawal()).toMatchObject({issuer_response: null});
-    await runScheduleAfter(MINUTE_MS);
-    expect(await readState()).toEqual(REVERSED);
-  });
-
-  test('an authorisation that never reached the partner ends as failed', async () => {
-    await server.setPartnerSwitch(agent, 'next_card_outcome', 'timeout_before');
-    await authorizeWithdrawal();
-    await runScheduleAfter(10 * MINUTE_MS);
-    expect(await readState()).toEqual({...REVERSED, partnerStatus: undefined});
-  });
-
-  test('an authorisation that reaches the partner after the record failed is reversed', async () => {
-    const {cards} = server.partners.banking;
-    const authorizeSpy = jest
-      .spyOn(cards, 'authorize')
-      .mockRejectedValueOnce(new Error('Partner timeout'));
-    await authorizeWithdrawal();
-    await runScheduleAfter(10 * MINUTE_MS);
-    const [request] = authorizeSpy.mock.lastCall;
-    await cards.authorize({...request, signal: new AbortController().signal});
-    await runScheduleAfter(DAY_MS);
-    expect(await readState()).toEqual(REVERSED);
-  });
-});
-
-describe('a withdrawal in review', () => {
-  /** The partner never answers the decision that follows from `cardAnswer`. */
-  async function markSuccessAfter(cardAnswer) {
-    for (const method of ['confirm', 'reverse'])
-      jest
-        .spyOn(server.partners.banking.cards, method)
-        .mockResolvedValue({status: 'pending'});
-    const {transaction} = await authorizeWithdrawal();
-    await sendCardAnswer(cardAnswer);
-    await runScheduleAfter(30 * MINUTE_MS);
-    const admin = await createAdmin(server);
-    return admin.callWithPin('resolveReview', {
-      transaction_id: transaction.id,
-      expected_status: 'pending',
-      resolution: 'mark_success',
-      reason: 'Sample reason',
-    });
-  }
-
-  test('can be marked successful if the card approved', async () => {
-    await markSuccessAfter('approved');
-    expect(await server.readBalance(agent)).toBe(CONFIRMED.balancePaise);
-  });
-
-  test('cannot be marked successful if the card declined', async () => {
-    expect(await getRefusal(markSuccessAfter('declined'))).toEqual({
-      reason: 'transaction_changed',
-    });
-  });
-});
-
-test('an interrupted withdrawal that is corrected to success is not reversed at its recheck', async () => {
-  const {transaction} = await authorizeWithdrawal();
-  await sendCardAnswer('interrupted');
-  const reverseSpy = jest
-    .spyOn(server.partners.banking.cards, 'reverse')
-    .mockResolvedValue({status: 'pending'});
-  await server.setPartnerStatus(transaction, 'success');
-  await runScheduleAfter(DAY_MS);
-  await resolveReviewAs(
-    server,
-    await createAdmin(server),
-    transaction,
-    'mark_success',
-  );
-  reverseSpy.mockClear();
-
-  await runScheduleAfter(DAY_MS);
-
-  expect(reverseSpy).not.toHaveBeenCalled();
 });
