@@ -1,14 +1,33 @@
 import {spawnSync} from 'node:child_process';
 
+import {buildSync} from 'esbuild';
+
 import {toAuthEmail} from '@contract';
 import {setUpTestServer} from '@test/support/test-server';
 
 const server = setUpTestServer();
 const MOBILE = '9000000077';
 const PASSWORD = 'sample-password-77';
+const BUNDLE_PATH = 'build/create-admin.cjs';
+const NPM_COMMAND = ['npm', 'run', '--silent', 'create-admin', '--'];
+/** The same script, which starts several times faster as a bundle. */
+const BUNDLE_COMMAND = [process.execPath, BUNDLE_PATH];
+
+beforeAll(() => {
+  buildSync({
+    entryPoints: ['scripts/create-admin.ts'],
+    outfile: BUNDLE_PATH,
+    bundle: true,
+    platform: 'node',
+    external: ['firebase-admin', 'firebase-functions'],
+  });
+});
 
 /** The script inherits the emulator hosts from this process's environment. */
-function runScript({passwords = [PASSWORD, PASSWORD], ...overrides} = {}) {
+function runScript(
+  {passwords = [PASSWORD, PASSWORD], ...overrides} = {},
+  [command, ...commandArguments] = BUNDLE_COMMAND,
+) {
   const options = {
     project: server.projectId,
     name: 'Sample Admin',
@@ -22,7 +41,7 @@ function runScript({passwords = [PASSWORD, PASSWORD], ...overrides} = {}) {
   const flags = Object.entries(options).map(
     ([name, value]) => `--${name}=${value}`,
   );
-  return spawnSync('npm', ['run', '--silent', 'create-admin', '--', ...flags], {
+  return spawnSync(command, [...commandArguments, ...flags], {
     input: passwords.join('\n'),
     encoding: 'utf8',
     env: {...process.env, METADATA_SERVER_DETECTION: 'none'},
@@ -30,7 +49,7 @@ function runScript({passwords = [PASSWORD, PASSWORD], ...overrides} = {}) {
 }
 
 test('creates an admin with the claim, the password and no PIN', async () => {
-  expect(runScript().status).toBe(0);
+  expect(runScript({}, NPM_COMMAND).status).toBe(0);
   const authUser = await server.auth.getUserByEmail(toAuthEmail(MOBILE));
   expect(authUser).toMatchObject({
     customClaims: {admin: true},
