@@ -17,7 +17,6 @@ import {computePinHash} from '@server/access/pin';
 import {generateCode} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {usersCollection} from '@server/db/collections';
-import {commitAtomically} from '@server/db/commit-atomically';
 import {invokeCall} from '@server/invoke-call';
 import {createLeg} from '@server/money/journal/legs';
 import {postJournal} from '@server/money/journal/post-journal';
@@ -87,29 +86,28 @@ export async function createSampleUser(
     role,
     parentId,
     password,
-    onCreate: (commit, user) =>
+    async onCreate(commit, user) {
       commit.update(usersCollection(commit.db).doc(user.id), {
         kyc_status: kycStatus,
         kyc_approval: isApproved ? createKycApproval(user, commit.now) : null,
         mobile_verified_at: isApproved ? commit.now : null,
         pin_hash: pinHash,
         referral_code: referralCode,
-      }),
+      });
+      await postJournal(commit, {
+        refType: 'opening',
+        refId: user.id,
+        legs: [
+          createLeg(
+            COMPANY_ACCOUNTS.opening,
+            `wallet:${user.id}`,
+            balancePaise,
+            'adjustment',
+          ),
+        ],
+      });
+    },
   });
-  await commitAtomically(dependencies, commit =>
-    postJournal(commit, {
-      refType: 'opening',
-      refId: id,
-      legs: [
-        createLeg(
-          COMPANY_ACCOUNTS.opening,
-          `wallet:${id}`,
-          balancePaise,
-          'adjustment',
-        ),
-      ],
-    }),
-  );
 
   const claims = {
     uid: id,
