@@ -2,7 +2,8 @@ const {types} = require('node:util');
 
 const NodeEnvironment = require('./node-environment.cjs');
 
-const SHARED_STACK_TRACE_LIMIT = 8;
+const SHARED_STACK_TRACE_LIMIT = 1;
+const TEST_STACK_TRACE_LIMIT = 12;
 
 // The shared modules check arguments with `instanceof`, and each test file has its own built-in classes.
 Object.defineProperty(Date, Symbol.hasInstance, {value: types.isDate});
@@ -13,7 +14,8 @@ module.exports = class ServerEnvironment extends NodeEnvironment {
   async setup() {
     await super.setup();
     this.global.requireInWorker = require;
-    // Jest raises it to 100, and the shared Firestore SDK formats a stack trace for each request.
+    // Jest raises both limits to 100, and the Firestore SDKs format a stack trace for each request.
     Error.stackTraceLimit = SHARED_STACK_TRACE_LIMIT;
+    this.global.Error.stackTraceLimit = TEST_STACK_TRACE_LIMIT;
   }
 };

@@ -33,6 +33,14 @@ async function dumpFirestore(db) {
     .join('\n');
 }
 
+/** Checks every wallet's whole history. */
+export async function listBooksViolations(db) {
+  const {docs} = await db.collection('wallets').select().get();
+  return (
+    await pMap(docs, ({id}) => checkWallet(db, id, 0), {concurrency: 8})
+  ).flat();
+}
+
 /** Direct access to the server under test, for both server and browser tests. */
 export function createServerHelpers(dependencies) {
   const {db} = dependencies;
@@ -68,13 +76,7 @@ export function createServerHelpers(dependencies) {
           .where('user_id', '==', user.id)
           .orderBy('created_at', 'desc'),
       ),
-    /** Checks every wallet's whole history. */
-    async listBooksViolations() {
-      const {docs} = await db.collection('wallets').select().get();
-      return (
-        await pMap(docs, ({id}) => checkWallet(db, id, 0), {concurrency: 8})
-      ).flat();
-    },
+    listBooksViolations: () => listBooksViolations(db),
     dumpFirestore: () => dumpFirestore(db),
   };
 }

@@ -1,5 +1,11 @@
-// Loading and warming up the Admin SDK again would take seconds for each test file.
-for (const name of ['app', 'app-check', 'auth', 'firestore']) {
-  const moduleName = `firebase-admin/${name}`;
+// Loading and warming up these libraries again would take seconds for each test file.
+const SHARED_MODULE_NAMES = [
+  'firebase-admin/app',
+  'firebase-admin/app-check',
+  'firebase-admin/auth',
+  'firebase-admin/firestore',
+  'zod',
+];
+
+for (const moduleName of SHARED_MODULE_NAMES)
   jest.doMock(moduleName, () => globalThis.requireInWorker(moduleName));
-}

@@ -4,24 +4,31 @@ import {Refusal} from '@server/core/refusal';
 
 import {assertIndexesDeclared} from './index-usage';
 import {createManualClock} from './manual-clock';
-import {createServerHelpers} from './server-helpers';
+import {createServerHelpers, listBooksViolations} from './server-helpers';
+import {skipEmptyCollections} from './skip-empty-collections';
 import {createTestDependencies} from './test-dependencies';
+
+/** The Firestore SDK has its own retries, and nothing reads gRPC's call statistics. */
+const GRPC_SETTINGS = {'grpc.enable_retries': 0, 'grpc.enable_channelz': 0};
+
+/** The server on a new, empty project. */
+export function createTestServer(clock) {
+  const projectId = `demo-${randomUUID().slice(0, 13)}`;
+  const dependencies = createTestDependencies({projectId, clock});
+  dependencies.db.settings(GRPC_SETTINGS);
+  return {...createServerHelpers(dependencies), projectId};
+}
 
 /** Gives each test of a file an empty project and a manual clock, and checks the books and the indexes after it. */
 export function setUpTestServer() {
-  const server = {} as ReturnType<typeof createServerHelpers>;
+  const server = {} as ReturnType<typeof createTestServer>;
   beforeEach(() => {
-    const projectId = `demo-${randomUUID().slice(0, 13)}`;
-    Object.assign(
-      server,
-      createServerHelpers(
-        createTestDependencies({projectId, clock: createManualClock()}),
-      ),
-      {projectId},
-    );
+    Object.assign(server, createTestServer(createManualClock()));
   });
   afterEach(async () => {
-    const violations = await server.listBooksViolations();
+    const violations = await listBooksViolations(
+      await skipEmptyCollections(server.db),
+    );
     await server.db.terminate();
     expect(violations).toEqual([]);
     await assertIndexesDeclared(server.projectId);

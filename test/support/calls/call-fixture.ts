@@ -18,7 +18,6 @@ import {
 } from '@dev/seed/wallet.seed';
 import {Refusal} from '@server/core/refusal';
 import {requeryTransaction} from '@server/money/payments/requery';
-import {createTestDependencies} from '@test/support/test-dependencies';
 
 import {ensureCompanyUpiAddress} from '../company-upi';
 import {createIdToken, TOKEN_CLOCK_TIME} from '../id-token';
@@ -27,7 +26,8 @@ import {createNetwork} from '../network';
 import {uploadNoisePhoto} from '../noise-photo';
 import {createStuckPayout} from '../payouts';
 import {raiseSampleAlert} from '../risk-alerts';
-import {createServerHelpers, fetchAllDocuments} from '../server-helpers';
+import {fetchAllDocuments} from '../server-helpers';
+import {createTestServer} from '../test-server';
 import {buildCompanyEntryInput} from './company-calls';
 import {createDuesRecords} from './dues-calls';
 import {createIdentityRecords} from './identity-calls';
@@ -206,12 +206,7 @@ export async function createFixtureRecords(server, users) {
 
 /** Gives a test file one project in which every callable can succeed. All records belong to `owner`. */
 export function setUpCallFixture() {
-  const projectId = `demo-${randomUUID().slice(0, 13)}`;
-  const clock = createManualClock(TOKEN_CLOCK_TIME);
-  const server = {
-    ...createServerHelpers(createTestDependencies({projectId, clock})),
-    projectId,
-  };
+  const server = createTestServer(createManualClock(TOKEN_CLOCK_TIME));
   const fixture = {server};
   let recorder;
 
@@ -224,7 +219,10 @@ export function setUpCallFixture() {
   beforeEach(async () => {
     recorder ??= startWriteRecorder(server, await fetchAllDocuments(server.db));
   });
-  afterAll(() => server.db.terminate());
+  afterAll(() => {
+    recorder?.stop();
+    return server.db.terminate();
+  });
 
   /**
    * Runs one call and rolls its writes back. Returns its `result` or its `refusal`
