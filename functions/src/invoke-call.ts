@@ -14,6 +14,7 @@ import {consumeRateLimit} from './access/rate-limit';
 import type {ServerDependencies} from './core/dependencies';
 import {parseInput} from './core/parse-input';
 import {Refusal} from './core/refusal';
+import type {Commit} from './db/commit';
 import {commitAtomically} from './db/commit-atomically';
 import {HANDLERS} from './handlers';
 import {addServiceModules} from './services';
@@ -41,13 +42,28 @@ function isPinRequired(
   return SERVICE_DESCRIPTORS[(input as {service: Service}).service].requiresPin;
 }
 
-async function verifyCallerPin(
+/** Consumes the call's rate limit and checks its PIN, in one commit if it has both. */
+async function checkLimitAndPin(
   dependencies: ServerDependencies,
-  caller: User | undefined,
+  name: CallName,
+  {caller, ipAddress}: {caller: User | undefined; ipAddress: string},
   input: unknown,
 ): Promise<void> {
+  const definition = getCallDefinition(name);
+  const {hourlyLimit} = definition;
+  const consumeCallLimit = async (commit: Commit) => {
+    if (hourlyLimit === undefined) return;
+    await consumeRateLimit(commit, dependencies.secrets, {
+      operation: name,
+      subject: caller?.id ?? ipAddress,
+      hourlyLimit,
+    });
+  };
+  if (!isPinRequired(definition, input))
+    return commitAtomically(dependencies, consumeCallLimit);
   if (!caller) throw new Refusal('unauthenticated');
-  await verifyUserPin(dependencies, caller, (input as {pin: string}).pin);
+  const {pin} = input as {pin: string};
+  return verifyUserPin(dependencies, caller, pin, consumeCallLimit);
 }
 
 /** Runs one callable: access, input, rate limit and PIN checks, then its handler. */
@@ -65,29 +81,17 @@ export async function invokeCall<Name extends CallName>(
   if (firstResult) return firstResult as CallResult<Name>;
 
   const definition = getCallDefinition(name);
-  const {access, hourlyLimit} = definition;
+  const {access} = definition;
   const caller =
     access === 'public'
       ? undefined
       : await authorizeCaller(dependencies, claims, access);
   const input = parseInput(definition.input, data ?? {});
-
-  if (hourlyLimit !== undefined) {
-    const limit = {
-      operation: name,
-      subject: caller?.id ?? ipAddress,
-      hourlyLimit,
-    };
-    await commitAtomically(dependencies, commit =>
-      consumeRateLimit(commit, dependencies.secrets, limit),
-    );
-  }
   const context = {...addServiceModules(dependencies), ipAddress, caller};
 
   const [prefetched] = await Promise.all([
     prefetch?.(context, input),
-    isPinRequired(definition, input) &&
-      verifyCallerPin(dependencies, caller, input),
+    checkLimitAndPin(dependencies, name, context, input),
   ]);
   const result = await handle(context, input, prefetched);
   return (result ?? null) as CallResult<Name>;

@@ -96,6 +96,13 @@ describe('paying a fetched bill @bills', () => {
     );
   });
 
+  test('a wrong PIN is refused ahead of an expired fetch', async () => {
+    server.clock.advance(15 * MINUTE_MS);
+    expect(
+      await getRefusalReason(agent.call('payBill', {...payment, pin: '7391'})),
+    ).toBe('wrong_pin');
+  });
+
   test('a repeat returns the first result, even after the fetch expired', async () => {
     const first = await agent.call('payBill', payment);
     server.clock.advance(20 * MINUTE_MS);

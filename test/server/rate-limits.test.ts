@@ -156,6 +156,33 @@ describe('with a limit of three calls', () => {
   });
 });
 
+describe('a call with a limit and a PIN', () => {
+  const server = setUpTestServer();
+  let agent;
+
+  beforeEach(async () => {
+    jest.replaceProperty(CALLS.setSweep, 'hourlyLimit', 1);
+    agent = await server.createUser();
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  const getRefusalReason = async pin =>
+    (await getRefusal(agent.call('setSweep', {pin, rule: null}))).reason;
+
+  test('counts a wrong PIN toward the limit', async () => {
+    expect(await getRefusalReason('7391')).toBe('wrong_pin');
+    expect(await getRefusalReason(agent.pin)).toBe('rate_limited');
+  });
+
+  test('does not judge a PIN above the limit', async () => {
+    await agent.call('setSweep', {pin: agent.pin, rule: null});
+    expect(await getRefusalReason('7391')).toBe('rate_limited');
+    expect(await server.readDocument(`users/${agent.id}`)).toMatchObject({
+      pin_fail_count: 0,
+    });
+  });
+});
+
 describe('OTP messages', () => {
   const server = setUpTestServer();
 

@@ -23,7 +23,7 @@ export type Handler<Name extends CallName> = (
 
 /** A handler whose first reads overlap with the PIN hash. */
 export interface PrefetchingHandler<Name extends CallName, Data = unknown> {
-  /** Starts before the PIN is verified, so it must only read: no write, partner call or refusal. */
+  /** Starts before the rate limit and PIN checks, so it must not write or refuse. It may ask a partner only for its catalogue. */
   prefetch(context: CallContext, input: ParsedInput<Name>): Promise<Data>;
   /** Runs after every check, like a `Handler`. */
   handle(

@@ -16,6 +16,7 @@ import {computeKeyedHash} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {Refusal} from '@server/core/refusal';
 import {usersCollection} from '@server/db/collections';
+import type {Commit} from '@server/db/commit';
 import {commitQueued} from '@server/db/commit-atomically';
 
 import {assertSameEpoch} from './sessions';
@@ -75,39 +76,57 @@ export function assertNotLocked({locked_until}: User, now: number): void {
     throw new Refusal('locked', {locked_until});
 }
 
+/** Writes the failure count that follows an attempt. Returns the refusal of a wrong PIN. */
+function recordPinAttempt(
+  commit: Commit,
+  user: User,
+  isCorrect: boolean,
+): Refusal | null {
+  const userRef = usersCollection(commit.db).doc(user.id);
+  if (isCorrect) {
+    commit.update(userRef, {pin_fail_count: 0, locked_until: null});
+    return null;
+  }
+
+  const hasExpiredLock = user.locked_until !== null;
+  const failureCount = (hasExpiredLock ? 0 : user.pin_fail_count) + 1;
+  const lockedUntil =
+    failureCount >= MAX_PIN_FAILURES ? commit.now + PIN_LOCK_MS : null;
+  commit.update(userRef, {
+    pin_fail_count: failureCount,
+    locked_until: lockedUntil,
+  });
+  return lockedUntil === null
+    ? new Refusal('wrong_pin', {tries_left: MAX_PIN_FAILURES - failureCount})
+    : new Refusal('locked', {locked_until: lockedUntil});
+}
+
 /**
  * Refuses unless `pin` is the PIN of `user`. The lock check and the failure count
  * share one commit, for a correct PIN too, so concurrent guesses are serialised.
+ * `onAttempt` adds to that commit; if it refuses, the PIN is neither judged nor counted.
  */
 export async function verifyUserPin(
   dependencies: ServerDependencies,
   user: User,
   pin: string,
+  onAttempt?: (commit: Commit) => Promise<void>,
 ): Promise<void> {
   if (user.pin_hash === null) throw new Refusal('pin_not_set');
-  const isCorrect = await matchesPinHash(dependencies, pin, user.pin_hash);
   const userRef = usersCollection(dependencies.db).doc(user.id);
-
-  const refusal = await commitQueued(dependencies, userRef, async commit => {
-    const current = await commit.getExisting(userRef);
+  // The commit reads while the hash is computed. Its precondition covers that interval.
+  const comparison = matchesPinHash(dependencies, pin, user.pin_hash);
+  const attempt = commitQueued(dependencies, userRef, async commit => {
+    const [current, isCorrect] = await Promise.all([
+      commit.getExisting(userRef),
+      comparison,
+      onAttempt?.(commit),
+    ]);
     assertSameEpoch(current, user);
     assertNotLocked(current, commit.now);
-    if (isCorrect) {
-      commit.update(userRef, {pin_fail_count: 0, locked_until: null});
-      return null;
-    }
-
-    const hasExpiredLock = current.locked_until !== null;
-    const failureCount = (hasExpiredLock ? 0 : current.pin_fail_count) + 1;
-    const lockedUntil =
-      failureCount >= MAX_PIN_FAILURES ? commit.now + PIN_LOCK_MS : null;
-    commit.update(userRef, {
-      pin_fail_count: failureCount,
-      locked_until: lockedUntil,
-    });
-    return lockedUntil === null
-      ? new Refusal('wrong_pin', {tries_left: MAX_PIN_FAILURES - failureCount})
-      : new Refusal('locked', {locked_until: lockedUntil});
+    return recordPinAttempt(commit, current, isCorrect);
   });
+  // A queued commit has no handler on `comparison` yet.
+  const [refusal] = await Promise.all([attempt, comparison]);
   if (refusal) throw refusal;
 }

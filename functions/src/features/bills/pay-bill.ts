@@ -16,25 +16,22 @@ import {
 } from '@server/db/bills.collections';
 import {
   executeTransaction,
+  type PrefetchedOrder,
+  prefetchOrder,
   type SubmittableOrder,
 } from '@server/money/payments/execute';
-import {
-  fetchServiceTerms,
-  type ServiceTerms,
-} from '@server/money/payments/service-terms';
 import {requirePartner} from '@server/partners/lookup';
 
 import {resolveAccount} from './account';
 import {listReservationRefs, reserveBillPayment} from './attempts';
 import {createConfirmation} from './confirmations';
 
-/** The caller's own unexpired fetch of the account with `accountDigest`. */
-async function readFetchedBill(
-  {db, caller, clock}: CallContext,
-  billId: string,
+/** Refuses unless `bill` is the caller's own unexpired fetch of the account with `accountDigest`. */
+function requireOwnFetch(
+  {caller, clock}: CallContext,
+  bill: StoredBill | undefined,
   accountDigest: string,
-): Promise<StoredBill> {
-  const bill = (await fetchedBillsCollection(db).doc(billId).get()).data();
+): StoredBill {
   // The TTL policy deletes expired fetches, so a missing one counts as expired.
   if (!bill || clock.now() >= bill.expires_at)
     throw new Refusal('bill_expired');
@@ -49,10 +46,14 @@ export async function prepareBillOrder(
   saveMode: SaveMode,
 ): Promise<SubmittableOrder> {
   const partner = requirePartner(context.partners.bills);
-  const {biller, details, request, customerNumber, digest, accountId} =
-    await resolveAccount(context, input);
-  const bill = input.bill_id
-    ? await readFetchedBill(context, input.bill_id, digest)
+  const [account, billSnapshot] = await Promise.all([
+    resolveAccount(context, input),
+    input.bill_id &&
+      fetchedBillsCollection(context.db).doc(input.bill_id).get(),
+  ]);
+  const {biller, details, request, customerNumber, digest, accountId} = account;
+  const bill = billSnapshot
+    ? requireOwnFetch(context, billSnapshot.data(), digest)
     : null;
   if (!bill && biller.fetch_mode === 'mandatory')
     throw new Refusal('bill_fetch_required');
@@ -108,10 +109,15 @@ export async function prepareBillOrder(
   };
 }
 
-export const payBill: PrefetchingHandler<'payBill', ServiceTerms> = {
-  prefetch: ({db}) => fetchServiceTerms(db, 'bill'),
+export const payBill: PrefetchingHandler<'payBill', PrefetchedOrder> = {
+  prefetch: (context, input) =>
+    prefetchOrder(
+      context,
+      'bill',
+      prepareBillOrder(context, input, input.save_account ? 'create' : 'none'),
+    ),
 
-  async handle(context, input, terms) {
+  async handle(context, input, prefetched) {
     const transaction = await executeTransaction(context, {
       service: 'bill',
       clientRef: input.client_ref,
@@ -121,13 +127,7 @@ export const payBill: PrefetchingHandler<'payBill', ServiceTerms> = {
         input.bill_id ?? null,
         input.amount_paise,
       ],
-      terms,
-      prepareOrder: () =>
-        prepareBillOrder(
-          context,
-          input,
-          input.save_account ? 'create' : 'none',
-        ),
+      ...prefetched,
     });
     return {transaction};
   },

@@ -1,10 +1,10 @@
 import type {Handler, PrefetchingHandler} from '@server/access/handlers';
 import {runWithSavedDetails} from '@server/access/saved-accounts';
-import {executeTransaction} from '@server/money/payments/execute';
 import {
-  fetchServiceTerms,
-  type ServiceTerms,
-} from '@server/money/payments/service-terms';
+  executeTransaction,
+  type PrefetchedOrder,
+  prefetchOrder,
+} from '@server/money/payments/execute';
 
 import {resolveAccount} from './account';
 import {fetchAccountBill} from './fetch-bill';
@@ -26,24 +26,28 @@ export const fetchSavedBill: Handler<'fetchSavedBill'> = (
     return {payable: result.bill ? {biller, ...result} : null};
   });
 
-export const paySavedBill: PrefetchingHandler<'paySavedBill', ServiceTerms> = {
-  prefetch: ({db}) => fetchServiceTerms(db, 'bill'),
-
-  async handle(context, input, terms) {
-    const transaction = await executeTransaction(context, {
-      service: 'bill',
-      clientRef: input.client_ref,
-      businessFields: [
-        input.account_id,
-        input.bill_id ?? null,
-        input.amount_paise,
-      ],
-      terms,
-      prepareOrder: () =>
+export const paySavedBill: PrefetchingHandler<'paySavedBill', PrefetchedOrder> =
+  {
+    prefetch: (context, input) =>
+      prefetchOrder(
+        context,
+        'bill',
         runWithSavedDetails(context, 'bill', input.account_id, details =>
           prepareBillOrder(context, {...input, ...details}, 'refresh'),
         ),
-    });
-    return {transaction};
-  },
-};
+      ),
+
+    async handle(context, input, prefetched) {
+      const transaction = await executeTransaction(context, {
+        service: 'bill',
+        clientRef: input.client_ref,
+        businessFields: [
+          input.account_id,
+          input.bill_id ?? null,
+          input.amount_paise,
+        ],
+        ...prefetched,
+      });
+      return {transaction};
+    },
+  };

@@ -5,11 +5,11 @@ import type {
   PrefetchingHandler,
 } from '@server/access/handlers';
 import {runWithSavedDetails} from '@server/access/saved-accounts';
-import {executeTransaction} from '@server/money/payments/execute';
 import {
-  fetchServiceTerms,
-  type ServiceTerms,
-} from '@server/money/payments/service-terms';
+  executeTransaction,
+  type PrefetchedOrder,
+  prefetchOrder,
+} from '@server/money/payments/execute';
 import {requirePartner, runLookup} from '@server/partners/lookup';
 import {toPartnerAgent} from '@server/partners/money.partner';
 
@@ -33,10 +33,19 @@ const listRechargePlans: Handler<'listRechargePlans'> = async (
   return {plans: payablePlans.slice(0, MAX_PLAN_COUNT)};
 };
 
-const recharge: PrefetchingHandler<'recharge', ServiceTerms> = {
-  prefetch: ({db}, {service}) => fetchServiceTerms(db, service),
+const recharge: PrefetchingHandler<'recharge', PrefetchedOrder> = {
+  prefetch: (context, input) =>
+    prefetchOrder(
+      context,
+      input.service,
+      prepareRechargeOrder(
+        context,
+        input,
+        input.save_account ? 'create' : 'none',
+      ),
+    ),
 
-  async handle(context, input, terms) {
+  async handle(context, input, prefetched) {
     const transaction = await executeTransaction(context, {
       service: input.service,
       clientRef: input.client_ref,
@@ -46,13 +55,7 @@ const recharge: PrefetchingHandler<'recharge', ServiceTerms> = {
         input.circle_id ?? null,
         input.amount_paise,
       ],
-      terms,
-      prepareOrder: () =>
-        prepareRechargeOrder(
-          context,
-          input,
-          input.save_account ? 'create' : 'none',
-        ),
+      ...prefetched,
     });
     return {transaction};
   },
@@ -60,24 +63,27 @@ const recharge: PrefetchingHandler<'recharge', ServiceTerms> = {
 
 const rechargeSavedAccount: PrefetchingHandler<
   'rechargeSavedAccount',
-  ServiceTerms
+  PrefetchedOrder
 > = {
-  prefetch: ({db}, {service}) => fetchServiceTerms(db, service),
+  prefetch: (context, {service, account_id, amount_paise}) =>
+    prefetchOrder(
+      context,
+      service,
+      runWithSavedDetails(context, service, account_id, details =>
+        prepareRechargeOrder(context, {...details, amount_paise}, 'refresh'),
+      ),
+    ),
 
   async handle(
     context,
     {service, account_id, client_ref, amount_paise},
-    terms,
+    prefetched,
   ) {
     const transaction = await executeTransaction(context, {
       service,
       clientRef: client_ref,
       businessFields: [account_id, amount_paise],
-      terms,
-      prepareOrder: () =>
-        runWithSavedDetails(context, service, account_id, details =>
-          prepareRechargeOrder(context, {...details, amount_paise}, 'refresh'),
-        ),
+      ...prefetched,
     });
     return {transaction};
   },

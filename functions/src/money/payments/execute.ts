@@ -45,6 +45,24 @@ export interface ServiceRequest {
   prepareOrder(): Promise<SubmittableOrder>;
 }
 
+export type PrefetchedOrder = Pick<ServiceRequest, 'terms' | 'prepareOrder'>;
+
+/**
+ * The `prefetch` of a service whose `order` only reads. A rejection of `order` is
+ * deferred to `prepareOrder`, so that a wrong PIN or a repeat takes precedence.
+ */
+export async function prefetchOrder(
+  {db}: CallContext,
+  service: Service,
+  order: Promise<SubmittableOrder>,
+): Promise<PrefetchedOrder> {
+  const [terms] = await Promise.all([
+    fetchServiceTerms(db, service),
+    Promise.allSettled([order]),
+  ]);
+  return {terms, prepareOrder: () => order};
+}
+
 /** Reserves the transaction. `order` is `null` for a repeat, which overrides every refusal. */
 async function reserveOrFindExisting(
   context: CallContext,
