@@ -102,7 +102,7 @@ export const MUTATIONS = [
   {
     name: 'books-violation-forgotten',
     file: 'money/books/check-books.ts',
-    original: 'violations.length > 0',
+    original: 'result.violations.length > 0',
     replacement: 'false',
   },
   {

@@ -8,6 +8,7 @@ import {
   type WalletPageResult,
 } from '@server/money/books/check-books';
 import {checkCompanyPage} from '@server/money/books/check-company';
+import type {ReadLimits} from '@server/money/books/snapshot';
 
 const MAX_STORED_VIOLATION_COUNT = 50;
 const BEFORE_FIRST_DAY = '1970-01-01';
@@ -15,13 +16,17 @@ const BEFORE_FIRST_DAY = '1970-01-01';
 /** What one run may use before it leaves the rest to the next scheduled one. */
 export interface BooksCheckBudget {
   durationMs: number;
-  /** The longest ledger, or day of the journal, that it may hold in memory. */
+  /** The most ledger rows, or other records of one wallet, that it may hold in memory. */
   maxRowCount: number;
+  /** Set if no later run has more. A wallet or day that exceeds all of it is then reported as `unchecked`. */
+  isLargest?: boolean;
 }
 
+/** It fits the timeout and the memory of the scheduled functions. */
 export const SCHEDULED_BUDGET: BooksCheckBudget = {
   durationMs: 10 * MINUTE_MS,
-  maxRowCount: Infinity,
+  maxRowCount: 250_000,
+  isLargest: true,
 };
 
 export const booksChecksCollection =
@@ -37,35 +42,28 @@ interface PageResult extends Omit<WalletPageResult, 'lastUserId'> {
   >;
 }
 
-/** Checks the next page of wallets or, after the last of them, of the company's days. `null` if it exceeds `maxRowCount`. */
+/** Checks the next page of wallets or, after the last of them, of the company's days. */
 async function checkNextPage(
   dependencies: ServerDependencies,
   {scope, last_user_id, last_day}: BooksCheck,
-  maxRowCount: number,
-): Promise<PageResult | null> {
+  limits: ReadLimits,
+): Promise<PageResult> {
   if (last_day === null) {
     const page = await checkWalletPage(
       dependencies,
       scope,
       last_user_id,
-      maxRowCount,
+      limits,
     );
-    if (!page) return null;
     const progress = {
       last_user_id: page.lastUserId,
       last_day: page.lastUserId === null ? BEFORE_FIRST_DAY : null,
     };
     return {...page, progress};
   }
-  const page = await checkCompanyPage(
-    dependencies.db,
-    scope,
-    last_day,
-    maxRowCount,
-  );
-  if (!page) return null;
+  const page = await checkCompanyPage(dependencies.db, scope, last_day, limits);
   const progress = {is_finished: page.lastDay === null, last_day: page.lastDay};
-  return {walletCount: 0, violations: page.violations, progress};
+  return {...page, walletCount: 0, progress};
 }
 
 /** Saves the result of a page, unless another run has done so first. */
@@ -105,15 +103,19 @@ async function savePageResult(
 async function continueCheck(
   dependencies: ServerDependencies,
   check: BooksCheck,
-  {durationMs, maxRowCount}: BooksCheckBudget,
+  {durationMs, maxRowCount, isLargest}: BooksCheckBudget,
 ): Promise<BooksCheck> {
-  const deadline = dependencies.clock.now() + durationMs;
+  const {clock} = dependencies;
+  const deadline = clock.now() + durationMs;
+  const limits = {maxRowCount, isPastDeadline: () => clock.now() > deadline};
   let current = check;
   do {
-    const page = await checkNextPage(dependencies, current, maxRowCount);
-    if (!page) break;
+    const page = await checkNextPage(dependencies, current, limits);
+    // Only a run's first page has its whole duration.
+    const hadLargestBudget = isLargest && current === check;
+    if (page.isOverLimit && !hadLargestBudget) break;
     current = await savePageResult(dependencies, current, page);
-  } while (!current.is_finished && dependencies.clock.now() < deadline);
+  } while (!current.is_finished && clock.now() < deadline);
   return current;
 }
 
@@ -145,11 +147,11 @@ export async function startBooksCheck(
   return continueCheck(dependencies, check, budget);
 }
 
+/** Continues one unfinished check, since each needs the whole budget. The nightly scope goes first. */
 export async function resumeBooksChecks(
   dependencies: ServerDependencies,
 ): Promise<void> {
   const checks = await listUnfinishedChecks(dependencies);
-  await Promise.all(
-    checks.map(check => continueCheck(dependencies, check, SCHEDULED_BUDGET)),
-  );
+  const check = checks.find(({scope}) => scope === 'changes') ?? checks[0];
+  if (check) await continueCheck(dependencies, check, SCHEDULED_BUDGET);
 }

@@ -10,7 +10,7 @@ import {
   sumRows,
   type TotalsRow,
 } from '@contract';
-import {countDocuments, defineCollection} from '@server/db/collection';
+import {defineCollection} from '@server/db/collection';
 import {journalMonthsCollection} from '@server/db/company.collections';
 import {
   journalCollection,
@@ -18,7 +18,8 @@ import {
 } from '@server/db/money.collections';
 
 import {sumEntries} from '../journal/totals';
-import {readAtSnapshot, type Snapshot} from './snapshot';
+import {type CheckResult, runCheck} from './run-check';
+import {readAtSnapshot, type ReadLimits, type Snapshot} from './snapshot';
 
 const DAY_PAGE_SIZE = 32;
 
@@ -78,13 +79,15 @@ async function recountDay(
   day: string,
 ): Promise<BooksViolation[]> {
   const ref = journalTotalsCollection(snapshot.db).doc(day);
-  const [stored, entries] = await Promise.all([
-    snapshot.get(ref),
-    snapshot.getAll(queryCountedEntries(snapshot.db, day)),
-  ]);
+  const stored = await snapshot.get(ref);
+  const recountedRows: TotalsRow[] = [];
+  for await (const entries of snapshot.getPages(
+    queryCountedEntries(snapshot.db, day),
+  ))
+    recountedRows.push(...listTotalsRows([sumEntries(day, entries)]));
   return compareRows(
     ref.path,
-    listTotalsRows([sumEntries(day, entries)]),
+    recountedRows,
     listTotalsRows(stored ? [stored] : []),
   );
 }
@@ -117,22 +120,30 @@ async function checkSumsOfDays(snapshot: Snapshot): Promise<BooksViolation[]> {
   ];
 }
 
-export interface CompanyPageResult {
-  violations: BooksViolation[];
+export interface CompanyPageResult extends CheckResult {
   /** `null` after the last page. */
   lastDay: string | null;
 }
 
 /**
  * Recounts the first day after `afterDay` that `scope` covers; `changes` skips a day whose totals
- * are as they last agreed. Returns `null` if that day has more than `maxEntryCount` entries.
+ * are as they last agreed. After the last day, it checks the sums of the days.
  */
 export async function checkCompanyPage(
   db: Firestore,
   scope: BooksCheckScope,
   afterDay: string,
-  maxEntryCount: number,
-): Promise<CompanyPageResult | null> {
+  limits: ReadLimits,
+): Promise<CompanyPageResult> {
+  const checkTotals = (
+    period: string,
+    check: (snapshot: Snapshot) => Promise<BooksViolation[]>,
+  ) =>
+    runCheck(
+      {user_id: null, path: journalTotalsCollection(db).doc(period).path},
+      () => readAtSnapshot(db, check, limits),
+    );
+
   const {docs} = await queryDays(db)
     .where('period', '>', afterDay)
     .select()
@@ -141,7 +152,7 @@ export async function checkCompanyPage(
   const lastDay = docs.at(-1)?.id;
   if (!lastDay)
     return {
-      violations: await readAtSnapshot(db, checkSumsOfDays),
+      ...(await checkTotals(ALL_TIME_TOTALS_ID, checkSumsOfDays)),
       lastDay: null,
     };
 
@@ -152,14 +163,12 @@ export async function checkCompanyPage(
       scope === 'all' ||
       lastChecks[index]?.get('totals_version') !== updateTime.valueOf(),
   );
-  if (!due) return {violations: [], lastDay};
-  if ((await countDocuments(queryCountedEntries(db, due.id))) > maxEntryCount)
-    return null;
+  if (!due) return {violations: [], isOverLimit: false, lastDay};
 
-  const violations = await readAtSnapshot(db, snapshot =>
+  const result = await checkTotals(due.id, snapshot =>
     recountDay(snapshot, due.id),
   );
-  if (violations.length > 0) await checks.doc(due.id).delete();
+  if (result.violations.length > 0) await checks.doc(due.id).delete();
   else await checks.doc(due.id).set({totals_version: due.updateTime.valueOf()});
-  return {violations, lastDay: due.id};
+  return {...result, lastDay: due.id};
 }

@@ -20,7 +20,7 @@ import {checkJournal} from './check-journal';
 import {checkLedger} from './check-ledger';
 import {checkRecords} from './check-records';
 import {checkTax} from './check-tax';
-import {readAtSnapshot, type Snapshot} from './snapshot';
+import {readAtSnapshot, type ReadLimits, type Snapshot} from './snapshot';
 import type {WalletAudit} from './wallet-audit';
 
 /** The start of the first IST day with a transaction or payout that was created or settled from `changedSince`. */
@@ -82,52 +82,64 @@ async function checkHold({
     );
 }
 
+async function auditWallet(
+  snapshot: Snapshot,
+  userId: string,
+  changedSince: number,
+): Promise<BooksViolation[]> {
+  const {db} = snapshot;
+  const wallet = await snapshot.get(walletsCollection(db).doc(userId));
+  if (!wallet) throw new Error(`Wallet ${userId} does not exist`);
+  assertMigrated(wallet);
+
+  const violations: BooksViolation[] = [];
+  const startAt = await findAuditStart(snapshot, userId, changedSince);
+  const audit: WalletAudit = {
+    snapshot,
+    wallet,
+    changedSince,
+    startAt,
+    report: (kind, path, expected_paise, actual_paise) =>
+      violations.push({
+        kind,
+        user_id: userId,
+        path,
+        expected_paise,
+        actual_paise,
+      }),
+  };
+  const [rows, transactions] = await Promise.all([
+    checkLedger(audit),
+    snapshot.getAll(
+      transactionsCollection(db)
+        .where('user_id', '==', userId)
+        .where('created_at', '>=', startAt)
+        .orderBy('created_at', 'desc'),
+    ),
+  ]);
+  await Promise.all([
+    checkHold(audit),
+    checkDues(audit),
+    checkTax(audit, rows, transactions),
+    checkJournal(audit, rows),
+    checkRecords(audit, rows, transactions),
+    checkDailyTotals(audit, transactions),
+    checkEarnings(audit, transactions),
+    checkAllowances(audit, transactions),
+  ]);
+  return violations;
+}
+
 /** Checks what changed in one user's books from `changedSince` (0 for everything). It writes nothing. */
 export function checkWallet(
   db: Firestore,
   userId: string,
   changedSince: number,
+  limits?: ReadLimits,
 ): Promise<BooksViolation[]> {
-  return readAtSnapshot(db, async snapshot => {
-    const wallet = await snapshot.get(walletsCollection(db).doc(userId));
-    if (!wallet) throw new Error(`Wallet ${userId} does not exist`);
-    assertMigrated(wallet);
-
-    const violations: BooksViolation[] = [];
-    const startAt = await findAuditStart(snapshot, userId, changedSince);
-    const audit: WalletAudit = {
-      snapshot,
-      wallet,
-      changedSince,
-      startAt,
-      report: (kind, path, expected_paise, actual_paise) =>
-        violations.push({
-          kind,
-          user_id: userId,
-          path,
-          expected_paise,
-          actual_paise,
-        }),
-    };
-    const [rows, transactions] = await Promise.all([
-      checkLedger(audit),
-      snapshot.getAll(
-        transactionsCollection(db)
-          .where('user_id', '==', userId)
-          .where('created_at', '>=', startAt)
-          .orderBy('created_at', 'desc'),
-      ),
-    ]);
-    await Promise.all([
-      checkHold(audit),
-      checkDues(audit),
-      checkTax(audit, rows, transactions),
-      checkJournal(audit, rows),
-      checkRecords(audit, rows, transactions),
-      checkDailyTotals(audit, transactions),
-      checkEarnings(audit, transactions),
-      checkAllowances(audit, transactions),
-    ]);
-    return violations;
-  });
+  return readAtSnapshot(
+    db,
+    snapshot => auditWallet(snapshot, userId, changedSince),
+    limits,
+  );
 }
