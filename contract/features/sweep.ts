@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {type CallTable, declareResult} from '../call-definition';
 import {pinSchema} from '../input/identifiers';
 import {paiseSchema} from '../input/rupees';
-import type {RefusalReason} from '../refusals';
+import type {RefusalReason, RefusalValues} from '../refusals';
 
 /** IST hours of the day. */
 export const SWEEP_HOURS = [18, 19, 20, 21, 22, 23] as const;
@@ -26,6 +26,8 @@ export interface SweepRun {
   payout_id: string | null;
   /** `missed`: the schedule did not run before that day ended. */
   skip_reason: 'nothing_to_move' | 'missed' | RefusalReason | null;
+  /** The values of the refusal in `skip_reason`, which its wording needs. */
+  skip_values?: RefusalValues;
 }
 
 export const sweepCalls = {

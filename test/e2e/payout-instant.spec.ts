@@ -65,6 +65,24 @@ test.describe('instant payouts', {tag: '@payout'}, () => {
     await app.auditScreen('payout-sweep-report');
   });
 
+  test("the evening sweep reports a saved account's merged bank", async ({
+    app,
+    server,
+  }) => {
+    await addOwnPayoutAccount(server.db, agent);
+    await agent.call('setSweep', {
+      pin: agent.pin,
+      rule: {hour: 20, keep_paise: 0},
+    });
+    await server.db
+      .doc(`payoutAccounts/${agent.id}`)
+      .update({ifsc: 'SYNB0000445'});
+    await runSweepsNow(server.dependencies);
+    await app.signIn(agent);
+    await app.expectText('This bank is now part of Canara Bank');
+    await app.auditScreen('payout-sweep-skipped');
+  });
+
   test("an unlike name waits, can be taken back, and is sent by an admin's one decision", async ({
     app,
     server,

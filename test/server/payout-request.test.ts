@@ -29,6 +29,18 @@ test('the amount is debited at once', async () => {
   });
 });
 
+test('a saved account whose bank has merged is refused before the debit', async () => {
+  await server.db
+    .doc(`payoutAccounts/${agent.id}`)
+    .update({ifsc: 'SYNB0000445'});
+  expect(await getRefusal(requestSamplePayout(agent, 200_000))).toMatchObject({
+    reason: 'invalid_input',
+    code: 'ifsc_merged',
+    bank_name: 'Canara Bank',
+  });
+  expect(await server.readBalance(agent)).toBe(500_000);
+});
+
 test('the readable record holds no full account number', async () => {
   const {id} = await requestSamplePayout(agent, 200_000);
   expect(

@@ -107,6 +107,34 @@ test.each([
   },
 );
 
+describe("after the account's bank has merged", () => {
+  beforeEach(() =>
+    server.db.doc(`payoutAccounts/${agent.id}`).update({ifsc: 'SYNB0000445'}),
+  );
+
+  test('it is skipped, naming the successor', async () => {
+    await runSweepsAt('10T20:00');
+    expect(await readLastRun()).toMatchObject({
+      payout_id: null,
+      skip_reason: 'invalid_input',
+      skip_values: {code: 'ifsc_merged', bank_name: 'Canara Bank'},
+    });
+  });
+
+  test('it cannot be set', async () => {
+    expect(await getRefusal(setSweep({hour: 21, keep_paise: 0}))).toMatchObject(
+      {
+        code: 'ifsc_merged',
+      },
+    );
+  });
+
+  test('it can be turned off', async () => {
+    await setSweep(null);
+    expect(await server.readDocument(`sweeps/${agent.id}`)).toBeUndefined();
+  });
+});
+
 test('it cannot be set without a payout account', async () => {
   agent = await server.createUser();
   expect(await getRefusal(setSweep({hour: 20, keep_paise: 0}))).toEqual({

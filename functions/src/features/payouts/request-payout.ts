@@ -22,6 +22,7 @@ import {
   openWalletItem,
 } from '@server/money/journal/wallet';
 import {postPayoutChange} from '@server/money/payouts/payout-legs';
+import {assertBankNotMerged} from '@server/partners/bank-accounts';
 import type {Partners} from '@server/partners/partners';
 
 import {findQueueReason, type PayoutFacts} from './instant-rule';
@@ -58,6 +59,7 @@ export async function createPayout(
   );
   const facts = await readPayoutFacts(partners, commit, destination);
   assertPayoutAllowed(facts, amount_paise);
+  assertBankNotMerged(destination.ifsc);
 
   const payout: Payout = {
     ...order,

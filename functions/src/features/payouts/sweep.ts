@@ -7,6 +7,7 @@ import {
   getSpendablePaise,
   HOUR_MS,
   istDay,
+  type RefusalDetails,
   SECOND_MS,
   type Sweep,
   type SweepRun,
@@ -21,6 +22,7 @@ import {commitAtomically} from '@server/db/commit-atomically';
 import {pollDueRecords} from '@server/db/poll-due-records';
 import {sweepsCollection} from '@server/db/wallet.collections';
 import {readWallet, updateWallet} from '@server/money/journal/wallet';
+import {assertBankNotMerged} from '@server/partners/bank-accounts';
 import type {Partners} from '@server/partners/partners';
 
 import {readPayoutAccount} from './payout-account';
@@ -49,7 +51,8 @@ export const setSweep: Handler<'setSweep'> = (context, {rule}) =>
     const sweep = await commit.get(ref);
     if (!rule) return commit.delete(ref);
 
-    await readPayoutAccount(commit, user_id);
+    const {ifsc} = await readPayoutAccount(commit, user_id);
+    assertBankNotMerged(ifsc);
     const {last_sweep} = await readWallet(commit, user_id);
     // An unchanged hour keeps a run that is due and has not started.
     const next_check_at =
@@ -72,7 +75,8 @@ async function readDueSweep(
 async function recordRun(
   commit: Commit,
   sweep: Sweep,
-  result: Pick<SweepRun, 'payout_id'> | Pick<SweepRun, 'skip_reason'>,
+  result:
+    Pick<SweepRun, 'payout_id'> | Pick<SweepRun, 'skip_reason' | 'skip_values'>,
 ): Promise<void> {
   const ref = sweepsCollection(commit.db).doc(sweep.user_id);
   const wallet = await readWallet(commit, sweep.user_id);
@@ -143,9 +147,14 @@ async function runSweep(
     if (routed) await sendRoutedPayout(dependencies, routed);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
+    const {reason, ...values} = error.details as RefusalDetails;
     await commitAtomically(dependencies, async commit => {
       const sweep = await readDueSweep(commit, user_id);
-      if (sweep) await recordRun(commit, sweep, {skip_reason: error.reason});
+      if (sweep)
+        await recordRun(commit, sweep, {
+          skip_reason: reason,
+          skip_values: values,
+        });
     });
   }
 }

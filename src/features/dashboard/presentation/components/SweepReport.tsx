@@ -44,8 +44,10 @@ function SweepPayoutRow({payoutId}: {payoutId: string}) {
 
 function SkippedSweepRow({
   reason,
+  values,
 }: {
   reason: NonNullable<SweepRun['skip_reason']>;
+  values: SweepRun['skip_values'];
 }) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -57,7 +59,7 @@ function SkippedSweepRow({
       subtitle={
         reason === 'nothing_to_move' || reason === 'missed'
           ? t(`sweep.skipReasons.${reason}`)
-          : describeRefusal({reason})
+          : describeRefusal({...values, reason})
       }
       onPress={() => navigation.navigate('Payout')}
     />
@@ -67,7 +69,11 @@ function SkippedSweepRow({
 function RecentSweepRun({run}: {run: SweepRun}) {
   if (useNow(MINUTE_MS) > run.due_at + REPORT_DURATION_MS) return null;
   if (run.payout_id) return <SweepPayoutRow payoutId={run.payout_id} />;
-  return run.skip_reason && <SkippedSweepRow reason={run.skip_reason} />;
+  return (
+    run.skip_reason && (
+      <SkippedSweepRow reason={run.skip_reason} values={run.skip_values} />
+    )
+  );
 }
 
 /** What the last evening sweep did. Without a recent run, it renders and reads nothing. */
