@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {MessageCard} from '@components/ui';
@@ -10,11 +11,18 @@ import {useServiceBlocker} from '@shared/business/useServiceBlocker';
 
 import {AppScreen, type AppScreenOptions} from './AppScreen';
 
+type ServiceScreenProps = AppScreenOptions & {
+  service: Service;
+  /** Shown above the reason while `service` is blocked, to switch to another service of the screen. */
+  serviceTabs?: ReactNode;
+};
+
 /** A screen of `service`. It cannot submit offline, and is replaced by the reason while the service is blocked. */
 export function ServiceScreen({
   service,
+  serviceTabs,
   ...props
-}: AppScreenOptions & {service: Service}) {
+}: ServiceScreenProps) {
   const {t} = useTranslation();
   const blocker = useServiceBlocker()(service);
   const pauseReason = useBusinessSettings().data?.pause_reasons[service];
@@ -29,6 +37,7 @@ export function ServiceScreen({
   if (!blocker) return <AppScreen requiresNetwork {...props} />;
   return (
     <AppScreen title={props.title}>
+      {serviceTabs}
       <MessageCard
         icon={Lock}
         title={t(`refusals.${blocker}`)}

@@ -13,7 +13,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import type {Role, Service} from '@contract';
+import {AEPS_SERVICES, type Role, type Service} from '@contract';
 import type {dashboard} from '@i18n/en';
 import {SERVICE_ICONS} from '@shared/activity/appearance';
 import type {RouteName, RouteParams} from '@shared/routes';
@@ -21,8 +21,10 @@ import type {RouteName, RouteParams} from '@shared/routes';
 export type Tile = {
   name: keyof typeof dashboard.tiles;
   icon: LucideIcon;
-  /** The tile is locked while this service is blocked. */
+  /** The tile is locked while this service and all `otherServices` are blocked. */
   service?: Service;
+  /** The services that the tile's screen can switch to. */
+  otherServices?: readonly Service[];
   /** The tile is locked while the user's own KYC is not approved. */
   needsKyc?: boolean;
 } & {[Name in RouteName]: {route: Name; params?: RouteParams[Name]}}[RouteName];
@@ -32,6 +34,7 @@ export const SERVICE_TILES: Tile[] = [
     name: 'aeps',
     icon: SERVICE_ICONS.aeps_cw,
     service: 'aeps_cw',
+    otherServices: AEPS_SERVICES,
     route: 'Aeps',
   },
   {

@@ -58,9 +58,9 @@ export function AepsForm({
   const {form, proof, amountPaise} = aeps;
   const {banks, steps} = setup;
   const hasCustomerDetails = form.getValues('aadhaar') !== '';
-  const serviceOptions = AEPS_SERVICES.filter(value => !getBlocker(value)).map(
-    value => ({value, label: t(`aeps.types.${value}`)}),
-  );
+  const serviceOptions = AEPS_SERVICES.filter(
+    value => value === service || !getBlocker(value),
+  ).map(value => ({value, label: t(`aeps.types.${value}`)}));
   const walletEffect = getWalletEffect(service);
   const wallet = useWallet().data;
   const shortfallPaise =
@@ -109,14 +109,23 @@ export function AepsForm({
     </ScanFooter>
   );
 
+  // A blocked service stays selected, so that a withdrawal never becomes a deposit by itself.
+  const serviceTabs = (
+    <Tabs
+      label={t('aeps.type')}
+      options={serviceOptions}
+      value={service}
+      onChange={setService}
+    />
+  );
+
   const customerScreen = (
-    <ServiceScreen service={service} title={t('aeps.title')} footer={footer}>
-      <Tabs
-        label={t('aeps.type')}
-        options={serviceOptions}
-        value={service}
-        onChange={setService}
-      />
+    <ServiceScreen
+      service={service}
+      serviceTabs={serviceTabs}
+      title={t('aeps.title')}
+      footer={footer}>
+      {serviceTabs}
       <AccountFields
         form={form}
         banks={banks}
@@ -163,7 +172,7 @@ export function AepsForm({
 
   return (
     <>
-      {setup.needs_agent_fingerprint ? (
+      {setup.needs_agent_fingerprint && !getBlocker(service) ? (
         <AgentVerificationForm
           banks={banks}
           scannerOptions={steps.scanner_options?.agent_daily}

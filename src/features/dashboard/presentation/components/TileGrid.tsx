@@ -22,9 +22,16 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
   const isApproved = useProfile().kyc_status === 'approved';
   const {tileColumnCount} = useTextLayout();
 
-  const renderTile = ({name, icon, service, needsKyc, route, params}: Tile) => {
-    const blocker =
-      needsKyc && !isApproved ? 'kyc_required' : service && getBlocker(service);
+  const getTileBlocker = ({service, otherServices = [], needsKyc}: Tile) => {
+    if (needsKyc && !isApproved) return 'kyc_required';
+    return service && otherServices.every(getBlocker)
+      ? getBlocker(service)
+      : null;
+  };
+
+  const renderTile = (tile: Tile) => {
+    const {name, icon, service, route, params} = tile;
+    const blocker = getTileBlocker(tile);
     return (
       <View key={name} className={WIDTH_CLASS_BY_COLUMN_COUNT[tileColumnCount]}>
         <Touchable
@@ -32,7 +39,7 @@ export function TileGrid({tiles}: {tiles: Tile[]}) {
           onPress={() =>
             navigation.dispatch(CommonActions.navigate(route, params))
           }
-          className="grow items-center gap-1 py-2">
+          className="grow items-center gap-1 px-0.5 py-2">
           <TileIcon icon={icon} service={service} isLocked={Boolean(blocker)} />
           <Text
             variant="caption"
