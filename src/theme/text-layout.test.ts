@@ -27,3 +27,16 @@ test.each([
     );
   },
 );
+
+test.each([
+  ['ta', 320, 1, false],
+  ['ta', 360, 1.3, true],
+  ['en', 320, 1.3, false],
+])(
+  '%s at width %d and font scale %d has isCramped %s',
+  (language, width, fontScale, expected) => {
+    expect(getTextLayout({width, fontScale}, language).isCramped).toBe(
+      expected,
+    );
+  },
+);

@@ -8,6 +8,7 @@ const MIN_WIDTHS = {
   fourTiles: 320,
   sideBySide: 280,
   threeTiles: 230,
+  decorativeIcon: 230,
 };
 
 export interface TextLayout {
@@ -16,6 +17,8 @@ export interface TextLayout {
   isNarrow: boolean;
   /** Two columns of text would break words, so one goes under the other. */
   isStacked: boolean;
+  /** One word can fill a line, so text has no decorative icon or other text beside it. */
+  isCramped: boolean;
   tileColumnCount: 2 | 3 | 4;
 }
 
@@ -36,6 +39,7 @@ export function getTextLayout(
     isWideLanguage,
     isNarrow: effectiveWidth < MIN_WIDTHS.rowIcon,
     isStacked: effectiveWidth < MIN_WIDTHS.sideBySide,
+    isCramped: effectiveWidth < MIN_WIDTHS.decorativeIcon,
     tileColumnCount: getTileColumnCount(effectiveWidth),
   };
 }

@@ -1,4 +1,4 @@
-import {getFontStyle, getMaxFontScale} from './typography';
+import {getFittingFontScale, getFontStyle, getMaxFontScale} from './typography';
 
 test.each([
   ['Give ₹500', 'Inter-Bold'],
@@ -25,4 +25,22 @@ test.each([
   [36, 1],
 ])('font size %d scales by at most %d', (fontSize, expectedScale) => {
   expect(getMaxFontScale(fontSize)).toBe(expectedScale);
+});
+
+describe('getFittingFontScale', () => {
+  const LONG_WORD = 'வாடிக்கையாளரிடம்';
+
+  test('Latin text has no limit', () => {
+    expect(getFittingFontScale('Acknowledgement', 16, 320)).toBe(Infinity);
+  });
+
+  test('a wider window allows a larger scale', () => {
+    expect(getFittingFontScale(LONG_WORD, 14, 412)).toBeGreaterThan(
+      getFittingFontScale(LONG_WORD, 14, 320),
+    );
+  });
+
+  test('text is never reduced', () => {
+    expect(getFittingFontScale(LONG_WORD, 24, 320)).toBe(1);
+  });
 });

@@ -57,3 +57,39 @@ const MAX_SCALED_FONT_SIZE = 26;
 export function getMaxFontScale(fontSize: number): number {
   return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
 }
+
+/** Scripts whose words can be wider than a phone's line, with a generous letter width in ems. */
+const WIDE_SCRIPTS = [
+  // Tamil and Malayalam
+  {wordPattern: /[\u0b80-\u0bff]+|[\u0d00-\u0d7f]+/g, letterWidth: 1.15},
+  // Telugu and Kannada
+  {wordPattern: /[\u0c00-\u0cff]+/g, letterWidth: 0.65},
+];
+/** The virama of each of those scripts, and the narrow vowel signs of Tamil and Malayalam. */
+const NARROW_SIGN =
+  /\u0bcd|\u0c4d|\u0ccd|\u0d4d|[\u0bbf-\u0bc2]|[\u0d3f-\u0d43]/g;
+/** The part of the window's width that gutters and padding take from a line. */
+const LINE_INSET = 100;
+
+/** Estimates the widest word of `text` in ems; 0 if it has no wide script. */
+function estimateWordWidth(text: string): number {
+  const widths = WIDE_SCRIPTS.flatMap(({wordPattern, letterWidth}) =>
+    (text.match(wordPattern) ?? []).map(
+      // NFD splits a vowel sign that stands on both sides of its consonant.
+      word =>
+        word.normalize('NFD').replace(NARROW_SIGN, '').length * letterWidth,
+    ),
+  );
+  return Math.max(0, ...widths);
+}
+
+/** The most that `text` can be enlarged before its longest word breaks across lines. */
+export function getFittingFontScale(
+  text: string,
+  fontSize: number,
+  windowWidth: number,
+): number {
+  const wordWidth = estimateWordWidth(text) * fontSize;
+  if (wordWidth === 0) return Infinity;
+  return Math.max(1, (windowWidth - LINE_INSET) / wordWidth);
+}

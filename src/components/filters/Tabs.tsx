@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {Text, Touchable} from '@components/ui';
+import {Text, Touchable, useTextLayout} from '@components/ui';
 import {joinClasses} from '@utils/joinClasses';
 
 import type {ChoiceProps} from './ChipGroup';
@@ -15,13 +15,15 @@ export function Tabs<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
+  const {isCramped} = useTextLayout();
+  const canWrap = isCramped || options.length > MAX_SINGLE_ROW_COUNT;
   return (
     <View
       role="tablist"
       aria-label={label}
       className={joinClasses(
         'flex-row rounded-xl bg-border p-0.5',
-        options.length > MAX_SINGLE_ROW_COUNT && 'flex-wrap',
+        canWrap && 'flex-wrap',
       )}>
       {options.map(option => {
         const isSelected = option.value === value;

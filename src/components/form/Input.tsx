@@ -8,6 +8,7 @@ import {TextInput, type TextInputProps, View} from 'react-native';
 import {IconButton, Text} from '@components/ui';
 import {recordActivity} from '@store/session-activity';
 import {colors, fontFamilies} from '@theme/tokens';
+import {getMaxFontScale} from '@theme/typography';
 import {joinClasses} from '@utils/joinClasses';
 
 import {INPUT_KINDS, type InputKind} from './input-kinds';
@@ -46,6 +47,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorder = isFocused ? 'border-primary' : 'border-faint';
+  const textStyle = kind === 'amount' ? AMOUNT_STYLE : TEXT_STYLE;
 
   return (
     <View
@@ -68,7 +70,8 @@ export function Input({
           kind === 'multiline' && 'min-h-28 py-3',
           kind === 'message' && 'max-h-28 py-4',
         )}
-        style={kind === 'amount' ? AMOUNT_STYLE : TEXT_STYLE}
+        style={textStyle}
+        maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);

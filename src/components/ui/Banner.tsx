@@ -9,6 +9,7 @@ import {joinClasses} from '@utils/joinClasses';
 import {Button, type ButtonProps} from './Button';
 import {Text} from './Text';
 import {type Tone, TONES} from './tones';
+import {useTextLayout} from './useTextLayout';
 
 const ICONS = {
   primary: Info,
@@ -29,6 +30,7 @@ export interface BannerProps {
 export function Banner({tone, title, message, actions = []}: BannerProps) {
   const Icon = ICONS[tone];
   const {color, tint, border} = TONES[tone];
+  const {isCramped} = useTextLayout();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -38,9 +40,11 @@ export function Banner({tone, title, message, actions = []}: BannerProps) {
         tint,
         border,
       )}>
-      <View aria-hidden className="pt-px">
-        <Icon size={20} color={color} />
-      </View>
+      {!isCramped && (
+        <View aria-hidden className="pt-px">
+          <Icon size={20} color={color} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         {title ? (
           <Text variant="strong" tone={tone}>

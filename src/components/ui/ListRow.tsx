@@ -60,9 +60,9 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const hasTrailingText = Boolean(value || valueCaption || pill);
-  const {isNarrow, isStacked} = useTextLayout();
+  const {isNarrow, isStacked, isCramped} = useTextLayout();
   const layout = isStacked ? STACKED_LAYOUT : SIDE_BY_SIDE_LAYOUT;
-  const hasRoomForIcon = !(isNarrow && hasTrailingText);
+  const hasRoomForIcon = !isCramped && !(isNarrow && hasTrailingText);
   const content = (
     <>
       {icon && hasRoomForIcon && <IconDisc icon={icon} tone={iconTone} />}

@@ -6,7 +6,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SubmitDisabledContext} from './Button';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
+import {MaxFontScaleContext, Text} from './Text';
+
+/** The strip and the footer do not scroll, so larger text in them would cover the content. */
+const MAX_FIXED_FONT_SCALE = 1.2;
 
 export interface ScreenProps {
   title?: string;
@@ -61,7 +64,9 @@ export function Screen({
           {headerAction}
         </View>
       ) : null}
-      {strip}
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        {strip}
+      </MaxFontScaleContext>
       <SubmitDisabledContext value={isSubmitDisabled}>
         {/* Android draws edge to edge, so the window no longer resizes for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -76,7 +81,9 @@ export function Screen({
           )}
           {footer ? (
             <View className="gap-2 border-t border-border bg-surface px-5 py-3">
-              {footer}
+              <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+                {footer}
+              </MaxFontScaleContext>
             </View>
           ) : null}
         </KeyboardAvoidingView>

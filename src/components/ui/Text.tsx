@@ -1,11 +1,16 @@
-import {Children, type ReactNode} from 'react';
+import {Children, createContext, type ReactNode, useContext} from 'react';
 import {
+  Dimensions,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
 import {colors, type FontWeight} from '@theme/tokens';
-import {getFontStyle, getMaxFontScale} from '@theme/typography';
+import {
+  getFittingFontScale,
+  getFontStyle,
+  getMaxFontScale,
+} from '@theme/typography';
 
 const TEXT_COLORS = {
   ink: colors.ink,
@@ -35,6 +40,9 @@ const VARIANTS = {
   {fontSize: number; weight: FontWeight; tone: TextTone}
 >;
 
+/** Limits the enlargement of the text below it. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
@@ -60,9 +68,18 @@ export function Text({
   const preset = VARIANTS[variant];
   const plainText = getPlainText(props.children);
   const isFigure = !/[a-z]/i.test(plainText);
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    getMaxFontScale(preset.fontSize),
+    getFittingFontScale(
+      plainText,
+      preset.fontSize,
+      Dimensions.get('window').width,
+    ),
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(preset.fontSize)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         {color: TEXT_COLORS[tone ?? preset.tone]},
         getFontStyle(plainText, preset.fontSize, weight ?? preset.weight),

@@ -1,10 +1,18 @@
 import type {Ref} from 'react';
 import {View} from 'react-native';
 
-import {Card, DetailRows, Logo, Pill, Text} from '@components/ui';
+import {
+  Card,
+  DetailRows,
+  Logo,
+  Pill,
+  Text,
+  useTextLayout,
+} from '@components/ui';
 import type {ReceiptDescription} from '@contract';
 import {STATUS_TONES} from '@shared/activity/appearance';
 import {MarkImage} from '@shared/bill-system/MarkImage';
+import {joinClasses} from '@utils/joinClasses';
 
 /** A receipt on screen. The shared image is a capture of this view. */
 export function ReceiptCard({
@@ -14,11 +22,16 @@ export function ReceiptCard({
   receipt: ReceiptDescription;
   ref?: Ref<View>;
 }) {
+  const {isCramped} = useTextLayout();
   return (
     <View ref={ref} testID="receipt" collapsable={false} className="bg-page">
       <Card>
         <View className="flex-row flex-wrap items-start justify-end gap-3">
-          <View className="min-w-28 flex-1 items-start gap-1">
+          <View
+            className={joinClasses(
+              'items-start gap-1',
+              isCramped ? 'w-full' : 'min-w-28 flex-1',
+            )}>
             <Text variant="strong">{receipt.shopName}</Text>
             <Text variant="small">{receipt.title}</Text>
             {receipt.mark && <MarkImage mark={receipt.mark} height={40} />}

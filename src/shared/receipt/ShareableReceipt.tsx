@@ -42,17 +42,17 @@ export function ShareableReceipt({
   });
   return (
     <View className="gap-3">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
-          className="flex-1"
+          className="flex-auto"
           icon={Share2}
           title={t('common.share')}
           onPress={() => setIsSharing(true)}
         />
         <Button
           variant="secondary"
-          className="flex-1"
+          className="flex-auto"
           icon={Printer}
           title={t('devices.printer.print')}
           loading={printing.job.isPending}

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Card, IconDisc, Text} from '@components/ui';
+import {Card, IconDisc, Text, useTextLayout} from '@components/ui';
 
 interface DeviceCardProps {
   icon: LucideIcon;
@@ -20,10 +20,13 @@ export function DeviceCard({
   isSetUp,
   children,
 }: DeviceCardProps) {
+  const {isCramped} = useTextLayout();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconDisc icon={icon} tone={isSetUp ? 'success' : 'neutral'} />
+        {!isCramped && (
+          <IconDisc icon={icon} tone={isSetUp ? 'success' : 'neutral'} />
+        )}
         <View className="flex-1">
           <Text role="heading" variant="strong">
             {title}
