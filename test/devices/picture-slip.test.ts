@@ -33,6 +33,14 @@ test.each([
   );
 });
 
+test('orange is printed as black', () => {
+  const orangePicture = drawPicture(1, () => false);
+  orangePicture.data.set([242, 101, 34]);
+  expect(encodePictureSlip(toBase64(orangePicture))).toEqual(
+    encodePictureSlip(toBase64(drawPicture(1, x => x === 0))),
+  );
+});
+
 test('blank rows are fed, not sent', () => {
   const picture = drawPicture(200, (_x, y) => y === 100);
   expect(encodePictureSlip(toBase64(picture)).length).toBeLessThan(80);

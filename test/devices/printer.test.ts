@@ -137,6 +137,11 @@ test.each([
   expect(needsPictureSlip({...RECEIPT, sections})).toBe(expected);
 });
 
+test('a receipt with a mark needs a picture slip', () => {
+  const mark = {label: 'Sample mark', png_base64: '', aspect_ratio: 2};
+  expect(needsPictureSlip({...RECEIPT, mark})).toBe(true);
+});
+
 describe('printSlip', () => {
   test.each(PRINTER_PROFILES)(
     'prints through service $serviceUuid',

@@ -23,11 +23,15 @@ interface Band {
   rows: number[][];
 }
 
-/** The picture is grey, so red stands for brightness. A scaled capture can have transparent edges. */
+/** Brightness is BT.601 luma, because a mark has colours. A scaled capture can have transparent edges. */
 function hasInk(rgba: Uint8Array, dotIndex: number): boolean {
-  const red = rgba[dotIndex * RGBA_BYTE_COUNT] ?? 0;
-  const alpha = rgba[dotIndex * RGBA_BYTE_COUNT + 3] ?? 0;
-  return alpha > 0 && red <= MAX_INK_BRIGHTNESS;
+  const offset = dotIndex * RGBA_BYTE_COUNT;
+  const red = rgba[offset] ?? 0;
+  const green = rgba[offset + 1] ?? 0;
+  const blue = rgba[offset + 2] ?? 0;
+  const alpha = rgba[offset + 3] ?? 0;
+  const brightness = 0.299 * red + 0.587 * green + 0.114 * blue;
+  return alpha > 0 && brightness <= MAX_INK_BRIGHTNESS;
 }
 
 /** Packs one row at a bit a dot, leftmost dot first. */

@@ -6,9 +6,11 @@ import type {BillSystemMark} from '@contract';
 export function MarkImage({
   mark,
   height,
+  onLoadEnd,
 }: {
   mark: BillSystemMark;
   height: number;
+  onLoadEnd?(): void;
 }) {
   return (
     <Image
@@ -16,6 +18,9 @@ export function MarkImage({
       aria-label={mark.label}
       source={{uri: `data:image/png;base64,${mark.png_base64}`}}
       resizeMode="contain"
+      // A capture during Android's fade-in would print the mark faintly or not at all.
+      fadeDuration={0}
+      onLoadEnd={onLoadEnd}
       style={{height, width: height * mark.aspect_ratio}}
     />
   );

@@ -20,9 +20,10 @@ export interface SlipCaptureRequest {
 export function SlipCapture({receipt, onCapture}: SlipCaptureRequest) {
   const viewRef = useRef<View>(null);
   const [layoutHeight, setLayoutHeight] = useState(0);
+  const [isMarkLoading, setIsMarkLoading] = useState(Boolean(receipt.mark));
 
   useEffect(() => {
-    if (layoutHeight === 0) return;
+    if (layoutHeight === 0 || isMarkLoading) return;
     // The layout event can precede the native views by one frame.
     const frameId = requestAnimationFrame(() =>
       onCapture(
@@ -33,7 +34,7 @@ export function SlipCapture({receipt, onCapture}: SlipCaptureRequest) {
       ),
     );
     return () => cancelAnimationFrame(frameId);
-  }, [layoutHeight, onCapture]);
+  }, [layoutHeight, isMarkLoading, onCapture]);
 
   return (
     <View
@@ -45,7 +46,10 @@ export function SlipCapture({receipt, onCapture}: SlipCaptureRequest) {
         collapsable={false}
         className="bg-surface px-0.5 py-2"
         onLayout={event => setLayoutHeight(event.nativeEvent.layout.height)}>
-        <SlipLayout receipt={receipt} />
+        <SlipLayout
+          receipt={receipt}
+          onMarkLoadEnd={() => setIsMarkLoading(false)}
+        />
       </View>
     </View>
   );

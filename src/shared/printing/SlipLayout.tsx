@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {Text, type TextProps} from '@components/ui';
 import type {ReceiptDescription} from '@contract';
+import {MarkImage} from '@shared/bill-system/MarkImage';
 
 /** Paper has one ink and one width, whatever the phone's text size. */
 function SlipText(props: TextProps) {
@@ -21,8 +22,13 @@ function Rule() {
   return <View className="my-1.5 h-px bg-ink" />;
 }
 
+interface SlipLayoutProps {
+  receipt: ReceiptDescription;
+  onMarkLoadEnd(): void;
+}
+
 /** A receipt as a picture slip shows it. */
-export function SlipLayout({receipt}: {receipt: ReceiptDescription}) {
+export function SlipLayout({receipt, onMarkLoadEnd}: SlipLayoutProps) {
   return (
     <>
       <CenteredText variant="strong">{receipt.shopName}</CenteredText>
@@ -50,6 +56,15 @@ export function SlipLayout({receipt}: {receipt: ReceiptDescription}) {
       {receipt.notes.map((note, noteIndex) => (
         <SlipText key={noteIndex}>{note}</SlipText>
       ))}
+      {receipt.mark && (
+        <View className="items-center py-1.5">
+          <MarkImage
+            mark={receipt.mark}
+            height={40}
+            onLoadEnd={onMarkLoadEnd}
+          />
+        </View>
+      )}
       <CenteredText>{receipt.footer}</CenteredText>
     </>
   );
