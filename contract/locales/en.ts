@@ -64,6 +64,7 @@ const receipt: ReceiptLabels = {
     'If your account was debited, your bank must refund it within 5 days.',
   refundOtpNote:
     'This transfer failed. For your refund, come to this shop with your mobile.',
+  reviewNote: 'This result is being checked, and may change.',
   footer: 'A service of {{company}}',
   spoken: {
     withdrawn: '{{amount}} withdrawn.',

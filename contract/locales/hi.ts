@@ -64,6 +64,7 @@ export const hi: typeof en = {
     bankRefundNote: 'अगर खाते से पैसे कटे हैं, तो आपके बैंक को 5 दिन में लौटाने होंगे।',
     refundOtpNote:
       'यह ट्रांसफ़र असफल रहा। रिफ़ंड के लिए अपना मोबाइल लेकर इस दुकान पर आएँ।',
+    reviewNote: 'इस नतीजे की जाँच हो रही है। यह बदल सकता है।',
     footer: '{{company}} की सेवा',
     spoken: {
       withdrawn: '{{amount}} निकाले गए।',

@@ -6,6 +6,7 @@ import {getTotalPaise, getWalletEffect, SERVICE_DESCRIPTORS} from '../services';
 import {
   type CustomerAccountData,
   type DisplayStatus,
+  getConfirmedStatus,
   getDisplayStatus,
   isFailedStatus,
   type Transaction,
@@ -31,7 +32,6 @@ export interface ReceiptDescription {
   /** Free text lines after the rows. */
   notes: string[];
   footer: string;
-  /** Drawn on the screen, the image and the PDF; a slip omits it. */
   mark?: BillSystemMark;
 }
 
@@ -43,22 +43,29 @@ export interface ReceiptSource {
   billMarks?: BillSystemMarks | null;
 }
 
+/** Returns the masked number of the customer's Aadhaar, Virtual ID, account or card. */
+export function describeCustomerRef(
+  {service, customer_ref, is_virtual_id}: Transaction,
+  language: Language,
+): ReceiptRow {
+  const {fields, customerRefs} = getLabels(language).receipt;
+  return {
+    label: is_virtual_id ? fields.virtual_id : customerRefs[service],
+    value: formatMaskedNumber(customer_ref),
+  };
+}
+
 function listDetailRows(
   transaction: Transaction,
   language: Language,
 ): ReceiptRow[] {
-  const {fields, customerRefs} = getLabels(language).receipt;
+  const {fields} = getLabels(language).receipt;
   return [
     {
       label: fields.date,
       value: formatIst(transaction.created_at, 'dateTime', language),
     },
-    {
-      label: transaction.is_virtual_id
-        ? fields.virtual_id
-        : customerRefs[transaction.service],
-      value: formatMaskedNumber(transaction.customer_ref),
-    },
+    describeCustomerRef(transaction, language),
     ...SERVICE_DESCRIPTORS[transaction.service].receiptFields.flatMap(field => {
       const value = transaction.payload[field];
       return value ? [{label: fields[field], value}] : [];
@@ -104,13 +111,14 @@ function listNotes(
   language: Language,
 ): string[] {
   const labels = getLabels(language).receipt;
+  if (transaction.awaits_refund_otp) return [labels.refundOtpNote];
+  if (transaction.in_review) return [labels.reviewNote];
   if (
     isFailedStatus(transaction.status) &&
     getWalletEffect(transaction.service) === 'credit'
   ) {
     return [labels.bankRefundNote];
   }
-  if (transaction.awaits_refund_otp) return [labels.refundOtpNote];
   if (transaction.service !== 'aeps_ms' || !account) return [];
   const entryCount =
     account.statement_rows.length + account.statement_lines.length;
@@ -118,11 +126,13 @@ function listNotes(
 }
 
 function selectMark({
-  transaction: {service, status},
+  transaction,
   billMarks,
 }: ReceiptSource): BillSystemMark | undefined {
-  if (service !== 'bill') return undefined;
-  return status === 'success' ? billMarks?.assurance : billMarks?.brand;
+  if (transaction.service !== 'bill') return undefined;
+  return getConfirmedStatus(transaction) === 'success'
+    ? billMarks?.assurance
+    : billMarks?.brand;
 }
 
 /** Returns the last line of a receipt, which names the company that runs the network. */

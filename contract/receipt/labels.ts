@@ -20,6 +20,7 @@ export interface ReceiptLabels {
   emptyStatement: string;
   bankRefundNote: string;
   refundOtpNote: string;
+  reviewNote: string;
   footer: string;
   /** Sentences that the phone speaks to the customer. */
   spoken: Record<

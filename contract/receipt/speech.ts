@@ -1,10 +1,6 @@
 import {formatRupees} from '../format';
 import {getLabels, type Language} from '../locales';
-import {
-  type DisplayStatus,
-  getDisplayStatus,
-  type Transaction,
-} from '../records/transaction';
+import {getConfirmedStatus, type Transaction} from '../records/transaction';
 import {getWalletEffect} from '../services';
 import {fillTemplate} from './fill-template';
 
@@ -13,14 +9,6 @@ const SUCCESS_SENTENCE_KEYS = {
   debit: 'paid',
   none: 'enquired',
 } as const;
-
-/** A result in review can still change, so it is spoken as pending. */
-export function getSpokenStatus({
-  status,
-  in_review,
-}: Transaction): DisplayStatus {
-  return in_review ? 'pending' : getDisplayStatus(status);
-}
 
 /**
  * Returns the sentence that tells a customer the result. Only a success names the
@@ -31,7 +19,7 @@ export function describeSpokenResult(
   language: Language,
 ): string {
   const {services, spoken} = getLabels(language).receipt;
-  const status = getSpokenStatus(transaction);
+  const status = getConfirmedStatus(transaction);
   const sentenceKey =
     status === 'success'
       ? SUCCESS_SENTENCE_KEYS[getWalletEffect(transaction.service)]

@@ -167,6 +167,14 @@ export function getDisplayStatus(status: TransactionStatus): DisplayStatus {
   return status === 'initiated' ? 'pending' : status;
 }
 
+/** The status that a customer can rely on: a result in review counts as `pending`. */
+export function getConfirmedStatus({
+  status,
+  in_review,
+}: Transaction): DisplayStatus {
+  return in_review ? 'pending' : getDisplayStatus(status);
+}
+
 /** A customer's account data from AEPS. It is returned once and never stored. */
 export interface CustomerAccountData {
   balance_paise: number | null;

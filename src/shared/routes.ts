@@ -54,6 +54,8 @@ export interface RouteParams {
     counterStatus?: TransactionStatus;
     /** Set by a transfer's checkout. It includes this transaction. */
     visit?: CustomerVisit;
+    /** Set by checkout: the customer agreed to save the paid account. */
+    savesAccount?: boolean;
   };
   Wallet: undefined;
   Topup: {amountPaise: number} | undefined;

@@ -1,5 +1,4 @@
 import type {
-  BillSystemMark,
   DisplayStatus,
   DocumentFile,
   ReceiptDescription,
@@ -12,7 +11,7 @@ import {drawText, measureTextHeight, type TextStyle} from './text';
 import {PAGE_MARGIN, PDF_COLORS} from './theme';
 
 const AMOUNT_TAG = {width: 112, height: 36, padding: 8};
-const LABEL_WIDTH = 124;
+const LABEL_WIDTH = 148;
 const MARK_HEIGHT = 40;
 const ROW_GAP = 6;
 const SECTION_GAP = 12;
@@ -68,13 +67,20 @@ function drawAmountAndStatus(
 
 function drawSummary(pdf: Pdf, receipt: ReceiptDescription, y: number): number {
   const width = getContentWidth(pdf) - AMOUNT_TAG.width - SECTION_GAP;
-  const shopBottom = drawText(pdf, receipt.shopName, {
+  let shopBottom = drawText(pdf, receipt.shopName, {
     x: PAGE_MARGIN,
     y,
     width,
     size: 14,
     weight: 'semibold',
   });
+  if (receipt.mark) {
+    const image = Buffer.from(receipt.mark.png_base64, 'base64');
+    pdf.canvas.image(image, PAGE_MARGIN, shopBottom + ROW_GAP, {
+      fit: [width, MARK_HEIGHT],
+    });
+    shopBottom += ROW_GAP + MARK_HEIGHT;
+  }
   return Math.max(shopBottom, drawAmountAndStatus(pdf, receipt, y)) + ROW_GAP;
 }
 
@@ -106,44 +112,37 @@ function drawRow(pdf: Pdf, {label, value}: ReceiptRow, top: number): number {
   return Math.max(labelBottom, valueBottom) + ROW_GAP;
 }
 
-function drawNote(
+function drawParagraph(
   pdf: Pdf,
-  note: string,
+  text: string,
   top: number,
-  align: TextStyle['align'],
+  appearance: Pick<TextStyle, 'align' | 'weight'>,
 ): number {
   const style = {
+    ...appearance,
     width: getContentWidth(pdf),
     size: 9.5,
     color: PDF_COLORS.label,
-    align,
   };
-  const y = reserveHeight(pdf, top, measureTextHeight(pdf, note, style));
-  return drawText(pdf, note, {...style, x: PAGE_MARGIN, y}) + ROW_GAP;
+  const y = reserveHeight(pdf, top, measureTextHeight(pdf, text, style));
+  return drawText(pdf, text, {...style, x: PAGE_MARGIN, y}) + ROW_GAP;
 }
 
-function drawMark(pdf: Pdf, mark: BillSystemMark, top: number): number {
-  const y = reserveHeight(pdf, top + ROW_GAP, MARK_HEIGHT);
-  pdf.canvas.image(Buffer.from(mark.png_base64, 'base64'), PAGE_MARGIN, y, {
-    fit: [getContentWidth(pdf), MARK_HEIGHT],
-    align: 'center',
-  });
-  return y + MARK_HEIGHT + ROW_GAP;
-}
-
-/** Renders `receipt` on A5 paper. */
+/** Renders `receipt` on A5 paper. Its mark and notes precede the rows, which can continue on a second page. */
 export function renderReceiptPdf(
   receipt: ReceiptDescription,
   options: Pick<PdfOptions, 'fontDirectory' | 'fileName'>,
 ): Promise<DocumentFile> {
   return renderPdf({...options, title: receipt.title, size: 'A5'}, pdf => {
     let y = drawSummary(pdf, receipt, drawHeader(pdf, receipt.title));
+    for (const note of receipt.notes)
+      y = drawParagraph(pdf, note, y, {weight: 'semibold'});
     for (const rows of receipt.sections) {
       y = drawSeparator(pdf, y);
       for (const row of rows) y = drawRow(pdf, row, y);
     }
-    for (const note of receipt.notes) y = drawNote(pdf, note, y, 'left');
-    if (receipt.mark) y = drawMark(pdf, receipt.mark, y);
-    drawNote(pdf, receipt.footer, drawSeparator(pdf, y), 'center');
+    drawParagraph(pdf, receipt.footer, drawSeparator(pdf, y), {
+      align: 'center',
+    });
   });
 }

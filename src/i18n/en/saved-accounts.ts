@@ -2,6 +2,7 @@ export const savedAccounts = {
   title: 'Saved accounts',
   consent:
     'The customer agrees to save these details at this shop for next time.',
+  notSaved: 'These details were not saved. Tick the box again next time.',
   searchHint: 'Name or last 4 digits',
   number: 'Number',
   lastPayment: 'Last: {{amount}} on {{date}}',

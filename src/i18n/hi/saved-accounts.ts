@@ -3,6 +3,7 @@ import type {savedAccounts as english} from '../en/saved-accounts';
 export const savedAccounts: typeof english = {
   title: 'सेव किए खाते',
   consent: 'ग्राहक अगली बार के लिए यह जानकारी इस दुकान पर सेव करने को सहमत है।',
+  notSaved: 'यह जानकारी सेव नहीं हुई। अगली बार फिर से टिक करें।',
   searchHint: 'नाम या आखिरी 4 अंक',
   number: 'नंबर',
   lastPayment: 'पिछली बार: {{date}} को {{amount}}',

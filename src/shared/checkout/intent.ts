@@ -27,6 +27,8 @@ export interface CheckoutIntent {
   rows?: ReceiptRow[];
   /** The customer's earlier transactions. The receipt adds this one, and offers another. */
   visit?: CustomerVisit;
+  /** Whether the request asks the server to save the customer's account. The receipt checks that it did. */
+  savesAccount?: boolean;
   /** Calls the service's callable. `pin` is empty for services that require none. */
   send(credentials: {
     client_ref: string;

@@ -87,6 +87,7 @@ export function useCheckout(intent: CheckoutIntent, onClose: () => void) {
       transaction,
       account,
       visit: intent.visit && addToVisit(intent.visit, transaction),
+      savesAccount: intent.savesAccount,
       counterStatus: isLate ? 'pending' : transaction.status,
     });
   };

@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 
 import {
   describeSpokenResult,
-  getSpokenStatus,
+  getConfirmedStatus,
   type Language,
   type Transaction,
 } from '@contract';
@@ -27,7 +27,7 @@ export function useResultAnnouncement(
   const lastResultKeyRef = useRef<string>(null);
 
   useEffect(() => {
-    const resultKey = `${transaction.id}/${getSpokenStatus(transaction)}`;
+    const resultKey = `${transaction.id}/${getConfirmedStatus(transaction)}`;
     if (resultKey === lastResultKeyRef.current) return;
     lastResultKeyRef.current = resultKey;
 

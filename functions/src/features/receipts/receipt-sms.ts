@@ -1,8 +1,8 @@
 import {
+  describeCustomerRef,
   formatIst,
-  formatMaskedNumber,
   formatRupees,
-  getDisplayStatus,
+  getConfirmedStatus,
   getLabels,
   type Language,
   type Transaction,
@@ -26,12 +26,12 @@ export function composeReceiptText(
   language: Language,
 ): string {
   const {service, amount_paise} = transaction;
-  const {services, statuses, customerRefs, fields} =
-    getLabels(language).receipt;
+  const {services, statuses, fields} = getLabels(language).receipt;
   const amount = amount_paise > 0 ? ` ${formatRupees(amount_paise)}` : '';
+  const customerRef = describeCustomerRef(transaction, language);
   const lines = [
-    `${services[service]}${amount}: ${statuses[getDisplayStatus(transaction.status)]}`,
-    `${customerRefs[service]}: ${formatMaskedNumber(transaction.customer_ref)}`,
+    `${services[service]}${amount}: ${statuses[getConfirmedStatus(transaction)]}`,
+    `${customerRef.label}: ${customerRef.value}`,
     `${fields.charge}: ${formatRupees(transaction.charge_paise)}`,
     `${fields.reference}: ${transaction.reference}`,
     formatIst(transaction.created_at, 'dateTime', language),

@@ -57,6 +57,7 @@ export function useBillPayment(order: BillOrder) {
       chargeLabel: t('bills.convenienceFee'),
       customerNumber,
       rows: [{label: t('bills.biller'), value: biller.name}, ...identifierRows],
+      savesAccount: hasSaveConsent,
       send(credentials) {
         const payment = {
           ...credentials,

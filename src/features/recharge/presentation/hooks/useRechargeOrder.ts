@@ -75,6 +75,7 @@ export function useRechargeOrder(
       rows: validity
         ? [...rows, {label: t('recharge.validity'), value: validity}]
         : rows,
+      savesAccount: hasSaveConsent,
       send(credentials) {
         const payment = {...credentials, amount_paise};
         return 'account_id' in subscriber

@@ -17,12 +17,14 @@ import {EnquiryOutcome} from './EnquiryOutcome';
 import {ReceiptDetails} from './ReceiptDetails';
 import {AnswerFooter, CheckoutFooter} from './ReceiptFooter';
 import {SendMoreSection} from './SendMoreSection';
+import {UnsavedAccountBanner} from './UnsavedAccountBanner';
 
 interface OwnReceiptProps {
   transaction: Transaction;
   /** The result with which checkout opened this receipt; `null` for any other receipt. */
   checkoutResult: TransactionResult | null;
   visit: CustomerVisit | undefined;
+  savesAccount: boolean | undefined;
 }
 
 /** The receipt as its agent sees it, with the cash and the buttons that record it. */
@@ -30,6 +32,7 @@ export function OwnReceipt({
   transaction,
   checkoutResult,
   visit,
+  savesAccount,
 }: OwnReceiptProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -72,6 +75,7 @@ export function OwnReceipt({
           cashActions={cashActions}
         />
       )}
+      {savesAccount && <UnsavedAccountBanner transaction={transaction} />}
       {visit && <SendMoreSection visit={visit} />}
       {(!isFresh || cashActions.answers.length > 0) && (
         <CallSenderButton transaction={transaction} />

@@ -48,6 +48,7 @@ export function ReceiptSmsRow({transactionId, language}: ReceiptSmsRowProps) {
   const [sentMobile, setSentMobile] = useState<string | null>(null);
 
   const sendSms = async (mobile: string) => {
+    setSentMobile(null);
     await callFunction('sendReceiptSms', {
       transaction_id: transactionId,
       language,

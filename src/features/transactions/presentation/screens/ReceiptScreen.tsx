@@ -31,6 +31,7 @@ export function ReceiptScreen({route}: RouteProps<'Receipt'>) {
     return (
       <OwnReceipt
         visit={route.params.visit}
+        savesAccount={route.params.savesAccount}
         transaction={current.data}
         checkoutResult={callResult ? {transaction: callResult, account} : null}
       />
