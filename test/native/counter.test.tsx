@@ -9,6 +9,7 @@ import {
 import {AEPS_SERVICES, describeReceipt} from '@contract';
 import {SlipCapture} from '@shared/printing/SlipCapture';
 
+import {listCallInputs} from './support/mock-fetch';
 import {
   closeApp,
   enterPin,
@@ -23,6 +24,9 @@ import {transaction} from './support/sample-records';
 import {savedAccount} from './support/sample-saved-accounts';
 import {CALL_RESULTS, COLLECTIONS} from './support/sample-server';
 import {SCREEN_CASES} from './support/screen-cases';
+
+// The test renderer has no native view to capture.
+jest.mock('@services/capture/capture');
 
 describe('the Aadhaar tile', () => {
   const [settings] = COLLECTIONS.settings;
@@ -56,11 +60,15 @@ describe('the receipt of a bill whose customer agreed to save it', () => {
 
   async function payBill(createdAt) {
     CALL_RESULTS.payBill = {
-      transaction: {
-        ...transaction,
-        id: 'bill',
-        service: 'bill',
-        created_at: createdAt,
+      get transaction() {
+        const [{client_ref}] = listCallInputs('payBill');
+        return {
+          ...transaction,
+          id: 'bill',
+          service: 'bill',
+          client_ref,
+          created_at: createdAt,
+        };
       },
     };
     await signIn('retailer');

@@ -44,11 +44,11 @@ export function UnfinishedCard({knownCopy}: {knownCopy: Transaction}) {
       </Text>
       <ActivityRow transaction={transaction} />
       {buttons.length > 0 && (
-        <View className="mt-auto flex-row gap-2">
+        <View className="mt-auto flex-row flex-wrap gap-2">
           {buttons.map(button => (
             <Button
               key={button.title}
-              className="flex-1"
+              className="flex-auto"
               variant={
                 answers.length === 1 && button !== undo
                   ? 'primary'
