@@ -10,9 +10,19 @@ const alias = Object.fromEntries(
 );
 
 module.exports = {
+  // Sets `__esModule` by assignment, which saves a `defineProperty` call in every module.
+  // The flag is then enumerable, so do not spread an `import * as` namespace.
+  assumptions: {enumerableModuleMeta: true},
   presets: [
-    // Without the version, Babel copies its newer helpers into every file that uses them.
-    ['module:@react-native/babel-preset', {enableBabelRuntime: runtimeVersion}],
+    [
+      'module:@react-native/babel-preset',
+      {
+        // Without the version, Babel copies its newer helpers into every file that uses them.
+        enableBabelRuntime: runtimeVersion,
+        // Keeps `class` syntax, which Hermes V1 runs natively. The default from React Native 0.87.
+        unstable_transformProfile: 'hermes-stable',
+      },
+    ],
     'nativewind/babel',
   ],
   plugins: [

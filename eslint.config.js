@@ -150,6 +150,11 @@ module.exports = typescript.config(
           message:
             'Run this from src/startup/start-app.ts, not at module load.',
         },
+        {
+          selector: 'ImportNamespaceSpecifier',
+          message:
+            'Use named imports: in the phone builds a namespace has an enumerable `__esModule` key.',
+        },
       ],
     },
   },

@@ -1,6 +1,6 @@
 import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 
-import * as agentSections from '@i18n/en';
+import {agentSections} from '@i18n/en';
 import {en} from '@i18n/locales/en';
 import {hi} from '@i18n/locales/hi';
 

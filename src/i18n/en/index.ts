@@ -1,35 +1,74 @@
-// The sections that every language has.
-export * from './aeps';
-export * from './approvals';
-export * from './auth';
-export * from './bills';
-export * from './cash';
-export * from './certificate';
-export * from './checkout';
-export * from './common';
-export * from './dashboard';
-export * from './devices';
-export * from './documents';
-export * from './downline';
-export * from './dues';
-export * from './earnings';
-export * from './hold';
-export * from './identity';
-export * from './imports';
-export * from './micro-atm';
-export * from './pan';
-export * from './partner-steps';
-export * from './profile';
-export * from './queues';
-export * from './rate-card';
-export * from './receipt';
-export * from './recharge';
-export * from './reports';
-export * from './saved-accounts';
-export * from './scanner';
-export * from './support';
-export * from './sweep';
-export * from './tax';
-export * from './transactions';
-export * from './transfer';
-export * from './wallet';
+import {aeps} from './aeps';
+import {approvals} from './approvals';
+import {auth} from './auth';
+import {bills} from './bills';
+import {cash} from './cash';
+import {certificate} from './certificate';
+import {checkout} from './checkout';
+import {common} from './common';
+import {dashboard} from './dashboard';
+import {devices} from './devices';
+import {documents} from './documents';
+import {downline} from './downline';
+import {dues} from './dues';
+import {earnings} from './earnings';
+import {hold} from './hold';
+import {identity} from './identity';
+import {imports} from './imports';
+import {microAtm} from './micro-atm';
+import {pan} from './pan';
+import {partnerSteps} from './partner-steps';
+import {profile} from './profile';
+import {queues} from './queues';
+import {rateCard} from './rate-card';
+import {receipt} from './receipt';
+import {recharge} from './recharge';
+import {reports} from './reports';
+import {savedAccounts} from './saved-accounts';
+import {scanner} from './scanner';
+import {support} from './support';
+import {sweep} from './sweep';
+import {tax} from './tax';
+import {transactions} from './transactions';
+import {transfer} from './transfer';
+import {wallet} from './wallet';
+
+export type {dashboard};
+
+/** The sections that every language has. */
+export const agentSections = {
+  aeps,
+  approvals,
+  auth,
+  bills,
+  cash,
+  certificate,
+  checkout,
+  common,
+  dashboard,
+  devices,
+  documents,
+  downline,
+  dues,
+  earnings,
+  hold,
+  identity,
+  imports,
+  microAtm,
+  pan,
+  partnerSteps,
+  profile,
+  queues,
+  rateCard,
+  receipt,
+  recharge,
+  reports,
+  savedAccounts,
+  scanner,
+  support,
+  sweep,
+  tax,
+  transactions,
+  transfer,
+  wallet,
+};

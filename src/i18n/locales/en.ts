@@ -1,4 +1,4 @@
-import * as agentSections from '../en';
-import * as adminSections from '../en/admin-index';
+import {agentSections} from '../en';
+import {adminSections} from '../en/admin-index';
 
 export const en = {...agentSections, ...adminSections};

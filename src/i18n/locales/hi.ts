@@ -1,5 +1,5 @@
-import * as agentSections from '../hi';
-import * as adminSections from '../hi/admin-index';
+import {agentSections} from '../hi';
+import {adminSections} from '../hi/admin-index';
 import type {en} from './en';
 
 export const hi: typeof en = {...agentSections, ...adminSections};
