@@ -32,7 +32,7 @@ export const books = {
     wallet_tax: 'The year’s commission or tax differs from the ledger',
     wallet_debt: 'A debt differs from its ledger',
     wallet_hold: 'A held amount differs from its reviews',
-    unchecked: 'This wallet could not be checked',
+    unchecked: 'These records could not be checked',
     journal: 'The journal differs from a ledger',
     journal_totals: "The company's totals differ from the journal",
     daily_totals: "A day's totals differ from its transactions",
