@@ -15,7 +15,7 @@ import {useSessionStore} from '@store/session.store';
 import {RequestError} from './errors';
 import {getCallableUrl} from './firebase';
 import {assertOnline} from './online';
-import {getCallFilter, queryClient} from './query-client';
+import {queryClient} from './query-client';
 import {endSession} from './sign-out';
 
 /** The app waits this much longer than the call may run. */
@@ -34,10 +34,9 @@ async function applyRefusalToSession({
     });
   if (reason === 'pin_required')
     useSessionStore.setState({isPinVerified: false});
-  if (reason === 'enrolment_required')
-    void queryClient.invalidateQueries(getCallFilter('getCapabilities'));
-  if (reason === 'remitter_ekyc_required')
-    void queryClient.invalidateQueries(getCallFilter('lookUpRemitter'));
+  void queryClient.invalidateQueries({
+    predicate: query => query.meta?.reloadOnRefusal === reason,
+  });
   if (reason === 'account_disabled') await endSession(reason);
   if (reason === 'session_ended' && !isRenewing) await endSession(reason);
 }

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
 
-import type {CallInput, CallName, CallResult} from '@contract';
+import type {CallInput, CallName, CallResult, RefusalReason} from '@contract';
 
 import {callFunction} from './call';
 import {getCallFilter, getQueryScope, queryClient} from './query-client';
@@ -36,6 +36,8 @@ interface CallQueryOptions<Name extends CallName> {
    * call, and the previous result shows meanwhile.
    */
   revision?: unknown;
+  /** A refusal of any call which shows that the result is outdated. */
+  reloadOnRefusal?: RefusalReason;
   /** Replaces the direct call, for example to batch it with others. */
   sendCall?(): Promise<CallResult<Name>>;
 }
@@ -44,7 +46,13 @@ interface CallQueryOptions<Name extends CallName> {
 export function useCallQuery<Name extends CallName>(
   name: Name,
   input: CallInput<Name> | null,
-  {isSaved, staleTime = 0, revision, sendCall}: CallQueryOptions<Name> = {},
+  {
+    isSaved,
+    staleTime = 0,
+    revision,
+    reloadOnRefusal,
+    sendCall,
+  }: CallQueryOptions<Name> = {},
 ) {
   const getCallKey = (isInSavedScope?: boolean) => [
     getQueryScope(isInSavedScope),
@@ -79,6 +87,7 @@ export function useCallQuery<Name extends CallName>(
     placeholderData: (previousData, previousQuery) =>
       isSameCall(previousQuery?.queryKey) ? previousData : undefined,
     staleTime,
+    meta: {reloadOnRefusal},
   });
 }
 

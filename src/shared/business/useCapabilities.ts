@@ -6,6 +6,10 @@ export function useCapabilities() {
   return useCallQuery(
     'getCapabilities',
     {},
-    {isSaved: true, staleTime: 10 * MINUTE_MS},
+    {
+      isSaved: true,
+      staleTime: 10 * MINUTE_MS,
+      reloadOnRefusal: 'enrolment_required',
+    },
   ).data;
 }

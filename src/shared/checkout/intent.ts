@@ -4,13 +4,13 @@ import {
   getShortfallPaise,
   isUnfinished,
   type ReceiptRow,
+  type RefusalDetails,
   type Service,
   type Transaction,
   type TransactionResult,
   type Wallet,
 } from '@contract';
 
-import type {PartnerStep} from './missing-step';
 import type {SavedReference} from './references.store';
 import type {CustomerVisit} from './visit';
 
@@ -36,8 +36,8 @@ export interface CheckoutIntent {
   }): Promise<TransactionResult>;
   /** Runs before the receipt opens, whatever the status. */
   onResult?(transaction: Transaction): void;
-  /** If the server refuses for lack of one of these steps, checkout closes and calls its opener. */
-  stepOpeners?: Partial<Record<PartnerStep, () => unknown>>;
+  /** Returns the function that opens the step for lack of which the server refused, or `null`. Checkout closes and calls it. */
+  findStepOpener?(refusal: RefusalDetails): (() => unknown) | null;
 }
 
 export function getIntentTotalPaise(intent: CheckoutIntent): number {

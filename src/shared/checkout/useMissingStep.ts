@@ -1,7 +1,8 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {getRefusalDetails} from '@api/errors';
+
 import type {CheckoutIntent} from './intent';
-import {findMissingStep} from './missing-step';
 
 /** Leaves checkout for the step that a refusal names, if `intent` has an opener for it. */
 export function useMissingStep(
@@ -10,12 +11,12 @@ export function useMissingStep(
   onClose: () => void,
 ): void {
   // After a lost reply the first attempt may still run, so no second checkout may start.
-  const step = hasLostReply ? null : findMissingStep(error);
+  const refusal = hasLostReply ? undefined : getRefusalDetails(error);
   const openMissingStep = useEffectEvent(() => {
-    const openStep = step && intent.stepOpeners?.[step];
+    const openStep = refusal && intent.findStepOpener?.(refusal);
     if (!openStep) return;
     onClose();
     openStep();
   });
-  useEffect(() => openMissingStep(), [step]);
+  useEffect(() => openMissingStep(), [refusal]);
 }

@@ -1,11 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 
+import {getRefusalDetails} from '@api/errors';
 import {refreshCallQuery} from '@api/useCall';
 import type {Coordinates, DeviceDetails} from '@contract';
 import {useDevices} from '@providers/devices.context';
 
 import {useCapabilities} from '../business/useCapabilities';
-import {findMissingStep} from './missing-step';
 
 interface RequestOrigin {
   location: Coordinates | null;
@@ -40,7 +40,7 @@ export function useRequestOrigin() {
     try {
       return await send({device, location: null});
     } catch (error) {
-      if (findMissingStep(error) !== 'agent_location') throw error;
+      if (getRefusalDetails(error)?.reason !== 'location_required') throw error;
       const coordinates = await getCoordinates();
       void refreshCallQuery('getCapabilities');
       if (!coordinates) throw error;

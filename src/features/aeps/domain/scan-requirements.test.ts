@@ -1,5 +1,9 @@
 import {createAepsFormSchema} from './aeps-form';
-import {findMissingInput, findStepBeforeScan} from './scan-requirements';
+import {
+  findMissingInput,
+  findRefusedStep,
+  findStepBeforeScan,
+} from './scan-requirements';
 
 const STEPS = {aeps_customer_mobile: true, aeps_otp_above_paise: 500_000};
 const VALID_FORM = {
@@ -51,3 +55,15 @@ test.each([
     ).toBe(expectedStep);
   },
 );
+
+test.each([
+  [{reason: 'agent_fingerprint_required'}, 'agent_daily_fingerprint'],
+  [{field: 'customer_mobile', code: 'required'}, 'aeps_customer_mobile'],
+  [{code: 'customer_otp_required'}, 'aeps_otp_above_paise'],
+  [{field: 'name', code: 'required'}, null],
+  [{reason: 'otp_wrong', field: 'otp'}, null],
+])('the refusal %j names the step %s', (details, expectedStep) => {
+  expect(findRefusedStep({reason: 'invalid_input', ...details})).toBe(
+    expectedStep,
+  );
+});

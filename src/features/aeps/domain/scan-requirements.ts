@@ -1,6 +1,11 @@
 import type {z} from 'zod';
 
-import {type AepsService, type CallResult, requiresAepsOtp} from '@contract';
+import {
+  type AepsService,
+  type CallResult,
+  type RefusalDetails,
+  requiresAepsOtp,
+} from '@contract';
 
 import type {AepsFormValues} from './aeps-form';
 
@@ -42,4 +47,16 @@ export function findStepBeforeScan(
   return requiresAepsOtp(steps, service, amount_paise)
     ? 'aeps_otp_above_paise'
     : null;
+}
+
+/** The step for lack of which the server refused a scan, or `null` for any other refusal. */
+export function findRefusedStep({
+  reason,
+  field,
+  code,
+}: RefusalDetails): AepsStep | null {
+  if (reason === 'agent_fingerprint_required') return 'agent_daily_fingerprint';
+  if (field === 'customer_mobile' && code === 'required')
+    return 'aeps_customer_mobile';
+  return code === 'customer_otp_required' ? 'aeps_otp_above_paise' : null;
 }

@@ -22,6 +22,7 @@ import {
   type AepsSetup,
   type AepsStep,
   findMissingInput,
+  findRefusedStep,
   findStepBeforeScan,
 } from '../../domain/scan-requirements';
 import type {ReloadSetup} from './useAepsSetup';
@@ -88,10 +89,9 @@ export function useAepsForm(
       send: credentials =>
         callFunction('aepsTxn', {...request, ...credentials}),
       onResult: () => recordBankUse(values.bank_id),
-      stepOpeners: {
-        agent_daily_fingerprint: () => resumeAtStep('agent_daily_fingerprint'),
-        aeps_customer_mobile: () => resumeAtStep('aeps_customer_mobile'),
-        aeps_otp_above_paise: () => resumeAtStep('aeps_otp_above_paise'),
+      findStepOpener(refusal) {
+        const step = findRefusedStep(refusal);
+        return step && (() => resumeAtStep(step));
       },
     });
   };

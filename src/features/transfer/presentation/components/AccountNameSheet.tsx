@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {callFunction} from '@api/call';
+import {getRefusalDetails} from '@api/errors';
 import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
 import {Banner, Button, Card, DetailRows, Sheet, Text} from '@components/ui';
@@ -10,7 +11,6 @@ import {
   mobileSchema,
   personNameSchema,
 } from '@contract';
-import {findMissingStep} from '@shared/checkout/missing-step';
 import {SubmitFooter} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -53,7 +53,7 @@ export function AccountNameSheet({
       ifsc,
       ...values,
     }).catch(error => {
-      if (findMissingStep(error) === 'beneficiary_mobile')
+      if (getRefusalDetails(error)?.code === 'beneficiary_mobile_required')
         form.setValue('mobile', '');
       throw error;
     });

@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
+import {getRefusalDetails} from '@api/errors';
 import {refreshCallQuery} from '@api/useCall';
 import {TextField} from '@components/form';
 import {Banner} from '@components/ui';
 import type {PartnerSteps} from '@contract';
-import {findMissingStep} from '@shared/checkout/missing-step';
 import {DiscardGuard} from '@shared/forms/DiscardGuard';
 import {SubmitFooter} from '@shared/forms/FormScreen';
 import {OtpField} from '@shared/forms/OtpField';
@@ -55,7 +55,8 @@ export function RemitterForm({
         is_new_holder: isNewHolder,
       });
     } catch (error) {
-      if (findMissingStep(error) !== 'remitter_id_document') throw error;
+      if (getRefusalDetails(error)?.code !== 'id_document_required')
+        throw error;
       form.setValue('id_document', EMPTY_ID_DOCUMENT);
       setIsIdNewlyRequired(true);
       return;

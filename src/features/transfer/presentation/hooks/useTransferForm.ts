@@ -69,13 +69,10 @@ export function useTransferForm(
             otp_reference: sentOtp?.reference,
           }),
         ),
-      stepOpeners: {
-        transfer_otp() {
-          setNeedsOtp(true);
-          void refreshCallQuery('lookUpRemitter');
-          void submission.submitWith(() => openOtpPrompt(amountPaise));
-        },
-      },
+      findStepOpener: ({code}) =>
+        code === 'transfer_otp_required'
+          ? () => resumeAtOtp(amountPaise)
+          : null,
       onResult() {
         setSentOtp(null);
         void refreshCallQuery('lookUpRemitter');
@@ -94,6 +91,12 @@ export function useTransferForm(
   const openOtpPrompt = async (amountPaise: number) => {
     if (sentOtp?.amountPaise !== amountPaise) await sendOtp(amountPaise);
     setIsOtpPromptOpen(true);
+  };
+
+  const resumeAtOtp = (amountPaise: number): Promise<void> => {
+    setNeedsOtp(true);
+    void refreshCallQuery('lookUpRemitter');
+    return submission.submitWith(() => openOtpPrompt(amountPaise));
   };
 
   const submission = useFormSubmit(form, ({amount_paise}) =>

@@ -22,7 +22,9 @@ export function TransferScreen({route}: RouteProps<'Transfer'>) {
   const visit = route.params?.visit;
   const form = useSchemaForm(mobileFormSchema, {mobile: visit?.mobile ?? ''});
   const input = mobileFormSchema.safeParse(form.watch()).data ?? null;
-  const lookup = useCallQuery('lookUpRemitter', input);
+  const lookup = useCallQuery('lookUpRemitter', input, {
+    reloadOnRefusal: 'remitter_ekyc_required',
+  });
   const earlierTransactionIds =
     visit && visit.mobile === input?.mobile ? visit.transactionIds : [];
 
