@@ -13,7 +13,7 @@ import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {createWallet} from '@server/money/journal/wallet';
 
-import {saveAuthUser} from './auth-user';
+import {createAuthUser} from './auth-user';
 import {NO_KYC_PHOTOS} from './kyc-photos';
 import {setMobileClaim} from './mobiles';
 
@@ -72,12 +72,12 @@ function buildUser(
   };
 }
 
-async function createAuthUser(
+async function createCredentials(
   dependencies: Pick<ServerDependencies, 'auth'>,
   id: string,
   {details, password, role}: NewAccount,
 ): Promise<void> {
-  await saveAuthUser(dependencies, {id, mobile: details.mobile}, password);
+  await createAuthUser(dependencies, {id, mobile: details.mobile}, password);
   if (role === 'admin')
     await dependencies.auth.setCustomUserClaims(id, {admin: true});
 }
@@ -98,7 +98,7 @@ export async function createAccount(
     setClaim(commit, commit.now + MOBILE_LEASE_MS),
   );
   try {
-    await createAuthUser(dependencies, userRef.id, account);
+    await createCredentials(dependencies, userRef.id, account);
   } catch (error) {
     await commitAtomically(dependencies, commit =>
       setClaim(commit, commit.now),

@@ -22,3 +22,22 @@ export async function saveAuthUser(
     await auth.updateUser(user.id, {email, password});
   else await auth.createUser({uid: user.id, email, password});
 }
+
+/** Like `saveAuthUser` for a new `user.id`. It takes one request unless an orphan has the email. */
+export async function createAuthUser(
+  {auth}: Pick<ServerDependencies, 'auth'>,
+  user: Pick<User, 'id' | 'mobile'>,
+  password: string | undefined,
+): Promise<void> {
+  try {
+    await auth.createUser({
+      uid: user.id,
+      email: toAuthEmail(user.mobile),
+      password,
+    });
+  } catch (error) {
+    if ((error as {code?: string}).code !== 'auth/email-already-exists')
+      throw error;
+    await saveAuthUser({auth}, user, password);
+  }
+}
