@@ -10,6 +10,10 @@ import {
 } from '@contract';
 import {slabsCollection} from '@server/db/collections';
 import {commitAtomically} from '@server/db/commit-atomically';
+import {
+  distributorRatesCollection,
+  slabRatesCollection,
+} from '@server/db/earnings.collections';
 import {writePrivateRates} from '@server/db/slabs';
 
 /** Flat paise, or a percentage. */
@@ -72,16 +76,17 @@ export function seedSlabs(db: Firestore): Promise<void> {
   const slabs = SAMPLE_SLABS.map(buildSlab);
   const getRef = (slab: FullSlab) => slabsCollection(db).doc(getSlabId(slab));
   return commitAtomically({db, clock: Date}, async commit => {
-    await Promise.all([
-      commit.preload(...slabs.map(getRef)),
-      ...SERVICES.map(service =>
-        writePrivateRates(
-          commit,
-          service,
-          slabs.filter(slab => slab.service === service),
-        ),
-      ),
-    ]);
+    await commit.preload(
+      ...slabs.map(getRef),
+      ...SERVICES.map(service => slabRatesCollection(db).doc(service)),
+      ...SERVICES.map(service => distributorRatesCollection(db).doc(service)),
+    );
+    for (const service of SERVICES)
+      await writePrivateRates(
+        commit,
+        service,
+        slabs.filter(slab => slab.service === service),
+      );
     for (const slab of slabs)
       commit.set(getRef(slab), splitSlab(slab).publicSlab);
   });
