@@ -3,6 +3,7 @@ import {readFileSync} from 'node:fs';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {createTestDependencies} from '@test/support/test-dependencies';
+import {closeTestServer} from '@test/support/test-server';
 import {setLogLevel} from 'firebase/firestore';
 
 import {getDatabase} from '@api/firestore-connection';
@@ -65,7 +66,7 @@ export function setUpRulesProject() {
       clients.push({...caller, firestore: createClient(caller)});
   });
   afterAll(() =>
-    Promise.all([environment.cleanup(), dependencies.db.terminate()]),
+    Promise.all([environment.cleanup(), closeTestServer(dependencies)]),
   );
 
   return {

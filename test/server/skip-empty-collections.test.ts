@@ -2,7 +2,7 @@ import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {listBooksViolations} from '@test/support/server-helpers';
 import {skipEmptyCollections} from '@test/support/skip-empty-collections';
 import {createManualClock} from '@test/support/manual-clock';
-import {createTestServer} from '@test/support/test-server';
+import {closeTestServer, createTestServer} from '@test/support/test-server';
 
 let server;
 
@@ -11,7 +11,7 @@ beforeEach(async () => {
   const [agent] = await Promise.all([server.createUser(), server.seedSlabs()]);
   await agent.call('aepsTxn', buildWithdrawalInput());
 });
-afterEach(() => server.db.terminate());
+afterEach(() => closeTestServer(server));
 
 test.each([
   'dailyTotals',

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+import {deleteApp} from 'firebase-admin/app';
+
 import {Refusal} from '@server/core/refusal';
 
 import {assertIndexesDeclared} from './index-usage';
@@ -19,6 +21,12 @@ export function createTestServer(clock) {
   return {...createServerHelpers(dependencies), projectId};
 }
 
+/** An app that stays in the worker's shared Admin SDK retains every module of its test file. */
+export async function closeTestServer({db, auth}) {
+  await db.terminate();
+  await deleteApp(auth.app);
+}
+
 /** Gives each test of a file an empty project and a manual clock, and checks the books and the indexes after it. */
 export function setUpTestServer() {
   const server = {} as ReturnType<typeof createTestServer>;
@@ -29,7 +37,7 @@ export function setUpTestServer() {
     const violations = await listBooksViolations(
       await skipEmptyCollections(server.db),
     );
-    await server.db.terminate();
+    await closeTestServer(server);
     expect(violations).toEqual([]);
     await assertIndexesDeclared(server.projectId);
   });

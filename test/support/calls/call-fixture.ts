@@ -27,7 +27,7 @@ import {uploadNoisePhoto} from '../noise-photo';
 import {createStuckPayout} from '../payouts';
 import {raiseSampleAlert} from '../risk-alerts';
 import {fetchAllDocuments} from '../server-helpers';
-import {createTestServer} from '../test-server';
+import {closeTestServer, createTestServer} from '../test-server';
 import {buildCompanyEntryInput} from './company-calls';
 import {createDuesRecords} from './dues-calls';
 import {createIdentityRecords} from './identity-calls';
@@ -221,7 +221,7 @@ export function setUpCallFixture() {
   });
   afterAll(() => {
     recorder?.stop();
-    return server.db.terminate();
+    return closeTestServer(server);
   });
 
   /**
