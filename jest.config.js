@@ -44,7 +44,7 @@ const emulatorProject = {
   ...nodeProject,
   testEnvironment: '<rootDir>/test/support/server-environment.js',
   setupFilesAfterEnv: [
-    '<rootDir>/test/support/share-admin-sdk.ts',
+    '<rootDir>/test/support/share-libraries.ts',
     '<rootDir>/test/support/silence-server-log.ts',
   ],
 };
