@@ -38,7 +38,7 @@ function useSubscription<Data>(
   subscribe: Subscribe<Data> | null,
 ): LiveResult<Data> {
   const queryKey = getLiveQueryKey(source);
-  const {data, dataUpdatedAt} = useQuery<Data>({queryKey, queryFn: skipToken});
+  const query = useQuery<Data>({queryKey, queryFn: skipToken});
   const [error, setError] = useState<RequestError | null>(null);
   const [retryCount, setRetryCount] = useState(0);
   const isRenewing = useSessionStore(state => state.isRenewing);
@@ -63,8 +63,11 @@ function useSubscription<Data>(
   useRestartOnUnlock(error, restart);
 
   return {
-    data,
-    dataUpdatedAt,
+    data: query.data,
+    // React Query re-renders only for the fields that were read, and every snapshot changes this one.
+    get dataUpdatedAt() {
+      return query.dataUpdatedAt;
+    },
     error: isOnline ? error : new RequestError('offline'),
     refetch() {
       if (error) reconnectFirestore();

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import {joinClasses} from '@utils/joinClasses';
@@ -12,7 +13,7 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({
+export const IconDisc = memo(function IconDisc({
   icon: Icon,
   tone = 'primary',
   size = 40,
@@ -28,4 +29,4 @@ export function IconDisc({
       <Icon size={size / 2} color={TONES[tone].color} />
     </View>
   );
-}
+});

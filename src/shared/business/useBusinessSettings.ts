@@ -9,11 +9,14 @@ import {
 } from '@contract';
 
 export function useBusinessSettings(): Loadable<BusinessSettings> {
-  const settings = useLiveDocument<BusinessSettings>({
+  const {
+    data: stored,
+    error,
+    refetch,
+  } = useLiveDocument<BusinessSettings>({
     path: `settings/${BUSINESS_SETTINGS_ID}`,
     isSaved: true,
   });
-  const stored = settings.data;
   const data = useMemo(
     () =>
       stored === undefined
@@ -21,5 +24,5 @@ export function useBusinessSettings(): Loadable<BusinessSettings> {
         : {...DEFAULT_BUSINESS_SETTINGS, ...stored},
     [stored],
   );
-  return {...settings, data};
+  return {data, error, refetch};
 }
