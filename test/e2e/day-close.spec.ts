@@ -2,7 +2,7 @@ import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {expect, test} from '@test/support/browser-test';
 
 import {getDeviceEvent} from './flows/card-withdrawal';
-import {createAgentWithHistory, MONTH, pickDay} from './flows/reports';
+import {createAgentWithHistory, getLastMonth, pickDay} from './flows/reports';
 
 test("a chosen day's drawer and wallet figures add up", async ({
   app,
@@ -10,7 +10,7 @@ test("a chosen day's drawer and wallet figures add up", async ({
 }) => {
   await app.signIn(await createAgentWithHistory(server));
   await app.tap('Day close');
-  await pickDay(app, 'Day', `${MONTH}-15`);
+  await pickDay(app, 'Day', `${getLastMonth().month}-15`);
   await expect(app.getByTestId('receipt')).toContainText(
     [
       'Cash taken in₹0',

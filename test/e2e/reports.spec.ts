@@ -4,12 +4,7 @@ import {insertEnquiries} from '@test/support/dated-transactions';
 import {readPdfText} from '@test/support/pdf-text';
 import {parseStatement, sumColumn} from '@test/support/statement-csv';
 
-import {
-  createAgentWithHistory,
-  FIRST_DAY,
-  MONTH,
-  pickDay,
-} from './flows/reports';
+import {createAgentWithHistory, getLastMonth, pickDay} from './flows/reports';
 
 async function openLastMonth(app, agent) {
   await app.signIn(agent);
@@ -70,15 +65,15 @@ test('a custom range is charted by day or by month', async ({app, server}) => {
   const getChart = summary =>
     app.getByRole('img', new RegExp(`Highest: ${summary}$`));
   await getChart(
-    `₹2,500, ${formatDay(`${MONTH}-15`, 'date')}`,
+    `₹2,500, ${formatDay(`${getLastMonth().month}-15`, 'date')}`,
   ).scrollIntoViewIfNeeded();
   await app.auditScreen('reports-chart');
 
-  await pickDay(app, 'From', addDays(FIRST_DAY, -1));
+  await pickDay(app, 'From', addDays(getLastMonth().firstDay, -1));
   await expect(app.getByTestId('hero-figure')).toHaveText('₹4,098');
   await app.tap('By month', 'tab');
   await getChart(
-    `₹3,799, ${formatDay(FIRST_DAY, 'month')}`,
+    `₹3,799, ${formatDay(getLastMonth().firstDay, 'month')}`,
   ).scrollIntoViewIfNeeded();
   await app.auditScreen('reports-months');
 });
@@ -88,7 +83,12 @@ test('an interrupted CSV shows its progress and resumes', async ({
   server,
 }) => {
   const agent = await server.createUser();
-  await insertEnquiries(server, agent, `${FIRST_DAY}T10:00`, 1001);
+  await insertEnquiries(
+    server,
+    agent,
+    `${getLastMonth().firstDay}T10:00`,
+    1001,
+  );
   await openLastMonth(app, agent);
   await app.tap('Get statement');
   // The route that is registered last handles the first request.

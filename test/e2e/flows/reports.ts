@@ -6,28 +6,31 @@ import {
   WITHDRAWAL,
 } from '@test/support/dated-transactions';
 
-// The previous IST month is complete whenever the tests run.
-const LAST_DAY = addDays(`${getIstMonth(Date.now())}-01`, -1);
-export const MONTH = LAST_DAY.slice(0, 7);
-export const FIRST_DAY = `${MONTH}-01`;
+/** The previous IST month, which is complete whenever the tests run. */
+export function getLastMonth() {
+  const lastDay = addDays(`${getIstMonth(Date.now())}-01`, -1);
+  const month = lastDay.slice(0, 7);
+  return {month, firstDay: `${month}-01`, lastDay};
+}
 
-/** In `MONTH`: three successes (₹3,799) and one each of failed, reversed and pending. One success lies just outside each end. */
+/** Last month: three successes (₹3,799) and one each of failed, reversed and pending. One success lies just outside each end. */
 export async function createAgentWithHistory(server, options = {}) {
+  const {month, firstDay, lastDay} = getLastMonth();
   const getEngine = istTime => createEngineAt(server, istTime);
-  const beforeMonth = getEngine(`${addDays(FIRST_DAY, -1)}T23:59:59.999`);
-  const midMonth = getEngine(`${MONTH}-15T11:00`);
+  const beforeMonth = getEngine(`${addDays(firstDay, -1)}T23:59:59.999`);
+  const midMonth = getEngine(`${month}-15T11:00`);
   const agent = await beforeMonth.createUser({
     balancePaise: 500_000,
     ...options,
   });
 
   await beforeMonth.execute(agent, RECHARGE);
-  await getEngine(`${FIRST_DAY}T00:00`).execute(agent, TRANSFER);
-  const reversed = await getEngine(`${MONTH}-14T18:00`).execute(
+  await getEngine(`${firstDay}T00:00`).execute(agent, TRANSFER);
+  const reversed = await getEngine(`${month}-14T18:00`).execute(
     agent,
     TRANSFER,
   );
-  await getEngine(`${MONTH}-14T18:00`).reportCash(agent, reversed);
+  await getEngine(`${month}-14T18:00`).reportCash(agent, reversed);
   await midMonth.acknowledge(
     agent,
     await midMonth.settle(reversed, 'reversed'),
@@ -36,8 +39,8 @@ export async function createAgentWithHistory(server, options = {}) {
   await midMonth.execute(agent, {...WITHDRAWAL, status: 'failed'});
   await midMonth.execute(agent, {...RECHARGE, status: 'pending'});
   await midMonth.creditTopup(agent, 200_000);
-  await getEngine(`${LAST_DAY}T23:59:59.999`).execute(agent, RECHARGE);
-  await getEngine(`${addDays(LAST_DAY, 1)}T00:00`).execute(agent, WITHDRAWAL);
+  await getEngine(`${lastDay}T23:59:59.999`).execute(agent, RECHARGE);
+  await getEngine(`${addDays(lastDay, 1)}T00:00`).execute(agent, WITHDRAWAL);
   return agent;
 }
 
