@@ -9,6 +9,21 @@ import {TEST_PORTS} from './test/support/ports';
 process.env.FIREBASE_DEBUG_MODE = 'true';
 process.env.FIREBASE_DEBUG_FEATURES = '{"skipTokenVerification":true}';
 
+const V8_FLAGS = [
+  // A test's page is too short-lived to repay the optimising compilers.
+  '--no-turbofan',
+  '--no-maglev',
+  // Streaming would parse the bundle again, though its code is in the renderer's cache.
+  '--no-script-streaming',
+  '--no-flush-bytecode',
+  // Fewer and cheaper garbage collections.
+  '--single-threaded-gc',
+  '--no-incremental-marking',
+  '--initial-old-space-size=150',
+  '--min-semi-space-size=16',
+  '--max-semi-space-size=16',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'build/test-results',
@@ -24,13 +39,14 @@ export default defineConfig({
     // Not IST, so that any use of the device's time zone fails a test.
     timezoneId: 'America/Los_Angeles',
     reducedMotion: 'reduce',
-    // Playwright clears the storage between tests. A new context would start a renderer process for each.
-    reuseContext: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // A test's page is too short-lived to repay V8's optimising compilers.
     launchOptions: getChromiumLaunchOptions([
-      '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=64 --max-semi-space-size=64',
+      // Every page of a worker shares one renderer, and so its compiled code.
+      '--renderer-process-limit=1',
+      // A phone sends no CORS preflight requests.
+      '--disable-web-security',
+      `--js-flags=${V8_FLAGS.join(' ')}`,
     ]),
   },
 });

@@ -16,7 +16,7 @@ import {createBrowserDevices} from '../devices/browser-devices';
 import {setSwitch} from '../devices/switches';
 import type {Ports} from '../environment';
 import {DevPanel} from './panel/DevPanel';
-import {switchAccount} from './switch-account';
+import {openSessionFromUrl, switchAccount} from './switch-account';
 
 /** Defined by `vite.config.ts`. */
 declare const EMULATOR_PORTS: Ports;
@@ -42,7 +42,10 @@ const waitForStartup = startApp(devices, () => {
 });
 
 createRoot(document.getElementById('phone') as HTMLElement).render(
-  <App devices={devices} waitForStartup={waitForStartup} />,
+  <App
+    devices={devices}
+    waitForStartup={() => waitForStartup().then(openSessionFromUrl)}
+  />,
 );
 createRoot(document.getElementById('panel') as HTMLElement).render(
   <DevPanel ports={EMULATOR_PORTS} />,

@@ -16,3 +16,13 @@ export async function switchAccount({
   await signInWithPassword(mobile, password);
   await renewSession(() => callFunction('verifyPin', {pin}));
 }
+
+/** Opens the session of the custom token in the URL's fragment, which a browser test supplies. */
+export async function openSessionFromUrl(): Promise<void> {
+  const token = location.hash.slice(1);
+  if (!token) return;
+  // A reload must find only the saved session.
+  history.replaceState(null, '', location.pathname);
+  await endSession();
+  await renewSession(async () => ({token}));
+}

@@ -195,7 +195,7 @@ test(
   'steps declared while the form is open appear in place, before the scan',
   {tag: '@cash'},
   async ({app, server}) => {
-    await app.page.clock.install();
+    await app.restartWithFakeClock(agent);
     await fillWithdrawal(app);
     await app.fill('Amount', '6000');
     await server.setPartnerSwitch(agent, 'partner_steps', 'all');

@@ -85,9 +85,9 @@ test.describe('Micro ATM', {tag: '@micro-atm'}, () => {
   });
 
   test('an empty scan explains itself', async ({app}) => {
+    await app.restartWithFakeClock(agent);
     await app.setDeviceSwitch('card_reader', 'switched_off');
     await app.setDeviceSwitch('printer', 'switched_off');
-    await app.page.clock.install();
     await enterCardAmount(app);
     await expect(async () => {
       await app.page.clock.fastForward(SCAN_DURATION_MS);

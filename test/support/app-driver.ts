@@ -82,6 +82,9 @@ export function createAppDriver(
         password,
         pin,
       });
+      await app.expectDashboard({name});
+    },
+    async expectDashboard({name}) {
       await app.expectText(`Namaste, ${name}`);
       // The emulator can miss a write that arrives while it is adding a listener.
       await expect(phone.locator('[role=progressbar]')).toHaveCount(0);
@@ -90,6 +93,11 @@ export function createAppDriver(
       await page.reload();
       await app.enterPin(pin);
       await app.getByTestId('lock').waitFor({state: 'hidden'});
+    },
+    /** Restarts the app under `page.clock`. A running app could see the clock at zero, and lock itself. */
+    async restartWithFakeClock(user) {
+      await page.clock.install();
+      await app.restartAndUnlock(user);
     },
     setDeviceSwitch: (name, value) =>
       page.evaluate(pair => window.khidkiDev.setSwitch(...pair), [name, value]),

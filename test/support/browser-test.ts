@@ -1,15 +1,19 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 
-import {expect, test as baseTest} from '@playwright/test';
+import {expect} from '@playwright/test';
 
+import {SECOND_MS} from '@contract';
 import {requeryTransaction} from '@server/money/payments/requery';
 
 import {createAppDriver} from './app-driver';
 import {captureServerLog} from './capture-server-log';
 import {removeConnectionApi} from './chromium';
 import {assertIndexesDeclared} from './index-usage';
+import {getMidnightDelayMs} from './ist-midnight';
 import {serveFunctions} from './serve-functions';
 import {createServerHelpers} from './server-helpers';
+import {test as baseTest} from './shared-context';
 import {createTestDependencies} from './test-dependencies';
 import {loadSecurityRules} from './test-emulators';
 
@@ -37,14 +41,41 @@ function createBrowserTestServer() {
   };
 }
 
+/** Calls `verifyPin` as a session that has only the password. */
+async function requestSessionToken(server, {id, pin}) {
+  const claims = {uid: id, auth_time: Math.floor(Date.now() / SECOND_MS)};
+  const {token} = await server.callAs(claims, 'verifyPin', {pin});
+  return token;
+}
+
+/** Runs in the page. A skeleton or a spinner would make the browser draw 60 frames a second. */
+function disableLoadingAnimations() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(
+    '[role=progressbar], [role=progressbar] * {animation: none !important}',
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Points the app in `page` at the test's own project and functions, and returns its driver. */
-export async function connectApp(page, {projectId, functionsUrl}) {
+export async function connectApp(page, server) {
+  const {projectId, functionsUrl} = server;
   await page.addInitScript(settings => (window.khidkiTestSettings = settings), {
     projectId,
     functionsUrl,
   });
   await removeConnectionApi(page);
-  return createAppDriver(page, functionsUrl);
+  await page.addInitScript(disableLoadingAnimations);
+  const driver = createAppDriver(page, functionsUrl);
+  return {
+    ...driver,
+    /** A page's first sign-in starts at the Dashboard; a later one checks the password too. */
+    async signIn(user) {
+      if (page.url() !== 'about:blank') return driver.signIn(user);
+      await page.goto(`/#${await requestSessionToken(server, user)}`);
+      await driver.expectDashboard(user);
+    },
+  };
 }
 
 /**
@@ -53,7 +84,11 @@ export async function connectApp(page, {projectId, functionsUrl}) {
  */
 export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
-  async server({}, provide) {
+  async server({}, provide, testInfo) {
+    const delayMs = getMidnightDelayMs(Date.now());
+    testInfo.setTimeout(testInfo.timeout + delayMs);
+    await setTimeout(delayMs);
+
     const server = createBrowserTestServer();
     await loadSecurityRules(server.projectId);
     const [{functionsUrl, close}] = await Promise.all([
@@ -74,8 +109,6 @@ export const test = baseTest.extend({
         errors.push(message.text());
     });
     await provide(await connectApp(page, server));
-    // The next test reuses this context.
-    await page.context().setOffline(false);
     expect(errors).toEqual([]);
   },
 });

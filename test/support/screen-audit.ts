@@ -1,5 +1,4 @@
 import {expect} from '@playwright/test';
-import axe from 'axe-core';
 
 import {LANGUAGES} from '@contract';
 
@@ -59,7 +58,7 @@ async function waitForLayout() {
 
 async function listSeriousViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window)))
-    await page.evaluate(axe.source);
+    await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
   const violations = await page.evaluate(
     async options => (await window.axe.run('#phone', options)).violations,
     AXE_OPTIONS,
