@@ -13,7 +13,7 @@ import {Touchable} from './Touchable';
 import {useTextLayout} from './useTextLayout';
 
 const CONTENT_CLASSES =
-  'min-h-[68px] flex-1 flex-row items-center gap-3 px-3 py-2';
+  'min-h-[68px] min-w-44 flex-1 flex-row items-center gap-3 px-3 py-2';
 
 const SIDE_BY_SIDE_LAYOUT = {
   containerClasses: 'flex-1 flex-row items-center gap-3',
@@ -41,7 +41,7 @@ export interface ListRowProps {
   /** Shown under `value`. */
   valueCaption?: string;
   pill?: PillProps;
-  /** A separate control at the right edge, such as a delete button. */
+  /** A separate control at the right edge, such as a delete button. A wide one wraps under the text. */
   accessory?: ReactNode;
   onPress?(): unknown;
 }
@@ -102,7 +102,7 @@ export function ListRow({
     </>
   );
   return (
-    <View className="flex-row items-center rounded-xl border border-border bg-surface">
+    <View className="flex-row flex-wrap items-center justify-end rounded-xl border border-border bg-surface">
       {onPress ? (
         <Touchable onPress={() => onPress()} className={CONTENT_CLASSES}>
           {content}

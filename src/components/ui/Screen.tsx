@@ -8,7 +8,7 @@ import {SubmitDisabledContext} from './Button';
 import {IconButton} from './IconButton';
 import {MaxFontScaleContext, Text} from './Text';
 
-/** The strip and the footer do not scroll, so larger text in them would cover the content. */
+/** The header, the strip and the footer do not scroll, so larger text in them would cover the content. */
 const MAX_FIXED_FONT_SCALE = 1.2;
 
 export interface ScreenProps {
@@ -61,7 +61,9 @@ export function Screen({
             className="min-w-28 flex-1">
             {title}
           </Text>
-          {headerAction}
+          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+            {headerAction}
+          </MaxFontScaleContext>
         </View>
       ) : null}
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 // The package's index adds every chart type to the bundle, as Metro does not tree-shake.
 import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
 
@@ -28,8 +28,10 @@ function formatAxisLabel(rupees: string | number): string {
 }
 
 function AreaPlot({rupees, width}: {rupees: number[]; width: number}) {
+  const {fontScale} = useWindowDimensions();
   const maxValue = getAxisMaximum(Math.max(...rupees));
-  const axisWidth = formatAxisLabel(maxValue).length * AXIS_CHARACTER_WIDTH;
+  const axisWidth =
+    formatAxisLabel(maxValue).length * AXIS_CHARACTER_WIDTH * fontScale;
   const plotWidth = width - axisWidth;
   return (
     <LineChart

@@ -49,7 +49,7 @@ export function PhotoField({
       <View
         role="group"
         aria-label={fieldProps.label}
-        className="flex-row items-center gap-2">
+        className="flex-row flex-wrap items-center gap-2">
         {value ? (
           <>
             <Image
@@ -58,7 +58,11 @@ export function PhotoField({
               className="rounded-xl bg-subtle"
               style={{width: 72, height: 72}}
             />
-            <Text variant="label" tone="success" className="flex-1 pl-1">
+            <Text
+              variant="label"
+              tone="success"
+              maxFontSizeMultiplier={1.2}
+              className="flex-1 pl-1">
               {t('common.photo.added')}
             </Text>
             <IconButton
@@ -71,14 +75,14 @@ export function PhotoField({
           <>
             <Button
               variant="secondary"
-              className="flex-1"
+              className="flex-auto"
               icon={Camera}
               title={t('common.photo.camera')}
               onPress={() => pickPhoto('camera')}
             />
             <Button
               variant="secondary"
-              className="flex-1"
+              className="flex-auto"
               icon={Images}
               title={t('common.photo.gallery')}
               onPress={() => pickPhoto('gallery')}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Checkbox, Field} from '@components/form';
+import {useTextLayout} from '@components/ui';
 import {PAN_CHANGES} from '@contract';
 import {describeFieldError} from '@i18n/messages';
 
@@ -10,6 +11,7 @@ import {PanField, type StepFieldsProps} from './PanField';
 
 export function CorrectionFields({form}: StepFieldsProps) {
   const {t} = useTranslation();
+  const {isStacked} = useTextLayout();
   const {field, fieldState} = useController({
     control: form.control,
     name: 'changes',
@@ -23,7 +25,7 @@ export function CorrectionFields({form}: StepFieldsProps) {
         error={describeFieldError(fieldState.error)}>
         <View className="flex-row flex-wrap">
           {PAN_CHANGES.map(change => (
-            <View key={change} className="w-1/2 pr-1">
+            <View key={change} className={isStacked ? 'w-full' : 'w-1/2 pr-1'}>
               <Checkbox
                 label={t(`pan.changes.${change}`)}
                 isChecked={selected.includes(change)}

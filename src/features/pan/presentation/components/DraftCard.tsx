@@ -44,7 +44,7 @@ export function DraftCard({draft}: {draft: PanDraft}) {
         </Text>
         {applicantName ? <Text variant="small">{applicantName}</Text> : null}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           className="flex-auto"

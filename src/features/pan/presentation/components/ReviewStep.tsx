@@ -106,8 +106,8 @@ export function ReviewStep({draftId, application, onEdit}: ReviewStepProps) {
       <StepScreen kind={application.kind} step="review" footer={footer}>
         {listReviewSections(application, t, language).map(({step, rows}) => (
           <Card key={step}>
-            <View className="-mt-1 flex-row items-center gap-3">
-              <Text variant="strong" className="flex-1">
+            <View className="-mt-1 flex-row flex-wrap items-center justify-end gap-x-3">
+              <Text variant="strong" className="flex-auto">
                 {t(`pan.steps.${step}`)}
               </Text>
               <IconButton

@@ -33,5 +33,11 @@ export function UnsavedAccountBanner({
     ({last_paid_at}) => last_paid_at === transaction.created_at,
   );
   if (isSaved) return null;
-  return <Banner tone="pending" message={t('savedAccounts.notSaved')} />;
+  return (
+    <Banner
+      tone="pending"
+      title={t('savedAccounts.title')}
+      message={t('savedAccounts.notSaved')}
+    />
+  );
 }
