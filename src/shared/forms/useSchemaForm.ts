@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef, useState} from 'react';
 import {
   type DefaultValues,
@@ -13,6 +12,8 @@ import {getRefusalDetails} from '@api/errors';
 import {TRANSLATED_ERROR_TYPE} from '@i18n/messages';
 import {describeError} from '@shared/errors/describeError';
 
+import {createSchemaResolver} from './createSchemaResolver';
+
 /**
  * A form over `schema`. A field validates after its first blur, then on each change.
  * A function that returns the schema defers loading zod until then.
@@ -22,10 +23,9 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ) {
   return useForm<Input, unknown, Output>({
-    resolver: (...parameters) =>
-      zodResolver(typeof schema === 'function' ? schema() : schema)(
-        ...parameters,
-      ),
+    resolver: createSchemaResolver(() =>
+      typeof schema === 'function' ? schema() : schema,
+    ),
     defaultValues,
     mode: 'onTouched',
   });
