@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {MAX_CASH_PAYMENT_PAISE, MINUTE_MS} from '@contract';
+import {MAX_CASH_PAYMENT_PAISE, MAX_PIN_FAILURES, MINUTE_MS} from '@contract';
 import {SAMPLE_DUE_PAISE} from '@dev/partners/bills';
 import {buildBillAccount, prepareBillPayment} from '@dev/seed/bills.seed';
 import {
@@ -101,6 +101,16 @@ describe('paying a fetched bill @bills', () => {
     expect(
       await getRefusalReason(agent.call('payBill', {...payment, pin: '7391'})),
     ).toBe('wrong_pin');
+  });
+
+  test("a locked agent's payment does not reach the partner", async () => {
+    const payWithWrongPin = () =>
+      getRefusalReason(agent.call('payBill', {...payment, pin: '7391'}));
+    for (let index = 0; index < MAX_PIN_FAILURES; index++)
+      await payWithWrongPin();
+    const billerLookup = jest.spyOn(server.partners.bills, 'getBiller');
+    expect(await payWithWrongPin()).toBe('locked');
+    expect(billerLookup).not.toHaveBeenCalled();
   });
 
   test('a repeat returns the first result, even after the fetch expired', async () => {
