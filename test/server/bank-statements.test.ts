@@ -1,78 +1,34 @@
-import {randomUUID} from 'node:crypto';
-
-import {DAY_MS, istDay} from '@contract';
-import {buildStatementFile} from '@dev/seed/sample-files';
-import {buildConfirmation, buildDepositInput} from '@dev/seed/wallet.seed';
-import {ensureCompanyUpiAddress} from '@test/support/company-upi';
-import {createNetwork, listAuditRecords} from '@test/support/network';
+import {istDay} from '@contract';
+import {buildDepositInput} from '@dev/seed/wallet.seed';
+import {
+  AMOUNT_PAISE,
+  OTHER_UTR,
+  setUpBankStatements,
+  UTR,
+} from '@test/support/bank-statements';
+import {listAuditRecords} from '@test/support/network';
 import {
   callSimultaneously,
   getRefusal,
   setUpTestServer,
 } from '@test/support/test-server';
 
-const UTR = '700912345678';
-const OTHER_UTR = '700900000002';
-const AMOUNT_PAISE = 600_000;
 const CASH = {narration: 'CASH DEPOSIT BY - TEST AGENT'};
 
 const server = setUpTestServer();
-let admin, distributor, retailer;
+const {
+  network,
+  requestDeposit,
+  requestQr,
+  previewCredits,
+  approveMatches,
+  approveByHand,
+} = setUpBankStatements(server);
+let distributor, retailer;
 
-beforeEach(async () => {
-  ({admin, distributor, retailer} = await createNetwork(server));
+beforeEach(() => {
+  ({distributor, retailer} = network);
 });
-
-const requestDeposit = (utr, payee = 'company', amountPaise = AMOUNT_PAISE) =>
-  retailer.call('requestTopup', {
-    ...buildDepositInput(amountPaise),
-    utr,
-    payee,
-  });
-
-async function requestQr() {
-  await ensureCompanyUpiAddress(server.db);
-  return retailer.call('requestTopup', {
-    client_ref: randomUUID(),
-    mode: 'online',
-    amount_paise: AMOUNT_PAISE,
-  });
-}
-
-function buildCredit({
-  narration = `UPI/${UTR}/note`,
-  amountPaise = AMOUNT_PAISE,
-  ageDays = 0,
-}) {
-  return {narration, amountPaise, at: server.clock.now() - ageDays * DAY_MS};
-}
-
-const previewCredits = (credits = [{}], manager = admin) =>
-  manager.call(
-    'previewBankStatement',
-    buildStatementFile(credits.map(buildCredit)),
-  );
-
-/** Returns the refusal reason of each top-up, or `null` for an approved one. */
-async function approveMatches(topups, manager = admin) {
-  const {refusals} = await manager.call('approveMatchedTopups', {
-    ...buildConfirmation(manager),
-    matches: topups.map(({id, credit}) => ({
-      topup_id: id,
-      credit_id: credit.id,
-      utr: credit.reference,
-    })),
-  });
-  return refusals.map(refusal => refusal?.reason ?? null);
-}
-
-const approveByHand = ({id}, utr) =>
-  admin.call('approveTopup', {
-    ...buildConfirmation(admin),
-    topup_id: id,
-    decision: 'approved',
-    utr,
-  });
 
 describe('preview', () => {
   test('sorts top-ups and credits into matched, not found and unclaimed', async () => {
@@ -235,78 +191,6 @@ describe('approval', () => {
     await requestDeposit(UTR);
     const {matched} = await previewCredits();
     expect(await approveMatches(matched, distributor)).toEqual(['forbidden']);
-  });
-});
-
-describe("an approval by hand that quotes a row's second reference", () => {
-  const NOTED = {narration: `UPI/${UTR}/${OTHER_UTR}`};
-  const UTR_USED = {reason: 'utr_used', field: 'utr'};
-
-  async function approveFromStatement(utr, credit) {
-    await requestDeposit(utr);
-    const {matched, doubtful} = await previewCredits([credit]);
-    await approveMatches([...matched, ...doubtful]);
-  }
-
-  test.each([
-    ['a UPI row', UTR, NOTED],
-    ['a cash row', 'SLIP1234', {narration: `BY CASH SLIP1234 ${OTHER_UTR}`}],
-  ])('is refused once %s has paid a top-up', async (_, utr, credit) => {
-    await approveFromStatement(utr, credit);
-    const topup = await requestDeposit(OTHER_UTR);
-    expect(await getRefusal(approveByHand(topup))).toEqual(UTR_USED);
-    expect(await server.readBalance(retailer)).toBe(AMOUNT_PAISE);
-  });
-
-  test('is refused for a QR top-up', async () => {
-    await approveFromStatement(UTR, NOTED);
-    const approval = approveByHand(await requestQr(), OTHER_UTR);
-    expect(await getRefusal(approval)).toEqual(UTR_USED);
-  });
-
-  test("is refused while another request has the row's own UTR", async () => {
-    await requestDeposit(UTR);
-    await previewCredits([NOTED]);
-    const topup = await requestDeposit(OTHER_UTR);
-    expect(await getRefusal(approveByHand(topup))).toEqual(UTR_USED);
-  });
-
-  test('is refused for a row that 2.0.0 matched, once it is uploaded again', async () => {
-    await approveFromStatement(UTR, NOTED);
-    await server.db.recursiveDelete(server.db.collection('creditReferences'));
-    await previewCredits([NOTED]);
-    const topup = await requestDeposit(OTHER_UTR);
-    expect(await getRefusal(approveByHand(topup))).toEqual(UTR_USED);
-  });
-
-  test('succeeds while no other top-up has the row', async () => {
-    const topup = await requestDeposit(OTHER_UTR);
-    await previewCredits([NOTED]);
-    expect(await approveByHand(topup)).toMatchObject({status: 'approved'});
-  });
-
-  test('succeeds for another amount', async () => {
-    await approveFromStatement(UTR, NOTED);
-    const topup = await requestDeposit(OTHER_UTR, 'company', 2 * AMOUNT_PAISE);
-    expect(await approveByHand(topup)).toMatchObject({status: 'approved'});
-  });
-
-  test("succeeds if the row is in another payee's statement", async () => {
-    await requestDeposit(UTR, 'distributor');
-    await previewCredits([NOTED], distributor);
-    const topup = await requestDeposit(OTHER_UTR);
-    expect(await approveByHand(topup)).toMatchObject({status: 'approved'});
-  });
-
-  test('can be replaced by a match with a row of its own', async () => {
-    await approveFromStatement(UTR, NOTED);
-    await approveFromStatement(OTHER_UTR, {narration: `UPI/${OTHER_UTR}`});
-    expect(await server.readBalance(retailer)).toBe(2 * AMOUNT_PAISE);
-  });
-
-  test('is detected without storing that reference', async () => {
-    await approveFromStatement(UTR, NOTED);
-    expect(await server.dumpFirestore()).not.toContain(OTHER_UTR);
   });
 });
 

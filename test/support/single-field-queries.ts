@@ -11,7 +11,7 @@ export const SINGLE_FIELD_QUERIES = {
   booksChecks: [['started_at'], ['is_finished']],
   companyEntries: [['kind'], ['created_at'], ['updated_at']],
   coupons: [['assigned_to', 'status'], ['created_at'], ['assigned_to', 'code']],
-  creditReferences: [['secondary_hashes']],
+  creditReferences: [['reference_hashes']],
   deletions: [['stage']],
   earnings: [['balance_paise']],
   earningsTotals: [['user_id']],

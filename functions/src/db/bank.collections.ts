@@ -46,8 +46,10 @@ interface CreditReferences {
   id: string;
   /** The bank's own reference. */
   reference: string | null;
-  /** Keyed hashes of the other references, because a narration can contain a mobile or an account number. */
-  secondary_hashes: string[];
+  /** Keyed hashes of that and the other references, because a narration can contain a mobile or an account number. */
+  reference_hashes: string[];
+  /** Whether a top-up that quotes one of them was approved by hand. */
+  is_approved_by_hand: boolean;
 }
 
 export const creditReferencesCollection =

@@ -12,10 +12,13 @@ import {fetchAll} from '@server/db/collection';
 import type {Commit} from '@server/db/commit';
 
 import {listConflictingClaims} from './utr';
-import {listUtrKeys} from './utr-keys';
+import {listUtrKeys, type UtrKey} from './utr-keys';
 
 /** Bounds the reads for a number that many credits contain, such as the payer's mobile. */
 const MAX_CHECKED_CREDIT_COUNT = 20;
+
+/** Stored for every key, so that a key without a variant finds all of its `id`. */
+const ANY_VARIANT = '*';
 
 type ApproverContext = Pick<CallContext, 'caller' | 'secrets'>;
 
@@ -25,24 +28,51 @@ export interface QuotableCredit {
   amountPaise: number;
   reference: string | null;
   secondaryReferences: string[];
+  /** Whether a top-up that quotes one of them was approved by hand. */
+  isApprovedByHand: boolean;
 }
 
-/** The hashes include the account and `amountPaise`, so that a small payment's note cannot block another deposit. */
-function hashReference(
+/** The hash includes the account and `amountPaise`, so that a small payment's note cannot block another deposit. */
+function hashKey(
   {caller, secrets}: ApproverContext,
-  reference: string,
+  {id, variant}: UtrKey,
   amountPaise: number,
-): string[] {
-  return listUtrKeys(reference).map(({id}) =>
-    computeKeyedHash(secrets, 'credit-reference', [
-      getBankAccountId(caller),
-      amountPaise,
-      id,
-    ]),
+): string {
+  return computeKeyedHash(secrets, 'credit-reference', [
+    getBankAccountId(caller),
+    amountPaise,
+    id,
+    variant,
+  ]);
+}
+
+/** The keys under which `reference` is stored. */
+function listStoredKeys(reference: string): UtrKey[] {
+  return listUtrKeys(reference).flatMap(key => [
+    key,
+    {...key, variant: ANY_VARIANT},
+  ]);
+}
+
+/** The stored keys of every reference for which `isSameUtr` with `utr` holds. */
+function listMatchingKeys(utr: string): UtrKey[] {
+  return listUtrKeys(utr).flatMap(key =>
+    key.variant === null
+      ? [{...key, variant: ANY_VARIANT}]
+      : [key, {...key, variant: null}],
   );
 }
 
-/** Adds the secondary references of `credits` to the stored ones. A credit that has no new one is not written. */
+function listCreditHashes(
+  context: ApproverContext,
+  {reference, secondaryReferences, amountPaise}: QuotableCredit,
+): string[] {
+  return [...(reference ? [reference] : []), ...secondaryReferences]
+    .flatMap(listStoredKeys)
+    .map(key => hashKey(context, key, amountPaise));
+}
+
+/** Merges `credits` into the stored ones. A credit that adds nothing is not written. */
 export async function recordCreditReferences(
   context: ApproverContext,
   commit: Commit,
@@ -55,47 +85,55 @@ export async function recordCreditReferences(
   await commit.preload(...credits.map(getRef));
   for (const credit of credits) {
     const ref = getRef(credit);
-    const storedHashes = (await commit.get(ref))?.secondary_hashes ?? [];
+    const stored = await commit.get(ref);
     const hashes = new Set([
-      ...storedHashes,
-      ...credit.secondaryReferences.flatMap(reference =>
-        hashReference(context, reference, credit.amountPaise),
-      ),
+      ...(stored?.reference_hashes ?? []),
+      ...listCreditHashes(context, credit),
     ]);
-    if (hashes.size === storedHashes.length) continue;
+    const isApprovedByHand =
+      stored?.is_approved_by_hand || credit.isApprovedByHand;
+    const isUnchanged =
+      hashes.size === stored?.reference_hashes.length &&
+      isApprovedByHand === stored.is_approved_by_hand;
+    if (isUnchanged) continue;
     commit.set(ref, {
       id: ref.id,
       reference: credit.reference,
-      secondary_hashes: [...hashes],
+      reference_hashes: [...hashes],
+      is_approved_by_hand: isApprovedByHand,
     });
   }
 }
 
-/** Refuses with `utr_used` if `topup.utr` is a secondary reference of a credit that belongs to another record. */
-export async function assertNoUsedCreditQuoted(
+/**
+ * Marks as approved by hand each credit that has `topup.utr` among its references.
+ * Refuses with `utr_used` if one of them belongs to another record.
+ */
+export async function claimQuotedCredits(
   context: ApproverContext,
   commit: Commit,
-  topup: TopupRequest,
+  {id: topupId, utr, amount_paise}: TopupRequest,
 ): Promise<void> {
-  if (!topup.utr) return;
+  if (!utr) return;
+  const collection = creditReferencesCollection(commit.db);
+  const hashes = listMatchingKeys(utr).map(key =>
+    hashKey(context, key, amount_paise),
+  );
   const credits = await fetchAll(
-    creditReferencesCollection(commit.db)
-      .where(
-        'secondary_hashes',
-        'array-contains-any',
-        hashReference(context, topup.utr, topup.amount_paise),
-      )
+    collection
+      .where('reference_hashes', 'array-contains-any', hashes)
       .limit(MAX_CHECKED_CREDIT_COUNT),
   );
-  const owner = {ref_type: 'topup', ref_id: topup.id} as const;
+  const owner = {ref_type: 'topup', ref_id: topupId} as const;
   for (const {id, reference} of credits) {
-    const assignment = await commit.get(
-      bankCreditsCollection(commit.db).doc(id),
-    );
-    const otherClaims = reference
-      ? await listConflictingClaims(commit, reference, owner)
-      : [];
-    if (assignment || otherClaims.length > 0)
+    // The query has no precondition, so the commit reads the credit again.
+    const [{is_approved_by_hand}, assignment, otherClaims] = await Promise.all([
+      commit.getExisting(collection.doc(id)),
+      commit.get(bankCreditsCollection(commit.db).doc(id)),
+      reference ? listConflictingClaims(commit, reference, owner) : [],
+    ]);
+    if (is_approved_by_hand || assignment || otherClaims.length > 0)
       throw new Refusal('utr_used', {field: 'utr'});
+    commit.update(collection.doc(id), {is_approved_by_hand: true});
   }
 }

@@ -6,7 +6,7 @@ import {confirmRepeat} from '@server/core/repeated-request';
 import type {Commit} from '@server/db/commit';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {topupsCollection} from '@server/db/wallet.collections';
-import {assertNoUsedCreditQuoted} from '@server/money/credit-references';
+import {claimQuotedCredits} from '@server/money/credit-references';
 
 import {creditTopup, rejectTopup, replaceTopupUtr} from './settle-topup';
 
@@ -51,8 +51,7 @@ export async function decideTopup(
     topup.mode === 'online' && utr
       ? await replaceTopupUtr(commit, topup, utr)
       : topup;
-  if (!input.isMatched)
-    await assertNoUsedCreditQuoted(context, commit, identified);
+  if (!input.isMatched) await claimQuotedCredits(context, commit, identified);
   return creditTopup(commit, identified, fields);
 }
 

@@ -145,10 +145,20 @@ export class CreditIndex {
     return quoted.length > 0 ? quoted : candidates;
   }
 
-  /** The credits that paid, or may pay, one of `topups`, and that have a secondary reference. */
-  listQuotableCredits(topups: MatchableTopup[]): QuotableCredit[] {
+  /** The credits that paid, or may pay, one of the top-ups, and that have a secondary reference. */
+  listQuotableCredits(
+    pendingTopups: MatchableTopup[],
+    approvedTopups: MatchableTopup[],
+  ): QuotableCredit[] {
+    const approvedByHandIds = new Set(
+      approvedTopups
+        .filter(topup => !topup.bank_credit_id)
+        .flatMap(topup => this.listCandidates(topup))
+        .filter(({doubt}) => doubt === 'reference_in_note')
+        .map(({credit}) => credit.id),
+    );
     const linkedIds = new Set(
-      topups.flatMap(
+      [...pendingTopups, ...approvedTopups].flatMap(
         topup =>
           topup.bank_credit_id ??
           this.listCandidates(topup).map(({credit}) => credit.id),
@@ -164,6 +174,7 @@ export class CreditIndex {
           `${credit.narration},${referenceCell}`,
           credit.reference,
         ),
+        isApprovedByHand: approvedByHandIds.has(credit.id),
       }))
       .filter(credit => credit.secondaryReferences.length > 0);
   }

@@ -105,7 +105,7 @@ export const previewBankStatement: Handler<'previewBankStatement'> = async (
   );
   await recordClosingBalance(context, statement);
   const index = new CreditIndex(context.secrets, statement.entries);
-  const credits = index.listQuotableCredits([...pending, ...approved]);
+  const credits = index.listQuotableCredits(pending, approved);
   for (const batch of splitIntoBatches(credits, CREDITS_PER_COMMIT))
     await commitAtomically(context, commit =>
       recordCreditReferences(context, commit, batch),
