@@ -7,9 +7,15 @@ import {
 } from '@testing-library/react-native';
 
 import {AEPS_SERVICES, describeReceipt} from '@contract';
+import {saveCashReply} from '@shared/cash/cash-answers.store';
+import {
+  markCashReportSent,
+  queueCashReport,
+  useCashReportsStore,
+} from '@shared/cash/cash-reports.store';
 import {SlipCapture} from '@shared/printing/SlipCapture';
 
-import {listCallInputs} from './support/mock-fetch';
+import {listCallInputs, rejectNextRequest} from './support/mock-fetch';
 import {
   closeApp,
   enterPin,
@@ -58,7 +64,7 @@ describe('the receipt of a bill whose customer agreed to save it', () => {
     await closeApp();
   });
 
-  async function payBill(createdAt) {
+  async function payBill(fields) {
     CALL_RESULTS.payBill = {
       get transaction() {
         const [{client_ref}] = listCallInputs('payBill');
@@ -67,7 +73,7 @@ describe('the receipt of a bill whose customer agreed to save it', () => {
           id: 'bill',
           service: 'bill',
           client_ref,
-          created_at: createdAt,
+          ...fields,
         };
       },
     };
@@ -82,13 +88,73 @@ describe('the receipt of a bill whose customer agreed to save it', () => {
   }
 
   it('warns if the saved accounts lack this payment', async () => {
-    await payBill(savedAccount.last_paid_at + 1);
+    await payBill({created_at: savedAccount.last_paid_at + 1});
     expect(await screen.findByText(WARNING)).toBeOnTheScreen();
   });
 
   it('has no warning if the account was saved', async () => {
-    await payBill(savedAccount.last_paid_at);
+    await payBill({created_at: savedAccount.last_paid_at});
     expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
+  });
+
+  it('has no warning before the partner has replied', async () => {
+    await payBill({
+      created_at: savedAccount.last_paid_at + 1,
+      status: 'initiated',
+    });
+    expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
+  });
+});
+
+// The mock's listeners deliver one snapshot, as on a signal that only carries calls.
+describe('Day close while the unfinished list is outdated', () => {
+  const {transactions} = COLLECTIONS;
+  const failedTransfer = {...transaction, status: 'failed', in_review: false};
+  const report = {
+    transactionId: transaction.id,
+    userId: 'retailer',
+    status: 'failed',
+    seenAt: transaction.updated_at,
+  };
+
+  beforeEach(async () => {
+    COLLECTIONS.transactions = [{...failedTransfer, cash_paise: null}];
+    await launchApp();
+    await signIn('retailer');
+  });
+
+  afterEach(async () => {
+    await closeApp();
+    COLLECTIONS.transactions = transactions;
+    useCashReportsStore.setState(useCashReportsStore.getInitialState());
+  });
+
+  async function queryUnknownCashNote() {
+    await openScreen('DayClose');
+    await expectText('Figures as of');
+    return screen.queryByText(/is not counted yet/);
+  }
+
+  it('omits cash whose answer the server has confirmed', async () => {
+    await act(async () =>
+      saveCashReply({
+        ...failedTransfer,
+        cash_paise: 0,
+        updated_at: transaction.updated_at + 1,
+      }),
+    );
+    expect(await queryUnknownCashNote()).not.toBeOnTheScreen();
+  });
+
+  it('omits cash whose report the server has received', async () => {
+    await act(async () => markCashReportSent(report));
+    expect(await queryUnknownCashNote()).not.toBeOnTheScreen();
+  });
+
+  it('notes cash whose report is unsent', async () => {
+    rejectNextRequest({status: 'UNAVAILABLE'});
+    await act(async () => queueCashReport(failedTransfer));
+    expect(await queryUnknownCashNote()).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ import {createUserStore} from '@store/persisted.store';
 
 const KEPT_ANSWER_COUNT = 30;
 
-interface SavedAnswer {
+export interface SavedAnswer {
   /** The server's reply or, if there was none, the transaction as it was answered. */
   transaction: Transaction;
   isConfirmed: boolean;

@@ -2,21 +2,26 @@ import {useState} from 'react';
 
 import type {Loadable} from '@api/query-client';
 import {useCallQuery} from '@api/useCall';
-import {type DayClose, summarizeUnfinished} from '@contract';
+import {type DayClose, isUnfinished, summarizeUnfinished} from '@contract';
 import {useWallet} from '@shared/business/useWallet';
+import {useConfirmedCash} from '@shared/cash/useLocalCash';
 import {useServerUnfinished} from '@shared/cash/useUnfinished';
 
 /**
- * Today's figures are saved, and reload when the wallet or an unfinished transaction changes.
+ * Today's figures are saved, and reload when the wallet or a cash record changes.
  * The phone sums the unfinished transactions, which it already follows. A past day never changes.
  */
 export function useDayClose(day: string, isToday: boolean): Loadable<DayClose> {
   const wallet = useWallet();
-  // The drawer's figures lack this phone's unsent reports, so the list must lack them too.
   const unfinished = useServerUnfinished();
+  // The drawer's figures include the cash that the server has confirmed, which a lagging listener can lack.
+  const applyConfirmedCash = useConfirmedCash();
+  const transactions = unfinished.data
+    ?.map(applyConfirmedCash)
+    .filter(isUnfinished);
   const revision = [
     wallet.data?.last_seq,
-    unfinished.data?.map(({updated_at}) => updated_at),
+    transactions?.map(({id, cash_paise}) => [id, cash_paise]),
   ];
   const sums = useCallQuery(
     'getDayClose',
@@ -31,10 +36,7 @@ export function useDayClose(day: string, isToday: boolean): Loadable<DayClose> {
   if (!isToday) return sums;
   return {
     data: sums.data &&
-      unfinished.data && {
-        ...sums.data,
-        ...summarizeUnfinished(unfinished.data),
-      },
+      transactions && {...sums.data, ...summarizeUnfinished(transactions)},
     error: sums.error ?? unfinished.error,
     refetch() {
       unfinished.refetch();

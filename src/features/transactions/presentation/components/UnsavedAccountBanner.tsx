@@ -21,11 +21,12 @@ export function UnsavedAccountBanner({
   const service = SAVED_ACCOUNT_SERVICES.find(
     value => value === transaction.service,
   );
+  // The server saves the account after the partner's first reply, unless that is a failure.
+  const isSaveDue =
+    transaction.status !== 'initiated' && !isFailedStatus(transaction.status);
   const {data} = useCallQuery(
     'listSavedAccounts',
-    service && !isFailedStatus(transaction.status)
-      ? {service, query: ''}
-      : null,
+    service && isSaveDue ? {service, query: ''} : null,
     {revision: transaction.id},
   );
   if (!data) return null;
