@@ -132,6 +132,22 @@ describe('the idle lock', () => {
     );
   });
 
+  it.each([
+    ['input', true],
+    ["the page's own", false],
+  ])(
+    'after the chat message "%s", is postponed: %s',
+    async (data, expected) => {
+      await openScreen('Messaging', {url: 'https://example.com/chat'});
+      await returnFromOtherApp(4 * MINUTE_MS);
+      const sentAt = Date.now();
+      await fireEventAsync(screen.UNSAFE_getByType('RNCWebView'), 'message', {
+        nativeEvent: {data},
+      });
+      expect(useSessionStore.getState().lastActiveAt >= sentAt).toBe(expected);
+    },
+  );
+
   it('has no text outside Text', async () => {
     await returnFromOtherApp(IDLE_LOCK_MS);
     expect(screen.getByTestId('lock')).toBeOnTheScreen();

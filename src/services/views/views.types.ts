@@ -26,6 +26,8 @@ export interface WebPageProps {
   onError(): void;
   /** No installed app handles a link in the page. */
   onAppMissing(): void;
+  /** The user typed in the page's main frame. */
+  onInput(): void;
 }
 
 /** Components that wrap native views. */

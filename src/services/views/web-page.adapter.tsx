@@ -12,8 +12,17 @@ const APP_URL_PATTERN = /^(tel|mailto|whatsapp):/i;
 // Every URL must reach our handler: the library drops a non-matching URL that no app opens.
 const ALL_ORIGINS = ['*'];
 
+const INPUT_MESSAGE = 'input';
+/** Posts `INPUT_MESSAGE`, and never the text. The library requires the final `true`. */
+const INPUT_LISTENER_SCRIPT = `
+  document.addEventListener('input', function () {
+    window.ReactNativeWebView.postMessage('${INPUT_MESSAGE}');
+  }, true);
+  true;
+`;
+
 /** Shows an https page, and passes `tel:`, `mailto:` and `whatsapp:` links to their apps. It ignores any other scheme. */
-export function WebPage({url, onError, onAppMissing}: WebPageProps) {
+export function WebPage({url, onError, onAppMissing, onInput}: WebPageProps) {
   const webViewRef = useRef<WebView>(null);
 
   function routeRequest(request: {url: string}): boolean {
@@ -40,6 +49,10 @@ export function WebPage({url, onError, onAppMissing}: WebPageProps) {
       onShouldStartLoadWithRequest={routeRequest}
       onError={handleLoadError}
       onHttpError={() => onError()}
+      injectedJavaScript={INPUT_LISTENER_SCRIPT}
+      onMessage={({nativeEvent}) => {
+        if (nativeEvent.data === INPUT_MESSAGE) onInput();
+      }}
       startInLoadingState
       incognito
     />

@@ -6,6 +6,7 @@ import {Banner, MessageCard} from '@components/ui';
 import {useDevices} from '@providers/devices.context';
 import {AppScreen} from '@shared/layout/AppScreen';
 import type {RouteProps} from '@shared/routes';
+import {recordActivity} from '@store/session-activity';
 
 export function MessagingScreen({route}: RouteProps<'Messaging'>) {
   const {t} = useTranslation();
@@ -42,6 +43,7 @@ export function MessagingScreen({route}: RouteProps<'Messaging'>) {
           url={route.params.url}
           onError={() => setHasFailed(true)}
           onAppMissing={() => setIsAppMissing(true)}
+          onInput={recordActivity}
         />
       )}
     </AppScreen>
