@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {Linking, NativeModules, Platform} from 'react-native';
 import Config from 'react-native-config';
 
@@ -9,6 +9,7 @@ import {
 import {createPhoneDevices} from '@services/phone-devices';
 import {setLanguage} from '@store/preferences.store';
 
+import {answerPermissionPrompts} from './support/mock-android';
 import {
   listCallInputs,
   mockFirebaseFetch,
@@ -111,6 +112,50 @@ describe('a form with a photo field', () => {
     await pressBackButton();
     await pressText('Discard');
     await waitUntilLoaded();
+    expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
+  });
+});
+
+describe('an empty form that Android stops behind the camera', () => {
+  const {ImagePicker} = NativeModules;
+
+  beforeEach(async () => {
+    answerPermissionPrompts('granted');
+    await signIn('retailer');
+  });
+
+  async function stopBehindCamera(route, params) {
+    await openScreen(route, params);
+    if (route === 'Topup') await pressText('Bank deposit');
+    if (route === 'Ticket')
+      await fireEventAsync.press(screen.getByLabelText('Attach a photo'));
+    await pressText('Camera');
+    await recreateActivity();
+  }
+
+  it.each([
+    ['KycPhotos', 'Your KYC photos are not complete', undefined],
+    ['Topup', 'An Add money request was not sent', undefined],
+    ['NewTicket', 'A ticket was not sent', {}],
+    ['Ticket', 'A reply was not sent', {ticketId: 'ticket'}],
+  ])('%s is offered as "%s"', async (route, expectedTitle, params) => {
+    await stopBehindCamera(route, params);
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('is not offered again after the agent resumes and leaves it', async () => {
+    await stopBehindCamera('KycPhotos');
+    await pressText('Resume');
+    await pressText('Done');
+    expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
+  });
+
+  it('is not offered if the camera had closed', async () => {
+    ImagePicker.launchCamera.mockImplementationOnce((_options, respond) =>
+      respond({didCancel: true}),
+    );
+    await stopBehindCamera('KycPhotos');
+    await expectText('Aadhaar cash');
     expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
   });
 });

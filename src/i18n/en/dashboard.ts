@@ -54,6 +54,7 @@ export const dashboard = {
     profile: 'Profile',
   },
   interrupted: {
+    kyc: 'Your KYC photos are not complete',
     pan: 'A PAN application is not finished',
     topup: 'An Add money request was not sent',
     ticket: 'A ticket was not sent',

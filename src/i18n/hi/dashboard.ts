@@ -56,6 +56,7 @@ export const dashboard: typeof english = {
     profile: 'प्रोफ़ाइल',
   },
   interrupted: {
+    kyc: 'आपकी KYC की फ़ोटो अधूरी हैं',
     pan: 'एक PAN आवेदन अधूरा है',
     topup: 'पैसे जोड़ने का अनुरोध भेजा नहीं गया',
     ticket: 'एक टिकट भेजा नहीं गया',

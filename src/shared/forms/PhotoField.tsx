@@ -16,12 +16,15 @@ interface PhotoFieldProps extends FieldProps {
   /** Base64, or empty text for no photo. */
   value: string;
   onChange(base64: string): void;
+  /** Reports when the camera or the gallery opens and closes. Android may kill the app meanwhile. */
+  onPickerToggle?(isOpen: boolean): void;
 }
 
 /** Takes or picks one photo. A file that `photoSchema` rejects is refused at once. */
 export function PhotoField({
   value,
   onChange,
+  onPickerToggle,
   error,
   ...fieldProps
 }: PhotoFieldProps) {
@@ -33,7 +36,9 @@ export function PhotoField({
   const [errorCode, setErrorCode] = useState<string | undefined>();
 
   const pickPhoto = async (source: PhotoSource) => {
+    onPickerToggle?.(true);
     const result = await photos.pickPhoto(source);
+    onPickerToggle?.(false);
     if (result.status === 'cancelled') return;
     if (result.status !== 'picked') return setPickerProblem(result.status);
     const parsed = photoSchema.safeParse(result.photo.base64);

@@ -85,6 +85,12 @@ export function useSavedForm(
     savePhotoChanges(photoCache, id, saved?.photos ?? {}, content.photos);
   });
 
+  // A resumed form that is empty saves nothing, so its interrupted copy would still be offered.
+  useEffect(() => {
+    if (resumedFormId && !state.saved)
+      discardSavedForm(photoCache, resumedFormId);
+  }, [photoCache, resumedFormId, state]);
+
   useEffect(
     () => () => {
       if (!state.saved) return;

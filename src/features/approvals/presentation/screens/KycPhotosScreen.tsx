@@ -1,4 +1,5 @@
 import {useIsMutating, useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {callFunction} from '@api/call';
@@ -12,11 +13,17 @@ import {AppScreen} from '@shared/layout/AppScreen';
 import {StoredPhoto} from '@shared/photos/StoredPhoto';
 import {uploadOptionalPhoto} from '@shared/photos/upload-photo';
 import type {RouteProps} from '@shared/routes';
+import {useSavedForm} from '@shared/saved-forms/useSavedForm';
 
 const MUTATION_KEY = ['saveKycPhoto'];
 
+interface KycPhotoInputProps {
+  field: KycPhotoField;
+  onPickerToggle(isOpen: boolean): void;
+}
+
 /** Saves a photo as soon as it is taken, so a restart during the next one loses nothing. */
-function KycPhotoInput({field}: {field: KycPhotoField}) {
+function KycPhotoInput({field, onPickerToggle}: KycPhotoInputProps) {
   const {t} = useTranslation();
   const photoId = useProfile()[field];
   const label = t(`identity.photos.${field}`);
@@ -52,7 +59,12 @@ function KycPhotoInput({field}: {field: KycPhotoField}) {
           />
         </Field>
       ) : (
-        <PhotoField label={label} value="" onChange={savePhoto} />
+        <PhotoField
+          label={label}
+          value=""
+          onChange={savePhoto}
+          onPickerToggle={onPickerToggle}
+        />
       )}
       <ErrorBanner error={error} onRetry={() => savePhoto(lastPhoto)} />
     </>
@@ -62,6 +74,8 @@ function KycPhotoInput({field}: {field: KycPhotoField}) {
 export function KycPhotosScreen({navigation}: RouteProps<'KycPhotos'>) {
   const {t} = useTranslation();
   const isSaving = useIsMutating({mutationKey: MUTATION_KEY}) > 0;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useSavedForm('kyc', isPickerOpen ? {text: {}, photos: {}} : null);
   return (
     <AppScreen
       title={t('identity.photos.title')}
@@ -74,7 +88,11 @@ export function KycPhotosScreen({navigation}: RouteProps<'KycPhotos'>) {
       }>
       <Text tone="neutral">{t('identity.photos.intro')}</Text>
       {KYC_PHOTO_FIELDS.map(field => (
-        <KycPhotoInput key={field} field={field} />
+        <KycPhotoInput
+          key={field}
+          field={field}
+          onPickerToggle={setIsPickerOpen}
+        />
       ))}
     </AppScreen>
   );

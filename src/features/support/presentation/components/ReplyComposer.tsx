@@ -29,6 +29,7 @@ export function ReplyComposer({ticketId}: {ticketId: string}) {
   const {t} = useTranslation();
   const reply = useCall('replyToTicket');
   const [isAttaching, setIsAttaching] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useSchemaForm(replyFormSchema, {
     ...EMPTY_REPLY,
     ...useResumedFields(),
@@ -38,7 +39,7 @@ export function ReplyComposer({ticketId}: {ticketId: string}) {
   const hasDraft = Boolean(body || photo);
   useSavedForm(
     'reply',
-    hasDraft
+    hasDraft || isPickerOpen
       ? {text: {body: maskSensitiveNumbers(body)}, photos: {photo}}
       : null,
   );
@@ -65,6 +66,7 @@ export function ReplyComposer({ticketId}: {ticketId: string}) {
           label={t('support.optionalPhoto')}
           value={photo}
           onChange={base64 => form.setValue('photo', base64)}
+          onPickerToggle={setIsPickerOpen}
         />
       ) : null}
       <View className="flex-row items-center gap-2">

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
@@ -40,7 +41,11 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
     subject: maskSensitiveNumbers(subject),
     body: maskSensitiveNumbers(body),
   };
-  useSavedForm('ticket', hasDraft ? {text: savedText, photos: {photo}} : null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useSavedForm(
+    'ticket',
+    hasDraft || isPickerOpen ? {text: savedText, photos: {photo}} : null,
+  );
 
   const submission = useFormSubmit(form, async draft => {
     const {id} = await sendDraft(draft, refs =>
@@ -93,6 +98,7 @@ export function NewTicketScreen({navigation, route}: RouteProps<'NewTicket'>) {
         label={t('support.optionalPhoto')}
         value={photo}
         onChange={base64 => form.setValue('photo', base64, {shouldDirty: true})}
+        onPickerToggle={setIsPickerOpen}
       />
       <DiscardGuard hasUnsavedText={hasDraft} />
     </FormScreen>

@@ -64,9 +64,12 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
   const slipField = useController({control: form.control, name: 'slip'}).field;
   const [amountText, utrText] = form.watch(['amount_paise', 'utr']);
   const hasDepositDetails = Boolean(utrText || slipField.value);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isStarted =
+    hasDepositDetails || amountText !== initialAmountText || isPickerOpen;
   useSavedForm(
     'topup',
-    mode === 'manual' && (hasDepositDetails || amountText !== initialAmountText)
+    mode === 'manual' && isStarted
       ? {
           text: {
             amount_paise: amountText,
@@ -168,6 +171,7 @@ export function TopupForm({settings, initialAmountText}: TopupFormProps) {
             hint={t('wallet.topup.slipHint')}
             value={slipField.value}
             onChange={slipField.onChange}
+            onPickerToggle={setIsPickerOpen}
           />
         </>
       )}
