@@ -63,7 +63,7 @@ const NATIVE_PACKAGES = [
   'uuid',
 ].join('|');
 
-/** Compiles Flow, JSX and class fields as the Babel config does, in a fraction of the time. */
+/** Compiles Flow and JSX as the Babel config does, in a fraction of the time. */
 const LIBRARY_TRANSFORMER = [
   '@swc/jest',
   {

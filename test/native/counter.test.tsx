@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 
 import {AEPS_SERVICES, describeReceipt} from '@contract';
+import {addToSavedHistory} from '@shared/activity/saved-history.store';
 import {saveCashReply} from '@shared/cash/cash-answers.store';
 import {
   markCashReportSent,
@@ -149,6 +150,14 @@ describe('Day close while the unfinished list is outdated', () => {
   it('omits cash whose report the server has received', async () => {
     await act(async () => markCashReportSent(report));
     expect(await queryUnknownCashNote()).not.toBeOnTheScreen();
+  });
+
+  it('counts a pending payment that only a call has returned', async () => {
+    await act(async () =>
+      addToSavedHistory({...transaction, id: 'later', status: 'pending'}),
+    );
+    await openScreen('DayClose');
+    expect(screen.getByText('Pending payments (1)')).toBeOnTheScreen();
   });
 
   it('notes cash whose report is unsent', async () => {

@@ -3,6 +3,8 @@ import {useState} from 'react';
 import type {Loadable} from '@api/query-client';
 import {useCallQuery} from '@api/useCall';
 import {type DayClose, isUnfinished, summarizeUnfinished} from '@contract';
+import {listLatestVersions} from '@shared/activity/merge-transactions';
+import {useSavedHistoryStore} from '@shared/activity/saved-history.store';
 import {useWallet} from '@shared/business/useWallet';
 import {useConfirmedCash} from '@shared/cash/useLocalCash';
 import {useServerUnfinished} from '@shared/cash/useUnfinished';
@@ -14,11 +16,14 @@ import {useServerUnfinished} from '@shared/cash/useUnfinished';
 export function useDayClose(day: string, isToday: boolean): Loadable<DayClose> {
   const wallet = useWallet();
   const unfinished = useServerUnfinished();
-  // The drawer's figures include the cash that the server has confirmed, which a lagging listener can lack.
+  // The listener can lag behind the drawer's figures, so the replies of this phone's calls are added.
+  const savedHistory = useSavedHistoryStore(state => state.transactions);
   const applyConfirmedCash = useConfirmedCash();
-  const transactions = unfinished.data
-    ?.map(applyConfirmedCash)
-    .filter(isUnfinished);
+  const transactions =
+    unfinished.data &&
+    listLatestVersions([...savedHistory, ...unfinished.data])
+      .map(applyConfirmedCash)
+      .filter(isUnfinished);
   const revision = [
     wallet.data?.last_seq,
     transactions?.map(({id, cash_paise}) => [id, cash_paise]),
