@@ -57,7 +57,7 @@ runWithEmulators(TEST_EMULATOR_OPTIONS, async () => {
   const serverResult = await runStage('server', 'jest', [
     '--selectProjects',
     'server',
-    '--maxWorkers=75%',
+    '--maxWorkers=100%',
   ]);
   // The browsers fill every core, and would starve the server tests' many round trips.
   await preview;
