@@ -2,7 +2,11 @@ import {z} from 'zod';
 
 import {type CallTable, declareResult} from '../call-definition';
 import type {DocumentFile} from '../documents';
-import {documentIdSchema, mobileSchema} from '../input/identifiers';
+import {
+  clientRefSchema,
+  documentIdSchema,
+  mobileSchema,
+} from '../input/identifiers';
 import {LANGUAGES} from '../locales';
 
 const receiptInput = z.object({
@@ -20,11 +24,14 @@ export const receiptsCalls = {
     input: receiptInput,
     result: declareResult<DocumentFile>(),
   },
-  /** Sends that receipt to a customer by SMS. */
+  /** Sends that receipt to a customer by SMS. A retry with the same `client_ref` sends once. */
   sendReceiptSms: {
     access: 'user',
     hourlyLimit: 150,
-    input: receiptInput.extend(receiptSmsFormSchema.shape),
+    input: receiptInput.extend({
+      ...receiptSmsFormSchema.shape,
+      client_ref: clientRefSchema.optional(),
+    }),
     result: declareResult(),
   },
 } satisfies CallTable;

@@ -46,6 +46,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'remitters',
   'restrictedPans',
   'slabLocks',
+  'smsClaims',
   'transactionTerms',
   'utrRejections',
   'taxDeductees',

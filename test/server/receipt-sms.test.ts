@@ -1,4 +1,6 @@
-import {formatIst} from '@contract';
+import {randomUUID} from 'node:crypto';
+
+import {formatIst, MINUTE_MS} from '@contract';
 import {buildWithdrawalInput} from '@dev/seed/aeps.seed';
 import {getRefusal, setUpTestServer} from '@test/support/test-server';
 
@@ -54,7 +56,7 @@ test('the message follows the requested language', async () => {
 });
 
 test('the mobile is not stored', async () => {
-  await sendSms();
+  await sendSms({client_ref: randomUUID()});
   expect(await server.dumpFirestore()).not.toContain(MOBILE);
 });
 
@@ -78,4 +80,81 @@ test('one mobile gets at most ten receipts an hour', async () => {
 test('a failed delivery is reported', async () => {
   sendReceipt.mockRejectedValue(new Error('Template rejected'));
   expect(await getRefusal(sendSms())).toEqual({reason: 'partner_unreachable'});
+});
+
+test('each request without a client_ref sends a message', async () => {
+  await sendSms();
+  await sendSms();
+  expect(sendReceipt).toHaveBeenCalledTimes(2);
+});
+
+describe('a repeated client_ref', () => {
+  const request = {client_ref: randomUUID()};
+
+  /** Starts a request, and returns once it is waiting for the partner. */
+  async function startStalledRequest() {
+    let finishDelivery;
+    let reply;
+    await new Promise(resolveStart => {
+      sendReceipt.mockImplementationOnce(() => {
+        resolveStart();
+        return new Promise(resolve => (finishDelivery = resolve));
+      });
+      reply = sendSms(request);
+    });
+    return async function finishRequest() {
+      finishDelivery();
+      await reply;
+    };
+  }
+
+  test('sends once, and does not count against the limit of three', async () => {
+    for (let index = 0; index < 4; index++) await sendSms(request);
+    expect(sendReceipt).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['client_ref', {client_ref: randomUUID()}],
+    ['mobile', {mobile: '8123456700'}],
+    ['language', {language: 'hi'}],
+  ])('sends again once the %s differs', async (_field, overrides) => {
+    await sendSms(request);
+    await sendSms({...request, ...overrides});
+    expect(sendReceipt).toHaveBeenCalledTimes(2);
+  });
+
+  test('sends again after the status changed', async () => {
+    const transactionRef = server.db.doc(`transactions/${transaction.id}`);
+    await transactionRef.update({in_review: true});
+    await sendSms(request);
+    await transactionRef.update({in_review: false});
+    await sendSms(request);
+    expect(sendReceipt.mock.calls.map(([{text}]) => text)).toEqual([
+      expect.stringContaining('Pending'),
+      expect.stringContaining('Successful'),
+    ]);
+  });
+
+  test('sends again after a failed delivery', async () => {
+    sendReceipt.mockRejectedValueOnce(new Error('Gateway down'));
+    await getRefusal(sendSms(request));
+    await sendSms(request);
+    expect(sendReceipt).toHaveBeenCalledTimes(2);
+  });
+
+  test('is refused while the first request waits for the partner', async () => {
+    const finishRequest = await startStalledRequest();
+    const refusal = await getRefusal(sendSms(request));
+    await finishRequest();
+    expect(refusal).toEqual({reason: 'partner_unreachable'});
+    expect(sendReceipt).toHaveBeenCalledTimes(1);
+  });
+
+  test('sends again once an unfinished request is a minute old', async () => {
+    const finishRequest = await startStalledRequest();
+    server.clock.advance(MINUTE_MS);
+    await sendSms(request);
+    await finishRequest();
+    expect(sendReceipt).toHaveBeenCalledTimes(2);
+  });
 });

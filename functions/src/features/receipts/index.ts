@@ -36,8 +36,8 @@ export const receiptsHandlers: Handlers<typeof receiptsCalls> = {
     });
   },
 
-  async sendReceiptSms(context, {transaction_id, ...recipient}) {
+  async sendReceiptSms(context, {transaction_id, ...request}) {
     const transaction = await fetchOwnTransaction(context, transaction_id);
-    await sendReceiptSms(context, transaction, recipient);
+    await sendReceiptSms(context, transaction, request);
   },
 };

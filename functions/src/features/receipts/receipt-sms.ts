@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {
   describeCustomerRef,
   formatIst,
@@ -8,10 +10,13 @@ import {
   type Transaction,
 } from '@contract';
 import {consumeRateLimit} from '@server/access/rate-limit';
+import {computeKeyedHash} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {commitAtomically} from '@server/db/commit-atomically';
 import {fetchBusinessSettings} from '@server/db/settings';
 import {requirePartner, runLookup} from '@server/partners/lookup';
+
+import {claimMessage, smsClaimsCollection} from './sms-claims';
 
 const HOURLY_SENDS_PER_TRANSACTION = 3;
 const HOURLY_SENDS_PER_MOBILE = 10;
@@ -41,15 +46,33 @@ export function composeReceiptText(
   return lines.join('\n').replaceAll('₹', 'Rs.');
 }
 
-/** Sends the current state of `transaction` to `mobile`. Only the rate limit keeps a keyed hash of `mobile`. */
+interface ReceiptSmsRequest {
+  mobile: string;
+  language: Language;
+  client_ref?: string;
+}
+
+/**
+ * Sends the current state of `transaction` to `mobile`, which is stored only in keyed hashes.
+ * A repeated `client_ref` sends nothing unless `mobile` or the text has changed.
+ */
 export async function sendReceiptSms(
   dependencies: ServerDependencies,
   transaction: Transaction,
-  {mobile, language}: {mobile: string; language: Language},
+  {mobile, language, client_ref = randomUUID()}: ReceiptSmsRequest,
 ): Promise<void> {
   const {db, partners, secrets} = dependencies;
   const sms = requirePartner(partners.sms);
-  await commitAtomically(dependencies, async commit => {
+  const {company_name} = await fetchBusinessSettings(db);
+  const text = composeReceiptText(transaction, company_name, language);
+  const claimId = computeKeyedHash(secrets, 'receipt-sms', [
+    client_ref,
+    mobile,
+    text,
+  ]);
+
+  const isClaimed = await commitAtomically(dependencies, async commit => {
+    if (!(await claimMessage(commit, claimId))) return false;
     await consumeRateLimit(commit, secrets, {
       operation: 'receipt-sms-transaction',
       subject: transaction.id,
@@ -60,10 +83,18 @@ export async function sendReceiptSms(
       subject: mobile,
       hourlyLimit: HOURLY_SENDS_PER_MOBILE,
     });
+    return true;
   });
-  const {company_name} = await fetchBusinessSettings(db);
-  const text = composeReceiptText(transaction, company_name, language);
-  await runLookup('sms.sendReceipt', () =>
-    sms.sendReceipt({mobile, language, text}),
-  );
+  if (!isClaimed) return;
+
+  const claimRef = smsClaimsCollection(db).doc(claimId);
+  try {
+    await runLookup('sms.sendReceipt', () =>
+      sms.sendReceipt({mobile, language, text}),
+    );
+  } catch (error) {
+    await claimRef.delete();
+    throw error;
+  }
+  await claimRef.update({is_sent: true});
 }

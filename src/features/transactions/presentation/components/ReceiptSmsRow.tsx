@@ -6,6 +6,7 @@ import {callFunction} from '@api/call';
 import {TextField} from '@components/form';
 import {Banner, ListRow, Sheet} from '@components/ui';
 import {type Language, receiptSmsFormSchema} from '@contract';
+import {generateClientRef} from '@shared/checkout/client-ref';
 import {SubmitFooter} from '@shared/forms/FormScreen';
 import {useFormSubmit, useSchemaForm} from '@shared/forms/useSchemaForm';
 
@@ -46,6 +47,8 @@ export function ReceiptSmsRow({transactionId, language}: ReceiptSmsRowProps) {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [sentMobile, setSentMobile] = useState<string | null>(null);
+  // It changes only after a success, so a retry repeats it, even from a reopened sheet.
+  const [clientRef, setClientRef] = useState(generateClientRef);
 
   const sendSms = async (mobile: string) => {
     setSentMobile(null);
@@ -53,7 +56,9 @@ export function ReceiptSmsRow({transactionId, language}: ReceiptSmsRowProps) {
       transaction_id: transactionId,
       language,
       mobile,
+      client_ref: clientRef,
     });
+    setClientRef(generateClientRef());
     setSentMobile(mobile);
     setIsOpen(false);
   };
