@@ -6,7 +6,7 @@ import {getFunctionName, isDedicatedFunction} from '@contract';
 import {getFunctionsUrl} from '@dev/send-dev-command';
 
 import {TEST_PORTS} from './ports';
-import {auditScreen} from './screen-audit';
+import {auditScreen, loadScreenshotFonts} from './screen-audit';
 
 /** Runs in the page: every value in localStorage and in the app's IndexedDB databases. */
 async function dumpBrowserStorage() {
@@ -101,7 +101,10 @@ export function createAppDriver(
     },
     setDeviceSwitch: (name, value) =>
       page.evaluate(pair => window.khidkiDev.setSwitch(...pair), [name, value]),
-    setOffline: isOffline => page.context().setOffline(isOffline),
+    async setOffline(isOffline) {
+      if (isOffline) await loadScreenshotFonts(page);
+      await page.context().setOffline(isOffline);
+    },
     /** Passes the next request to callable `name` to a Playwright route handler. */
     interceptNextCall(name, handleRoute) {
       let isIntercepted = false;

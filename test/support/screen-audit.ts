@@ -74,6 +74,14 @@ async function switchLanguage(page, language) {
   await page.evaluate(() => document.fonts.ready);
 }
 
+/** The preview fetches a font at its first use, which fails once the page is offline. */
+export async function loadScreenshotFonts(page) {
+  if (!SCREENSHOTS) return;
+  await page.evaluate(async () => {
+    await Promise.all([...document.fonts].map(font => font.load()));
+  });
+}
+
 async function auditLanguages(page, name, viewports) {
   for (const language of SCREENSHOT_LANGUAGES) {
     expect(LANGUAGES, 'each language in SCREENSHOTS').toContain(language);
