@@ -30,7 +30,16 @@ test.each([
 describe('getFittingFontScale', () => {
   const LONG_WORD = 'வாடிக்கையாளரிடம்';
 
-  test('Latin text has no limit', () => {
+  test.each(['KHCNJHB6JUPRCGZM', 'applicant@example.com'])(
+    '%s stops short of the full enlargement in a narrow window',
+    text => {
+      expect(getFittingFontScale(text, 14, 320)).toBeLessThan(
+        getMaxFontScale(14),
+      );
+    },
+  );
+
+  test('an English word has no limit', () => {
     expect(getFittingFontScale('Acknowledgement', 16, 320)).toBe(Infinity);
   });
 

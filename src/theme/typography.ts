@@ -52,28 +52,34 @@ export function getFontStyle(
 
 const MAX_FONT_SCALE = 1.6;
 const MAX_SCALED_FONT_SIZE = 26;
+/** The limit where larger text would push other content or controls out of view. */
+export const MAX_COMPACT_FONT_SCALE = 1.2;
 
 /** Large text enlarges small sizes most, so that a big amount stays on one line. */
 export function getMaxFontScale(fontSize: number): number {
   return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
 }
 
-/** Scripts whose words can be wider than a phone's line, with a generous letter width in ems. */
-const WIDE_SCRIPTS = [
+/** Words that can be wider than a phone's line, with a generous letter width in ems. */
+const WIDE_WORDS = [
   // Tamil and Malayalam
   {wordPattern: /[\u0b80-\u0bff]+|[\u0d00-\u0d7f]+/g, letterWidth: 1.15},
   // Telugu and Kannada
   {wordPattern: /[\u0c00-\u0cff]+/g, letterWidth: 0.65},
+  // References
+  {wordPattern: /[A-Z0-9]{16,}/g, letterWidth: 0.7},
+  // Email addresses and UPI ids
+  {wordPattern: /[\w.]+@[\w.]+/g, letterWidth: 0.55},
 ];
-/** The virama of each of those scripts, and the narrow vowel signs of Tamil and Malayalam. */
+/** The virama of each of those four scripts, and the narrow vowel signs of Tamil and Malayalam. */
 const NARROW_SIGN =
   /\u0bcd|\u0c4d|\u0ccd|\u0d4d|[\u0bbf-\u0bc2]|[\u0d3f-\u0d43]/g;
 /** The part of the window's width that gutters and padding take from a line. */
 const LINE_INSET = 100;
 
-/** Estimates the widest word of `text` in ems; 0 if it has no wide script. */
+/** Estimates the widest word of `text` in ems; 0 if none matches `WIDE_WORDS`. */
 function estimateWordWidth(text: string): number {
-  const widths = WIDE_SCRIPTS.flatMap(({wordPattern, letterWidth}) =>
+  const widths = WIDE_WORDS.flatMap(({wordPattern, letterWidth}) =>
     (text.match(wordPattern) ?? []).map(
       // NFD splits a vowel sign that stands on both sides of its consonant.
       word =>

@@ -1,7 +1,7 @@
 import {ScrollView, View} from 'react-native';
 
 import type {Option} from '@components/form';
-import {Text, Touchable} from '@components/ui';
+import {CompactFontScale, Text, Touchable} from '@components/ui';
 import {joinClasses} from '@utils/joinClasses';
 
 export interface ChoiceProps<Value extends string> {
@@ -62,7 +62,7 @@ export function ChipGroup<Value extends string>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0">
-      {chips}
+      <CompactFontScale>{chips}</CompactFontScale>
     </ScrollView>
   );
 }

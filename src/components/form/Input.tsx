@@ -8,7 +8,7 @@ import {TextInput, type TextInputProps, View} from 'react-native';
 import {IconButton, Text} from '@components/ui';
 import {recordActivity} from '@store/session-activity';
 import {colors, fontFamilies} from '@theme/tokens';
-import {getMaxFontScale} from '@theme/typography';
+import {getMaxFontScale, MAX_COMPACT_FONT_SCALE} from '@theme/typography';
 import {joinClasses} from '@utils/joinClasses';
 
 import {INPUT_KINDS, type InputKind} from './input-kinds';
@@ -71,7 +71,11 @@ export function Input({
           kind === 'message' && 'max-h-28 py-4',
         )}
         style={textStyle}
-        maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
+        maxFontSizeMultiplier={
+          kind === 'search'
+            ? MAX_COMPACT_FONT_SCALE
+            : getMaxFontScale(textStyle.fontSize)
+        }
         onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);

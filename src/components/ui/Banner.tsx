@@ -59,7 +59,12 @@ export function Banner({tone, title, message, actions = []}: BannerProps) {
         {actions.length > 0 && (
           <View className="-mb-2 flex-row flex-wrap gap-x-5">
             {actions.map(action => (
-              <Button key={action.title} variant="link" {...action} />
+              <Button
+                key={action.title}
+                variant="link"
+                textAlign="left"
+                {...action}
+              />
             ))}
           </View>
         )}

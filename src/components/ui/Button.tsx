@@ -28,6 +28,8 @@ export interface ButtonProps {
   icon?: LucideIcon;
   loading?: boolean;
   disabled?: boolean;
+  /** Aligns the lines of a title that wraps. */
+  textAlign?: 'center' | 'left';
   className?: string;
 }
 
@@ -38,6 +40,7 @@ export function Button({
   icon: Icon,
   loading = false,
   disabled,
+  textAlign = 'center',
   className,
 }: ButtonProps) {
   const {container, color} = VARIANTS[variant];
@@ -59,7 +62,7 @@ export function Button({
       ) : (
         Icon && <Icon size={20} color={color} />
       )}
-      <Text variant="strong" className="shrink text-center" style={{color}}>
+      <Text variant="strong" className="shrink" style={{color, textAlign}}>
         {title}
       </Text>
     </Touchable>

@@ -6,10 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SubmitDisabledContext} from './Button';
 import {IconButton} from './IconButton';
-import {MaxFontScaleContext, Text} from './Text';
-
-/** The header, the strip and the footer do not scroll, so larger text in them would cover the content. */
-const MAX_FIXED_FONT_SCALE = 1.2;
+import {CompactFontScale, Text} from './Text';
 
 export interface ScreenProps {
   title?: string;
@@ -61,14 +58,10 @@ export function Screen({
             className="min-w-28 flex-1">
             {title}
           </Text>
-          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
-            {headerAction}
-          </MaxFontScaleContext>
+          <CompactFontScale>{headerAction}</CompactFontScale>
         </View>
       ) : null}
-      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
-        {strip}
-      </MaxFontScaleContext>
+      <CompactFontScale>{strip}</CompactFontScale>
       <SubmitDisabledContext value={isSubmitDisabled}>
         {/* Android draws edge to edge, so the window no longer resizes for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -83,9 +76,7 @@ export function Screen({
           )}
           {footer ? (
             <View className="gap-2 border-t border-border bg-surface px-5 py-3">
-              <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
-                {footer}
-              </MaxFontScaleContext>
+              <CompactFontScale>{footer}</CompactFontScale>
             </View>
           ) : null}
         </KeyboardAvoidingView>

@@ -16,7 +16,7 @@ import {useBackButton} from '@utils/useBackButton';
 import {useKeyboardHeight} from '@utils/useKeyboardHeight';
 
 import {IconButton} from './IconButton';
-import {Text} from './Text';
+import {CompactFontScale, Text} from './Text';
 
 const FULL_SNAP_POINTS = ['96%'];
 
@@ -114,9 +114,11 @@ export function Sheet({
             paddingBottom: insets.bottom + keyboardHeight + 16,
           }}>
           <View className="-mb-2 -mr-3 min-h-12 flex-row items-center">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
+            <CompactFontScale>
+              <Text role="heading" variant="heading" className="flex-1">
+                {title}
+              </Text>
+            </CompactFontScale>
             {isDismissible && (
               <IconButton
                 variant="plain"

@@ -10,6 +10,7 @@ import {
   getFittingFontScale,
   getFontStyle,
   getMaxFontScale,
+  MAX_COMPACT_FONT_SCALE,
 } from '@theme/typography';
 
 const TEXT_COLORS = {
@@ -40,8 +41,16 @@ const VARIANTS = {
   {fontSize: number; weight: FontWeight; tone: TextTone}
 >;
 
-/** Limits the enlargement of the text below it. */
-export const MaxFontScaleContext = createContext(Infinity);
+const MaxFontScaleContext = createContext(Infinity);
+
+/** Limits the enlargement of the text in `children` to `MAX_COMPACT_FONT_SCALE`. */
+export function CompactFontScale({children}: {children: ReactNode}) {
+  return (
+    <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;

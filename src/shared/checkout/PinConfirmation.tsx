@@ -3,7 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {PinPad} from '@components/form';
-import {Button, type ButtonProps, DetailRows, Text} from '@components/ui';
+import {
+  Button,
+  type ButtonProps,
+  CompactFontScale,
+  DetailRows,
+  Text,
+} from '@components/ui';
 import {PIN_DIGIT_COUNT, type ReceiptRow} from '@contract';
 import {describeError} from '@shared/errors/describeError';
 
@@ -29,7 +35,7 @@ export function PinConfirmation({
   const {t} = useTranslation();
   const [pin, setPin] = useState('');
   return (
-    <>
+    <CompactFontScale>
       <View className="rounded-2xl bg-ink px-4 py-3">
         <DetailRows rows={rows} background="dark" />
       </View>
@@ -58,6 +64,6 @@ export function PinConfirmation({
           setPin('');
         }}
       />
-    </>
+    </CompactFontScale>
   );
 }

@@ -27,7 +27,7 @@ export function DayButton({label, day, maxDay, onChange}: DayButtonProps) {
       <Touchable
         aria-label={`${label}: ${date}`}
         onPress={() => setIsOpen(true)}
-        className="min-h-14 flex-row items-center rounded-xl border border-faint bg-surface pl-3 pr-2">
+        className="min-h-14 flex-row items-center rounded-xl border border-faint bg-surface py-1 pl-3 pr-2">
         <View className="flex-1">
           <Text variant="caption">{label}</Text>
           <Text variant="label" tone="ink">

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Logo, Screen, Text} from '@components/ui';
+import {CompactFontScale, Logo, Screen, Text} from '@components/ui';
 
 const CARD_SHADOW = {boxShadow: '0 8px 24px rgba(15, 23, 42, 0.06)'};
 
@@ -27,7 +27,9 @@ export function BrandedScreen({
             <Text role="heading" variant="title">
               {t('common.appName')}
             </Text>
-            <Text variant="small">{t('auth.tagline')}</Text>
+            <CompactFontScale>
+              <Text variant="small">{t('auth.tagline')}</Text>
+            </CompactFontScale>
           </View>
         </View>
         <View

@@ -35,6 +35,22 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
 
   if (isResetting)
     return <ResetPinScreen onBack={() => setIsResetting(false)} />;
+  if (isConfirmingSignOut)
+    return (
+      <BrandedScreen>
+        <Banner tone="danger" message={t('auth.signOutWarning')} />
+        <Button
+          variant="danger"
+          title={t('auth.signOutAnyway')}
+          onPress={endSession}
+        />
+        <Button
+          variant="secondary"
+          title={t('common.cancel')}
+          onPress={() => setIsConfirmingSignOut(false)}
+        />
+      </BrandedScreen>
+    );
   return (
     <BrandedScreen
       links={
@@ -55,19 +71,6 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
               }
             />
           </View>
-          {isConfirmingSignOut && (
-            <Banner
-              tone="danger"
-              message={t('auth.signOutWarning')}
-              actions={[
-                {
-                  title: t('common.cancel'),
-                  onPress: () => setIsConfirmingSignOut(false),
-                },
-                {title: t('auth.signOutAnyway'), onPress: endSession},
-              ]}
-            />
-          )}
           {isAccountLocked && <SupportLink />}
           {below}
         </>

@@ -2,7 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {IconButton, Section, Text} from '@components/ui';
+import {CompactFontScale, IconButton, Section, Text} from '@components/ui';
 import {isOlderVersion} from '@contract';
 import {useDevices} from '@providers/devices.context';
 import {useProfile} from '@providers/profile.context';
@@ -46,12 +46,14 @@ export function HomeScreen({navigation}: RouteProps<'Dashboard'>) {
     <AppScreen>
       <View className="flex-row items-center gap-2 pt-2">
         <View className="flex-1">
-          <Text variant="small" numberOfLines={1}>
-            {t('dashboard.greeting', {name})}
-          </Text>
-          <Text role="heading" variant="figure" numberOfLines={2}>
-            {shop_name}
-          </Text>
+          <CompactFontScale>
+            <Text variant="small" numberOfLines={1}>
+              {t('dashboard.greeting', {name})}
+            </Text>
+            <Text role="heading" variant="figure" numberOfLines={2}>
+              {shop_name}
+            </Text>
+          </CompactFontScale>
         </View>
         {isAgent && <SupportButton />}
         <IconButton
