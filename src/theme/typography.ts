@@ -67,9 +67,9 @@ const WIDE_WORDS = [
   // Telugu and Kannada
   {wordPattern: /[\u0c00-\u0cff]+/g, letterWidth: 0.65},
   // References
-  {wordPattern: /[A-Z0-9]{16,}/g, letterWidth: 0.7},
+  {wordPattern: /[A-Z0-9]{12,}/g, letterWidth: 0.7},
   // Email addresses and UPI ids
-  {wordPattern: /[\w.]+@[\w.]+/g, letterWidth: 0.55},
+  {wordPattern: /[\w.]+@[\w.]+/g, letterWidth: 0.6},
 ];
 /** The virama of each of those four scripts, and the narrow vowel signs of Tamil and Malayalam. */
 const NARROW_SIGN =

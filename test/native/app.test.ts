@@ -160,6 +160,13 @@ describe('the idle lock', () => {
     expect(screen.getByText('Sign out anyway')).toBeOnTheScreen();
   });
 
+  it('returns to the keypad when signing out is cancelled', async () => {
+    await returnFromOtherApp(IDLE_LOCK_MS);
+    await fireEventAsync.press(screen.getByText('Sign out'));
+    await fireEventAsync.press(screen.getByText('Cancel'));
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+
   it('keeps touches from the screen below', async () => {
     const backButton = screen.getByRole('button', {name: 'Back'});
     await returnFromOtherApp(IDLE_LOCK_MS);

@@ -21,6 +21,7 @@ import {
   closeApp,
   enterPin,
   expectText,
+  fillField,
   launchApp,
   openScreen,
   pressText,
@@ -185,4 +186,43 @@ it('a slip is captured only after its mark has loaded', async () => {
   fireEvent(markImage, 'loadEnd');
   await waitFor(() => expect(onCapture).toHaveBeenCalledTimes(1));
   await screen.unmountAsync();
+});
+
+describe("a receipt's SMS", () => {
+  beforeEach(async () => {
+    await launchApp();
+    await signIn('retailer');
+    await openScreen('Receipt', {transactionId: transaction.id});
+    await pressText('Share');
+    await openSmsSheet();
+  });
+  afterEach(closeApp);
+
+  async function openSmsSheet() {
+    await pressText('Send by SMS');
+    await fillField("Customer's mobile", '8123456789');
+  }
+
+  async function sendSms() {
+    await pressText('Send SMS');
+    await expectText('SMS sent to');
+  }
+
+  it('is retried with the same client_ref after a lost reply', async () => {
+    fetch.mockRejectedValueOnce(new TypeError('Network request failed'));
+    await pressText('Send SMS');
+    await screen.findByRole('button', {name: 'Send SMS', disabled: false});
+    await sendSms();
+    const [first, retry] = listCallInputs('sendReceiptSms');
+    expect(first.client_ref).toEqual(expect.any(String));
+    expect(retry.client_ref).toBe(first.client_ref);
+  });
+
+  it('has a new client_ref after a success', async () => {
+    await sendSms();
+    await openSmsSheet();
+    await sendSms();
+    const [first, second] = listCallInputs('sendReceiptSms');
+    expect(second.client_ref).not.toBe(first.client_ref);
+  });
 });

@@ -104,6 +104,7 @@ export const CALL_RESULTS = {
   ...COMPANY_CALL_RESULTS,
   ...SAVED_ACCOUNT_CALL_RESULTS,
   checkTopup: records.qrTopup,
+  sendReceiptSms: {},
   lookUpIfsc: {bank_name: 'Sample Bank', status: 'listed'},
   getAepsSetup: {
     banks: [{id: '607094', name: 'Sample Bank'}],

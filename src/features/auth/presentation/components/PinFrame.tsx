@@ -78,7 +78,9 @@ export function PinFrame({canResetPin = true, below, children}: PinFrameProps) {
       {isAccountLocked ? (
         <View role="alert" className="items-center gap-3 py-4">
           <IconDisc icon={Lock} tone="danger" size={56} />
-          <Text variant="heading">{t('auth.lockedTitle')}</Text>
+          <Text variant="heading" className="text-center">
+            {t('auth.lockedTitle')}
+          </Text>
           <Text tone="neutral" className="text-center">
             {describeRefusal({reason: 'locked', locked_until: lockedUntil})}
           </Text>
