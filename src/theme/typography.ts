@@ -69,7 +69,7 @@ const WIDE_WORDS = [
   // References
   {wordPattern: /[A-Z0-9]{12,}/g, letterWidth: 0.7},
   // Email addresses and UPI ids
-  {wordPattern: /[\w.]+@[\w.]+/g, letterWidth: 0.6},
+  {wordPattern: /[\w.]{1,64}@[\w.]+/g, letterWidth: 0.6},
 ];
 /** The virama of each of those four scripts, and the narrow vowel signs of Tamil and Malayalam. */
 const NARROW_SIGN =
