@@ -4,6 +4,8 @@ import type {Option} from '@components/form';
 import {CompactFontScale, Text, Touchable} from '@components/ui';
 import {joinClasses} from '@utils/joinClasses';
 
+import {useSelectedChipScroll} from './useSelectedChipScroll';
+
 export interface ChoiceProps<Value extends string> {
   /** The group's name for screen readers. */
   label: string;
@@ -20,6 +22,7 @@ export function ChipGroup<Value extends string>({
   onChange,
   layout = 'scroll',
 }: ChoiceProps<Value> & {layout?: 'scroll' | 'wrap'}) {
+  const {scrollViewProps, recordChipLayout} = useSelectedChipScroll(value);
   const chips = (
     <View
       role="radiogroup"
@@ -36,6 +39,7 @@ export function ChipGroup<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={event => recordChipLayout(option.value, event)}
             className={joinClasses(
               'min-h-12 min-w-12 items-center justify-center rounded-full border px-4',
               isSelected
@@ -58,6 +62,7 @@ export function ChipGroup<Value extends string>({
   if (layout === 'wrap') return chips;
   return (
     <ScrollView
+      {...scrollViewProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
