@@ -29,6 +29,7 @@ import {
   submitPassword,
   waitUntilLoaded,
 } from './support/phone-app';
+import {users} from './support/sample-records';
 import {COLLECTIONS} from './support/sample-server';
 
 beforeEach(launchApp);
@@ -150,11 +151,65 @@ describe('an empty form that Android stops behind the camera', () => {
     expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
   });
 
+  it('does not say that uploaded KYC photos expire', async () => {
+    await stopBehindCamera('KycPhotos');
+    await expectText('Your KYC photos are not complete');
+    expect(screen.queryByText(/kept for a day/)).not.toBeOnTheScreen();
+  });
+
   it('is not offered if the camera had closed', async () => {
     ImagePicker.launchCamera.mockImplementationOnce((_options, respond) =>
       respond({didCancel: true}),
     );
     await stopBehindCamera('KycPhotos');
+    await expectText('Aadhaar cash');
+    expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a shop change', () => {
+  const {ImagePicker} = NativeModules;
+  const retailer = users.find(({id}) => id === 'retailer');
+  const approvedShopName = retailer.shop_name;
+  const JPEG_BASE64 = '/9j/2Q==';
+
+  beforeEach(async () => {
+    retailer.shop_name = 'Renamed Store';
+    answerPermissionPrompts('granted');
+    await signIn('retailer');
+    await openScreen('Certificate');
+    await pressText('Send for approval');
+  });
+  afterEach(() => void (retailer.shop_name = approvedShopName));
+
+  async function takePhoto() {
+    ImagePicker.launchCamera.mockImplementationOnce((_options, respond) =>
+      respond({assets: [{base64: JPEG_BASE64}]}),
+    );
+    await pressText('Camera');
+    await expectText('Photo added');
+  }
+
+  it('reopens its sheet after Android stops the app behind the camera', async () => {
+    await pressText('Camera');
+    await recreateActivity();
+    await expectText('Your shop change was not sent');
+    await pressText('Resume');
+    expect(await screen.findByText('Camera')).toBeOnTheScreen();
+  });
+
+  it('is resumed with its photo', async () => {
+    await takePhoto();
+    await recreateActivity();
+    NativeModules.ReactNativeFs.readFile.mockResolvedValueOnce(JPEG_BASE64);
+    await pressText('Resume');
+    expect(await screen.findByText('Photo added')).toBeOnTheScreen();
+  });
+
+  it('is not offered after the agent closes its sheet', async () => {
+    await takePhoto();
+    await pressBackButton();
+    await recreateActivity();
     await expectText('Aadhaar cash');
     expect(screen.queryByText('Resume')).not.toBeOnTheScreen();
   });

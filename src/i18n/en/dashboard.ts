@@ -55,6 +55,7 @@ export const dashboard = {
   },
   interrupted: {
     kyc: 'Your KYC photos are not complete',
+    shopChange: 'Your shop change was not sent',
     pan: 'A PAN application is not finished',
     topup: 'An Add money request was not sent',
     ticket: 'A ticket was not sent',

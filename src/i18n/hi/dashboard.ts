@@ -57,6 +57,7 @@ export const dashboard: typeof english = {
   },
   interrupted: {
     kyc: 'आपकी KYC की फ़ोटो अधूरी हैं',
+    shopChange: 'आपकी दुकान का बदलाव भेजा नहीं गया',
     pan: 'एक PAN आवेदन अधूरा है',
     topup: 'पैसे जोड़ने का अनुरोध भेजा नहीं गया',
     ticket: 'एक टिकट भेजा नहीं गया',

@@ -4,7 +4,8 @@ import {createUserStore} from '@store/persisted.store';
 
 const FORM_LIFETIME_MS = DAY_MS;
 
-export type SavedFormKind = 'kyc' | 'pan' | 'topup' | 'ticket' | 'reply';
+export type SavedFormKind =
+  'kyc' | 'shopChange' | 'pan' | 'topup' | 'ticket' | 'reply';
 
 /** Text and base64 photos, by field name. */
 export type FormFields = Record<string, string>;

@@ -9,12 +9,24 @@ import {useProfile} from '@providers/profile.context';
 import {ErrorBanner} from '@shared/errors/ErrorBanner';
 import {PhotoField} from '@shared/forms/PhotoField';
 import {uploadOptionalPhoto} from '@shared/photos/upload-photo';
+import {useResumedFields, useSavedForm} from '@shared/saved-forms/useSavedForm';
 import {useLanguage} from '@store/preferences.store';
 
-function ShopChangeSheet({onClose}: {onClose(): void}) {
+interface ShopChangeSheetProps {
+  photo: string;
+  onPhotoChange(base64: string): void;
+  onPickerToggle(isOpen: boolean): void;
+  onClose(): void;
+}
+
+function ShopChangeSheet({
+  photo,
+  onPhotoChange,
+  onPickerToggle,
+  onClose,
+}: ShopChangeSheetProps) {
   const {t} = useTranslation();
   const shop = describeShop(useProfile(), useLanguage());
-  const [photo, setPhoto] = useState('');
   const request = useMutation({
     mutationFn: async () =>
       callFunction('requestShopChange', {
@@ -32,7 +44,8 @@ function ShopChangeSheet({onClose}: {onClose(): void}) {
         label={t('identity.photos.shop_photo_id')}
         hint={t('identity.shopChange.photoHint')}
         value={photo}
-        onChange={setPhoto}
+        onChange={onPhotoChange}
+        onPickerToggle={onPickerToggle}
       />
       <ErrorBanner error={request.error} />
       <Button
@@ -48,9 +61,20 @@ function ShopChangeSheet({onClose}: {onClose(): void}) {
 export function ShopChangeBanner() {
   const {t} = useTranslation();
   const profile = useProfile();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!hasShopChanged(profile)) return null;
+  const resumedFields = useResumedFields();
+  const [isSheetOpen, setIsSheetOpen] = useState(resumedFields !== undefined);
+  const [photo, setPhoto] = useState(resumedFields?.photo ?? '');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isShopChanged = hasShopChanged(profile);
+  const hasDraft = isShopChanged && (photo !== '' || isPickerOpen);
+  // Inside the sheet, this hook would treat closing the sheet as an interruption.
+  useSavedForm('shopChange', hasDraft ? {text: {}, photos: {photo}} : null);
+  if (!isShopChanged) return null;
 
+  const closeSheet = () => {
+    setIsSheetOpen(false);
+    setPhoto('');
+  };
   const status = profile.shop_change_status ?? 'unsent';
   const sendAction = {
     title: t('approvals.resubmit'),
@@ -66,7 +90,14 @@ export function ShopChangeBanner() {
         })}
         actions={status === 'pending' ? [] : [sendAction]}
       />
-      {isSheetOpen && <ShopChangeSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <ShopChangeSheet
+          photo={photo}
+          onPhotoChange={setPhoto}
+          onPickerToggle={setIsPickerOpen}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

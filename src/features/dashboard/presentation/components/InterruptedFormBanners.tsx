@@ -25,7 +25,10 @@ export function InterruptedFormBanners() {
       key={form.id}
       tone="primary"
       title={t(`dashboard.interrupted.${form.kind}`)}
-      message={t('dashboard.interrupted.message')}
+      // KYC photos are uploaded at once, so the cache's expiry does not apply to them.
+      message={
+        form.kind === 'kyc' ? undefined : t('dashboard.interrupted.message')
+      }
       actions={[
         {
           title: t('dashboard.interrupted.resume'),
