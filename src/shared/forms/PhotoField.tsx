@@ -11,6 +11,7 @@ import {photoSchema, toPhotoUri} from '@contract';
 import {describeInvalidInput} from '@i18n/messages';
 import {useDevices} from '@providers/devices.context';
 import type {PhotoSource} from '@services/photos/photos.types';
+import {MAX_COMPACT_FONT_SCALE} from '@theme/typography';
 
 interface PhotoFieldProps extends FieldProps {
   /** Base64, or empty text for no photo. */
@@ -66,7 +67,7 @@ export function PhotoField({
             <Text
               variant="label"
               tone="success"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               className="flex-1 pl-1">
               {t('common.photo.added')}
             </Text>
