@@ -5,7 +5,6 @@ import {
   type CallInput,
   type CallName,
   type CallResult,
-  COMPANY_ACCOUNTS,
   createKycApproval,
   type KycStatus,
   type Role,
@@ -18,8 +17,7 @@ import {generateCode} from '@server/core/crypto';
 import type {ServerDependencies} from '@server/core/dependencies';
 import {usersCollection} from '@server/db/collections';
 import {invokeCall} from '@server/invoke-call';
-import {createLeg} from '@server/money/journal/legs';
-import {postJournal} from '@server/money/journal/post-journal';
+import {postOpeningBalance} from '@server/money/journal/opening-balance';
 
 import {DEV_HOST} from '../environment';
 
@@ -94,18 +92,7 @@ export async function createSampleUser(
         pin_hash: pinHash,
         referral_code: referralCode,
       });
-      await postJournal(commit, {
-        refType: 'opening',
-        refId: user.id,
-        legs: [
-          createLeg(
-            COMPANY_ACCOUNTS.opening,
-            `wallet:${user.id}`,
-            balancePaise,
-            'adjustment',
-          ),
-        ],
-      });
+      await postOpeningBalance(commit, user.id, balancePaise);
     },
   });
 

@@ -1,5 +1,4 @@
 import {
-  COMPANY_ACCOUNTS,
   createKycApproval,
   DAY_MS,
   getBalanceLevel,
@@ -15,8 +14,7 @@ import {Refusal} from '@server/core/refusal';
 import {runBatch} from '@server/core/run-batch';
 import {usersCollection} from '@server/db/collections';
 import type {Commit} from '@server/db/commit';
-import {createLeg} from '@server/money/journal/legs';
-import {postJournal} from '@server/money/journal/post-journal';
+import {postOpeningBalance} from '@server/money/journal/opening-balance';
 
 import {fetchByField} from '../fetch-by-field';
 import {getAgentImportRef} from './agent-imports';
@@ -66,18 +64,7 @@ async function completeAccount(
       user.role === 'distributor' ? issueReferralCode(commit, user.id) : null,
     balance_level: getBalanceLevel(openingPaise),
   });
-  await postJournal(commit, {
-    refType: 'opening',
-    refId: user.id,
-    legs: [
-      createLeg(
-        COMPANY_ACCOUNTS.opening,
-        `wallet:${user.id}`,
-        openingPaise,
-        'adjustment',
-      ),
-    ],
-  });
+  await postOpeningBalance(commit, user.id, openingPaise);
   recordAudit(commit, {
     actor_id: context.caller.id,
     action: 'importAgents',
